@@ -1,0 +1,16 @@
+import { couponAdminEndpoints } from './api/admin/coupons';
+import { moderationEndpoints } from './api/admin/moderation';
+import { settlementEndpoints } from './api/admin/settlements';
+import { vettingEndpoints } from './api/admin/vetting';
+
+export * from './api/admin/coupons';
+export * from './api/admin/moderation';
+export * from './api/admin/vetting';
+
+/** The back office's endpoints: an entry of their own keeps them out of the phone's bundle. */
+export const adminApi = {
+  ...couponAdminEndpoints,
+  ...moderationEndpoints,
+  ...settlementEndpoints,
+  ...vettingEndpoints,
+};

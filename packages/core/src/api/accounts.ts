@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+import { defineEndpoints } from './endpoint';
+import * as field from './fields';
+
+export const roles = ['customer', 'supplier_staff', 'driver', 'admin'] as const;
+export type Role = (typeof roles)[number];
+
+export const languages = ['en', 'hi'] as const;
+export type Language = (typeof languages)[number];
+
+const preferences = z.object({
+  language: z.enum(languages),
+  /** Off, the notification still reaches the inbox but is not pushed. A code lock is always pushed. */
+  notifyOrders: z.boolean(),
+  notifyChat: z.boolean(),
+  /** Urgent notifications by SMS while the app is closed. */
+  notifyBySms: z.boolean(),
+});
+
+export const userSchema = preferences.extend({
+  id: field.id,
+  phone: z.string(),
+  /** Empty until a new user gives it. */
+  name: z.string(),
+  role: z.enum(roles),
+  supplierId: field.id.nullable(),
+  isOwner: z.boolean(),
+  deletionRequestedAt: field.instant.nullable(),
+  createdAt: field.instant,
+});
+export type User = z.output<typeof userSchema>;
+
+export const addressInput = z.object({
+  label: field.name,
+  line: field.text(limits.line),
+  lat: field.lat,
+  lon: field.lon,
+  floor: field.floor,
+  hasLift: z.boolean(),
+  landmark: field.optionalText(limits.line),
+});
+
+export const addressSnapshotSchema = addressInput.extend({ landmark: z.string().nullable() });
+export type AddressSnapshot = z.output<typeof addressSnapshotSchema>;
+
+export const addressSchema = addressSnapshotSchema.extend({ id: field.id, userId: field.id });
+export type Address = z.output<typeof addressSchema>;
+
+export const accountEndpoints = defineEndpoints({
+  getMe: {
+    method: 'GET',
+    path: '/me',
+    summary: 'My account',
+    access: 'signed_in',
+    reply: userSchema,
+  },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change my name, language, notification settings or push token',
+    access: 'signed_in',
+    body: preferences
+      .extend({ name: field.name, pushToken: field.text(limits.line).nullable() })
+      .partial(),
+    reply: userSchema,
+  },
+  listAddresses: {
+    method: 'GET',
+    path: '/me/addresses',
+    summary: 'My addresses, newest first; they fit one page',
+    access: 'signed_in',
+    query: field.pageQuery.extend({
+      limit: field.pageQuery.shape.limit.unwrap().default(limits.addresses),
+    }),
+    reply: field.pageOf(addressSchema),
+  },
+  createAddress: {
+    method: 'POST',
+    path: '/me/addresses',
+    summary: 'Save an address',
+    access: 'signed_in',
+    body: addressInput,
+    reply: addressSchema,
+  },
+  updateAddress: {
+    method: 'PATCH',
+    path: '/me/addresses/:id',
+    summary: 'Edit an address; orders keep their own copy',
+    access: 'signed_in',
+    params: field.idParam,
+    body: addressInput.partial(),
+    reply: addressSchema,
+  },
+  deleteAddress: {
+    method: 'DELETE',
+    path: '/me/addresses/:id',
+    summary: 'Delete an address',
+    access: 'signed_in',
+    params: field.idParam,
+    reply: addressSchema,
+  },
+});

@@ -1,0 +1,138 @@
+import { z } from 'zod';
+import { limits } from '../../limits';
+import { trustChecks } from '../browsing';
+import { defineEndpoints } from '../endpoint';
+import * as field from '../fields';
+import {
+  documentKinds,
+  documentQuery,
+  shopSchema,
+  supplierEventSchema,
+  supplierStatuses,
+  vettedFields,
+} from '../shop';
+
+export const supplierRowSchema = shopSchema
+  .pick({
+    id: true,
+    name: true,
+    status: true,
+    fssaiNumber: true,
+    licenceLapsed: true,
+    ratingAvg: true,
+    ratingCount: true,
+    serviceRadiusKm: true,
+  })
+  .extend({
+    hasRequestedChanges: z.boolean(),
+    /** When it last submitted or asked for a change that still waits. */
+    waitingSince: field.instant.nullable(),
+    createdAt: field.instant,
+  });
+
+export const supplierFileSchema = shopSchema.extend(supplierRowSchema.shape).extend({
+  owner: z.object({ name: z.string(), phone: z.string() }).nullable(),
+  invitedOwnerPhone: z.string().nullable(),
+  /** Other suppliers that give the same licence number. */
+  licenceSharedWith: z.array(z.object({ id: field.id, name: z.string() })),
+  /** Rises with every edit that needs vetting. */
+  revision: z.int(),
+});
+export type SupplierFile = z.output<typeof supplierFileSchema>;
+
+const decision = {
+  method: 'POST',
+  access: 'admin',
+  params: field.idParam,
+  reply: supplierFileSchema,
+} as const;
+const approval = z.object({
+  checks: z.array(z.enum(trustChecks)).max(trustChecks.length),
+  /** The revision that the admin looked at. If the owner has edited since, the approval is refused. */
+  revision: field.wholeNumber(0, 1_000_000).optional(),
+  reason: field.optionalText(limits.line),
+});
+const withReason = z.object({ reason: field.reason });
+
+export const vettingEndpoints = defineEndpoints({
+  listSuppliers: {
+    method: 'GET',
+    path: '/admin/suppliers',
+    summary: 'Suppliers, newest first; with `waiting`, the review queue, oldest first',
+    access: 'admin',
+    query: field.pageQuery.extend({
+      q: field.textUpTo(limits.name).optional(),
+      status: z.enum(supplierStatuses).optional(),
+      waiting: field.queryFlag.optional(),
+    }),
+    reply: field.pageOf(supplierRowSchema),
+  },
+  createSupplier: {
+    method: 'POST',
+    path: '/admin/suppliers',
+    summary: 'Create a supplier and invite its owner',
+    access: 'admin',
+    body: vettedFields
+      .pick({ name: true, lat: true, lon: true, serviceRadiusKm: true })
+      .extend({ ownerPhone: field.phone }),
+    reply: supplierFileSchema,
+  },
+  getSupplierFile: {
+    ...decision,
+    method: 'GET',
+    path: '/admin/suppliers/:id',
+    summary: 'All about a supplier',
+  },
+  inviteOwner: {
+    ...decision,
+    path: '/admin/suppliers/:id/owner',
+    summary: 'Invite an owner to a supplier that has none',
+    body: z.object({ ownerPhone: field.phone }),
+  },
+  getSupplierDocument: {
+    method: 'GET',
+    path: '/admin/suppliers/:id/documents/:kind',
+    summary: "The photo of a supplier's paper",
+    access: 'admin',
+    params: field.idParam.extend({ kind: z.enum(documentKinds) }),
+    query: documentQuery,
+  },
+  listSupplierHistory: {
+    ...decision,
+    method: 'GET',
+    path: '/admin/suppliers/:id/history',
+    summary: 'Each approval step, newest first',
+    query: field.pageQuery,
+    reply: field.pageOf(supplierEventSchema),
+  },
+  approveSupplier: {
+    ...decision,
+    path: '/admin/suppliers/:id/approve',
+    summary: 'Approve a pending supplier, or lift a suspension',
+    body: approval,
+  },
+  rejectSupplier: {
+    ...decision,
+    path: '/admin/suppliers/:id/reject',
+    summary: 'Reject a pending supplier',
+    body: withReason,
+  },
+  suspendSupplier: {
+    ...decision,
+    path: '/admin/suppliers/:id/suspend',
+    summary: 'Hide a supplier and reject its placed orders',
+    body: withReason,
+  },
+  approveChanges: {
+    ...decision,
+    path: '/admin/suppliers/:id/changes/approve',
+    summary: 'Make the requested changes live',
+    body: approval,
+  },
+  rejectChanges: {
+    ...decision,
+    path: '/admin/suppliers/:id/changes/reject',
+    summary: 'Refuse the requested changes',
+    body: withReason,
+  },
+});

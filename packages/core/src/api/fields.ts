@@ -1,0 +1,120 @@
+import { z } from 'zod';
+import { parseTimeOfDay, type Weekday, weekdays } from '../hours';
+import { limits } from '../limits';
+import { parsePhone } from '../phone';
+import { compactDigits, fitsCharacters } from '../text';
+
+export const id = z.guid('must be an id').toLowerCase();
+export const idParam = z.object({ id });
+export const done = z.object({});
+
+/** A moment in a reply: a `Date` on the server, ISO 8601 on the wire. */
+export const instant = z.preprocess(
+  (value: Date | string) => (value instanceof Date ? value.toISOString() : value),
+  z.iso.datetime(),
+);
+
+const inOurCentury = (value: string): boolean => value.startsWith('20');
+/** A moment in a request, with any offset. */
+export const instantInput = z.iso
+  .datetime({ offset: true })
+  .refine(inOurCentury, 'must be in this century');
+export const calendarDay = z.iso
+  .date('must be a date such as 2027-03-31')
+  .refine(inOurCentury, 'must be in this century');
+
+// PostgreSQL cannot store NUL or half of a surrogate pair; the rest have no place in typed text.
+const UNSTORABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
+
+/** Trimmed text of at most `most` characters, which may be empty. */
+export function textUpTo(most: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((value) => !UNSTORABLE.test(value), 'must not hold control characters')
+    .refine((value) => fitsCharacters(value, most), {
+      error: `must be at most ${most} characters`,
+      params: { limit: most },
+    });
+}
+
+export function text(most: number): z.ZodString {
+  return textUpTo(most).min(1, 'must not be empty');
+}
+
+/** Text that may be left out; blank text becomes null. */
+export function optionalText(most: number): z.ZodOptional<z.ZodType<string | null, string | null>> {
+  return textUpTo(most)
+    .nullable()
+    .transform((value) => value || null)
+    .optional();
+}
+
+export function digits(count: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(compactDigits)
+    .regex(new RegExp(`^\\d{${count}}$`), `must be ${count} digits`);
+}
+
+export function wholeNumber(least: number, most: number): z.ZodNumber {
+  const error = `must be a whole number from ${least} to ${most}`;
+  return z.int(error).min(least, error).max(most, error);
+}
+
+export const name = text(limits.name);
+export const reason = text(limits.line);
+export const paise = wholeNumber(0, 2 ** 31 - 1);
+export const lat = z.number().min(-90).max(90);
+export const lon = z.number().min(-180).max(180);
+export const point = z.object({ lat, lon });
+export const floor = wholeNumber(0, limits.floor);
+
+export const phone = z
+  .string()
+  .overwrite((value) => parsePhone(value) ?? '')
+  .min(1, 'must be a 10-digit Indian mobile number');
+
+export const upiId = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^[a-z0-9._-]{2,64}@[a-z][a-z0-9]{1,31}$/, 'must be a UPI id such as shop@bank');
+
+const timeOfDay = z
+  .string()
+  .overwrite((value) => parseTimeOfDay(value) ?? '')
+  .min(1, 'must be a time such as 06:00');
+const spans = z
+  .array(z.object({ open: timeOfDay, close: timeOfDay }))
+  .max(6)
+  .default([]);
+export const hours = z.strictObject(
+  Object.fromEntries(weekdays.map((day) => [day, spans])) as Record<Weekday, typeof spans>,
+);
+
+/** A number in a query string. */
+export function queryNumber(schema: z.ZodNumber): z.ZodType<number, number | string> {
+  return z.preprocess(
+    (value: number | string) => (typeof value === 'string' && value.trim() ? Number(value) : value),
+    schema,
+  );
+}
+
+export const queryFlag = z.union([z.boolean(), z.stringbool()], 'must be true or false');
+
+export const pageQuery = z.object({
+  cursor: z.string().max(400).optional(),
+  limit: queryNumber(wholeNumber(1, limits.pageSize)).default(20),
+});
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}

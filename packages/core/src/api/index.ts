@@ -1,0 +1,36 @@
+import { accountEndpoints } from './accounts';
+import { authEndpoints } from './auth';
+import { browsingEndpoints } from './browsing';
+import { catalogueEndpoints } from './catalogue';
+import { chatEndpoints } from './chat';
+import { couponEndpoints } from './coupons';
+import { deliveryEndpoints } from './delivery';
+import { notificationEndpoints } from './notifications';
+import { orderEndpoints } from './orders';
+import { paymentEndpoints } from './payments';
+import { placeEndpoints } from './places';
+import { ratingEndpoints } from './ratings';
+import { serviceEndpoints } from './service';
+import { shopEndpoints } from './shop';
+import { teamEndpoints } from './team';
+import { trackingEndpoints } from './tracking';
+
+/** Every endpoint that the phone app can call. */
+export const api = {
+  ...accountEndpoints,
+  ...authEndpoints,
+  ...browsingEndpoints,
+  ...catalogueEndpoints,
+  ...chatEndpoints,
+  ...couponEndpoints,
+  ...deliveryEndpoints,
+  ...notificationEndpoints,
+  ...orderEndpoints,
+  ...paymentEndpoints,
+  ...placeEndpoints,
+  ...ratingEndpoints,
+  ...serviceEndpoints,
+  ...shopEndpoints,
+  ...teamEndpoints,
+  ...trackingEndpoints,
+};

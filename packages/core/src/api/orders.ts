@@ -1,0 +1,272 @@
+import { z } from 'zod';
+import { limits } from '../limits';
+import { closeCauses, orderStatuses, parties } from '../order-states';
+import { mergeLines, productKinds } from '../pricing';
+import { addressSnapshotSchema } from './accounts';
+import { defineEndpoints } from './endpoint';
+import * as field from './fields';
+import { ratingSchema } from './ratings';
+
+export const paymentMethods = ['cash', 'upi'] as const;
+export const paymentStatuses = ['pending', 'paid', 'failed'] as const;
+/** `review` waits for an admin, who makes it `due` or `declined`. */
+export const refundStatuses = ['review', 'declined', 'due', 'sent', 'received'] as const;
+
+export const couponCode = field.textUpTo(40).toUpperCase();
+
+const quantity = field.wholeNumber(1, limits.quantity);
+const requestedLine = z.object({ productId: field.id, qty: quantity });
+
+const basketInput = z.object({
+  supplierId: field.id,
+  addressId: field.id,
+  items: z
+    .array(requestedLine)
+    .transform(mergeLines)
+    .pipe(
+      z
+        .array(requestedLine)
+        .min(1, 'must hold a product')
+        .max(limits.orderLines, `must be at most ${limits.orderLines} products`),
+    ),
+  couponCode: couponCode.nullish(),
+});
+
+export const orderItemSchema = z.object({
+  productId: field.id,
+  brand: z.string(),
+  kind: z.enum(productKinds),
+  sizeMl: z.int(),
+  qty: z.int(),
+  unitPricePaise: z.int(),
+});
+export type OrderItem = z.output<typeof orderItemSchema>;
+
+/** The price with all that went into it, so that its arithmetic can be shown. */
+export const billSchema = z.object({
+  items: z.array(orderItemSchema),
+  basePaise: z.int(),
+  floorChargePaise: z.int(),
+  platformFeePaise: z.int(),
+  discountPaise: z.int(),
+  totalPaise: z.int(),
+  chargedFloors: z.int(),
+  floorRatePaise: z.int(),
+  couponCode: z.string().nullable(),
+});
+export type Bill = z.output<typeof billSchema>;
+
+export const quoteSchema = billSchema.extend({
+  acceptsUpi: z.boolean(),
+  emptiesTerms: z.string().nullable(),
+});
+export type Quote = z.output<typeof quoteSchema>;
+
+export const refundSchema = z.object({
+  status: z.enum(refundStatuses),
+  amountPaise: z.int(),
+  upiId: z.string().nullable(),
+  utr: z.string().nullable(),
+});
+
+export const orderSchema = billSchema.extend({
+  id: field.id,
+  /** Short enough to say aloud. */
+  number: z.int(),
+  status: z.enum(orderStatuses),
+  /** Null once the customer is erased. */
+  customerId: field.id.nullable(),
+  customerName: z.string().nullable(),
+  supplierId: field.id,
+  supplierName: z.string(),
+  driverId: field.id.nullable(),
+  driverName: z.string().nullable(),
+  /** Null for a role that may no longer see it. */
+  addressSnapshot: addressSnapshotSchema.nullable(),
+
+  paymentMethod: z.enum(paymentMethods),
+  paymentStatus: z.enum(paymentStatuses),
+  payeeUpiId: z.string().nullable(),
+  upiRef: z.string().nullable(),
+  paymentClaimedAt: field.instant.nullable(),
+  refund: refundSchema.nullable(),
+
+  /** Only for the order's customer, and only while it is open. */
+  deliveryCode: z.string().optional(),
+  /** Starts at 1 and rises with each new code. */
+  codeVersion: z.int(),
+  /** Wrong entries of the current code. */
+  codeAttempts: z.int(),
+  codeLocked: z.boolean(),
+  codeReissuesLeft: z.int(),
+  /** The supplier has yet to see the lock. */
+  lockAlert: z.boolean(),
+
+  placedAt: field.instant,
+  /** While placed: when it expires or, if unpaid by UPI, is cancelled. */
+  deadlineAt: field.instant.nullable(),
+  acceptedAt: field.instant.nullable(),
+  startedAt: field.instant.nullable(),
+  deliveredAt: field.instant.nullable(),
+  closedAt: field.instant.nullable(),
+  stalled: z.boolean(),
+  closeCause: z.enum(closeCauses).nullable(),
+  cancelReason: z.string().nullable(),
+  goodsReturned: z.boolean().nullable(),
+  invoiceNumber: z.string().nullable(),
+  /** Only for the order's customer. */
+  rating: ratingSchema
+    .pick({ stars: true, text: true, moderation: true, editableUntil: true })
+    .nullable(),
+});
+export type Order = z.output<typeof orderSchema>;
+
+export const invoiceSchema = orderSchema
+  .pick({
+    status: true,
+    invoiceNumber: true,
+    supplierName: true,
+    addressSnapshot: true,
+    paymentMethod: true,
+    paymentStatus: true,
+    upiRef: true,
+    refund: true,
+    placedAt: true,
+    deliveredAt: true,
+  })
+  .extend(billSchema.shape)
+  .extend({
+    orderId: field.id,
+    orderNumber: z.int(),
+    /** "Deleted customer" once erased. */
+    customerName: z.string(),
+    customerErased: z.boolean(),
+    supplierAddress: z.string().nullable(),
+    fssaiNumber: z.string().nullable(),
+    operatorName: z.string(),
+  });
+export type Invoice = z.output<typeof invoiceSchema>;
+
+export const orderEventKinds = [
+  ...orderStatuses,
+  'driver_assigned',
+  'driver_removed',
+  'payment_claimed',
+  'payment_confirmed',
+  'payment_claim_dismissed',
+  'cash_collected',
+  'code_locked',
+  'code_reissued',
+  'stalled',
+  'refund_review',
+  'refund_declined',
+  'refund_due',
+  'refund_sent',
+  'refund_received',
+] as const;
+export type OrderEventKind = (typeof orderEventKinds)[number];
+
+export const reorderSchema = z.object({
+  supplierId: field.id,
+  supplierName: z.string(),
+  /** The saved address that the order went to, if it still exists. */
+  addressId: field.id.nullable(),
+  /** At today's prices. `qty` is below `previousQty` where stock is short. */
+  items: z.array(orderItemSchema.extend({ previousQty: z.int(), inStock: z.int() })),
+  skipped: z.array(orderItemSchema.extend({ reason: z.enum(['inactive', 'out_of_stock']) })),
+});
+export type Reorder = z.output<typeof reorderSchema>;
+
+/** Who may act is decided for each order, so that a stranger's order is always a 404. */
+export const orderAction = {
+  method: 'POST',
+  access: 'signed_in',
+  params: field.idParam,
+  reply: orderSchema,
+} as const;
+export const orderRead = { ...orderAction, method: 'GET' } as const;
+
+export const orderEndpoints = defineEndpoints({
+  quoteOrder: {
+    method: 'POST',
+    path: '/orders/quote',
+    summary: 'Price a basket exactly as placing it would',
+    access: 'customer',
+    body: basketInput,
+    reply: quoteSchema,
+  },
+  placeOrder: {
+    method: 'POST',
+    path: '/orders',
+    summary: 'Place an order. The same key and body return the same order',
+    access: 'customer',
+    retryKey: true,
+    body: basketInput.extend({
+      paymentMethod: z.enum(paymentMethods),
+      expectedTotalPaise: field.paise,
+    }),
+    reply: orderSchema,
+  },
+  listOrders: {
+    method: 'GET',
+    path: '/orders',
+    summary: "My orders as a customer, my supplier's, or those assigned to me; newest first",
+    access: 'signed_in',
+    query: field.pageQuery.extend({
+      /** `money`: closed orders with a claim to confirm or a refund to finish. */
+      view: z.enum(['open', 'closed', 'money']).optional(),
+    }),
+    reply: field.pageOf(orderSchema),
+  },
+  getOrder: { ...orderRead, path: '/orders/:id', summary: 'An order, as my role may see it' },
+  getInvoice: {
+    ...orderRead,
+    path: '/orders/:id/invoice',
+    summary: "An order's invoice; its number is given at delivery",
+    reply: invoiceSchema,
+  },
+  getOrderTimeline: {
+    ...orderRead,
+    path: '/orders/:id/timeline',
+    summary: 'All that happened to an order, oldest first',
+    reply: field.pageOf(
+      z.object({ kind: z.enum(orderEventKinds), party: z.enum(parties), at: field.instant }),
+    ),
+  },
+  acceptOrder: {
+    ...orderAction,
+    path: '/orders/:id/accept',
+    summary: 'Supplier: accept, taking the stock',
+  },
+  rejectOrder: {
+    ...orderAction,
+    path: '/orders/:id/reject',
+    summary: 'Supplier: reject',
+    body: z.object({ reason: field.reason }),
+  },
+  cancelOrder: {
+    ...orderAction,
+    path: '/orders/:id/cancel',
+    summary: 'Customer: cancel before acceptance',
+  },
+  assignDriver: {
+    ...orderAction,
+    path: '/orders/:id/assign',
+    summary: 'Supplier: assign or change the driver',
+    body: z.object({ driverId: field.id }),
+  },
+  startDelivery: { ...orderAction, path: '/orders/:id/start', summary: 'Driver: set out' },
+  failOrder: {
+    ...orderAction,
+    path: '/orders/:id/fail',
+    summary: 'Supplier or admin: give up; once started, say whether the goods came back',
+    body: z.object({ reason: field.reason, goodsReturned: z.boolean().optional() }),
+  },
+  reorder: {
+    ...orderAction,
+    path: '/orders/:id/reorder',
+    summary: 'Customer: what of this order can be had again, at current prices',
+    body: z.object({ addressId: field.id.optional() }),
+    reply: reorderSchema,
+  },
+});

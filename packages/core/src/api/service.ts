@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { roles } from './accounts';
+import { defineEndpoints } from './endpoint';
+
+export const serviceInfoSchema = z.object({
+  platformFeePaise: z.int(),
+  operatorName: z.string(),
+  grievanceContact: z.string(),
+  /** The operator's own tile server for web maps, as a `{z}/{x}/{y}` template. */
+  mapTileUrl: z.string().nullable(),
+  /** Present in the demo alone. */
+  demo: z
+    .object({
+      smsCode: z.string(),
+      accounts: z.array(z.object({ role: z.enum(roles), name: z.string(), phone: z.string() })),
+    })
+    .nullable(),
+});
+export type ServiceInfo = z.output<typeof serviceInfoSchema>;
+
+export const serviceEndpoints = defineEndpoints({
+  getHealth: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Readiness: 200 when the database answers',
+    access: 'public',
+    reply: z.object({ status: z.literal('ready'), deletionsNearDeadline: z.int() }),
+  },
+  getLiveness: {
+    method: 'GET',
+    path: '/health/live',
+    summary: 'Liveness: 200 while the process runs',
+    access: 'public',
+    reply: z.object({ status: z.literal('alive') }),
+  },
+  getServiceInfo: {
+    method: 'GET',
+    path: '/service',
+    summary: 'Who runs this marketplace, and its fee',
+    access: 'public',
+    reply: serviceInfoSchema,
+  },
+});

@@ -1,0 +1,30 @@
+export interface Point {
+  lat: number;
+  lon: number;
+}
+
+export const EARTH_RADIUS_KM = 6371.0088;
+/** A loaded three-wheeler in city traffic, measured along the straight line. */
+const DELIVERY_SPEED_KMH = 15;
+const LOADING_MINUTES = 10;
+const RADIANS = Math.PI / 180;
+
+/** Great-circle distance. */
+export function distanceKm(from: Point, to: Point): number {
+  const haversine =
+    Math.sin(((to.lat - from.lat) * RADIANS) / 2) ** 2 +
+    Math.cos(from.lat * RADIANS) *
+      Math.cos(to.lat * RADIANS) *
+      Math.sin(((to.lon - from.lon) * RADIANS) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Time on the road, for a driver who has set out. */
+export function driveMinutes(km: number): number {
+  return Math.max(1, Math.ceil((km / DELIVERY_SPEED_KMH) * 60));
+}
+
+/** Time to the door, for an order still at the supplier's. */
+export function deliveryMinutes(km: number): number {
+  return LOADING_MINUTES + driveMinutes(km);
+}

@@ -1,0 +1,87 @@
+import type { Breakdown } from './pricing';
+
+/** Every refusal's code, with its HTTP status. */
+export const refusalStatuses = {
+  invalid_input: 400,
+  unauthenticated: 401,
+  account_erased: 401,
+  forbidden: 403,
+  not_found: 404,
+  too_large: 413,
+  unsupported_type: 415,
+  rate_limited: 429,
+  limit_reached: 409,
+  invalid_state: 409,
+  already_exists: 409,
+
+  sms_code_wrong: 422,
+  sms_code_expired: 422,
+
+  supplier_unavailable: 409,
+  supplier_closed: 409,
+  out_of_range: 422,
+  out_of_stock: 409,
+  price_changed: 409,
+  retry_key_reused: 409,
+  stock_changed: 409,
+  profile_incomplete: 422,
+
+  coupon_unknown: 422,
+  coupon_not_started: 422,
+  coupon_expired: 422,
+  coupon_below_minimum: 422,
+  coupon_limit_reached: 422,
+
+  upi_unavailable: 422,
+  utr_used: 409,
+
+  code_wrong: 422,
+  code_locked: 409,
+  code_replaced: 409,
+
+  deletion_pending: 409,
+  last_admin: 409,
+
+  sms_unavailable: 503,
+  unavailable: 503,
+  internal: 500,
+} as const;
+export type RefusalCode = keyof typeof refusalStatuses;
+
+/** Narrows `invalid_state` and `limit_reached`, so that the app can say exactly what is wrong. */
+export type RefusalCause =
+  | 'payment_pending'
+  | 'no_driver'
+  | 'no_new_codes'
+  | 'not_locked'
+  | 'chat_closed'
+  | 'rating_closed'
+  | 'already_replied'
+  | 'open_orders'
+  | 'open_refunds'
+  | 'sole_owner'
+  | 'invitation_expired'
+  | 'addresses'
+  | 'products'
+  | 'sockets';
+
+export interface RefusalDetails {
+  cause?: RefusalCause;
+  /** The path of the input at fault, such as `items.0.qty`. */
+  field?: string;
+  /** With `profile_incomplete`. */
+  missing?: string[];
+  limit?: number;
+  retryAfterSeconds?: number;
+  attemptsLeft?: number;
+  breakdown?: Breakdown;
+  minOrderPaise?: number;
+  productId?: string;
+  inStock?: number;
+  nextOpenAt?: string | null;
+}
+
+export interface RefusalBody extends RefusalDetails {
+  code: RefusalCode;
+  message: string;
+}

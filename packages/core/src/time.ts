@@ -1,0 +1,33 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const INDIA_TIME_ZONE = 'Asia/Kolkata';
+/** India has one zone and no daylight saving, so a fixed offset is exact. */
+export const INDIA_OFFSET = 5.5 * HOUR;
+
+/** How long each thing in the product lasts, in milliseconds. */
+export const durations = {
+  smsCode: 5 * MINUTE,
+  smsResend: 30 * SECOND,
+  accessToken: 15 * MINUTE,
+  idleSignIn: 90 * DAY,
+  invitation: 7 * DAY,
+  acceptOrder: 15 * MINUTE,
+  payByUpi: 10 * MINUTE,
+  stalledOrder: 3 * HOUR,
+  afterClosing: 24 * HOUR,
+  editRating: 7 * DAY,
+  ping: 10 * SECOND,
+  heartbeat: 25 * SECOND,
+} as const;
+
+export function after(start: Date, milliseconds: number): Date {
+  return new Date(start.getTime() + milliseconds);
+}
+
+/** The calendar day in India, as `YYYY-MM-DD`. */
+export function indianDay(at: Date): string {
+  return after(at, INDIA_OFFSET).toISOString().slice(0, 10);
+}
