@@ -27,5 +27,6 @@ export * from './order-states';
 export * from './phone';
 export * from './pricing';
 export * from './refusals';
+export * from './sound-key';
 export * from './text';
 export * from './time';
