@@ -1,0 +1,3 @@
+import { buildWebApps } from './web-apps';
+
+await buildWebApps();
