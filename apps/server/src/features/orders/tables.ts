@@ -1,0 +1,156 @@
+import {
+  type AddressSnapshot,
+  closeCauses,
+  openStatuses,
+  orderEventKinds,
+  type OrderItem,
+  orderStatuses,
+  parties,
+  paymentMethods,
+  paymentStatuses,
+} from '@water/core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { isOneOf, moment, primaryId, sequence } from '../../platform/database/columns';
+import { users } from '../accounts/tables';
+import { suppliers } from '../suppliers/tables';
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: primaryId(),
+    number: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity({ startWith: 1001 }),
+    status: text({ enum: orderStatuses }).notNull(),
+    /** Null once the customer is erased. */
+    customerId: uuid().references(() => users.id),
+    supplierId: uuid()
+      .notNull()
+      .references(() => suppliers.id),
+    driverId: uuid().references(() => users.id),
+
+    // Copies made at placement, so that later edits change no invoice.
+    addressId: uuid(),
+    addressSnapshot: jsonb().$type<AddressSnapshot>(),
+    items: jsonb().$type<OrderItem[]>().notNull(),
+    supplierName: text().notNull(),
+    fssaiNumber: text(),
+    payeeUpiId: text(),
+    chargedFloors: integer().notNull(),
+    floorRatePaise: integer().notNull(),
+
+    basePaise: integer().notNull(),
+    floorChargePaise: integer().notNull(),
+    platformFeePaise: integer().notNull(),
+    discountPaise: integer().notNull(),
+    totalPaise: integer().notNull(),
+    couponCode: text(),
+
+    paymentMethod: text({ enum: paymentMethods }).notNull(),
+    paymentStatus: text({ enum: paymentStatuses }).notNull().default('pending'),
+    upiRef: text(),
+    paymentClaimedAt: moment(),
+    /** An admin's ruling on a claim that the supplier never confirmed. */
+    claimRuling: text({ enum: ['upheld', 'dismissed'] }),
+
+    /** The code is derived from this and the secret named by `codeKeyId`. Null once closed. */
+    codeNonce: text(),
+    codeKeyId: text(),
+    deliveryCodeHash: text(),
+    codeVersion: integer().notNull().default(1),
+    codeAttempts: integer().notNull().default(0),
+    codeLocked: boolean().notNull().default(false),
+    lockAlert: boolean().notNull().default(false),
+
+    placedAt: moment().notNull(),
+    /** When the sweep next has work here: the payment or acceptance deadline, or the 3-hour flag. */
+    dueAt: moment(),
+    acceptedAt: moment(),
+    startedAt: moment(),
+    closedAt: moment(),
+    stalled: boolean().notNull().default(false),
+    closeCause: text({ enum: closeCauses }),
+    cancelReason: text(),
+    goodsReturned: boolean(),
+    invoiceNumber: text(),
+  },
+  (table) => [
+    uniqueIndex().on(table.number),
+    index().on(table.customerId, table.number),
+    index().on(table.supplierId, table.number),
+    index()
+      .on(table.driverId, table.number)
+      .where(sql`${table.driverId} is not null`),
+    index('orders_open_index')
+      .on(table.supplierId, table.number)
+      .where(isOneOf(table.status, openStatuses)),
+    index()
+      .on(table.supplierId, table.closedAt)
+      .where(sql`${table.closedAt} is not null`),
+    index()
+      .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
+    uniqueIndex()
+      .on(table.supplierId, table.invoiceNumber)
+      .where(sql`${table.invoiceNumber} is not null`),
+    check(
+      'orders_total_is_its_parts',
+      sql`${table.totalPaise} = ${table.basePaise} + ${table.floorChargePaise} + ${table.platformFeePaise} - ${table.discountPaise}`,
+    ),
+  ],
+);
+
+export const orderEvents = pgTable(
+  'order_events',
+  {
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+    sequence: sequence(),
+    kind: text({ enum: orderEventKinds }).notNull(),
+    party: text({ enum: parties }).notNull(),
+    at: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orderId, table.sequence] })],
+);
+
+export const retryKeys = pgTable(
+  'retry_keys',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    key: text().notNull(),
+    requestHash: text().notNull(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+    createdAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.createdAt)],
+);
+
+/** The last invoice number given, for each supplier and financial year. */
+export const invoiceCounters = pgTable(
+  'invoice_counters',
+  {
+    supplierId: uuid()
+      .notNull()
+      .references(() => suppliers.id),
+    /** The calendar year in which the financial year starts. */
+    year: integer().notNull(),
+    issued: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.supplierId, table.year] })],
+);

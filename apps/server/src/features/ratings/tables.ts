@@ -1,0 +1,69 @@
+import { moderationStates } from '@water/core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { moment, primaryId, sequence } from '../../platform/database/columns';
+import { users } from '../accounts/tables';
+import { orders } from '../orders/tables';
+import { suppliers } from '../suppliers/tables';
+
+export const ratings = pgTable(
+  'ratings',
+  {
+    id: primaryId(),
+    sequence: sequence(),
+    orderId: uuid()
+      .notNull()
+      .unique()
+      .references(() => orders.id),
+    customerId: uuid().references(() => users.id),
+    supplierId: uuid()
+      .notNull()
+      .references(() => suppliers.id),
+    stars: integer().notNull(),
+    text: text(),
+    edited: boolean().notNull().default(false),
+    reply: text(),
+    repliedBy: uuid().references(() => users.id),
+    repliedAt: moment(),
+    moderation: text({ enum: moderationStates }).notNull().default('visible'),
+    moderationReason: text(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    index().on(table.supplierId, table.sequence),
+    index().on(table.sequence),
+    index().on(table.customerId),
+    index()
+      .on(table.repliedBy)
+      .where(sql`${table.repliedBy} is not null`),
+    check('ratings_one_to_five_stars', sql`${table.stars} between 1 and 5`),
+  ],
+);
+
+/** Deleted once an admin has answered. */
+export const reviewReports = pgTable(
+  'review_reports',
+  {
+    ratingId: uuid()
+      .notNull()
+      .references(() => ratings.id),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id),
+    reason: text().notNull(),
+    at: moment().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.ratingId, table.reporterId] }),
+    index().on(table.reporterId),
+  ],
+);

@@ -1,0 +1,37 @@
+import { after, durations, type Role } from '@water/core';
+import { eq } from 'drizzle-orm';
+import { only } from '../../platform/database/rows';
+import { Refusal } from '../../platform/refusal';
+import type { Tx } from '../../platform/services';
+import { announceAccountChange } from '../../platform/sockets/broadcast';
+import { users } from '../accounts/tables';
+import { invitations } from './tables';
+
+export interface Offer {
+  phone: string;
+  role: Role;
+  /** Null invites an admin. */
+  supplierId: string | null;
+  isOwner?: boolean;
+}
+
+/** Invites a number, replacing any earlier invitation from the same supplier. Returns the id. */
+export async function invite(
+  tx: Tx,
+  { phone, role, supplierId, isOwner = false }: Offer,
+): Promise<string> {
+  const [invitee] = await tx.db.select().from(users).where(eq(users.phone, phone));
+  const isColleague = invitee && invitee.role !== 'customer' && invitee.supplierId === supplierId;
+  // A supplier that has lost its owner may promote one of its own people.
+  if (isColleague && !isOwner) {
+    throw new Refusal('already_exists', 'That number is already on the team', { field: 'phone' });
+  }
+  const terms = { role, isOwner, expiresAt: after(tx.now, durations.invitation) };
+  const rows = await tx.db
+    .insert(invitations)
+    .values({ phone, supplierId, ...terms })
+    .onConflictDoUpdate({ target: [invitations.phone, invitations.supplierId], set: terms })
+    .returning({ id: invitations.id });
+  if (invitee) announceAccountChange(tx, `user:${invitee.id}`);
+  return only(rows).id;
+}

@@ -1,0 +1,36 @@
+import { documentKinds, documentStages, supplierEventKinds } from '@water/core';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bytes, moment, primaryId, sequence } from '../../platform/database/columns';
+import { users } from '../accounts/tables';
+import { suppliers } from '../suppliers/tables';
+
+export const supplierDocuments = pgTable(
+  'supplier_documents',
+  {
+    supplierId: uuid()
+      .notNull()
+      .references(() => suppliers.id),
+    kind: text({ enum: documentKinds }).notNull(),
+    stage: text({ enum: documentStages }).notNull(),
+    contentType: text().notNull(),
+    content: bytes().notNull(),
+    uploadedAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.supplierId, table.kind, table.stage] })],
+);
+
+export const supplierEvents = pgTable(
+  'supplier_events',
+  {
+    id: primaryId(),
+    sequence: sequence(),
+    supplierId: uuid()
+      .notNull()
+      .references(() => suppliers.id),
+    kind: text({ enum: supplierEventKinds }).notNull(),
+    actorId: uuid().references(() => users.id),
+    reason: text(),
+    at: moment().notNull(),
+  },
+  (table) => [index().on(table.supplierId, table.sequence), index().on(table.actorId)],
+);

@@ -1,0 +1,74 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Client, type ClientConfig, Pool, type PoolClient } from 'pg';
+import type { Logger } from '../log';
+import { paths } from '../paths';
+import { type Database, type Db, drizzleOptions, notifyStatements, type Outcome } from './database';
+import { isDeadlock } from './errors';
+import { PostgresListener } from './postgres-listener';
+
+const MIGRATION_LOCK = 7_200_001;
+const DEADLOCK_RETRIES = 2;
+
+export function openPostgres(url: string, log: Logger, poolSize = 10): Database {
+  const connection: ClientConfig = {
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  };
+  const pool = new Pool({ ...connection, max: poolSize, idleTimeoutMillis: 0 });
+  const reportLoss = (err: Error): void => log.warn({ err }, 'a database connection was lost');
+  // The pool listens to idle connections only; unheard, an error on a busy one would end the process.
+  pool.on('connect', (client) => client.on('error', reportLoss));
+  pool.on('error', () => undefined);
+
+  // One Drizzle for each connection, so that statements prepared on it are built once.
+  const drizzles = new WeakMap<PoolClient, Db>();
+  let listener: PostgresListener | undefined;
+
+  async function transaction<Result>(
+    work: (db: Db) => Promise<Outcome<Result>>,
+    retries = DEADLOCK_RETRIES,
+  ): Promise<Result> {
+    const client = await pool.connect();
+    let db = drizzles.get(client);
+    if (!db) drizzles.set(client, (db = drizzle(client, drizzleOptions)));
+    try {
+      await client.query('begin');
+      const { result, payloads } = await work(db);
+      await client.query(`${notifyStatements(payloads)}commit`);
+      client.release();
+      return result;
+    } catch (error) {
+      const broken = await client.query('rollback').then(
+        () => false,
+        () => true,
+      );
+      client.release(broken);
+      if (retries > 0 && isDeadlock(error)) return transaction(work, retries - 1);
+      throw error;
+    }
+  }
+
+  return {
+    db: drizzle(pool, drizzleOptions),
+    transaction,
+    async migrate() {
+      const client = new Client(connection);
+      await client.connect();
+      try {
+        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+        await migrate(drizzle(client), { migrationsFolder: paths.migrations });
+      } finally {
+        await client.end();
+      }
+    },
+    listen(receiver) {
+      listener = new PostgresListener(connection, receiver, log);
+      return listener.connect();
+    },
+    async close() {
+      await Promise.all([listener?.close(), pool.end()]);
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { limits, MINUTE, SECOND } from '@water/core';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Config } from '../config';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { answerError } from './errors';
+
+function acceptBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Many clients label a POST as JSON even when an action such as accept has nothing to send.
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text: string, done) =>
+      text ? parseJson(request, text, done) : done(null, undefined),
+  );
+  app.addContentTypeParser(/^image\//, { parseAs: 'buffer' }, (_, photo, done) =>
+    done(null, photo),
+  );
+}
+
+async function addSecurityHeaders(
+  app: FastifyInstance,
+  { mapTileUrl, mode }: Config,
+): Promise<void> {
+  const tileOrigins = mapTileUrl ? [new URL(mapTileUrl).origin] : [];
+  await app.register(helmet, {
+    strictTransportSecurity: mode === 'real',
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        baseUri: ["'none'"],
+        objectSrc: ["'none'"],
+        frameAncestors: ["'none'"],
+        formAction: ["'self'"],
+        // Both web builds write their styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:', ...tileOrigins],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+      },
+    },
+  });
+}
+
+async function limitRequests(app: FastifyInstance, max: number): Promise<void> {
+  await app.register(rateLimit, {
+    max,
+    timeWindow: MINUTE,
+    cache: 50_000,
+    // Many phones share one address, so an address counts only where nobody is signed in.
+    keyGenerator: (request) => request.user?.id ?? request.ip,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+    errorResponseBuilder: (_, { ttl }) =>
+      new Refusal('rate_limited', `At most ${max} requests a minute`, {
+        limit: max,
+        retryAfterSeconds: Math.ceil(ttl / SECOND),
+      }),
+  });
+}
+
+/** Fastify with what every route shares: limits, headers, logging and the shape of errors. */
+export async function createHttpApp({ config, log }: Services): Promise<FastifyInstance> {
+  const app = Fastify({
+    ...(config.tls && ({ https: config.tls } as object)),
+    loggerInstance: log as FastifyBaseLogger,
+    // Fastify's own lines hold the address and query string.
+    disableRequestLogging: true,
+    childLoggerFactory: (logger) => logger,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: limits.jsonBodyBytes,
+    requestTimeout: 2 * MINUTE,
+    frameworkErrors: answerError,
+  });
+  app.decorateRequest('user', undefined);
+  acceptBodies(app);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'No such route');
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions, user } = request;
+    log.info(
+      {
+        method,
+        route: routeOptions.url,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+        userId: user?.id,
+      },
+      'request',
+    );
+    done();
+  });
+  await addSecurityHeaders(app, config);
+  if (config.rateLimits.requestsPerMinute)
+    await limitRequests(app, config.rateLimits.requestsPerMinute);
+  return app;
+}

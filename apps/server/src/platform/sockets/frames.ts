@@ -1,0 +1,63 @@
+import { type ClientEvent, clientEvents } from '@water/core';
+import { z } from 'zod';
+import { toRefusal } from '../http/errors';
+import type { Authenticator, Principal } from '../principal';
+import { invalidInput } from '../refusal';
+import type { Services } from '../services';
+import { parseInput } from '../validation';
+import type { Frame } from './hub';
+
+export interface FrameHandler {
+  event: ClientEvent;
+  handle(data: never, user: Principal, services: Services): Promise<void>;
+}
+
+/** Handles one kind of frame. A thrown `Refusal` goes back to the sender as an `error` frame. */
+export function onFrame<E extends ClientEvent>(
+  event: E,
+  handle: (
+    data: z.output<(typeof clientEvents)[E]>,
+    user: Principal,
+    services: Services,
+  ) => Promise<void>,
+): FrameHandler {
+  return { event, handle };
+}
+
+const envelope = z.object({
+  event: z.enum(Object.keys(clientEvents) as ClientEvent[]),
+  data: z.unknown().optional(),
+  ref: z.string().max(80).optional(),
+});
+
+function readJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw invalidInput('frame', 'must be JSON');
+  }
+}
+
+export type FrameAnswerer = (text: string, sessionId: string) => Promise<Frame | undefined>;
+
+export function frameAnswerer(
+  handlers: readonly FrameHandler[],
+  services: Services,
+  authenticator: Authenticator,
+): FrameAnswerer {
+  return async (text, sessionId): Promise<Frame | undefined> => {
+    let ref: string | undefined;
+    try {
+      const frame = parseInput(envelope, readJson(text), 'frame');
+      ref = frame.ref;
+      if (frame.event === 'heartbeat') return { event: 'heartbeat', data: {} };
+      const data = parseInput(clientEvents[frame.event], frame.data, 'data');
+      const handler = handlers.find(({ event }) => event === frame.event);
+      if (!handler) throw invalidInput('event', 'is not one that this server takes');
+      await handler.handle(data as never, await authenticator.bySession(sessionId), services);
+      return ref === undefined ? undefined : { event: 'ack', data: { ref } };
+    } catch (error) {
+      return { event: 'error', data: { ...toRefusal(error, services.log).body, ref } };
+    }
+  };
+}
