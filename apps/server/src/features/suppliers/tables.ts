@@ -2,58 +2,134 @@ import {
   everyDay,
   type Hours,
   type LabReport,
+  ratingPrior,
   supplierStatuses,
   type TrustCheck,
   type VettedChanges,
 } from '@water/core';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
   doublePrecision,
   index,
   integer,
+  json,
   jsonb,
   pgTable,
   text,
+  uuid,
 } from 'drizzle-orm/pg-core';
-import { moment, primaryId, sequence } from '../../platform/database/columns';
+import { isOneOf, moment, primaryId, sequence } from '../../platform/database/columns';
+import { box, cube, multirange, onSphere, tsvector } from './columns';
 
+/** A degree is 111.2 km, so dividing by less leaves the box a margin around the circle. */
+const LAT_SPAN = 'service_radius_km / 110';
+const LON_SPAN = `${LAT_SPAN} / greatest(cosd(lat), 0.001)`;
+
+const sumOverStars = (term: (stars: number) => string): string =>
+  [1, 2, 3, 4, 5].map(term).join(' + ');
+const STARS_GIVEN = sumOverStars((stars) => `${stars} * star_counts[${stars}]`);
+const RATINGS = sumOverStars((stars) => `star_counts[${stars}]`);
+
+/** When each licence notice is due, in days from the licence's last day. */
+export const licenceNoticeDays = [-30, -7, 1] as const;
+
+/** What a search reads of every candidate comes first, where PostgreSQL reaches it soonest. */
 export const suppliers = pgTable(
   'suppliers',
   {
     id: primaryId(),
     sequence: sequence(),
-    name: text().notNull(),
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
     serviceRadiusKm: doublePrecision().notNull(),
-    cityCode: text().notNull(),
-    status: text({ enum: supplierStatuses }).notNull().default('draft'),
-
     floorRatePaise: integer().notNull().default(0),
     freeFloors: integer().notNull().default(0),
-    hours: jsonb()
+    isOpen: boolean().notNull().default(true),
+    status: text({ enum: supplierStatuses }).notNull().default('draft'),
+    cityCode: text().notNull(),
+    /** The last day on which the licence holds, in India. */
+    fssaiExpiresOn: date(),
+
+    position: cube().generatedAlwaysAs(onSphere(sql`lat`, sql`lon`)),
+    /** A box around the delivery circle. It only narrows the candidates; `reach.ts` decides. */
+    area: box().generatedAlwaysAs(
+      sql.raw(
+        `box(point(lon - ${LON_SPAN}, lat - ${LAT_SPAN}), point(lon + ${LON_SPAN}, lat + ${LAT_SPAN}))`,
+      ),
+    ),
+    /** The average, pulled towards the prior so that a few ratings count for little. */
+    ratingScore: doublePrecision().generatedAlwaysAs(
+      sql.raw(
+        `(${ratingPrior.count * ratingPrior.stars} + ${STARS_GIVEN})::float8 / (${ratingPrior.count} + ${RATINGS})`,
+      ),
+    ),
+
+    // Written by `refreshListings` alone, from the name, the hours and the products in stock.
+    canPricePaise: integer(),
+    bottlePricePaise: integer(),
+    openMinutes: multirange().notNull().default('{}'),
+    searchTerms: tsvector().notNull().default(''),
+    openRanges: json().$type<[number, number][]>().notNull().default([]),
+    brands: json().$type<string[]>().notNull().default([]),
+
+    name: text().notNull(),
+    /** How many ratings gave 1 to 5 stars. Count and average follow from it. */
+    starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
+    /** What an admin ticked, each with the ISO time of ticking. */
+    checks: jsonb().$type<Partial<Record<TrustCheck, string>>>().notNull().default({}),
+    hours: json()
       .$type<Hours>()
       .notNull()
       .default(everyDay({ open: '06:00', close: '21:00' })),
-    isOpen: boolean().notNull().default(true),
     emptiesTerms: text(),
     addressLine: text(),
     carePhone: text(),
-
     fssaiNumber: text(),
-    /** The last day on which the licence holds, in India. */
-    fssaiExpiresOn: date(),
     labReport: jsonb().$type<LabReport>(),
     upiId: text(),
-    /** What an admin ticked, each with the ISO time of ticking. */
-    checks: jsonb().$type<Partial<Record<TrustCheck, string>>>().notNull().default({}),
+
+    /** Empty, not null, when only a photo waits. */
     requestedChanges: jsonb().$type<VettedChanges>(),
     waitingSince: moment(),
-
-    /** How many ratings gave 1 to 5 stars. Count and average follow from it. */
-    starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
+    /** Rises with every edit to what an admin checks. */
+    revision: integer().notNull().default(0),
+    licenceNoticesSent: integer().notNull().default(0),
+    licenceNoticeOn: date().generatedAlwaysAs(
+      sql.raw(`fssai_expires_on + (array[${licenceNoticeDays.join()}])[licence_notices_sent + 1]`),
+    ),
     createdAt: moment().notNull(),
   },
-  (table) => [index().on(table.sequence), index().on(table.fssaiNumber)],
+  (table) => {
+    const approved = isOneOf(table.status, ['approved']);
+    return [
+      index('suppliers_nearest_index').using('gist', table.position, table.area).where(approved),
+      index('suppliers_best_index').using('gist', table.ratingScore, table.area).where(approved),
+      index('suppliers_area_index').using('gist', table.area).where(approved),
+      index().on(table.licenceNoticeOn).where(approved),
+      index().on(table.sequence),
+      index().on(table.status, table.sequence),
+      index()
+        .on(table.waitingSince, table.sequence)
+        .where(sql`${table.waitingSince} is not null`),
+      index().on(table.fssaiNumber),
+      index('suppliers_name_index').using('gin', table.name.op('gin_trgm_ops')),
+    ];
+  },
+);
+export type SupplierRow = typeof suppliers.$inferSelect;
+
+/** Has no foreign key, so that closing an order never waits for its supplier's row. */
+export const trackRecords = pgTable(
+  'track_records',
+  {
+    supplierId: uuid().primaryKey(),
+    orders: integer().notNull().default(0),
+    delivered: integer().notNull().default(0),
+    typicalMinutes: integer(),
+    /** When to count again: an order has closed, or the oldest one leaves the window. */
+    dueAt: moment(),
+  },
+  (table) => [index().on(table.dueAt)],
 );

@@ -1,0 +1,67 @@
+import { openRanges, type ProductKind } from '@water/core';
+import { and, eq, gt, inArray, min, sql } from 'drizzle-orm';
+import type { Db } from '../../platform/database/database';
+import { products } from '../catalogue/tables';
+import { termsOf } from './search-terms';
+import { type SupplierRow, suppliers } from './tables';
+
+const BRANDS_ON_A_CARD = 4;
+
+interface Offer {
+  brand: string;
+  kind: ProductKind;
+  pricePaise: number | null;
+}
+
+/** `offers` come cheapest first. */
+function listingOf(supplier: Pick<SupplierRow, 'id' | 'name' | 'hours'>, offers: Offer[]): object {
+  const cheapest = (kind: ProductKind): number | null =>
+    offers.find((offer) => offer.kind === kind)?.pricePaise ?? null;
+  const brands = [...new Map(offers.map(({ brand }) => [brand.toLowerCase(), brand])).values()];
+  const ranges = openRanges(supplier.hours);
+  return {
+    id: supplier.id,
+    can: cheapest('can20l'),
+    bottle: cheapest('bottle'),
+    minutes: `{${ranges.map((range) => `[${range.join()})`).join()}}`,
+    terms: termsOf([supplier.name, ...brands]),
+    ranges,
+    brands: brands.slice(0, BRANDS_ON_A_CARD),
+  };
+}
+
+/**
+ * Rewrites what search keeps on these suppliers. Call it in the transaction that changes a name, hours
+ * or products, after the change: the lock makes the last writer see what the others did.
+ */
+export async function refreshListings(db: Db, supplierIds: string[]): Promise<void> {
+  const rows = await db
+    .select({ id: suppliers.id, name: suppliers.name, hours: suppliers.hours })
+    .from(suppliers)
+    .where(inArray(suppliers.id, supplierIds))
+    .orderBy(suppliers.id)
+    .for('no key update');
+  const pricePaise = min(products.unitPricePaise);
+  const offers = await db
+    .select({ of: products.supplierId, brand: products.brand, kind: products.kind, pricePaise })
+    .from(products)
+    .where(
+      and(
+        inArray(products.supplierId, supplierIds),
+        eq(products.active, true),
+        gt(products.inStock, 0),
+      ),
+    )
+    .groupBy(products.supplierId, products.brand, products.kind)
+    .orderBy(pricePaise, products.brand);
+  const offersOf = new Map(rows.map(({ id }): [string, Offer[]] => [id, []]));
+  for (const offer of offers) offersOf.get(offer.of)?.push(offer);
+  const listings = rows.map((row) => listingOf(row, offersOf.get(row.id) ?? []));
+  await db.execute(sql`
+    update ${suppliers} set can_price_paise = fresh.can, bottle_price_paise = fresh.bottle,
+      open_minutes = fresh.minutes, search_terms = array_to_tsvector(fresh.terms),
+      open_ranges = fresh.ranges, brands = fresh.brands
+    from json_to_recordset(${JSON.stringify(listings)}::text::json) as fresh
+      (id uuid, can int, bottle int, minutes int4multirange, terms text[], ranges json, brands json)
+    where ${suppliers.id} = fresh.id and ${inArray(suppliers.id, supplierIds)}`);
+}

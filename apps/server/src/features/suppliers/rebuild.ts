@@ -1,0 +1,32 @@
+import { inArray, sql } from 'drizzle-orm';
+import type { Scope } from '../../platform/services';
+import { ratings } from '../ratings/tables';
+import { refreshListings } from './listing';
+import { suppliers } from './tables';
+import { queueRecount, recount } from './track-record';
+
+const BATCH = 1000;
+
+const starCounts = sql.join(
+  [1, 2, 3, 4, 5].map((stars) => sql`count(*) filter (where ${ratings.stars} = ${stars})`),
+  sql`, `,
+);
+
+/** For data loaded straight into the tables: derives listings, star counts and track records anew. */
+export async function rebuildSuppliers(scope: Scope): Promise<void> {
+  const { db } = scope;
+  const all = await db.select({ id: suppliers.id }).from(suppliers);
+  for (let start = 0; start < all.length; start += BATCH) {
+    const ids = all.slice(start, start + BATCH).map(({ id }) => id);
+    await db
+      .update(suppliers)
+      .set({
+        starCounts: sql`(select array[${starCounts}] from ${ratings}
+          where ${ratings.supplierId} = ${suppliers.id} and ${ratings.moderation} <> 'void')`,
+      })
+      .where(inArray(suppliers.id, ids));
+    await refreshListings(db, ids);
+    await queueRecount(scope, ids);
+    await recount(scope, ids);
+  }
+}

@@ -1,0 +1,71 @@
+import { after, DAY, SECOND, type SupplierPage, trackRecordRules } from '@water/core';
+import { inArray, lte, sql } from 'drizzle-orm';
+import { prepared } from '../../platform/database/prepared';
+import type { Scope, Tx } from '../../platform/services';
+import type { Job } from '../../platform/sweep';
+import { orders } from '../orders/tables';
+import { trackRecords } from './tables';
+
+const BATCH = 50;
+
+const markDue = prepared((db) =>
+  db
+    .insert(trackRecords)
+    .select(
+      sql`select distinct id, 0, 0, null::int, ${sql.placeholder('now')}::timestamptz
+        from unnest(${sql.placeholder('supplierIds')}::uuid[]) as id order by id`,
+    )
+    .onConflictDoUpdate({ target: trackRecords.supplierId, set: { dueAt: sql`excluded.due_at` } }),
+);
+
+/** Call when an order closes or a payment claim is ruled on. The sweep does the counting. */
+export async function queueRecount({ db, now }: Scope, supplierIds: string[]): Promise<void> {
+  await markDue(db).execute({ supplierIds, now: now.toISOString() });
+}
+
+/** Leaves out what the customer ended or never paid for, unless the supplier ignored a true claim. */
+const counts = sql`(${orders.claimRuling} is not distinct from 'upheld' or (
+  ${orders.status} <> 'cancelled'
+  and ${orders.closeCause} is distinct from 'account_erased'
+  and (${orders.paymentMethod} = 'cash' or ${orders.paymentStatus} = 'paid')))`;
+
+export async function recount({ db, now }: Scope, supplierIds: string[]): Promise<void> {
+  const since = after(now, -trackRecordRules.days * DAY).toISOString();
+  const delivered = sql`filter (where ${orders.status} = 'delivered')`;
+  const minutes = sql`extract(epoch from ${orders.closedAt} - ${orders.placedAt}) / 60`;
+  await db.execute(sql`
+    update ${trackRecords} set (orders, delivered, typical_minutes, due_at) = (
+      select count(*), count(*) ${delivered},
+        ceil(percentile_cont(0.5) within group (order by ${minutes}) ${delivered}),
+        min(${orders.closedAt}) + make_interval(hours => ${trackRecordRules.days * 24})
+      from ${orders}
+      where ${orders.supplierId} = ${trackRecords.supplierId} and ${orders.closedAt} > ${since} and ${counts})
+    where ${inArray(trackRecords.supplierId, supplierIds)}`);
+}
+
+async function recountDue(tx: Tx): Promise<number> {
+  const due = await tx.db
+    .select({ id: trackRecords.supplierId })
+    .from(trackRecords)
+    .where(lte(trackRecords.dueAt, tx.now))
+    .orderBy(trackRecords.dueAt)
+    .limit(BATCH)
+    .for('update', { skipLocked: true });
+  const ids = due.map(({ id }) => id);
+  if (ids.length > 0) await recount(tx, ids);
+  return ids.length;
+}
+
+export const trackRecordJob: Job = {
+  name: 'track records',
+  every: 5 * SECOND,
+  run: ({ transact }) => transact(recountDue),
+};
+
+export function shownTrackRecord(
+  record: Pick<typeof trackRecords.$inferSelect, 'orders' | 'delivered' | 'typicalMinutes'> | null,
+): SupplierPage['trackRecord'] {
+  if (!record || record.orders < trackRecordRules.minOrders) return null;
+  const { orders, delivered, typicalMinutes } = record;
+  return { orders, completionRate: delivered / orders, typicalMinutes };
+}
