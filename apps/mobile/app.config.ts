@@ -1,0 +1,42 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_BLUE = '#1F4F8C';
+const APP_ID = process.env.APP_ID ?? 'in.watermarketplace.app';
+
+const config: ExpoConfig = {
+  name: 'Water Marketplace',
+  slug: 'water-marketplace',
+  scheme: 'watermarketplace',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  backgroundColor: '#F9FAFB',
+  primaryColor: BRAND_BLUE,
+  ios: { bundleIdentifier: APP_ID },
+  // Backups would carry a user's cached orders past sign-out and erasure.
+  android: { package: APP_ID, allowBackup: false },
+  web: { bundler: 'metro', output: 'single', themeColor: BRAND_BLUE },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-image',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'hi'] }],
+    ['expo-splash-screen', { backgroundColor: BRAND_BLUE }],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
+    // Android refuses plain HTTP, which a demo server on the local network speaks.
+    [
+      'expo-build-properties',
+      { android: { usesCleartextTraffic: process.env.EXPO_PUBLIC_API_URL?.startsWith('http:') } },
+    ],
+  ],
+};
+
+export default config;

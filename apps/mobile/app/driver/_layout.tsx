@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { ScreenStack } from '@/components/navigation/ScreenStack';
+
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
+
+export default function DriverLayout(): ReactElement {
+  return <ScreenStack />;
+}

@@ -1,0 +1,10 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '@/hooks/useStore';
+import { homeHref } from '@/utils/routes';
+
+export default function Start(): ReactElement {
+  const user = useAppSelector((state) => state.session.user);
+  if (!user) return <Redirect href="/sign-in" />;
+  return <Redirect href={user.name || user.role === 'admin' ? homeHref(user.role) : '/name'} />;
+}

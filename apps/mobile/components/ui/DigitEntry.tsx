@@ -1,0 +1,77 @@
+import { compactDigits } from '@water/core';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+import { color, radius, size, space, typeScale } from '@/constants/theme';
+
+interface Props {
+  label: string;
+  digits: number;
+  value: string;
+  onChange: (value: string) => void;
+  onFilled?: (value: string) => unknown;
+  invalid?: boolean;
+  disabled?: boolean;
+}
+
+export function DigitEntry({
+  label,
+  digits,
+  value,
+  onChange,
+  onFilled,
+  invalid,
+  disabled,
+}: Props): ReactElement {
+  const boxes = useRef<OtpInputRef>(null);
+  // The library ignores a new value while it is disabled, so it is set again afterwards.
+  useEffect(() => boxes.current?.setValue(value), [value, disabled]);
+
+  const accept = (typed: string): void => {
+    const next = compactDigits(typed).replace(/\D/g, '').slice(0, digits);
+    if (next === value) return;
+    onChange(next);
+    if (next.length === digits) onFilled?.(next);
+  };
+
+  return (
+    <OtpInput
+      ref={boxes}
+      numberOfDigits={digits}
+      disabled={disabled}
+      hideStick
+      focusColor={color.brand}
+      textProps={{ maxFontSizeMultiplier: 1.3 }}
+      // The library's own handler drops Devanagari digits, and its length limit cuts "123 456".
+      textInputProps={{
+        'aria-label': label,
+        value,
+        maxLength: undefined,
+        onChangeText: accept,
+      }}
+      theme={{
+        containerStyle: styles.row,
+        pinCodeContainerStyle: StyleSheet.flatten([styles.box, invalid && styles.invalid]),
+        focusedPinCodeContainerStyle: styles.focused,
+        disabledPinCodeContainerStyle: styles.disabled,
+        pinCodeTextStyle: styles.digit,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', gap: space.sm },
+  box: {
+    flex: 1,
+    maxWidth: size.digit,
+    height: size.digit,
+    borderRadius: radius.md,
+    borderColor: color.outline,
+    backgroundColor: color.card,
+  },
+  focused: { borderWidth: size.border },
+  invalid: { borderColor: color.danger },
+  disabled: { backgroundColor: color.well },
+  digit: { ...typeScale.title, color: color.brand },
+});

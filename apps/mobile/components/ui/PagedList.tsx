@@ -1,0 +1,84 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { space } from '@/constants/theme';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { Button } from './Button';
+import { ErrorState } from './EmptyState';
+import type { QueryState } from './Loaded';
+import { Skeleton } from './Skeleton';
+
+interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  isUninitialized: boolean;
+  fetchNextPage: () => unknown;
+}
+
+interface Props<Item> {
+  /** The result of an RTK infinite query hook. */
+  query: PagedQuery<Item>;
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  /** Shown while the query has no data: a page saved on the device, or the last results. */
+  fallback?: Item[];
+}
+
+/** A virtualised, cursor-paged list. Put it in a `Screen` with `scroll={false}`. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  footer,
+  fallback,
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const pull = usePullToRefresh(query.isUninitialized ? undefined : query.refetch);
+  const pages = query.currentData?.pages;
+  const items = useMemo(() => {
+    if (!pages) return fallback;
+    // An item that moved between two fetches can be on both pages.
+    return [...new Map(pages.flatMap((page) => page.items).map((it) => [it.id, it])).values()];
+  }, [pages, fallback]);
+
+  const whenEmpty = (): ReactElement => {
+    if (pages) return empty;
+    if (!query.error || query.isFetching) return <Skeleton />;
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  };
+  const whenEnded = (): ReactElement | undefined => {
+    if (query.isFetchingNextPage) return <Skeleton cards={1} />;
+    if (!query.hasNextPage) return footer;
+    return <Button variant="soft" label={t('common.showMore')} onPress={query.fetchNextPage} />;
+  };
+  const loadMore = (): void => {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+      query.fetchNextPage();
+    }
+  };
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={whenEmpty()}
+      ListFooterComponent={whenEnded()}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      initialNumToRender={6}
+      windowSize={9}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<RefreshControl {...pull} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: space.md, padding: space.lg } });

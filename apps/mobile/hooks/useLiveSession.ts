@@ -1,0 +1,42 @@
+import { api, type Notification } from '@water/core';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { request } from '@/services/http';
+import { showLanguage } from '@/services/language';
+import { pushGateway } from '@/services/push-gateway';
+import { toast } from '@/services/toast';
+import { useGetMeQuery } from '@/store/api/account';
+import { followServer } from '@/store/live-updates';
+import { describeNotification } from '@/utils/notifications';
+import { orderHref } from '@/utils/routes';
+import { useAppDispatch } from './useStore';
+import { useUser } from './useUser';
+
+async function registerForPush(): Promise<void> {
+  const pushToken = await pushGateway.register();
+  // With no token, screens still update over the socket.
+  await request(api.updateMe, { pushToken }, { background: true }).catch(() => undefined);
+}
+
+/** All that runs while someone is signed in: the socket, their account's changes, and pushes. */
+export function useLiveSession(): void {
+  const dispatch = useAppDispatch();
+  const { role, language } = useUser();
+  const pathname = usePathname();
+  useGetMeQuery();
+
+  const announce = useEffectEvent((notification: Notification) => {
+    const { kind, orderId } = notification;
+    const isChat = kind === 'chat_message';
+    const target = orderId ? (isChat ? `/chat/${orderId}` : orderHref(role, orderId)) : '/inbox';
+    if (isChat && pathname === target) return;
+    toast.info(describeNotification(notification), { onPress: () => router.navigate(target) });
+  });
+
+  useEffect(() => dispatch(followServer()), [dispatch]);
+  useEffect(() => void showLanguage(language), [language]);
+  useEffect(() => {
+    void registerForPush();
+    return pushGateway.onMessage((notification) => announce(notification));
+  }, []);
+}

@@ -1,0 +1,120 @@
+import {
+  api,
+  buildRequest,
+  SECOND,
+  type ApiRequest,
+  type Endpoint,
+  type Input,
+  type Reply,
+  type Tokens,
+} from '@water/core';
+import axios, { isAxiosError } from 'axios';
+import { t } from 'i18next';
+import { serverUrl } from '@/constants/server';
+import { asFailure, isOutage, type Failure } from '@/utils/failures';
+import { online } from './connection';
+import { confirm } from './dialogs';
+import { signInRefusal } from './sign-out';
+import { accessToken, currentTokens, keepTokens } from './tokens';
+
+const TIMEOUT = 15 * SECOND;
+/** What a proxy answers for a server that is down. */
+const GATEWAY_STATUSES = [502, 503, 504];
+const SIGN_IN_REFUSALS = ['unauthenticated', 'account_erased'];
+
+const client = axios.create({
+  baseURL: serverUrl,
+  timeout: TIMEOUT,
+  transitional: { clarifyTimeoutError: true },
+});
+
+client.interceptors.response.use(
+  (response) => {
+    online.set(true);
+    return response;
+  },
+  (error: unknown) => {
+    const failure = toFailure(error);
+    if (failure.code !== 'timeout') online.set(failure.code !== 'offline');
+    throw failure;
+  },
+);
+
+function toFailure(error: unknown): Failure {
+  if (!isAxiosError<Partial<Failure> | undefined>(error)) return { code: 'internal' };
+  if (error.code === 'ETIMEDOUT') return { code: 'timeout' };
+  const { response } = error;
+  if (response?.data?.code) return asFailure(response.data);
+  return { code: !response || GATEWAY_STATUSES.includes(response.status) ? 'offline' : 'internal' };
+}
+
+async function send<T>(call: ApiRequest, token?: string): Promise<T> {
+  const headers = { ...call.headers, ...(token && { authorization: `Bearer ${token}` }) };
+  // Without this, axios labels a POST with no body as a form.
+  const response = await client.request<T>({
+    ...call,
+    headers: call.data ? headers : { ...headers, 'content-type': false },
+  });
+  return response.data;
+}
+
+let refreshing: Promise<void> | undefined;
+
+async function refresh(tokens: Tokens): Promise<void> {
+  const { refreshToken } = tokens;
+  // The user may sign out, and someone else in, while the call is under way.
+  const stillCurrent = async (): Promise<boolean> => (await currentTokens()) === tokens;
+  try {
+    const renewed = await send<Tokens>(buildRequest(api.refreshTokens, { refreshToken }));
+    if (await stillCurrent()) await keepTokens(renewed);
+  } catch (error) {
+    const { code } = asFailure(error);
+    if (!isOutage(error) && code !== 'rate_limited' && (await stillCurrent())) {
+      signInRefusal.set({ reason: code === 'account_erased' ? 'erased' : 'forced' });
+    }
+    throw error;
+  }
+}
+
+/** On a 401, waits for the one refresh that all calls share and tries once more. */
+async function sendSignedIn<T>(call: ApiRequest): Promise<T> {
+  const used = await accessToken();
+  if (!used) throw { code: 'unauthenticated' } satisfies Failure;
+  try {
+    return await send<T>(call, used);
+  } catch (error) {
+    const tokens = await currentTokens();
+    if (!tokens || !SIGN_IN_REFUSALS.includes(asFailure(error).code)) throw error;
+    if (tokens.accessToken === used) {
+      await (refreshing ??= refresh(tokens).finally(() => (refreshing = undefined)));
+    }
+    return send<T>(call, await accessToken());
+  }
+}
+
+let retryQuestion: Promise<boolean> | undefined;
+
+/** Calls that time out together share one question. */
+function askToRetry(): Promise<boolean> {
+  return (retryQuestion ??= confirm({
+    title: t('common.slowTitle'),
+    message: t('common.slowMessage'),
+    confirmLabel: t('common.retry'),
+  }).finally(() => (retryQuestion = undefined)));
+}
+
+/** Calls the server and throws a `Failure`. A `background` call never asks the user to retry. */
+export async function request<E extends Endpoint>(
+  endpoint: E,
+  input?: Input<E> | void,
+  { background = false }: { background?: boolean } = {},
+): Promise<Reply<E>> {
+  const call = buildRequest(endpoint, input);
+  for (;;) {
+    try {
+      return await (endpoint.access === 'public' ? send : sendSignedIn)<Reply<E>>(call);
+    } catch (error) {
+      if (background || asFailure(error).code !== 'timeout' || !(await askToRetry())) throw error;
+    }
+  }
+}

@@ -1,0 +1,35 @@
+import { api } from '@water/core';
+import { call, serverApi } from './server';
+
+export const accountApi = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    getServiceInfo: build.query(call(api.getServiceInfo, { background: true })),
+    requestSmsCode: build.mutation(call(api.requestSmsCode, { inline: true })),
+    verifySmsCode: build.mutation(call(api.verifySmsCode, { inline: true })),
+    getMe: build.query({ ...call(api.getMe, { background: true }), providesTags: ['Me'] }),
+    updateMe: build.mutation(call(api.updateMe)),
+    listMyInvitations: build.query({
+      ...call(api.listMyInvitations, { background: true }),
+      providesTags: ['Invitations'],
+    }),
+    acceptInvitation: build.mutation({
+      ...call(api.acceptInvitation, { inline: true }),
+      invalidatesTags: ['Invitations'],
+    }),
+    declineInvitation: build.mutation({
+      ...call(api.declineInvitation, { inline: true }),
+      invalidatesTags: ['Invitations'],
+    }),
+  }),
+});
+
+export const {
+  useGetServiceInfoQuery,
+  useRequestSmsCodeMutation,
+  useVerifySmsCodeMutation,
+  useGetMeQuery,
+  useUpdateMeMutation,
+  useListMyInvitationsQuery,
+  useAcceptInvitationMutation,
+  useDeclineInvitationMutation,
+} = accountApi;

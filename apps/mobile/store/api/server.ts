@@ -1,0 +1,91 @@
+import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
+import type { Endpoint, Input, Reply } from '@water/core';
+import { request } from '@/services/http';
+import { toast } from '@/services/toast';
+import { asFailure, describeFailure, type Failure } from '@/utils/failures';
+
+export const tagTypes = [
+  'Me',
+  'Invitations',
+  'Addresses',
+  'Suppliers',
+  'Reviews',
+  'Coupons',
+  'Quote',
+  'Orders',
+  'Order',
+  'Tracking',
+  'Messages',
+  'Notifications',
+  'Shop',
+  'Products',
+  'Team',
+  'Deletion',
+] as const;
+
+/** The root of all server state. Each resource injects its endpoints from a file of its own. */
+export const serverApi = createApi({
+  reducerPath: 'server',
+  baseQuery: fakeBaseQuery<Failure>(),
+  tagTypes,
+  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: 30,
+  endpoints: () => ({}),
+});
+
+export function orderTag(id: string): { type: 'Order'; id: string } {
+  return { type: 'Order', id };
+}
+
+interface CallOptions {
+  /** The caller shows these failures (or all) itself, so they raise no toast. */
+  inline?: true | Failure['code'][];
+  /** The user did not ask for this call: no toast, and no question after a timeout. */
+  background?: boolean;
+}
+
+type Argument<E extends Endpoint> = object extends Input<E> ? Input<E> | void : Input<E>;
+type Outcome<E extends Endpoint> = Promise<{ data: Reply<E> } | { error: Failure }>;
+
+/** The `queryFn` of a shared endpoint. A failed mutation toasts; a query's screen shows its own. */
+export function call<E extends Endpoint>(
+  endpoint: E,
+  { inline = [], background }: CallOptions = {},
+): { queryFn: (input: Argument<E>, context: BaseQueryApi) => Outcome<E> } {
+  return {
+    async queryFn(input, { type }) {
+      try {
+        return { data: await request(endpoint, input, { background }) };
+      } catch (thrown) {
+        const error = asFailure(thrown);
+        const shownElsewhere = type === 'query' || inline === true || inline.includes(error.code);
+        if (!background && !shownElsewhere) toast.error(describeFailure(error));
+        return { error };
+      }
+    },
+  };
+}
+
+interface PagedCall<E extends Endpoint> {
+  infiniteQueryOptions: {
+    initialPageParam: string;
+    getNextPageParam: (page: Reply<E>) => string | null;
+  };
+  queryFn: (
+    page: { queryArg: Argument<E>; pageParam: string },
+    context: BaseQueryApi,
+  ) => Outcome<E>;
+}
+
+/** Like `call`, for an infinite query over a list's cursor. */
+export function paged<E extends Endpoint>(endpoint: E, options?: CallOptions): PagedCall<E> {
+  const { queryFn } = call(endpoint, options);
+  return {
+    infiniteQueryOptions: {
+      initialPageParam: '',
+      getNextPageParam: (page) => (page as { nextCursor: string | null }).nextCursor,
+    },
+    queryFn: ({ queryArg, pageParam }, context) =>
+      queryFn({ ...(queryArg as object), cursor: pageParam || undefined } as Argument<E>, context),
+  };
+}

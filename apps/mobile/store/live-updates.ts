@@ -1,0 +1,33 @@
+import { onSocketEvent, openSocket, socketConnected } from '@/services/socket';
+import type { AppThunk } from '.';
+import { orderTag, serverApi, tagTypes } from './api/server';
+
+type Tags = Parameters<typeof serverApi.util.invalidateTags>[0];
+
+/** Opens the socket and turns its events into refetches. Returns the way to stop. */
+export function followServer(): AppThunk<() => void> {
+  return (dispatch) => {
+    const refetch = (tags: Tags): void => void dispatch(serverApi.util.invalidateTags(tags));
+    let connectedBefore = false;
+    const stops = [
+      onSocketEvent('order:status', ({ orderId }) =>
+        refetch(['Orders', orderTag(orderId), 'Tracking', 'Products', 'Team']),
+      ),
+      onSocketEvent('order:changed', ({ orderId }) =>
+        refetch(['Orders', orderTag(orderId), 'Team']),
+      ),
+      onSocketEvent('account:changed', () =>
+        refetch(['Me', 'Invitations', 'Shop', 'Team', 'Deletion']),
+      ),
+      onSocketEvent('notification', () => refetch(['Notifications'])),
+      // Events are not replayed. Even the first connection opens after the screen's first fetch.
+      socketConnected.subscribe(() => {
+        if (!socketConnected.get()) return;
+        refetch(connectedBefore ? [...tagTypes] : ['Orders', 'Order', 'Messages']);
+        connectedBefore = true;
+      }),
+      openSocket(),
+    ];
+    return () => stops.forEach((stop) => stop());
+  };
+}

@@ -1,0 +1,21 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import type { z } from 'zod';
+import { serverApi } from './api/server';
+import { savedSchema, savedSlice } from './slices/saved';
+import { sessionSlice, signedIn, signedOut } from './slices/session';
+
+const slices = combineSlices(serverApi, sessionSlice, savedSlice);
+
+export type RootState = ReturnType<typeof slices>;
+
+/** The slices that outlive a restart, each with the schema that it is parsed by on load. */
+export const keptSchemas: { [Name in keyof RootState]?: z.ZodType<RootState[Name]> } = {
+  saved: savedSchema,
+};
+
+/** Every slice starts afresh when the user changes, so nothing passes from one to the next. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (!signedIn.match(action) && !signedOut.match(action)) return slices(state, action);
+  const kept = signedIn.match(action) ? action.payload.kept : {};
+  return slices({ ...kept, server: state?.server }, action);
+}

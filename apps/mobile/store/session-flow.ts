@@ -1,0 +1,61 @@
+import { api, SECOND, type Reply } from '@water/core';
+import { dismissDialogs } from '@/services/dialogs';
+import { request } from '@/services/http';
+import { currentLanguage, pickedLanguage, showLanguage } from '@/services/language';
+import { runCleanUps, type SignOutReason } from '@/services/sign-out';
+import { toast } from '@/services/toast';
+import { currentTokens, keepTokens } from '@/services/tokens';
+import { wipeUser } from '@/services/user-storage';
+import type { AppThunk } from '.';
+import { serverApi } from './api/server';
+import { readKeptSlices, readSavedUser } from './persistence';
+import { signedIn, signedOut } from './slices/session';
+
+/** On a poor network, signing out waits no longer than this for the server to hear of it. */
+const FAREWELL_WAIT = 3 * SECOND;
+
+/** Needs no network, so that the app opens offline. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const [tokens, user] = await Promise.all([currentTokens(), readSavedUser()]);
+    await showLanguage(user?.language ?? (await pickedLanguage.read()) ?? currentLanguage());
+    dispatch(
+      tokens && user ? signedIn({ user, kept: await readKeptSlices(user.id) }) : signedOut(null),
+    );
+  };
+}
+
+export function signIn(reply: Reply<typeof api.verifySmsCode>): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { user: account, ...tokens } = reply;
+    await keepTokens(tokens);
+    const picked = await pickedLanguage.read();
+    const language = picked ?? (account.name ? account.language : currentLanguage());
+    const user =
+      language === account.language
+        ? account
+        : await request(api.updateMe, { language }, { background: true }).catch(() => account);
+    await pickedLanguage.clear();
+    dispatch(signedIn({ user, kept: await readKeptSlices(user.id) }));
+  };
+}
+
+export function signOut(reason: SignOutReason = 'voluntary'): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { user } = getState().session;
+    if (!user) return;
+    const farewell =
+      reason === 'voluntary' &&
+      request(api.signOut, undefined, { background: true }).catch(() => undefined);
+    dispatch(signedOut(reason));
+    dismissDialogs();
+    toast.hide();
+    const ending = await currentTokens();
+    await runCleanUps(reason, user.id);
+    await wipeUser(user.id, reason);
+    dispatch(serverApi.util.resetApiState());
+    await Promise.race([farewell, new Promise((resolve) => setTimeout(resolve, FAREWELL_WAIT))]);
+    // Someone else may have signed in during the wait.
+    if (!getState().session.user || (await currentTokens()) === ending) await keepTokens(undefined);
+  };
+}
