@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { limits, MINUTE, SECOND } from '@water/core';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { Config } from '../config';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -72,7 +72,7 @@ export async function createHttpApp({ config, log }: Services): Promise<FastifyI
     ...(config.tls && ({ https: config.tls } as object)),
     loggerInstance: log as FastifyBaseLogger,
     // Fastify's own lines hold the address and query string.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: limits.jsonBodyBytes,

@@ -1,0 +1,28 @@
+import type { AddressInfo } from 'node:net';
+import { InvalidArgumentError } from 'commander';
+import { SetupError } from '../platform/setup-error';
+import type { Server } from '../server';
+
+export const LOOPBACK = '127.0.0.1';
+
+export function parsePort(text: string): number {
+  if (!/^\d+$/.test(text) || Number(text) > 65535)
+    throw new InvalidArgumentError('A port is a number from 0 to 65535.');
+  return Number(text);
+}
+
+/** Listens until SIGINT or SIGTERM, then finishes the requests in hand. Returns the port. */
+export async function listen({ app }: Server, host: string, port: number): Promise<number> {
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    await app.close();
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new SetupError(
+      `Port ${port} is in use. Stop the program that has it, or choose another port.`,
+    );
+  }
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => void app.close().then(() => process.exit()));
+  return (app.server.address() as AddressInfo).port;
+}

@@ -1,0 +1,27 @@
+import type { Language } from '@water/core';
+import { eq } from 'drizzle-orm';
+import { only } from '../../platform/database/rows';
+import { found } from '../../platform/refusal';
+import type { Tx } from '../../platform/services';
+import { users } from './tables';
+
+export type UserRow = typeof users.$inferSelect;
+
+export async function findOrCreateUser(
+  tx: Tx,
+  phone: string,
+  language: Language = 'en',
+): Promise<UserRow> {
+  const rows = await tx.db
+    .insert(users)
+    .values({ phone, language, createdAt: tx.now })
+    .onConflictDoUpdate({ target: users.phone, set: { phone } })
+    .returning();
+  return only(rows);
+}
+
+/** Makes one user's changes take turns. */
+export async function lockUser(tx: Tx, id: string): Promise<UserRow> {
+  const [user] = await tx.db.select().from(users).where(eq(users.id, id)).for('update');
+  return found(user, 'user');
+}

@@ -1,0 +1,25 @@
+import type { AdminAction } from '../../platform/http/mount';
+import type { Tx } from '../../platform/services';
+import { auditLog } from './tables';
+
+type Fields = Partial<Record<string, unknown>>;
+
+/** Called inside the transaction of everything that an admin does to the marketplace. */
+export async function recordAdminAction(
+  tx: Tx,
+  { admin, endpoint, params, body, result }: AdminAction,
+): Promise<void> {
+  // An admin's own sign-in, profile and deletion request are not administration.
+  if (endpoint.method === 'GET' || /^\/(?:me|auth)\b/.test(endpoint.path)) return;
+  const { reason, ...rest } = (body ?? {}) as Fields;
+  const subject: Fields = { ...(result as Fields), ...(params as Fields) };
+  const target = subject.id ?? subject.code;
+  await tx.db.insert(auditLog).values({
+    adminId: admin.id,
+    action: `${endpoint.method} ${endpoint.path}`,
+    target: typeof target === 'string' ? target : null,
+    note: typeof reason === 'string' ? reason : null,
+    details: Object.fromEntries(Object.entries(rest).filter(([name]) => !/phone/i.test(name))),
+    at: tx.now,
+  });
+}

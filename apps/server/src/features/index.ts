@@ -1,0 +1,8 @@
+import type { Feature } from '../platform/feature';
+import { accounts } from './accounts';
+import { auth } from './auth';
+import { service } from './service';
+import { sms } from './sms';
+import { team } from './team';
+
+export const features: Feature[] = [accounts, auth, service, sms, team];

@@ -1,0 +1,84 @@
+import { api, openStatuses } from '@water/core';
+import { and, eq, getTableColumns, gt, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { isOneOf } from '../../platform/database/columns';
+import { expireRows } from '../../platform/database/expiry';
+import { readCursor, toPage } from '../../platform/database/paging';
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { found } from '../../platform/refusal';
+import { users } from '../accounts/tables';
+import { lockUser } from '../accounts/users';
+import { orders } from '../orders/tables';
+import { listInvitations, readInvitation, takeInvitation } from './invitations';
+import { invite } from './invite';
+import { acceptInvitation, removeRole } from './membership';
+import { invitations } from './tables';
+
+function sentTo(userId: string): SQL {
+  return sql`${invitations.phone} = (select ${users.phone} from ${users} where ${users.id} = ${userId})`;
+}
+
+export const team: Feature = {
+  routes: [
+    route(api.listMyInvitations, (call) => listInvitations(call, sentTo(call.user.id), call.query)),
+
+    route(api.acceptInvitation, ({ transact, user, params }) =>
+      transact((tx) => acceptInvitation(tx, user.id, params.id)),
+    ),
+
+    route(api.declineInvitation, async (call) => {
+      await takeInvitation(call, call.params.id, sentTo(call.user.id));
+      return {};
+    }),
+
+    route(api.listTeam, async ({ db, user, query }) => {
+      const afterId = readCursor(query.cursor, z.guid());
+      const load = db.$count(
+        orders,
+        and(
+          eq(orders.supplierId, user.supplierId),
+          isOneOf(orders.status, openStatuses),
+          eq(orders.driverId, users.id),
+        ),
+      );
+      const rows = await db
+        .select({ ...getTableColumns(users), openOrders: load })
+        .from(users)
+        .where(
+          and(
+            eq(users.supplierId, user.supplierId),
+            query.role && eq(users.role, query.role),
+            afterId ? gt(users.id, afterId) : undefined,
+          ),
+        )
+        .orderBy(users.id)
+        .limit(query.limit + 1);
+      return toPage(rows, query.limit, (row) => row.id);
+    }),
+
+    route(api.removeMember, ({ transact, user, params }) =>
+      transact(async (tx) => {
+        const member = await lockUser(tx, params.id);
+        await removeRole(tx, found(member.supplierId === user.supplierId ? member : null, 'user'));
+        return {};
+      }),
+    ),
+
+    route(api.listTeamInvitations, (call) =>
+      listInvitations(call, eq(invitations.supplierId, call.user.supplierId), call.query),
+    ),
+
+    route(api.inviteMember, ({ transact, user, body }) =>
+      transact(async (tx) =>
+        readInvitation(tx, await invite(tx, { ...body, supplierId: user.supplierId })),
+      ),
+    ),
+
+    route(api.revokeInvitation, async (call) => {
+      await takeInvitation(call, call.params.id, eq(invitations.supplierId, call.user.supplierId));
+      return {};
+    }),
+  ],
+  jobs: [expireRows('delete expired invitations', invitations.expiresAt)],
+};

@@ -1,0 +1,74 @@
+import { eq } from 'drizzle-orm';
+import { only } from '../../platform/database/rows';
+import { Refusal } from '../../platform/refusal';
+import type { Tx } from '../../platform/services';
+import {
+  announceAccountChange,
+  closeSockets,
+  joinAudience,
+} from '../../platform/sockets/broadcast';
+import { users } from '../accounts/tables';
+import { lockUser, type UserRow } from '../accounts/users';
+import { takeInvitation } from './invitations';
+import { invitations } from './tables';
+
+type Standing = Pick<UserRow, 'role' | 'supplierId' | 'isOwner'>;
+
+/** Locks every admin, so that two cannot each leave counting on the other. */
+export async function refuseIfLastAdmin(tx: Tx, user: Pick<UserRow, 'id' | 'role'>): Promise<void> {
+  if (user.role !== 'admin') return;
+  const admins = await tx.db
+    .select()
+    .from(users)
+    .where(eq(users.role, 'admin'))
+    .orderBy(users.id)
+    .for('no key update');
+  if (!admins.some(({ id, deletionRequestedAt }) => id !== user.id && !deletionRequestedAt)) {
+    throw new Refusal(
+      'last_admin',
+      'The last admin cannot leave until another has accepted an invitation',
+    );
+  }
+}
+
+export async function setStanding(tx: Tx, user: UserRow, standing: Standing): Promise<UserRow> {
+  await refuseIfLastAdmin(tx, user);
+  if (user.isOwner) {
+    throw new Refusal('invalid_state', 'An owner cannot leave their supplier', {
+      cause: 'sole_owner',
+    });
+  }
+  const rows = await tx.db.update(users).set(standing).where(eq(users.id, user.id)).returning();
+  announceAccountChange(tx, `user:${user.id}`);
+  if (user.role !== 'customer') closeSockets(tx, `user:${user.id}`);
+  else if (standing.role === 'supplier_staff')
+    joinAudience(tx, `user:${user.id}`, `supplier:${standing.supplierId}`);
+  for (const supplierId of [user.supplierId, standing.supplierId]) {
+    if (supplierId) announceAccountChange(tx, `supplier:${supplierId}`);
+  }
+  return only(rows);
+}
+
+export async function acceptInvitation(
+  tx: Tx,
+  userId: string,
+  invitationId: string,
+): Promise<UserRow> {
+  const user = await lockUser(tx, userId);
+  const { role, supplierId, isOwner, expiresAt } = await takeInvitation(
+    tx,
+    invitationId,
+    eq(invitations.phone, user.phone),
+  );
+  if (expiresAt <= tx.now) {
+    throw new Refusal('invalid_state', 'This invitation has expired. Ask for a new one', {
+      cause: 'invitation_expired',
+    });
+  }
+  return setStanding(tx, user, { role, supplierId, isOwner });
+}
+
+/** Makes a member or an admin a customer again. */
+export async function removeRole(tx: Tx, user: UserRow): Promise<void> {
+  await setStanding(tx, user, { role: 'customer', supplierId: null, isOwner: false });
+}

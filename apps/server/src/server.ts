@@ -1,0 +1,98 @@
+import type { FastifyInstance } from 'fastify';
+import { features } from './features';
+import { recordAdminAction } from './features/audit/record';
+import { createAuthenticator } from './features/auth/sessions';
+import { prepareDatabase } from './features/settings/prepare-database';
+import { Bus } from './platform/bus';
+import type { Clock } from './platform/clock';
+import type { Config } from './platform/config';
+import type { Database } from './platform/database/database';
+import { createHttpApp } from './platform/http/app';
+import { mountRoute } from './platform/http/mount';
+import { describeApi } from './platform/http/openapi';
+import type { Route } from './platform/http/route';
+import { serveWebBuilds } from './platform/http/web';
+import { Keyring } from './platform/keys';
+import type { Logger } from './platform/log';
+import { type Services, transactOn } from './platform/services';
+import type { SmsGateway } from './platform/sms-gateway';
+import { mountSocket } from './platform/sockets/endpoint';
+import { SocketHub } from './platform/sockets/hub';
+import { Sweep } from './platform/sweep';
+
+/** What differs between the demo, the stand-in and a real server. */
+export interface ServerParts {
+  config: Config;
+  database: Database;
+  clock: Clock;
+  sms: SmsGateway;
+  log: Logger;
+  extraRoutes?(sweep: Sweep): Route[];
+}
+
+export interface Server {
+  /** Closing it also stops the timed work and closes the database. */
+  app: FastifyInstance;
+  services: Services;
+  sweep: Sweep;
+}
+
+/** Builds the whole server without listening. Timed work starts when it listens. */
+export async function buildServer({
+  config,
+  database,
+  clock,
+  sms,
+  log,
+  extraRoutes,
+}: ServerParts): Promise<Server> {
+  await prepareDatabase(database, config.mode);
+  const keys = new Keyring(config.secrets);
+  const transact = transactOn(database, clock, keys);
+  const services: Services = {
+    config,
+    clock,
+    keys,
+    db: database.db,
+    transact,
+    bus: new Bus(log),
+    sockets: new SocketHub(),
+    sms,
+    log,
+  };
+  await database.listen(services.bus);
+  for (const feature of features) await feature.start?.(services);
+
+  const sweep = new Sweep(
+    features.flatMap(({ jobs = [] }) => jobs),
+    services,
+  );
+  const routes = [
+    ...features.flatMap(({ routes = [] }) => routes),
+    ...(extraRoutes?.(sweep) ?? []),
+  ];
+  const authenticator = createAuthenticator(services);
+
+  const app = await createHttpApp(services);
+  await mountSocket(
+    app,
+    features.flatMap(({ frames = [] }) => frames),
+    services,
+    authenticator,
+  );
+  for (const route of routes)
+    mountRoute(app, route, services, { authenticator, audit: recordAdminAction });
+  let description: object | undefined;
+  app.get(
+    '/openapi.json',
+    async () => (description ??= describeApi(routes.map(({ endpoint }) => endpoint))),
+  );
+  await serveWebBuilds(app);
+
+  app.addHook('onListen', async () => sweep.start());
+  app.addHook('onClose', async () => {
+    await sweep.stop();
+    await database.close();
+  });
+  return { app, services, sweep };
+}

@@ -1,0 +1,50 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+export const commandLine = [
+  '--import',
+  'tsx',
+  fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url)),
+];
+
+export interface ServerProcess {
+  url: string;
+  pid: number;
+  /** Every line that it has printed. */
+  lines: string[];
+  stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+/** Runs a serving command, such as `['standin', '--port', '0']`, in a process of its own. */
+export async function startProcess(
+  args: string[],
+  env: NodeJS.ProcessEnv = {},
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, [...commandLine, ...args], {
+    env: { ...process.env, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const exited = once(child, 'close');
+  const lines: string[] = [];
+  const url = await new Promise<string>((resolve, reject) => {
+    for (const input of [child.stdout, child.stderr]) {
+      createInterface({ input }).on('line', (line) => {
+        lines.push(line);
+        const address = /ready at (https?:\/\/[\w.]+:\d+)/.exec(line)?.[1];
+        if (address) resolve(address);
+      });
+    }
+    void exited.then(() => reject(new Error(`The server exited:\n${lines.join('\n')}`)));
+  });
+  return {
+    url,
+    pid: child.pid as number,
+    lines,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
