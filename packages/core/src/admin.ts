@@ -1,15 +1,18 @@
 import { couponAdminEndpoints } from './api/admin/coupons';
+import { erasureAdminEndpoints } from './api/admin/erasure';
 import { moderationEndpoints } from './api/admin/moderation';
 import { settlementEndpoints } from './api/admin/settlements';
 import { vettingEndpoints } from './api/admin/vetting';
 
 export * from './api/admin/coupons';
+export * from './api/admin/erasure';
 export * from './api/admin/moderation';
 export * from './api/admin/vetting';
 
 /** The back office's endpoints: an entry of their own keeps them out of the phone's bundle. */
 export const adminApi = {
   ...couponAdminEndpoints,
+  ...erasureAdminEndpoints,
   ...moderationEndpoints,
   ...settlementEndpoints,
   ...vettingEndpoints,

@@ -6,6 +6,7 @@ export * from './api/chat';
 export * from './api/coupons';
 export * from './api/delivery';
 export * from './api/endpoint';
+export * from './api/erasure';
 export * from './api/events';
 export * as field from './api/fields';
 export type { Page } from './api/fields';

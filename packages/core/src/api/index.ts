@@ -5,6 +5,7 @@ import { catalogueEndpoints } from './catalogue';
 import { chatEndpoints } from './chat';
 import { couponEndpoints } from './coupons';
 import { deliveryEndpoints } from './delivery';
+import { erasureEndpoints } from './erasure';
 import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
@@ -24,6 +25,7 @@ export const api = {
   ...chatEndpoints,
   ...couponEndpoints,
   ...deliveryEndpoints,
+  ...erasureEndpoints,
   ...notificationEndpoints,
   ...orderEndpoints,
   ...paymentEndpoints,

@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { orderStatuses } from '../order-states';
+import { compactDigits } from '../text';
+import { smsCode } from './auth';
+import { defineEndpoints } from './endpoint';
+import * as field from './fields';
+import { refundStatuses } from './orders';
+
+export const publicPages = {
+  privacy: '/privacy',
+  deletion: '/delete-my-data',
+  receipt: '/delete-my-data/receipt',
+} as const;
+
+/** Days from a request to each step. Backups last a week, so day 23 leaves them clean by day 30. */
+export const deletionDays = { due: 7, nearDeadline: 20, deadline: 23, backups: 7 } as const;
+
+export const deletionStatuses = ['pending', 'completed', 'withdrawn'] as const;
+export type DeletionStatus = (typeof deletionStatuses)[number];
+
+/** What erasure removes, grouped as a person would think of it. */
+export const dataKinds = [
+  'account',
+  'addresses',
+  'orders',
+  'deliveries',
+  'shop',
+  'messages',
+  'reviews',
+  'notes',
+  'locations',
+  'notifications',
+  'invitations',
+  'signIns',
+  'records',
+] as const;
+export type DataKind = (typeof dataKinds)[number];
+
+export const dataCountsSchema = z.array(z.object({ kind: z.enum(dataKinds), count: z.int() }));
+export type DataCounts = z.output<typeof dataCountsSchema>;
+
+/** Crockford's base 32, which leaves out the letters that are mistaken for digits. */
+export const RECEIPT_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+export const RECEIPT_LENGTH = 16;
+
+/** A receipt as typed or pasted, brought to the form in which it is given: four groups of four. */
+export const receiptCode = z
+  .string()
+  .overwrite((typed) =>
+    compactDigits(typed)
+      .toUpperCase()
+      .replace(/O/g, '0')
+      .replace(/[IL]/g, '1')
+      .replace(/(.{4})(?=.)/g, '$1-'),
+  )
+  .regex(
+    new RegExp(`^(?:[${RECEIPT_ALPHABET}]{4}(?:-|$)){${RECEIPT_LENGTH / 4}}$`),
+    `must be the ${RECEIPT_LENGTH} letters and digits of a receipt`,
+  );
+
+/** All that a receipt shows. None of it is personal. */
+export const receiptSchema = z.object({
+  receipt: z.string(),
+  status: z.enum(deletionStatuses),
+  requestedAt: field.instant,
+  /** Erasure runs from this moment, once no order or refund is open. */
+  dueAt: field.instant,
+  /** Erasure runs at this moment whatever is open. */
+  deadlineAt: field.instant,
+  /** When it was completed or withdrawn. */
+  closedAt: field.instant.nullable(),
+  /** When the last backup that holds the data is gone, at the latest. */
+  backupsCleanAt: field.instant,
+});
+
+export const deletionSchema = receiptSchema.extend({ id: field.id });
+export type Deletion = z.output<typeof deletionSchema>;
+
+export const deletionPreviewSchema = z.object({
+  /** Only the kinds of which something is held. */
+  counts: dataCountsSchema,
+  /** The oldest of the orders and refunds that hold erasure back. */
+  open: z.array(
+    z.object({
+      orderId: field.id,
+      number: z.int(),
+      status: z.enum(orderStatuses),
+      refundStatus: z.enum(refundStatuses).nullable(),
+    }),
+  ),
+  /** Erasure will suspend their supplier. */
+  soleOwner: z.boolean(),
+});
+export type DeletionPreview = z.output<typeof deletionPreviewSchema>;
+
+const mine = { path: '/me/deletion', access: 'signed_in', reply: deletionSchema } as const;
+
+export const erasureEndpoints = defineEndpoints({
+  previewDeletion: {
+    method: 'GET',
+    path: '/me/deletion/preview',
+    summary: 'What erasure would remove of mine, and what it would wait for',
+    access: 'signed_in',
+    reply: deletionPreviewSchema,
+  },
+  downloadMyData: {
+    method: 'GET',
+    path: '/me/data',
+    summary: 'My data and invoices, as a readable JSON file',
+    access: 'signed_in',
+  },
+  requestDeletion: {
+    ...mine,
+    method: 'POST',
+    summary: 'Ask to be erased, with a fresh SMS code. Asking again returns the same request',
+    body: z.object({ code: smsCode }),
+  },
+  getDeletion: { ...mine, method: 'GET', summary: 'My pending request; 404 without one' },
+  withdrawDeletion: { ...mine, method: 'DELETE', summary: 'Withdraw my pending request' },
+  checkReceipt: {
+    method: 'GET',
+    path: '/deletions/:receipt',
+    summary: 'The status of a request, for whoever holds its receipt',
+    access: 'public',
+    params: z.object({ receipt: receiptCode }),
+    reply: receiptSchema,
+  },
+});
