@@ -12,7 +12,7 @@ export const placeEndpoints = defineEndpoints({
   findPlaces: {
     method: 'GET',
     path: '/places',
-    summary: 'Places that match `q`, or those nearest to `lat` and `lon`',
+    summary: 'The best matches for `q`, or the place nearest to `lat` and `lon`',
     access: 'signed_in',
     query: field.pageQuery
       .extend({

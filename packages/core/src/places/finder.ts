@@ -64,7 +64,8 @@ export function placeFinder(places: NamedPlace[]): PlaceFinder {
       let bestKm = NEAR_KM;
       for (const { place } of entries) {
         const km = distanceKm(point, place);
-        if (km < bestKm) [best, bestKm] = [place, km];
+        // A PIN code's centre may be listed as a place, but it does not name one.
+        if (km < bestKm && /\D/.test(place.name)) [best, bestKm] = [place, km];
       }
       return best;
     },
