@@ -16,6 +16,8 @@ export const common = {
   showMore: 'Show more',
   loading: 'Loading',
   language: 'Language',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
   withCount: '{{label}}, {{number}}',
   more: 'More: {{label}}',
   fewer: 'Fewer: {{label}}',

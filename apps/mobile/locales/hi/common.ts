@@ -18,6 +18,8 @@ export const common: typeof english = {
   showMore: 'और दिखाएँ',
   loading: 'लोड हो रहा है',
   language: 'भाषा',
+  zoomIn: 'ज़ूम बढ़ाएँ',
+  zoomOut: 'ज़ूम घटाएँ',
   withCount: '{{label}}, {{number}}',
   more: 'बढ़ाएँ: {{label}}',
   fewer: 'घटाएँ: {{label}}',

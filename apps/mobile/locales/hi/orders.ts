@@ -1,3 +1,56 @@
 import type { orders as english } from '../en/orders';
 
-export const orders: typeof english = {};
+export const orders: typeof english = {
+  number: 'ऑर्डर #{{number}}',
+  status: {
+    placed: 'ऑर्डर हुआ',
+    accepted: 'स्वीकार',
+    out_for_delivery: 'रास्ते में',
+    delivered: 'पहुँच गया',
+    rejected: 'अस्वीकार',
+    cancelled: 'रद्द',
+    expired: 'समय खत्म',
+    failed: 'नहीं पहुँचा',
+  },
+  locked: 'लॉक',
+  progress: '{{steps}} में से चरण {{step}}: {{status}}',
+  stillToCome: 'अभी बाकी',
+  closeCause: {
+    not_accepted: 'सप्लायर ने 15 मिनट में स्वीकार नहीं किया।',
+    unpaid: '10 मिनट में UPI भुगतान की पुष्टि नहीं हुई।',
+    supplier_suspended: 'सप्लायर को निलंबित कर दिया गया है।',
+    account_erased: 'इस ऑर्डर से जुड़ा एक खाता मिटा दिया गया।',
+  },
+  payment: {
+    cash: {
+      pending: 'डिलीवरी पर नकद',
+      paid: 'नकद मिल गया',
+      failed: 'कुछ नहीं देना',
+    },
+    upi: {
+      pending: 'UPI भुगतान बाकी',
+      paid: 'UPI से भुगतान हुआ',
+      failed: 'UPI की पुष्टि नहीं हुई',
+    },
+  },
+  product: {
+    can20l: '{{brand}} {{size}} कैन',
+    bottle: '{{brand}} {{size}} बोतल',
+  },
+  litres: '{{amount}} ली.',
+  millilitres: '{{amount}} मि.ली.',
+  base: 'सामान की कीमत',
+  floorCharge: 'मंज़िल शुल्क',
+  floors_one: '{{count}} मंज़िल',
+  floors_other: '{{count}} मंज़िल',
+  cans_one: '{{count}} कैन',
+  cans_other: '{{count}} कैन',
+  platformFee: 'प्लेटफ़ॉर्म शुल्क',
+  discount: 'छूट',
+  total: 'कुल',
+  groundFloor: 'ग्राउंड फ़्लोर',
+  floorWithLift: 'मंज़िल {{floor}}, लिफ़्ट है',
+  floorNoLift: 'मंज़िल {{floor}}, लिफ़्ट नहीं',
+  landmark: 'लैंडमार्क: {{landmark}}',
+  addressHidden: 'पता अब नहीं दिखाया जाता।',
+};

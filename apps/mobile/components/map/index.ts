@@ -1,0 +1,2 @@
+export { AreaMap } from './AreaMap';
+export type { MapMarker } from './scene';

@@ -1,0 +1,147 @@
+import 'leaflet/dist/leaflet.css';
+import type { Point } from '@water/core';
+import L from 'leaflet';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, IconButton } from '@/components/ui';
+import { color, size, space } from '@/constants/theme';
+import { useGetServiceInfoQuery } from '@/store/api/account';
+import { useGetServedAreaQuery } from '@/store/api/served-area';
+import { frameKeyOf, frameOf, isSameSpot, type MapScene } from '../scene';
+import { boundaryLayer, labelPlaces } from './ground';
+import { markerPainter } from './markers';
+
+const toLatLng = ({ lat, lon }: Point): L.LatLngTuple => [lat, lon];
+const toPoint = ({ lat, lng }: L.LatLng): Point => ({ lat, lon: lng });
+
+function useLayer(map: L.Map, layer: L.Layer | undefined): void {
+  useEffect(() => {
+    layer?.addTo(map);
+    return () => void layer?.remove();
+  }, [map, layer]);
+}
+
+function useGround(map: L.Map): void {
+  const area = useGetServedAreaQuery().data?.coordinates;
+  const tileUrl = useGetServiceInfoQuery().data?.mapTileUrl;
+  const ground = useMemo(() => {
+    if (tileUrl) return L.tileLayer(tileUrl);
+    return area && boundaryLayer(area);
+  }, [area, tileUrl]);
+  useLayer(map, ground);
+  useEffect(() => (tileUrl ? undefined : labelPlaces(map)), [map, tileUrl]);
+}
+
+function useShapes(map: L.Map, { circle, route }: MapScene): void {
+  const shapes = useMemo(() => {
+    const style = { interactive: false, color: color.brandLight, weight: size.border };
+    const group = L.layerGroup([
+      L.polyline((route ?? []).map(toLatLng), { ...style, weight: space.xs }),
+    ]);
+    if (!circle) return group;
+    const fill = { radius: circle.radiusKm * 1000, fillColor: color.reach, fillOpacity: 1 };
+    return group.addLayer(L.circle(toLatLng(circle.centre), { ...style, ...fill }));
+  }, [circle, route]);
+  useLayer(map, shapes);
+}
+
+/** Frames the scene, and in picking mode reports where the user has moved the map to. */
+function useCamera(map: L.Map, scene: MapScene): void {
+  const { pin } = scene;
+  const movingItself = useRef(false);
+  const frame = useEffectEvent(() => {
+    if (!map.getContainer().clientWidth) return;
+    movingItself.current = true;
+    map.invalidateSize({ pan: false });
+    if (!pin) {
+      const padding: L.PointTuple = [space.xl, space.xl];
+      map.fitBounds(frameOf(scene).map(toLatLng), { padding, animate: false });
+    } else if (!isSameSpot(pin.point, toPoint(map.getCenter()))) {
+      map.setView(toLatLng(pin.point), map.getZoom(), { animate: false });
+    }
+    movingItself.current = false;
+  });
+  const pick = useEffectEvent((at: L.LatLng) => {
+    const point = toPoint(at.wrap());
+    if (pin && !movingItself.current && !isSameSpot(point, pin.point)) pin.onMove(point);
+  });
+
+  const frameKey = frameKeyOf(scene);
+  useEffect(() => frame(), [frameKey, pin?.point.lat, pin?.point.lon]);
+  useEffect(() => {
+    const handlers = {
+      moveend: () => pick(map.getCenter()),
+      click: ({ latlng }: L.LeafletMouseEvent) => pick(latlng),
+    };
+    const resizes = new ResizeObserver(() => frame());
+    resizes.observe(map.getContainer());
+    map.on(handlers);
+    return () => {
+      resizes.disconnect();
+      map.off(handlers);
+    };
+  }, [map]);
+}
+
+function Scene({ map, scene }: { map: L.Map; scene: MapScene }): ReactElement | null {
+  const { t } = useTranslation();
+  const paint = useMemo(() => markerPainter(map), [map]);
+  useCamera(map, scene);
+  useGround(map);
+  useShapes(map, scene);
+  useEffect(() => paint(scene.markers ?? []), [paint, scene.markers]);
+  return scene.still ? null : (
+    <Column gap="xs" style={styles.zoom}>
+      <IconButton icon="add" label={t('common.zoomIn')} onPress={() => map.zoomIn()} />
+      <IconButton icon="remove" label={t('common.zoomOut')} onPress={() => map.zoomOut()} />
+    </Column>
+  );
+}
+
+const STREET_ZOOM = 15;
+
+export function LeafletSurface(scene: MapScene): ReactElement {
+  const holder = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<L.Map>();
+  const create = useEffectEvent((element: HTMLElement) => {
+    const movable = !scene.still;
+    // Zooming about the centre keeps a picked pin where it is.
+    const zooming = movable && (scene.pin ? 'center' : true);
+    return L.map(element, {
+      center: toLatLng(scene.pin?.point ?? frameOf(scene)[0]),
+      zoom: STREET_ZOOM,
+      minZoom: 8,
+      maxZoom: 18,
+      zoomSnap: 0.25,
+      // Its closing timer throws if the screen is left in mid-zoom.
+      zoomAnimation: false,
+      trackResize: false,
+      zoomControl: false,
+      attributionControl: false,
+      scrollWheelZoom: false,
+      dragging: movable,
+      keyboard: movable,
+      boxZoom: false,
+      touchZoom: zooming,
+      doubleClickZoom: zooming,
+    }).addControl(L.control.scale({ imperial: false }));
+  });
+  useEffect(() => {
+    if (!holder.current) return;
+    const created = create(holder.current);
+    setMap(created);
+    return () => void created.remove();
+  }, []);
+
+  return (
+    <>
+      <div ref={holder} style={{ position: 'absolute', inset: 0, zIndex: 0, background: 'none' }} />
+      {map && <Scene map={map} scene={scene} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  zoom: { position: 'absolute', top: space.sm, right: space.sm },
+});

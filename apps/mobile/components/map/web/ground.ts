@@ -1,0 +1,63 @@
+import { bundledPlaces } from '@water/core/places';
+import L from 'leaflet';
+import { color, font, size, typeScale } from '@/constants/theme';
+
+/** The room that one label needs, in pixels. */
+const LABEL = { width: 120, height: 44 };
+
+export function boundaryLayer(coordinates: number[][][][]): L.Layer {
+  const area = { type: 'MultiPolygon', coordinates } as const;
+  return L.geoJSON(area, {
+    interactive: false,
+    pane: 'tilePane',
+    style: {
+      color: color.outline,
+      weight: size.border,
+      dashArray: '6 6',
+      fillColor: color.card,
+      fillOpacity: 0.55,
+    },
+  });
+}
+
+function labelIcon(name: string): L.DivIcon {
+  const label = document.createElement('div');
+  label.textContent = name;
+  label.ariaHidden = 'true';
+  Object.assign(label.style, {
+    font: `${typeScale.caption.fontSize}px/1.1 ${font.regular}`,
+    color: color.muted,
+    textAlign: 'center',
+  });
+  return L.divIcon({
+    html: label,
+    className: '',
+    iconSize: [LABEL.width - size.iconLg, size.iconSm],
+  });
+}
+
+/** Names the places in view, leaving out those that would overlap. Returns the way to stop. */
+export function labelPlaces(map: L.Map): () => void {
+  const labels = L.layerGroup().addTo(map);
+  const draw = (): void => {
+    labels.clearLayers();
+    const view = map.getBounds();
+    const taken: L.Point[] = [];
+    for (const { name, lat, lon } of bundledPlaces) {
+      if (!view.contains([lat, lon])) continue;
+      const spot = map.latLngToContainerPoint([lat, lon]);
+      const overlaps = ({ x, y }: L.Point): boolean =>
+        Math.abs(x - spot.x) < LABEL.width && Math.abs(y - spot.y) < LABEL.height;
+      if (taken.some(overlaps)) continue;
+      taken.push(spot);
+      const options = { icon: labelIcon(name), interactive: false, keyboard: false };
+      L.marker([lat, lon], { ...options, pane: 'shadowPane' }).addTo(labels);
+    }
+  };
+  draw();
+  map.on('moveend', draw);
+  return () => {
+    map.off('moveend', draw);
+    labels.remove();
+  };
+}

@@ -1,0 +1,46 @@
+import { formatPaise, isOpenStatus, type Order } from '@water/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, Row, Text } from '@/components/ui';
+import { formatWhen } from '@/utils/dates';
+import { productName } from '@/utils/orders';
+import { OrderStatusPill } from './OrderPills';
+import { OrderSteps } from './OrderSteps';
+
+interface Props {
+  order: Order;
+  /** The other party: the supplier for a customer, the customer for a supplier or driver. */
+  title: string;
+  onPress: () => void;
+  /** Buttons under the card's content. */
+  actions?: ReactNode;
+  /** More about the order, with no controls. */
+  children?: ReactNode;
+}
+
+export function OrderCard({ order, title, onPress, actions, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card onPress={onPress} actions={actions} testID="order-card">
+      <Column gap="none">
+        <Row align="start">
+          <Text variant="strong" color="brand" numberOfLines={2} grow>
+            {title}
+          </Text>
+          <OrderStatusPill order={order} />
+        </Row>
+        <Text variant="small" color="muted">
+          {t('orders.number', { number: order.number })} · {formatWhen(order.placedAt)}
+        </Text>
+      </Column>
+      <Row align="end" gap="md">
+        <Text variant="small" numberOfLines={2} grow>
+          {order.items.map((item) => `${item.qty} × ${productName(item)}`).join(', ')}
+        </Text>
+        <Text variant="price">{formatPaise(order.totalPaise)}</Text>
+      </Row>
+      {isOpenStatus(order.status) && <OrderSteps order={order} direction="row" />}
+      {children}
+    </Card>
+  );
+}

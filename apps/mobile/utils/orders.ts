@@ -1,0 +1,25 @@
+import type { Door, Order, OrderItem } from '@water/core';
+import { t } from 'i18next';
+
+const ML_PER_LITRE = 1000;
+
+export function formatVolume(sizeMl: number): string {
+  return sizeMl < ML_PER_LITRE
+    ? t('orders.millilitres', { amount: sizeMl })
+    : t('orders.litres', { amount: sizeMl / ML_PER_LITRE });
+}
+
+/** "Bisleri 20 L can". */
+export function productName(item: Pick<OrderItem, 'brand' | 'kind' | 'sizeMl'>): string {
+  return t(`orders.product.${item.kind}`, { brand: item.brand, size: formatVolume(item.sizeMl) });
+}
+
+export function describeFloor({ floor, hasLift }: Door): string {
+  if (floor === 0) return t('orders.groundFloor');
+  return t(hasLift ? 'orders.floorWithLift' : 'orders.floorNoLift', { floor });
+}
+
+/** Why an order closed undelivered: the system's cause, or the reason that someone typed. */
+export function describeClosing({ closeCause, cancelReason }: Order): string | undefined {
+  return closeCause ? t(`orders.closeCause.${closeCause}`) : (cancelReason ?? undefined);
+}
