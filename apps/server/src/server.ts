@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { features } from './features';
 import { recordAdminAction } from './features/audit/record';
 import { createAuthenticator } from './features/auth/sessions';
-import { prepareDatabase } from './features/settings/prepare-database';
+import { claimDatabase } from './features/settings/prepare-database';
 import { Bus } from './platform/bus';
 import type { Clock } from './platform/clock';
 import type { Config } from './platform/config';
@@ -46,7 +46,7 @@ export async function buildServer({
   log,
   extraRoutes,
 }: ServerParts): Promise<Server> {
-  await prepareDatabase(database, config.mode);
+  await claimDatabase(database, config.mode);
   const keys = new Keyring(config.secrets);
   const transact = transactOn(database, clock, keys);
   const services: Services = {

@@ -7,12 +7,16 @@ import { listen } from './listen';
 
 export const serveCommand = new Command('serve')
   .description('take real orders; settings come from the environment')
-  .addHelpText('after', `\nSettings, described in docs/operating.md:\n  ${Object.keys(serveEnvironment.shape).join('\n  ')}`)
+  .addHelpText(
+    'after',
+    `\nSettings, described in docs/operating.md:\n  ${Object.keys(serveEnvironment.shape).join('\n  ')}`,
+  )
   .action(async () => {
     const env = readEnvironment(serveEnvironment);
     const log = createLog('info');
     const server = await buildRealServer(env, log);
-    if (env.METRICS_PORT) await measure(server.app).listen({ host: env.METRICS_HOST, port: env.METRICS_PORT });
+    if (env.METRICS_PORT)
+      await measure(server.app).listen({ host: env.METRICS_HOST, port: env.METRICS_PORT });
     const port = await listen(server, env.HOST, env.PORT);
     log.info(`ready at ${env.TLS_KEY_FILE ? 'https' : 'http'}://${env.HOST}:${port}`);
   });

@@ -28,7 +28,9 @@ function file<Content>(read: (bytes: Buffer) => Content): z.ZodType<Content, str
 }
 
 export const databaseEnvironment = z.object({
-  DATABASE_URL: needed.pipe(z.url({ protocol: /^postgres(?:ql)?$/, error: 'must be a postgres:// address' })),
+  DATABASE_URL: needed.pipe(
+    z.url({ protocol: /^postgres(?:ql)?$/, error: 'must be a postgres:// address' }),
+  ),
 });
 
 export const serveEnvironment = databaseEnvironment
@@ -41,7 +43,9 @@ export const serveEnvironment = databaseEnvironment
     KANNEL_USERNAME: needed,
     KANNEL_PASSWORD: needed,
     SMS_SENDER: needed,
-    SMS_TEMPLATES_FILE: file((bytes) => JSON.parse(bytes.toString()) as unknown).pipe(templateOverrides).default({}),
+    SMS_TEMPLATES_FILE: file((bytes) => JSON.parse(bytes.toString()) as unknown)
+      .pipe(templateOverrides)
+      .default({}),
     SMS_TIMEOUT_SECONDS: count(1, 60).default(4),
     SMS_RETRIES: count(0, 5).default(2),
 
@@ -50,7 +54,11 @@ export const serveEnvironment = databaseEnvironment
     TLS_KEY_FILE: file((bytes) => bytes).optional(),
     TLS_CERT_FILE: file((bytes) => bytes).optional(),
     TRUSTED_PROXIES: list
-      .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges')))
+      .pipe(
+        z.array(
+          z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges'),
+        ),
+      )
       .default([]),
     METRICS_HOST: z.string().default('127.0.0.1'),
     METRICS_PORT: count(1, 65535).optional(),
@@ -66,11 +74,18 @@ export const serveEnvironment = databaseEnvironment
     error: 'and TLS_CERT_FILE must be set together',
     when: () => true,
   })
-  .refine((env) => /^(?:127\.|::1$|localhost$)/.test(env.HOST) || env.TLS_KEY_FILE || env.TRUSTED_PROXIES.length > 0, {
-    path: ['HOST'],
-    error: 'would serve plain HTTP to the network: set TLS_KEY_FILE and TLS_CERT_FILE, or TRUSTED_PROXIES for an HTTPS proxy',
-    when: () => true,
-  });
+  .refine(
+    (env) =>
+      /^(?:127\.|::1$|localhost$)/.test(env.HOST) ||
+      env.TLS_KEY_FILE ||
+      env.TRUSTED_PROXIES.length > 0,
+    {
+      path: ['HOST'],
+      error:
+        'would serve plain HTTP to the network: set TLS_KEY_FILE and TLS_CERT_FILE, or TRUSTED_PROXIES for an HTTPS proxy',
+      when: () => true,
+    },
+  );
 export type ServeEnvironment = z.output<typeof serveEnvironment>;
 
 export function readEnvironment<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {

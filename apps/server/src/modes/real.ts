@@ -21,7 +21,10 @@ export function buildRealServer(env: ServeEnvironment, log: Logger): Promise<Ser
       },
       mapTileUrl: env.MAP_TILE_URL ?? null,
       trustedProxies: env.TRUSTED_PROXIES,
-      tls: env.TLS_KEY_FILE && env.TLS_CERT_FILE ? { key: env.TLS_KEY_FILE, cert: env.TLS_CERT_FILE } : null,
+      tls:
+        env.TLS_KEY_FILE && env.TLS_CERT_FILE
+          ? { key: env.TLS_KEY_FILE, cert: env.TLS_CERT_FILE }
+          : null,
     },
     database: openPostgres(env.DATABASE_URL, log, env.DATABASE_POOL_SIZE),
     clock: systemClock,

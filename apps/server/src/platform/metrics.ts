@@ -22,12 +22,17 @@ export function measure(app: FastifyInstance): FastifyInstance {
     }),
   );
   app.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
-    requests.observe({ method, route: routeOptions.url ?? 'unknown', status: reply.statusCode }, reply.elapsedTime / 1000);
+    requests.observe(
+      { method, route: routeOptions.url ?? 'unknown', status: reply.statusCode },
+      reply.elapsedTime / 1000,
+    );
     done();
   });
 
   const metrics = Fastify();
-  metrics.get('/metrics', async (_, reply) => reply.type(register.contentType).send(await register.metrics()));
+  metrics.get('/metrics', async (_, reply) =>
+    reply.type(register.contentType).send(await register.metrics()),
+  );
   app.addHook('onClose', () => metrics.close());
   return metrics;
 }

@@ -49,7 +49,10 @@ function requestFor(sms: Sms, { url, username, password, sender, templates }: Ka
 export function kannelGateway(settings: KannelSettings): SmsGateway {
   async function submit(request: URL, retries: number): Promise<void> {
     try {
-      const response = await fetch(request, { signal: AbortSignal.timeout(settings.timeoutMs), redirect: 'error' });
+      const response = await fetch(request, {
+        signal: AbortSignal.timeout(settings.timeoutMs),
+        redirect: 'error',
+      });
       await response.body?.cancel();
       if (!response.ok) throw new KannelError(response.status);
     } catch (error) {

@@ -49,7 +49,10 @@ const slotsOf = (text: string): string[] => text.match(SLOT) ?? [];
 export const templateOverrides = z
   .partialRecord(
     z.enum(smsTemplateNames),
-    z.partialRecord(z.enum(languages), z.strictObject({ text: z.string().min(1), metaData: z.string().optional() })),
+    z.partialRecord(
+      z.enum(languages),
+      z.strictObject({ text: z.string().min(1), metaData: z.string().optional() }),
+    ),
   )
   .superRefine((overrides, context) => {
     for (const name of smsTemplateNames) {
@@ -57,14 +60,19 @@ export const templateOverrides = z
       for (const { text } of Object.values(overrides[name] ?? {})) {
         const unknown = slotsOf(text).find((slot) => !known.includes(slot));
         if (unknown) context.addIssue(`${name} has no ${unknown} to fill in`);
-        if (known.includes('{code}') && !text.includes('{code}')) context.addIssue(`${name} must hold {code}`);
+        if (known.includes('{code}') && !text.includes('{code}'))
+          context.addIssue(`${name} must hold {code}`);
       }
     }
   });
 export type TemplateOverrides = z.output<typeof templateOverrides>;
 
-export function composeSms({ template, language, values }: Sms, overrides: TemplateOverrides): { text: string; metaData?: string } {
+export function composeSms(
+  { template, language, values }: Sms,
+  overrides: TemplateOverrides,
+): { text: string; metaData?: string } {
   // Carriers drop unregistered wording, so registered English is better than our own Hindi.
-  const wording = overrides[template]?.[language] ?? overrides[template]?.en ?? { text: builtIn[template][language] };
+  const wording = overrides[template]?.[language] ??
+    overrides[template]?.en ?? { text: builtIn[template][language] };
   return { ...wording, text: wording.text.replace(SLOT, (_, name: string) => values[name] ?? '') };
 }

@@ -3,6 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { Client, type ClientConfig, Pool, type PoolClient } from 'pg';
 import type { Logger } from '../log';
 import { paths } from '../paths';
+import { SetupError } from '../setup-error';
 import { type Database, type Db, drizzleOptions, notifyStatements, type Outcome } from './database';
 import { isDeadlock } from './errors';
 import { PostgresListener } from './postgres-listener';
@@ -55,7 +56,9 @@ export function openPostgres(url: string, log: Logger, poolSize = 10): Database 
     transaction,
     async migrate() {
       const client = new Client(connection);
-      await client.connect();
+      await client.connect().catch((error: NodeJS.ErrnoException) => {
+        throw new SetupError(`Cannot connect to the database: ${error.message || error.code}`);
+      });
       try {
         await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
         await migrate(drizzle(client), { migrationsFolder: paths.migrations });
