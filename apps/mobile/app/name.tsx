@@ -1,12 +1,50 @@
+import { field } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton, TabHeader } from '@/components/ui';
+import { z } from 'zod';
+import { Button, Card, Screen, TabHeader, useAppForm } from '@/components/ui';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useUpdateMeMutation } from '@/store/api/account';
+import { signOut } from '@/store/session-flow';
 
-export default function Tab(): ReactElement {
+const nameForm = z.object({ name: field.name });
+
+export default function Name(): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [updateMe] = useUpdateMeMutation();
+  const form = useAppForm({
+    defaultValues: { name: '' },
+    validators: { onSubmit: nameForm },
+    onSubmit: ({ value }) => updateMe(value),
+  });
   return (
-    <Screen header={<TabHeader title={t('common.appName')} />}>
-      <Skeleton />
-    </Screen>
+    <form.AppForm>
+      <Screen
+        header={<TabHeader title={t('auth.nameTitle')} subtitle={t('auth.nameQuestion')} />}
+        footer={<form.Submit label={t('common.continue')} />}
+      >
+        <Card>
+          <form.AppField name="name">
+            {(input) => (
+              <input.Text
+                autoFocus
+                label={t('auth.name')}
+                hint={t('auth.nameHint')}
+                autoComplete="name"
+                autoCapitalize="words"
+                onSubmitEditing={() => void form.handleSubmit()}
+              />
+            )}
+          </form.AppField>
+        </Card>
+        <Button
+          compact
+          variant="plain"
+          label={t('common.signOut')}
+          onPress={() => dispatch(signOut())}
+        />
+      </Screen>
+    </form.AppForm>
   );
 }

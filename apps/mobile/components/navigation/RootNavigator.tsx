@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { InvitationPrompt } from '@/components/auth/InvitationPrompt';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useLiveSession } from '@/hooks/useLiveSession';
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement | null {
         ))}
       </ScreenStack>
       {user && <LiveSession key={user.id} />}
+      {role && <InvitationPrompt />}
       <DialogHost />
       <ToastHost />
     </>

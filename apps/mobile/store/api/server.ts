@@ -55,7 +55,7 @@ export function call<E extends Endpoint>(
   return {
     async queryFn(input, { type }) {
       try {
-        return { data: await request(endpoint, input, { background }) };
+        return { data: await request<E>(endpoint, input, { background }) };
       } catch (thrown) {
         const error = asFailure(thrown);
         const shownElsewhere = type === 'query' || inline === true || inline.includes(error.code);
@@ -86,6 +86,6 @@ export function paged<E extends Endpoint>(endpoint: E, options?: CallOptions): P
       getNextPageParam: (page) => (page as { nextCursor: string | null }).nextCursor,
     },
     queryFn: ({ queryArg, pageParam }, context) =>
-      queryFn({ ...(queryArg as object), cursor: pageParam || undefined } as Argument<E>, context),
+      queryFn(Object.assign({}, queryArg, { cursor: pageParam || undefined }), context),
   };
 }
