@@ -54,6 +54,8 @@ export type RefusalCause =
   | 'no_driver'
   | 'no_new_codes'
   | 'not_locked'
+  | 'code_unavailable'
+  | 'no_refund_upi_id'
   | 'chat_closed'
   | 'rating_closed'
   | 'already_replied'

@@ -5,5 +5,20 @@ import { places } from './places';
 import { service } from './service';
 import { sms } from './sms';
 import { team } from './team';
+import { coupons } from './coupons';
+import { delivery } from './delivery';
+import { orders } from './orders';
+import { payments } from './payments';
 
-export const features: Feature[] = [accounts, auth, places, service, sms, team];
+export const features: Feature[] = [
+  coupons,
+  delivery,
+  orders,
+  payments,
+  accounts,
+  auth,
+  places,
+  service,
+  sms,
+  team,
+];

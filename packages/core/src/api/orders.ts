@@ -12,6 +12,8 @@ export const paymentStatuses = ['pending', 'paid', 'failed'] as const;
 /** `review` waits for an admin, who makes it `due` or `declined`. */
 export const refundStatuses = ['review', 'declined', 'due', 'sent', 'received'] as const;
 
+export type RefundStatus = (typeof refundStatuses)[number];
+
 export const couponCode = field.textUpTo(40).toUpperCase();
 
 const quantity = field.wholeNumber(1, limits.quantity);
@@ -31,6 +33,8 @@ const basketInput = z.object({
     ),
   couponCode: couponCode.nullish(),
 });
+
+export type BasketInput = z.output<typeof basketInput>;
 
 export const orderItemSchema = z.object({
   productId: field.id,
@@ -177,6 +181,13 @@ export const reorderSchema = z.object({
 });
 export type Reorder = z.output<typeof reorderSchema>;
 
+/**
+ * `money`: closed orders with a claim to confirm or a refund to finish.
+ * `alerts`: orders, open or closed, with a lock that the supplier has yet to see.
+ */
+export const orderViews = ['open', 'closed', 'money', 'alerts'] as const;
+export type OrderView = (typeof orderViews)[number];
+
 /** Who may act is decided for each order, so that a stranger's order is always a 404. */
 export const orderAction = {
   method: 'POST',
@@ -213,8 +224,7 @@ export const orderEndpoints = defineEndpoints({
     summary: "My orders as a customer, my supplier's, or those assigned to me; newest first",
     access: 'signed_in',
     query: field.pageQuery.extend({
-      /** `money`: closed orders with a claim to confirm or a refund to finish. */
-      view: z.enum(['open', 'closed', 'money']).optional(),
+      view: z.enum(orderViews).optional(),
     }),
     reply: field.pageOf(orderSchema),
   },

@@ -1,4 +1,5 @@
 import { codeOutcomes } from '@water/core';
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, sequence } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
@@ -20,5 +21,11 @@ export const codeEntries = pgTable(
     distanceMetres: integer(),
     at: moment().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.orderId, table.entryId] }), index().on(table.driverId)],
+  (table) => [
+    primaryKey({ columns: [table.orderId, table.entryId] }),
+    index().on(table.driverId),
+    index('code_entries_locks_index')
+      .on(table.driverId, table.at)
+      .where(sql`${table.outcome} = 'locked'`),
+  ],
 );

@@ -9,7 +9,7 @@ import {
   paymentMethods,
   paymentStatuses,
 } from '@water/core';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -17,6 +17,7 @@ import {
   index,
   integer,
   jsonb,
+  type PgColumn,
   pgTable,
   primaryKey,
   text,
@@ -27,11 +28,24 @@ import { isOneOf, moment, primaryId, sequence } from '../../platform/database/co
 import { users } from '../accounts/tables';
 import { suppliers } from '../suppliers/tables';
 
+export const ONE_PAYMENT_PER_UTR = 'orders_confirmed_utr_index';
+export const ONE_ORDER_PER_KEY = 'retry_keys_pk';
+
+/** The order closed with the customer saying "I have paid", and nobody has answered that. */
+export function hasUnsettledClaim(
+  order: Record<'paymentClaimedAt' | 'paymentStatus' | 'claimRuling', PgColumn>,
+): SQL {
+  return sql`(${order.paymentClaimedAt} is not null and ${order.paymentStatus} = 'failed' and ${order.claimRuling} is null)`;
+}
+
 export const orders = pgTable(
   'orders',
   {
     id: primaryId(),
-    number: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity({ startWith: 1001 }),
+    /** Six digits or more, so that nobody takes it for the delivery code. */
+    number: bigint({ mode: 'number' })
+      .notNull()
+      .generatedByDefaultAsIdentity({ startWith: 100_001 }),
     status: text({ enum: orderStatuses }).notNull(),
     /** Null once the customer is erased. */
     customerId: uuid().references(() => users.id),
@@ -82,6 +96,8 @@ export const orders = pgTable(
     stalled: boolean().notNull().default(false),
     closeCause: text({ enum: closeCauses }),
     cancelReason: text(),
+    /** Who typed `cancelReason`, so that their erasure can remove it. */
+    reasonBy: uuid().references(() => users.id),
     goodsReturned: boolean(),
     invoiceNumber: text(),
   },
@@ -95,6 +111,19 @@ export const orders = pgTable(
     index('orders_open_index')
       .on(table.supplierId, table.number)
       .where(isOneOf(table.status, openStatuses)),
+    index('orders_open_by_customer_index')
+      .on(table.customerId, table.number)
+      .where(isOneOf(table.status, openStatuses)),
+    index('orders_lock_alert_index')
+      .on(table.supplierId, table.number)
+      .where(sql`${table.lockAlert}`),
+    index()
+      .on(table.reasonBy)
+      .where(sql`${table.reasonBy} is not null`),
+    index('orders_unsettled_claim_index').on(table.number).where(hasUnsettledClaim(table)),
+    uniqueIndex(ONE_PAYMENT_PER_UTR)
+      .on(table.upiRef)
+      .where(sql`${table.upiRef} is not null and ${table.paymentStatus} = 'paid'`),
     index()
       .on(table.supplierId, table.closedAt)
       .where(sql`${table.closedAt} is not null`),
@@ -110,6 +139,8 @@ export const orders = pgTable(
     ),
   ],
 );
+
+export type OrderRow = typeof orders.$inferSelect;
 
 export const orderEvents = pgTable(
   'order_events',
@@ -138,7 +169,10 @@ export const retryKeys = pgTable(
       .references(() => orders.id),
     createdAt: moment().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.key] }), index().on(table.createdAt)],
+  (table) => [
+    primaryKey({ name: ONE_ORDER_PER_KEY, columns: [table.userId, table.key] }),
+    index().on(table.createdAt),
+  ],
 );
 
 /** The last invoice number given, for each supplier and financial year. */

@@ -1,0 +1,33 @@
+import { and, eq } from 'drizzle-orm';
+import { invalidInput } from '../../platform/refusal';
+import type { Tx } from '../../platform/services';
+import { broadcast } from '../../platform/sockets/broadcast';
+import { users } from '../accounts/tables';
+import { addToTimeline, changeOrder, tell } from './changes';
+import { wrongState } from './moves';
+import type { OrderRow } from './tables';
+
+/** Status and tries stay as they are, so a driver who takes over carries on from where it stands. */
+export async function assignDriver(tx: Tx, order: OrderRow, driverId: string): Promise<void> {
+  if (order.status !== 'accepted' && order.status !== 'out_for_delivery')
+    throw wrongState(order, 'assign');
+  if (order.driverId === driverId) return;
+  // The lock makes a removal of this driver wait, and then find this order to release.
+  const [driver] = await tx.db
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(eq(users.id, driverId), eq(users.supplierId, order.supplierId), eq(users.role, 'driver')),
+    )
+    .for('share');
+  if (!driver) throw invalidInput('driverId', 'must be one of your drivers');
+
+  if (order.driverId) {
+    await tell(tx, order, 'order_unassigned', ['driver']);
+    const data = { orderId: order.id };
+    broadcast(tx, [`user:${order.driverId}`], { event: 'order:changed', data });
+  }
+  const assigned = await changeOrder(tx, order, { driverId });
+  await addToTimeline(tx, assigned, 'driver_assigned', 'supplier');
+  await tell(tx, assigned, 'order_assigned', ['driver']);
+}

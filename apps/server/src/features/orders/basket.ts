@@ -1,0 +1,95 @@
+import { type BasketInput, indianDay, type OrderItem } from '@water/core';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Db } from '../../platform/database/database';
+import { prepared } from '../../platform/database/prepared';
+import { found } from '../../platform/refusal';
+import type { Scope } from '../../platform/services';
+import { addresses, users } from '../accounts/tables';
+import { products } from '../catalogue/tables';
+import { coupons } from '../coupons/tables';
+import { usesBy } from '../coupons/uses';
+import { settings } from '../settings/tables';
+import { isAvailable, isInRadius } from '../suppliers/reach';
+import { suppliers } from '../suppliers/tables';
+
+interface Shelved extends Omit<OrderItem, 'qty'> {
+  supplierId: string;
+  /** Zero for a product that is switched off. */
+  inStock: number;
+}
+
+const value = sql.placeholder;
+
+const shelf = sql<Shelved[]>`(
+  select coalesce(json_agg(json_build_object(
+    'productId', ${products.id}, 'supplierId', ${products.supplierId}, 'brand', ${products.brand},
+    'kind', ${products.kind}, 'sizeMl', ${products.sizeMl}, 'unitPricePaise', ${products.unitPricePaise},
+    'inStock', ${products.inStock} * ${products.active}::int)), '[]')
+  from ${products} where ${products.id} = any(${value('productIds')}::uuid[]))`;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
+const selectFacts = (db: Db) =>
+  db
+    .select({
+      customer: {
+        name: users.name,
+        role: users.role,
+        deletionRequestedAt: users.deletionRequestedAt,
+      },
+      address: {
+        label: addresses.label,
+        line: addresses.line,
+        lat: addresses.lat,
+        lon: addresses.lon,
+        floor: addresses.floor,
+        hasLift: addresses.hasLift,
+        landmark: addresses.landmark,
+      },
+      supplier: {
+        name: suppliers.name,
+        isOpen: suppliers.isOpen,
+        hours: suppliers.hours,
+        floorRatePaise: suppliers.floorRatePaise,
+        freeFloors: suppliers.freeFloors,
+        emptiesTerms: suppliers.emptiesTerms,
+        fssaiNumber: suppliers.fssaiNumber,
+        upiId: suppliers.upiId,
+      },
+      available: isAvailable(value('today')),
+      inRadius: isInRadius(addresses.lat, addresses.lon),
+      servedCities: settings.servedCities,
+      platformFeePaise: settings.platformFeePaise,
+      shelf,
+      coupon: coupons,
+      couponUses: usesBy(users.id, coupons.code),
+    })
+    .from(users)
+    // By its key, so that the planner expects one row whatever its statistics say.
+    .innerJoin(settings, eq(settings.id, sql`true`))
+    .leftJoin(addresses, and(eq(addresses.id, value('addressId')), eq(addresses.userId, users.id)))
+    .leftJoin(suppliers, eq(suppliers.id, value('supplierId')))
+    .leftJoin(coupons, eq(coupons.code, value('couponCode')))
+    .where(eq(users.id, value('customerId')));
+
+export type BasketFacts = Awaited<ReturnType<typeof selectFacts>>[number];
+
+const read = prepared(selectFacts);
+const readAndLock = prepared((db) => selectFacts(db).for('no key update', { of: users }));
+
+/** All that a price depends on, in one query. `lockCustomer` makes their placements take turns. */
+export async function readBasket(
+  { db, now }: Scope,
+  customerId: string,
+  { supplierId, addressId, items, couponCode }: BasketInput,
+  { lockCustomer = false } = {},
+): Promise<BasketFacts> {
+  const [facts] = await (lockCustomer ? readAndLock : read)(db).execute({
+    customerId,
+    supplierId,
+    addressId,
+    couponCode: couponCode || null,
+    productIds: items.map(({ productId }) => productId),
+    today: indianDay(now),
+  });
+  return found(facts, 'account');
+}

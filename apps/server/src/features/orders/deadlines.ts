@@ -1,0 +1,47 @@
+import { SECOND } from '@water/core';
+import { lte, sql } from 'drizzle-orm';
+import { prepared } from '../../platform/database/prepared';
+import type { Tx } from '../../platform/services';
+import type { Job } from '../../platform/sweep';
+import { addToTimeline, changeOrder, tell } from './changes';
+import { moveOrder } from './moves';
+import { type OrderRow, orders } from './tables';
+
+const BATCH = 20;
+
+async function flagAsStalled(tx: Tx, order: OrderRow): Promise<OrderRow> {
+  await addToTimeline(tx, order, 'stalled', 'system');
+  await tell(tx, order, 'order_stalled', ['supplier']);
+  return changeOrder(tx, order, { stalled: true, dueAt: null });
+}
+
+/** Does to a locked order whatever has fallen due, dated at the deadline however late this runs. */
+export async function applyDeadline(tx: Tx, order: OrderRow): Promise<OrderRow> {
+  if (!order.dueAt || order.dueAt > tx.now) return order;
+  const then = { ...tx, now: order.dueAt };
+  if (order.status !== 'placed') return flagAsStalled(then, order);
+  return order.paymentMethod === 'upi' && order.paymentStatus === 'pending'
+    ? moveOrder(then, order, 'cancel', 'system', { closeCause: 'unpaid' })
+    : moveOrder(then, order, 'expire', 'system', { closeCause: 'not_accepted' });
+}
+
+const lockDue = prepared((db) =>
+  db
+    .select()
+    .from(orders)
+    .where(lte(orders.dueAt, sql.placeholder('now')))
+    .orderBy(orders.dueAt)
+    .limit(BATCH)
+    .for('no key update', { skipLocked: true }),
+);
+
+export const applyDeadlines: Job = {
+  name: 'apply order deadlines',
+  every: SECOND,
+  run: ({ transact }) =>
+    transact(async (tx) => {
+      const due = await lockDue(tx.db).execute({ now: tx.now.toISOString() });
+      for (const order of due) await applyDeadline(tx, order);
+      return due.length;
+    }),
+};

@@ -1,0 +1,52 @@
+import { api, DAY, type OrderMove, orderMoves } from '@water/core';
+import { expireRows } from '../../platform/database/expiry';
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { actOnOrder, type OrderCall } from './act';
+import { assignDriver } from './assign';
+import { applyDeadlines } from './deadlines';
+import { type Explanation, moveOrder } from './moves';
+import { placeOrder } from './placement';
+import { quoteBasket } from './quote';
+import { recordRoutes } from './record-routes';
+import { reorder } from './reorder';
+import { retryKeys } from './tables';
+import type { OrderReply } from './view';
+
+/** `deliver` has no route of its own: only the right code makes that move. */
+function makeMove(
+  call: OrderCall,
+  move: Exclude<OrderMove, 'deliver'>,
+  why?: Explanation,
+): Promise<OrderReply> {
+  return actOnOrder(call, orderMoves[move].by, (tx, order, party) =>
+    moveOrder(tx, order, move, party, why),
+  );
+}
+
+export const orders: Feature = {
+  routes: [
+    route(api.quoteOrder, (call) => quoteBasket(call, call.user.id, call.body)),
+    route(api.placeOrder, placeOrder),
+    route(api.reorder, reorder),
+    route(api.acceptOrder, (call) => makeMove(call, 'accept')),
+    route(api.rejectOrder, (call) =>
+      makeMove(call, 'reject', { cancelReason: call.body.reason, reasonBy: call.user.id }),
+    ),
+    route(api.cancelOrder, (call) => makeMove(call, 'cancel')),
+    route(api.startDelivery, (call) => makeMove(call, 'start')),
+    route(api.failOrder, (call) => {
+      const { reason, goodsReturned } = call.body;
+      return makeMove(call, 'fail', {
+        cancelReason: reason,
+        reasonBy: call.user.id,
+        goodsReturned,
+      });
+    }),
+    route(api.assignDriver, (call) =>
+      actOnOrder(call, ['supplier'], (tx, order) => assignDriver(tx, order, call.body.driverId)),
+    ),
+    ...recordRoutes,
+  ],
+  jobs: [applyDeadlines, expireRows('forget retry keys', retryKeys.createdAt, 7 * DAY)],
+};

@@ -1,0 +1,83 @@
+import {
+  type AddressSnapshot,
+  type BasketInput,
+  chargedFloors,
+  openState,
+  type OrderItem,
+  priceBasket,
+  type Quote,
+  type RequestedLine,
+} from '@water/core';
+import { found, invalidInput, Refusal } from '../../platform/refusal';
+import type { Scope } from '../../platform/services';
+import { requireUsable } from '../coupons/eligibility';
+import { type BasketFacts, readBasket } from './basket';
+import { requireReach, supplierUnavailable } from './reach';
+
+export interface Priced {
+  quote: Quote;
+  address: AddressSnapshot;
+  supplier: NonNullable<BasketFacts['supplier']>;
+}
+
+function toItem(
+  { shelf }: BasketFacts,
+  soldBy: string,
+  { productId, qty }: RequestedLine,
+): OrderItem {
+  const product = shelf.find((each) => each.productId === productId);
+  if (!product)
+    throw new Refusal('out_of_stock', 'A product is no longer sold', { productId, inStock: 0 });
+  const { supplierId, inStock, ...item } = product;
+  if (supplierId !== soldBy)
+    throw invalidInput('items', 'must all be from this supplier', { productId });
+  if (qty > inStock)
+    throw new Refusal('out_of_stock', `Only ${inStock} of ${item.brand} in stock`, {
+      productId,
+      inStock,
+    });
+  return { ...item, qty };
+}
+
+/** Quote and placement both come through here, so they cannot disagree. */
+export function checkAndPrice(facts: BasketFacts, basket: BasketInput, now: Date): Priced {
+  const { supplier, coupon, platformFeePaise } = facts;
+  const address = found(facts.address, 'address');
+  if (!supplier) throw supplierUnavailable();
+  requireReach(facts, address);
+  const { openNow, nextOpenAt } = openState(supplier, now);
+  if (!openNow)
+    throw new Refusal('supplier_closed', `${supplier.name} is closed now`, {
+      nextOpenAt: nextOpenAt?.toISOString() ?? null,
+    });
+
+  const items = basket.items.map((line) => toItem(facts, basket.supplierId, line));
+  const breakdown = priceBasket({
+    lines: items,
+    door: address,
+    terms: supplier,
+    platformFeePaise,
+    coupon,
+  });
+  if (basket.couponCode)
+    requireUsable(coupon, { now, uses: facts.couponUses, basePaise: breakdown.basePaise });
+
+  const quote = {
+    ...breakdown,
+    items,
+    chargedFloors: chargedFloors(address, supplier),
+    floorRatePaise: supplier.floorRatePaise,
+    couponCode: coupon?.code ?? null,
+    acceptsUpi: supplier.upiId !== null && breakdown.totalPaise > 0,
+    emptiesTerms: supplier.emptiesTerms,
+  };
+  return { quote, address, supplier };
+}
+
+export async function quoteBasket(
+  scope: Scope,
+  customerId: string,
+  basket: BasketInput,
+): Promise<Quote> {
+  return checkAndPrice(await readBasket(scope, customerId, basket), basket, scope.now).quote;
+}

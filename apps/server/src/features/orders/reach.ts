@@ -1,0 +1,21 @@
+import type { Point } from '@water/core';
+import { Refusal } from '../../platform/refusal';
+import { cityAt } from '../places/geography';
+
+/** What a query found with the fragments in `suppliers/reach`. */
+interface Reach {
+  available: boolean | null;
+  inRadius: boolean | null;
+  servedCities: string[];
+}
+
+export function supplierUnavailable(): Refusal {
+  return new Refusal('supplier_unavailable', 'This supplier is not taking orders');
+}
+
+export function requireReach({ available, inRadius, servedCities }: Reach, door: Point): void {
+  if (!available) throw supplierUnavailable();
+  const city = cityAt(door);
+  if (!inRadius || city === null || !servedCities.includes(city))
+    throw new Refusal('out_of_range', 'This supplier does not deliver to that address');
+}

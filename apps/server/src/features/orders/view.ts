@@ -1,0 +1,122 @@
+import { after, deliveryCodeRules, durations, type orderSchema } from '@water/core';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { z } from 'zod';
+import type { Db } from '../../platform/database/database';
+import { prepared } from '../../platform/database/prepared';
+import type { Principal } from '../../platform/principal';
+import type { Scope } from '../../platform/services';
+import { users } from '../accounts/tables';
+import { revealCode } from '../delivery/code';
+import { refunds } from '../payments/tables';
+import { ratings } from '../ratings/tables';
+import { admit, maySeeAddress, type Viewer } from './access';
+import { orders } from './tables';
+
+export type OrderReply = z.input<typeof orderSchema>;
+
+const customers = alias(users, 'customers');
+const drivers = alias(users, 'drivers');
+const { deliveryCodeHash, addressId, claimRuling, reasonBy, ...shownColumns } =
+  getTableColumns(orders);
+
+/** Orders with all that `presentOrder` needs. The caller adds `where`, order and limit. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
+export const selectOrders = (db: Db) =>
+  db
+    .select({
+      ...shownColumns,
+      customerName: customers.name,
+      driverName: drivers.name,
+      refund: {
+        status: refunds.status,
+        amountPaise: refunds.amountPaise,
+        upiId: refunds.upiId,
+        utr: refunds.utr,
+      },
+      rating: {
+        stars: ratings.stars,
+        text: ratings.text,
+        moderation: ratings.moderation,
+        createdAt: ratings.createdAt,
+      },
+    })
+    .from(orders)
+    .leftJoin(customers, eq(customers.id, orders.customerId))
+    .leftJoin(drivers, eq(drivers.id, orders.driverId))
+    .leftJoin(refunds, eq(refunds.orderId, orders.id))
+    .leftJoin(ratings, eq(ratings.orderId, orders.id));
+
+export type SelectedOrder = Awaited<ReturnType<typeof selectOrders>>[number];
+
+export function reissuesLeft({ codeVersion }: { codeVersion: number }): number {
+  return deliveryCodeRules.reissues - (codeVersion - 1);
+}
+
+/** The order as one party may see it. The only place that gives out a delivery code. */
+export function presentOrder(
+  { now, keys }: Pick<Scope, 'now' | 'keys'>,
+  order: SelectedOrder,
+  party: Viewer,
+): OrderReply {
+  const isCustomer = party === 'customer';
+  const seesAccounts = party !== 'driver';
+  const rating = isCustomer ? order.rating : null;
+  return {
+    id: order.id,
+    number: order.number,
+    status: order.status,
+    customerId: order.customerId,
+    customerName: order.customerName,
+    supplierId: order.supplierId,
+    supplierName: order.supplierName,
+    driverId: order.driverId,
+    driverName: order.driverName,
+    addressSnapshot: maySeeAddress(order, party, now) ? order.addressSnapshot : null,
+
+    items: order.items,
+    basePaise: order.basePaise,
+    floorChargePaise: order.floorChargePaise,
+    platformFeePaise: order.platformFeePaise,
+    discountPaise: order.discountPaise,
+    totalPaise: order.totalPaise,
+    chargedFloors: order.chargedFloors,
+    floorRatePaise: order.floorRatePaise,
+    couponCode: order.couponCode,
+
+    paymentMethod: order.paymentMethod,
+    paymentStatus: order.paymentStatus,
+    paymentClaimedAt: order.paymentClaimedAt,
+    payeeUpiId: seesAccounts ? order.payeeUpiId : null,
+    upiRef: seesAccounts ? order.upiRef : null,
+    refund: seesAccounts ? order.refund : null,
+
+    deliveryCode: isCustomer ? revealCode(keys, order) : undefined,
+    codeVersion: order.codeVersion,
+    codeAttempts: order.codeAttempts,
+    codeLocked: order.codeLocked,
+    codeReissuesLeft: reissuesLeft(order),
+    lockAlert: order.lockAlert,
+
+    placedAt: order.placedAt,
+    deadlineAt: order.status === 'placed' ? order.dueAt : null,
+    acceptedAt: order.acceptedAt,
+    startedAt: order.startedAt,
+    deliveredAt: order.status === 'delivered' ? order.closedAt : null,
+    closedAt: order.closedAt,
+    stalled: order.stalled,
+    closeCause: order.closeCause,
+    cancelReason: order.cancelReason,
+    goodsReturned: order.goodsReturned,
+    invoiceNumber: order.invoiceNumber,
+    rating: rating && { ...rating, editableUntil: after(rating.createdAt, durations.editRating) },
+  };
+}
+
+const selectOne = prepared((db) => selectOrders(db).where(eq(orders.id, sql.placeholder('id'))));
+
+export async function viewOrder(scope: Scope, user: Principal, id: string): Promise<OrderReply> {
+  const [row] = await selectOne(scope.db).execute({ id });
+  const { order, party } = admit(row, user);
+  return presentOrder(scope, order, party);
+}

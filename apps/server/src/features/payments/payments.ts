@@ -1,0 +1,79 @@
+import { after, durations, type Party } from '@water/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { violates } from '../../platform/database/errors';
+import { Refusal } from '../../platform/refusal';
+import type { Tx } from '../../platform/services';
+import { addToTimeline, changeOrder, tell } from '../orders/changes';
+import { wrongState } from '../orders/moves';
+import { ONE_PAYMENT_PER_UTR, type OrderRow, orders } from '../orders/tables';
+import { queueRecount } from '../suppliers/track-record';
+import { openRefund } from './refunds';
+
+const utrUsed = (): Refusal =>
+  new Refusal('utr_used', 'This UTR has already paid for another order', { field: 'utr' });
+
+function requireMethod(order: OrderRow, method: OrderRow['paymentMethod']): void {
+  if (order.paymentMethod !== method)
+    throw new Refusal('invalid_state', `This order is paid by ${order.paymentMethod}`);
+}
+
+/** The one place where an order becomes paid. */
+async function markPaid(
+  tx: Tx,
+  order: OrderRow,
+  by: Party,
+  changes: Partial<OrderRow> = {},
+): Promise<void> {
+  const paid = await changeOrder(tx, order, {
+    ...changes,
+    paymentStatus: 'paid',
+    ...(order.status === 'placed' && { dueAt: after(order.placedAt, durations.acceptOrder) }),
+  }).catch((error: unknown) => {
+    throw violates(error, ONE_PAYMENT_PER_UTR) ? utrUsed() : error;
+  });
+  const inCash = paid.paymentMethod === 'cash';
+  await addToTimeline(tx, paid, inCash ? 'cash_collected' : 'payment_confirmed', by);
+  if (!inCash) await tell(tx, paid, 'payment_confirmed', ['customer']);
+  if (!paid.closedAt || paid.status === 'delivered') return;
+  await openRefund(tx, paid);
+  await queueRecount(tx, [paid.supplierId]);
+}
+
+/** Only a confirmed UTR is taken, so a false claim cannot use up someone else's. */
+export async function claimPayment(tx: Tx, order: OrderRow, utr: string | null): Promise<void> {
+  requireMethod(order, 'upi');
+  if (order.paymentStatus === 'paid') return;
+  if (order.claimRuling)
+    throw new Refusal('invalid_state', 'An admin has already dismissed this claim');
+  const isPaid = sql`${orders.paymentStatus} = 'paid'`;
+  if (utr && (await tx.db.$count(orders, and(eq(orders.upiRef, utr), isPaid))) > 0) throw utrUsed();
+
+  await changeOrder(tx, order, {
+    upiRef: utr ?? order.upiRef,
+    paymentClaimedAt: order.paymentClaimedAt ?? tx.now,
+  });
+  // A repeat may correct the UTR, and alerts nobody again.
+  if (order.paymentClaimedAt) return;
+  await addToTimeline(tx, order, 'payment_claimed', 'customer');
+  await tell(tx, order, 'payment_claimed', ['supplier']);
+}
+
+export async function confirmPayment(tx: Tx, order: OrderRow, utr: string | null): Promise<void> {
+  requireMethod(order, 'upi');
+  if (order.paymentStatus !== 'paid')
+    await markPaid(tx, order, 'supplier', { upiRef: utr ?? order.upiRef });
+}
+
+export async function collectCash(tx: Tx, order: OrderRow): Promise<void> {
+  requireMethod(order, 'cash');
+  if (!order.startedAt) throw wrongState(order, 'collect cash for');
+  if (order.paymentStatus !== 'paid') await markPaid(tx, order, 'driver');
+}
+
+export async function settleClaim(tx: Tx, order: OrderRow, upheld: boolean): Promise<void> {
+  if (!order.paymentClaimedAt || order.paymentStatus !== 'failed' || order.claimRuling)
+    throw new Refusal('invalid_state', 'This order has no payment claim waiting for an admin');
+  if (upheld) return markPaid(tx, order, 'admin', { claimRuling: 'upheld' });
+  await changeOrder(tx, order, { claimRuling: 'dismissed' });
+  await addToTimeline(tx, order, 'payment_claim_dismissed', 'admin');
+}
