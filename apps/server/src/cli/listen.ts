@@ -19,7 +19,7 @@ export async function listen({ app }: Server, host: string, port: number): Promi
     await app.close();
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
     throw new SetupError(
-      `Port ${port} is in use. Stop the program that has it, or choose another port.`,
+      `Port ${port} is in use. Stop the program that has it, or choose another with --port (for serve, PORT).`,
     );
   }
   for (const signal of ['SIGINT', 'SIGTERM'])

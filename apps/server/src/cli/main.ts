@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { Refusal } from '../platform/refusal';
 import { SetupError } from '../platform/setup-error';
+import { demoCommand } from './demo';
 import { makeAdminCommand } from './make-admin';
 import { migrateCommand } from './migrate';
 import { serveCommand } from './serve';
@@ -9,6 +10,7 @@ import { standinCommand } from './standin';
 
 const program = new Command('water-marketplace')
   .description('The server of the water delivery marketplace')
+  .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(standinCommand)
   .addCommand(migrateCommand)

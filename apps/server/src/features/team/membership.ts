@@ -9,6 +9,7 @@ import {
 } from '../../platform/sockets/broadcast';
 import { users } from '../accounts/tables';
 import { lockUser, type UserRow } from '../accounts/users';
+import { openBusinessOf, releaseDriver } from '../orders/system-moves';
 import { takeInvitation } from './invitations';
 import { invitations } from './tables';
 
@@ -49,6 +50,20 @@ export async function setStanding(tx: Tx, user: UserRow, standing: Standing): Pr
   return only(rows);
 }
 
+async function refuseIfBusy(tx: Tx, user: UserRow): Promise<void> {
+  const { openOrders, openRefunds } = await openBusinessOf(tx.db, user.id);
+  if (openOrders > 0) {
+    throw new Refusal('invalid_state', 'Your open orders must close before your role can change', {
+      cause: 'open_orders',
+    });
+  }
+  if (openRefunds > 0) {
+    throw new Refusal('invalid_state', 'Your refund must be settled before your role can change', {
+      cause: 'open_refunds',
+    });
+  }
+}
+
 export async function acceptInvitation(
   tx: Tx,
   userId: string,
@@ -65,10 +80,12 @@ export async function acceptInvitation(
       cause: 'invitation_expired',
     });
   }
+  await refuseIfBusy(tx, user);
   return setStanding(tx, user, { role, supplierId, isOwner });
 }
 
 /** Makes a member or an admin a customer again. */
 export async function removeRole(tx: Tx, user: UserRow): Promise<void> {
   await setStanding(tx, user, { role: 'customer', supplierId: null, isOwner: false });
+  await releaseDriver(tx, user.id);
 }

@@ -1,0 +1,39 @@
+import { api, limits } from '@water/core';
+import { expect, test } from 'vitest';
+import { useServer } from '../../../test/support/server';
+
+const market = useServer();
+
+test('an edit changes only what it names, and only for its owner', async () => {
+  const { person, address } = await market().customer({ landmark: 'Blue gate', floor: 3 });
+  const stranger = await market().person();
+  expect((await stranger.refusal(api.updateAddress, { id: address.id, floor: 9 })).status).toBe(
+    404,
+  );
+  expect((await stranger.refusal(api.deleteAddress, { id: address.id })).status).toBe(404);
+  expect(await person.call(api.updateAddress, { id: address.id, hasLift: true })).toEqual({
+    ...address,
+    hasLift: true,
+  });
+  expect(await person.refusal(api.updateAddress, { id: address.id, floor: 41 })).toMatchObject({
+    code: 'invalid_input',
+    field: 'floor',
+    limit: 40,
+  });
+});
+
+test('addresses saved at once stop at the limit, and all fit one page', async () => {
+  const { person, address } = await market().customer();
+  const saves = await Promise.all(
+    Array.from({ length: 35 }, () => person.attempt(api.createAddress, address)),
+  );
+  expect(saves.filter(({ ok }) => !ok)).toHaveLength(6);
+  expect(await person.refusal(api.createAddress, address)).toMatchObject({
+    code: 'limit_reached',
+    limit: limits.addresses,
+  });
+  expect(await person.call(api.listAddresses)).toMatchObject({
+    items: { length: limits.addresses },
+    nextCursor: null,
+  });
+});
