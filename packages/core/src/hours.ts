@@ -66,7 +66,11 @@ export interface OpenState {
 }
 
 export function openState(shop: { isOpen: boolean; hours: Hours }, at: Date): OpenState {
-  const ranges = shop.isOpen ? openRanges(shop.hours) : [];
+  return openStateIn(shop.isOpen ? openRanges(shop.hours) : [], at);
+}
+
+/** The same, from `openRanges` worked out earlier. */
+export function openStateIn(ranges: [from: number, until: number][], at: Date): OpenState {
   const minute = minuteOfWeek(at);
   const openNow = ranges.some(([from, until]) => from <= minute && minute < until);
   if (openNow || ranges.length === 0) return { openNow, nextOpenAt: null };

@@ -29,7 +29,7 @@ export const reviewSchema = z.object({
   stars,
   text: z.string().nullable(),
   textHidden: z.boolean(),
-  /** Null once the author is erased. */
+  /** Null if the author gave no name, or is erased. */
   authorName: z.string().nullable(),
   createdAt: field.instant,
   edited: z.boolean(),

@@ -40,6 +40,7 @@ export const ratings = pgTable(
   },
   (table) => [
     index().on(table.supplierId, table.sequence),
+    index().on(table.supplierId, table.stars, table.sequence),
     index().on(table.sequence),
     index().on(table.customerId),
     index()
@@ -48,6 +49,8 @@ export const ratings = pgTable(
     check('ratings_one_to_five_stars', sql`${table.stars} between 1 and 5`),
   ],
 );
+
+export type RatingRow = typeof ratings.$inferSelect;
 
 /** Deleted once an admin has answered. */
 export const reviewReports = pgTable(

@@ -1,0 +1,90 @@
+import { limits, type Page, type Product } from '@water/core';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Db } from '../../platform/database/database';
+import { readCursor, toPage } from '../../platform/database/paging';
+import { only } from '../../platform/database/rows';
+import { found, Refusal } from '../../platform/refusal';
+import { refreshListings } from '../suppliers/listing';
+import { suppliers } from '../suppliers/tables';
+import { products } from './tables';
+
+type ProductFields = Omit<Product, 'id' | 'supplierId'>;
+
+function ownProduct(supplierId: string, id: string): SQL | undefined {
+  return and(eq(products.id, id), eq(products.supplierId, supplierId));
+}
+
+export async function listProducts(
+  db: Db,
+  supplierId: string,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<Page<Product>> {
+  const after = readCursor(cursor, z.int()) ?? 0;
+  const rows = await db
+    .select()
+    .from(products)
+    .where(and(eq(products.supplierId, supplierId), gt(products.sequence, after)))
+    .orderBy(products.sequence)
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => row.sequence);
+}
+
+export async function readProduct(db: Db, supplierId: string, id: string): Promise<Product> {
+  const [product] = await db.select().from(products).where(ownProduct(supplierId, id));
+  return found(product, 'product');
+}
+
+export async function createProduct(
+  db: Db,
+  supplierId: string,
+  fields: ProductFields,
+): Promise<Product> {
+  // Under this lock, two additions cannot both take the last place.
+  await db
+    .select({ id: suppliers.id })
+    .from(suppliers)
+    .where(eq(suppliers.id, supplierId))
+    .for('no key update');
+  if ((await db.$count(products, eq(products.supplierId, supplierId))) >= limits.products) {
+    throw new Refusal('limit_reached', `A supplier has at most ${limits.products} products`, {
+      cause: 'products',
+      limit: limits.products,
+    });
+  }
+  const rows = await db
+    .insert(products)
+    .values({ ...fields, supplierId })
+    .returning();
+  await refreshListings(db, [supplierId]);
+  return only(rows);
+}
+
+export async function updateProduct(
+  db: Db,
+  supplierId: string,
+  id: string,
+  { expectedInStock, ...changes }: Partial<ProductFields> & { expectedInStock?: number },
+): Promise<Product> {
+  const isOwn = ownProduct(supplierId, id);
+  const [row] = await db.select().from(products).where(isOwn).for('no key update');
+  const product = found(row, 'product');
+  const { inStock } = product;
+  if (changes.inStock !== undefined && (expectedInStock ?? inStock) !== inStock) {
+    throw new Refusal('stock_changed', `The stock has changed to ${inStock} since you looked`, {
+      productId: id,
+      inStock,
+    });
+  }
+  if (Object.keys(changes).length === 0) return product;
+  await db.update(products).set(changes).where(isOwn);
+  await refreshListings(db, [supplierId]);
+  return { ...product, ...changes };
+}
+
+export async function deleteProduct(db: Db, supplierId: string, id: string): Promise<Product> {
+  const [row] = await db.delete(products).where(ownProduct(supplierId, id)).returning();
+  const product = found(row, 'product');
+  await refreshListings(db, [supplierId]);
+  return product;
+}

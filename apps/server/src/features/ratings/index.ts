@@ -1,0 +1,35 @@
+import { ratingEndpoints as api } from '@water/core';
+import { moderationEndpoints as admin } from '@water/core/admin';
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { closeReports, listAllReviews, moderate } from './moderation';
+import { rateOrder } from './rate';
+import { listPublicReviews, listReviews, replyToReview, reportReview } from './reviews';
+
+export const ratingsFeature: Feature = {
+  routes: [
+    route(api.rateOrder, ({ transact, user, params, body }) =>
+      transact((tx) => rateOrder(tx, user.id, params.id, body)),
+    ),
+    route(api.listReviews, (call) => listPublicReviews(call, call.params.id, call.query)),
+    route(api.listShopReviews, ({ db, user, query }) => listReviews(db, user.supplierId, query)),
+    route(api.replyToReview, ({ transact, user, params, body }) =>
+      transact((tx) => replyToReview(tx, user, params.id, body.text)),
+    ),
+    route(api.reportReview, async ({ transact, user, params, body }) => {
+      await transact((tx) => reportReview(tx, user.id, params.id, body.reason));
+      return {};
+    }),
+
+    route(admin.listAllReviews, ({ db, query }) => listAllReviews(db, query)),
+    route(admin.hideReview, ({ transact, params, body }) =>
+      transact(({ db }) => moderate(db, params.id, 'hidden', body.reason)),
+    ),
+    route(admin.voidReview, ({ transact, params, body }) =>
+      transact(({ db }) => moderate(db, params.id, 'void', body.reason)),
+    ),
+    route(admin.dismissReports, ({ transact, params }) =>
+      transact(({ db }) => closeReports(db, params.id)),
+    ),
+  ],
+};

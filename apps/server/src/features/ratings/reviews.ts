@@ -1,0 +1,121 @@
+import { indianDay, type Page, type ratingEndpoints, type reviewSchema } from '@water/core';
+import { and, desc, eq, lt, ne } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { Db } from '../../platform/database/database';
+import { sequenceBelow, toPage } from '../../platform/database/paging';
+import type { Member } from '../../platform/principal';
+import { found, Refusal } from '../../platform/refusal';
+import type { Scope, Tx } from '../../platform/services';
+import { users } from '../accounts/tables';
+import { notify } from '../notifications/notify';
+import { orders } from '../orders/tables';
+import { isListed } from '../suppliers/reach';
+import { suppliers } from '../suppliers/tables';
+import { firstNameOf, maskPhones } from './mask';
+import { type RatingRow, ratings, reviewReports } from './tables';
+
+type Review = z.input<typeof reviewSchema>;
+type ReviewQuery = z.output<typeof ratingEndpoints.listReviews.query>;
+
+const isCounted = ne(ratings.moderation, 'void');
+const byAuthor = eq(users.id, ratings.customerId);
+
+/** The reply goes out of sight with the text, which it may quote. */
+function publicReview(rating: RatingRow, author: string | null): Review {
+  const textHidden = rating.moderation !== 'visible';
+  const shown = (text: string | null): string | null =>
+    textHidden ? null : text && maskPhones(text);
+  return {
+    ...rating,
+    text: shown(rating.text),
+    reply: shown(rating.reply),
+    textHidden,
+    authorName: firstNameOf(author),
+  };
+}
+
+export async function listReviews(
+  db: Db,
+  supplierId: string,
+  { stars, cursor, limit }: ReviewQuery,
+): Promise<Page<Review>> {
+  const rows = await db
+    .select({ rating: ratings, author: users.name })
+    .from(ratings)
+    .leftJoin(users, byAuthor)
+    .where(
+      and(
+        eq(ratings.supplierId, supplierId),
+        stars ? eq(ratings.stars, stars) : undefined,
+        lt(ratings.sequence, sequenceBelow(cursor)),
+        isCounted,
+      ),
+    )
+    .orderBy(desc(ratings.sequence))
+    .limit(limit + 1);
+  const { items, nextCursor } = toPage(rows, limit, ({ rating }) => rating.sequence);
+  return { items: items.map(({ rating, author }) => publicReview(rating, author)), nextCursor };
+}
+
+export async function listPublicReviews(
+  { db, now }: Scope,
+  supplierId: string,
+  query: ReviewQuery,
+): Promise<Page<Review>> {
+  const [listed] = await db
+    .select({ id: suppliers.id })
+    .from(suppliers)
+    .where(and(eq(suppliers.id, supplierId), isListed(indianDay(now))));
+  return listReviews(db, found(listed, 'supplier').id, query);
+}
+
+export async function replyToReview(
+  tx: Tx,
+  staff: Member,
+  id: string,
+  text: string,
+): Promise<Review> {
+  const [row] = await tx.db
+    .select({
+      rating: ratings,
+      author: users.name,
+      order: { id: orders.id, number: orders.number },
+    })
+    .from(ratings)
+    .innerJoin(orders, eq(orders.id, ratings.orderId))
+    .leftJoin(users, byAuthor)
+    .where(and(eq(ratings.id, id), eq(ratings.supplierId, staff.supplierId), isCounted))
+    .for('no key update', { of: ratings });
+  const { rating, author, order } = found(row, 'review');
+  if (rating.repliedAt) {
+    throw new Refusal('invalid_state', 'This review has its reply', { cause: 'already_replied' });
+  }
+  if (rating.moderation !== 'visible' || !rating.customerId) {
+    throw new Refusal('invalid_state', 'This review is hidden, or its author has left');
+  }
+  const answer = { reply: text, repliedBy: staff.id, repliedAt: tx.now };
+  await tx.db.update(ratings).set(answer).where(eq(ratings.id, id));
+  await notify(tx, { userId: rating.customerId }, 'review_replied', order);
+  return publicReview({ ...rating, ...answer }, author);
+}
+
+/** A second report from the same person replaces the first. */
+export async function reportReview(
+  { db, now }: Tx,
+  reporterId: string,
+  id: string,
+  reason: string,
+): Promise<void> {
+  const [rating] = await db
+    .select({ id: ratings.id })
+    .from(ratings)
+    .where(and(eq(ratings.id, id), isCounted))
+    .for('share');
+  await db
+    .insert(reviewReports)
+    .values({ ratingId: found(rating, 'review').id, reporterId, reason, at: now })
+    .onConflictDoUpdate({
+      target: [reviewReports.ratingId, reviewReports.reporterId],
+      set: { reason, at: now },
+    });
+}

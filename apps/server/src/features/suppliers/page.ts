@@ -1,0 +1,32 @@
+import { indianDay, type Product, type SupplierPage } from '@water/core';
+import { and, eq, sql } from 'drizzle-orm';
+import { prepared } from '../../platform/database/prepared';
+import { found } from '../../platform/refusal';
+import type { Scope } from '../../platform/services';
+import { products } from '../catalogue/tables';
+import { ownTrackRecord, profileColumns, profileOf } from './profile';
+import { isListed } from './reach';
+import { suppliers, trackRecords } from './tables';
+
+/** Cans first, then cheapest first. */
+const activeProducts = sql<Product[]>`(
+  select coalesce(json_agg(product order by kind desc, "unitPricePaise", id), '[]') from (
+    select ${products.id}, ${products.supplierId} as "supplierId", ${products.brand}, ${products.kind},
+      ${products.sizeMl} as "sizeMl", ${products.unitPricePaise} as "unitPricePaise",
+      ${products.inStock} as "inStock", ${products.active}
+    from ${products} where ${products.supplierId} = ${suppliers.id} and ${products.active}
+  ) as product)`;
+
+const selectPage = prepared((db) =>
+  db
+    .select({ ...profileColumns, products: activeProducts })
+    .from(suppliers)
+    .leftJoin(trackRecords, ownTrackRecord)
+    .where(and(eq(suppliers.id, sql.placeholder('id')), isListed(sql.placeholder('today')))),
+);
+
+export async function readSupplierPage({ db, now }: Scope, id: string): Promise<SupplierPage> {
+  const [row] = await selectPage(db).execute({ id, today: indianDay(now) });
+  const supplier = found(row, 'supplier');
+  return { ...profileOf(supplier, now), products: supplier.products };
+}

@@ -1,0 +1,59 @@
+import { openState, type SupplierPage } from '@water/core';
+import { eq, sql } from 'drizzle-orm';
+import { settings } from '../settings/tables';
+import { type SupplierRow, suppliers, trackRecords } from './tables';
+import { shownTrackRecord } from './track-record';
+import { badgesOf, ratingOf } from './trust';
+
+const publicColumns = {
+  id: suppliers.id,
+  name: suppliers.name,
+  lat: suppliers.lat,
+  lon: suppliers.lon,
+  serviceRadiusKm: suppliers.serviceRadiusKm,
+  floorRatePaise: suppliers.floorRatePaise,
+  freeFloors: suppliers.freeFloors,
+  hours: suppliers.hours,
+  isOpen: suppliers.isOpen,
+  emptiesTerms: suppliers.emptiesTerms,
+  addressLine: suppliers.addressLine,
+  carePhone: suppliers.carePhone,
+  fssaiNumber: suppliers.fssaiNumber,
+  fssaiExpiresOn: suppliers.fssaiExpiresOn,
+  labReport: suppliers.labReport,
+  upiId: suppliers.upiId,
+  checks: suppliers.checks,
+  starCounts: suppliers.starCounts,
+};
+
+/** Select these from `suppliers`, left-joined to `trackRecords` on `ownTrackRecord`. */
+export const profileColumns = {
+  ...publicColumns,
+  platformFeePaise: sql<number>`(select ${settings.platformFeePaise} from ${settings})`,
+  record: {
+    orders: trackRecords.orders,
+    delivered: trackRecords.delivered,
+    typicalMinutes: trackRecords.typicalMinutes,
+  },
+};
+export const ownTrackRecord = eq(trackRecords.supplierId, suppliers.id);
+
+interface ProfileRow extends Pick<SupplierRow, keyof typeof publicColumns> {
+  platformFeePaise: number;
+  record: Parameters<typeof shownTrackRecord>[0];
+}
+
+export function profileOf(row: ProfileRow, now: Date): Omit<SupplierPage, 'products'> {
+  const { openNow, nextOpenAt } = openState(row, now);
+  const checks = badgesOf(row.checks);
+  return {
+    ...row,
+    ...ratingOf(row.starCounts),
+    openNow,
+    nextOpenAt: nextOpenAt && nextOpenAt.toISOString(),
+    checks,
+    checkDates: checks.map((check) => ({ check, checkedAt: row.checks[check] as string })),
+    acceptsUpi: row.upiId !== null,
+    trackRecord: shownTrackRecord(row.record),
+  };
+}

@@ -1,0 +1,94 @@
+import type { SupplierSort } from '@water/core';
+import { type SQL, sql } from 'drizzle-orm';
+import { prepared } from '../../platform/database/prepared';
+import { settings } from '../settings/tables';
+import { onSphere } from './columns';
+import { isApproved, isAvailable, isInRadius, isServed } from './reach';
+import { type SupplierRow, suppliers } from './tables';
+
+/** Where a supplier stands in a list: by the sort's rank, then nearest first, then by id. */
+export type Standing = [rank: number, chord: number, id: string];
+
+/** An array, which is fewer bytes to send and parse than an object. */
+export type Match = [
+  ...Standing,
+  name: string,
+  lat: number,
+  lon: number,
+  floorRatePaise: number,
+  freeFloors: number,
+  canPricePaise: number | null,
+  bottlePricePaise: number | null,
+  starCounts: number[],
+  checks: SupplierRow['checks'],
+  brands: string[],
+  openRanges: SupplierRow['openRanges'] | null,
+];
+
+/**
+ * A value that the planner cannot see. Planning for each request's values would then gain nothing,
+ * so PostgreSQL keeps one plan, and works each value out once for the whole scan.
+ */
+const given = (name: string, type: string): SQL =>
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+
+const [lat, lon] = [given('lat', 'float8'), given('lon', 'float8')];
+const chord = sql`${suppliers.position} <-> (select ${onSphere(lat, lon)})`;
+const kind = given('kind', 'text');
+
+/** The lowest rank comes first. `<->` lets an index hand rows over already in that order. */
+const ranks: Record<SupplierSort, SQL> = {
+  distance: chord,
+  rating: sql`${suppliers.ratingScore} <-> 5::float8`,
+  // The platform fee is left out, being the same for all. Those with no such product come last.
+  price: sql`coalesce(case ${kind} when 'bottle' then ${suppliers.bottlePricePaise}
+    else ${suppliers.canPricePaise}
+      + greatest(0, ${given('floorsClimbed', 'int')} - ${suppliers.freeFloors}) * ${suppliers.floorRatePaise}
+    end, 1e9)::float8`,
+};
+
+function matchesBy(rank: SQL): SQL {
+  const [terms, minute] = [given('terms', 'tsquery'), given('minute', 'int')];
+  const afterRank = given('afterRank', 'float8');
+  const filters = sql`(${terms} is null or ${suppliers.searchTerms} @@ ${terms})
+    and ${isInRadius(lat, lon)} and ${isAvailable(given('today', 'date'))}
+    and case ${kind} when 'can20l' then ${suppliers.canPricePaise} is not null
+      when 'bottle' then ${suppliers.bottlePricePaise} is not null else true end
+    and (${minute} is null or (${suppliers.isOpen} and ${suppliers.openMinutes} @> ${minute}))
+    and (${afterRank} is null or (${rank}, ${chord}, ${suppliers.id})
+      > (${afterRank}, ${given('afterChord', 'float8')}, ${given('afterId', 'uuid')}))`;
+  const count = given('count', 'int');
+  // An index sorts by rank alone, so the inner query takes every tie and the outer one breaks them.
+  // Inside `coalesce` the filters count as one guess; multiplied out, they would make the planner
+  // expect a single row and see no use in stopping early.
+  return sql`
+    select * from (
+      select ${rank} as rank, ${chord} as chord, id, name, lat, lon, floor_rate_paise, free_floors,
+        can_price_paise, bottle_price_paise, star_counts, checks, brands, is_open, open_ranges
+      from ${suppliers}
+      where ${isApproved} and ${suppliers.area} @> box(point(${lon}, ${lat})) and coalesce(${filters}, false)
+      order by rank fetch first ${count} rows with ties
+    ) as tied order by rank, chord, id limit ${count}`;
+}
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
+const searchBy = (sort: SupplierSort) =>
+  prepared((db) =>
+    db
+      .select({
+        platformFeePaise: settings.platformFeePaise,
+        served: isServed(sql.placeholder('cityCode')),
+        matches: sql<Match[] | null>`(
+          select json_agg(json_build_array(rank, chord, id, name, lat, lon, floor_rate_paise, free_floors,
+            can_price_paise, bottle_price_paise, star_counts, checks, brands, case when is_open then open_ranges end))
+          from (${matchesBy(ranks[sort])}) as page)`,
+      })
+      .from(settings)
+      .limit(1),
+  );
+
+export const searchQueries = {
+  distance: searchBy('distance'),
+  rating: searchBy('rating'),
+  price: searchBy('price'),
+};

@@ -1,0 +1,79 @@
+import type { TrustCheck } from '@water/core';
+import { Refusal } from '../../platform/refusal';
+import type { Tx } from '../../platform/services';
+import { notify } from '../notifications/notify';
+import type { SupplierRow } from '../suppliers/tables';
+import { dropPhotos, listPapers, promotePhotos, requestedKinds } from './documents';
+import { checksAfter, requireComplete, tick } from './evidence';
+import { type Actor, recordStep } from './history';
+import { discardRequest, requireRequest } from './owner-edits';
+import { lockSupplier, requireStatus, saveSupplier } from './supplier-row';
+
+interface Approval extends Actor {
+  checks: TrustCheck[];
+  revision?: number;
+}
+
+function requireUnchanged(supplier: SupplierRow, { revision }: Approval): void {
+  if (revision === undefined || revision === supplier.revision) return;
+  throw new Refusal('invalid_state', 'The supplier has made edits since you opened its file', {
+    field: 'revision',
+  });
+}
+
+/** Approves a pending supplier or lifts a suspension. Its badges become exactly these ticks. */
+export async function approveSupplier(tx: Tx, id: string, approval: Approval): Promise<void> {
+  const supplier = await lockSupplier(tx, id);
+  requireStatus(supplier, 'pending', 'suspended');
+  requireUnchanged(supplier, approval);
+  const papers = await listPapers(tx.db, id);
+  requireComplete(
+    supplier,
+    papers.filter(({ stage }) => stage === 'current'),
+  );
+  await saveSupplier(tx, supplier, {
+    status: 'approved',
+    checks: tick(supplier, approval.checks, tx.now),
+    waitingSince: supplier.requestedChanges && supplier.waitingSince,
+  });
+  await recordStep(tx, id, supplier.status === 'pending' ? 'approved' : 'reinstated', approval);
+  await notify(tx, { staffOf: id }, 'supplier_approved');
+}
+
+export async function rejectSupplier(tx: Tx, id: string, actor: Actor): Promise<void> {
+  const supplier = await lockSupplier(tx, id);
+  requireStatus(supplier, 'pending');
+  await saveSupplier(tx, supplier, { status: 'rejected', waitingSince: null });
+  await recordStep(tx, id, 'rejected', actor);
+  await notify(tx, { staffOf: id }, 'supplier_rejected');
+}
+
+/** A badge on something that changed is lost unless it is ticked again; the others keep their dates. */
+export async function approveChanges(tx: Tx, id: string, approval: Approval): Promise<void> {
+  const supplier = await lockSupplier(tx, id);
+  const changes = requireRequest(supplier);
+  requireUnchanged(supplier, approval);
+  const papers = await listPapers(tx.db, id);
+  const photos = requestedKinds(papers);
+  const changed = { ...supplier, ...changes };
+  requireComplete(changed, papers);
+  await promotePhotos(tx.db, id, photos);
+  if (changes.labReport === null) await dropPhotos(tx.db, id, 'current', ['lab_report']);
+  await saveSupplier(tx, supplier, {
+    ...changes,
+    checks: {
+      ...checksAfter(supplier.checks, changes, photos),
+      ...tick(changed, approval.checks, tx.now),
+    },
+    requestedChanges: null,
+    waitingSince: null,
+  });
+  await recordStep(tx, id, 'changes_approved', approval);
+  await notify(tx, { staffOf: id }, 'changes_approved');
+}
+
+export async function rejectChanges(tx: Tx, id: string, actor: Actor): Promise<void> {
+  await discardRequest(tx, id);
+  await recordStep(tx, id, 'changes_rejected', actor);
+  await notify(tx, { staffOf: id }, 'changes_rejected');
+}

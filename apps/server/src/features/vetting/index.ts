@@ -1,0 +1,72 @@
+import { shopEndpoints as shop } from '@water/core';
+import { vettingEndpoints as admin } from '@water/core/admin';
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import type { Member, Principal } from '../../platform/principal';
+import type { Transact, Tx } from '../../platform/services';
+import { approveChanges, approveSupplier, rejectChanges, rejectSupplier } from './decisions';
+import { createSupplier, inviteOwner, listSuppliers } from './directory';
+import { checkPhoto, readPhoto } from './documents';
+import { type Actor, listHistory } from './history';
+import { licenceNoticeJob } from './licence-notices';
+import { discardRequest, editShop, submitShop, uploadPaper } from './owner-edits';
+import { readShop, readSupplierFile, type ShopReply, type SupplierFileReply } from './shop';
+import { suspendSupplier } from './suspension';
+
+function changeShop(
+  { transact, user }: { transact: Transact; user: Member },
+  change: (tx: Tx) => Promise<void>,
+): Promise<ShopReply> {
+  return transact(async (tx) => {
+    await change(tx);
+    return readShop(tx, user.supplierId);
+  });
+}
+
+function decide<Body>(
+  call: { transact: Transact; user: Principal; params: { id: string }; body: Body },
+  decision: (tx: Tx, id: string, input: Body & Actor) => Promise<void>,
+): Promise<SupplierFileReply> {
+  return call.transact(async (tx) => {
+    await decision(tx, call.params.id, { ...call.body, actorId: call.user.id });
+    return readSupplierFile(tx, call.params.id);
+  });
+}
+
+export const vettingFeature: Feature = {
+  routes: [
+    route(shop.getShop, (call) => readShop(call, call.user.supplierId)),
+    route(shop.updateShop, (call) => changeShop(call, (tx) => editShop(tx, call.user, call.body))),
+    route(shop.uploadDocument, async (call) => {
+      const photo = await checkPhoto(call.body);
+      return changeShop(call, (tx) => uploadPaper(tx, call.user, call.params.kind, photo));
+    }),
+    route(shop.getDocument, ({ db, user, params, query }) =>
+      readPhoto(db, user.supplierId, params.kind, query.stage),
+    ),
+    route(shop.submitShop, (call) => changeShop(call, (tx) => submitShop(tx, call.user))),
+    route(shop.withdrawChanges, (call) =>
+      changeShop(call, (tx) => discardRequest(tx, call.user.supplierId)),
+    ),
+    route(shop.listShopHistory, ({ db, user, query }) => listHistory(db, user.supplierId, query)),
+
+    route(admin.listSuppliers, (call) => listSuppliers(call, call.query)),
+    route(admin.createSupplier, ({ transact, user, body }) =>
+      transact(async (tx) => readSupplierFile(tx, await createSupplier(tx, user.id, body))),
+    ),
+    route(admin.getSupplierFile, (call) => readSupplierFile(call, call.params.id)),
+    route(admin.getSupplierDocument, ({ db, params, query }) =>
+      readPhoto(db, params.id, params.kind, query.stage),
+    ),
+    route(admin.listSupplierHistory, ({ db, params, query }) => listHistory(db, params.id, query)),
+    route(admin.inviteOwner, (call) =>
+      decide(call, (tx, id, { ownerPhone }) => inviteOwner(tx, id, ownerPhone)),
+    ),
+    route(admin.approveSupplier, (call) => decide(call, approveSupplier)),
+    route(admin.rejectSupplier, (call) => decide(call, rejectSupplier)),
+    route(admin.suspendSupplier, (call) => decide(call, suspendSupplier)),
+    route(admin.approveChanges, (call) => decide(call, approveChanges)),
+    route(admin.rejectChanges, (call) => decide(call, rejectChanges)),
+  ],
+  jobs: [licenceNoticeJob],
+};

@@ -1,0 +1,52 @@
+import type { Point, SupplierStatus } from '@water/core';
+import { eq } from 'drizzle-orm';
+import { found, Refusal } from '../../platform/refusal';
+import type { Tx } from '../../platform/services';
+import { announceAccountChange } from '../../platform/sockets/broadcast';
+import { cityAt } from '../places/cities';
+import { refreshListings } from '../suppliers/listing';
+import { type SupplierRow, suppliers } from '../suppliers/tables';
+
+export type SupplierEdit = Partial<typeof suppliers.$inferInsert>;
+
+/** A supplier may stand outside every city; it is then listed nowhere. */
+export function cityCodeOf(point: Point): string {
+  return cityAt(point) ?? 'OUTSIDE';
+}
+
+/** Only the `update` strength also waits for, and holds back, orders being placed. */
+export async function lockSupplier(
+  { db }: Tx,
+  id: string,
+  strength: 'no key update' | 'update' = 'no key update',
+): Promise<SupplierRow> {
+  const [row] = await db.select().from(suppliers).where(eq(suppliers.id, id)).for(strength);
+  return found(row, 'supplier');
+}
+
+export function requireStatus({ status }: SupplierRow, ...allowed: SupplierStatus[]): void {
+  if (allowed.includes(status)) return;
+  throw new Refusal('invalid_state', `The supplier is ${status}, not ${allowed.join(' or ')}`);
+}
+
+/** From its first approval on, what was vetted changes only through an admin. */
+export function wasApproved({ status }: SupplierRow): boolean {
+  return status === 'approved' || status === 'suspended';
+}
+
+/** Writes an edit to a locked supplier, with all that follows from it. */
+export async function saveSupplier(tx: Tx, before: SupplierRow, edit: SupplierEdit): Promise<void> {
+  if (Object.keys(edit).length === 0) return;
+  const next = { ...before, ...edit };
+  const moved = next.lat !== before.lat || next.lon !== before.lon;
+  await tx.db
+    .update(suppliers)
+    .set({
+      ...edit,
+      ...(moved && { cityCode: cityCodeOf(next) }),
+      ...(next.fssaiExpiresOn !== before.fssaiExpiresOn && { licenceNoticesSent: 0 }),
+    })
+    .where(eq(suppliers.id, before.id));
+  if (edit.name || edit.hours) await refreshListings(tx.db, [before.id]);
+  announceAccountChange(tx, `supplier:${before.id}`);
+}
