@@ -427,6 +427,7 @@ CREATE UNIQUE INDEX "orders_supplier_id_invoice_number_index" ON "orders" USING 
 CREATE INDEX "retry_keys_created_at_index" ON "retry_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "refunds_open_index" ON "refunds" USING btree ("order_id") WHERE "refunds"."status" in ('review', 'due', 'sent');--> statement-breakpoint
 CREATE INDEX "ratings_supplier_id_sequence_index" ON "ratings" USING btree ("supplier_id","sequence");--> statement-breakpoint
+CREATE INDEX "ratings_supplier_id_stars_sequence_index" ON "ratings" USING btree ("supplier_id","stars","sequence");--> statement-breakpoint
 CREATE INDEX "ratings_sequence_index" ON "ratings" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "ratings_customer_id_index" ON "ratings" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "ratings_replied_by_index" ON "ratings" USING btree ("replied_by") WHERE "ratings"."replied_by" is not null;--> statement-breakpoint

@@ -5,6 +5,10 @@ import { places } from './places';
 import { service } from './service';
 import { sms } from './sms';
 import { team } from './team';
+import { ratings } from './ratings';
+import { vetting } from './vetting';
+import { catalogue } from './catalogue';
+import { suppliers } from './suppliers';
 import { coupons } from './coupons';
 import { delivery } from './delivery';
 import { orders } from './orders';
@@ -21,4 +25,8 @@ export const features: Feature[] = [
   service,
   sms,
   team,
+  ratings,
+  vetting,
+  catalogue,
+  suppliers,
 ];

@@ -3,7 +3,7 @@ import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { createProduct, deleteProduct, listProducts, readProduct, updateProduct } from './products';
 
-export const catalogueFeature: Feature = {
+export const catalogue: Feature = {
   routes: [
     route(api.listProducts, ({ db, user, query }) => listProducts(db, user.supplierId, query)),
     route(api.getProduct, ({ db, user, params }) => readProduct(db, user.supplierId, params.id)),

@@ -6,7 +6,7 @@ import { closeReports, listAllReviews, moderate } from './moderation';
 import { rateOrder } from './rate';
 import { listPublicReviews, listReviews, replyToReview, reportReview } from './reviews';
 
-export const ratingsFeature: Feature = {
+export const ratings: Feature = {
   routes: [
     route(api.rateOrder, ({ transact, user, params, body }) =>
       transact((tx) => rateOrder(tx, user.id, params.id, body)),

@@ -5,7 +5,7 @@ import { readSupplierPage } from './page';
 import { searchSuppliers } from './search';
 import { trackRecordJob } from './track-record';
 
-export const suppliersFeature: Feature = {
+export const suppliers: Feature = {
   routes: [
     route(api.searchSuppliers, searchSuppliers),
     route(api.getSupplier, (call) => readSupplierPage(call, call.params.id)),

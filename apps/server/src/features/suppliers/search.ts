@@ -13,7 +13,7 @@ import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { only } from '../../platform/database/rows';
 import type { Answer, Call } from '../../platform/http/route';
-import { cityAt } from '../places/cities';
+import { cityAt } from '../places/geography';
 import { type Match, searchQueries } from './search-query';
 import { readingsOf } from './search-terms';
 import { badgesOf, ratingOf } from './trust';

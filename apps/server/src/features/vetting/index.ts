@@ -33,7 +33,7 @@ function decide<Body>(
   });
 }
 
-export const vettingFeature: Feature = {
+export const vetting: Feature = {
   routes: [
     route(shop.getShop, (call) => readShop(call, call.user.supplierId)),
     route(shop.updateShop, (call) => changeShop(call, (tx) => editShop(tx, call.user, call.body))),

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { found, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { announceAccountChange } from '../../platform/sockets/broadcast';
-import { cityAt } from '../places/cities';
+import { cityAt } from '../places/geography';
 import { refreshListings } from '../suppliers/listing';
 import { type SupplierRow, suppliers } from '../suppliers/tables';
 
