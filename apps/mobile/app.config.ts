@@ -1,21 +1,27 @@
 import type { ExpoConfig } from 'expo/config';
 
 const BRAND_BLUE = '#1F4F8C';
-const APP_ID = process.env.APP_ID ?? 'in.watermarketplace.app';
+const ICON = './assets/icon.png';
+const APP_ID = process.env.APP_ID ?? 'org.watermarketplace.app';
 
 const config: ExpoConfig = {
   name: 'Water Marketplace',
   slug: 'water-marketplace',
   scheme: 'watermarketplace',
   version: '0.1.0',
+  icon: ICON,
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   backgroundColor: '#F9FAFB',
   primaryColor: BRAND_BLUE,
   ios: { bundleIdentifier: APP_ID },
   // Backups would carry a user's cached orders past sign-out and erasure.
-  android: { package: APP_ID, allowBackup: false },
-  web: { bundler: 'metro', output: 'single', themeColor: BRAND_BLUE },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: ICON, backgroundColor: BRAND_BLUE },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: ICON, themeColor: BRAND_BLUE },
   experiments: { baseUrl: '/app' },
   plugins: [
     'expo-router',
@@ -23,7 +29,7 @@ const config: ExpoConfig = {
     'expo-image',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'hi'] }],
-    ['expo-splash-screen', { backgroundColor: BRAND_BLUE }],
+    ['expo-splash-screen', { image: ICON, imageWidth: 200, backgroundColor: BRAND_BLUE }],
     [
       'react-native-maps',
       {

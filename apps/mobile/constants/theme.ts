@@ -6,7 +6,6 @@ export const color = {
   brandLight: '#3D73BD',
   brandTint: '#EAF1FB',
   action: '#FFD700',
-  actionPressed: '#E6C200',
   ground: '#F9FAFB',
   card: '#FFFFFF',
   well: '#F3F4F6',
@@ -27,7 +26,7 @@ export const color = {
   star: '#D97706',
   /** A supplier's delivery area on the map. */
   reach: 'rgba(61, 115, 189, 0.14)',
-  mapGround: '#E6EBF2',
+  mapGround: '#DADFE7',
   none: 'transparent',
 } as const;
 

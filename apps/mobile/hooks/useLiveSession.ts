@@ -1,6 +1,7 @@
 import { api, type Notification } from '@water/core';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { request } from '@/services/http';
 import { showLanguage } from '@/services/language';
 import { pushGateway } from '@/services/push-gateway';
@@ -25,7 +26,7 @@ export function useLiveSession(): void {
   const pathname = usePathname();
   useGetMeQuery();
 
-  const announce = useEffectEvent((notification: Notification) => {
+  const announce = useLatestCallback((notification: Notification) => {
     const { kind, orderId } = notification;
     const isChat = kind === 'chat_message';
     const target = orderId ? (isChat ? `/chat/${orderId}` : orderHref(role, orderId)) : '/inbox';
@@ -37,6 +38,6 @@ export function useLiveSession(): void {
   useEffect(() => void showLanguage(language), [language]);
   useEffect(() => {
     void registerForPush();
-    return pushGateway.onMessage((notification) => announce(notification));
-  }, []);
+    return pushGateway.onMessage(announce);
+  }, [announce]);
 }

@@ -1,5 +1,6 @@
 import type { ServerEvent, ServerEventData } from '@water/core';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { onSocketEvent, socketConnected } from '@/services/socket';
 import { useObservable } from './useObservable';
 import { useOnline } from './useOnline';
@@ -8,8 +9,8 @@ export function useSocketEvent<E extends ServerEvent>(
   event: E,
   handler: (data: ServerEventData<E>) => void,
 ): void {
-  const handle = useEffectEvent(handler);
-  useEffect(() => onSocketEvent(event, (data) => handle(data)), [event]);
+  const handle = useLatestCallback(handler);
+  useEffect(() => onSocketEvent(event, handle), [event, handle]);
 }
 
 /** A socket takes a while to notice that the network has gone, so this asks both. */

@@ -31,9 +31,9 @@ const has = <T extends object>(table: T, key: string | undefined): key is keyof 
   key !== undefined && key in table;
 
 function describeDetail(failure: Failure): string | undefined {
-  const { code, cause, attemptsLeft, minOrderPaise, inStock, nextOpenAt, limit } = failure;
+  const { code, cause, attemptsLeft, minOrderPaise, inStock, nextOpenAt } = failure;
   const field = failure.field?.split('.').pop();
-  if (has(refusals.causes, cause)) return t(`refusals.causes.${cause}`, { limit });
+  if (cause && cause in refusals.causes) return t(`refusals.causes.${cause}`);
   if (code === 'invalid_input' && has(refusals.fields, field)) {
     return t('refusals.checkField', { field: t(`refusals.fields.${field}`) });
   }

@@ -1,7 +1,7 @@
 import { SECOND } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { formatCountdown } from '@/utils/dates';
 
@@ -15,14 +15,11 @@ interface Props {
 export function ResendButton({ resendAt, busy, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const left = resendAt - useNow(SECOND);
-  return (
-    <Button
-      compact
-      variant="soft"
-      label={left > 0 ? t('auth.resendIn', { time: formatCountdown(left) }) : t('auth.resend')}
-      disabled={left > 0}
-      busy={busy}
-      onPress={onPress}
-    />
+  return left > 0 ? (
+    <Text role="timer" variant="label" color="muted" align="center">
+      {t('auth.resendIn', { time: formatCountdown(left) })}
+    </Text>
+  ) : (
+    <Button compact variant="soft" label={t('auth.resend')} busy={busy} onPress={onPress} />
   );
 }

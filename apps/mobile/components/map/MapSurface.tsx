@@ -1,5 +1,5 @@
 import type { Point } from '@water/core';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
@@ -9,6 +9,7 @@ import MapView, {
   type LatLng,
   type Region,
 } from 'react-native-maps';
+import useLatestCallback from 'use-latest-callback';
 import { Icon } from '@/components/ui';
 import { color, radius, size, space } from '@/constants/theme';
 import {
@@ -90,7 +91,7 @@ export function MapSurface(scene: MapScene): ReactElement {
   const centre = useRef(toPoint(initialRegion));
   const [ready, setReady] = useState(false);
 
-  const frame = useEffectEvent(() => {
+  const frame = useLatestCallback(() => {
     if (!pin) map.current?.animateToRegion(regionOf(scene));
     else if (!isSameSpot(pin.point, centre.current)) {
       map.current?.animateCamera({ center: toLatLng(pin.point) });
@@ -99,7 +100,7 @@ export function MapSurface(scene: MapScene): ReactElement {
   const frameKey = frameKeyOf(scene);
   useEffect(() => {
     if (ready) frame();
-  }, [ready, frameKey, pin?.point.lat, pin?.point.lon]);
+  }, [frame, ready, frameKey, pin?.point.lat, pin?.point.lon]);
 
   return (
     <MapView

@@ -61,6 +61,9 @@ export const refusals = {
     no_driver: 'Assign a driver first.',
     no_new_codes: 'No more new codes can be made for this order.',
     not_locked: 'This order is not locked.',
+    code_unavailable:
+      'This order’s code is no longer available. The supplier must close the order.',
+    no_refund_upi_id: 'The customer has not yet given a UPI id for the refund.',
     chat_closed: 'This chat is now read-only.',
     rating_closed: 'This rating can no longer be changed.',
     already_replied: 'You have already replied to this review.',

@@ -63,6 +63,8 @@ export const refusals: typeof english = {
     no_driver: 'पहले ड्राइवर चुनें।',
     no_new_codes: 'इस ऑर्डर के लिए अब नया कोड नहीं बन सकता।',
     not_locked: 'यह ऑर्डर लॉक नहीं है।',
+    code_unavailable: 'इस ऑर्डर का कोड अब उपलब्ध नहीं है। सप्लायर को ऑर्डर बंद करना होगा।',
+    no_refund_upi_id: 'ग्राहक ने अभी रिफ़ंड के लिए UPI आईडी नहीं दी है।',
     chat_closed: 'यह चैट अब सिर्फ़ पढ़ी जा सकती है।',
     rating_closed: 'यह रेटिंग अब बदली नहीं जा सकती।',
     already_replied: 'आप इस रिव्यू का जवाब दे चुके हैं।',

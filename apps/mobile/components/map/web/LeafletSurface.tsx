@@ -1,34 +1,35 @@
 import 'leaflet/dist/leaflet.css';
 import type { Point } from '@water/core';
 import L from 'leaflet';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Column, IconButton } from '@/components/ui';
 import { color, size, space } from '@/constants/theme';
 import { useGetServiceInfoQuery } from '@/store/api/account';
 import { useGetServedAreaQuery } from '@/store/api/served-area';
 import { frameKeyOf, frameOf, isSameSpot, type MapScene } from '../scene';
-import { boundaryLayer, labelPlaces } from './ground';
+import { labelPlaces, plainGround } from './ground';
 import { markerPainter } from './markers';
 
 const toLatLng = ({ lat, lon }: Point): L.LatLngTuple => [lat, lon];
 const toPoint = ({ lat, lng }: L.LatLng): Point => ({ lat, lon: lng });
 
-function useLayer(map: L.Map, layer: L.Layer | undefined): void {
+function useLayer(map: L.Map, layer: L.Layer): void {
   useEffect(() => {
-    layer?.addTo(map);
-    return () => void layer?.remove();
+    layer.addTo(map);
+    return () => void layer.remove();
   }, [map, layer]);
 }
 
 function useGround(map: L.Map): void {
   const area = useGetServedAreaQuery().data?.coordinates;
   const tileUrl = useGetServiceInfoQuery().data?.mapTileUrl;
-  const ground = useMemo(() => {
-    if (tileUrl) return L.tileLayer(tileUrl);
-    return area && boundaryLayer(area);
-  }, [area, tileUrl]);
+  const ground = useMemo(
+    () => (tileUrl ? L.tileLayer(tileUrl) : plainGround(area)),
+    [area, tileUrl],
+  );
   useLayer(map, ground);
   useEffect(() => (tileUrl ? undefined : labelPlaces(map)), [map, tileUrl]);
 }
@@ -50,7 +51,7 @@ function useShapes(map: L.Map, { circle, route }: MapScene): void {
 function useCamera(map: L.Map, scene: MapScene): void {
   const { pin } = scene;
   const movingItself = useRef(false);
-  const frame = useEffectEvent(() => {
+  const frame = useLatestCallback(() => {
     if (!map.getContainer().clientWidth) return;
     movingItself.current = true;
     map.invalidateSize({ pan: false });
@@ -62,13 +63,13 @@ function useCamera(map: L.Map, scene: MapScene): void {
     }
     movingItself.current = false;
   });
-  const pick = useEffectEvent((at: L.LatLng) => {
+  const pick = useLatestCallback((at: L.LatLng) => {
     const point = toPoint(at.wrap());
     if (pin && !movingItself.current && !isSameSpot(point, pin.point)) pin.onMove(point);
   });
 
   const frameKey = frameKeyOf(scene);
-  useEffect(() => frame(), [frameKey, pin?.point.lat, pin?.point.lon]);
+  useEffect(() => frame(), [frame, frameKey, pin?.point.lat, pin?.point.lon]);
   useEffect(() => {
     const handlers = {
       moveend: () => pick(map.getCenter()),
@@ -81,7 +82,7 @@ function useCamera(map: L.Map, scene: MapScene): void {
       resizes.disconnect();
       map.off(handlers);
     };
-  }, [map]);
+  }, [map, frame, pick]);
 }
 
 function Scene({ map, scene }: { map: L.Map; scene: MapScene }): ReactElement | null {
@@ -99,18 +100,18 @@ function Scene({ map, scene }: { map: L.Map; scene: MapScene }): ReactElement | 
   );
 }
 
-const STREET_ZOOM = 15;
+const LOCALITY_ZOOM = 14;
 
 export function LeafletSurface(scene: MapScene): ReactElement {
   const holder = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map>();
-  const create = useEffectEvent((element: HTMLElement) => {
+  const create = useLatestCallback((element: HTMLElement) => {
     const movable = !scene.still;
     // Zooming about the centre keeps a picked pin where it is.
     const zooming = movable && (scene.pin ? 'center' : true);
     return L.map(element, {
       center: toLatLng(scene.pin?.point ?? frameOf(scene)[0]),
-      zoom: STREET_ZOOM,
+      zoom: LOCALITY_ZOOM,
       minZoom: 8,
       maxZoom: 18,
       zoomSnap: 0.25,
@@ -132,7 +133,7 @@ export function LeafletSurface(scene: MapScene): ReactElement {
     const created = create(holder.current);
     setMap(created);
     return () => void created.remove();
-  }, []);
+  }, [create]);
 
   return (
     <>

@@ -3,9 +3,29 @@ import L from 'leaflet';
 import { color, font, size, typeScale } from '@/constants/theme';
 
 /** The room that one label needs, in pixels. */
-const LABEL = { width: 120, height: 44 };
+const LABEL = { width: 110, height: 40 };
 
-export function boundaryLayer(coordinates: number[][][][]): L.Layer {
+/** The list ranks nothing, and a locality's name tends to be shorter than a post office's. */
+const placesByRank = bundledPlaces
+  .filter(({ name }) => !/[.\d]|[A-Z]{2}/.test(name))
+  .sort((one, other) => one.name.length - other.name.length);
+
+const GRID_CELL = 64;
+
+/** With no streets to draw, a faint grid shows that the map is moving. */
+class Grid extends L.GridLayer {
+  override createTile(): HTMLElement {
+    const cell = document.createElement('div');
+    cell.style.boxShadow = `inset ${size.hairline}px ${size.hairline}px ${color.card}`;
+    return cell;
+  }
+}
+
+export function plainGround(coordinates: number[][][][] = []): L.Layer {
+  return L.layerGroup([boundaryLayer(coordinates), new Grid({ tileSize: GRID_CELL, zIndex: 300 })]);
+}
+
+function boundaryLayer(coordinates: number[][][][]): L.Layer {
   const area = { type: 'MultiPolygon', coordinates } as const;
   return L.geoJSON(area, {
     interactive: false,
@@ -14,8 +34,8 @@ export function boundaryLayer(coordinates: number[][][][]): L.Layer {
       color: color.outline,
       weight: size.border,
       dashArray: '6 6',
-      fillColor: color.card,
-      fillOpacity: 0.55,
+      fillColor: color.brandTint,
+      fillOpacity: 1,
     },
   });
 }
@@ -43,7 +63,7 @@ export function labelPlaces(map: L.Map): () => void {
     labels.clearLayers();
     const view = map.getBounds();
     const taken: L.Point[] = [];
-    for (const { name, lat, lon } of bundledPlaces) {
+    for (const { name, lat, lon } of placesByRank) {
       if (!view.contains([lat, lon])) continue;
       const spot = map.latLngToContainerPoint([lat, lon]);
       const overlaps = ({ x, y }: L.Point): boolean =>
