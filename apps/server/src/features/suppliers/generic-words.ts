@@ -6,7 +6,7 @@ export const fillerWords = new Set(
     water waters can cans bottle bottles bottled jar jars camper campers container gallon drinking
     packaged mineral ro litre litres liter liters ltr ltrs lt l ml pack packs box case crate
     supplier suppliers supply supplies shop shops store dealer seller vendor service delivery deliver
-    delivered order buy get send bring find search show need want looking like would please pls
+    delivered order buy get send bring find search show need want looking like would please pls kindly
     near nearby nearest around here home house door me my i we us a an the some any of for to at in
     on from with and or is who sells now today open urgent urgently asap
     one two three four five six ten twenty half
@@ -15,7 +15,7 @@ export const fillerWords = new Set(
     vale ka ki ke ko se mein mujhe mujhko hame hamein humein mere mera meri hamare liye chahiye
     chaiye chahie bhejo bhej bhejiye bhejna dena do de dijiye lao mangao mangwao mangwana karo kar
     karna hai hain paas pas aas ghar par pe jaldi abhi aaj dukan dukaan bhaiya bhai aur koi kahan
-    milega dikhao ek teen char paanch panch das bees bis
+    milega dikhao ek teen char paanch panch bees
 
     पानी वाटर वॉटर कैन केन कैन्स कान जार कैंपर कैम्पर बोतल बोतलें बोतले बॉटल बाटल मिनरल आरओ लीटर लिटर
     एमएल पीने वाला वाली वाले का की के को से में मुझे मुझको हमें मेरे मेरा मेरी हमारे लिए चाहिए चाहिये
@@ -28,6 +28,6 @@ export const fillerWords = new Set(
 /** As generic, but also found in names: looked for first, and dropped if nobody has them. */
 export const describingWords = wordsOf(`
   pure fresh clean cold chilled cool safe filter filtered purified best good cheap cheapest big large
-  small fast quick local jal neer thanda saaf shudh sasta accha bada badi chota choti
+  small fast quick local jal neer thanda saaf shudh sasta accha bada badi chota choti das bis
   जल नीर ठंडा साफ़ साफ शुद्ध सस्ता अच्छा बड़ा बड़ी छोटा छोटी
 `);

@@ -63,8 +63,11 @@ const term = (text: string, asPrefix: boolean): string => `'${text}'${asPrefix ?
 
 function beginsLike(word: string): string {
   const key = soundKey(word);
-  // Latin beginnings are found as spelt; those in another script have only their sound.
-  const asPrefix = key.length >= SOUND_PREFIX_LENGTH || (key !== '' && /[^a-z\d]/.test(word));
+  // A short sound begins too many words, unless it keeps all that was typed or, in another script,
+  // is all there is to go by.
+  const keepsAll = key.length === word.length && key.length >= SOUND_PREFIX_LENGTH - 1;
+  const asPrefix =
+    key.length >= SOUND_PREFIX_LENGTH || keepsAll || (key !== '' && /[^a-z\d]/.test(word));
   return `(${term(word, true)} | ${term(`=${key}`, asPrefix)})`;
 }
 

@@ -1,0 +1,86 @@
+import { api, limits } from '@water/core';
+import { describe, expect, test } from 'vitest';
+import { describeOnPostgres, engines, useServer } from '../../../test/support/server';
+import { products } from './tables';
+
+describe.each(engines)('the catalogue on %s', (engine) => {
+  const market = useServer({ engine });
+
+  test('an edit from a stale view cannot undo an accept', async () => {
+    const shop = await market().shop({ products: [{ inStock: 10 }] });
+    const { id } = shop.product;
+    await market().order(await market().customer(), shop, 'accepted');
+    const stale = { id, unitPricePaise: 45_00, inStock: 10, expectedInStock: 10 };
+    expect(await shop.owner.refusal(api.updateProduct, stale)).toMatchObject({
+      code: 'stock_changed',
+      inStock: 9,
+    });
+    expect(await shop.owner.call(api.updateProduct, { id })).toEqual({
+      ...shop.product,
+      inStock: 9,
+    });
+    await shop.owner.call(api.updateProduct, { ...stale, inStock: undefined });
+    expect(await shop.owner.call(api.getProduct, { id })).toMatchObject({
+      unitPricePaise: 45_00,
+      inStock: 9,
+    });
+    const fresh = { id, inStock: 30, expectedInStock: 9 };
+    expect((await shop.owner.call(api.updateProduct, fresh)).inStock).toBe(30);
+  });
+
+  test('an edit leaves an inactive product inactive, and another supplier’s is not found', async () => {
+    const shop = await market().draftShop({ products: [{ active: false }] });
+    const { id } = shop.product;
+    expect((await shop.owner.call(api.updateProduct, { id, inStock: 5 })).active).toBe(false);
+    const rival = await market().draftShop();
+    for (const endpoint of [api.getProduct, api.updateProduct, api.deleteProduct])
+      expect((await rival.owner.refusal(endpoint, { id })).status).toBe(404);
+  });
+
+  test('stock comes back for what is still sold, though another line was deleted', async () => {
+    const shop = await market().shop({ products: [{}, { brand: 'Kinley' }] });
+    const items = shop.products.map(({ id }) => ({ productId: id, qty: 3 }));
+    const order = await market().order(await market().customer(), shop, 'accepted', { items });
+    await shop.owner.call(api.deleteProduct, shop.product);
+    await shop.owner.call(api.failOrder, { id: order.id, reason: 'Van broke down' });
+    expect((await shop.owner.call(api.listProducts)).items).toEqual([shop.products[1]]);
+  });
+
+  test('the last place goes to one of two additions, and the list pages through all', async () => {
+    const { owner, product } = await market().draftShop();
+    const { id, ...copy } = product;
+    await market()
+      .services.db.insert(products)
+      .values(Array.from({ length: limits.products - 2 }, () => copy));
+    const outcomes = await Promise.all([1, 2].map(() => owner.attempt(api.createProduct, copy)));
+    expect(outcomes.flatMap((outcome) => (outcome.ok ? [] : outcome.refused))).toMatchObject([
+      { code: 'limit_reached', limit: limits.products },
+    ]);
+    const seen = new Set<string>();
+    let cursor: string | undefined;
+    do {
+      const page = await owner.call(api.listProducts, { cursor, limit: 100 });
+      for (const item of page.items) seen.add(item.id);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    expect(seen.size).toBe(limits.products);
+  });
+});
+
+describeOnPostgres('catalogue edits at the same moment', () => {
+  const market = useServer();
+
+  test('leave the card with the cheapest price', async () => {
+    const shop = await market().shop({ products: [{}, {}, {}, {}, {}, {}] });
+    for (let round = 1; round <= 8; round++) {
+      await Promise.all(
+        shop.products.map(({ id }, index) =>
+          shop.owner.call(api.updateProduct, { id, unitPricePaise: round * 100_00 + index }),
+        ),
+      );
+      const { lat, lon } = await shop.owner.call(api.getShop);
+      const { items } = await shop.owner.call(api.searchSuppliers, { lat, lon });
+      expect(items[0]?.startingPricePaise).toBe(round * 100_00);
+    }
+  });
+});
