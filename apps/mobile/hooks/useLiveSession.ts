@@ -8,8 +8,7 @@ import { pushGateway } from '@/services/push-gateway';
 import { toast } from '@/services/toast';
 import { useGetMeQuery } from '@/store/api/account';
 import { followServer } from '@/store/live-updates';
-import { describeNotification } from '@/utils/notifications';
-import { orderHref } from '@/utils/routes';
+import { describeNotification, notificationHref } from '@/utils/notifications';
 import { useAppDispatch } from './useStore';
 import { useUser } from './useUser';
 
@@ -27,10 +26,8 @@ export function useLiveSession(): void {
   useGetMeQuery();
 
   const announce = useLatestCallback((notification: Notification) => {
-    const { kind, orderId } = notification;
-    const isChat = kind === 'chat_message';
-    const target = orderId ? (isChat ? `/chat/${orderId}` : orderHref(role, orderId)) : '/inbox';
-    if (isChat && pathname === target) return;
+    const target = notificationHref(notification, role) ?? '/inbox';
+    if (notification.kind === 'chat_message' && pathname === target) return;
     toast.info(describeNotification(notification), { onPress: () => router.navigate(target) });
   });
 

@@ -404,12 +404,14 @@ CREATE INDEX "sms_codes_sent_at_index" ON "sms_codes" USING btree ("sent_at");--
 CREATE INDEX "sms_counters_expires_at_index" ON "sms_counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "products_supplier_id_sequence_index" ON "products" USING btree ("supplier_id","sequence");--> statement-breakpoint
 CREATE INDEX "messages_order_id_sequence_index" ON "messages" USING btree ("order_id","sequence");--> statement-breakpoint
-CREATE UNIQUE INDEX "messages_sender_id_client_id_index" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_sender_id_order_id_client_id_index" ON "messages" USING btree ("sender_id","order_id","client_id");--> statement-breakpoint
 CREATE INDEX "coupon_uses_user_id_coupon_code_index" ON "coupon_uses" USING btree ("user_id","coupon_code");--> statement-breakpoint
 CREATE INDEX "coupon_uses_coupon_code_index" ON "coupon_uses" USING btree ("coupon_code");--> statement-breakpoint
 CREATE INDEX "code_entries_driver_id_index" ON "code_entries" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "code_entries_locks_index" ON "code_entries" USING btree ("driver_id","at") WHERE "code_entries"."outcome" = 'locked';--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sequence_index" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_order_id_index" ON "notifications" USING btree ("user_id","order_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_sms_due_at_index" ON "notifications" USING btree ("sms_due_at") WHERE "notifications"."sms_due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_number_index" ON "orders" USING btree ("number");--> statement-breakpoint
 CREATE INDEX "orders_customer_id_number_index" ON "orders" USING btree ("customer_id","number");--> statement-breakpoint
@@ -447,5 +449,6 @@ CREATE INDEX "track_records_due_at_index" ON "track_records" USING btree ("due_a
 CREATE INDEX "invitations_supplier_id_index" ON "invitations" USING btree ("supplier_id");--> statement-breakpoint
 CREATE INDEX "invitations_expires_at_index" ON "invitations" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "driver_pings_driver_id_index" ON "driver_pings" USING btree ("driver_id");--> statement-breakpoint
+CREATE INDEX "driver_pings_at_index" ON "driver_pings" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "supplier_events_supplier_id_sequence_index" ON "supplier_events" USING btree ("supplier_id","sequence");--> statement-breakpoint
 CREATE INDEX "supplier_events_actor_id_index" ON "supplier_events" USING btree ("actor_id");

@@ -9,6 +9,9 @@ import { ratings } from './ratings';
 import { vetting } from './vetting';
 import { catalogue } from './catalogue';
 import { suppliers } from './suppliers';
+import { chat } from './chat';
+import { inbox } from './notifications';
+import { tracking } from './tracking';
 import { coupons } from './coupons';
 import { delivery } from './delivery';
 import { orders } from './orders';
@@ -18,6 +21,9 @@ export const features: Feature[] = [
   coupons,
   delivery,
   orders,
+  chat,
+  inbox,
+  tracking,
   payments,
   accounts,
   auth,

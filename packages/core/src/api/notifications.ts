@@ -49,6 +49,9 @@ export const notificationSchema = z.object({
 });
 export type Notification = z.output<typeof notificationSchema>;
 
+/** The unread count stops here, so that it costs the same however full the inbox is. */
+export const MOST_UNREAD = 100;
+
 export const notificationEndpoints = defineEndpoints({
   listNotifications: {
     method: 'GET',
@@ -61,8 +64,9 @@ export const notificationEndpoints = defineEndpoints({
   markNotificationsRead: {
     method: 'POST',
     path: '/me/notifications/read',
-    summary: 'Mark my inbox as read',
+    summary: "Mark my inbox as read, or only what it says of one order's chat",
     access: 'signed_in',
+    body: z.object({ chatOf: field.id.optional() }),
     reply: field.done,
   },
 });

@@ -1,18 +1,26 @@
 import { z } from 'zod';
+import { MINUTE } from '../time';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
 import { orderRead } from './orders';
+
+/** An older ping no longer says where the driver is. The phone and the server both drop it. */
+export const PING_SHELF_LIFE = 5 * MINUTE;
 
 export const pingInput = field.point.extend({
   orderId: field.id,
   heading: z.number().min(0).max(360).nullish(),
   at: field.instantInput,
+  /** The phone's clock as it sends. With it, a clock that is off does not make `at` wrong. */
+  sentAt: field.instantInput.optional(),
 });
 export type PingInput = z.output<typeof pingInput>;
 
 export const driverPositionSchema = field.point.extend({
   heading: z.number().nullable(),
   at: field.instant,
+  /** How old it was when sent, since the reader's clock may be off too. */
+  ageSeconds: z.int(),
 });
 
 export const trackingSchema = z.object({

@@ -22,6 +22,6 @@ export const messages = pgTable(
   },
   (table) => [
     index().on(table.orderId, table.sequence),
-    uniqueIndex().on(table.senderId, table.clientId),
+    uniqueIndex().on(table.senderId, table.orderId, table.clientId),
   ],
 );

@@ -32,6 +32,7 @@ export function isUrgent(kind: NotificationKind): kind is NotificationKind & Sms
 
 const value = sql.placeholder;
 
+// The lock makes it skip a user being erased, where the foreign key would fail the caller's work.
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
 const insertFor = (recipients: SQL) =>
   prepared((db) =>
@@ -43,7 +44,7 @@ const insertFor = (recipients: SQL) =>
           case ${value('kind')}::text when 'chat_message' then ${users.notifyChat} when 'code_locked' then true
             else ${users.notifyOrders} or ${value('orderId')}::uuid is null end,
           case when ${users.notifyBySms} then ${value('smsDueAt')}::timestamptz end, ${value('now')}::timestamptz, null
-          from ${users} where ${recipients}`,
+          from ${users} where ${recipients} for key share`,
       )
       .returning({
         id: notifications.id,

@@ -25,6 +25,10 @@ export const notifications = pgTable(
   (table) => [
     index().on(table.userId, table.sequence),
     index()
+      .on(table.userId, table.orderId)
+      .where(sql`${table.readAt} is null`),
+    index().on(table.createdAt),
+    index()
       .on(table.smsDueAt)
       .where(sql`${table.smsDueAt} is not null`),
   ],

@@ -15,7 +15,12 @@ export const driverPings = pgTable(
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
     heading: doublePrecision(),
+    /** When the position was taken, by the server's clock. */
     at: moment().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.orderId, table.at] }), index().on(table.driverId)],
+  (table) => [
+    primaryKey({ columns: [table.orderId, table.at] }),
+    index().on(table.driverId),
+    index().on(table.at),
+  ],
 );

@@ -1,0 +1,61 @@
+import type { Message } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button, Column, EmptyState } from '@/components/ui';
+import { space } from '@/constants/theme';
+import type { Chat, Unsent } from '@/hooks/useChat';
+import { useUser } from '@/hooks/useUser';
+import { formatWhen } from '@/utils/dates';
+import { Bubble } from './Bubble';
+
+export function Thread({ chat, canSend }: { chat: Chat; canSend: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const me = useUser();
+  const { history, messages, unsent, closed, send } = chat;
+  if (messages.length + unsent.length === 0) {
+    return (
+      <EmptyState
+        icon="chatbubbles-outline"
+        title={t('live.chat.emptyTitle')}
+        message={closed ? undefined : t('live.chat.emptyMessage')}
+      />
+    );
+  }
+
+  const drawSent = ({ senderId, senderName, party, text, at }: Message): ReactElement => {
+    const role = t(`common.roles.${party === 'supplier' ? 'supplier_staff' : party}`);
+    const sender = senderId === me.id ? undefined : `${senderName} · ${role}`;
+    return <Bubble text={text} sender={sender} note={formatWhen(at)} />;
+  };
+  const drawUnsent = ({ clientId, text, failed }: Unsent): ReactElement => (
+    <Column gap="xs" align="end">
+      <Bubble text={text} note={t(failed ? 'live.chat.notSent' : 'live.chat.sending')} />
+      {failed && (
+        <Button
+          compact
+          variant="dangerOutline"
+          icon="refresh"
+          label={t('live.chat.sendAgain')}
+          disabled={!canSend}
+          onPress={() => send(text, clientId)}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <FlatList<Message | Unsent>
+      inverted
+      tabIndex={0}
+      data={[...unsent, ...messages]}
+      keyExtractor={(item) => ('id' in item ? item.id : item.clientId)}
+      renderItem={({ item }) => ('id' in item ? drawSent(item) : drawUnsent(item))}
+      onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.thread}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ thread: { gap: space.sm, padding: space.lg } });

@@ -1,0 +1,18 @@
+import { DAY } from '@water/core';
+import { expireRows } from '../../platform/database/expiry';
+import type { Feature } from '../../platform/feature';
+import { inboxRoutes } from './inbox';
+import { relayNotifications } from './relay';
+import { smsUntakenNotifications } from './sms-fallback';
+import { notifications } from './tables';
+
+const INBOX_KEPT_FOR = 30 * DAY;
+
+export const inbox: Feature = {
+  routes: inboxRoutes,
+  jobs: [
+    smsUntakenNotifications,
+    expireRows('delete old notifications', notifications.createdAt, INBOX_KEPT_FOR),
+  ],
+  start: relayNotifications,
+};

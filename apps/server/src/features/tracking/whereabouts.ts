@@ -1,0 +1,50 @@
+import { api, deliveryMinutes, driveMinutes } from '@water/core';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { prepared } from '../../platform/database/prepared';
+import { route } from '../../platform/http/route';
+import { admit } from '../orders/access';
+import { orders } from '../orders/tables';
+import { suppliers } from '../suppliers/tables';
+import { secondsSince } from './ping-time';
+import { routeBetween } from './route';
+import { driverPings } from './tables';
+
+const selectWhereabouts = prepared((db) => {
+  const { lat, lon, heading, at } = driverPings;
+  const latest = db
+    .select({ lat, lon, heading, at })
+    .from(driverPings)
+    .where(and(eq(driverPings.orderId, orders.id), eq(driverPings.driverId, orders.driverId)))
+    .orderBy(desc(at))
+    .limit(1)
+    .as('latest');
+  return db
+    .select({
+      customerId: orders.customerId,
+      supplierId: orders.supplierId,
+      driverId: orders.driverId,
+      status: orders.status,
+      door: orders.addressSnapshot,
+      shop: { lat: suppliers.lat, lon: suppliers.lon },
+      ping: { lat: latest.lat, lon: latest.lon, heading: latest.heading, at: latest.at },
+    })
+    .from(orders)
+    .innerJoin(suppliers, eq(suppliers.id, orders.supplierId))
+    .leftJoinLateral(latest, sql`true`)
+    .where(eq(orders.id, sql.placeholder('id')));
+});
+
+const NOWHERE = { origin: null, destination: null, driver: null, route: [], etaMinutes: null };
+
+export const whereaboutsRoute = route(api.getTracking, async ({ db, now, user, params }) => {
+  const [row] = await selectWhereabouts(db).execute(params);
+  const { status, shop, door, ping } = admit(row, user).order;
+  if (!door) return NOWHERE;
+  if (status === 'placed') return { ...NOWHERE, destination: door };
+  const ends = { origin: shop, destination: door };
+  if (status === 'accepted')
+    return { ...ends, driver: null, ...routeBetween(shop, door, deliveryMinutes) };
+  if (status !== 'out_for_delivery') return NOWHERE;
+  const driver = ping && { ...ping, ageSeconds: secondsSince(ping.at, now) };
+  return { ...ends, driver, ...routeBetween(ping ?? shop, door, driveMinutes) };
+});
