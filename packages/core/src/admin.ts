@@ -1,12 +1,18 @@
 import { couponAdminEndpoints } from './api/admin/coupons';
 import { erasureAdminEndpoints } from './api/admin/erasure';
 import { moderationEndpoints } from './api/admin/moderation';
+import { operatorEndpoints } from './api/admin/operator';
+import { oversightEndpoints } from './api/admin/oversight';
 import { settlementEndpoints } from './api/admin/settlements';
+import { statementEndpoints } from './api/admin/statements';
 import { vettingEndpoints } from './api/admin/vetting';
 
 export * from './api/admin/coupons';
 export * from './api/admin/erasure';
 export * from './api/admin/moderation';
+export * from './api/admin/operator';
+export * from './api/admin/oversight';
+export * from './api/admin/statements';
 export * from './api/admin/vetting';
 
 /** The back office's endpoints: an entry of their own keeps them out of the phone's bundle. */
@@ -14,6 +20,9 @@ export const adminApi = {
   ...couponAdminEndpoints,
   ...erasureAdminEndpoints,
   ...moderationEndpoints,
+  ...operatorEndpoints,
+  ...oversightEndpoints,
   ...settlementEndpoints,
+  ...statementEndpoints,
   ...vettingEndpoints,
 };

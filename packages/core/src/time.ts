@@ -31,3 +31,8 @@ export function after(start: Date, milliseconds: number): Date {
 export function indianDay(at: Date): string {
   return after(at, INDIA_OFFSET).toISOString().slice(0, 10);
 }
+
+/** The moment at which a calendar day (`YYYY-MM-DD`) begins in India. */
+export function startOfIndianDay(day: string): Date {
+  return after(new Date(day), -INDIA_OFFSET);
+}

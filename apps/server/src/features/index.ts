@@ -1,38 +1,46 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
+import { audit } from './audit';
 import { auth } from './auth';
-import { places } from './places';
-import { service } from './service';
-import { sms } from './sms';
-import { team } from './team';
-import { ratings } from './ratings';
-import { vetting } from './vetting';
 import { catalogue } from './catalogue';
-import { suppliers } from './suppliers';
 import { chat } from './chat';
-import { inbox } from './notifications';
-import { tracking } from './tracking';
 import { coupons } from './coupons';
 import { delivery } from './delivery';
+import { inbox } from './notifications';
 import { orders } from './orders';
+import { oversight } from './oversight';
 import { payments } from './payments';
+import { places } from './places';
+import { ratings } from './ratings';
+import { service } from './service';
+import { settings } from './settings';
+import { sms } from './sms';
+import { statements } from './statements';
+import { suppliers } from './suppliers';
+import { team } from './team';
+import { tracking } from './tracking';
+import { vetting } from './vetting';
 
 export const features: Feature[] = [
+  accounts,
+  audit,
+  auth,
+  catalogue,
+  chat,
   coupons,
   delivery,
-  orders,
-  chat,
   inbox,
-  tracking,
+  orders,
+  oversight,
   payments,
-  accounts,
-  auth,
   places,
-  service,
-  sms,
-  team,
   ratings,
-  vetting,
-  catalogue,
+  service,
+  settings,
+  sms,
+  statements,
   suppliers,
+  team,
+  tracking,
+  vetting,
 ];

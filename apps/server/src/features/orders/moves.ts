@@ -14,6 +14,7 @@ import { returnStock, takeStock } from '../catalogue/stock';
 import { releaseCoupon } from '../coupons/uses';
 import { noCode } from '../delivery/code';
 import { openRefund } from '../payments/refunds';
+import { bookDelivery } from '../statements/book';
 import { queueRecount } from '../suppliers/track-record';
 import { addToTimeline, changeOrder, tell, type Told } from './changes';
 import { nextInvoiceNumber } from './invoice-numbers';
@@ -61,6 +62,7 @@ async function prepare(
     case 'start':
       return { startedAt: tx.now };
     case 'deliver':
+      await bookDelivery(tx, order);
       return { invoiceNumber: await nextInvoiceNumber(tx, order.supplierId) };
     case 'fail':
       if (order.startedAt && why.goodsReturned === undefined && by !== 'system')

@@ -108,6 +108,9 @@ export const orders = pgTable(
     index()
       .on(table.driverId, table.number)
       .where(sql`${table.driverId} is not null`),
+    index('orders_undelivered_index')
+      .on(table.status, table.number)
+      .where(sql`${table.status} <> 'delivered'`),
     index('orders_open_index')
       .on(table.supplierId, table.number)
       .where(isOneOf(table.status, openStatuses)),

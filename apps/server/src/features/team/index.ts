@@ -10,6 +10,7 @@ import { found } from '../../platform/refusal';
 import { users } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
 import { orders } from '../orders/tables';
+import { adminRoutes } from './admin-routes';
 import { listInvitations, readInvitation, takeInvitation } from './invitations';
 import { invite } from './invite';
 import { acceptInvitation, removeRole } from './membership';
@@ -79,6 +80,8 @@ export const team: Feature = {
       await takeInvitation(call, call.params.id, eq(invitations.supplierId, call.user.supplierId));
       return {};
     }),
+
+    ...adminRoutes,
   ],
   jobs: [expireRows('delete expired invitations', invitations.expiresAt)],
 };

@@ -1,4 +1,6 @@
 import type { Page } from '@water/core';
+import { asc, desc, gt, lt, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { invalidInput } from '../refusal';
 
@@ -27,4 +29,14 @@ export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => unk
     items: rows.slice(0, limit),
     nextCursor: Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
   };
+}
+
+/** The condition and the order for a list over a `sequence` column that can run either way. */
+export function inSequence(
+  column: PgColumn,
+  { cursor, order }: { cursor?: string; order: 'newest' | 'oldest' },
+): { rest: SQL; sorted: SQL } {
+  return order === 'newest'
+    ? { rest: lt(column, sequenceBelow(cursor)), sorted: desc(column) }
+    : { rest: gt(column, readCursor(cursor, sequenceKey) ?? 0), sorted: asc(column) };
 }

@@ -1,0 +1,58 @@
+import { adminApi, MOST_COUNTED, type OrderConcern, orderConcerns } from '@water/core/admin';
+import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Db } from '../../platform/database/database';
+import { inSequence, toPage } from '../../platform/database/paging';
+import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { orders } from '../orders/tables';
+import { presentOrder, selectOrders } from '../orders/view';
+import { reviewReports } from '../ratings/tables';
+import { suppliers } from '../suppliers/tables';
+import { concernFilters, numberOrPhoneFilter } from './order-filters';
+
+function countWaiting(db: Db, column: PgColumn, condition: SQL = sql`true`): Promise<number> {
+  return db.$count(
+    sql`(select distinct ${column} from ${column.table} where ${condition} limit ${MOST_COUNTED}) as waiting`,
+  );
+}
+
+export const oversight: Feature = {
+  routes: [
+    route(adminApi.getAttention, async (call) => {
+      const { db } = call;
+      const concerns = {} as Record<OrderConcern, number>;
+      for (const concern of orderConcerns)
+        concerns[concern] = await countWaiting(db, orders.number, concernFilters[concern]);
+      return {
+        approvals: await countWaiting(db, suppliers.sequence, isNotNull(suppliers.waitingSince)),
+        reportedReviews: await countWaiting(db, reviewReports.ratingId),
+        orders: concerns,
+        deletions: 0,
+        deletionsNearDeadline: 0,
+      };
+    }),
+
+    route(adminApi.findOrders, async (call) => {
+      const { q, supplierId, status, concern, limit } = call.query;
+      const { rest, sorted } = inSequence(orders.number, call.query);
+      const rows = await selectOrders(call.db)
+        .where(
+          and(
+            rest,
+            q ? numberOrPhoneFilter(q) : undefined,
+            supplierId ? eq(orders.supplierId, supplierId) : undefined,
+            status && eq(orders.status, status),
+            concern && concernFilters[concern],
+          ),
+        )
+        .orderBy(sorted)
+        .limit(limit + 1);
+      return toPage(
+        rows.map((row) => presentOrder(call, row, 'admin')),
+        limit,
+        (order) => order.number,
+      );
+    }),
+  ],
+};

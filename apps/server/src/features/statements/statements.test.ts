@@ -1,0 +1,93 @@
+import { api, DAY, indianDay, MINUTE, startOfIndianDay } from '@water/core';
+import { adminApi } from '@water/core/admin';
+import Papa from 'papaparse';
+import { describe, expect, test } from 'vitest';
+import { engines, useServer } from '../../../test/support/server';
+
+describe.each(engines)('statements on %s', (engine) => {
+  const market = useServer({ engine });
+
+  test("a statement is the sum of its invoices, cut at India's midnight, and its CSV is safe in Excel", async () => {
+    const name = '=1+1\nशीतल "जल", दिल्ली';
+    const [admin, shop, customer] = [
+      await market().admin(),
+      await market().shop({ name }),
+      await market().customer({ floor: 3 }),
+    ];
+    const now = await market().advance(0);
+    const day = indianDay(new Date(+now + DAY));
+    await market().advance(+startOfIndianDay(day) + DAY - 5 * MINUTE - +now);
+    const validity = {
+      validFrom: now.toISOString(),
+      validTo: new Date(+now + 9 * DAY).toISOString(),
+    };
+    await admin.call(adminApi.createCoupon, {
+      code: 'BIG',
+      kind: 'flat',
+      value: 30_50,
+      maxDiscountPaise: 30_50,
+      perUserLimit: 9,
+      ...validity,
+    });
+    const delivered = [
+      await market().order(customer, shop, 'delivered'),
+      await market().order(customer, shop, 'delivered', { couponCode: 'BIG' }),
+    ];
+    await shop.owner.call(api.rejectOrder, {
+      id: (await market().order(customer, shop)).id,
+      reason: 'No van',
+    });
+    await market().advance(6 * MINUTE);
+    await market().order(customer, shop, 'delivered');
+
+    const period = { from: day, to: day };
+    const { items } = await admin.call(adminApi.listStatements, period);
+    expect(items).toEqual([
+      {
+        id: shop.id,
+        supplierName: name,
+        orders: 2,
+        salesPaise: 99_50,
+        feesPaise: 10_00,
+        discountsPaise: 30_50,
+        owedPaise: -20_50,
+      },
+    ]);
+    const first = await admin.call(adminApi.listStatementInvoices, {
+      id: shop.id,
+      ...period,
+      limit: 1,
+    });
+    const second = await admin.call(adminApi.listStatementInvoices, {
+      id: shop.id,
+      ...period,
+      cursor: first.nextCursor!,
+    });
+    expect([...first.items, ...second.items]).toMatchObject(
+      delivered.map(({ invoiceNumber, totalPaise }) => ({ invoiceNumber, salesPaise: totalPaise })),
+    );
+
+    const bytes = Buffer.from(
+      await (await admin.fetch(adminApi.downloadStatements, period)).arrayBuffer(),
+    );
+    expect(bytes.toString('hex', 0, 3)).toBe('efbbbf');
+    expect(Papa.parse(bytes.toString()).data[1]).toEqual([
+      `'${name}`,
+      shop.id,
+      day,
+      day,
+      '2',
+      '99.5',
+      '10',
+      '30.5',
+      '-20.5',
+    ]);
+    expect(
+      Papa.parse(await admin.call(adminApi.downloadStatementInvoices, { id: shop.id, ...period }))
+        .data,
+    ).toHaveLength(3);
+    expect(
+      await admin.refusal(adminApi.listStatements, { from: day, to: '2020-01-01' }),
+    ).toMatchObject({ field: 'to' });
+  });
+});

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { limits } from '../../limits';
+import { orderStatuses } from '../../order-states';
+import { defineEndpoints } from '../endpoint';
+import * as field from '../fields';
+import { orderSchema } from '../orders';
+
+/** Why an order may need an admin. */
+export const orderConcerns = ['locked', 'stalled', 'refund', 'claim'] as const;
+export type OrderConcern = (typeof orderConcerns)[number];
+
+/** A count on the first screen stops here, so that a backlog cannot slow it. */
+export const MOST_COUNTED = 100;
+
+const sortedPage = field.pageQuery.extend({
+  order: z.enum(['newest', 'oldest']).default('newest'),
+});
+
+export const attentionSchema = z.object({
+  approvals: z.int(),
+  reportedReviews: z.int(),
+  orders: z.object({ locked: z.int(), stalled: z.int(), refund: z.int(), claim: z.int() }),
+  deletions: z.int(),
+  deletionsNearDeadline: z.int(),
+});
+
+export const auditEntrySchema = z.object({
+  id: field.id,
+  /** Null once that admin is erased. */
+  adminName: z.string().nullable(),
+  /** The endpoint, such as `POST /admin/suppliers/:id/suspend`. */
+  action: z.string(),
+  target: z.string().nullable(),
+  note: z.string().nullable(),
+  details: z.record(z.string(), z.unknown()),
+  at: field.instant,
+});
+
+export const oversightEndpoints = defineEndpoints({
+  getAttention: {
+    method: 'GET',
+    path: '/admin/attention',
+    summary: 'How much waits for an admin, by kind',
+    access: 'admin',
+    reply: attentionSchema,
+  },
+  findOrders: {
+    method: 'GET',
+    path: '/admin/orders',
+    summary: "Orders, found by number or the customer's phone (`q`), supplier, status or concern",
+    access: 'admin',
+    query: sortedPage.extend({
+      q: field.textUpTo(limits.name).optional(),
+      supplierId: field.id.optional(),
+      status: z.enum(orderStatuses).optional(),
+      concern: z.enum(orderConcerns).optional(),
+    }),
+    reply: field.pageOf(orderSchema.omit({ deliveryCode: true })),
+  },
+  listAudit: {
+    method: 'GET',
+    path: '/admin/audit',
+    summary: 'Everything that admins have done',
+    access: 'admin',
+    query: sortedPage.extend({
+      adminId: field.id.optional(),
+      target: field.textUpTo(limits.name).optional(),
+    }),
+    reply: field.pageOf(auditEntrySchema),
+  },
+});
