@@ -17,6 +17,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID },
   // Backups would carry a user's cached orders past sign-out and erasure.
   android: {
+    // expo-task-manager schedules persisted jobs, which Android refuses without this.
+    permissions: ['RECEIVE_BOOT_COMPLETED'],
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: ICON, backgroundColor: BRAND_BLUE },
@@ -27,6 +29,18 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-image',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location finds suppliers near you. A driver’s is shared during a delivery.',
+        // A delivery is started with the app open, so neither system's "always" grant is needed.
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'hi'] }],
     ['expo-splash-screen', { image: ICON, imageWidth: 200, backgroundColor: BRAND_BLUE }],

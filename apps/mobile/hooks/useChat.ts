@@ -15,7 +15,8 @@ export interface Unsent {
 }
 
 export interface Chat {
-  history: ReturnType<typeof useListMessagesInfiniteQuery>;
+  history: { currentData?: object; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  loadOlder: () => void;
   /** Newest first, as is `unsent`. */
   messages: Message[];
   unsent: Unsent[];
@@ -66,6 +67,7 @@ export function useChat(orderId: string): Chat {
 
   return {
     history,
+    loadOlder: () => void (history.hasNextPage && !history.isFetching && history.fetchNextPage()),
     messages,
     unsent: outbox.filter(({ clientId }) => !messages.some((it) => it.clientId === clientId)),
     closed: pages?.[0]?.readOnly ?? false,

@@ -3,14 +3,16 @@ import type { z } from 'zod';
 import { serverApi } from './api/server';
 import { savedSchema, savedSlice } from './slices/saved';
 import { sessionSlice, signedIn, signedOut } from './slices/session';
+import { tasksSchema, tasksSlice } from './slices/tasks';
 
-const slices = combineSlices(serverApi, sessionSlice, savedSlice);
+const slices = combineSlices(serverApi, sessionSlice, savedSlice, tasksSlice);
 
 export type RootState = ReturnType<typeof slices>;
 
 /** The slices that outlive a restart, each with the schema that it is parsed by on load. */
 export const keptSchemas: { [Name in keyof RootState]?: z.ZodType<RootState[Name]> } = {
   saved: savedSchema,
+  tasks: tasksSchema,
 };
 
 /** Every slice starts afresh when the user changes, so nothing passes from one to the next. */

@@ -21,6 +21,11 @@ export function isOutage(error: unknown): boolean {
   return ['offline', 'timeout', 'unavailable', 'internal'].includes(asFailure(error).code);
 }
 
+/** Nothing was decided about what was sent, so a queue keeps it for later. */
+export function isRetryable(error: unknown): boolean {
+  return isOutage(error) || ['rate_limited', 'unauthenticated'].includes(asFailure(error).code);
+}
+
 /** The thing is not there for this user, and asking again will not help. */
 export function isGone(error: unknown): boolean {
   const { code, field } = asFailure(error);

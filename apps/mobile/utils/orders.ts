@@ -14,6 +14,10 @@ export function productName(item: Pick<OrderItem, 'brand' | 'kind' | 'sizeMl'>):
   return t(`orders.product.${item.kind}`, { brand: item.brand, size: formatVolume(item.sizeMl) });
 }
 
+export function describeItems(items: OrderItem[]): string {
+  return items.map((item) => `${item.qty} × ${productName(item)}`).join(', ');
+}
+
 export function describeFloor({ floor, hasLift }: Door): string {
   if (floor === 0) return t('orders.groundFloor');
   return t(hasLift ? 'orders.floorWithLift' : 'orders.floorNoLift', { floor });

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { useCodeQueue } from '@/hooks/useCodeQueue';
+import { useLocationSharing } from '@/hooks/useLocationSharing';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
 export default function DriverLayout(): ReactElement {
+  useCodeQueue();
+  useLocationSharing();
   return <ScreenStack />;
 }

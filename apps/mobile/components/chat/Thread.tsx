@@ -12,7 +12,7 @@ import { Bubble } from './Bubble';
 export function Thread({ chat, canSend }: { chat: Chat; canSend: boolean }): ReactElement {
   const { t } = useTranslation();
   const me = useUser();
-  const { history, messages, unsent, closed, send } = chat;
+  const { loadOlder, messages, unsent, closed, send } = chat;
   if (messages.length + unsent.length === 0) {
     return (
       <EmptyState
@@ -51,7 +51,7 @@ export function Thread({ chat, canSend }: { chat: Chat; canSend: boolean }): Rea
       data={[...unsent, ...messages]}
       keyExtractor={(item) => ('id' in item ? item.id : item.clientId)}
       renderItem={({ item }) => ('id' in item ? drawSent(item) : drawUnsent(item))}
-      onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
+      onEndReached={loadOlder}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.thread}
     />

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Row, Text } from '@/components/ui';
 import { formatWhen } from '@/utils/dates';
-import { productName } from '@/utils/orders';
+import { describeItems } from '@/utils/orders';
 import { OrderStatusPill } from './OrderPills';
 import { OrderSteps } from './OrderSteps';
 
@@ -35,7 +35,7 @@ export function OrderCard({ order, title, onPress, actions, children }: Props): 
       </Column>
       <Row align="end" gap="md">
         <Text variant="small" numberOfLines={2} grow>
-          {order.items.map((item) => `${item.qty} × ${productName(item)}`).join(', ')}
+          {describeItems(order.items)}
         </Text>
         <Text variant="price">{formatPaise(order.totalPaise)}</Text>
       </Row>

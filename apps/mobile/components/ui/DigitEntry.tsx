@@ -12,6 +12,8 @@ interface Props {
   onFilled?: (value: string) => unknown;
   invalid?: boolean;
   disabled?: boolean;
+  /** For reading at arm's length. */
+  large?: boolean;
 }
 
 export function DigitEntry({
@@ -22,6 +24,7 @@ export function DigitEntry({
   onFilled,
   invalid,
   disabled,
+  large,
 }: Props): ReactElement {
   const boxes = useRef<OtpInputRef>(null);
   // The library ignores a new value while it is disabled, so it is set again afterwards.
@@ -51,10 +54,14 @@ export function DigitEntry({
       }}
       theme={{
         containerStyle: styles.row,
-        pinCodeContainerStyle: StyleSheet.flatten([styles.box, invalid && styles.invalid]),
+        pinCodeContainerStyle: StyleSheet.flatten([
+          styles.box,
+          large && styles.largeBox,
+          invalid && styles.invalid,
+        ]),
         focusedPinCodeContainerStyle: styles.focused,
         disabledPinCodeContainerStyle: styles.disabled,
-        pinCodeTextStyle: styles.digit,
+        pinCodeTextStyle: StyleSheet.flatten([styles.digit, large && typeScale.display]),
       }}
     />
   );
@@ -70,6 +77,7 @@ const styles = StyleSheet.create({
     borderColor: color.outline,
     backgroundColor: color.card,
   },
+  largeBox: { maxWidth: size.emblem, height: size.emblem, borderRadius: radius.card },
   focused: { borderWidth: size.border },
   invalid: { borderColor: color.danger },
   disabled: { backgroundColor: color.well },

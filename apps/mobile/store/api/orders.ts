@@ -14,6 +14,12 @@ const orderReads = serverApi.injectEndpoints({
 
 export const { useListOrdersInfiniteQuery, useGetOrderQuery } = orderReads;
 
+/** Puts an order that the server has just sent where `useGetOrderQuery` reads it. */
+export function showOrder(order: Order): UnknownAction {
+  const entry = { endpointName: 'getOrder', arg: { id: order.id }, value: order } as const;
+  return orderReads.util.upsertQueryEntries([entry]);
+}
+
 interface Lifecycle {
   // eslint-disable-next-line @typescript-eslint/no-explicit-any -- RTK's own type for this dispatch
   dispatch: ThunkDispatch<any, unknown, UnknownAction>;
@@ -27,10 +33,7 @@ interface Lifecycle {
 export const changesOrder = {
   async onQueryStarted(input: object, { dispatch, queryFulfilled }: Lifecycle): Promise<void> {
     const order = (await queryFulfilled.catch(() => undefined))?.data;
-    if (order) {
-      const entry = { endpointName: 'getOrder', arg: { id: order.id }, value: order } as const;
-      dispatch(orderReads.util.upsertQueryEntries([entry]));
-    }
+    if (order) dispatch(showOrder(order));
     const own = 'id' in input ? [orderTag(String(input.id))] : [];
     dispatch(serverApi.util.invalidateTags(['Orders', ...own]));
   },

@@ -1,12 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton, TabHeader } from '@/components/ui';
+import { TaskList } from '@/components/driver/TaskList';
+import { InboxBell } from '@/components/inbox/InboxBell';
+import { Loaded, Screen, TabHeader } from '@/components/ui';
+import { useTasks } from '@/hooks/useTasks';
 
-export default function Tab(): ReactElement {
+export default function Tasks(): ReactElement {
   const { t } = useTranslation();
+  const query = useTasks();
+  const count = query.currentData?.length;
   return (
-    <Screen header={<TabHeader title={t('common.tabs.tasks')} />}>
-      <Skeleton />
+    <Screen
+      scroll={false}
+      header={
+        <TabHeader
+          title={t('common.tabs.tasks')}
+          subtitle={count ? t('live.task.count', { count }) : undefined}
+          actions={<InboxBell />}
+        />
+      }
+    >
+      <Loaded query={query}>{(tasks) => <TaskList tasks={tasks} refetch={query.refetch} />}</Loaded>
     </Screen>
   );
 }

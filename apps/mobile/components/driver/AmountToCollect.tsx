@@ -1,0 +1,32 @@
+import { formatPaise, type Order } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SummaryCard, Text } from '@/components/ui';
+import { cashDue } from '@/utils/code-entry';
+
+export function AmountToCollect({ order }: { order: Order }): ReactElement | null {
+  const { t } = useTranslation();
+  const amount = formatPaise(order.totalPaise);
+  if (order.paymentStatus === 'paid') {
+    const subtitle = `${amount} · ${t(`orders.payment.${order.paymentMethod}.paid`)}`;
+    return (
+      <SummaryCard
+        icon="checkmark-done"
+        title={t('live.task.nothingToCollect')}
+        subtitle={subtitle}
+      />
+    );
+  }
+  if (order.status !== 'accepted' && !cashDue(order)) return null;
+  return (
+    <SummaryCard
+      icon="cash"
+      title={t('live.task.collect')}
+      aside={
+        <Text variant="display" color="onBrand" testID="amount-to-collect">
+          {amount}
+        </Text>
+      }
+    />
+  );
+}

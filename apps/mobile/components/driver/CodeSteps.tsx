@@ -1,0 +1,88 @@
+import type { Order } from '@water/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui';
+import { useCodeEntry } from '@/hooks/useCodeEntry';
+import { useSocketConnected } from '@/hooks/useSocket';
+import { cashDue } from '@/utils/code-entry';
+import { describeClosing } from '@/utils/orders';
+import { AmountToCollect } from './AmountToCollect';
+import { CodeKeypad } from './CodeKeypad';
+import { CodeResult } from './CodeResult';
+import { BackToTasks, CashButton, ChatButton, StartButton } from './TaskButtons';
+
+interface Props {
+  header: ReactNode;
+  order: Order;
+}
+
+function NotOnTheRoad({ header, order }: Props): ReactElement {
+  const { t } = useTranslation();
+  if (order.status === 'accepted') {
+    const state = { icon: 'bicycle', tone: 'info', title: t('live.code.startFirst') } as const;
+    return <CodeResult header={header} {...state} footer={<StartButton order={order} />} />;
+  }
+  const delivered = order.status === 'delivered';
+  return (
+    <CodeResult
+      header={header}
+      icon={delivered ? 'checkmark-circle' : 'close-circle'}
+      tone={delivered ? 'success' : 'danger'}
+      title={t(`orders.status.${order.status}`)}
+      message={delivered ? t('live.code.right') : describeClosing(order)}
+      footer={
+        <>
+          <BackToTasks main={!cashDue(order)} />
+          {cashDue(order) && <CashButton order={order} main />}
+        </>
+      }
+    >
+      <AmountToCollect order={order} />
+    </CodeResult>
+  );
+}
+
+export function CodeSteps({ header, order }: Props): ReactElement {
+  const { t } = useTranslation();
+  const entry = useCodeEntry(order);
+  const connected = useSocketConnected();
+  if (order.status !== 'out_for_delivery') return <NotOnTheRoad header={header} order={order} />;
+  if (entry.stage === 'typing' || entry.stage === 'checking')
+    return <CodeKeypad header={header} entry={entry} />;
+
+  if (entry.stage === 'saved') {
+    return (
+      <CodeResult
+        header={header}
+        icon="time"
+        tone="warning"
+        title={t('live.code.saved')}
+        message={t('live.code.savedHint')}
+        footer={
+          <>
+            <Button variant="outline" label={t('live.code.change')} onPress={entry.retype} />
+            <BackToTasks main />
+          </>
+        }
+      />
+    );
+  }
+  const locked = entry.stage === 'locked';
+  const unlockable = locked && order.codeReissuesLeft > 0;
+  return (
+    <CodeResult
+      header={header}
+      icon="lock-closed"
+      tone="danger"
+      title={t(locked ? 'live.code.locked' : 'live.code.unavailable')}
+      message={t(unlockable ? 'live.code.lockedHint' : 'live.code.deadEndHint')}
+      footer={
+        unlockable && !connected ? (
+          <Button icon="keypad" label={t('live.code.enterNew')} onPress={entry.retype} />
+        ) : (
+          <ChatButton order={order} variant="main" />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { formatPaise, type Order } from '@water/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui';
+import { confirm } from '@/services/dialogs';
+import { haptics } from '@/services/haptics';
+import { useCollectCashMutation, useStartDeliveryMutation } from '@/store/api/driver';
+import { codeHref } from '@/utils/code-entry';
+import { homeHref } from '@/utils/routes';
+
+interface Props {
+  order: Order;
+  /** On a list's card, where yellow would repeat. */
+  inList?: boolean;
+}
+
+export function StartButton({ order: { id }, inList }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [start, { isLoading }] = useStartDeliveryMutation();
+  return (
+    <Button
+      label={t('live.task.start')}
+      icon="bicycle"
+      variant={inList ? 'outline' : 'main'}
+      busy={isLoading}
+      onPress={() => start({ id })}
+    />
+  );
+}
+
+export function EnterCodeButton({ order, inList }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('live.task.enterCode')}
+      icon="keypad"
+      variant={inList ? 'solid' : 'main'}
+      onPress={() => router.push(codeHref(order.id))}
+    />
+  );
+}
+
+export function CashButton({ order, main }: { order: Order; main?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const [collect, { isLoading }] = useCollectCashMutation();
+  const ask = async (): Promise<void> => {
+    const title = t('live.task.cashQuestion', { amount: formatPaise(order.totalPaise) });
+    if (!(await confirm({ title, confirmLabel: t('live.task.cashYes') }))) return;
+    if ((await collect({ id: order.id })).data) haptics.success();
+  };
+  return (
+    <Button
+      label={t('live.task.cashCollected')}
+      icon="cash"
+      variant={main ? 'main' : 'outline'}
+      busy={isLoading}
+      onPress={ask}
+    />
+  );
+}
+
+export function ChatButton({
+  order,
+  variant,
+}: {
+  order: Order;
+  variant: 'main' | 'soft';
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('live.chat.title')}
+      icon="chatbubble-ellipses"
+      variant={variant}
+      onPress={() => router.push(`/chat/${order.id}`)}
+    />
+  );
+}
+
+export function BackToTasks({ main }: { main: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('live.task.backToTasks')}
+      variant={main ? 'main' : 'plain'}
+      onPress={() => router.dismissTo(homeHref('driver'))}
+    />
+  );
+}

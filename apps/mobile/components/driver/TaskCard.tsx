@@ -1,0 +1,50 @@
+import { formatPaise, isOpenStatus, type Order } from '@water/core';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AddressBlock, OrderStatusPill, PaymentPill } from '@/components/orders';
+import { Card, Column, Row, Text } from '@/components/ui';
+import { cashDue } from '@/utils/code-entry';
+import { formatWhen } from '@/utils/dates';
+import { describeItems } from '@/utils/orders';
+import { orderHref } from '@/utils/routes';
+import { CodeStanding } from './CodeNotices';
+import { CashButton, EnterCodeButton, StartButton } from './TaskButtons';
+
+function nextAction(order: Order): ReactElement | undefined {
+  if (order.status === 'accepted') return <StartButton order={order} inList />;
+  if (order.status === 'out_for_delivery') return <EnterCodeButton order={order} inList />;
+  return cashDue(order) ? <CashButton order={order} /> : undefined;
+}
+
+/** Unlike other roles' cards, it leads with the door and leaves out the steps. */
+export const TaskCard = memo(function TaskCard({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card
+      onPress={() => router.push(orderHref('driver', order.id))}
+      actions={nextAction(order)}
+      testID="task-card"
+    >
+      <Row align="start">
+        <Column gap="none" grow>
+          <Text variant="price" numberOfLines={2}>
+            {order.customerName ?? t('common.roles.customer')}
+          </Text>
+          <Text variant="small" color="muted">
+            {t('orders.number', { number: order.number })}
+            {order.closedAt && ` · ${formatWhen(order.closedAt)}`}
+          </Text>
+        </Column>
+        <OrderStatusPill order={order} />
+      </Row>
+      {isOpenStatus(order.status) && <AddressBlock address={order.addressSnapshot} />}
+      <Text variant="strong">{describeItems(order.items)}</Text>
+      <Row justify="between">
+        <PaymentPill order={order} />
+        <Text variant="price">{formatPaise(order.totalPaise)}</Text>
+      </Row>
+      <CodeStanding order={order} />
+    </Card>
+  );
+});

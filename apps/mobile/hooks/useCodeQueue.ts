@@ -1,0 +1,53 @@
+import { isOpenStatus, SECOND } from '@water/core';
+import { router, usePathname } from 'expo-router';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { codeAnswered, openCodeQueue, sendWaitingCodes } from '@/services/code-queue';
+import { online } from '@/services/connection';
+import { haptics } from '@/services/haptics';
+import { toast } from '@/services/toast';
+import { showOrder } from '@/store/api/orders';
+import { orderTag, serverApi } from '@/store/api/server';
+import { taskClosed } from '@/store/slices/tasks';
+import { codeHref, describeAnswer } from '@/utils/code-entry';
+import { useSocketEvent } from './useSocket';
+import { useAppDispatch } from './useStore';
+import { useUser } from './useUser';
+
+const RETRY_EVERY = 5 * SECOND;
+
+/** Retries saved codes by itself, and makes each answer known wherever the driver is in the app. */
+export function useCodeQueue(): void {
+  const dispatch = useAppDispatch();
+  const { id: userId } = useUser();
+  const pathname = usePathname();
+
+  const announce = useLatestCallback(() => {
+    const { answer, order } = codeAnswered.get() ?? {};
+    if (!answer) return;
+    if (order) {
+      dispatch(showOrder(order));
+      dispatch(taskClosed(order.id));
+    }
+    dispatch(serverApi.util.invalidateTags(['Orders', orderTag(answer.orderId)]));
+    const tone = order ? 'success' : 'error';
+    const href = codeHref(answer.orderId);
+    haptics[tone]();
+    if (pathname !== href)
+      toast[tone](describeAnswer(answer), { onPress: () => router.navigate(href) });
+  });
+  useSocketEvent('order:status', ({ orderId, status }) => {
+    if (!isOpenStatus(status)) dispatch(taskClosed(orderId));
+  });
+
+  useEffect(() => {
+    const retry = (): void => void sendWaitingCodes();
+    const stops = [codeAnswered.subscribe(announce), online.subscribe(retry)];
+    const timer = setInterval(retry, RETRY_EVERY);
+    void openCodeQueue(userId);
+    return () => {
+      clearInterval(timer);
+      stops.forEach((stop) => stop());
+    };
+  }, [announce, userId]);
+}

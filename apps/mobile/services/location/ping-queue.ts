@@ -1,0 +1,37 @@
+import { durations, PING_SHELF_LIFE, pingInput, type PingInput } from '@water/core';
+import { isRetryable } from '@/utils/failures';
+import { sendOverSocket } from '../socket';
+import { inTurn, userQueue } from '../user-queue';
+import type { Fix } from './source';
+
+/** As many as can still be fresh, with ten orders out at once. */
+const MOST_QUEUED_PINGS = 10 * (PING_SHELF_LIFE / durations.ping);
+
+const pings = userQueue('pings', pingInput);
+
+const isFresh = ({ at }: PingInput): boolean =>
+  Math.abs(Date.now() - Date.parse(at)) <= PING_SHELF_LIFE;
+
+export const openPingQueue = pings.open;
+
+export const sendQueuedPings = inTurn(pings.items, async (ping) => {
+  try {
+    if (isFresh(ping))
+      await sendOverSocket('driver:ping', { ...ping, sentAt: new Date().toISOString() });
+  } catch (error) {
+    if (isRetryable(error)) return 'wait';
+  }
+  await pings.change((all) => all.filter((it) => it !== ping));
+  return 'next';
+});
+
+export function queuePings(orderIds: string[], fix: Fix): Promise<void> {
+  // Not the fix's own time, which may be the satellites': `sentAt` must come from the same clock.
+  const at = new Date().toISOString();
+  const added = orderIds.map((orderId) => ({ orderId, ...fix, at }));
+  return pings.change((all) => [...all.filter(isFresh), ...added].slice(-MOST_QUEUED_PINGS));
+}
+
+export function keepPingsOnlyFor(orderIds: string[]): Promise<void> {
+  return pings.change((all) => all.filter(({ orderId }) => orderIds.includes(orderId)));
+}
