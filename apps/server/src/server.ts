@@ -87,6 +87,7 @@ export async function buildServer({
     '/openapi.json',
     async () => (description ??= describeApi(routes.map(({ endpoint }) => endpoint))),
   );
+  for (const { pages } of features) if (pages) await app.register((site) => pages(site, services));
   await serveWebBuilds(app);
 
   app.addHook('onListen', async () => sweep.start());

@@ -1,5 +1,4 @@
 import { field, parsePhone } from '@water/core';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,7 @@ import { DemoAccounts } from '@/components/auth/DemoAccounts';
 import { WelcomeHeader } from '@/components/auth/WelcomeHeader';
 import { LanguageSwitch } from '@/components/LanguageSwitch';
 import { Button, Card, Notice, Screen, Text, useAppForm } from '@/components/ui';
-import { serverUrl } from '@/constants/server';
+import { openPublicPage } from '@/services/public-pages';
 import { useSmsSignIn } from '@/hooks/useSmsSignIn';
 import { useAppSelector } from '@/hooks/useStore';
 
@@ -60,7 +59,7 @@ export default function SignIn(): ReactElement {
         variant="plain"
         icon="shield-checkmark-outline"
         label={t('auth.privacy')}
-        onPress={() => openURL(`${serverUrl}/privacy`)}
+        onPress={() => openPublicPage('privacy')}
       />
     </Screen>
   );

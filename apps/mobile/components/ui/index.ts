@@ -23,3 +23,4 @@ export { SummaryCard } from './SummaryCard';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { TextField } from './TextField';
+export { Timeline, TimelineStrip } from './Timeline';

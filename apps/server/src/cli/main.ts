@@ -5,6 +5,7 @@ import { SetupError } from '../platform/setup-error';
 import { demoCommand } from './demo';
 import { makeAdminCommand } from './make-admin';
 import { migrateCommand } from './migrate';
+import { replayErasuresCommand } from './replay-erasures';
 import { serveCommand } from './serve';
 import { standinCommand } from './standin';
 
@@ -14,6 +15,7 @@ const program = new Command('water-marketplace')
   .addCommand(serveCommand)
   .addCommand(standinCommand)
   .addCommand(migrateCommand)
+  .addCommand(replayErasuresCommand)
   .addCommand(makeAdminCommand);
 
 try {

@@ -21,7 +21,8 @@ function describeError(error: unknown): object {
 /** Logs hold ids only. Give every line a fixed message: pino would otherwise use the error's. */
 export function createLog(
   level: string,
-  destination: DestinationStream = pino.destination({ sync: false }),
+  // With no `minLength`, `flush` calls back without waiting for the write.
+  destination: DestinationStream = pino.destination({ sync: false, minLength: 1 }),
 ): Logger {
   return pino(
     { level, base: { pid: process.pid }, serializers: { err: describeError } },

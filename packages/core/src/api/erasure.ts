@@ -12,6 +12,8 @@ export const publicPages = {
   receipt: '/delete-my-data/receipt',
 } as const;
 
+export const MY_DATA_FILE = 'my-data.json';
+
 /** Days from a request to each step. Backups last a week, so day 23 leaves them clean by day 30. */
 export const deletionDays = { due: 7, nearDeadline: 20, deadline: 23, backups: 7 } as const;
 
@@ -72,9 +74,43 @@ export const receiptSchema = z.object({
   /** When the last backup that holds the data is gone, at the latest. */
   backupsCleanAt: field.instant,
 });
+export type Receipt = z.output<typeof receiptSchema>;
 
 export const deletionSchema = receiptSchema.extend({ id: field.id });
 export type Deletion = z.output<typeof deletionSchema>;
+
+interface DeletionStep<Step extends string> {
+  step: Step;
+  at: string;
+  done: boolean;
+}
+export type PendingStep = 'requested' | 'due' | 'deadline' | 'backups';
+
+/** The timeline of a pending request. */
+export function pendingSteps(request: Receipt): DeletionStep<PendingStep>[] {
+  return [
+    { step: 'requested', at: request.requestedAt, done: true },
+    { step: 'due', at: request.dueAt, done: false },
+    { step: 'deadline', at: request.deadlineAt, done: false },
+    { step: 'backups', at: request.backupsCleanAt, done: false },
+  ];
+}
+
+/** The timeline of a request in any state. */
+export function deletionSteps(
+  request: Receipt,
+  now: Date,
+): DeletionStep<PendingStep | 'completed' | 'withdrawn'>[] {
+  const { status, requestedAt, closedAt, backupsCleanAt: at } = request;
+  if (status === 'pending' || !closedAt) return pendingSteps(request);
+  return [
+    { step: 'requested', at: requestedAt, done: true },
+    { step: status, at: closedAt, done: true },
+    ...(status === 'completed'
+      ? [{ step: 'backups' as const, at, done: new Date(at) <= now }]
+      : []),
+  ];
+}
 
 export const deletionPreviewSchema = z.object({
   /** Only the kinds of which something is held. */

@@ -37,8 +37,8 @@ const builtIn: Record<SmsTemplateName, Record<Language, string>> = {
     hi: 'वॉटर मार्केटप्लेस: आपका डेटा {date} से मिटाया जाएगा। तब तक ऐप में अनुरोध वापस ले सकते हैं। रसीद: {receipt}',
   },
   deletion_completed: {
-    en: 'Water Marketplace: your data has been erased, and we no longer keep this number.',
-    hi: 'वॉटर मार्केटप्लेस: आपका डेटा मिटा दिया गया है। अब हम यह नंबर नहीं रखते।',
+    en: 'Water Marketplace: your data was erased on {date}, and we no longer keep this number. Receipt: {receipt}',
+    hi: 'वॉटर मार्केटप्लेस: आपका डेटा {date} को मिटा दिया गया। अब हम यह नंबर नहीं रखते। रसीद: {receipt}',
   },
 };
 

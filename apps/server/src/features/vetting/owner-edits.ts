@@ -15,6 +15,7 @@ import { dropPhotos, listPapers, type Photo, requestedKinds, storePhoto } from '
 import { checksAfter, requireComplete } from './evidence';
 import { recordStep } from './history';
 import {
+  lockOwnSupplier,
   lockSupplier,
   requireStatus,
   saveSupplier,
@@ -54,7 +55,7 @@ async function requestChanges(
 }
 
 export async function editShop(tx: Tx, user: Member, edit: ShopEdit): Promise<void> {
-  const supplier = await lockSupplier(tx, user.supplierId);
+  const supplier = await lockOwnSupplier(tx, user);
   const waiting = supplier.requestedChanges;
   const settings = changesTo(supplier, edit, (name) => !isVetted(name));
   const vetted = changesTo({ ...supplier, ...waiting }, edit, isVetted);
@@ -87,7 +88,7 @@ export async function uploadPaper(
   kind: DocumentKind,
   photo: Photo,
 ): Promise<void> {
-  const supplier = await lockSupplier(tx, owner.supplierId);
+  const supplier = await lockOwnSupplier(tx, owner);
   const waits = wasApproved(supplier);
   const stage = waits ? 'requested' : 'current';
   await storePhoto(tx.db, { supplierId: supplier.id, kind, stage, ...photo, uploadedAt: tx.now });
@@ -97,7 +98,7 @@ export async function uploadPaper(
 }
 
 export async function submitShop(tx: Tx, owner: Member): Promise<void> {
-  const supplier = await lockSupplier(tx, owner.supplierId);
+  const supplier = await lockOwnSupplier(tx, owner);
   requireStatus(supplier, 'draft', 'rejected');
   requireComplete(supplier, await listPapers(tx.db, supplier.id));
   await saveSupplier(tx, supplier, { status: 'pending', waitingSince: tx.now });

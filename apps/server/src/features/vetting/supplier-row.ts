@@ -1,8 +1,10 @@
 import type { Point, SupplierStatus } from '@water/core';
 import { eq } from 'drizzle-orm';
+import type { Member } from '../../platform/principal';
 import { found, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { announceAccountChange } from '../../platform/sockets/broadcast';
+import { users } from '../accounts/tables';
 import { cityAt } from '../places/geography';
 import { refreshListings } from '../suppliers/listing';
 import { type SupplierRow, suppliers } from '../suppliers/tables';
@@ -22,6 +24,14 @@ export async function lockSupplier(
 ): Promise<SupplierRow> {
   const [row] = await db.select().from(suppliers).where(eq(suppliers.id, id)).for(strength);
   return found(row, 'supplier');
+}
+
+/** An erasure may have held the row first, and an erased owner's edit must not put their data back. */
+export async function lockOwnSupplier(tx: Tx, { id, supplierId }: Member): Promise<SupplierRow> {
+  const supplier = await lockSupplier(tx, supplierId);
+  const [member] = await tx.db.select({ id: users.id }).from(users).where(eq(users.id, id));
+  found(member, 'user');
+  return supplier;
 }
 
 export function requireStatus({ status }: SupplierRow, ...allowed: SupplierStatus[]): void {

@@ -1,0 +1,49 @@
+import { field } from '@water/core';
+import { useStore } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Card, Screen, StackHeader, useAppForm } from '@/components/ui';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useUser } from '@/hooks/useUser';
+import { useUpdateMeMutation } from '@/store/api/account';
+
+export default function EditName(): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useUser();
+  const goBack = useGoBack();
+  const [rename] = useUpdateMeMutation();
+  const form = useAppForm({
+    defaultValues: { name },
+    validators: { onSubmit: z.object({ name: field.name }) },
+    async onSubmit({ value }): Promise<void> {
+      if ((await rename(value)).error) return;
+      allowLeaving();
+      goBack();
+    },
+  });
+  const allowLeaving = useLeaveGuard(useStore(form.store, ({ values }) => values.name !== name));
+  return (
+    <form.AppForm>
+      <Screen
+        header={<StackHeader title={t('account.editName')} />}
+        footer={<form.Submit label={t('common.save')} />}
+      >
+        <Card>
+          <form.AppField name="name">
+            {(input) => (
+              <input.Text
+                label={t('auth.name')}
+                hint={t('auth.nameHint')}
+                autoComplete="name"
+                autoCapitalize="words"
+                onSubmitEditing={() => void form.handleSubmit()}
+              />
+            )}
+          </form.AppField>
+        </Card>
+      </Screen>
+    </form.AppForm>
+  );
+}

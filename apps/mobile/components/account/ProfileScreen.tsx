@@ -1,0 +1,140 @@
+import { formatPhone } from '@water/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LanguageSwitch } from '@/components/LanguageSwitch';
+import {
+  Button,
+  Card,
+  Divider,
+  IconButton,
+  ListRow,
+  Notice,
+  Pill,
+  Screen,
+  Section,
+  TabHeader,
+} from '@/components/ui';
+import { useDataDownload } from '@/hooks/useDataDownload';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useUser } from '@/hooks/useUser';
+import { confirm } from '@/services/dialogs';
+import { openPublicPage } from '@/services/public-pages';
+import { signOut } from '@/store/session-flow';
+
+function DataRows({ deletionPending }: { deletionPending: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { download, busy } = useDataDownload();
+  return (
+    <Card gap="sm">
+      <ListRow
+        icon="shield-checkmark"
+        title={t('auth.privacy')}
+        onPress={() => openPublicPage('privacy')}
+      />
+      <Divider />
+      <ListRow icon="download" title={t('account.download')} disabled={busy} onPress={download} />
+      <Divider />
+      <ListRow
+        destructive
+        icon="trash"
+        title={deletionPending ? t('account.deletion.statusTitle') : t('account.deletion.title')}
+        onPress={() => router.push('/account/deletion')}
+      />
+    </Card>
+  );
+}
+
+/** The Profile tab of all three roles. */
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { name, phone, role, isOwner, deletionRequestedAt } = useUser();
+  const leave = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('account.signOutTitle'),
+      message: t('account.signOutMessage'),
+      confirmLabel: t('common.signOut'),
+    });
+    if (sure) await dispatch(signOut());
+  };
+  const editName = (
+    <IconButton
+      icon="pencil"
+      variant="glass"
+      label={t('account.editName')}
+      onPress={() => router.push('/account/name')}
+    />
+  );
+  return (
+    <Screen
+      header={
+        <TabHeader title={name} subtitle={formatPhone(phone)} actions={editName}>
+          <Pill
+            tone="info"
+            icon="person"
+            label={isOwner ? t('account.owner') : t(`common.roles.${role}`)}
+          />
+        </TabHeader>
+      }
+    >
+      {deletionRequestedAt ? (
+        <Notice
+          tone="warning"
+          title={t('account.deletion.scheduled')}
+          message={t('account.deletion.canWithdraw')}
+        >
+          <Button
+            compact
+            variant="outline"
+            label={t('account.deletion.see')}
+            onPress={() => router.push('/account/deletion')}
+          />
+        </Notice>
+      ) : null}
+      <Card gap="sm">
+        {role === 'customer' && (
+          <>
+            <ListRow
+              icon="location"
+              title={t('account.addresses')}
+              onPress={() => router.push('/addresses')}
+            />
+            <Divider />
+          </>
+        )}
+        <ListRow icon="mail" title={t('account.inbox')} onPress={() => router.push('/inbox')} />
+        <Divider />
+        <ListRow
+          icon="notifications"
+          title={t('account.notifications.title')}
+          onPress={() => router.push('/account/notifications')}
+        />
+        <Divider />
+        <ListRow
+          icon="help-circle"
+          title={t('account.help.title')}
+          onPress={() => router.push('/account/help')}
+        />
+        <Divider />
+        <ListRow
+          icon="map"
+          title={t('account.credits.title')}
+          onPress={() => router.push('/account/credits')}
+        />
+      </Card>
+      <Section title={t('common.language')}>
+        <LanguageSwitch />
+      </Section>
+      <Section title={t('account.yourData')}>
+        <DataRows deletionPending={deletionRequestedAt !== null} />
+      </Section>
+      <Button
+        variant="outline"
+        icon="log-out-outline"
+        label={t('common.signOut')}
+        onPress={leave}
+      />
+    </Screen>
+  );
+}

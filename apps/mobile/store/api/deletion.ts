@@ -1,0 +1,35 @@
+import { api, type Deletion } from '@water/core';
+import { call, serverApi } from './server';
+
+const readPending = call(api.getDeletion);
+const changesRequest = { invalidatesTags: ['Deletion', 'Me', 'Quote'] } as const;
+
+export const {
+  useGetDeletionQuery,
+  usePreviewDeletionQuery,
+  useRequestDeletionMutation,
+  useWithdrawDeletionMutation,
+  useFetchMyDataMutation,
+} = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    /** Null while nothing is pending. */
+    getDeletion: build.query<Deletion | null, void>({
+      async queryFn(input, context) {
+        const outcome = await readPending.queryFn(input, context);
+        return 'error' in outcome && outcome.error.code === 'not_found' ? { data: null } : outcome;
+      },
+      providesTags: ['Deletion'],
+    }),
+    previewDeletion: build.query({
+      ...call(api.previewDeletion),
+      providesTags: ['Deletion', 'Orders', 'Addresses'],
+    }),
+    requestDeletion: build.mutation({
+      ...call(api.requestDeletion, { inline: true }),
+      ...changesRequest,
+    }),
+    withdrawDeletion: build.mutation({ ...call(api.withdrawDeletion), ...changesRequest }),
+    // A mutation, so that the reply is not cached.
+    fetchMyData: build.mutation(call(api.downloadMyData)),
+  }),
+});

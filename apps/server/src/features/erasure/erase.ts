@@ -1,0 +1,82 @@
+import type { ErasureTrigger } from '@water/core/admin';
+import { count, eq } from 'drizzle-orm';
+import { only } from '../../platform/database/rows';
+import type { Tx } from '../../platform/services';
+import { announceAccountChange, closeSockets } from '../../platform/sockets/broadcast';
+import { users } from '../accounts/tables';
+import type { UserRow } from '../accounts/users';
+import { closeOpenOrders, releaseDriver } from '../orders/system-moves';
+import { orders } from '../orders/tables';
+import { suppliers } from '../suppliers/tables';
+import { suspendOwnerless } from '../vetting/suspension';
+import { eraseHoldings, sumByKind } from './holdings';
+import { strikeMentions } from './mentions';
+import { textReceipt } from './requests';
+import { readSubject, type Subject } from './subject';
+import { deletionRequests } from './tables';
+
+/**
+ * Waits for every write under way that points to the user, and holds back later ones, which then
+ * fail on their foreign key. Undefined if the user is already gone.
+ */
+export async function seizeUser(tx: Tx, userId: string): Promise<UserRow | undefined> {
+  const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('update');
+  return user;
+}
+
+/** Others write to a customer's orders and an owner's supplier without touching the user's row. */
+async function seizeBelongings(tx: Tx, { id, isOwner, supplierId }: UserRow): Promise<void> {
+  if (isOwner && supplierId)
+    await tx.db
+      .select({ id: suppliers.id })
+      .from(suppliers)
+      .where(eq(suppliers.id, supplierId))
+      .for('update');
+  const locked = tx.db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(eq(orders.customerId, id))
+    .orderBy(orders.number)
+    .for('update');
+  await tx.db.select({ count: count() }).from(locked.as('locked'));
+}
+
+async function closeBusiness(tx: Tx, { id, soleSupplierId }: Subject): Promise<void> {
+  await closeOpenOrders(tx, { customerId: id });
+  await releaseDriver(tx, id);
+  if (!soleSupplierId) return;
+  await closeOpenOrders(tx, { supplierId: soleSupplierId });
+  await suspendOwnerless(tx, soleSupplierId);
+}
+
+/** Erases a seized user who has a pending request. `logErasures` must follow the commit. */
+export async function erase(tx: Tx, user: UserRow, trigger: ErasureTrigger): Promise<void> {
+  await seizeBelongings(tx, user);
+  const subject = await readSubject(tx.db, user.id);
+  await closeBusiness(tx, subject);
+
+  const completed = await tx.db
+    .update(deletionRequests)
+    .set({
+      status: 'completed',
+      userId: null,
+      unloggedUserId: user.id,
+      role: user.role,
+      retryAt: null,
+      closedAt: tx.now,
+      trigger,
+    })
+    .where(eq(deletionRequests.userId, user.id))
+    .returning();
+  const { id, receipt } = only(completed);
+
+  const struck = await strikeMentions(tx.db, subject);
+  const erased = await eraseHoldings(tx.db, subject);
+  const counts = sumByKind([...erased, { kind: 'notes', count: struck }]);
+  await tx.db.update(deletionRequests).set({ counts }).where(eq(deletionRequests.id, id));
+
+  // After a restore they have been told once already, and the number may be someone else's by now.
+  if (trigger !== 'replay') await textReceipt(tx, user, 'deletion_completed', receipt, tx.now);
+  closeSockets(tx, `user:${user.id}`);
+  if (user.supplierId) announceAccountChange(tx, `supplier:${user.supplierId}`);
+}

@@ -1,0 +1,101 @@
+import { addresses, users } from '../../accounts/tables';
+import { sessions, smsCodes, smsCounters } from '../../auth/tables';
+import { notifications } from '../../notifications/tables';
+import { outgoingSms } from '../../sms/tables';
+import { invitations } from '../../team/tables';
+import { deletionRequests } from '../tables';
+import { classify } from './classify';
+import { isTheirPhone, isThem } from './links';
+
+// prettier-ignore
+const profile = [
+  'id', 'name', 'phone', 'role', 'supplierId', 'isOwner', 'language', 'notifyOrders', 'notifyChat',
+  'notifyBySms', 'deletionRequestedAt', 'createdAt',
+] as const;
+const door = ['label', 'line', 'landmark', 'floor', 'hasLift', 'lat', 'lon'] as const;
+
+/** Every foreign key to a user must be gone before this row can be. */
+export const accountTable = classify(users, {
+  plain: [],
+  personal: [...profile, 'pushToken'],
+  holdings: [
+    {
+      kind: 'account',
+      whose: isThem(users.id),
+      erase: 'rows',
+      last: true,
+      download: { section: 'account', columns: [...profile] },
+    },
+  ],
+});
+
+export const contactTables = [
+  classify(addresses, {
+    plain: ['id', 'sequence'],
+    personal: ['userId', ...door],
+    holdings: [
+      {
+        kind: 'addresses',
+        whose: isThem(addresses.userId),
+        erase: 'rows',
+        download: { section: 'addresses', columns: [...door] },
+      },
+    ],
+  }),
+  classify(sessions, {
+    plain: ['usedGeneration', 'expiresAt'],
+    personal: ['id', 'userId'],
+    holdings: [{ kind: 'signIns', whose: isThem(sessions.userId), erase: 'rows' }],
+  }),
+  classify(smsCodes, {
+    plain: ['id', 'purpose', 'language', 'wrongEntries', 'sentAt'],
+    personal: ['phone', 'codeHash'],
+    holdings: [{ kind: 'records', whose: isTheirPhone(smsCodes.phone), erase: 'rows' }],
+  }),
+  // Its keys are keyed hashes of network addresses, tied to no account, and last a day at most.
+  classify(smsCounters, { plain: ['key', 'sent', 'expiresAt'] }),
+  classify(notifications, {
+    // prettier-ignore
+    plain: [
+      'id', 'sequence', 'kind', 'orderId', 'orderNumber', 'pushed', 'smsDueAt', 'createdAt', 'readAt',
+    ],
+    personal: ['userId'],
+    holdings: [
+      {
+        kind: 'notifications',
+        whose: isThem(notifications.userId),
+        erase: 'rows',
+        download: { section: 'notifications', columns: ['kind', 'orderNumber', 'createdAt'] },
+      },
+    ],
+  }),
+  classify(outgoingSms, {
+    plain: ['id', 'template', 'language', 'attempts', 'dueAt', 'expiresAt'],
+    personal: ['phone', 'values'],
+    // Last, because a notification that is being turned into an SMS holds its own row until then.
+    holdings: [
+      { kind: 'records', whose: isTheirPhone(outgoingSms.phone), erase: 'rows', last: true },
+    ],
+  }),
+  classify(invitations, {
+    plain: ['id', 'sequence', 'role', 'isOwner', 'supplierId', 'expiresAt'],
+    personal: ['phone'],
+    holdings: [
+      {
+        kind: 'invitations',
+        whose: isTheirPhone(invitations.phone),
+        erase: 'rows',
+        download: { section: 'invitations', columns: ['role', 'expiresAt'] },
+      },
+    ],
+  }),
+  classify(deletionRequests, {
+    // prettier-ignore
+    plain: [
+      'id', 'sequence', 'receipt', 'role', 'status', 'requestedAt', 'retryAt', 'closedAt', 'trigger',
+      'counts',
+    ],
+    // Completing the request clears the first, and logging the erasure clears the second.
+    personal: ['userId', 'unloggedUserId'],
+  }),
+];

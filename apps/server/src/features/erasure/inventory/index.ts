@@ -1,0 +1,17 @@
+import { accountTable, contactTables } from './account';
+import type { ClassedTable } from './classify';
+import { marketTables } from './market';
+import { orderTables } from './orders';
+import { wordTables } from './words';
+
+/**
+ * Every table and column, classed. Erasure, the preview and the download are all read from here,
+ * and a test fails on a column that is missing.
+ */
+export const inventory: ClassedTable[] = [
+  ...contactTables,
+  ...marketTables,
+  ...orderTables,
+  ...wordTables,
+  accountTable,
+];

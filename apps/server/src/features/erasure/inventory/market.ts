@@ -1,0 +1,95 @@
+import { eq } from 'drizzle-orm';
+import { products } from '../../catalogue/tables';
+import { coupons } from '../../coupons/tables';
+import { invoiceCounters } from '../../orders/tables';
+import { importedGeography } from '../../places/tables';
+import { settings } from '../../settings/tables';
+import { suppliers, trackRecords } from '../../suppliers/tables';
+import { supplierDocuments, supplierEvents } from '../../vetting/tables';
+import { classify } from './classify';
+import { isTheirPhone, isTheirSoleSupplier, isThem } from './links';
+
+const shops = classify(suppliers, {
+  // prettier-ignore
+  plain: [
+    'id', 'sequence', 'serviceRadiusKm', 'floorRatePaise', 'freeFloors', 'isOpen', 'status',
+    'cityCode', 'fssaiExpiresOn', 'ratingScore', 'canPricePaise', 'bottlePricePaise', 'openMinutes',
+    'openRanges', 'brands', 'starCounts', 'hours', 'emptiesTerms', 'revision', 'licenceNoticesSent',
+    'licenceNoticeOn', 'createdAt',
+  ],
+  personal: ['carePhone', 'upiId', 'labReport', 'checks', 'requestedChanges', 'waitingSince'],
+  kept: ['name', 'searchTerms', 'fssaiNumber', 'addressLine', 'lat', 'lon', 'position', 'area'],
+  holdings: [
+    {
+      kind: 'shop',
+      whose: isTheirSoleSupplier(suppliers.id),
+      erase: ['carePhone', 'upiId', 'labReport', 'checks', 'requestedChanges', 'waitingSince'],
+      download: {
+        section: 'shop',
+        columns: ['name', 'addressLine', 'carePhone', 'fssaiNumber', 'upiId', 'labReport'],
+      },
+    },
+    { kind: 'records', whose: isTheirPhone(suppliers.carePhone), erase: ['carePhone'] },
+  ],
+  mentions: [
+    {
+      column: 'emptiesTerms',
+      within: ({ supplierId }) => (supplierId ? eq(suppliers.id, supplierId) : null),
+    },
+  ],
+});
+
+const papers = classify(supplierDocuments, {
+  plain: ['supplierId', 'kind', 'stage', 'contentType', 'uploadedAt'],
+  personal: ['content'],
+  holdings: [
+    {
+      kind: 'shop',
+      whose: isTheirSoleSupplier(supplierDocuments.supplierId),
+      erase: 'rows',
+      download: { section: 'shopPapers', columns: ['kind', 'stage', 'uploadedAt'] },
+    },
+  ],
+});
+
+const approvalSteps = classify(supplierEvents, {
+  plain: ['id', 'sequence', 'supplierId', 'kind', 'at'],
+  personal: ['actorId', 'reason'],
+  holdings: [
+    { kind: 'records', whose: isThem(supplierEvents.actorId), erase: ['actorId', 'reason'] },
+    { kind: 'notes', whose: isTheirSoleSupplier(supplierEvents.supplierId), erase: ['reason'] },
+  ],
+  mentions: [{ column: 'reason', within: () => undefined }],
+});
+
+export const marketTables = [
+  shops,
+  papers,
+  approvalSteps,
+  classify(settings, {
+    plain: ['id', 'mode', 'platformFeePaise', 'servedCities', 'operatorName', 'grievanceContact'],
+    // A customer who shares the grievance officer's name must not strike it out.
+    mentions: [
+      { column: 'grievanceContact', within: ({ role }) => (role === 'admin' ? undefined : null) },
+    ],
+  }),
+  classify(products, {
+    // prettier-ignore
+    plain: [
+      'id', 'sequence', 'supplierId', 'brand', 'kind', 'sizeMl', 'unitPricePaise', 'inStock',
+      'active',
+    ],
+  }),
+  classify(coupons, {
+    // prettier-ignore
+    plain: [
+      'code', 'title', 'kind', 'value', 'maxDiscountPaise', 'minOrderPaise', 'validFrom', 'validTo',
+      'perUserLimit', 'active', 'isPublic',
+    ],
+  }),
+  classify(trackRecords, {
+    plain: ['supplierId', 'orders', 'delivered', 'typicalMinutes', 'dueAt'],
+  }),
+  classify(importedGeography, { plain: ['id', 'boundary', 'places'] }),
+  classify(invoiceCounters, { plain: ['supplierId', 'year', 'issued'] }),
+];

@@ -1,0 +1,115 @@
+import { couponUses } from '../../coupons/tables';
+import { codeEntries } from '../../delivery/tables';
+import { orderEvents, orders, retryKeys } from '../../orders/tables';
+import { refunds } from '../../payments/tables';
+import { driverPings } from '../../tracking/tables';
+import { classify } from './classify';
+import { isTheirOrder, isTheirSoleSupplier, isThem, workedOn } from './links';
+
+/** What an invoice shows, with or without its customer. */
+// prettier-ignore
+const invoice = [
+  'id', 'number', 'invoiceNumber', 'status', 'placedAt', 'closedAt', 'items', 'basePaise',
+  'chargedFloors', 'floorRatePaise', 'floorChargePaise', 'platformFeePaise', 'couponCode',
+  'discountPaise', 'totalPaise', 'paymentMethod', 'paymentStatus',
+] as const;
+const seller = ['supplierName', 'fssaiNumber'] as const;
+
+const orderRows = classify(orders, {
+  // prettier-ignore
+  plain: [
+    ...invoice, 'supplierId', 'paymentClaimedAt', 'claimRuling', 'codeNonce', 'codeKeyId',
+    'deliveryCodeHash', 'codeVersion', 'codeAttempts', 'codeLocked', 'lockAlert', 'dueAt',
+    'acceptedAt', 'startedAt', 'stalled', 'closeCause', 'goodsReturned',
+  ],
+  // prettier-ignore
+  personal: [
+    'customerId', 'driverId', 'addressId', 'addressSnapshot', 'payeeUpiId', 'upiRef',
+    'cancelReason', 'reasonBy',
+  ],
+  kept: [...seller],
+  holdings: [
+    {
+      kind: 'orders',
+      whose: isThem(orders.customerId),
+      erase: ['customerId', 'addressId', 'addressSnapshot', 'upiRef', 'cancelReason', 'reasonBy'],
+      last: true,
+      download: {
+        section: 'invoices',
+        columns: [...invoice, ...seller, 'upiRef', 'addressSnapshot', 'cancelReason'],
+      },
+    },
+    {
+      kind: 'deliveries',
+      whose: isThem(orders.driverId),
+      erase: ['driverId'],
+      download: { section: 'deliveries', columns: ['number', 'status', 'startedAt', 'closedAt'] },
+    },
+    { kind: 'notes', whose: isThem(orders.reasonBy), erase: ['cancelReason', 'reasonBy'] },
+    { kind: 'records', whose: isTheirSoleSupplier(orders.supplierId), erase: ['payeeUpiId'] },
+  ],
+  mentions: [{ column: 'cancelReason', within: workedOn }],
+});
+
+const refundRows = classify(refunds, {
+  plain: ['orderId', 'status', 'amountPaise', 'createdAt'],
+  personal: ['upiId', 'utr'],
+  holdings: [
+    {
+      kind: 'records',
+      whose: isTheirOrder(refunds.orderId),
+      erase: ['upiId', 'utr'],
+      download: {
+        section: 'refunds',
+        columns: ['orderId', 'status', 'amountPaise', 'upiId', 'utr', 'createdAt'],
+      },
+    },
+  ],
+});
+
+const pings = classify(driverPings, {
+  plain: ['orderId', 'at'],
+  personal: ['driverId', 'lat', 'lon', 'heading'],
+  holdings: [
+    {
+      kind: 'locations',
+      whose: isThem(driverPings.driverId),
+      erase: 'rows',
+      download: { section: 'locations', columns: ['lat', 'lon', 'heading', 'at'] },
+    },
+    // The trail ends at the customer's door.
+    { kind: 'locations', whose: isTheirOrder(driverPings.orderId), erase: 'rows' },
+  ],
+});
+
+const entries = classify(codeEntries, {
+  plain: ['orderId', 'entryId', 'sequence', 'outcome', 'codeVersion', 'attemptsLeft', 'at'],
+  personal: ['driverId', 'distanceMetres'],
+  holdings: [
+    {
+      kind: 'records',
+      whose: isThem(codeEntries.driverId),
+      erase: ['driverId', 'distanceMetres'],
+      download: { section: 'codeEntries', columns: ['outcome', 'at'] },
+    },
+    { kind: 'records', whose: isTheirOrder(codeEntries.orderId), erase: ['distanceMetres'] },
+  ],
+});
+
+export const orderTables = [
+  orderRows,
+  refundRows,
+  pings,
+  entries,
+  classify(orderEvents, { plain: ['orderId', 'sequence', 'kind', 'party', 'at'] }),
+  classify(couponUses, {
+    plain: ['orderId', 'couponCode'],
+    personal: ['userId'],
+    holdings: [{ kind: 'records', whose: isThem(couponUses.userId), erase: ['userId'] }],
+  }),
+  classify(retryKeys, {
+    plain: ['orderId', 'createdAt'],
+    personal: ['userId', 'key', 'requestHash'],
+    holdings: [{ kind: 'records', whose: isThem(retryKeys.userId), erase: 'rows' }],
+  }),
+];

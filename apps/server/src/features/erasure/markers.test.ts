@@ -1,0 +1,238 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { api, DAY, formatPhone, socketCloseCodes } from '@water/core';
+import { adminApi } from '@water/core/admin';
+import { describe, expect, test } from 'vitest';
+import { type Person, signIn } from '../../../test/support/client';
+import { eraseAtOnce, leaveRefundOpen, tracesOf } from '../../../test/support/deletion';
+import { CONNAUGHT_PLACE, newPhone, photo, type TestShop } from '../../../test/support/market';
+import { engines, useServer } from '../../../test/support/server';
+import { openSocket } from '../../../test/support/socket';
+import { makeAdmin } from '../team/first-admin';
+
+/** Hands out unique values and remembers them. */
+class Markers {
+  readonly planted: string[] = [];
+
+  plant<Value extends string | number>(value: Value) {
+    this.planted.push(String(value));
+    return value;
+  }
+
+  text = (field: string) => this.plant(`${field}${randomUUID().slice(0, 8)}`);
+  utr = () => this.plant(String(randomInt(10 ** 11, 10 ** 12)));
+  near = (degrees: number) => this.plant(Number(`${degrees.toFixed(3)}${randomInt(1e5, 1e6)}1`));
+  point = () => ({ lat: this.near(CONNAUGHT_PLACE.lat), lon: this.near(CONNAUGHT_PLACE.lon) });
+}
+
+/** How others might write of the person. */
+const mention = ({ user, phone }: Person) =>
+  `Spoke to ${user.name.toUpperCase()} on ${formatPhone(phone)} today`;
+
+describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
+  const market = useServer({ engine });
+
+  async function say(person: Person, orderId: string, text: string) {
+    const socket = await openSocket(person);
+    expect(await socket.send('chat:send', { orderId, text })).toBeUndefined();
+    await socket.close();
+  }
+
+  async function ping(driver: Person, orderId: string, mark: Markers) {
+    const socket = await openSocket(driver);
+    const at = (await market().advance(1)).toISOString();
+    expect(await socket.send('driver:ping', { orderId, at, ...mark.point() })).toBeUndefined();
+    await socket.close();
+  }
+
+  async function reviewed(shop: TestShop, text: string) {
+    const customer = await market().customer();
+    const { id } = await market().order(customer, shop, 'delivered');
+    return customer.person.call(api.rateOrder, { id, stars: 4, text });
+  }
+
+  /** Gives the person what every role can have, erases them, and searches all rows and logs. */
+  async function expectForgotten(person: Person, mark: Markers, before?: () => Promise<unknown>) {
+    const admin = await market().admin();
+    const [name, pushToken] = [mark.text('Name'), mark.text('push')];
+    person.user = await person.call(api.updateMe, { name, pushToken });
+    const elsewhere = await market().shop();
+    await elsewhere.owner.call(api.inviteMember, { phone: person.phone, role: 'driver' });
+    const { id } = await reviewed(elsewhere, 'Fine');
+    await person.call(api.reportReview, { id, reason: mark.text('report') });
+    await admin.call(adminApi.suspendSupplier, { id: elsewhere.id, reason: mention(person) });
+    await before?.();
+    const socket = await openSocket(person);
+
+    const national = person.phone.slice(3);
+    const personal = [...mark.planted, national, formatPhone(person.phone)];
+    const planted = await tracesOf(market(), personal);
+    expect(personal.filter((text) => !planted.some((hit) => hit.endsWith(text)))).toEqual([]);
+
+    const record = await eraseAtOnce(market(), person);
+
+    expect(await tracesOf(market(), [...personal, person.id])).toEqual([]);
+    expect(await tracesOf(market(), ['Spoke to [erased] on [erased] today'])).not.toEqual([]);
+    const logs = market().logs.join('').toLowerCase();
+    expect(personal.filter((text) => logs.includes(text.toLowerCase()))).toEqual([]);
+    expect(logs).toContain(`"eraseduserid":"${person.id}"`);
+    const texts = market().sms.sent.filter(({ phone }) => phone === person.phone);
+    expect(texts.at(-1)).toMatchObject({
+      template: 'deletion_completed',
+      values: { receipt: record.receipt },
+    });
+
+    expect(await socket.closed).toBe(socketCloseCodes.signInEnded);
+    expect((await person.fetch(api.getMe)).status).toBe(401);
+    expect(await person.refusal(api.refreshTokens, person.tokens)).toMatchObject({
+      code: 'account_erased',
+    });
+    const reborn = await signIn(market().url, person.phone);
+    expect(reborn.id).not.toBe(person.id);
+    expect(reborn.user).toMatchObject({ name: '', role: 'customer', deletionRequestedAt: null });
+    expect((await reborn.call(api.listOrders)).items).toEqual([]);
+    expect((await reborn.call(api.listAddresses)).items).toEqual([]);
+  }
+
+  test('a customer', async () => {
+    const mark = new Markers();
+    const admin = await market().admin();
+    const shop = await market().shop();
+    const customer = await market().customer({
+      label: mark.text('label'),
+      line: mark.text('line'),
+      landmark: mark.text('landmark'),
+      ...mark.point(),
+    });
+    const { person } = customer;
+    mark.plant(customer.address.id);
+    const now = (await market().advance(1)).getTime();
+    const { code: couponCode } = await admin.call(adminApi.createCoupon, {
+      code: 'FIVE',
+      kind: 'flat',
+      value: 5_00,
+      maxDiscountPaise: 5_00,
+      minOrderPaise: 0,
+      perUserLimit: 1,
+      validFrom: new Date(now - DAY).toISOString(),
+      validTo: new Date(now + DAY).toISOString(),
+      active: true,
+    });
+
+    const retryKey = mark.text('key');
+    const { id } = await market().order(customer, shop, 'delivered', { couponCode, retryKey });
+    for (const speaker of [person, shop.owner, shop.driver])
+      await say(speaker, id, mark.text('chat'));
+    const review = await person.call(api.rateOrder, { id, stars: 2, text: mark.text('review') });
+    await shop.owner.call(api.replyToReview, { id: review.id, text: mark.text('reply') });
+    await admin.call(adminApi.hideReview, { id: review.id, reason: mark.text('hidden') });
+    await shop.owner.call(api.reportReview, { id: review.id, reason: mark.text('reported') });
+
+    const refunded = await leaveRefundOpen(market(), customer, shop, mark.text('rejected'));
+    await person.call(api.setRefundUpiId, { id: refunded.id, upiId: `${mark.text('upi')}@bank` });
+    await shop.owner.call(api.markRefundSent, { id: refunded.id, utr: mark.utr() });
+
+    const failed = await market().order(customer, shop, 'accepted');
+    await admin.call(api.failOrder, { id: failed.id, reason: mark.text('failed') });
+    const claimed = await market().order(customer, shop, 'placed', { paymentMethod: 'upi' });
+    await person.call(api.claimPayment, { id: claimed.id, utr: mark.utr() });
+    const underWay = await market().order(customer, shop, 'out_for_delivery');
+    await ping(shop.driver, underWay.id, mark);
+
+    await expectForgotten(person, mark);
+    const statusOf = async (order: { id: string }) =>
+      (await shop.owner.call(api.getOrder, { id: order.id })).status;
+    expect([await statusOf(claimed), await statusOf(underWay)]).toEqual(['cancelled', 'failed']);
+    expect((await admin.call(api.getOrder, { id: refunded.id })).refund).toEqual({
+      status: 'sent',
+      amountPaise: refunded.totalPaise,
+      upiId: null,
+      utr: null,
+    });
+  });
+
+  test('a driver, whose open order goes back to the supplier', async () => {
+    const mark = new Markers();
+    const shop = await market().shop();
+    const customer = await market().customer();
+    await market().order(customer, shop, 'delivered');
+    const { id } = await market().order(customer, shop, 'out_for_delivery');
+    const failing = await market().order(customer, shop, 'accepted');
+    await ping(shop.driver, id, mark);
+    await say(shop.driver, id, mark.text('chat'));
+    await say(customer.person, id, 'Ring twice');
+
+    await expectForgotten(shop.driver, mark, async () => {
+      await say(shop.owner, id, mention(shop.driver));
+      await shop.owner.call(api.failOrder, { id: failing.id, reason: mention(shop.driver) });
+    });
+    expect(await shop.owner.call(api.getOrder, { id })).toMatchObject({
+      driverId: null,
+      closedAt: null,
+    });
+    const { items } = await customer.person.call(api.listMessages, { id });
+    expect(items.map(({ text }) => text)).toEqual([
+      'Spoke to [erased] on [erased] today',
+      'Ring twice',
+    ]);
+  });
+
+  test('a member of staff', async () => {
+    const mark = new Markers();
+    const shop = await market().shop();
+    const staff = await market().member(shop.owner, 'supplier_staff');
+    const { id } = await market().order(await market().customer(), shop);
+    await say(staff, id, mark.text('chat'));
+    await staff.call(api.rejectOrder, { id, reason: mark.text('rejected') });
+    const review = await reviewed(shop, 'Quick and polite');
+    await staff.call(api.replyToReview, { id: review.id, text: mark.text('reply') });
+    await shop.owner.call(api.updateShop, { carePhone: staff.phone });
+
+    await expectForgotten(staff, mark);
+    expect((await shop.owner.call(api.getShop)).status).toBe('approved');
+    expect((await shop.owner.call(api.listShopReviews)).items).toMatchObject([
+      { text: 'Quick and polite', reply: null },
+    ]);
+  });
+
+  test('a sole owner, whose supplier is suspended', async () => {
+    const mark = new Markers();
+    const admin = await market().admin();
+    const shop = await market().shop({
+      carePhone: mark.plant(newPhone()),
+      upiId: `${mark.text('upi')}@bank`,
+      labReport: { lab: mark.text('lab'), testedOn: '2026-12-01', tds: 90, ph: 7 },
+    });
+    const customer = await market().customer();
+    await market().order(customer, shop, 'delivered', { paymentMethod: 'upi' });
+    const open = await market().order(customer, shop, 'accepted');
+    await shop.owner.call(api.updateShop, { name: 'Another name' });
+    await admin.call(adminApi.rejectChanges, { id: shop.id, reason: mark.text('refused') });
+    await shop.owner.call(api.updateShop, { upiId: `${mark.text('newupi')}@bank` });
+    await shop.owner.call(api.uploadDocument, { kind: 'licence', upload: photo });
+
+    await expectForgotten(shop.owner, mark);
+    expect(await admin.call(adminApi.getSupplierFile, { id: shop.id })).toMatchObject({
+      status: 'suspended',
+      name: shop.name,
+    });
+    expect(await tracesOf(market(), [shop.id])).not.toContain(
+      `supplier_documents.supplier_id: ${shop.id}`,
+    );
+    expect((await customer.person.call(api.getOrder, { id: open.id })).status).toBe('failed');
+  });
+
+  test('an admin', async () => {
+    const mark = new Markers();
+    const phone = newPhone();
+    await market().services.transact((tx) => makeAdmin(tx, phone));
+    const admin = await signIn(market().url, phone);
+    const shop = await market().shop();
+    const review = await reviewed(shop, 'Rude');
+    await admin.call(adminApi.hideReview, { id: review.id, reason: mark.text('hidden') });
+    const { id } = await market().order(await market().customer(), shop, 'accepted');
+    await admin.call(api.failOrder, { id, reason: mark.text('failed') });
+    await admin.call(adminApi.suspendSupplier, { id: shop.id, reason: mark.text('suspended') });
+
+    await expectForgotten(admin, mark);
+  });
+});
