@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { Refusal } from '../platform/refusal';
 import { SetupError } from '../platform/setup-error';
 import { demoCommand } from './demo';
+import { importBoundaryCommand, importPlacesCommand } from './geography';
 import { makeAdminCommand } from './make-admin';
 import { migrateCommand } from './migrate';
 import { replayErasuresCommand } from './replay-erasures';
@@ -16,6 +17,8 @@ const program = new Command('water-marketplace')
   .addCommand(standinCommand)
   .addCommand(migrateCommand)
   .addCommand(replayErasuresCommand)
+  .addCommand(importBoundaryCommand)
+  .addCommand(importPlacesCommand)
   .addCommand(makeAdminCommand);
 
 try {
