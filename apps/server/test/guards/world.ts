@@ -1,0 +1,83 @@
+import { api } from '@water/core';
+import { adminApi } from '@water/core/admin';
+import { FIXED_SMS_CODE } from '../../src/modes/trial-config';
+import { Market, newPhone } from '../support/market';
+
+/** One delivery under way, with everyone who might have a view on it and one of everything to act on. */
+export async function buildWorld(url: string) {
+  const market = new Market(url);
+  const admin = await market.admin();
+  const [shop, otherShop, customer, otherCustomer] = await Promise.all([
+    market.shop(),
+    market.shop(),
+    market.customer(),
+    market.customer(),
+  ]);
+  const { owner, driver } = shop;
+  const [staff, replacedDriver, removedDriver, otherAdmin, leaver] = await Promise.all([
+    market.member(owner, 'supplier_staff'),
+    market.member(owner, 'driver'),
+    market.member(owner, 'driver'),
+    market.person(),
+    market.person(),
+  ]);
+
+  const delivered = await market.order(customer, shop, 'delivered');
+  const review = await customer.person.call(api.rateOrder, {
+    id: delivered.id,
+    stars: 4,
+    text: 'Good',
+  });
+  const order = await market.order(customer, shop, 'out_for_delivery');
+  for (const { id: driverId } of [replacedDriver, removedDriver])
+    await owner.call(api.assignDriver, { id: order.id, driverId });
+  await owner.call(api.removeMember, { id: removedDriver.id });
+  await owner.call(api.assignDriver, { id: order.id, driverId: driver.id });
+
+  await admin.call(adminApi.inviteAdmin, { phone: otherAdmin.phone });
+  await market.join(otherAdmin);
+  await leaver.call(api.requestSmsCode, { phone: leaver.phone, purpose: 'deletion' });
+  const coupon = {
+    code: `C${order.number}`,
+    kind: 'flat',
+    value: 100,
+    maxDiscountPaise: 100,
+    perUserLimit: 1,
+    validFrom: '2020-01-01T00:00:00Z',
+    validTo: '2099-01-01T00:00:00Z',
+  } as const;
+  await admin.call(adminApi.createCoupon, coupon);
+
+  return {
+    people: {
+      visitor: market.visitor,
+      customer: customer.person,
+      otherCustomer: otherCustomer.person,
+      leaver,
+      owner,
+      staff,
+      otherOwner: otherShop.owner,
+      driver,
+      replacedDriver,
+      removedDriver,
+      otherDriver: otherShop.driver,
+      admin,
+    },
+    shop,
+    address: customer.address,
+    orderRequest: await market.orderRequest(customer, shop),
+    order,
+    review,
+    coupon,
+    otherAdmin,
+    invitation: await owner.call(api.inviteMember, {
+      phone: otherCustomer.person.phone,
+      role: 'driver',
+    }),
+    adminInvitation: await admin.call(adminApi.inviteAdmin, { phone: newPhone() }),
+    deletion: await leaver.call(api.requestDeletion, { code: FIXED_SMS_CODE }),
+  };
+}
+
+export type World = Awaited<ReturnType<typeof buildWorld>>;
+export type Actor = keyof World['people'];
