@@ -6,6 +6,7 @@ import { catalogue } from './catalogue';
 import { chat } from './chat';
 import { coupons } from './coupons';
 import { delivery } from './delivery';
+import { erasure } from './erasure';
 import { inbox } from './notifications';
 import { orders } from './orders';
 import { oversight } from './oversight';
@@ -29,6 +30,7 @@ export const features: Feature[] = [
   chat,
   coupons,
   delivery,
+  erasure,
   inbox,
   orders,
   oversight,
