@@ -10,6 +10,8 @@ const VARIANTS = {
   /** Translucent, for the blue headers. */
   glass: { fill: color.glass, ink: 'onBrand' },
   soft: { fill: color.brandTint, ink: 'brand' },
+  /** White, for use over a map. */
+  card: { fill: color.card, ink: 'brand' },
   plain: { fill: color.none, ink: 'brand' },
   main: { fill: color.action, ink: 'brand' },
 } as const;

@@ -94,8 +94,18 @@ function Scene({ map, scene }: { map: L.Map; scene: MapScene }): ReactElement | 
   useEffect(() => paint(scene.markers ?? []), [paint, scene.markers]);
   return scene.still ? null : (
     <Column gap="xs" style={styles.zoom}>
-      <IconButton icon="add" label={t('common.zoomIn')} onPress={() => map.zoomIn()} />
-      <IconButton icon="remove" label={t('common.zoomOut')} onPress={() => map.zoomOut()} />
+      <IconButton
+        variant="card"
+        icon="add"
+        label={t('common.zoomIn')}
+        onPress={() => map.zoomIn()}
+      />
+      <IconButton
+        variant="card"
+        icon="remove"
+        label={t('common.zoomOut')}
+        onPress={() => map.zoomOut()}
+      />
     </Column>
   );
 }
