@@ -1,0 +1,65 @@
+import { api, DAY } from '@water/core';
+import { CONNECTION_ERRORS, expect, expectAccessible, test, type Page } from './support';
+
+const field = (page: Page) => page.getByRole('textbox', { name: 'Message' });
+
+async function say(page: Page, text: string) {
+  await field(page).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+test('three parties chat; the code draws a warning; offline or a day after closing it is read-only', async ({
+  market,
+  openApp,
+  guard,
+}) => {
+  guard.allow(CONNECTION_ERRORS);
+  const [shop, customer] = [await market.shop(), await market.customer()];
+  const { id, deliveryCode = '' } = await market.order(customer, shop, 'accepted');
+  const pages = await Promise.all([
+    openApp(customer.person),
+    openApp(shop.owner),
+    openApp(shop.driver),
+  ]);
+  const [phone, counter, driver] = pages;
+  for (const page of [phone, counter]) await page.goto(`/app/chat/${id}`);
+
+  await say(phone, 'घंटी खराब है, <b>knock</b>');
+  await driver.getByRole('button', { name: 'Notifications, 2' }).click();
+  await expectAccessible(driver);
+  await driver
+    .getByRole('button', { name: /New message on order/ })
+    .first()
+    .click();
+  await say(driver, 'Ten minutes');
+  await expect(counter.getByTestId('message')).toHaveCount(2);
+  await say(counter, 'Bring back the empties');
+  for (const page of pages) {
+    await expect(page.getByTestId('message')).toContainText([
+      'Bring back the empties',
+      'Ten minutes',
+      'घंटी खराब है, <b>knock</b>',
+    ]);
+  }
+  await expect(phone.getByText('Ravi Kumar · Driver')).toBeVisible();
+  await expectAccessible(phone);
+
+  await say(phone, `It is ${[...deliveryCode].join(' ')}`);
+  await expect(phone.getByText('This has your delivery code in it')).toBeVisible();
+  await phone.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(field(phone)).toHaveValue(/^It is/);
+  await field(phone).clear();
+
+  await phone.context().setOffline(true);
+  await expect(field(phone)).not.toBeEditable();
+  await say(driver, 'At the gate');
+  await phone.context().setOffline(false);
+  await expect(field(phone)).toBeEditable();
+  await expect(phone.getByTestId('message')).toHaveCount(4);
+
+  await shop.owner.call(api.failOrder, { id, reason: 'Van broke down' });
+  await market.advance(DAY);
+  await phone.reload();
+  await expect(phone.getByText('This chat is read-only')).toBeVisible();
+  expect((await customer.person.call(api.listMessages, { id })).items).toHaveLength(4);
+});

@@ -1,0 +1,151 @@
+import { api } from '@water/core';
+import {
+  CONNAUGHT_PLACE,
+  CONNECTION_ERRORS,
+  expect,
+  expectAccessible,
+  geolocationOf,
+  test,
+  type Page,
+} from './support';
+import { enterCode, lockOut, otherThan } from './support/driver';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
+
+/** A phone has its app installed, so only the server goes out of reach, and a reload still works. */
+async function signalOf(page: Page) {
+  let lost = false;
+  const drops: (() => Promise<void>)[] = [];
+  await page.route(
+    ({ pathname }) => !pathname.startsWith('/app'),
+    (route) => (lost ? route.abort('internetdisconnected') : route.continue()),
+  );
+  await page.routeWebSocket(/\/ws/, (socket) => {
+    if (lost) return socket.close();
+    socket.connectToServer();
+    drops.push(() => socket.close());
+  });
+  await page.reload();
+  return {
+    async lose() {
+      lost = true;
+      await Promise.all(drops.splice(0).map((drop) => drop()));
+    },
+    regain: () => void (lost = false),
+  };
+}
+
+test('a code entered with no signal survives a restart, and delivers when the signal returns', async ({
+  market,
+  openApp,
+  guard,
+}) => {
+  guard.allow(CONNECTION_ERRORS);
+  const shop = await market.shop();
+  const customer = await market.customer({ floor: 4, landmark: 'Behind the temple' });
+  const { id, deliveryCode } = await market.order(customer, shop, 'accepted');
+  const driver = await openApp(shop.driver);
+  const signal = await signalOf(driver);
+  await button(driver, 'Start Delivery').click();
+  await expect(driver.getByTestId('sharing')).toHaveText(/Sharing your location/);
+  await expectAccessible(driver);
+
+  await signal.lose();
+  await driver.goto(`/app/driver/order/${id}`);
+  await expect(driver.getByTestId('offline-banner').last()).toBeVisible();
+  await expect(driver.getByText('Floor 4, no lift').last()).toBeVisible();
+  await expect(driver.getByText('Landmark: Behind the temple').last()).toBeVisible();
+  await expect(driver.getByTestId('amount-to-collect')).toHaveText('₹75');
+  await button(driver, 'Enter Code').click();
+  await enterCode(driver, otherThan(deliveryCode));
+  await button(driver, 'Change the code').click();
+  await enterCode(
+    driver,
+    deliveryCode?.replace(/\d/g, (digit) => `${'०१२३४५६७८९'[Number(digit)]} `),
+  );
+  await expect(driver.getByTestId('code-result')).toContainText('Saved, not confirmed');
+  await driver.reload();
+  await expect(driver.getByTestId('code-result')).toContainText('Saved, not confirmed');
+  await expectAccessible(driver);
+  await button(driver, 'Go to my tasks').click();
+  await expect(driver.getByTestId('task-card')).toContainText('Saved, not confirmed');
+  expect(await stored(driver)).toContain('entryId');
+
+  signal.regain();
+  await expect(driver.getByTestId('code-answer')).toContainText('Delivered');
+  expect(await customer.person.call(api.getOrder, { id })).toMatchObject({
+    status: 'delivered',
+    codeAttempts: 0,
+  });
+  await expect(driver.getByTestId('sharing')).toHaveCount(0);
+  await expect.poll(() => stored(driver)).not.toMatch(/entryId|Barakhamba|temple/);
+
+  await driver.reload();
+  await button(driver, 'Open').click();
+  await button(driver, 'Cash Collected').click();
+  await button(driver, 'Yes, received').click();
+  await expect(driver.getByText('Nothing to collect')).toBeVisible();
+  await button(driver, 'Go to my tasks').click();
+  await expect(driver.getByTestId('code-answer')).toHaveCount(0);
+});
+
+test('a locked driver with no signal can enter the new code, and a guess at it costs nothing', async ({
+  market,
+  openApp,
+  guard,
+}) => {
+  guard.allow(CONNECTION_ERRORS);
+  const [shop, customer] = [await market.shop(), await market.customer()];
+  const { id, deliveryCode } = await market.order(customer, shop, 'out_for_delivery');
+  const driver = await openApp(shop.driver);
+  const signal = await signalOf(driver);
+  await button(driver, 'Enter Code').click();
+  await lockOut(driver, deliveryCode);
+
+  await signal.lose();
+  await button(driver, 'Enter the new code').click();
+  await enterCode(driver, deliveryCode);
+  await expect(driver.getByTestId('code-result')).toContainText('Saved, not confirmed');
+  signal.regain();
+  await expect(button(driver, 'Chat')).toBeVisible();
+
+  await signal.lose();
+  const renewed = await customer.person.call(api.reissueCode, { id });
+  await button(driver, 'Enter the new code').click();
+  await expect(driver.getByTestId('tries-left')).toHaveText('5 tries left');
+  await enterCode(driver, renewed.deliveryCode);
+  await expect(driver.getByTestId('code-result')).toContainText('Saved, not confirmed');
+  signal.regain();
+  await expect(driver.getByTestId('code-result')).toContainText('Delivered');
+});
+
+test('refused location is explained and mended, for two orders at once; a lost order leaves the phone', async ({
+  market,
+  openApp,
+}) => {
+  const shop = await market.shop();
+  const [asha, bilal] = [
+    await market.customer(),
+    await market.customer({ name: 'Bilal', line: '9 Janpath' }),
+  ];
+  const first = await market.order(asha, shop, 'out_for_delivery');
+  const second = await market.order(bilal, shop, 'out_for_delivery');
+  const driver = await openApp(shop.driver, { at: null });
+  await expect(driver.getByTestId('sharing')).toContainText('Your location is not being shared');
+
+  await driver.context().grantPermissions(['geolocation']);
+  await driver.context().setGeolocation(geolocationOf(CONNAUGHT_PLACE));
+  await button(driver, 'Try again').click();
+  for (const { id } of [first, second]) {
+    await expect
+      .poll(() => shop.owner.call(api.getTracking, { id }))
+      .toMatchObject({ driver: CONNAUGHT_PLACE });
+  }
+
+  expect(await stored(driver)).toContain('Janpath');
+  const colleague = await market.member(shop.owner, 'driver', 'Imran');
+  await shop.owner.call(api.assignDriver, { id: second.id, driverId: colleague.id });
+  await expect(driver.getByTestId('task-card')).toHaveCount(1);
+  await expect.poll(() => stored(driver)).not.toContain('Janpath');
+});
