@@ -22,6 +22,7 @@ export type Match = [
   starCounts: number[],
   checks: SupplierRow['checks'],
   brands: string[],
+  /** Null while open, since only the next opening needs them. */
   openRanges: SupplierRow['openRanges'] | null,
 ];
 
@@ -35,6 +36,7 @@ const given = (name: string, type: string): SQL =>
 const [lat, lon] = [given('lat', 'float8'), given('lon', 'float8')];
 const chord = sql`${suppliers.position} <-> (select ${onSphere(lat, lon)})`;
 const kind = given('kind', 'text');
+const isOpenNow = sql`(${suppliers.isOpen} and ${suppliers.openMinutes} @> ${given('minute', 'int')})`;
 
 /** The lowest rank comes first. `<->` lets an index hand rows over already in that order. */
 const ranks: Record<SupplierSort, SQL> = {
@@ -48,13 +50,13 @@ const ranks: Record<SupplierSort, SQL> = {
 };
 
 function matchesBy(rank: SQL): SQL {
-  const [terms, minute] = [given('terms', 'tsquery'), given('minute', 'int')];
+  const terms = given('terms', 'tsquery');
   const afterRank = given('afterRank', 'float8');
   const filters = sql`(${terms} is null or ${suppliers.searchTerms} @@ ${terms})
     and ${isInRadius(lat, lon)} and ${isAvailable(given('today', 'date'))}
     and case ${kind} when 'can20l' then ${suppliers.canPricePaise} is not null
       when 'bottle' then ${suppliers.bottlePricePaise} is not null else true end
-    and (${minute} is null or (${suppliers.isOpen} and ${suppliers.openMinutes} @> ${minute}))
+    and (not ${given('onlyOpen', 'boolean')} or ${isOpenNow})
     and (${afterRank} is null or (${rank}, ${chord}, ${suppliers.id})
       > (${afterRank}, ${given('afterChord', 'float8')}, ${given('afterId', 'uuid')}))`;
   const count = given('count', 'int');
@@ -64,7 +66,8 @@ function matchesBy(rank: SQL): SQL {
   return sql`
     select * from (
       select ${rank} as rank, ${chord} as chord, id, name, lat, lon, floor_rate_paise, free_floors,
-        can_price_paise, bottle_price_paise, star_counts, checks, brands, is_open, open_ranges
+        can_price_paise, bottle_price_paise, star_counts, checks, brands,
+        case when ${isOpenNow} then null when is_open then open_ranges else '[]' end as open_ranges
       from ${suppliers}
       where ${isApproved} and ${suppliers.area} @> box(point(${lon}, ${lat})) and coalesce(${filters}, false)
       order by rank fetch first ${count} rows with ties
@@ -80,7 +83,7 @@ const searchBy = (sort: SupplierSort) =>
         served: isServed(sql.placeholder('cityCode')),
         matches: sql<Match[] | null>`(
           select json_agg(json_build_array(rank, chord, id, name, lat, lon, floor_rate_paise, free_floors,
-            can_price_paise, bottle_price_paise, star_counts, checks, brands, case when is_open then open_ranges end))
+            can_price_paise, bottle_price_paise, star_counts, checks, brands, open_ranges))
           from (${matchesBy(ranks[sort])}) as page)`,
       })
       .from(settings)

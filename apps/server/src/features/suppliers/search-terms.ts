@@ -9,6 +9,8 @@ const MOST_QUERY_WORDS = 8;
 const SLIP_LENGTH = 5;
 const SOUND_PREFIX_LENGTH = 4;
 const WORD_LENGTH = 24;
+/** Keeps the wordiest catalogue within the 1 MB that a `tsvector` can hold. */
+const MOST_TERMS = 8000;
 /** "20", "20l", "500ml": a size or a quantity. */
 const AMOUNT = /^\d{1,5}(\p{L}[\p{L}\p{M}]*)?$/u;
 
@@ -44,19 +46,15 @@ function slipsOf(word: string): string[] {
 
 /** The terms that find a supplier with this name and these brands. */
 export function termsOf(phrases: readonly string[]): string[] {
-  const terms = phrases.map(tellingWords).flatMap((words) => {
-    const slips = words.flatMap((word) => {
-      const key = soundKey(word);
-      return slipsOf(key.length >= SLIP_LENGTH ? key : word);
-    });
-    return [
-      ...[...words, shortened(words.join(''))].flatMap((word) =>
-        word ? [word, `=${soundKey(word)}`] : [],
-      ),
-      ...slips.map((slip) => `~${slip}`),
-    ];
+  const worded = phrases.map(tellingWords).filter((words) => words.length > 0);
+  const exact = worded
+    .flatMap((words) => [...words, shortened(words.join(''))])
+    .flatMap((word) => [word, `=${soundKey(word)}`]);
+  const slips = worded.flat().flatMap((word) => {
+    const key = soundKey(word);
+    return slipsOf(key.length >= SLIP_LENGTH ? key : word).map((slip) => `~${slip}`);
   });
-  return [...new Set(terms)];
+  return [...new Set([...exact, ...slips])].slice(0, MOST_TERMS);
 }
 
 const term = (text: string, asPrefix: boolean): string => `'${text}'${asPrefix ? ':*' : ''}`;

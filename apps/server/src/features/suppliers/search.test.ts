@@ -1,5 +1,6 @@
-import { api, type Input, type SupplierCard, supplierSorts } from '@water/core';
+import { api, field, type Input, type SupplierCard, supplierSorts } from '@water/core';
 import { adminApi } from '@water/core/admin';
+import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import type { Person } from '../../../test/support/client';
 import { CONNAUGHT_PLACE, NOIDA, type TestShop } from '../../../test/support/market';
@@ -98,6 +99,24 @@ describe.each(engines)('search on %s', (engine) => {
     const texts = ['20 litre paani can', 'पानी की बोतल', 'water near me', '२० लीटर कैन', '500ml'];
     for (const q of [...texts, 'watter', 'wat', 'pure drinking water', 'ठंडा पानी चाहिए', '%', '💧'])
       expect(await names({ q }), q).toHaveLength(5);
+  });
+
+  test('any brand can be saved, and then found by typing it', async () => {
+    const spot = { lat: 28.55, lon: 77.05 };
+    const { id, owner, product } = await market().shop(spot);
+    const unit = fc.oneof(
+      fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 }),
+      fc.constantFrom(...`ab 1'\\&|:*!(ि्क`),
+    );
+    const brands = fc
+      .string({ unit, maxLength: 40 })
+      .filter((text) => field.name.safeParse(text).success);
+    await fc.assert(
+      fc.asyncProperty(brands, async (brand) => {
+        await owner.call(api.updateProduct, { id: product.id, brand });
+        expect((await search({ ...spot, q: brand })).items).toMatchObject([{ id }]);
+      }),
+    );
   });
 
   test('filters keep those with cans, with bottles, or open', async () => {

@@ -5,6 +5,7 @@ import {
   field,
   indianDay,
   minuteOfWeek,
+  type OpenState,
   openStateIn,
   priceBasket,
   type SupplierCard,
@@ -20,6 +21,8 @@ import { badgesOf, ratingOf } from './trust';
 
 type Search = typeof browsingEndpoints.searchSuppliers;
 
+const OPEN: OpenState = { openNow: true, nextOpenAt: null };
+
 /** Which reading of the text the first page used, and the standing of the last supplier shown. */
 const cursorKey = z.tuple([z.int().min(0).max(1), z.number(), z.number(), field.id]);
 
@@ -31,7 +34,7 @@ function cardOf(
   const [, , id, name, lat, lon, floorRatePaise, freeFloors, can, bottle, ...rest] = match;
   const [starCounts, checks, brands, openRanges] = rest;
   const km = distanceKm(query, { lat, lon });
-  const { openNow, nextOpenAt } = openStateIn(openRanges ?? [], now);
+  const { openNow, nextOpenAt } = openRanges ? openStateIn(openRanges, now) : OPEN;
   const { ratingAvg, ratingCount } = ratingOf(starCounts);
   const cheapest = can === null || (bottle !== null && bottle < can) ? bottle : can;
   return {
@@ -75,7 +78,8 @@ export async function searchSuppliers(call: Call<Search>): Promise<Answer<Search
       today: indianDay(now),
       terms: readings[reading] ?? null,
       kind: query.kind ?? null,
-      minute: query.openNow ? minuteOfWeek(now) : null,
+      minute: minuteOfWeek(now),
+      onlyOpen: query.openNow ?? false,
       floorsClimbed: query.hasLift ? 0 : query.floor,
       afterRank: after?.[1] ?? null,
       afterChord: after?.[2] ?? null,

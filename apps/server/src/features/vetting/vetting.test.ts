@@ -156,21 +156,24 @@ describe.each(engines)('vetting on %s', (engine) => {
     const noticesAfter = async (days: number) => {
       await market().advance(days * DAY);
       const { items } = await owner.call(api.listNotifications);
-      return items.map(({ kind }) => kind).filter((kind) => kind.startsWith('licence'));
+      await owner.call(api.markNotificationsRead);
+      const fresh = items.filter(({ kind, readAt }) => !readAt && kind.startsWith('licence'));
+      return fresh.map(({ kind }) => kind);
     };
-    const counts = [];
-    for (const days of [0, 1, 22, 1, 7, 1]) counts.push((await noticesAfter(days)).length);
-    expect(counts).toEqual([0, 1, 1, 2, 2, 3]);
+    const steps = [
+      [0],
+      [1, 'licence_expires_in_30_days'],
+      [22],
+      [1, 'licence_expires_in_7_days'],
+      [7],
+      [1, 'licence_lapsed'],
+    ] as const;
+    for (const [days, ...notices] of steps) expect(await noticesAfter(days)).toEqual(notices);
     expect(
       (await owner.call(api.updateShop, { fssaiExpiresOn: await dayIn(5) })).licenceLapsed,
     ).toBe(true);
     await (await market().admin()).call(adminApi.approveChanges, { id, checks: ['licence'] });
     expect((await owner.call(api.getSupplier, { id })).checks).toEqual(['licence']);
-    expect(await noticesAfter(0)).toEqual([
-      'licence_expires_in_7_days',
-      'licence_lapsed',
-      'licence_expires_in_7_days',
-      'licence_expires_in_30_days',
-    ]);
+    expect(await noticesAfter(0)).toEqual(['licence_expires_in_7_days']);
   });
 });
