@@ -1,6 +1,7 @@
 import { isOpenStatus, SECOND } from '@water/core';
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { codeAnswered, openCodeQueue, sendWaitingCodes } from '@/services/code-queue';
 import { online } from '@/services/connection';
@@ -33,8 +34,8 @@ export function useCodeQueue(): void {
     const tone = order ? 'success' : 'error';
     const href = codeHref(answer.orderId);
     haptics[tone]();
-    if (pathname !== href)
-      toast[tone](describeAnswer(answer), { onPress: () => router.navigate(href) });
+    if (pathname === href) AccessibilityInfo.announceForAccessibility(describeAnswer(answer));
+    else toast[tone](describeAnswer(answer), { onPress: () => router.navigate(href) });
   });
   useSocketEvent('order:status', ({ orderId, status }) => {
     if (!isOpenStatus(status)) dispatch(taskClosed(orderId));

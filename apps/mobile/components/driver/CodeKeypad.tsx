@@ -1,8 +1,10 @@
 import { deliveryCodeRules } from '@water/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Column, DigitEntry, Notice, Screen, Text } from '@/components/ui';
 import type { CodeEntry } from '@/hooks/useCodeEntry';
+import { NumberPad } from './NumberPad';
 import { TriesLeft } from './TriesLeft';
 
 function Prompt({ entry: { outcome, tries } }: { entry: CodeEntry }): ReactElement {
@@ -37,6 +39,7 @@ export function CodeKeypad({
   const [code, setCode] = useState('');
   const checking = entry.stage === 'checking';
   const complete = code.length === deliveryCodeRules.digits;
+  const edit = (change: (typed: string) => string): void => void (checking || setCode(change));
   const submit = async (): Promise<void> => {
     if (!complete || checking) return;
     await entry.submit(code);
@@ -47,24 +50,31 @@ export function CodeKeypad({
     <Screen
       header={header}
       footer={
-        <Button
-          label={t(checking ? 'live.code.checking' : 'live.code.confirm')}
-          icon="checkmark-circle"
-          busy={checking}
-          disabled={!complete}
-          onPress={submit}
+        <NumberPad
+          onDigit={(digit) => edit((typed) => (typed + digit).slice(0, deliveryCodeRules.digits))}
+          onErase={() => edit((typed) => typed.slice(0, -1))}
+          confirm={
+            <Button
+              grow
+              compact
+              label={t('live.code.confirm')}
+              spokenLabel={t('live.code.confirmSpoken')}
+              busy={checking}
+              disabled={!complete}
+              onPress={submit}
+            />
+          }
         />
       }
     >
-      <Column gap="lg">
+      <Column justify="center" style={styles.body}>
         <Prompt entry={entry} />
         <DigitEntry
-          large
+          besidePad
           label={t('live.code.title')}
           digits={deliveryCodeRules.digits}
           value={code}
-          // Not `disabled`, which would close the keyboard between tries.
-          onChange={(typed) => checking || setCode(typed)}
+          onChange={(typed) => edit(() => typed)}
           invalid={entry.outcome === 'wrong' && code === ''}
         />
         <TriesLeft tries={entry.tries} />
@@ -72,3 +82,5 @@ export function CodeKeypad({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { flexGrow: 1 } });

@@ -1,14 +1,15 @@
-import { formatPaise, isOpenStatus, type Order } from '@water/core';
+import { formatPaise, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddressBlock, OrderStatusPill, PaymentPill } from '@/components/orders';
+import { OrderStatusPill, PaymentPill } from '@/components/orders';
 import { Card, Column, Row, Text } from '@/components/ui';
 import { cashDue } from '@/utils/code-entry';
 import { formatWhen } from '@/utils/dates';
 import { describeItems } from '@/utils/orders';
 import { orderHref } from '@/utils/routes';
 import { CodeStanding } from './CodeNotices';
+import { Door, Fact } from './Door';
 import { CashButton, EnterCodeButton, StartButton } from './TaskButtons';
 
 function nextAction(order: Order): ReactElement | undefined {
@@ -38,8 +39,8 @@ export const TaskCard = memo(function TaskCard({ order }: { order: Order }): Rea
         </Column>
         <OrderStatusPill order={order} />
       </Row>
-      {isOpenStatus(order.status) && <AddressBlock address={order.addressSnapshot} />}
-      <Text variant="strong">{describeItems(order.items)}</Text>
+      {order.addressSnapshot && <Door address={order.addressSnapshot} />}
+      <Fact icon="water" text={describeItems(order.items)} />
       <Row justify="between">
         <PaymentPill order={order} />
         <Text variant="price">{formatPaise(order.totalPaise)}</Text>

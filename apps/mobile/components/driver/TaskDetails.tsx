@@ -1,16 +1,17 @@
 import { isOpenStatus, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddressBlock, OrderStatusPill } from '@/components/orders';
+import { OrderStatusPill } from '@/components/orders';
 import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
-import { Card, Divider, IconTile, Notice, Row, Text } from '@/components/ui';
+import { Card, Column, Notice, Row, Text } from '@/components/ui';
 import { cashDue } from '@/utils/code-entry';
 import { describeClosing, describeItems } from '@/utils/orders';
 import { AmountToCollect } from './AmountToCollect';
 import { CodeStanding } from './CodeNotices';
+import { Door, Fact } from './Door';
 import { SharingNotice } from './SharingNotice';
 import { SimulateDrive } from './SimulateDrive';
-import { BackToTasks, CashButton, EnterCodeButton, StartButton } from './TaskButtons';
+import { BackToTasks, CashButton, ChatButton, EnterCodeButton, StartButton } from './TaskButtons';
 
 export function TaskDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export function TaskDetails({ order }: { order: Order }): ReactElement {
     <>
       <CodeStanding order={order} />
       {order.status === 'out_for_delivery' && <SharingNotice />}
+      {order.status === 'accepted' && <Notice icon="navigate" message={t('live.task.startHint')} />}
       <SimulateDrive order={order} />
       {!open && order.status !== 'delivered' && (
         <Notice
@@ -34,14 +36,8 @@ export function TaskDetails({ order }: { order: Order }): ReactElement {
           </Text>
           <OrderStatusPill order={order} />
         </Row>
-        <AddressBlock address={open ? order.addressSnapshot : null} />
-        <Divider />
-        <Row gap="md">
-          <IconTile name="water" />
-          <Text variant="strong" grow>
-            {describeItems(order.items)}
-          </Text>
-        </Row>
+        {open && order.addressSnapshot && <Door address={order.addressSnapshot} />}
+        <Fact icon="water" text={describeItems(order.items)} />
       </Card>
       <AmountToCollect order={order} />
       <LiveDeliveryMap order={order} />
@@ -49,25 +45,28 @@ export function TaskDetails({ order }: { order: Order }): ReactElement {
   );
 }
 
+function NextAction({ order }: { order: Order }): ReactElement {
+  if (order.status === 'accepted') return <StartButton order={order} />;
+  if (order.status === 'out_for_delivery') return <EnterCodeButton order={order} />;
+  return cashDue(order) ? <CashButton order={order} main /> : <BackToTasks main />;
+}
+
 /** The next action comes last, nearest to the thumb. */
 export function TaskFooter({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation();
-  if (order.status === 'accepted') {
-    return (
-      <>
-        <Text variant="small" color="muted" align="center">
-          {t('live.task.startHint')}
-        </Text>
-        <StartButton order={order} />
-      </>
-    );
-  }
-  if (order.status !== 'out_for_delivery')
-    return cashDue(order) ? <CashButton order={order} main /> : <BackToTasks main />;
+  const chat = <ChatButton order={order} variant="soft" />;
   return (
     <>
-      {cashDue(order) && <CashButton order={order} />}
-      <EnterCodeButton order={order} />
+      {order.status === 'out_for_delivery' && cashDue(order) ? (
+        <Row>
+          {chat}
+          <Column grow>
+            <CashButton order={order} />
+          </Column>
+        </Row>
+      ) : (
+        chat
+      )}
+      <NextAction order={order} />
     </>
   );
 }

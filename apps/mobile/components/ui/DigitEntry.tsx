@@ -12,8 +12,8 @@ interface Props {
   onFilled?: (value: string) => unknown;
   invalid?: boolean;
   disabled?: boolean;
-  /** For reading at arm's length. */
-  large?: boolean;
+  /** The screen has its own keys: large boxes, and no system keyboard. */
+  besidePad?: boolean;
 }
 
 export function DigitEntry({
@@ -24,7 +24,7 @@ export function DigitEntry({
   onFilled,
   invalid,
   disabled,
-  large,
+  besidePad,
 }: Props): ReactElement {
   const boxes = useRef<OtpInputRef>(null);
   // The library ignores a new value while it is disabled, so it is set again afterwards.
@@ -51,17 +51,18 @@ export function DigitEntry({
         value,
         maxLength: undefined,
         onChangeText: accept,
+        ...(besidePad && { inputMode: 'none', showSoftInputOnFocus: false }),
       }}
       theme={{
         containerStyle: styles.row,
         pinCodeContainerStyle: StyleSheet.flatten([
           styles.box,
-          large && styles.largeBox,
+          besidePad && styles.largeBox,
           invalid && styles.invalid,
         ]),
         focusedPinCodeContainerStyle: styles.focused,
         disabledPinCodeContainerStyle: styles.disabled,
-        pinCodeTextStyle: StyleSheet.flatten([styles.digit, large && typeScale.display]),
+        pinCodeTextStyle: StyleSheet.flatten([styles.digit, besidePad && typeScale.display]),
       }}
     />
   );
@@ -77,7 +78,7 @@ const styles = StyleSheet.create({
     borderColor: color.outline,
     backgroundColor: color.card,
   },
-  largeBox: { maxWidth: size.emblem, height: size.emblem, borderRadius: radius.card },
+  largeBox: { maxWidth: size.tabBar, height: size.tabBar, borderRadius: radius.card },
   focused: { borderWidth: size.border },
   invalid: { borderColor: color.danger },
   disabled: { backgroundColor: color.well },

@@ -40,7 +40,8 @@ export const live = {
     noneDoneTitle: 'No finished orders yet',
     noneDoneMessage: 'Orders move here when they close.',
     start: 'Start Delivery',
-    startHint: 'Your location is shared until the order closes.',
+    startHint:
+      'Once you start, the customer and your supplier see your location until the order closes.',
     enterCode: 'Enter Code',
     collect: 'Collect in cash',
     nothingToCollect: 'Nothing to collect',
@@ -68,8 +69,9 @@ export const live = {
   code: {
     title: 'Delivery code',
     ask: 'Ask the customer for their 4-digit code',
-    confirm: 'Confirm code',
-    checking: 'Checking…',
+    confirm: 'Confirm',
+    confirmSpoken: 'Confirm code',
+    erase: 'Erase the last digit',
     triesLeft_one: '{{count}} try left',
     triesLeft_other: '{{count}} tries left',
     wrong: 'Wrong code',

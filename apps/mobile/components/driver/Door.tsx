@@ -1,0 +1,29 @@
+import type { AddressSnapshot } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Icon, Row, Text, type IconName } from '@/components/ui';
+import { describeFloor } from '@/utils/orders';
+
+export function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <Row align="start" gap="md">
+      <Icon name={icon} size="lg" />
+      <Text variant="strong" grow>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/** The address in type that can be read on the move, without the customer's own label for it. */
+export function Door({ address }: { address: AddressSnapshot }): ReactElement {
+  const { t } = useTranslation();
+  const { line, landmark } = address;
+  return (
+    <Column>
+      <Fact icon="location" text={line} />
+      {landmark ? <Fact icon="flag" text={t('orders.landmark', { landmark })} /> : null}
+      <Fact icon="business" text={describeFloor(address)} />
+    </Column>
+  );
+}
