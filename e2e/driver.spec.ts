@@ -8,9 +8,8 @@ import {
   test,
   type Page,
 } from './support';
-import { enterCode, lockOut, otherThan } from './support/driver';
+import { button, enterCode, lockOut, otherThan } from './support/driver';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 /** A phone has its app installed, so only the server goes out of reach, and a reload still works. */
@@ -148,4 +147,8 @@ test('refused location is explained and mended, for two orders at once; a lost o
   await shop.owner.call(api.assignDriver, { id: second.id, driverId: colleague.id });
   await expect(driver.getByTestId('task-card')).toHaveCount(1);
   await expect.poll(() => stored(driver)).not.toContain('Janpath');
+
+  await shop.owner.call(api.removeMember, { id: shop.driver.id });
+  await driver.waitForURL(/\/home/);
+  await expect.poll(() => stored(driver)).not.toContain('Barakhamba');
 });

@@ -1,10 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
 export const otherThan = (code = '') => String((Number(code) + 1) % 10_000).padStart(4, '0');
 
 export async function enterCode(driver: Page, code = ''): Promise<void> {
   await driver.getByRole('textbox', { name: 'Delivery code' }).fill(code);
-  await driver.getByRole('button', { name: 'Confirm code' }).click();
+  await button(driver, 'Confirm code').click();
 }
 
 /** Spends all five tries of a code, from the keypad. */

@@ -49,6 +49,8 @@ export function useCodeQueue(): void {
     return () => {
       clearInterval(timer);
       stops.forEach((stop) => stop());
+      // For a driver just removed from the supplier, the refusal wipes the digits.
+      retry();
     };
   }, [announce, userId]);
 }

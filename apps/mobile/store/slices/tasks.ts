@@ -1,6 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { orderSchema } from '@water/core';
 import { z } from 'zod';
+import { accountApi } from '../api/account';
 import { driverApi } from '../api/driver';
 
 /** Null until the first list has come. */
@@ -21,6 +22,10 @@ export const tasksSlice = createSlice({
     builder
       .addMatcher(listTasks.matchFulfilled, (tasks, { payload }) => {
         tasks.open = payload.items;
+      })
+      // A driver removed from the supplier stays signed in, as a customer.
+      .addMatcher(accountApi.endpoints.getMe.matchFulfilled, (tasks, { payload }) => {
+        if (payload.role !== 'driver') tasks.open = null;
       })
       // The signal may go before the list is fetched again.
       .addMatcher(
