@@ -18,6 +18,7 @@ import {
 import { useDataDownload } from '@/hooks/useDataDownload';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
+import { waitingCodes } from '@/services/code-queue';
 import { confirm } from '@/services/dialogs';
 import { openPublicPage } from '@/services/public-pages';
 import { signOut } from '@/store/session-flow';
@@ -53,7 +54,8 @@ export function ProfileScreen(): ReactElement {
   const leave = async (): Promise<void> => {
     const sure = await confirm({
       title: t('account.signOutTitle'),
-      message: t('account.signOutMessage'),
+      message:
+        waitingCodes.get().length > 0 ? t('account.signOutLosesCode') : t('account.signOutMessage'),
       confirmLabel: t('common.signOut'),
     });
     if (sure) await dispatch(signOut());

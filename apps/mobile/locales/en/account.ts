@@ -8,6 +8,7 @@ export const account = {
   downloadFailed: 'The file could not be saved. Free some space and try again.',
   signOutTitle: 'Sign out?',
   signOutMessage: 'What is saved on this phone is cleared. Your account stays.',
+  signOutLosesCode: 'A delivery code on this phone is not confirmed yet. Signing out loses it.',
   notifications: {
     title: 'Notification settings',
     titles: {

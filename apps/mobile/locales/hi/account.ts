@@ -10,6 +10,7 @@ export const account: typeof english = {
   downloadFailed: 'फ़ाइल सहेजी नहीं जा सकी। जगह ख़ाली करके फिर कोशिश करें।',
   signOutTitle: 'साइन आउट करें?',
   signOutMessage: 'इस फ़ोन पर सहेजा डेटा हट जाएगा। आपका खाता बना रहेगा।',
+  signOutLosesCode: 'इस फ़ोन पर एक डिलीवरी कोड की पुष्टि बाक़ी है। साइन आउट करने पर वह खो जाएगा।',
   notifications: {
     title: 'सूचनाओं की सेटिंग',
     titles: { notifyOrders: 'ऑर्डर की ख़बर', notifyChat: 'चैट संदेश', notifyBySms: 'ज़रूरी SMS' },

@@ -54,6 +54,10 @@ describe.each(engines)('with no admin, on %s', (engine) => {
 
     await market().advance(16 * DAY - HOUR);
     expect(await nearDeadline()).toBe(2);
+    expect(await (await market().admin()).call(adminApi.getAttention)).toMatchObject({
+      deletions: 2,
+      deletionsNearDeadline: 2,
+    });
     await market().advance(HOUR);
     expect(await statuses()).toEqual([...Array(4).fill('completed'), 'withdrawn']);
     expect(await nearDeadline()).toBe(0);
@@ -201,6 +205,7 @@ describe('a deletion request', () => {
     await market().services.transact((tx) => makeAdmin(tx, phone));
     const successor = await signIn(market().url, phone);
     const { id } = await requestDeletion(successor);
+    await market().advance(MINUTE);
     await expect(requestDeletion(admin)).rejects.toThrow('last_admin');
     expect((await successor.call(adminApi.eraseNow, { id })).status).toBe('completed');
   });

@@ -200,11 +200,14 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     const shop = await market().shop({
       carePhone: mark.plant(newPhone()),
       upiId: `${mark.text('upi')}@bank`,
-      labReport: { lab: mark.text('lab'), testedOn: '2026-12-01', tds: 90, ph: 7 },
     });
     const customer = await market().customer();
     await market().order(customer, shop, 'delivered', { paymentMethod: 'upi' });
     const open = await market().order(customer, shop, 'accepted');
+    const labReport = { lab: mark.text('lab'), testedOn: '2025-12-01', tds: 90, ph: 7 };
+    await shop.owner.call(api.updateShop, { labReport });
+    await shop.owner.call(api.uploadDocument, { kind: 'lab_report', upload: photo });
+    await admin.call(adminApi.approveChanges, { id: shop.id, checks: ['lab_report'] });
     await shop.owner.call(api.updateShop, { name: 'Another name' });
     await admin.call(adminApi.rejectChanges, { id: shop.id, reason: mark.text('refused') });
     await shop.owner.call(api.updateShop, { upiId: `${mark.text('newupi')}@bank` });

@@ -5,6 +5,8 @@ import type { Db } from '../../platform/database/database';
 import { inSequence, toPage } from '../../platform/database/paging';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { countDeletionsNearDeadline } from '../erasure/queue';
+import { deletionRequests, isPending } from '../erasure/tables';
 import { orders } from '../orders/tables';
 import { presentOrder, selectOrders } from '../orders/view';
 import { reviewReports } from '../ratings/tables';
@@ -28,8 +30,8 @@ export const oversight: Feature = {
         approvals: await countWaiting(db, suppliers.sequence, isNotNull(suppliers.waitingSince)),
         reportedReviews: await countWaiting(db, reviewReports.ratingId),
         orders: concerns,
-        deletions: 0,
-        deletionsNearDeadline: 0,
+        deletions: await countWaiting(db, deletionRequests.sequence, isPending),
+        deletionsNearDeadline: await countDeletionsNearDeadline(call),
       };
     }),
 

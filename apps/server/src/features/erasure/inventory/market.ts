@@ -4,6 +4,7 @@ import { coupons } from '../../coupons/tables';
 import { invoiceCounters } from '../../orders/tables';
 import { importedGeography } from '../../places/tables';
 import { settings } from '../../settings/tables';
+import { dailySales } from '../../statements/tables';
 import { suppliers, trackRecords } from '../../suppliers/tables';
 import { supplierDocuments, supplierEvents } from '../../vetting/tables';
 import { classify } from './classify';
@@ -91,5 +92,8 @@ export const marketTables = [
     plain: ['supplierId', 'orders', 'delivered', 'typicalMinutes', 'dueAt'],
   }),
   classify(importedGeography, { plain: ['id', 'boundary', 'places'] }),
+  classify(dailySales, {
+    plain: ['supplierId', 'day', 'orders', 'salesPaise', 'feesPaise', 'discountsPaise'],
+  }),
   classify(invoiceCounters, { plain: ['supplierId', 'year', 'issued'] }),
 ];

@@ -21,7 +21,7 @@ test('only someone with the code learns whether a number has an account', async 
       await visit('/delete-my-data/code', { phone }),
       await visit('/delete-my-data/confirm', { phone, code: '000000' }),
     ];
-    answers.push(pages.map(({ status, html }) => [status, html.replace(/\d{5}/g, '')]));
+    answers.push(pages.map(({ status, html }) => [status, html.replace(/\d{5,}/g, '')]));
   }
   expect(answers[0]).toEqual(answers[1]);
   const { status, html } = await visit('/delete-my-data/confirm', { phone: unknown, code });

@@ -1,0 +1,93 @@
+import { readFile } from 'node:fs/promises';
+import { api, DAY } from '@water/core';
+import { FIXED_SMS_CODE } from '../apps/server/src/modes/trial-config';
+import { expect, expectAccessible, type Page, test } from './support';
+
+const press = (page: Page, name: string) => page.getByRole('button', { name }).click();
+
+test('in the app: preview, download, ask, withdraw, ask again, and be forgotten on day 7', async ({
+  market,
+  openApp,
+}) => {
+  const shop = await market.shop();
+  const customer = await market.customer({ line: '7 Hailey Lane' });
+  const delivered = await market.order(customer, shop, 'delivered');
+  const open = await market.order(customer, shop);
+  const phone = await openApp(customer.person);
+  await phone.goto('/app/profile');
+
+  await press(phone, 'Request data deletion');
+  await expect(phone.getByTestId('what-goes')).toContainText(/UPI details on orders\s*2/);
+  await expect(phone.getByRole('button', { name: `Order #${open.number}` })).toBeVisible();
+  await expectAccessible(phone);
+  const downloading = phone.waitForEvent('download');
+  await press(phone, 'Download my data');
+  const mine = JSON.parse(await readFile(await (await downloading).path(), 'utf8'));
+  expect(mine.invoices[0].invoiceNumber).toBe(delivered.invoiceNumber);
+
+  const enter = async (code: string) => {
+    await phone.getByLabel('SMS code').fill(code);
+    await press(phone, 'Delete my data');
+  };
+  await press(phone, 'Continue with an SMS code');
+  await enter('000000');
+  await expect(phone.getByRole('alert').filter({ hasText: /wrong/i })).toBeVisible();
+  await enter(FIXED_SMS_CODE);
+  const receipt = await phone.getByTestId('receipt').innerText();
+  expect(await customer.person.call(api.getDeletion)).toMatchObject({ receipt });
+  await expect(phone.getByRole('listitem')).toHaveText([
+    /Request received/,
+    /Erased, if nothing is open/,
+    /Erased at the latest/,
+    /Gone from backups/,
+  ]);
+  await expectAccessible(phone);
+
+  await press(phone, 'Withdraw request');
+  await press(phone, 'Request data deletion');
+  await press(phone, 'Continue with an SMS code');
+  await enter(FIXED_SMS_CODE);
+  await expect(phone.getByTestId('receipt')).not.toHaveText(receipt);
+
+  const stored = () =>
+    phone.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
+  expect(await stored()).toContain(customer.person.id);
+  await market.advance(7 * DAY);
+  await expect(phone.getByText('This account and its data have been deleted.')).toBeVisible();
+  await expect.poll(stored).not.toMatch(new RegExp(`${customer.person.id}|Asha|Hailey|Token`));
+});
+
+test('on the public page, with scripts off: ask, withdraw, ask again and check the receipt', async ({
+  market,
+  newDevice,
+  page: reader,
+}) => {
+  const person = await market.person();
+  const page = await newDevice({ javaScriptEnabled: false });
+  const confirm = async (button: string) => {
+    await page.getByLabel('Mobile number').fill(person.phone.slice(3));
+    await press(page, 'Send me a code');
+    await page.getByLabel('SMS code').fill(FIXED_SMS_CODE);
+    await press(page, button);
+  };
+  await page.goto('/privacy');
+  await page.getByRole('link', { name: 'Delete my data' }).first().click();
+  await expect(page.getByRole('heading', { name: 'What stays' })).toBeVisible();
+  await confirm('Delete my data');
+  await expect(page.getByRole('status')).toHaveText('Scheduled');
+  await confirm('Withdraw my request');
+  await expect(page.getByRole('status')).toHaveText('Withdrawn');
+  await page.goto('/delete-my-data');
+  await confirm('Delete my data');
+  const { receipt } = await person.call(api.getDeletion);
+
+  await market.advance(7 * DAY);
+  await reader.goto('/delete-my-data');
+  await expectAccessible(reader);
+  await reader.getByLabel('Receipt').fill(receipt.toLowerCase().replaceAll('-', ' '));
+  await press(reader, 'Check status');
+  await expect(reader.getByRole('status')).toHaveText('Erased');
+  await reader.getByRole('link', { name: 'हिन्दी' }).click();
+  await expect(reader.getByRole('status')).toHaveText('मिटा दिया');
+  await expectAccessible(reader);
+});
