@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { api, type Order } from '@water/core';
+import { api, type Endpoint, type Order } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { eq, sql } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
+import type { Attempt } from '../../../test/support/client';
 import type { Tx } from '../../platform/services';
 import {
   atOnce,
@@ -121,35 +122,27 @@ describeOnPostgres('races', () => {
     expect(tally(outcomes)).toEqual({ deletion_pending: 1 });
   });
 
-  it('an order priced while a suspension is under way is refused', async () => {
-    const { shop, customer, person } = await parties();
-    const [admin, other] = [await market().admin(), await market().customer()];
-    const earlier = await market().order(other, shop);
-    const request = await market().orderRequest(customer, shop);
-    const outcomes = await queueBehind<Parameters<typeof tally>[0][number]>(
-      holdRow('orders', earlier.id),
-      [
-        () => admin.attempt(adminApi.suspendSupplier, { id: shop.id, reason: 'Papers' }),
+  it.each(['order', 'suspension'])(
+    'an order racing a suspension never stays placed: %s first',
+    async (first) => {
+      const { shop, customer, person } = await parties();
+      const admin = await market().admin();
+      const request = await market().orderRequest(customer, shop);
+      const requests: (() => Promise<Attempt<Endpoint>>)[] = [
         () => person.attempt(api.placeOrder, request),
-      ],
-    );
-    expect(tally(outcomes)).toEqual({ ok: 1, supplier_unavailable: 1 });
-  });
-
-  it('an order written just before a suspension is rejected by it', async () => {
-    const { shop, customer, person } = await parties();
-    const admin = await market().admin();
-    const request = await market().orderRequest(customer, shop);
-    // The placement stops at its last write, the supplier's notification.
-    const [placed] = await queueBehind<{ id: string }>(
-      ({ db }) => db.execute(sql`lock table notifications in exclusive mode`),
-      [
-        () => person.call(api.placeOrder, request),
-        () => admin.call(adminApi.suspendSupplier, { id: shop.id, reason: 'Papers' }),
-      ],
-    );
-    expect((await person.call(api.getOrder, { id: placed?.id as string })).status).toBe('rejected');
-  });
+        () => admin.attempt(adminApi.suspendSupplier, { id: shop.id, reason: 'Papers' }),
+      ];
+      // The first stops at its last write, a notification, with all else done.
+      const outcomes = await queueBehind(
+        ({ db }) => db.execute(sql`lock table notifications in exclusive mode`),
+        first === 'order' ? requests : requests.reverse(),
+      );
+      const statuses = (await person.call(api.listOrders)).items.map(({ status }) => status);
+      expect([tally(outcomes), statuses]).toEqual(
+        first === 'order' ? [{ ok: 2 }, ['rejected']] : [{ ok: 1, supplier_unavailable: 1 }, []],
+      );
+    },
+  );
 
   it('one UTR confirms one of two orders', async () => {
     const { shop, customer, owner } = await parties();
