@@ -221,7 +221,7 @@ export const orderEndpoints = defineEndpoints({
   listOrders: {
     method: 'GET',
     path: '/orders',
-    summary: "My orders as a customer, my supplier's, or those assigned to me; newest first",
+    summary: "My orders, my supplier's, those assigned to me or, for an admin, all; newest first",
     access: 'signed_in',
     query: field.pageQuery.extend({
       view: z.enum(orderViews).optional(),

@@ -4,7 +4,6 @@ import { isOneOf } from '../../platform/database/columns';
 import { sequenceBelow, toPage } from '../../platform/database/paging';
 import { prepared } from '../../platform/database/prepared';
 import type { Principal } from '../../platform/principal';
-import { Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/services';
 import { openRefundStatuses, refunds } from '../payments/tables';
 import type { Viewer } from './access';
@@ -15,8 +14,7 @@ const value = sql.placeholder;
 const isOpen = isOneOf(orders.status, openStatuses);
 const ofMySupplier = eq(orders.supplierId, value('supplierId'));
 
-const views: Record<OrderView | 'all', SQL | undefined> = {
-  all: undefined,
+const views: Record<OrderView, SQL> = {
   open: isOpen,
   closed: not(isOpen),
   alerts: sql`${orders.lockAlert}`,
@@ -26,38 +24,34 @@ const views: Record<OrderView | 'all', SQL | undefined> = {
     union all select ${orders.id} from ${orders} where ${hasUnsettledClaim(orders)}))`,
 };
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
-const listsOf = (party: Viewer, theirs: SQL | undefined) => ({
-  party,
-  statements: new Map(
-    Object.entries(views).map(([view, condition]) => [
-      view,
-      prepared((db) =>
-        selectOrders(db)
-          .where(and(theirs, condition, lt(orders.number, value('below'))))
-          .orderBy(desc(orders.number))
-          .limit(value('limit')),
-      ),
-    ]),
-  ),
-});
-
-const lists: Partial<Record<Role, ReturnType<typeof listsOf>>> = {
-  customer: listsOf('customer', eq(orders.customerId, value('id'))),
-  supplier_staff: listsOf('supplier', ofMySupplier),
-  driver: listsOf('driver', and(ofMySupplier, eq(orders.driverId, value('id')))),
+const lists: Record<Role, [party: Viewer, theirs?: SQL]> = {
+  customer: ['customer', eq(orders.customerId, value('id'))],
+  supplier_staff: ['supplier', ofMySupplier],
+  driver: ['driver', and(ofMySupplier, eq(orders.driverId, value('id')))],
+  admin: ['admin'],
 };
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
+const preparePage = (...conditions: (SQL | undefined)[]) =>
+  prepared((db) =>
+    selectOrders(db)
+      .where(and(...conditions, lt(orders.number, value('below'))))
+      .orderBy(desc(orders.number))
+      .limit(value('limit')),
+  );
+
+/** One statement for each role and view, so that each has the plan that suits it. */
+const statements: Record<string, ReturnType<typeof preparePage>> = {};
 
 export async function listOrders(
   scope: Scope,
   { id, role, supplierId }: Principal,
   { view, cursor, limit }: { view?: OrderView; cursor?: string; limit: number },
 ): Promise<Page<OrderReply>> {
-  const list = lists[role];
-  const select = list?.statements.get(view ?? 'all');
-  if (!list || !select) throw new Refusal('forbidden', 'Admins find orders at /admin/orders');
+  const [party, theirs] = lists[role];
+  const select = (statements[`${role} ${view}`] ??= preparePage(theirs, view && views[view]));
   const below = sequenceBelow(cursor);
   const rows = await select(scope.db).execute({ id, supplierId, below, limit: limit + 1 });
   const { items, nextCursor } = toPage(rows, limit, ({ number }) => number);
-  return { items: items.map((order) => presentOrder(scope, order, list.party)), nextCursor };
+  return { items: items.map((order) => presentOrder(scope, order, party)), nextCursor };
 }
