@@ -20,6 +20,7 @@ export * from './api/service';
 export * from './api/shop';
 export * from './api/team';
 export * from './api/tracking';
+export * from './dates';
 export * from './distance';
 export * from './hours';
 export * from './limits';

@@ -17,15 +17,13 @@ const basket = fc.record({
   }),
   platformFeePaise: fc.nat(limits.platformFeePaise),
   coupon: fc.option(
-    fc
-      .constantFrom(...couponKinds)
-      .chain((kind) =>
-        fc.record({
-          kind: fc.constant(kind),
-          value: fc.nat(kind === 'flat' ? 10_000_000 : 100),
-          maxDiscountPaise: fc.nat(10_000_000),
-        }),
-      ),
+    fc.constantFrom(...couponKinds).chain((kind) =>
+      fc.record({
+        kind: fc.constant(kind),
+        value: fc.nat(kind === 'flat' ? 10_000_000 : 100),
+        maxDiscountPaise: fc.nat(10_000_000),
+      }),
+    ),
   ),
 });
 
