@@ -50,7 +50,7 @@ async function build(app: WebApp): Promise<void> {
     10_000,
   );
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  await promisify(exec)(`npm run --if-present ${app.script}`, { cwd: app.folder, env })
+  await promisify(exec)(`npm run ${app.script}`, { cwd: app.folder, env })
     .catch(({ stdout, stderr }: Record<string, string>) => {
       console.error(`${stdout}${stderr}\nBuilding ${app.title} failed.`);
       process.exit(1);

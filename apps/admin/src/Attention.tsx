@@ -1,0 +1,72 @@
+import { Alert, Box, Card, CardActionArea, Stack, Typography } from '@mui/material';
+import { api } from '@water/core';
+import { adminApi, MOST_COUNTED } from '@water/core/admin';
+import type { ReactElement } from 'react';
+import { Link, Loading, Title } from 'react-admin';
+import { useReply } from './server/use-reply';
+import { color } from './theme';
+
+const filtered = (resource: string, filter: object): string =>
+  `/${resource}?filter=${encodeURIComponent(JSON.stringify(filter))}`;
+
+export function Attention(): ReactElement {
+  const { data, error } = useReply(adminApi.getAttention);
+  const service = useReply(api.getServiceInfo).data;
+  if (!data) return error ? <Alert severity="error">{error.message}</Alert> : <Loading />;
+  const queues: [label: string, count: number, to: string][] = [
+    ['Suppliers to review', data.approvals, filtered('suppliers', { waiting: true })],
+    ['Reported reviews', data.reportedReviews, filtered('reviews', { reported: true })],
+    ['Locked orders', data.orders.locked, filtered('orders', { concern: 'locked' })],
+    ['Orders open for 3 hours', data.orders.stalled, filtered('orders', { concern: 'stalled' })],
+    ['Open refunds', data.orders.refund, filtered('orders', { concern: 'refund' })],
+    ['Unconfirmed payment claims', data.orders.claim, filtered('orders', { concern: 'claim' })],
+    ['Deletion requests', data.deletions, filtered('deletions', { status: 'pending' })],
+  ];
+  return (
+    <Stack spacing={2} sx={{ mt: 3 }}>
+      <Title title="Needs attention" />
+      <Typography variant="h5" component="h1">
+        {queues.some(([, count]) => count > 0) ? 'Waiting for you' : 'Nothing is waiting for you'}
+      </Typography>
+      {data.deletionsNearDeadline > 0 && (
+        <Alert severity="error">
+          <Link to="/deletions">
+            Deletion requests near their deadline: {data.deletionsNearDeadline}
+          </Link>
+        </Alert>
+      )}
+      {service && !(service.operatorName && service.grievanceContact) && (
+        <Alert severity="warning">
+          Customers cannot yet see who runs this marketplace.{' '}
+          <Link to="/settings">Add your name and grievance contact.</Link>
+        </Alert>
+      )}
+      <Box
+        sx={{
+          display: 'grid',
+          gap: 2,
+          gridTemplateColumns: 'repeat(auto-fill, minmax(220px, 1fr))',
+        }}
+      >
+        {queues.map(([label, count, to]) => (
+          <Card
+            key={label}
+            sx={{ borderTop: 4, borderColor: count > 0 ? color.action : 'transparent' }}
+          >
+            <CardActionArea component={Link} to={to} underline="none" sx={{ p: 2, height: '100%' }}>
+              <Typography
+                variant="h4"
+                component="p"
+                color={count > 0 ? 'primary' : 'textSecondary'}
+                sx={{ fontWeight: 700 }}
+              >
+                {count === MOST_COUNTED ? `${count}+` : count}
+              </Typography>
+              <Typography color="textPrimary">{label}</Typography>
+            </CardActionArea>
+          </Card>
+        ))}
+      </Box>
+    </Stack>
+  );
+}

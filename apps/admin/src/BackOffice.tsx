@@ -1,0 +1,83 @@
+import AdminsIcon from '@mui/icons-material/AdminPanelSettingsOutlined';
+import AuditIcon from '@mui/icons-material/HistoryOutlined';
+import CouponsIcon from '@mui/icons-material/LocalOfferOutlined';
+import OrdersIcon from '@mui/icons-material/LocalShippingOutlined';
+import LocksIcon from '@mui/icons-material/LockOutlined';
+import StatementsIcon from '@mui/icons-material/ReceiptLongOutlined';
+import SettingsIcon from '@mui/icons-material/SettingsOutlined';
+import ReviewsIcon from '@mui/icons-material/StarOutlineRounded';
+import SuppliersIcon from '@mui/icons-material/StorefrontOutlined';
+import { QueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Admin, Resource } from 'react-admin';
+import { Attention } from './Attention';
+import { CouponCreate, CouponEdit } from './coupons/CouponForm';
+import { CouponList } from './coupons/CouponList';
+import { AdminList } from './operator/AdminList';
+import { AuditList } from './operator/AuditList';
+import { SettingsEdit } from './operator/SettingsEdit';
+import { LockList } from './orders/LockList';
+import { OrderList } from './orders/OrderList';
+import { OrderShow } from './orders/OrderShow';
+import { ReviewList } from './reviews/ReviewList';
+import { authProvider } from './server/auth-provider';
+import { dataProvider } from './server/data-provider';
+import { SignIn } from './SignIn';
+import { StatementList } from './statements/StatementList';
+import { SupplierCreate } from './suppliers/SupplierCreate';
+import { SupplierList } from './suppliers/SupplierList';
+import { SupplierShow } from './suppliers/SupplierShow';
+import { theme } from './theme';
+
+// A refusal should show at once, not after three more tries.
+const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
+
+export function BackOffice(): ReactElement {
+  return (
+    <Admin
+      disableTelemetry
+      requireAuth
+      authProvider={authProvider}
+      dataProvider={dataProvider}
+      queryClient={queryClient}
+      loginPage={SignIn}
+      dashboard={Attention}
+      theme={theme}
+      darkTheme={null}
+    >
+      <Resource
+        name="suppliers"
+        icon={SuppliersIcon}
+        list={SupplierList}
+        show={SupplierShow}
+        create={SupplierCreate}
+      />
+      <Resource name="reviews" icon={ReviewsIcon} list={ReviewList} />
+      <Resource
+        name="orders"
+        icon={OrdersIcon}
+        list={OrderList}
+        show={OrderShow}
+        recordRepresentation="number"
+      />
+      <Resource
+        name="locks"
+        icon={LocksIcon}
+        list={LockList}
+        options={{ label: 'Locks by driver' }}
+      />
+      <Resource
+        name="coupons"
+        icon={CouponsIcon}
+        list={CouponList}
+        create={CouponCreate}
+        edit={CouponEdit}
+        recordRepresentation="code"
+      />
+      <Resource name="statements" icon={StatementsIcon} list={StatementList} />
+      <Resource name="admins" icon={AdminsIcon} list={AdminList} />
+      <Resource name="audit" icon={AuditIcon} list={AuditList} options={{ label: 'Audit log' }} />
+      <Resource name="settings" icon={SettingsIcon} list={SettingsEdit} />
+    </Admin>
+  );
+}

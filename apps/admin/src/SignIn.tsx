@@ -1,0 +1,98 @@
+import { Alert, Button, Card, Stack, TextField, Typography } from '@mui/material';
+import { api } from '@water/core';
+import { type ReactElement, useState } from 'react';
+import { useLogin } from 'react-admin';
+import { request } from './server/request';
+import { useReply } from './server/use-reply';
+import { headerGradient } from './theme';
+
+export function SignIn(): ReactElement {
+  const login = useLogin();
+  const demo = useReply(api.getServiceInfo).data?.demo;
+  const demoAdmin = demo?.accounts.find(({ role }) => role === 'admin');
+  const [phone, setPhone] = useState('');
+  /** Null until a code has been sent. */
+  const [code, setCode] = useState<string | null>(null);
+  const [problem, setProblem] = useState<string>();
+
+  function attempt(step: Promise<unknown>): void {
+    setProblem(undefined);
+    step.catch((error: Error) => setProblem(error.message));
+  }
+  const sendCode = (to: string): Promise<unknown> => request(api.requestSmsCode, { phone: to });
+
+  return (
+    <Stack
+      component="main"
+      sx={{
+        minHeight: '100vh',
+        alignItems: 'center',
+        justifyContent: 'center',
+        background: headerGradient,
+      }}
+    >
+      <Card sx={{ p: 4, width: 'min(400px, 90vw)', boxSizing: 'border-box' }}>
+        <Stack
+          component="form"
+          spacing={2}
+          onSubmit={(event) => {
+            event.preventDefault();
+            attempt(
+              code === null ? sendCode(phone).then(() => setCode('')) : login({ phone, code }),
+            );
+          }}
+        >
+          <Typography variant="h5" component="h1">
+            Water Marketplace
+          </Typography>
+          <Typography color="textSecondary">
+            {code === null ? 'Sign in to the back office.' : `We have sent a code to ${phone}.`}
+          </Typography>
+          {code === null ? (
+            <TextField
+              key="phone"
+              label="Mobile number"
+              type="tel"
+              autoComplete="tel"
+              autoFocus
+              required
+              value={phone}
+              onChange={({ target }) => setPhone(target.value)}
+            />
+          ) : (
+            <TextField
+              key="code"
+              label="SMS code"
+              autoComplete="one-time-code"
+              autoFocus
+              required
+              value={code}
+              onChange={({ target }) => setCode(target.value)}
+            />
+          )}
+          {problem && <Alert severity="error">{problem}</Alert>}
+          <Button type="submit" variant="contained">
+            {code === null ? 'Send code' : 'Sign in'}
+          </Button>
+          {code !== null && (
+            <Button onClick={() => setCode(null)}>Change the number, or send again</Button>
+          )}
+          {demo && demoAdmin && (
+            <Button
+              variant="outlined"
+              onClick={() =>
+                attempt(
+                  sendCode(demoAdmin.phone).then(() =>
+                    login({ phone: demoAdmin.phone, code: demo.smsCode }),
+                  ),
+                )
+              }
+            >
+              Enter as the demo admin
+            </Button>
+          )}
+        </Stack>
+      </Card>
+    </Stack>
+  );
+}

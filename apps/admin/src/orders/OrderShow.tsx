@@ -1,0 +1,113 @@
+import { api, type CodeOutcome, formatPaise, limits, type Order } from '@water/core';
+import type { ReactElement } from 'react';
+import { Link, Show } from 'react-admin';
+import { formatMoment, inWords } from '../parts/format';
+import { Facts, Panel, RecordPage } from '../parts/Panel';
+import { useReply } from '../server/use-reply';
+import { OrderActions } from './OrderActions';
+import { OrderPills } from './OrderList';
+
+const outcomes: Record<CodeOutcome, string> = {
+  delivered: 'Right code',
+  wrong: 'Wrong code',
+  locked: 'Wrong code, which locked the order',
+  refused_locked: 'Refused while locked',
+  replaced: 'Made for a replaced code',
+};
+
+function CodeEntries({ id }: { id: string }): ReactElement | null {
+  const entries = useReply(api.listCodeAttempts, { id, limit: limits.pageSize }).data?.items;
+  if (!entries?.length) return null;
+  return (
+    <Panel title="Code entries">
+      <Facts
+        rows={entries.map(({ at, outcome, driverName, distanceMetres: metres }) => [
+          formatMoment(at),
+          [outcomes[outcome], driverName, metres !== null && `${metres} m from the door`]
+            .filter(Boolean)
+            .join(' · '),
+        ])}
+      />
+    </Panel>
+  );
+}
+
+function InvoicePanel({ id }: { id: string }): ReactElement | null {
+  const invoice = useReply(api.getInvoice, { id }).data;
+  if (!invoice) return null;
+  return (
+    <Panel title="Invoice">
+      <Facts
+        rows={[
+          ['Number', invoice.invoiceNumber ?? 'Given at delivery'],
+          ['Seller', `${invoice.supplierName}, FSSAI ${invoice.fssaiNumber}`],
+          ...invoice.items.map(({ qty, brand, sizeMl, unitPricePaise }) => [
+            `${qty} × ${brand} ${sizeMl / 1000} L`,
+            formatPaise(qty * unitPricePaise),
+          ]),
+          ['Floor charge', formatPaise(invoice.floorChargePaise)],
+          ['Platform fee', formatPaise(invoice.platformFeePaise)],
+          [
+            `Discount (${invoice.couponCode})`,
+            invoice.couponCode && formatPaise(-invoice.discountPaise),
+          ],
+          ['Total', <strong key="total">{formatPaise(invoice.totalPaise)}</strong>],
+        ]}
+      />
+    </Panel>
+  );
+}
+
+function OrderPage({ order }: { order: Order }): ReactElement {
+  const { id, addressSnapshot: address, refund } = order;
+  const timeline = useReply(api.getOrderTimeline, { id }).data?.items ?? [];
+  return (
+    <RecordPage
+      title={`Order ${order.number}`}
+      pills={<OrderPills order={order} />}
+      actions={<OrderActions order={order} history={timeline.map(({ kind }) => kind)} />}
+    >
+      <Panel title="Details">
+        <Facts
+          rows={{
+            Supplier: <Link to={`/suppliers/${order.supplierId}/show`}>{order.supplierName}</Link>,
+            Customer: order.customerName ?? 'Deleted customer',
+            Address: address && `${address.line}, floor ${address.floor}`,
+            Driver: order.driverName,
+            Payment: `${inWords(order.paymentMethod)}, ${order.paymentStatus}`,
+            'Paid to': order.payeeUpiId,
+            'Payment claimed': formatMoment(order.paymentClaimedAt),
+            UTR: order.upiRef,
+            Refund:
+              refund &&
+              [formatPaise(refund.amountPaise), refund.status, refund.upiId, refund.utr]
+                .filter(Boolean)
+                .join(' · '),
+            'Why it closed': order.cancelReason ?? (order.closeCause && inWords(order.closeCause)),
+            'Goods came back': order.goodsReturned !== null && (order.goodsReturned ? 'Yes' : 'No'),
+          }}
+        />
+      </Panel>
+      <InvoicePanel id={id} />
+      <Panel title="Timeline">
+        <Facts
+          rows={timeline.map(({ at, kind, party }) => [
+            formatMoment(at),
+            `${inWords(kind)} (${party})`,
+          ])}
+        />
+      </Panel>
+      <CodeEntries id={id} />
+    </RecordPage>
+  );
+}
+
+export function OrderShow(): ReactElement {
+  return (
+    <Show<Order>
+      component="div"
+      actions={false}
+      render={({ record }) => record && <OrderPage order={record} />}
+    />
+  );
+}

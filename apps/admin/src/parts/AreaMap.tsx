@@ -1,0 +1,121 @@
+import 'leaflet/dist/leaflet.css';
+import { Box } from '@mui/material';
+import { api, type Point } from '@water/core';
+import { bundledPlaces, LABEL_ROOM, placesToLabel } from '@water/core/places';
+import L from 'leaflet';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useReply } from '../server/use-reply';
+import { color } from '../theme';
+
+export interface Area extends Point {
+  serviceRadiusKm: number;
+}
+
+interface AreaMapProps {
+  area?: Area;
+  /** Drawn dashed beside the approved one. */
+  requested?: Area;
+  onPick?(point: Point): void;
+}
+
+const DELHI_VIEW: L.MapOptions = { center: [28.64, 77.12], zoom: 10, minZoom: 8, maxZoom: 18 };
+
+function drawPlaceNames(map: L.Map, layer: L.LayerGroup): void {
+  layer.clearLayers();
+  const inView = bundledPlaces.filter(({ lat, lon }) => map.getBounds().contains([lat, lon]));
+  for (const { name, lat, lon } of placesToLabel(inView, (place) =>
+    map.latLngToContainerPoint([place.lat, place.lon]),
+  )) {
+    const html = Object.assign(document.createElement('span'), {
+      textContent: name,
+      ariaHidden: 'true',
+    });
+    const icon = L.divIcon({ html, className: 'place-name', iconSize: [LABEL_ROOM.width, 16] });
+    L.marker([lat, lon], { icon, interactive: false, keyboard: false }).addTo(layer);
+  }
+}
+
+/** The operator's tiles if there are any, or else the boundary and place names on a plain ground. */
+function useGround(map: L.Map | undefined): void {
+  const boundary = useReply(api.getServedArea).data;
+  const tiles = useReply(api.getServiceInfo).data?.mapTileUrl;
+  useEffect(() => {
+    if (!map || !boundary) return;
+    const style = {
+      color: color.muted,
+      weight: 2,
+      dashArray: '6 6',
+      fillColor: color.brandTint,
+      fillOpacity: tiles ? 0 : 1,
+    };
+    const outline = { type: 'MultiPolygon', coordinates: boundary.coordinates } as const;
+    const names = L.layerGroup();
+    const ground = L.layerGroup([
+      tiles ? L.tileLayer(tiles) : names,
+      L.geoJSON(outline, { style, pane: 'tilePane', interactive: false }),
+    ]);
+    const redraw = (): void => drawPlaceNames(map, names);
+    map.addLayer(ground).on('moveend', redraw).fire('moveend');
+    return () => void map.off('moveend', redraw).removeLayer(ground);
+  }, [map, boundary, tiles]);
+}
+
+function useArea(map: L.Map | undefined, area: Area | undefined, dashArray?: string): void {
+  const { lat, lon, serviceRadiusKm = 0 } = area ?? {};
+  useEffect(() => {
+    if (!map || lat === undefined || lon === undefined) return;
+    const look = { color: color.brand, interactive: false };
+    const circle = L.circle([lat, lon], {
+      ...look,
+      radius: serviceRadiusKm * 1000,
+      dashArray,
+      fillOpacity: 0.1,
+    });
+    const drawn = L.layerGroup([
+      circle,
+      L.circleMarker([lat, lon], { ...look, radius: 8, fillColor: color.action, fillOpacity: 1 }),
+    ]).addTo(map);
+    map.fitBounds(circle.getBounds(), { animate: false, maxZoom: 14 });
+    return () => void drawn.remove();
+  }, [map, lat, lon, serviceRadiusKm, dashArray]);
+}
+
+export function AreaMap({ area, requested, onPick }: AreaMapProps): ReactElement {
+  const holder = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<L.Map>();
+  const pick = useEffectEvent(({ lat, lng }: L.LatLng) =>
+    onPick?.({ lat: Number(lat.toFixed(5)), lon: Number(lng.toFixed(5)) }),
+  );
+  useEffect(() => {
+    const created = L.map(holder.current as HTMLElement, {
+      ...DELHI_VIEW,
+      attributionControl: false,
+      zoomAnimation: false,
+      scrollWheelZoom: false,
+    });
+    setMap(
+      created
+        .addControl(L.control.scale({ imperial: false }))
+        .on('click', ({ latlng }) => pick(latlng)),
+    );
+    return () => void created.remove();
+  }, []);
+  useGround(map);
+  useArea(map, area);
+  useArea(map, requested, '4 8');
+  return (
+    <Box
+      ref={holder}
+      role="group"
+      aria-label="Delivery area"
+      sx={{
+        height: 340,
+        width: '100%',
+        zIndex: 0,
+        borderRadius: 1,
+        '&&': { background: color.outside },
+        '& .place-name': { color: color.muted, textAlign: 'center' },
+      }}
+    />
+  );
+}

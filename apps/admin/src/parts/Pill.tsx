@@ -1,0 +1,49 @@
+import { Chip, type ChipProps } from '@mui/material';
+import type { ReactElement } from 'react';
+import { inWords } from './format';
+
+const tones: [ChipProps['color'], string[]][] = [
+  ['success', ['approved', 'delivered', 'paid', 'received', 'completed', 'visible', 'active']],
+  [
+    'warning',
+    [
+      'pending',
+      'placed',
+      'stalled',
+      'review',
+      'due',
+      'sent',
+      'hidden',
+      'changes_waiting',
+      'payment_claimed',
+    ],
+  ],
+  [
+    'error',
+    [
+      'rejected',
+      'suspended',
+      'failed',
+      'locked',
+      'void',
+      'licence_lapsed',
+      'near_deadline',
+      'failing',
+    ],
+  ],
+  ['info', ['accepted', 'out_for_delivery']],
+];
+
+/** A status in words, coloured by what it means. */
+export function Pill({ status }: { status: string }): ReactElement {
+  const tone = tones.find(([, statuses]) => statuses.includes(status))?.[0];
+  return (
+    <Chip
+      size="small"
+      variant="outlined"
+      color={tone}
+      label={inWords(status)}
+      sx={{ mr: 0.5, fontWeight: 600 }}
+    />
+  );
+}

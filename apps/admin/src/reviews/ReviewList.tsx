@@ -1,0 +1,90 @@
+import { Stack, Typography } from '@mui/material';
+import { adminApi, type ModeratedReview } from '@water/core/admin';
+import type { ReactElement } from 'react';
+import { BooleanInput, Link } from 'react-admin';
+import { Action, ReasonedAction } from '../parts/Action';
+import { formatDay } from '../parts/format';
+import { supplierFilter } from '../parts/inputs';
+import { Pill } from '../parts/Pill';
+import { Table } from '../parts/Table';
+import { request } from '../server/request';
+
+function Moderation({
+  review: { id, moderation, text, reply, reports },
+}: {
+  review: ModeratedReview;
+}): ReactElement {
+  return (
+    <Stack direction="row" sx={{ gap: 1, whiteSpace: 'nowrap' }}>
+      {reports.length > 0 && (
+        <Action
+          label="Keep"
+          explanation="The review stays as it is, and its reports are closed."
+          done="Reports closed"
+          run={() => request(adminApi.dismissReports, { id })}
+        />
+      )}
+      {moderation === 'visible' && (text || reply) && (
+        <ReasonedAction
+          label="Hide text"
+          explanation="The words go out of sight. The stars still count."
+          done="Text hidden"
+          run={(values) => request(adminApi.hideReview, { id, ...values })}
+        />
+      )}
+      {moderation !== 'void' && (
+        <ReasonedAction
+          label="Void"
+          look="danger"
+          explanation="The review goes, and its stars stop counting."
+          done="Review voided"
+          run={(values) => request(adminApi.voidReview, { id, ...values })}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const filters = [
+  supplierFilter,
+  <BooleanInput
+    key="reported"
+    source="reported"
+    label="Reported only"
+    alwaysOn
+    parse={(on) => on || undefined}
+  />,
+];
+
+export function ReviewList(): ReactElement {
+  return (
+    <Table<ModeratedReview>
+      filters={filters}
+      nothing="No review matches."
+      columns={{
+        Supplier: (row) => <Link to={`/suppliers/${row.supplierId}/show`}>{row.supplierName}</Link>,
+        Review: (row) => (
+          <>
+            <Typography variant="caption" color="textSecondary">
+              {row.stars} of 5 · {row.authorName ?? 'A customer'} · {formatDay(row.createdAt)}
+            </Typography>
+            <Typography variant="body2">{row.text}</Typography>
+            {row.reply && (
+              <Typography variant="body2" color="textSecondary">
+                Reply: {row.reply}
+              </Typography>
+            )}
+          </>
+        ),
+        Reports: (row) => row.reports.map(({ reason }) => reason).join(' · '),
+        Status: (row) => (
+          <>
+            <Pill status={row.moderation} />
+            {row.moderationReason}
+          </>
+        ),
+        Actions: (row) => <Moderation review={row} />,
+      }}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Endpoint, Input, Reply } from '@water/core';
+import { request } from './request';
+
+/** Reads an endpoint that is not a resource. Refresh, and every action, reads it again. */
+export function useReply<E extends Endpoint>(
+  endpoint: E,
+  input?: Input<E>,
+): UseQueryResult<Reply<E>> {
+  return useQuery({ queryKey: [endpoint.path, input], queryFn: () => request(endpoint, input) });
+}

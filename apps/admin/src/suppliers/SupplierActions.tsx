@@ -1,0 +1,107 @@
+import { type TrustCheck, trustChecks } from '@water/core';
+import { adminApi, type SupplierFile } from '@water/core/admin';
+import type { ReactElement } from 'react';
+import { CheckboxGroupInput, required, TextInput } from 'react-admin';
+import { Action, ReasonedAction } from '../parts/Action';
+import { request } from '../server/request';
+import { asRequested } from './vetted-facts';
+
+const checklist: Record<TrustCheck, string> = {
+  licence: 'The licence photo is readable and matches the name and number',
+  lab_report: 'The lab report matches the figures given',
+  address: 'The address and pin are where the business is',
+  upi: "The UPI id is the business's own",
+};
+
+function Approval({
+  file,
+  label,
+  done,
+  changes,
+}: {
+  file: SupplierFile;
+  label: string;
+  done: string;
+  changes?: boolean;
+}): ReactElement {
+  const { id, revision, labReport, upiId } = changes ? asRequested(file) : file;
+  const given = trustChecks.filter(
+    (check) => (check !== 'lab_report' || labReport) && (check !== 'upi' || upiId),
+  );
+  return (
+    <Action<{ checks: TrustCheck[] }>
+      label={label}
+      look="main"
+      explanation="Tick only what you have checked yourself. Customers see each tick as a badge with today's date."
+      done={done}
+      defaults={{ checks: [] }}
+      run={({ checks }) =>
+        request(changes ? adminApi.approveChanges : adminApi.approveSupplier, {
+          id,
+          revision,
+          checks: checks ?? [],
+        })
+      }
+    >
+      <CheckboxGroupInput
+        source="checks"
+        label="Checklist"
+        row={false}
+        choices={given.map((check) => ({ id: check, name: checklist[check] }))}
+      />
+    </Action>
+  );
+}
+
+export function SupplierActions({ file }: { file: SupplierFile }): ReactElement {
+  const { id, status } = file;
+  return (
+    <>
+      {!file.owner && (
+        <Action<{ ownerPhone: string }>
+          label="Invite an owner"
+          explanation="This replaces any earlier invitation, and lasts 7 days."
+          done="Invited"
+          defaults={{ ownerPhone: file.invitedOwnerPhone ?? '' }}
+          run={(values) => request(adminApi.inviteOwner, { id, ...values })}
+        >
+          <TextInput source="ownerPhone" label="Owner's mobile number" validate={required()} />
+        </Action>
+      )}
+      {status === 'approved' && (
+        <ReasonedAction
+          label="Suspend"
+          look="danger"
+          explanation="Customers stop seeing it at once and its placed orders are rejected. Accepted orders can finish. The supplier reads your reason."
+          done="Suspended"
+          run={(values) => request(adminApi.suspendSupplier, { id, ...values })}
+        />
+      )}
+      {status === 'pending' && (
+        <>
+          <ReasonedAction
+            label="Reject"
+            look="danger"
+            explanation="The owner reads your reason, and can correct it and submit again."
+            done="Rejected"
+            run={(values) => request(adminApi.rejectSupplier, { id, ...values })}
+          />
+          <Approval file={file} label="Approve" done="Approved" />
+        </>
+      )}
+      {file.hasRequestedChanges && (
+        <>
+          <ReasonedAction
+            label="Refuse the changes"
+            look="danger"
+            explanation="The approved values stay live. The owner reads your reason."
+            done="Changes refused"
+            run={(values) => request(adminApi.rejectChanges, { id, ...values })}
+          />
+          <Approval file={file} label="Approve the changes" done="Changes approved" changes />
+        </>
+      )}
+      {status === 'suspended' && <Approval file={file} label="Reinstate" done="Reinstated" />}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { Autocomplete, Stack, TextField } from '@mui/material';
+import { api, limits, type Point } from '@water/core';
+import { type ReactElement, useState } from 'react';
+import {
+  Create,
+  NumberInput,
+  required,
+  SaveButton,
+  SimpleForm,
+  TextInput,
+  Toolbar,
+} from 'react-admin';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { type Area, AreaMap } from '../parts/AreaMap';
+import { useReply } from '../server/use-reply';
+
+function PinInputs(): ReactElement {
+  const { setValue } = useFormContext<Area>();
+  const { lat, lon, serviceRadiusKm } = useWatch<Area>();
+  const [typed, setTyped] = useState('');
+  const places = useReply(api.findPlaces, { q: typed }).data?.items ?? [];
+  function pick(point: Point): void {
+    for (const axis of ['lat', 'lon'] as const)
+      setValue(axis, point[axis], { shouldDirty: true, shouldValidate: true });
+  }
+  return (
+    <>
+      <Autocomplete
+        fullWidth
+        options={places}
+        filterOptions={(all) => all}
+        getOptionKey={(place) => `${place.name}${place.lat}`}
+        getOptionLabel={(place) => [place.name, place.pincode].filter(Boolean).join(', ')}
+        onInputChange={(_, text) => setTyped(text.slice(0, limits.name))}
+        onChange={(_, place) => place && pick(place)}
+        renderInput={(input) => (
+          <TextField
+            {...input}
+            label="Find a locality"
+            helperText="Then click the map where the shop is."
+          />
+        )}
+      />
+      <AreaMap
+        area={lat && lon ? { lat, lon, serviceRadiusKm: serviceRadiusKm ?? 0 } : undefined}
+        onPick={pick}
+      />
+      <Stack direction="row" sx={{ gap: 2, mt: 2, width: '100%' }}>
+        <NumberInput source="lat" label="Latitude" validate={required()} />
+        <NumberInput source="lon" label="Longitude" validate={required()} />
+        <NumberInput
+          source="serviceRadiusKm"
+          label="Radius in km"
+          min={limits.minRadiusKm}
+          max={limits.maxRadiusKm}
+          defaultValue={3}
+          validate={required()}
+        />
+      </Stack>
+    </>
+  );
+}
+
+export function SupplierCreate(): ReactElement {
+  return (
+    <Create redirect="show" sx={{ maxWidth: 760 }}>
+      <SimpleForm
+        warnWhenUnsavedChanges
+        toolbar={
+          <Toolbar>
+            <SaveButton label="Create and invite the owner" />
+          </Toolbar>
+        }
+      >
+        <TextInput source="name" label="Business name" validate={required()} />
+        <TextInput
+          source="ownerPhone"
+          label="Owner's mobile number"
+          helperText="The invitation shows when this number signs in to the app, and lasts 7 days."
+          validate={required()}
+        />
+        <PinInputs />
+      </SimpleForm>
+    </Create>
+  );
+}

@@ -1,0 +1,50 @@
+import { type Reply, supplierStatuses } from '@water/core';
+import type { adminApi } from '@water/core/admin';
+import type { ReactElement } from 'react';
+import { BooleanInput, SelectInput, TextInput } from 'react-admin';
+import { choicesOf, formatMoment } from '../parts/format';
+import { Pill } from '../parts/Pill';
+import { Table } from '../parts/Table';
+
+type SupplierRow = Reply<typeof adminApi.listSuppliers>['items'][number];
+
+export function SupplierPills({ supplier }: { supplier: SupplierRow }): ReactElement {
+  return (
+    <>
+      <Pill status={supplier.status} />
+      {supplier.hasRequestedChanges && <Pill status="changes_waiting" />}
+      {supplier.licenceLapsed && <Pill status="licence_lapsed" />}
+    </>
+  );
+}
+
+const filters = [
+  <TextInput key="q" source="q" label="Name or licence" alwaysOn resettable />,
+  <SelectInput key="status" source="status" choices={choicesOf(supplierStatuses)} alwaysOn />,
+  <BooleanInput
+    key="waiting"
+    source="waiting"
+    label="Waiting for review"
+    alwaysOn
+    parse={(on) => on || undefined}
+  />,
+];
+
+export function SupplierList(): ReactElement {
+  return (
+    <Table<SupplierRow>
+      filters={filters}
+      nothing="No supplier matches. Create one to invite its owner."
+      opens
+      columns={{
+        Name: (row) => row.name,
+        Status: (row) => <SupplierPills supplier={row} />,
+        Licence: (row) => row.fssaiNumber,
+        Radius: (row) => `${row.serviceRadiusKm} km`,
+        Rating: (row) =>
+          row.ratingCount ? `${row.ratingAvg.toFixed(1)} (${row.ratingCount})` : 'New',
+        'Waiting since': (row) => formatMoment(row.waitingSince),
+      }}
+    />
+  );
+}
