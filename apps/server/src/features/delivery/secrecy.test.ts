@@ -28,7 +28,7 @@ async function watchOrder() {
   async function lookEverywhere({ id }: Order) {
     for (const endpoint of reads) {
       await Promise.all(others.map((party) => party.attempt(endpoint, { id })));
-      if (endpoint !== api.getOrder && endpoint !== api.listOrders && endpoint.path !== '/me/data')
+      if (endpoint !== api.getOrder && endpoint !== api.listOrders)
         seen.customersOtherReplies.push(await person.attempt(endpoint, { id }));
     }
     seen.rows.push(await market().dump());

@@ -18,7 +18,7 @@ export interface Admitted<Row = OrderRow> {
 }
 
 /** What the user is to the order, or null for a stranger. */
-export function partyOf(order: OrderPeople, user: Caller): Viewer | null {
+function partyOf(order: OrderPeople, user: Caller): Viewer | null {
   if (user.role === 'admin') return 'admin';
   if (order.customerId === user.id) return 'customer';
   if (order.supplierId !== user.supplierId) return null;
