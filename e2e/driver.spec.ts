@@ -87,6 +87,8 @@ test('a code entered with no signal survives a restart, and delivers when the si
   await expect(driver.getByText('Nothing to collect')).toBeVisible();
   await button(driver, 'Go to my tasks').click();
   await expect(driver.getByTestId('code-answer')).toHaveCount(0);
+  await driver.getByRole('tab', { name: 'Done' }).click();
+  await expect(driver.getByTestId('task-card')).toContainText(/Delivered.*Cash paid/);
 });
 
 test('a locked driver with no signal can enter the new code, and a guess at it costs nothing', async ({
