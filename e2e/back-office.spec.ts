@@ -22,7 +22,7 @@ test('a coupon and a fee set here apply at the next checkout, and the statement 
   await office.getByLabel('legal name').fill('Jal Bazaar Pvt Ltd');
   await expectAccessible(office);
   await office.getByRole('button', { name: 'Save' }).click();
-  await expect(office.getByText('Setting updated')).toBeVisible();
+  await expect(office.getByText('Element updated')).toBeVisible();
 
   await open(office, 'Coupons');
   await office.getByRole('link', { name: 'Create' }).click();

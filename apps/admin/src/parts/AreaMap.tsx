@@ -3,7 +3,8 @@ import { Box } from '@mui/material';
 import { api, type Point } from '@water/core';
 import { bundledPlaces, LABEL_ROOM, placesToLabel } from '@water/core/places';
 import L from 'leaflet';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useEvent } from 'react-admin';
 import { useReply } from '../server/use-reply';
 import { color } from '../theme';
 
@@ -83,7 +84,7 @@ function useArea(map: L.Map | undefined, area: Area | undefined, dashArray?: str
 export function AreaMap({ area, requested, onPick }: AreaMapProps): ReactElement {
   const holder = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map>();
-  const pick = useEffectEvent(({ lat, lng }: L.LatLng) =>
+  const pick = useEvent<[L.LatLng], void>(({ lat, lng }: L.LatLng) =>
     onPick?.({ lat: Number(lat.toFixed(5)), lon: Number(lng.toFixed(5)) }),
   );
   useEffect(() => {
@@ -99,7 +100,7 @@ export function AreaMap({ area, requested, onPick }: AreaMapProps): ReactElement
         .on('click', ({ latlng }) => pick(latlng)),
     );
     return () => void created.remove();
-  }, []);
+  }, [pick]);
   useGround(map);
   useArea(map, area);
   useArea(map, requested, '4 8');

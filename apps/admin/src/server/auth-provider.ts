@@ -1,4 +1,4 @@
-import { api, formatPhone } from '@water/core';
+import { api } from '@water/core';
 import type { AuthProvider, HttpError } from 'react-admin';
 import { request, savedTokens } from './request';
 
@@ -28,9 +28,5 @@ export const authProvider: AuthProvider = {
   },
   async checkError({ status }: HttpError) {
     if (status === 401 || status === 403) throw new Error('Please sign in again');
-  },
-  async getIdentity() {
-    const { id, name, phone } = await request(api.getMe);
-    return { id, fullName: name || formatPhone(phone) };
   },
 };

@@ -102,12 +102,13 @@ function SupplierPage({ file }: { file: SupplierFile }): ReactElement {
   );
 }
 
+/** Until the whole file arrives, `record` is the list's shorter row. */
 export function SupplierShow(): ReactElement {
   return (
     <Show<SupplierFile>
       component="div"
       actions={false}
-      render={({ record }) => record && <SupplierPage file={record} />}
+      render={({ record }) => record?.documents && <SupplierPage file={record} />}
     />
   );
 }
