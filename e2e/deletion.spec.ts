@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { api, DAY } from '@water/core';
 import { FIXED_SMS_CODE } from '../apps/server/src/modes/trial-config';
+import { leaveRefundOpen, requestDeletion } from '../apps/server/test/support/deletion';
 import { expect, expectAccessible, type Page, test } from './support';
+import { actInOffice } from './support/office';
 
 const press = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
@@ -90,4 +92,36 @@ test('on the public page, with scripts off: ask, withdraw, ask again and check t
   await reader.getByRole('link', { name: 'हिन्दी' }).click();
   await expect(reader.getByRole('status')).toHaveText('मिटा दिया');
   await expectAccessible(reader);
+});
+
+test('in the back office: the deadline warning, the queue, the preview, Erase now and the record', async ({
+  market,
+  openOffice,
+}) => {
+  const customer = await market.customer();
+  const { number } = await leaveRefundOpen(market, customer, await market.shop());
+  const { receipt } = await requestDeletion(customer.person);
+  await market.advance(21 * DAY);
+  await requestDeletion(await market.person('Kiran Rao'));
+
+  const office = await openOffice();
+  await office.getByRole('link', { name: 'near their deadline: 1' }).click();
+  const rows = office.getByRole('row').filter({ hasText: 'Pending' });
+  await expect(rows).toHaveText([
+    /Asha Verma.*Near deadline.*1 open refund/,
+    /Kiran Rao.*Its date/,
+  ]);
+  await expectAccessible(office);
+  await office.getByLabel('Receipt starts with').fill(receipt.slice(0, 7).toLowerCase());
+  await expect(rows).toHaveCount(1);
+  await rows.click();
+
+  const panel = (name: string) => office.getByRole('region', { name });
+  await expect(panel('Waits on')).toContainText(`Order ${number}`);
+  await expect(panel('What will be erased')).toContainText('Addresses1');
+  await expectAccessible(office);
+  await actInOffice(office, 'Erase now');
+  await expect(panel('What was erased')).toContainText('Addresses1');
+  await expect(panel('Request')).toContainText('By an admin');
+  await expect(office.getByRole('main')).not.toContainText('Asha');
 });

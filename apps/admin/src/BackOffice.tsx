@@ -1,4 +1,5 @@
 import AdminsIcon from '@mui/icons-material/AdminPanelSettingsOutlined';
+import DeletionsIcon from '@mui/icons-material/DeleteOutlined';
 import AuditIcon from '@mui/icons-material/HistoryOutlined';
 import CouponsIcon from '@mui/icons-material/LocalOfferOutlined';
 import OrdersIcon from '@mui/icons-material/LocalShippingOutlined';
@@ -13,6 +14,8 @@ import { Admin, Resource } from 'react-admin';
 import { Attention } from './Attention';
 import { CouponCreate, CouponEdit } from './coupons/CouponForm';
 import { CouponList } from './coupons/CouponList';
+import { DeletionList } from './deletions/DeletionList';
+import { DeletionShow } from './deletions/DeletionShow';
 import { AdminList } from './operator/AdminList';
 import { AuditList } from './operator/AuditList';
 import { SettingsEdit } from './operator/SettingsEdit';
@@ -73,6 +76,13 @@ export function BackOffice(): ReactElement {
         create={CouponCreate}
         edit={CouponEdit}
         recordRepresentation="code"
+      />
+      <Resource
+        name="deletions"
+        icon={DeletionsIcon}
+        list={DeletionList}
+        show={DeletionShow}
+        recordRepresentation="receipt"
       />
       <Resource name="statements" icon={StatementsIcon} list={StatementList} />
       <Resource name="admins" icon={AdminsIcon} list={AdminList} />

@@ -439,6 +439,7 @@ CREATE INDEX "coupon_uses_coupon_code_index" ON "coupon_uses" USING btree ("coup
 CREATE INDEX "code_entries_driver_id_index" ON "code_entries" USING btree ("driver_id");--> statement-breakpoint
 CREATE INDEX "code_entries_locks_index" ON "code_entries" USING btree ("driver_id","at") WHERE "code_entries"."outcome" = 'locked';--> statement-breakpoint
 CREATE INDEX "deletion_requests_pending_index" ON "deletion_requests" USING btree ("requested_at") WHERE "deletion_requests"."status" in ('pending');--> statement-breakpoint
+CREATE INDEX "deletion_requests_receipt_start_index" ON "deletion_requests" USING btree ("receipt" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "deletion_requests_queue_index" ON "deletion_requests" USING btree ((case when "status" = 'pending' then "sequence" - 1000000000000000 else -"sequence" end));--> statement-breakpoint
 CREATE INDEX "deletion_requests_status_index" ON "deletion_requests" USING btree ("status",(case when "status" = 'pending' then "sequence" - 1000000000000000 else -"sequence" end));--> statement-breakpoint
 CREATE INDEX "deletion_requests_unlogged_user_id_index" ON "deletion_requests" USING btree ("unlogged_user_id") WHERE "deletion_requests"."unlogged_user_id" is not null;--> statement-breakpoint

@@ -45,20 +45,19 @@ export type DataCounts = z.output<typeof dataCountsSchema>;
 export const RECEIPT_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const RECEIPT_LENGTH = 16;
 
-/** A receipt as typed or pasted, brought to the form in which it is given: four groups of four. */
-export const receiptCode = z
-  .string()
-  .overwrite((typed) =>
-    compactDigits(typed)
-      .toUpperCase()
-      .replace(/O/g, '0')
-      .replace(/[IL]/g, '1')
-      .replace(/(.{4})(?=.)/g, '$1-'),
-  )
-  .regex(
-    new RegExp(`^(?:[${RECEIPT_ALPHABET}]{4}(?:-|$)){${RECEIPT_LENGTH / 4}}$`),
-    `must be the ${RECEIPT_LENGTH} letters and digits of a receipt`,
-  );
+/** A receipt, or its start, as typed or pasted, brought to its given form: groups of four. */
+export const typedReceipt = z.string().overwrite((typed) =>
+  compactDigits(typed)
+    .toUpperCase()
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1')
+    .replace(/(.{4})(?=.)/g, '$1-'),
+);
+
+export const receiptCode = typedReceipt.regex(
+  new RegExp(`^(?:[${RECEIPT_ALPHABET}]{4}(?:-|$)){${RECEIPT_LENGTH / 4}}$`),
+  `must be the ${RECEIPT_LENGTH} letters and digits of a receipt`,
+);
 
 /** All that a receipt shows. None of it is personal. */
 export const receiptSchema = z.object({

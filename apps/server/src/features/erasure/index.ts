@@ -5,6 +5,7 @@ import { route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
 import { spendSmsCode } from '../auth/sms-codes';
 import { writeDownload } from './download';
+import { logWithdrawal } from './erasure-log';
 import { mountPages } from './pages';
 import { eraseNow, listDeletions, readRecord } from './queue';
 import { findPending, openRequest, readByReceipt, withdrawRequest } from './requests';
@@ -36,9 +37,11 @@ export const erasure: Feature = {
       found(await findPending(db, user.id), 'deletion request'),
     ),
 
-    route(api.withdrawDeletion, ({ transact, user }) =>
-      transact((tx) => withdrawRequest(tx, user.id)),
-    ),
+    route(api.withdrawDeletion, async ({ transact, user, services }) => {
+      const request = await transact((tx) => withdrawRequest(tx, user.id));
+      logWithdrawal(services.log, request.id);
+      return request;
+    }),
 
     route(api.checkReceipt, ({ db, params }) => readByReceipt(db, params.receipt)),
 

@@ -1,6 +1,6 @@
 import type { Page } from '@water/core';
 import type { adminApi } from '@water/core/admin';
-import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, like, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { Answer, Call } from '../../platform/http/route';
@@ -59,7 +59,7 @@ export async function listDeletions(
   const from = readCursor(cursor, z.int());
   const which = and(
     status && eq(deletionRequests.status, status),
-    receipt ? eq(deletionRequests.receipt, receipt) : undefined,
+    receipt ? like(deletionRequests.receipt, `${receipt}%`) : undefined,
     from === undefined ? undefined : gt(place, from),
   );
   return toPage(await readQueue(call, which, limit + 1), limit, (row) => row.place);

@@ -35,6 +35,7 @@ export const deletionRequests = pgTable(
     index('deletion_requests_pending_index')
       .on(table.requestedAt)
       .where(isOneOf(table.status, ['pending'])),
+    index('deletion_requests_receipt_start_index').on(table.receipt.op('text_pattern_ops')),
     index('deletion_requests_queue_index').on(queuePlace(table)),
     index('deletion_requests_status_index').on(table.status, queuePlace(table)),
     index()

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { roles } from '../accounts';
 import { defineEndpoints } from '../endpoint';
-import { deletionPreviewSchema, deletionSchema, deletionStatuses, receiptCode } from '../erasure';
+import { deletionPreviewSchema, deletionSchema, deletionStatuses, typedReceipt } from '../erasure';
 import * as field from '../fields';
 
 /** `schedule` found nothing open, `deadline` closed what was, and `replay` followed a restore. */
@@ -36,7 +36,7 @@ export const erasureAdminEndpoints = defineEndpoints({
     access: 'admin',
     query: field.pageQuery.extend({
       status: z.enum(deletionStatuses).optional(),
-      receipt: receiptCode.optional(),
+      receipt: typedReceipt.regex(/^[\dA-Z-]{0,19}$/, 'must be the start of a receipt').optional(),
     }),
     reply: field.pageOf(queuedDeletionSchema),
   },
