@@ -1,16 +1,27 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 import { serverApi } from './api/server';
+import { cartSchema, cartSlice } from './slices/cart';
+import { chosenAddressSchema, chosenAddressSlice } from './slices/chosen-address';
 import { savedSchema, savedSlice } from './slices/saved';
 import { sessionSlice, signedIn, signedOut } from './slices/session';
 import { tasksSchema, tasksSlice } from './slices/tasks';
 
-const slices = combineSlices(serverApi, sessionSlice, savedSlice, tasksSlice);
+const slices = combineSlices(
+  serverApi,
+  cartSlice,
+  chosenAddressSlice,
+  sessionSlice,
+  savedSlice,
+  tasksSlice,
+);
 
 export type RootState = ReturnType<typeof slices>;
 
 /** The slices that outlive a restart, each with the schema that it is parsed by on load. */
 export const keptSchemas: { [Name in keyof RootState]?: z.ZodType<RootState[Name]> } = {
+  cart: cartSchema,
+  chosenAddress: chosenAddressSchema,
   saved: savedSchema,
   tasks: tasksSchema,
 };
