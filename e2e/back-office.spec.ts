@@ -26,8 +26,8 @@ test('a coupon and a fee set here apply at the next checkout, and the statement 
 
   await open(office, 'Coupons');
   await office.getByRole('link', { name: 'Create' }).click();
-  await office.getByRole('textbox', { name: 'Code' }).fill(' summer10 ');
   await office.getByLabel('Percent off').fill('10');
+  await office.getByRole('textbox', { name: 'Code' }).fill(' summer10 ');
   await office.getByLabel('At most').fill('3');
   await office.getByLabel('Last day').fill('31/02/2099');
   await office.getByRole('button', { name: 'Save' }).click();
@@ -142,7 +142,6 @@ test('an admin clears the first screen: a claim, a stuck order, a report and a r
   await open(office, 'Dashboard');
   await expect(office.getByRole('heading', { name: 'Nothing is waiting for you' })).toBeVisible();
   await open(office, 'Orders');
-  await office.getByRole('button', { name: 'Clear value' }).last().click();
   await office.getByLabel('Order or mobile number').fill(`#${rated.number}`);
   await expect(office.getByRole('row')).toHaveText([/Placed/, /Delivered/]);
 });

@@ -66,6 +66,7 @@ async function getList<Row extends RaRecord>(
   cursors.set(keyFor(page + 1), nextCursor);
   return {
     data: items.map((item) => withId<Row>(item)),
+    total: nextCursor === null ? (page - 1) * perPage + items.length : undefined,
     pageInfo: { hasNextPage: nextCursor !== null, hasPreviousPage: page > 1 },
   };
 }

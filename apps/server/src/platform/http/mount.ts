@@ -47,6 +47,8 @@ function sendFile(
 }
 
 function readBody({ upload, body }: Endpoint, sent: unknown): unknown {
+  if (!upload && Buffer.isBuffer(sent))
+    throw new Refusal('unsupported_type', 'Content-Type must be application/json');
   if (!upload) return body && parseInput(body, sent ?? {}, 'body');
   if (!Buffer.isBuffer(sent))
     throw invalidInput('body', "must be a photo's bytes, sent with its content type");
