@@ -37,8 +37,14 @@ export const theme = createTheme({
   },
   components: {
     ...defaultLightTheme.components,
-    MuiTextField: { defaultProps: { variant: 'outlined', margin: 'dense', fullWidth: true } },
-    MuiFormControl: { defaultProps: { variant: 'outlined', margin: 'dense', fullWidth: true } },
+    MuiTextField: {
+      defaultProps: { variant: 'outlined', margin: 'dense', size: 'small', fullWidth: true },
+    },
+    MuiFormControl: {
+      defaultProps: { variant: 'outlined', margin: 'dense', size: 'small', fullWidth: true },
+    },
+    MuiOutlinedInput: { styleOverrides: { root: { minHeight: TOUCH } } },
+    RaFilterForm: { styleOverrides: { root: { '&&': { alignItems: 'center' } } } },
     MuiAppBar: { styleOverrides: { root: { background: headerGradient } } },
     MuiCard: {
       styleOverrides: {
@@ -48,7 +54,7 @@ export const theme = createTheme({
     MuiTableCell: {
       styleOverrides: {
         head: { ...heading, whiteSpace: 'nowrap' },
-        body: { overflowWrap: 'anywhere' },
+        body: { overflowWrap: 'break-word', maxWidth: 420 },
       },
     },
     MuiMenuItem: { styleOverrides: { root: { '&&': { minHeight: TOUCH } } } },
