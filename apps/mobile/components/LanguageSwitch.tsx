@@ -1,7 +1,15 @@
+import type { Language } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/hooks/useLanguage';
 import { ChoiceGroup } from './ui';
+import type { Choice } from './ui/ChoiceGroup';
+
+/** Each is named in itself, so that it can be found from the other. */
+export const LANGUAGE_OPTIONS: Choice<Language>[] = [
+  { value: 'en', label: 'English' },
+  { value: 'hi', label: 'हिन्दी' },
+];
 
 export function LanguageSwitch(): ReactElement {
   const { t } = useTranslation();
@@ -10,11 +18,7 @@ export function LanguageSwitch(): ReactElement {
     <ChoiceGroup
       variant="chips"
       label={t('common.language')}
-      // Each is named in itself, so that it can be found from the other.
-      options={[
-        { value: 'en', label: 'English' },
-        { value: 'hi', label: 'हिन्दी' },
-      ]}
+      options={LANGUAGE_OPTIONS}
       value={language}
       onChange={setLanguage}
     />

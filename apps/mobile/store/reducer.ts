@@ -1,6 +1,7 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import type { z } from 'zod';
 import { serverApi } from './api/server';
+import { browsingSchema, browsingSlice } from './slices/browsing';
 import { cartSchema, cartSlice } from './slices/cart';
 import { chosenAddressSchema, chosenAddressSlice } from './slices/chosen-address';
 import { savedSchema, savedSlice } from './slices/saved';
@@ -9,6 +10,7 @@ import { tasksSchema, tasksSlice } from './slices/tasks';
 
 const slices = combineSlices(
   serverApi,
+  browsingSlice,
   cartSlice,
   chosenAddressSlice,
   sessionSlice,
@@ -20,6 +22,7 @@ export type RootState = ReturnType<typeof slices>;
 
 /** The slices that outlive a restart, each with the schema that it is parsed by on load. */
 export const keptSchemas: { [Name in keyof RootState]?: z.ZodType<RootState[Name]> } = {
+  browsing: browsingSchema,
   cart: cartSchema,
   chosenAddress: chosenAddressSchema,
   saved: savedSchema,

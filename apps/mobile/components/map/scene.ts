@@ -42,7 +42,7 @@ export function lookOf({ kind, selected }: MapMarker): MarkerLook {
 /** How long a marker takes to glide to a new position. */
 export const GLIDE_MS = 900;
 
-const CONNAUGHT_PLACE = { lat: 28.6315, lon: 77.2167 };
+export const CONNAUGHT_PLACE = { lat: 28.6315, lon: 77.2167 };
 const RADIANS = Math.PI / 180;
 const CLOSEST_VIEW_KM = 0.4;
 const CITY_VIEW_KM = 15;

@@ -8,7 +8,7 @@ import { ErrorState } from './EmptyState';
 import type { QueryState } from './Loaded';
 import { Skeleton } from './Skeleton';
 
-interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
+export interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;

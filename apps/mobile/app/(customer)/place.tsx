@@ -1,0 +1,64 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { PlaceSearch } from '@/components/addresses/PlaceSearch';
+import { Card, ChoiceGroup, Divider, ListRow, Screen, Section, StackHeader } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useAddresses } from '@/hooks/useAddresses';
+import { useDoorstep } from '@/hooks/useDoorstep';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useAppDispatch } from '@/hooks/useStore';
+import { placePicked, positionPicked } from '@/store/slices/browsing';
+import { addressChosen } from '@/store/slices/chosen-address';
+import { describeFloor } from '@/utils/orders';
+
+export default function PlaceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const goBack = useGoBack();
+  const { addresses = [] } = useAddresses();
+  const { doorstep } = useDoorstep();
+  const choose = (choice: UnknownAction): void => {
+    dispatch(choice);
+    goBack();
+  };
+  return (
+    <Screen scroll={false} header={<StackHeader title={t('browse.where.title')} />}>
+      <PlaceSearch onPick={(place) => choose(placePicked(place))}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Card>
+            <ListRow
+              icon="locate"
+              title={t('browse.where.usePosition')}
+              onPress={() => choose(positionPicked())}
+            />
+            <Divider />
+            <ListRow
+              icon="add"
+              title={t('browse.address.add')}
+              onPress={() => router.replace('/addresses/new')}
+            />
+          </Card>
+          {addresses.length > 0 && (
+            <Section title={t('browse.address.saved')}>
+              <ChoiceGroup
+                label={t('browse.address.saved')}
+                options={addresses.map((address) => ({
+                  value: address.id,
+                  label: address.label,
+                  description: `${address.line}\n${describeFloor(address)}`,
+                }))}
+                value={doorstep?.address?.id}
+                onChange={(id) => choose(addressChosen(id))}
+              />
+            </Section>
+          )}
+        </ScrollView>
+      </PlaceSearch>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.lg, padding: space.lg } });

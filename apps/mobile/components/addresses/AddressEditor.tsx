@@ -1,0 +1,130 @@
+import { useStore } from '@tanstack/react-form';
+import {
+  addressInput,
+  compactDigits,
+  field,
+  limits,
+  type Address,
+  type Place,
+  type Point,
+} from '@water/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { CONNAUGHT_PLACE } from '@/components/map/scene';
+import { Card, ChoiceGroup, Screen, StackHeader, useAppForm } from '@/components/ui';
+import { useAddressSaving } from '@/hooks/useAddressSaving';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useAppSelector } from '@/hooks/useStore';
+import { PinPicker } from './PinPicker';
+import { PinPreview } from './PinPreview';
+
+const typedFloor = z.string().overwrite(compactDigits).regex(/^\d+$/).transform(Number);
+const formSchema = addressInput.extend({
+  floor: typedFloor.pipe(field.floor),
+  landmark: field.textUpTo(limits.line),
+});
+const COMMON_LABELS = ['home', 'work', 'parents'] as const;
+
+/** Two steps: the pin on a full-screen map, then the details. A saved address opens on the second. */
+export function AddressEditor({ address }: { address: Address | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { place, position, door } = useAppSelector((state) => state.browsing);
+  const [pinning, setPinning] = useState(!address);
+  const [area, setArea] = useState<Place>();
+  const [defaultValues] = useState(() => ({
+    label: address?.label ?? t('browse.address.labels.home'),
+    line: address?.line ?? '',
+    landmark: address?.landmark ?? '',
+    // A new address asks for its floor, unless one was already set to see prices.
+    floor: String(address?.floor ?? (door.floor || '')),
+    hasLift: (address ?? door).hasLift,
+    lat: (address ?? place ?? position ?? CONNAUGHT_PLACE).lat,
+    lon: (address ?? place ?? position ?? CONNAUGHT_PLACE).lon,
+  }));
+  const save = useAddressSaving(address);
+  const goBack = useGoBack('/addresses');
+  const form = useAppForm({
+    defaultValues,
+    validators: { onSubmit: formSchema },
+    onSubmit: async ({ value }) => {
+      if (!(await save(formSchema.parse(value)))) return;
+      allowLeaving();
+      goBack();
+    },
+  });
+  const allowLeaving = useLeaveGuard(useStore(form.store, (state) => !state.isDefaultValue));
+  const lat = useStore(form.store, (state) => state.values.lat);
+  const lon = useStore(form.store, (state) => state.values.lon);
+
+  const takePin = (pin: Point, named: Place | undefined): void => {
+    form.setFieldValue('lat', pin.lat);
+    form.setFieldValue('lon', pin.lon);
+    // What the customer wrote is theirs; only a suggestion is replaced.
+    if (form.getFieldValue('line') === lineFor(area)) form.setFieldValue('line', lineFor(named));
+    setArea(named);
+    setPinning(false);
+  };
+  if (pinning) return <PinPicker start={{ lat, lon }} onConfirm={takePin} />;
+
+  const title = t(address ? 'browse.address.edit' : 'browse.address.add');
+  const labels = COMMON_LABELS.map((name) => t(`browse.address.labels.${name}`));
+  return (
+    <Screen
+      header={<StackHeader title={title} backTo="/addresses" />}
+      footer={
+        <form.AppForm>
+          <form.Submit label={t('browse.address.save')} />
+        </form.AppForm>
+      }
+    >
+      <PinPreview pin={{ lat, lon }} onMove={() => setPinning(true)} />
+      <Card>
+        <form.AppField name="line">
+          {(it) => (
+            <it.Text
+              label={t('browse.address.line')}
+              hint={t('browse.address.lineHint')}
+              autoComplete="street-address"
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="floor">
+          {(it) => (
+            <it.Text
+              label={t('browse.door.floor')}
+              hint={t('browse.door.floorHint')}
+              invalid={t('browse.address.badFloor', { limit: limits.floor })}
+              inputMode="numeric"
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="hasLift">
+          {(it) => <it.Toggle title={t('browse.door.lift')} subtitle={t('browse.door.liftHint')} />}
+        </form.AppField>
+        <form.AppField name="landmark">
+          {(it) => <it.Text label={t('browse.address.landmark')} />}
+        </form.AppField>
+        <form.AppField name="label">
+          {(it) => (
+            <>
+              <it.Text label={t('browse.address.label')} />
+              <ChoiceGroup
+                variant="chips"
+                label={t('browse.address.commonLabels')}
+                options={labels.map((label) => ({ value: label, label }))}
+                value={it.state.value}
+                onChange={it.handleChange}
+              />
+            </>
+          )}
+        </form.AppField>
+      </Card>
+    </Screen>
+  );
+}
+
+function lineFor(area: Place | undefined): string {
+  return [...new Set([area?.name, area?.pincode])].filter(Boolean).join(' ');
+}

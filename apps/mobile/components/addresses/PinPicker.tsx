@@ -1,0 +1,88 @@
+import { distanceKm, type Place, type Point } from '@water/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AreaMap } from '@/components/map';
+import { Button, Chip, Column, Screen, StackHeader, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useNearestPlace } from '@/hooks/usePlaces';
+import { findPosition } from '@/services/location/position';
+import { toast } from '@/services/toast';
+import { useSearchSuppliersInfiniteQuery } from '@/store/api/suppliers';
+import { PlaceSearch } from './PlaceSearch';
+
+/** A searched place still names a pin that was nudged this far from it. */
+const SAME_PLACE_KM = 0.5;
+
+interface Props {
+  start: Point;
+  onConfirm: (pin: Point, area: Place | undefined) => void;
+}
+
+export function PinPicker({ start, onConfirm }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [pin, setPin] = useState(start);
+  const [searched, setSearched] = useState<Place>();
+  const [locating, setLocating] = useState(false);
+  const nearest = useNearestPlace(pin);
+  const area = searched && distanceKm(searched, pin) < SAME_PLACE_KM ? searched : nearest;
+
+  const goTo = (place: Place): void => {
+    setSearched(place);
+    setPin({ lat: place.lat, lon: place.lon });
+  };
+  const goToPhone = async (): Promise<void> => {
+    setLocating(true);
+    const found = await findPosition({ exact: true });
+    setLocating(false);
+    if (typeof found === 'string') toast.info(t(`browse.pin.${found}`));
+    else setPin(found);
+  };
+  const footer = (
+    <>
+      <Column gap="none" aria-live="polite">
+        <Text variant="strong" numberOfLines={1}>
+          {area ? t('browse.where.near', { place: area.name }) : t('browse.pin.set')}
+        </Text>
+        <Coverage pin={pin} />
+      </Column>
+      <Button label={t('browse.pin.confirm')} onPress={() => onConfirm(pin, area)} />
+    </>
+  );
+  return (
+    <Screen
+      scroll={false}
+      header={<StackHeader title={t('browse.pin.title')} backTo="/addresses" />}
+      footer={footer}
+    >
+      <PlaceSearch onPick={goTo}>
+        <AreaMap fill label={t('browse.pin.title')} pin={{ point: pin, onMove: setPin }} />
+        <View style={styles.locate}>
+          <Chip
+            icon="locate"
+            label={t(locating ? 'browse.pin.locating' : 'browse.where.usePosition')}
+            disabled={locating}
+            onPress={() => void goToPhone()}
+          />
+        </View>
+      </PlaceSearch>
+    </Screen>
+  );
+}
+
+/** Says before an address is written out that nobody would deliver to it. */
+function Coverage({ pin }: { pin: Point }): ReactElement {
+  const { t } = useTranslation();
+  const page = useSearchSuppliersInfiniteQuery({ ...pin, limit: 1 }).currentData?.pages[0];
+  const cause = page?.served ? 'nobody' : 'unserved';
+  const uncovered = page?.items.length === 0;
+  return (
+    <Text variant="small" color={uncovered ? 'warning' : 'muted'}>
+      {t(uncovered ? `browse.nowhere.${cause}.title` : 'browse.pin.hint')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  locate: { position: 'absolute', right: space.lg, bottom: space.lg },
+});

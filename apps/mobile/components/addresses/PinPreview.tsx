@@ -1,0 +1,20 @@
+import type { Point } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, ListRow } from '@/components/ui';
+import { useNearestPlace } from '@/hooks/usePlaces';
+
+export function PinPreview({ pin, onMove }: { pin: Point; onMove: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const nearest = useNearestPlace(pin);
+  return (
+    <Card>
+      <ListRow
+        icon="location"
+        title={t('browse.pin.set')}
+        subtitle={nearest && t('browse.where.near', { place: nearest.name })}
+        trailing={<Button compact variant="soft" label={t('browse.pin.move')} onPress={onMove} />}
+      />
+    </Card>
+  );
+}

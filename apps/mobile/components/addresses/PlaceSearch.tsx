@@ -1,0 +1,79 @@
+import { limits, type Place } from '@water/core';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { EmptyState, IconButton, ListRow, Skeleton, TextField } from '@/components/ui';
+import { color, space } from '@/constants/theme';
+import { placeKey, usePlaceSearch } from '@/hooks/usePlaces';
+
+interface Props {
+  onPick: (place: Place) => void;
+  /** Fills the screen under the field; the matches cover it while there is text. */
+  children: ReactNode;
+}
+
+export function PlaceSearch({ onPick, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const { places, searching } = usePlaceSearch(text);
+  const typing = text.trim() !== '';
+  const pick = (place: Place | undefined): void => {
+    if (!place) return;
+    Keyboard.dismiss();
+    setText('');
+    onPick(place);
+  };
+  const clear = (
+    <IconButton
+      icon="close"
+      variant="plain"
+      label={t('browse.search.clear')}
+      onPress={() => setText('')}
+    />
+  );
+  const nothing = searching ? (
+    <Skeleton cards={1} />
+  ) : (
+    <EmptyState icon="search" title={t('browse.place.none')} message={t('browse.place.noneHint')} />
+  );
+  return (
+    <>
+      <View style={styles.field}>
+        <TextField
+          hideLabel
+          icon="search"
+          label={t('browse.place.search')}
+          placeholder={t('browse.place.search')}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={() => pick(places[0])}
+          maxLength={limits.name}
+          autoCorrect={false}
+          enterKeyHint="search"
+          trailing={typing && clear}
+        />
+      </View>
+      {typing ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.matches}>
+          {places.length === 0 && nothing}
+          {places.map((place) => (
+            <ListRow
+              key={placeKey(place)}
+              icon="location-outline"
+              title={place.name}
+              subtitle={place.pincode === place.name ? undefined : (place.pincode ?? undefined)}
+              onPress={() => pick(place)}
+            />
+          ))}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: space.lg, paddingVertical: space.md, backgroundColor: color.card },
+  matches: { gap: space.md, padding: space.lg },
+});

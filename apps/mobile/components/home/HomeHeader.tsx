@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InboxBell } from '@/components/inbox/InboxBell';
+import { Column, Icon, Row, Tappable, Text } from '@/components/ui';
+import { BlueGround } from '@/components/ui/BlueGround';
+import { radius, size, space } from '@/constants/theme';
+import type { Doorstep } from '@/hooks/useDoorstep';
+import { useNearestPlace } from '@/hooks/usePlaces';
+import { useUser } from '@/hooks/useUser';
+
+interface Props {
+  doorstep: Doorstep | undefined;
+  onChangePlace: () => void;
+  action: ReactNode;
+  /** The search bar. */
+  children: ReactNode;
+}
+
+function usePlaceName(doorstep: Doorstep | undefined): string {
+  const { t } = useTranslation();
+  const { address, placeName } = doorstep ?? {};
+  const nearest = useNearestPlace(address || placeName ? undefined : doorstep);
+  if (!doorstep) return t('browse.where.choose');
+  if (address) return `${address.label} · ${address.line}`;
+  if (placeName) return placeName;
+  return nearest ? t('browse.where.near', { place: nearest.name }) : t('browse.where.position');
+}
+
+export function HomeHeader({ doorstep, onChangePlace, action, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const [firstName] = useUser().name.split(/\s+/);
+  const place = usePlaceName(doorstep);
+  return (
+    <BlueGround kind="header" style={[styles.header, { paddingTop: top + space.md }]}>
+      <Row>
+        <Column gap="none" grow>
+          <Text variant="title" color="onBrand" numberOfLines={1}>
+            {t('browse.greeting', { name: firstName })}
+          </Text>
+          <Tappable
+            aria-label={t('browse.where.spoken', { place })}
+            testID="doorstep"
+            onPress={() => onChangePlace()}
+            style={styles.place}
+          >
+            <Icon name="location" size="sm" color="action" />
+            <Text variant="label" color="onBrand" numberOfLines={1} style={styles.placeName}>
+              {place}
+            </Text>
+            <Icon name="chevron-down" size="sm" color="onBrand" />
+          </Tappable>
+        </Column>
+        {action}
+        <InboxBell />
+      </Row>
+      {children}
+    </BlueGround>
+  );
+}
+
+/** How much taller the place's touch target is than its line of text, above and below. */
+const TARGET_MARGIN = (size.touch - size.icon) / 2;
+
+const styles = StyleSheet.create({
+  header: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.lg,
+    borderBottomLeftRadius: radius.header,
+    borderBottomRightRadius: radius.header,
+  },
+  place: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginVertical: -TARGET_MARGIN,
+  },
+  placeName: { flexShrink: 1 },
+});

@@ -1,0 +1,46 @@
+import { formatPaise, priceBasket, type SupplierPage } from '@water/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Row, Text } from '@/components/ui';
+import { useCart } from '@/hooks/useCart';
+import type { Doorstep } from '@/hooks/useDoorstep';
+
+interface Props {
+  supplier: SupplierPage;
+  doorstep: Doorstep | undefined;
+}
+
+/** What the cart will cost with every charge in, by the rule that prices checkout. */
+export function CartBar({ supplier, doorstep }: Props): ReactElement {
+  const { t } = useTranslation();
+  const cart = useCart();
+  const lines = supplier.products.map((product) => ({
+    ...product,
+    qty: cart.quantityOf(product.id),
+  }));
+  const { totalPaise } = priceBasket({
+    lines,
+    door: doorstep ?? { floor: 0, hasLift: false },
+    terms: supplier,
+    platformFeePaise: supplier.platformFeePaise,
+  });
+  const count = lines.reduce((sum, { qty }) => sum + qty, 0);
+  return (
+    <Row gap="md" testID="cart-bar">
+      <Column gap="none" grow>
+        <Text variant="price" testID="cart-bar-total">
+          {formatPaise(totalPaise)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t(doorstep ? 'browse.supplier.allIn' : 'browse.supplier.beforeFloor', { count })}
+        </Text>
+      </Column>
+      <Button
+        icon="cart"
+        label={t('browse.supplier.toCart')}
+        onPress={() => router.dismissTo('/cart')}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,38 @@
+import type { SupplierPage } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui';
+import type { Doorstep } from '@/hooks/useDoorstep';
+import { reaches } from '@/utils/suppliers';
+import { Charges } from './Charges';
+import { DeliveryArea } from './DeliveryArea';
+import { LatestReviews } from './LatestReviews';
+import { Products } from './Products';
+import { SupplierSummary } from './SupplierSummary';
+import { Trust } from './Trust';
+import { WeekHours } from './WeekHours';
+
+interface Props {
+  supplier: SupplierPage;
+  doorstep: Doorstep | undefined;
+}
+
+export function SupplierDetails(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const { supplier, doorstep } = props;
+  return (
+    <>
+      <SupplierSummary {...props} />
+      {doorstep && !reaches(supplier, doorstep) && (
+        <Notice tone="warning" message={t('browse.supplier.tooFar')} />
+      )}
+      {!supplier.openNow && <Notice tone="warning" message={t('browse.supplier.closedHint')} />}
+      <Products supplier={supplier} />
+      <Charges {...props} />
+      <Trust supplier={supplier} />
+      <LatestReviews supplier={supplier} />
+      <WeekHours supplier={supplier} />
+      <DeliveryArea {...props} />
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import { trackRecordRules, trustChecks, type LabReport, type SupplierPage } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Icon, Row, Section, Text } from '@/components/ui';
+import { color, radius, space } from '@/constants/theme';
+import { formatDate } from '@/utils/dates';
+import { formatMinutes } from '@/utils/suppliers';
+
+interface Props {
+  supplier: SupplierPage;
+}
+
+/** Only what an admin ticked is called checked; the rest is shown as the supplier's own word. */
+export function Trust({ supplier }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { labReport, checks } = supplier;
+  return (
+    <Section title={t('browse.trust.title')}>
+      <Column>
+        <Checks supplier={supplier} />
+        {labReport && <LabFigures report={labReport} checked={checks.includes('lab_report')} />}
+        <TrackRecord supplier={supplier} />
+      </Column>
+    </Section>
+  );
+}
+
+function Checks({ supplier }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { checkDates, fssaiNumber, fssaiExpiresOn } = supplier;
+  return (
+    <Card testID="checks">
+      {trustChecks.map((check) => {
+        const checkedAt = checkDates.find((done) => done.check === check)?.checkedAt;
+        if (check === 'upi' && !supplier.acceptsUpi) return null;
+        return (
+          <Row key={check} gap="md" align="start">
+            <Icon
+              name={checkedAt ? 'shield-checkmark' : 'remove-circle-outline'}
+              size="lg"
+              color={checkedAt ? 'success' : 'outline'}
+            />
+            <Column gap="none" grow>
+              <Text variant="strong">{t(`browse.checks.${check}.title`)}</Text>
+              {check === 'licence' && (
+                <Text variant="small" selectable>
+                  {fssaiExpiresOn
+                    ? t('browse.trust.validUntil', {
+                        fssaiNumber,
+                        date: formatDate(fssaiExpiresOn),
+                      })
+                    : t('browse.trust.number', { fssaiNumber })}
+                </Text>
+              )}
+              <Text variant="small" color={checkedAt ? 'success' : 'muted'}>
+                {checkedAt
+                  ? t('browse.trust.checkedOn', { date: formatDate(checkedAt) })
+                  : t('browse.trust.notChecked')}
+              </Text>
+            </Column>
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}
+
+function LabFigures({ report, checked }: { report: LabReport; checked: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const source = t('browse.trust.testedBy', { lab: report.lab, date: formatDate(report.testedOn) });
+  return (
+    <Card gap="sm">
+      <Text variant="strong">{t('browse.trust.lab')}</Text>
+      <Row align="fill">
+        <Measure value={String(report.tds)} label={t('browse.trust.tds')} />
+        <Measure value={String(report.ph)} label={t('browse.trust.ph')} />
+      </Row>
+      <Text variant="small" color="muted">
+        {checked ? source : `${source} ${t('browse.trust.ownWord')}`}
+      </Text>
+    </Card>
+  );
+}
+
+function TrackRecord({ supplier: { trackRecord } }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { days, minOrders } = trackRecordRules;
+  return (
+    <Card gap="sm">
+      <Text variant="strong">{t('browse.trust.record')}</Text>
+      {trackRecord && (
+        <Row align="fill">
+          <Measure
+            value={asPercent(trackRecord.completionRate)}
+            label={t('browse.trust.completed')}
+          />
+          {trackRecord.typicalMinutes !== null && (
+            <Measure
+              value={formatMinutes(trackRecord.typicalMinutes)}
+              label={t('browse.trust.typical')}
+            />
+          )}
+        </Row>
+      )}
+      <Text variant="small" color="muted">
+        {trackRecord
+          ? t('browse.trust.recordBasis', { orders: trackRecord.orders, days })
+          : t('browse.trust.noRecord', { orders: minOrders, days })}
+      </Text>
+    </Card>
+  );
+}
+
+/** 100% is kept for a supplier that missed none. */
+function asPercent(rate: number): string {
+  return `${rate < 1 ? Math.min(99, Math.round(rate * 100)) : 100}%`;
+}
+
+function Measure({ value, label }: { value: string; label: string }): ReactElement {
+  return (
+    <Column gap="none" grow accessible style={styles.measure}>
+      <Text variant="price">{value}</Text>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  measure: { padding: space.md, borderRadius: radius.md, backgroundColor: color.brandTint },
+});

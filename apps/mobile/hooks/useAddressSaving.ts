@@ -1,0 +1,25 @@
+import type { Address, addressInput } from '@water/core';
+import { t } from 'i18next';
+import type { z } from 'zod';
+import { toast } from '@/services/toast';
+import { useCreateAddressMutation, useUpdateAddressMutation } from '@/store/api/addresses';
+import { addressChosen } from '@/store/slices/chosen-address';
+import { useAppDispatch } from './useStore';
+
+type Fields = z.output<typeof addressInput>;
+
+/** Updates `address`, or without one makes a new delivery address. Resolves with whether it did. */
+export function useAddressSaving(
+  address: Address | undefined,
+): (fields: Fields) => Promise<boolean> {
+  const dispatch = useAppDispatch();
+  const [create] = useCreateAddressMutation();
+  const [update] = useUpdateAddressMutation();
+  return async (fields) => {
+    const { data } = await (address ? update({ id: address.id, ...fields }) : create(fields));
+    if (!data) return false;
+    if (!address) dispatch(addressChosen(data.id));
+    toast.success(t('browse.address.savedToast'));
+    return true;
+  };
+}

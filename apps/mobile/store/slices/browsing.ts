@@ -1,0 +1,70 @@
+import { createAsyncThunk, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { field, placeSchema, type Door, type Place, type Point } from '@water/core';
+import { z } from 'zod';
+import { findPosition, type PositionTrouble } from '@/services/location/position';
+import { addressChosen } from './chosen-address';
+
+/** Where the customer looks for suppliers when it is not at their delivery address. */
+interface Browsing {
+  /** A searched place; without one, the phone's position counts. */
+  place: Place | null;
+  position: Point | null;
+  door: Door;
+  /** The place or position was picked over a saved address. */
+  picked: boolean;
+  locating: 'idle' | 'busy' | 'done' | PositionTrouble;
+}
+
+const eachStart = { picked: false, locating: 'idle' } as const;
+
+export const browsingSchema = z
+  .object({
+    place: placeSchema.nullable(),
+    position: field.point.nullable(),
+    door: z.object({ floor: field.floor, hasLift: z.boolean() }),
+  })
+  .transform((kept): Browsing => ({ ...kept, ...eachStart }));
+
+const initialState: Browsing = {
+  place: null,
+  position: null,
+  door: { floor: 0, hasLift: false },
+  ...eachStart,
+};
+
+export const locate = createAsyncThunk('browsing/locate', () => findPosition());
+
+export const browsingSlice = createSlice({
+  name: 'browsing',
+  initialState,
+  reducers: {
+    placePicked(browsing, { payload }: PayloadAction<Place>) {
+      browsing.place = payload;
+      browsing.picked = true;
+    },
+    positionPicked(browsing) {
+      browsing.place = null;
+      browsing.picked = true;
+      browsing.locating = 'idle';
+    },
+    doorSet(browsing, { payload }: PayloadAction<Door>) {
+      browsing.door = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(addressChosen, (browsing) => {
+        browsing.picked = false;
+      })
+      .addCase(locate.pending, (browsing) => {
+        browsing.locating = 'busy';
+      })
+      .addCase(locate.fulfilled, (browsing, { payload }) => {
+        browsing.locating = typeof payload === 'string' ? payload : 'done';
+        if (typeof payload !== 'string') browsing.position = payload;
+        // With no fix, the last position still finds the saved results; a refusal withdraws it.
+        else if (payload === 'denied') browsing.position = null;
+      }),
+});
+
+export const { placePicked, positionPicked, doorSet } = browsingSlice.actions;
