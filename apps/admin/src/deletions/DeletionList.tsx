@@ -1,3 +1,4 @@
+import { ListItemText } from '@mui/material';
 import { deletionStatuses, formatPhone } from '@water/core';
 import type { QueuedDeletion } from '@water/core/admin';
 import type { ReactElement } from 'react';
@@ -38,12 +39,16 @@ export function DeletionList(): ReactElement {
       opens
       columns={{
         Receipt: (row) => row.receipt,
-        Person: (row) => row.phone && `${row.name} ${formatPhone(row.phone)}`,
-        Role: (row) => inWords(row.role),
+        Person: ({ name, role, phone }) => (
+          <ListItemText
+            primary={name}
+            secondary={[inWords(role), phone && formatPhone(phone)].filter(Boolean).join(' · ')}
+          />
+        ),
         Status: (row) => <DeletionPills request={row} />,
         'Waits on': waitsOn,
-        Deadline: (row) => row.status === 'pending' && formatDay(row.deadlineAt),
-        Closed: (row) => formatDay(row.closedAt),
+        Deadline: ({ closedAt, deadlineAt }) =>
+          closedAt ? `Closed ${formatDay(closedAt)}` : formatDay(deadlineAt),
       }}
     />
   );

@@ -114,7 +114,8 @@ export function DeletionShow(): ReactElement {
     <Show<DeletionRecord>
       component="div"
       actions={false}
-      render={({ record }) => record && <DeletionPage record={record} />}
+      // react-admin first offers the list's row, which has no counts.
+      render={({ record }) => record?.counts && <DeletionPage record={record} />}
     />
   );
 }

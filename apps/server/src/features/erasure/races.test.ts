@@ -8,12 +8,7 @@ import type { Person } from '../../../test/support/client';
 import { eraseAtOnce, requestDeletion, tracesOf } from '../../../test/support/deletion';
 import { CONNAUGHT_PLACE, Market, photo } from '../../../test/support/market';
 import { commandLine, startProcess } from '../../../test/support/process';
-import {
-  describeOnPostgres,
-  emptyDatabase,
-  TestServer,
-  useServer,
-} from '../../../test/support/server';
+import { describeOnPostgres, emptyDatabase, useServer } from '../../../test/support/server';
 import { openSocket } from '../../../test/support/socket';
 import { users } from '../accounts/tables';
 import { erase, seizeUser } from './erase';
@@ -140,8 +135,12 @@ describeOnPostgres('after trouble', () => {
 
   test('a server killed mid-erasure has erased nothing, and the next one finishes', async () => {
     const databaseUrl = await emptyDatabase();
-    const doomed = await startProcess(['standin', '--port', '0', '--database-url', databaseUrl]);
-    onTestFinished(() => doomed.stop('SIGKILL'));
+    const start = async () => {
+      const server = await startProcess(['standin', '--port', '0', '--database-url', databaseUrl]);
+      onTestFinished(() => server.stop('SIGKILL'));
+      return server;
+    };
+    const doomed = await start();
     const first = new Market(doomed.url);
     const customer = await first.customer({ line: 'Doomed Lane' });
     await first.order(customer, await first.shop(), 'delivered');
@@ -157,12 +156,14 @@ describeOnPostgres('after trouble', () => {
     await dying;
     await gate.release();
 
-    const next = await TestServer.start({ databaseUrl });
-    onTestFinished(() => next.close());
+    const successor = await start();
+    const next = new Market(successor.url);
     expect((await tracesOf(next, personal)).sort()).toEqual(before.sort());
     await next.advance(7 * DAY);
     expect(await tracesOf(next, personal)).toEqual([]);
     expect((await next.visitor.call(api.checkReceipt, { receipt })).status).toBe('completed');
+    await successor.stop('SIGKILL');
+    expect(successor.lines.join()).toContain(`"erasedUserId":"${customer.person.id}"`);
   });
 
   test('an erasure that committed but was never logged is logged by the sweep', async () => {
