@@ -1,13 +1,10 @@
-import { field } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { Button, Card, Screen, TabHeader, useAppForm } from '@/components/ui';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUpdateMeMutation } from '@/store/api/account';
 import { signOut } from '@/store/session-flow';
-
-const nameForm = z.object({ name: field.name });
+import { nameForm, nameInput } from '@/utils/name-form';
 
 export default function Name(): ReactElement {
   const { t } = useTranslation();
@@ -29,10 +26,7 @@ export default function Name(): ReactElement {
             {(input) => (
               <input.Text
                 autoFocus
-                label={t('auth.name')}
-                hint={t('auth.nameHint')}
-                autoComplete="name"
-                autoCapitalize="words"
+                {...nameInput()}
                 onSubmitEditing={() => void form.handleSubmit()}
               />
             )}

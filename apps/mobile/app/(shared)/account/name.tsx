@@ -1,13 +1,12 @@
-import { field } from '@water/core';
 import { useStore } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { Card, Screen, StackHeader, useAppForm } from '@/components/ui';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useUser } from '@/hooks/useUser';
 import { useUpdateMeMutation } from '@/store/api/account';
+import { nameForm, nameInput } from '@/utils/name-form';
 
 export default function EditName(): ReactElement {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export default function EditName(): ReactElement {
   const [rename] = useUpdateMeMutation();
   const form = useAppForm({
     defaultValues: { name },
-    validators: { onSubmit: z.object({ name: field.name }) },
+    validators: { onSubmit: nameForm },
     async onSubmit({ value }): Promise<void> {
       if ((await rename(value)).error) return;
       allowLeaving();
@@ -33,13 +32,7 @@ export default function EditName(): ReactElement {
         <Card>
           <form.AppField name="name">
             {(input) => (
-              <input.Text
-                label={t('auth.name')}
-                hint={t('auth.nameHint')}
-                autoComplete="name"
-                autoCapitalize="words"
-                onSubmitEditing={() => void form.handleSubmit()}
-              />
+              <input.Text {...nameInput()} onSubmitEditing={() => void form.handleSubmit()} />
             )}
           </form.AppField>
         </Card>
