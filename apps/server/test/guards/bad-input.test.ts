@@ -95,7 +95,9 @@ const routes = Object.entries(routeTable)
 /** Whether the request breaks its schema once it has been through a URL or JSON. */
 function isBad({ params, query, body }: Endpoint, input: Record<string, unknown>) {
   const asText = Object.fromEntries(
-    Object.entries(input).flatMap(([key, value]) => (typeof value === 'object' ? [] : [[key, String(value)]])),
+    Object.entries(input).flatMap(([key, value]) =>
+      typeof value === 'object' ? [] : [[key, String(value)]],
+    ),
   );
   return [
     params?.safeParse(asText),

@@ -21,8 +21,9 @@ export interface ServerProcess {
 export async function startProcess(
   args: string[],
   env: NodeJS.ProcessEnv = {},
+  program = commandLine,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [...commandLine, ...args], {
+  const child = spawn(process.execPath, [...program, ...args], {
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

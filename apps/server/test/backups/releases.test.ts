@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { api } from '@water/core';
+import { sql } from 'drizzle-orm';
+import { expect, onTestFinished, test } from 'vitest';
+import { dumpDatabase } from '../../src/modes/standin-routes';
+import { openPostgres } from '../../src/platform/database/postgres';
+import { createLog } from '../../src/platform/log';
+import { signIn } from '../support/client';
+import { describeOnPostgres, emptyDatabase, TestServer } from '../support/server';
+
+const folder = new URL('releases/', import.meta.url);
+
+describeOnPostgres('a database saved by a release', () => {
+  test.each(readdirSync(folder))(
+    '%s keeps every value through the migrations, and its open order can be delivered',
+    async (file) => {
+      const saved = readFileSync(new URL(file, folder), 'utf8');
+      const {
+        orderId: id,
+        code,
+        customerPhone,
+        driverPhone,
+      } = JSON.parse(/^-- (.*)/.exec(saved)![1]);
+      const databaseUrl = await emptyDatabase();
+      const database = openPostgres(databaseUrl, createLog('silent'));
+      await database.db.execute(sql.raw(`${saved} reset all;`));
+      const before = await dumpDatabase(database.db);
+      await database.migrate();
+      const after = await dumpDatabase(database.db);
+      await database.close();
+      for (const [table, rows] of Object.entries(before)) {
+        expect(after[table], table).toEqual(
+          expect.arrayContaining(rows.map((row) => expect.objectContaining(row))),
+        );
+      }
+
+      const market = await TestServer.start({ databaseUrl });
+      onTestFinished(() => market.close());
+      const [customer, driver] = [
+        await signIn(market.url, customerPhone),
+        await signIn(market.url, driverPhone),
+      ];
+      expect((await customer.call(api.getOrder, { id })).deliveryCode).toBe(code);
+      expect((await driver.call(api.enterCode, { id, code, entryId: randomUUID() })).status).toBe(
+        'delivered',
+      );
+    },
+  );
+});
