@@ -1,8 +1,11 @@
 import * as Haptics from 'expo-haptics';
-import { Platform } from 'react-native';
+import { Platform, Vibration } from 'react-native';
+
+/** Pauses and buzzes in turn, in milliseconds: long enough to be felt in a pocket. */
+const ALARM = [0, 600, 300, 600, 300, 600];
 
 // Browsers log a warning for vibration that no tap asked for.
-function play(feedback: () => Promise<void>): void {
+function play(feedback: () => unknown): void {
   if (Platform.OS !== 'web') void feedback();
 }
 
@@ -11,4 +14,5 @@ export const haptics = {
   success: (): void =>
     play(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
   error: (): void => play(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error)),
+  alarm: (): void => play(() => Vibration.vibrate(ALARM)),
 };

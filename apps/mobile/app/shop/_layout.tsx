@@ -1,8 +1,16 @@
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { OrderSheets } from '@/components/shop/orders/OrderSheets';
+import { useOrderAlarm } from '@/hooks/useOrderAlarm';
+import { useWorkload } from '@/hooks/useWorkload';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
 export default function ShopLayout(): ReactElement {
-  return <ScreenStack />;
+  useOrderAlarm(useWorkload().currentData?.toDo);
+  return (
+    <OrderSheets>
+      <ScreenStack />
+    </OrderSheets>
+  );
 }

@@ -16,17 +16,24 @@ interface Tab {
 }
 
 /** A browser keeps a covered tab's controls within the keyboard's reach unless it is hidden. */
-function TabScene({ children }: { children: ReactNode }): ReactElement {
-  const covered = !useIsFocused() && Platform.OS === 'web';
-  return <View style={covered ? styles.covered : styles.scene}>{children}</View>;
+function TabScene({ children, banner }: { children: ReactNode; banner: ReactNode }): ReactElement {
+  const focused = useIsFocused();
+  const covered = !focused && Platform.OS === 'web';
+  return (
+    <View style={covered ? styles.covered : styles.scene}>
+      {children}
+      {focused && banner}
+    </View>
+  );
 }
 
-export function RoleTabs({ tabs }: { tabs: Tab[] }): ReactElement {
+/** `banner` sits above the tab bar, on every tab. */
+export function RoleTabs({ tabs, banner }: { tabs: Tab[]; banner?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => <TabScene banner={banner}>{children}</TabScene>}
       screenListeners={{ tabPress: haptics.tap }}
       screenOptions={{
         headerShown: false,

@@ -16,9 +16,18 @@ interface Props {
   actions?: ReactNode;
   /** More about the order, with no controls. */
   children?: ReactNode;
+  /** Whether to draw the timeline; by default, while the order is open. */
+  steps?: boolean;
 }
 
-export function OrderCard({ order, title, onPress, actions, children }: Props): ReactElement {
+export function OrderCard({
+  order,
+  title,
+  onPress,
+  actions,
+  children,
+  steps = isOpenStatus(order.status),
+}: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Card onPress={onPress} actions={actions} testID="order-card">
@@ -39,7 +48,7 @@ export function OrderCard({ order, title, onPress, actions, children }: Props): 
         </Text>
         <Text variant="price">{formatPaise(order.totalPaise)}</Text>
       </Row>
-      {isOpenStatus(order.status) && <OrderSteps order={order} direction="row" />}
+      {steps && <OrderSteps order={order} direction="row" />}
       {children}
     </Card>
   );

@@ -20,10 +20,10 @@ export function showOrder(order: Order): UnknownAction {
   return orderReads.util.upsertQueryEntries([entry]);
 }
 
-interface Lifecycle {
+export interface Lifecycle<Data = Order> {
   // eslint-disable-next-line @typescript-eslint/no-explicit-any -- RTK's own type for this dispatch
   dispatch: ThunkDispatch<any, unknown, UnknownAction>;
-  queryFulfilled: Promise<{ data: Order }>;
+  queryFulfilled: Promise<{ data: Data }>;
 }
 
 /**

@@ -1,12 +1,42 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton, TabHeader } from '@/components/ui';
+import { InboxBell } from '@/components/inbox/InboxBell';
+import { OpenSwitch } from '@/components/shop/orders/OpenSwitch';
+import { ActiveOrders, PastOrders } from '@/components/shop/orders/OrderLists';
+import { ChoiceGroup, Column, Screen, TabHeader } from '@/components/ui';
+import { useGetShopQuery } from '@/store/api/shop';
 
-export default function Tab(): ReactElement {
+const VIEWS = ['active', 'past'] as const;
+
+export default function Orders(): ReactElement {
   const { t } = useTranslation();
+  const shop = useGetShopQuery().data;
+  const [view, setView] = useState<(typeof VIEWS)[number]>('active');
+  const header = (
+    <Column gap="sm">
+      <ChoiceGroup
+        variant="chips"
+        label={t('shop.show')}
+        options={VIEWS.map((value) => ({ value, label: t(`shop.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+    </Column>
+  );
   return (
-    <Screen header={<TabHeader title={t('common.tabs.orders')} />}>
-      <Skeleton />
+    <Screen
+      scroll={false}
+      header={
+        <TabHeader title={t('common.tabs.orders')} subtitle={shop?.name} actions={<InboxBell />}>
+          {shop?.approved && !shop.licenceLapsed && <OpenSwitch shop={shop} />}
+        </TabHeader>
+      }
+    >
+      {view === 'active' ? (
+        <ActiveOrders header={header} onSwitch={() => setView('past')} />
+      ) : (
+        <PastOrders header={header} onSwitch={() => setView('active')} />
+      )}
     </Screen>
   );
 }

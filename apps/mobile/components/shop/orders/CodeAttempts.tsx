@@ -1,0 +1,52 @@
+import type { CodeAttempt, CodeOutcome } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, ErrorState, Pill, Row, Section, Text } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
+import { useListCodeAttemptsQuery } from '@/store/api/shop-orders';
+import { formatWhen } from '@/utils/dates';
+
+const TONES: Record<CodeOutcome, Tone> = {
+  delivered: 'success',
+  wrong: 'warning',
+  locked: 'danger',
+  refused_locked: 'neutral',
+  replaced: 'neutral',
+};
+
+function Attempt({ attempt }: { attempt: CodeAttempt }): ReactElement {
+  const { t } = useTranslation();
+  const { driverName, outcome, codeVersion, distanceMetres: metres, at } = attempt;
+  const facts = [
+    formatWhen(at),
+    t('shop.attempts.code', { number: codeVersion }),
+    metres === null ? t('shop.attempts.noDistance') : t('shop.attempts.distance', { metres }),
+  ];
+  return (
+    <Column gap="none" testID="code-attempt">
+      <Row wrap justify="between">
+        <Text variant="strong">{driverName || t('shop.attempts.formerDriver')}</Text>
+        <Pill tone={TONES[outcome]} label={t(`shop.attempts.outcome.${outcome}`)} />
+      </Row>
+      <Text variant="small" color="muted">
+        {facts.join(' · ')}
+      </Text>
+    </Column>
+  );
+}
+
+/** Who entered a code, when and where. The digits are never known here. */
+export function CodeAttempts({ orderId }: { orderId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { currentData: attempts, error, refetch } = useListCodeAttemptsQuery({ id: orderId });
+  if (!attempts?.length && !error) return null;
+  return (
+    <Section title={t('shop.attempts.title')}>
+      <Card>
+        {attempts?.map((attempt) => <Attempt key={attempt.id} attempt={attempt} />) ?? (
+          <ErrorState error={error} onRetry={refetch} />
+        )}
+      </Card>
+    </Section>
+  );
+}

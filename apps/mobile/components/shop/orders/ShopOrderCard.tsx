@@ -1,0 +1,81 @@
+import { formatPaise, isOpenStatus, type Order } from '@water/core';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OrderCard, PaymentPill } from '@/components/orders';
+import { Button, Icon, Pill, Row, Text } from '@/components/ui';
+import { describeFloor } from '@/utils/orders';
+import { orderHref } from '@/utils/routes';
+import { awaitsCredit, customerOf, isUnderWay, needOf } from '@/utils/shop-orders';
+import { OrderActions } from './OrderActions';
+import { TimeLeft } from './TimeLeft';
+
+function Flags({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const { deadlineAt, refund, driverId, driverName } = order;
+  return (
+    <Row wrap gap="xs">
+      {deadlineAt && <TimeLeft until={deadlineAt} />}
+      {awaitsCredit(order) && order.paymentClaimedAt ? (
+        <Pill tone="warning" icon="phone-portrait-outline" label={t('shop.credit.claimed')} />
+      ) : (
+        <PaymentPill order={order} />
+      )}
+      {driverId && <Pill icon="bicycle" label={driverName || t('common.roles.driver')} />}
+      {order.stalled && <Pill tone="danger" icon="hourglass-outline" label={t('shop.stalled')} />}
+      {order.lockAlert && !order.codeLocked && (
+        <Pill tone="danger" icon="lock-open" label={t('shop.lock.earlier')} />
+      )}
+      {refund && (
+        <Pill
+          tone={refund.status === 'due' ? 'warning' : 'neutral'}
+          icon="return-down-back"
+          label={t(`shop.refund.status.${refund.status}`, {
+            amount: formatPaise(refund.amountPaise),
+          })}
+        />
+      )}
+    </Row>
+  );
+}
+
+interface Props {
+  order: Order;
+  /** Offers what the order needs next. */
+  withActions?: boolean;
+}
+
+export const ShopOrderCard = memo(function ShopOrderCard({
+  order,
+  withActions,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const open = (): void => router.push(orderHref('supplier_staff', order.id));
+  const need = withActions && needOf(order);
+  const address = isOpenStatus(order.status) && order.addressSnapshot;
+  const actions =
+    need === 'lock' ? (
+      <Button compact variant="danger" label={t('shop.lock.review')} onPress={open} />
+    ) : (
+      need && <OrderActions order={order} inList />
+    );
+  return (
+    <OrderCard
+      order={order}
+      title={customerOf(order)}
+      onPress={open}
+      actions={actions}
+      steps={isUnderWay(order) && !need}
+    >
+      {address && (
+        <Row gap="xs">
+          <Icon name="location-outline" size="sm" color="muted" />
+          <Text variant="small" color="muted" numberOfLines={2} grow>
+            {describeFloor(address)} · {address.line}
+          </Text>
+        </Row>
+      )}
+      <Flags order={order} />
+    </OrderCard>
+  );
+});

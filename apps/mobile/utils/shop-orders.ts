@@ -1,0 +1,54 @@
+import { isOpenStatus, type Order } from '@water/core';
+import { t } from 'i18next';
+
+/** What an order can need from its supplier, most pressing first. */
+const NEEDS = ['lock', 'answer', 'fail', 'driver', 'stalled', 'credit', 'refund'] as const;
+export type Need = (typeof NEEDS)[number];
+
+export function awaitsCredit(order: Order): boolean {
+  return order.paymentMethod === 'upi' && order.paymentStatus !== 'paid';
+}
+
+export function isUnderWay({ status }: Order): boolean {
+  return status === 'accepted' || status === 'out_for_delivery';
+}
+
+export function needOf(order: Order): Need | undefined {
+  const underWay = isUnderWay(order);
+  const holds: Record<Need, boolean> = {
+    lock: order.lockAlert,
+    answer: order.status === 'placed',
+    fail: underWay && order.codeLocked && order.codeReissuesLeft === 0,
+    driver: underWay && !order.driverId,
+    stalled: underWay && order.stalled,
+    credit: awaitsCredit(order) && order.paymentClaimedAt !== null,
+    refund: order.refund?.status === 'due' && order.refund.upiId !== null,
+  };
+  return NEEDS.find((need) => holds[need]);
+}
+
+export interface Workload {
+  toDo: Order[];
+  underWay: Order[];
+}
+
+/** Sorts by need, then by the nearest deadline, then by age. An order on several lists shows once. */
+export function arrangeWork(orders: Order[]): Workload {
+  const rank = (order: Order): number => {
+    const need = needOf(order);
+    return need ? NEEDS.indexOf(need) : NEEDS.length + Number(!isOpenStatus(order.status));
+  };
+  const due = (order: Order): number => Date.parse(order.deadlineAt ?? order.placedAt);
+  const sorted = [...new Map(orders.map((order) => [order.id, order])).values()].sort(
+    (one, other) => rank(one) - rank(other) || due(one) - due(other) || one.number - other.number,
+  );
+  return { toDo: sorted.filter(needOf), underWay: sorted.filter((order) => !needOf(order)) };
+}
+
+export function customerOf({ customerId, customerName }: Order): string {
+  return customerId ? customerName || t('common.roles.customer') : t('shop.deletedCustomer');
+}
+
+export function describeLoad(openOrders: number): string {
+  return openOrders ? t('shop.driver.load', { count: openOrders }) : t('shop.driver.free');
+}
