@@ -14,6 +14,8 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+  // Run once, by vitest.
+  testPathIgnorePatterns: ['<rootDir>/plugins'],
   setupFiles: ['<rootDir>/test/native-mocks.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
