@@ -4,6 +4,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { globSync } from 'tinyglobby';
+import { precompress } from './precompress';
 
 interface WebApp {
   title: string;
@@ -19,7 +20,7 @@ const WEB_APPS: WebApp[] = [
 const STAMPS = 'node_modules/.cache/web-apps';
 const NOT_INPUTS = [
   '**/{node_modules,dist,test,__tests__}/**',
-  'apps/mobile/{android,ios}/**',
+  'apps/mobile/{android,ios,generated}/**',
   '**/*.{test.ts,test.tsx,tsbuildinfo}',
 ];
 
@@ -56,6 +57,7 @@ async function build(app: WebApp): Promise<void> {
       process.exit(1);
     })
     .finally(() => clearInterval(progress));
+  await precompress(path.dirname(path.join(app.folder, app.page)));
 
   mkdirSync(STAMPS, { recursive: true });
   writeFileSync(stamp, fingerprint(app));

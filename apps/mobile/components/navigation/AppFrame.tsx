@@ -1,18 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { color, shadow, size } from '@/constants/theme';
 
 /** Fills a phone; in a wide browser, holds the app in a phone-width column. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   return (
-    <GestureHandlerRootView style={styles.page}>
+    <View style={styles.page}>
       <StatusBar style="light" />
       <View role="main" style={styles.column}>
         {children}
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

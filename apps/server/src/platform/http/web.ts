@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { extname } from 'node:path';
-import compress from '@fastify/compress';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { paths } from '../paths';
@@ -12,7 +11,7 @@ export const webPrefixes = { app: '/app', backOffice: '/office' } as const;
 async function serveBuild(app: FastifyInstance, prefix: string, root: string): Promise<void> {
   await app.register(
     async (site) => {
-      await site.register(compress, { encodings: ['gzip'] });
+      // The build writes a `.br` and a `.gz` beside each file, so nothing is compressed here.
       await site.register(serveStatic, {
         root,
         serve: false,
@@ -23,6 +22,7 @@ async function serveBuild(app: FastifyInstance, prefix: string, root: string): P
         { config: { rateLimit: false } },
         (request, reply) => {
           const path = request.params['*'];
+          reply.header('vary', 'accept-encoding');
           // Both bundlers put a hash of the content in these files' names.
           if (/^(?:_expo|assets)\//.test(path))
             return reply.sendFile(path, { maxAge: '1y', immutable: true });
