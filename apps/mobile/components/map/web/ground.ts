@@ -1,4 +1,4 @@
-import { bundledPlaces } from '@water/core/places';
+import type { Place } from '@water/core';
 import L from 'leaflet';
 import { color, font, size, typeScale } from '@/constants/theme';
 
@@ -6,9 +6,9 @@ import { color, font, size, typeScale } from '@/constants/theme';
 const LABEL = { width: 110, height: 40 };
 
 /** The list ranks nothing, and a locality's name tends to be shorter than a post office's. */
-const placesByRank = bundledPlaces
+function rank(places: Place[]): Place[] { return places
   .filter(({ name }) => !/[.\d]|[A-Z]{2}/.test(name))
-  .sort((one, other) => one.name.length - other.name.length);
+  .sort((one, other) => one.name.length - other.name.length);}
 
 const GRID_CELL = 64;
 
@@ -59,6 +59,8 @@ function labelIcon(name: string): L.DivIcon {
 /** Names the places in view, leaving out those that would overlap. Returns the way to stop. */
 export function labelPlaces(map: L.Map): () => void {
   const labels = L.layerGroup().addTo(map);
+  let placesByRank: Place[] = [];
+  let stopped = false;
   const draw = (): void => {
     labels.clearLayers();
     const view = map.getBounds();
@@ -74,9 +76,14 @@ export function labelPlaces(map: L.Map): () => void {
       L.marker([lat, lon], { ...options, pane: 'shadowPane' }).addTo(labels);
     }
   };
-  draw();
+  // A plain import would put the list, which address search shares, in the first download.
+  import('@water/core/places').then(({ bundledPlaces }) => {
+    placesByRank = rank(bundledPlaces);
+    if (!stopped) draw();
+  }, () => undefined);
   map.on('moveend', draw);
   return () => {
+    stopped = true;
     map.off('moveend', draw);
     labels.remove();
   };
