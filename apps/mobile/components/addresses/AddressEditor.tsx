@@ -43,11 +43,17 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
     lat: (address ?? place ?? position ?? CONNAUGHT_PLACE).lat,
     lon: (address ?? place ?? position ?? CONNAUGHT_PLACE).lon,
   }));
+  const suggestion = lineFor(area);
   const save = useAddressSaving(address);
   const goBack = useGoBack('/addresses');
   const form = useAppForm({
     defaultValues,
-    validators: { onSubmit: formSchema },
+    validators: {
+      // An area's name alone leads no driver to a door.
+      onSubmit: formSchema.extend({
+        line: addressInput.shape.line.refine((line) => line !== suggestion),
+      }),
+    },
     onSubmit: async ({ value }) => {
       if (!(await save(formSchema.parse(value)))) return;
       allowLeaving();
@@ -62,7 +68,7 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
     form.setFieldValue('lat', pin.lat);
     form.setFieldValue('lon', pin.lon);
     // What the customer wrote is theirs; only a suggestion is replaced.
-    if (form.getFieldValue('line') === lineFor(area)) form.setFieldValue('line', lineFor(named));
+    if (form.getFieldValue('line') === suggestion) form.setFieldValue('line', lineFor(named));
     setArea(named);
     setPinning(false);
   };
@@ -86,6 +92,9 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
             <it.Text
               label={t('browse.address.line')}
               hint={t('browse.address.lineHint')}
+              invalid={
+                it.state.value.trim() === suggestion ? t('browse.address.needsHouse') : undefined
+              }
               autoComplete="street-address"
             />
           )}

@@ -24,6 +24,7 @@ export function PinPicker({ start, onConfirm }: Props): ReactElement {
   const [pin, setPin] = useState(start);
   const [searched, setSearched] = useState<Place>();
   const [locating, setLocating] = useState(false);
+  const [typing, setTyping] = useState(false);
   const nearest = useNearestPlace(pin);
   const area = searched && distanceKm(searched, pin) < SAME_PLACE_KM ? searched : nearest;
 
@@ -53,9 +54,9 @@ export function PinPicker({ start, onConfirm }: Props): ReactElement {
     <Screen
       scroll={false}
       header={<StackHeader title={t('browse.pin.title')} backTo="/addresses" />}
-      footer={footer}
+      footer={!typing && footer}
     >
-      <PlaceSearch onPick={goTo}>
+      <PlaceSearch onPick={goTo} onTyping={setTyping}>
         <AreaMap fill label={t('browse.pin.title')} pin={{ point: pin, onMove: setPin }} />
         <View style={styles.locate}>
           <Chip

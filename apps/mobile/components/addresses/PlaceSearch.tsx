@@ -8,19 +8,25 @@ import { placeKey, usePlaceSearch } from '@/hooks/usePlaces';
 
 interface Props {
   onPick: (place: Place) => void;
-  /** Fills the screen under the field; the matches cover it while there is text. */
+  /** Told when the matches come and go. */
+  onTyping?: (typing: boolean) => void;
+  /** Fills the screen under the field; the matches replace it while there is text. */
   children: ReactNode;
 }
 
-export function PlaceSearch({ onPick, children }: Props): ReactElement {
+export function PlaceSearch({ onPick, onTyping, children }: Props): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const { places, searching } = usePlaceSearch(text);
   const typing = text.trim() !== '';
+  const type = (typed: string): void => {
+    setText(typed);
+    onTyping?.(typed.trim() !== '');
+  };
   const pick = (place: Place | undefined): void => {
     if (!place) return;
     Keyboard.dismiss();
-    setText('');
+    type('');
     onPick(place);
   };
   const clear = (
@@ -28,7 +34,7 @@ export function PlaceSearch({ onPick, children }: Props): ReactElement {
       icon="close"
       variant="plain"
       label={t('browse.search.clear')}
-      onPress={() => setText('')}
+      onPress={() => type('')}
     />
   );
   const nothing = searching ? (
@@ -45,7 +51,7 @@ export function PlaceSearch({ onPick, children }: Props): ReactElement {
           label={t('browse.place.search')}
           placeholder={t('browse.place.search')}
           value={text}
-          onChangeText={setText}
+          onChangeText={type}
           onSubmitEditing={() => pick(places[0])}
           maxLength={limits.name}
           autoCorrect={false}

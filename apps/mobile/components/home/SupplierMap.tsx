@@ -21,7 +21,7 @@ export function SupplierMap({ doorstep, cards, onMore }: Props): ReactElement {
   const shown = cards.find(({ id }) => id === tappedId) ?? cards[0];
   const markers = useMemo(
     (): MapMarker[] => [
-      { id: 'door', point: doorstep, kind: 'home', label: t('browse.map.door') },
+      { id: 'door', point: doorstep, kind: 'you', label: t('browse.map.door') },
       ...cards.map(({ id, name, lat, lon }) => ({
         id,
         point: { lat, lon },
@@ -48,5 +48,5 @@ export function SupplierMap({ doorstep, cards, onMore }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   more: { position: 'absolute', top: space.sm, left: space.lg },
-  card: { marginTop: -space.sm, padding: space.md, paddingTop: space.none },
+  card: { padding: space.md },
 });

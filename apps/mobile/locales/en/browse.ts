@@ -248,6 +248,7 @@ export const browse = {
     deleted: 'Address deleted',
     line: 'Address',
     lineHint: 'House or flat number, street and area',
+    needsHouse: 'Add your house or flat number and street.',
     badFloor: 'Enter a floor from 0 (ground) to {{limit}}.',
     landmark: 'Landmark (optional)',
     label: 'Save as',

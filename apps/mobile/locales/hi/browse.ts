@@ -249,6 +249,7 @@ export const browse: typeof english = {
     deleted: 'पता मिटा दिया',
     line: 'पता',
     lineHint: 'मकान या फ़्लैट नंबर, गली और इलाका',
+    needsHouse: 'मकान या फ़्लैट नंबर और गली भी लिखें।',
     badFloor: '0 (ग्राउंड) से {{limit}} तक की मंज़िल लिखें।',
     landmark: 'लैंडमार्क (ज़रूरी नहीं)',
     label: 'इस नाम से सहेजें',
