@@ -17,6 +17,7 @@ export const limits = {
   products: 500,
   pageSize: 100,
   floor: 40,
+  spansADay: 6,
   stock: 1_000_000,
   // These three keep the largest possible total inside a 32-bit column.
   unitPricePaise: 10_000_00,

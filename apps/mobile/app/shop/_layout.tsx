@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { OrderSheets } from '@/components/shop/orders/OrderSheets';
+import { useFreshRatings } from '@/hooks/useFreshRatings';
 import { useOrderAlarm } from '@/hooks/useOrderAlarm';
 import { useWorkload } from '@/hooks/useWorkload';
 
@@ -8,6 +9,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScree
 
 export default function ShopLayout(): ReactElement {
   useOrderAlarm(useWorkload().currentData?.toDo);
+  useFreshRatings();
   return (
     <OrderSheets>
       <ScreenStack />

@@ -59,7 +59,7 @@ export function Timeline({
       {steps.map((step, index) => {
         const next = steps[index + 1];
         return (
-          <Row key={step.title} role="listitem" align="fill" gap="md">
+          <Row key={index} role="listitem" align="fill" gap="md">
             <Column align="center" gap="none">
               <Node step={step} />
               {next && <Link to={next} />}

@@ -1,6 +1,9 @@
 import { account } from './account';
+import { approval } from './approval';
 import { auth } from './auth';
 import { browse } from './browse';
+import { business } from './business';
+import { catalogue } from './catalogue';
 import { checkout } from './checkout';
 import { common } from './common';
 import { live } from './live';
@@ -11,8 +14,11 @@ import { shop } from './shop';
 
 export const hi = {
   account,
+  approval,
   auth,
   browse,
+  business,
+  catalogue,
   checkout,
   common,
   live,

@@ -87,7 +87,7 @@ const timeOfDay = z
   .min(1, 'must be a time such as 06:00');
 const spans = z
   .array(z.object({ open: timeOfDay, close: timeOfDay }))
-  .max(6)
+  .max(limits.spansADay)
   .default([]);
 export const hours = z.strictObject(
   Object.fromEntries(weekdays.map((day) => [day, spans])) as Record<Weekday, typeof spans>,

@@ -1,12 +1,65 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton, TabHeader } from '@/components/ui';
+import { InboxBell } from '@/components/inbox/InboxBell';
+import { StandingNotice } from '@/components/shop/approval/Standing';
+import { BusinessFigures } from '@/components/shop/BusinessFigures';
+import { Card, ListRow, Loaded, Screen, TabHeader } from '@/components/ui';
+import { useUser } from '@/hooks/useUser';
+import { useGetShopQuery } from '@/store/api/shop';
+import { wasApproved } from '@/utils/approval';
 
-export default function Tab(): ReactElement {
+export default function Business(): ReactElement {
   const { t } = useTranslation();
+  const { isOwner } = useUser();
+  const query = useGetShopQuery();
   return (
-    <Screen header={<TabHeader title={t('common.tabs.business')} />}>
-      <Skeleton />
+    <Screen
+      header={
+        <TabHeader
+          title={t('common.tabs.business')}
+          subtitle={query.data?.name}
+          actions={<InboxBell />}
+        />
+      }
+      onRefresh={query.refetch}
+    >
+      <Loaded query={query}>
+        {(shop) => (
+          <>
+            <StandingNotice shop={shop} />
+            {wasApproved(shop) && <BusinessFigures shop={shop} />}
+          </>
+        )}
+      </Loaded>
+      <Card>
+        <ListRow
+          icon="options"
+          title={t('business.settings.title')}
+          subtitle={t('business.settings.about')}
+          onPress={() => router.push('/shop/settings')}
+        />
+        {isOwner && (
+          <ListRow
+            icon="people"
+            title={t('business.team.title')}
+            subtitle={t('business.team.about')}
+            onPress={() => router.push('/shop/team')}
+          />
+        )}
+        <ListRow
+          icon="star"
+          title={t('business.reviews.title')}
+          subtitle={t('business.reviews.about')}
+          onPress={() => router.push('/shop/reviews')}
+        />
+        <ListRow
+          icon="shield-checkmark"
+          title={t('approval.title')}
+          subtitle={t('approval.about')}
+          onPress={() => router.push('/shop/approval')}
+        />
+      </Card>
     </Screen>
   );
 }

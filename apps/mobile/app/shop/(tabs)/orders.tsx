@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxBell } from '@/components/inbox/InboxBell';
+import { StandingNotice } from '@/components/shop/approval/Standing';
 import { OpenSwitch } from '@/components/shop/orders/OpenSwitch';
 import { ActiveOrders, PastOrders } from '@/components/shop/orders/OrderLists';
 import { ChoiceGroup, Column, Screen, TabHeader } from '@/components/ui';
@@ -14,6 +15,7 @@ export default function Orders(): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]>('active');
   const header = (
     <Column gap="sm">
+      {shop && <StandingNotice onlyProblems shop={shop} />}
       <ChoiceGroup
         variant="chips"
         label={t('shop.show')}

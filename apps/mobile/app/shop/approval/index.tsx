@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Checklist, GettingReady, ProgressBar } from '@/components/shop/approval/Checklist';
+import { DeliveryArea } from '@/components/shop/approval/DeliveryArea';
+import { History } from '@/components/shop/approval/History';
+import { NextStepButton } from '@/components/shop/approval/NextStepButton';
+import { RequestedChanges } from '@/components/shop/approval/RequestedChanges';
+import { StandingSummary } from '@/components/shop/approval/Standing';
+import { Loaded, Screen, Section, StackHeader } from '@/components/ui';
+import { useUser } from '@/hooks/useUser';
+import { useGetShopQuery } from '@/store/api/shop';
+import { wasApproved } from '@/utils/approval';
+
+export default function Approval(): ReactElement {
+  const { t } = useTranslation();
+  const { isOwner } = useUser();
+  const query = useGetShopQuery();
+  const { data } = query;
+  const canSubmit = isOwner && (data?.status === 'draft' || data?.status === 'rejected');
+  return (
+    <Screen
+      header={<StackHeader title={t('approval.title')} backTo="/shop/business" />}
+      footer={canSubmit && <NextStepButton shop={data} />}
+      onRefresh={query.refetch}
+    >
+      <Loaded query={query}>
+        {(shop) => (
+          <>
+            <StandingSummary shop={shop}>
+              {shop.status === 'draft' && <ProgressBar shop={shop} />}
+            </StandingSummary>
+            {shop.requestedChanges && <RequestedChanges shop={shop} />}
+            <Checklist shop={shop} />
+            {isOwner && !wasApproved(shop) && <GettingReady />}
+            <Section title={t('approval.steps.area')}>
+              <DeliveryArea centre={shop} radiusKm={shop.serviceRadiusKm} />
+            </Section>
+            <History />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

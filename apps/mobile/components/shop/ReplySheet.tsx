@@ -1,0 +1,53 @@
+import { api, type Review } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, Sheet, Stars, Text, useAppForm } from '@/components/ui';
+import { useReplyToReviewMutation } from '@/store/api/shop';
+import { asFailure } from '@/utils/failures';
+import { FailureNotice } from './FailureNotice';
+
+export function ReplySheet({
+  review,
+  onClose,
+}: {
+  review: Review;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [reply, { error }] = useReplyToReviewMutation();
+  const { code, cause } = asFailure(error);
+  const form = useAppForm({
+    defaultValues: { text: '' },
+    validators: { onSubmit: api.replyToReview.body },
+    async onSubmit({ value }): Promise<void> {
+      if ((await reply({ id: review.id, ...value })).data) onClose();
+    },
+  });
+  return (
+    <Sheet open title={t('business.reviews.reply')} onClose={onClose}>
+      <Stars value={review.stars} />
+      {review.text ? (
+        <Text color="muted" numberOfLines={4}>
+          {review.text}
+        </Text>
+      ) : null}
+      <form.AppField name="text">
+        {(input) => (
+          <input.Text
+            multiline
+            label={t('business.reviews.yourReply')}
+            hint={t('business.reviews.once')}
+          />
+        )}
+      </form.AppField>
+      {code === 'invalid_state' && !cause ? (
+        <Notice tone="danger" message={t('business.reviews.closed')} />
+      ) : (
+        <FailureNotice error={error} />
+      )}
+      <form.AppForm>
+        <form.Submit label={t('business.reviews.post')} />
+      </form.AppForm>
+    </Sheet>
+  );
+}

@@ -1,0 +1,94 @@
+import { useStore } from '@tanstack/react-form';
+import { limits, vettedFields, type Shop } from '@water/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AreaMap } from '@/components/map';
+import { Button, Card, Screen, StackHeader, Text, useAppForm } from '@/components/ui';
+import { useShopSave } from '@/hooks/useShopSave';
+import { typedNumber } from '@/utils/typed-fields';
+import { DeliveryArea } from './DeliveryArea';
+import { APPROVAL, StepScreen } from './StepScreen';
+
+const schema = vettedFields
+  .pick({ lat: true, lon: true })
+  .extend({ serviceRadiusKm: typedNumber(vettedFields.shape.serviceRadiusKm) });
+
+export function AreaStep({ shop }: { shop: Shop }): ReactElement {
+  const { t } = useTranslation();
+  const [moving, setMoving] = useState(false);
+  const [defaultValues] = useState({
+    lat: shop.lat,
+    lon: shop.lon,
+    serviceRadiusKm: String(shop.serviceRadiusKm),
+  });
+  const form = useAppForm({
+    defaultValues,
+    validators: { onSubmit: schema },
+    onSubmit: ({ value }): Promise<void> => save(schema.parse(value)),
+  });
+  const save = useShopSave(
+    useStore(form.store, (state) => !state.isDefaultValue),
+    APPROVAL,
+  );
+  const { serviceRadiusKm, ...point } = useStore(form.store, ({ values }) => values);
+  const radiusKm =
+    schema.shape.serviceRadiusKm.safeParse(serviceRadiusKm).data ?? shop.serviceRadiusKm;
+  const radiusHint = t('approval.area.radiusHint', {
+    least: limits.minRadiusKm,
+    most: limits.maxRadiusKm,
+  });
+
+  if (moving) {
+    return (
+      <Screen
+        scroll={false}
+        header={<StackHeader title={t('approval.facts.pin')} backTo={APPROVAL} />}
+        footer={
+          <>
+            <Text variant="small" color="muted" align="center">
+              {t('approval.area.moveHint')}
+            </Text>
+            <Button label={t('approval.area.placed')} onPress={() => setMoving(false)} />
+          </>
+        }
+      >
+        <AreaMap
+          fill
+          label={t('approval.area.moveHint')}
+          pin={{
+            point,
+            onMove({ lat, lon }) {
+              form.setFieldValue('lat', lat);
+              form.setFieldValue('lon', lon);
+            },
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <form.AppForm>
+      <StepScreen step="area" shop={shop} footer={<form.Submit label={t('common.save')} />}>
+        <DeliveryArea centre={point} radiusKm={radiusKm} />
+        <Button
+          variant="outline"
+          icon="location"
+          label={t('approval.area.move')}
+          onPress={() => setMoving(true)}
+        />
+        <Card>
+          <form.AppField name="serviceRadiusKm">
+            {(input) => (
+              <input.Text
+                label={t('approval.facts.serviceRadiusKm')}
+                hint={radiusHint}
+                invalid={radiusHint}
+                inputMode="decimal"
+              />
+            )}
+          </form.AppField>
+        </Card>
+      </StepScreen>
+    </form.AppForm>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Shop } from '@water/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Column, ListRow, Pill, Row, Section, Text } from '@/components/ui';
+import { color, radius, space } from '@/constants/theme';
+import { useUser } from '@/hooks/useUser';
+import { describeFacts, progressOf, wasApproved } from '@/utils/approval';
+
+const ICONS = { details: 'storefront', area: 'map', licence: 'ribbon', lab: 'flask' } as const;
+const STATE_LOOKS = {
+  needed: { tone: 'warning' },
+  waiting: { tone: 'warning', icon: 'hourglass-outline' },
+  checked: { tone: 'success', icon: 'shield-checkmark' },
+  optional: { tone: 'neutral' },
+  done: { tone: 'success', icon: 'checkmark' },
+} as const;
+
+export function ProgressBar({ shop }: { shop: Shop }): ReactElement {
+  const { t } = useTranslation();
+  const steps = progressOf(shop).filter(({ state }) => state !== 'optional');
+  const done = steps.filter(({ state }) => state !== 'needed').length;
+  return (
+    <Column gap="xs">
+      <Row gap="xs">
+        {steps.map(({ step }, index) => (
+          <View key={step} style={[styles.segment, index < done && styles.filled]} />
+        ))}
+      </Row>
+      <Text variant="small" color="onBrandMuted">
+        {t('approval.progress', { done, all: steps.length })}
+      </Text>
+    </Column>
+  );
+}
+
+export function Checklist({ shop }: { shop: Shop }): ReactElement {
+  const { t } = useTranslation();
+  const { isOwner } = useUser();
+  const facts = describeFacts(shop);
+  const summaries = {
+    details: shop.addressLine ?? undefined,
+    area: t('approval.area.summary', { km: shop.serviceRadiusKm }),
+    licence: `${facts.fssaiNumber} · ${facts.fssaiExpiresOn}`,
+    lab: shop.labReport ? facts.labReport : undefined,
+  };
+  return (
+    <Section title={wasApproved(shop) ? t('approval.onFile') : t('approval.application')}>
+      <Card>
+        {progressOf(shop).map(({ step, state, missing }) => {
+          const things = missing.map((thing) => t(`approval.missing.${thing}`)).join(', ');
+          return (
+            <ListRow
+              key={step}
+              icon={ICONS[step]}
+              title={t(`approval.steps.${step}`)}
+              subtitle={things ? t('approval.stillNeeded', { things }) : summaries[step]}
+              trailing={<Pill {...STATE_LOOKS[state]} label={t(`approval.state.${state}`)} />}
+              onPress={isOwner ? () => router.push(`/shop/approval/${step}`) : undefined}
+            />
+          );
+        })}
+        <Text variant="small" color="muted">
+          {isOwner ? t('approval.tapToChange') : t('approval.ownerOnly')}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
+
+/** Not needed for approval, but no order can be delivered without them. */
+export function GettingReady(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('approval.ready.title')}>
+      <Card>
+        <ListRow
+          icon="cube"
+          title={t('approval.ready.products')}
+          onPress={() => router.dismissTo('/shop/catalogue')}
+        />
+        <ListRow
+          icon="time"
+          title={t('approval.ready.hours')}
+          onPress={() => router.push('/shop/settings')}
+        />
+        <ListRow
+          icon="bicycle"
+          title={t('approval.ready.drivers')}
+          onPress={() => router.push('/shop/team')}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { flex: 1, height: space.sm, borderRadius: radius.pill, backgroundColor: color.glass },
+  filled: { backgroundColor: color.action },
+});

@@ -1,0 +1,48 @@
+import { Image, type ImageSource } from 'expo-image';
+import { memo, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Button, Text } from '@/components/ui';
+import { color } from '@/constants/theme';
+import { paperSource, type Paper } from '@/services/paper-photos';
+
+/** Fills its parent. Memoised, since on the web every render of the image fetches it again. */
+export const PaperImage = memo(function PaperImage({
+  kind,
+  stage,
+}: Pick<Paper, 'kind' | 'stage'>): ReactElement {
+  const { t } = useTranslation();
+  const [source, setSource] = useState<ImageSource | 'loading' | 'failed'>('loading');
+  const loading = source === 'loading';
+  useEffect(() => {
+    if (loading) paperSource({ kind, stage }).then(setSource, () => setSource('failed'));
+  }, [loading, kind, stage]);
+
+  if (loading) return <ActivityIndicator aria-label={t('common.loading')} color={color.brand} />;
+  if (source === 'failed') {
+    return (
+      <>
+        <Text color="muted" align="center">
+          {t('approval.photo.notShown')}
+        </Text>
+        <Button
+          compact
+          variant="outline"
+          label={t('common.retry')}
+          onPress={() => setSource('loading')}
+        />
+      </>
+    );
+  }
+  return (
+    <Image
+      testID="paper-image"
+      accessibilityLabel={t(`approval.photo.of.${kind}`)}
+      source={source}
+      cachePolicy="none"
+      contentFit="contain"
+      onError={() => setSource('failed')}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});

@@ -1,0 +1,38 @@
+import { formatPaise, type Product } from '@water/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, IconTile, Pill, Row, Text } from '@/components/ui';
+import { productName } from '@/utils/orders';
+
+export function ProductCard({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation();
+  const { id, kind, inStock, active } = product;
+  return (
+    <Card testID="product" onPress={() => router.push(`/shop/product/${id}`)}>
+      <Row gap="md">
+        <IconTile
+          name={kind === 'can20l' ? 'water' : 'water-outline'}
+          tone={active ? 'info' : 'neutral'}
+        />
+        <Column gap="xs" grow>
+          <Text variant="strong" color={active ? 'ink' : 'muted'}>
+            {productName(product)}
+          </Text>
+          <Row wrap gap="xs">
+            {inStock > 0 ? (
+              <Pill
+                tone={active ? 'success' : 'neutral'}
+                label={t('catalogue.inStock', { number: inStock })}
+              />
+            ) : (
+              <Pill tone="danger" label={t('catalogue.soldOut')} />
+            )}
+            {!active && <Pill icon="eye-off-outline" label={t('catalogue.hidden')} />}
+          </Row>
+        </Column>
+        <Text variant="price">{formatPaise(product.unitPricePaise)}</Text>
+      </Row>
+    </Card>
+  );
+}
