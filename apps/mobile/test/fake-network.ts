@@ -5,6 +5,7 @@ type Answer = { status: number; data?: unknown } | 'timeout' | 'unreachable';
 interface Call {
   url: string;
   token: string | undefined;
+  body?: unknown;
 }
 
 /** Stands in for the wire under axios. Import it before anything that makes a client. */
@@ -15,7 +16,7 @@ export const network = {
 
 axios.defaults.adapter = async (config: InternalAxiosRequestConfig) => {
   const token = config.headers.get('authorization')?.toString().replace('Bearer ', '');
-  const call = { url: config.url ?? '', token };
+  const call = { url: config.url ?? '', token, body: config.data as unknown };
   network.calls.push(call);
   const answer = await network.answer(call);
   if (answer === 'timeout') throw new AxiosError('timeout', AxiosError.ETIMEDOUT, config);

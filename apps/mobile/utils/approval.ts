@@ -1,7 +1,6 @@
 import {
   DAY,
   indianDay,
-  startOfIndianDay,
   type DocumentKind,
   type Shop,
   type SupplierStatus,
@@ -21,18 +20,9 @@ export function standingOf({ status, licenceLapsed, fssaiExpiresOn }: Shop, now:
   return fssaiExpiresOn && fssaiExpiresOn <= warnUntil ? 'expiring' : status;
 }
 
-/** From its first approval on, a supplier's vetted details change only with an admin's consent. */
-export function wasApproved({ status }: Shop): boolean {
-  return status === 'approved' || status === 'suspended';
-}
-
 /** The supplier as it will be if its waiting changes are approved. */
 export function asRequested(shop: Shop): Shop {
   return { ...shop, ...shop.requestedChanges };
-}
-
-export function formatDay(day: string): string {
-  return formatDate(startOfIndianDay(day));
 }
 
 const FACTS = [
@@ -53,9 +43,9 @@ export function describeFacts(shop: Shop): Record<Fact, string> {
     pin: `${shop.lat.toFixed(5)}, ${shop.lon.toFixed(5)}`,
     serviceRadiusKm: t('approval.km', { km: shop.serviceRadiusKm }),
     fssaiNumber: shop.fssaiNumber ?? t('approval.none'),
-    fssaiExpiresOn: expiry ? formatDay(expiry) : t('approval.noExpiry'),
+    fssaiExpiresOn: expiry ? formatDate(expiry) : t('approval.noExpiry'),
     labReport: report
-      ? t('approval.labSummary', { ...report, date: formatDay(report.testedOn) })
+      ? t('approval.labSummary', { ...report, date: formatDate(report.testedOn) })
       : t('approval.none'),
     upiId: shop.upiId ?? t('approval.none'),
   };

@@ -20,7 +20,7 @@ export function Trust({ supplier }: Props): ReactElement {
       <Column>
         <Checks supplier={supplier} />
         {labReport && <LabFigures report={labReport} checked={checks.includes('lab_report')} />}
-        <TrackRecord supplier={supplier} />
+        <TrackRecord trackRecord={supplier.trackRecord} />
       </Column>
     </Section>
   );
@@ -83,7 +83,7 @@ function LabFigures({ report, checked }: { report: LabReport; checked: boolean }
   );
 }
 
-function TrackRecord({ supplier: { trackRecord } }: Props): ReactElement {
+export function TrackRecord({ trackRecord }: Pick<SupplierPage, 'trackRecord'>): ReactElement {
   const { t } = useTranslation();
   const { days, minOrders } = trackRecordRules;
   return (

@@ -1,17 +1,14 @@
-import { DAY, MINUTE, minuteOfWeek, weekdays, type Span, type SupplierPage } from '@water/core';
+import { DAY, MINUTE, minuteOfWeek, weekdays, type SupplierPage } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Section, Text } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
-import { formatTimeOfDay, formatWeekday } from '@/utils/dates';
+import { formatWeekday } from '@/utils/dates';
+import { describeSpan } from '@/utils/opening-hours';
 
 export function WeekHours({ supplier }: { supplier: SupplierPage }): ReactElement {
   const { t } = useTranslation();
   const today = weekdays[Math.floor((minuteOfWeek(new Date(useNow(MINUTE))) * MINUTE) / DAY)];
-  const describe = ({ open, close }: Span): string =>
-    open === '00:00' && close === open
-      ? t('browse.supplier.allDay')
-      : `${formatTimeOfDay(open)} – ${formatTimeOfDay(close)}`;
   return (
     <Section title={t('browse.supplier.hours')}>
       <Card gap="sm">
@@ -23,7 +20,7 @@ export function WeekHours({ supplier }: { supplier: SupplierPage }): ReactElemen
                 {formatWeekday(day)}
               </Text>
               <Text variant="small" align="right" grow {...look}>
-                {supplier.hours[day].map(describe).join('\n') || t('browse.supplier.dayOff')}
+                {supplier.hours[day].map(describeSpan).join('\n') || t('browse.supplier.dayOff')}
               </Text>
             </Row>
           );

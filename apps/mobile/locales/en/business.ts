@@ -1,10 +1,4 @@
 export const business = {
-  unrated: 'New',
-  ratings_one: '{{count}} rating',
-  ratings_other: '{{count}} ratings',
-  completed: 'Delivered',
-  typical: 'Typical time',
-  recordHint: 'Your delivery record appears once you have {{orders}} orders in {{days}} days.',
   settings: {
     title: 'Settings',
     about: 'Floor charge, hours and empty cans',
@@ -22,7 +16,6 @@ export const business = {
   hours: {
     title: 'Opening hours',
     closed: 'Closed',
-    allDay: '24 hours',
     overnight: '{{span}} (next day)',
     opens: 'Opens',
     closes: 'Closes',
@@ -31,6 +24,7 @@ export const business = {
     add: 'Add hours',
     remove: 'Remove these hours',
     everyDay: 'Use for every day',
+    done: 'Done',
   },
   team: {
     title: 'Team',

@@ -6,6 +6,7 @@ export const common = {
   close: 'Close',
   retry: 'Try again',
   save: 'Save',
+  delete: 'Delete',
   continue: 'Continue',
   notNow: 'Not now',
   signOut: 'Sign out',

@@ -1,12 +1,6 @@
 import type { business as english } from '../en/business';
 
 export const business: typeof english = {
-  unrated: 'नया',
-  ratings_one: '{{count}} रेटिंग',
-  ratings_other: '{{count}} रेटिंग',
-  completed: 'पहुँचाए गए',
-  typical: 'आम समय',
-  recordHint: '{{days}} दिन में {{orders}} ऑर्डर होने पर आपका डिलीवरी रिकॉर्ड दिखेगा।',
   settings: {
     title: 'सेटिंग',
     about: 'मंज़िल शुल्क, समय और खाली कैन',
@@ -23,7 +17,6 @@ export const business: typeof english = {
   hours: {
     title: 'खुलने का समय',
     closed: 'बंद',
-    allDay: '24 घंटे',
     overnight: '{{span}} (अगले दिन)',
     opens: 'खुलेगा',
     closes: 'बंद होगा',
@@ -32,6 +25,7 @@ export const business: typeof english = {
     add: 'समय जोड़ें',
     remove: 'यह समय हटाएँ',
     everyDay: 'हर दिन यही रखें',
+    done: 'ठीक है',
   },
   team: {
     title: 'टीम',

@@ -8,6 +8,7 @@ export const common: typeof english = {
   close: 'बंद करें',
   retry: 'फिर कोशिश करें',
   save: 'सेव करें',
+  delete: 'हटाएँ',
   continue: 'आगे बढ़ें',
   notNow: 'अभी नहीं',
   signOut: 'साइन आउट',

@@ -20,7 +20,7 @@ export const { useGetShopQuery, useListShopHistoryQuery, useListShopReviewsInfin
 /** The reply shows at once; the refetch brings the history, or what a refusal was about. */
 const changesShop = {
   async onQueryStarted(
-    _input: unknown,
+    _input: object | void,
     { dispatch, queryFulfilled }: Lifecycle<Shop>,
   ): Promise<void> {
     const value = (await queryFulfilled.catch(() => undefined))?.data;

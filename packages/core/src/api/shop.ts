@@ -9,6 +9,11 @@ import * as field from './fields';
 export const supplierStatuses = ['draft', 'pending', 'approved', 'rejected', 'suspended'] as const;
 export type SupplierStatus = (typeof supplierStatuses)[number];
 
+/** From its first approval on, a supplier's vetted fields change only with an admin's consent. */
+export function wasApproved({ status }: { status: SupplierStatus }): boolean {
+  return status === 'approved' || status === 'suspended';
+}
+
 export const documentKinds = ['licence', 'lab_report'] as const;
 export type DocumentKind = (typeof documentKinds)[number];
 /** A photo sent after approval is `requested` until an admin makes it `current`. */

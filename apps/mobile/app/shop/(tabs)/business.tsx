@@ -1,13 +1,14 @@
+import { wasApproved } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxBell } from '@/components/inbox/InboxBell';
+import { StarHistogram } from '@/components/reviews/StarHistogram';
 import { StandingNotice } from '@/components/shop/approval/Standing';
-import { BusinessFigures } from '@/components/shop/BusinessFigures';
+import { TrackRecord } from '@/components/supplier/Trust';
 import { Card, ListRow, Loaded, Screen, TabHeader } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { useGetShopQuery } from '@/store/api/shop';
-import { wasApproved } from '@/utils/approval';
 
 export default function Business(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ export default function Business(): ReactElement {
         {(shop) => (
           <>
             <StandingNotice shop={shop} />
-            {wasApproved(shop) && <BusinessFigures shop={shop} />}
+            <StarHistogram starCounts={shop.starCounts} />
           </>
         )}
       </Loaded>
@@ -60,6 +61,9 @@ export default function Business(): ReactElement {
           onPress={() => router.push('/shop/approval')}
         />
       </Card>
+      {query.data && wasApproved(query.data) && (
+        <TrackRecord trackRecord={query.data.trackRecord} />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { wasApproved } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Checklist, GettingReady, ProgressBar } from '@/components/shop/approval/Checklist';
@@ -9,7 +10,6 @@ import { StandingSummary } from '@/components/shop/approval/Standing';
 import { Loaded, Screen, Section, StackHeader } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { useGetShopQuery } from '@/store/api/shop';
-import { wasApproved } from '@/utils/approval';
 
 export default function Approval(): ReactElement {
   const { t } = useTranslation();

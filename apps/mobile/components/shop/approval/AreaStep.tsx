@@ -1,7 +1,8 @@
 import { useStore } from '@tanstack/react-form';
-import { limits, vettedFields, type Shop } from '@water/core';
+import { limits, vettedFields, type Point, type Shop } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PlaceSearch } from '@/components/addresses/PlaceSearch';
 import { AreaMap } from '@/components/map';
 import { Button, Card, Screen, StackHeader, Text, useAppForm } from '@/components/ui';
 import { useShopSave } from '@/hooks/useShopSave';
@@ -37,6 +38,10 @@ export function AreaStep({ shop }: { shop: Shop }): ReactElement {
     least: limits.minRadiusKm,
     most: limits.maxRadiusKm,
   });
+  const move = ({ lat, lon }: Point): void => {
+    form.setFieldValue('lat', lat);
+    form.setFieldValue('lon', lon);
+  };
 
   if (moving) {
     return (
@@ -52,17 +57,9 @@ export function AreaStep({ shop }: { shop: Shop }): ReactElement {
           </>
         }
       >
-        <AreaMap
-          fill
-          label={t('approval.area.moveHint')}
-          pin={{
-            point,
-            onMove({ lat, lon }) {
-              form.setFieldValue('lat', lat);
-              form.setFieldValue('lon', lon);
-            },
-          }}
-        />
+        <PlaceSearch onPick={move}>
+          <AreaMap fill label={t('approval.area.moveHint')} pin={{ point, onMove: move }} />
+        </PlaceSearch>
       </Screen>
     );
   }

@@ -1,4 +1,4 @@
-import type { Shop } from '@water/core';
+import { wasApproved, type Shop } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Column, ListRow, Pill, Row, Section, Text } from '@/components/ui';
 import { color, radius, space } from '@/constants/theme';
 import { useUser } from '@/hooks/useUser';
-import { describeFacts, progressOf, wasApproved } from '@/utils/approval';
+import { describeFacts, progressOf } from '@/utils/approval';
 
 const ICONS = { details: 'storefront', area: 'map', licence: 'ribbon', lab: 'flask' } as const;
 const STATE_LOOKS = {

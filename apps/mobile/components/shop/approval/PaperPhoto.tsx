@@ -29,19 +29,23 @@ export function PaperPhoto({
   documents: Paper[];
 }): ReactElement {
   const { t } = useTranslation();
-  const [send, { error, isLoading, originalArgs }] = useUploadDocumentMutation();
+  const [send, { error, isLoading }] = useUploadDocumentMutation();
   const [working, setWorking] = useState<PhotoOrigin>();
   const [problem, setProblem] = useState<PhotoProblem>();
+  const [taken, setTaken] = useState<Upload>();
   const papers = documents.filter((paper) => paper.kind === kind);
   const paper = papers.find(({ stage }) => stage === 'requested') ?? papers[0];
-  const unsent: Upload | undefined = isRetryable(error) ? originalArgs?.upload : undefined;
+  const unsent = isRetryable(error) && taken;
 
   const choose = async (origin: PhotoOrigin): Promise<void> => {
     setProblem(undefined);
     setWorking(origin);
     const photo = await pickPhoto(origin);
     if (typeof photo === 'string') setProblem(photo);
-    else if (photo) await send({ kind, upload: photo });
+    else if (photo) {
+      setTaken(photo);
+      await send({ kind, upload: photo });
+    }
     setWorking(undefined);
   };
 

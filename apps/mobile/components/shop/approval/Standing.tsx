@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, SummaryCard, Text } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
-import { formatDay, standingOf, type Standing } from '@/utils/approval';
+import { standingOf, type Standing } from '@/utils/approval';
+import { formatDate } from '@/utils/dates';
 
 const LOOKS = {
   draft: { tone: 'warning', icon: 'document-text' },
@@ -20,7 +21,7 @@ const LOOKS = {
 function useStanding(shop: Shop): { standing: Standing; title: string; message: string } {
   const { t } = useTranslation();
   const standing = standingOf(shop, useNow(HOUR));
-  const date = shop.fssaiExpiresOn && formatDay(shop.fssaiExpiresOn);
+  const date = shop.fssaiExpiresOn && formatDate(shop.fssaiExpiresOn);
   return {
     standing,
     title: t(`approval.standing.${standing}.title`),

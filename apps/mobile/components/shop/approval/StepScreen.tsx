@@ -1,8 +1,8 @@
-import type { Shop } from '@water/core';
+import { wasApproved, type Shop } from '@water/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Screen, StackHeader } from '@/components/ui';
-import { wasApproved, type ApprovalStep } from '@/utils/approval';
+import type { ApprovalStep } from '@/utils/approval';
 
 export const APPROVAL = '/shop/approval';
 

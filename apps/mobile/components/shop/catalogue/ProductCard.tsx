@@ -2,7 +2,8 @@ import { formatPaise, type Product } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, IconTile, Pill, Row, Text } from '@/components/ui';
+import { ProductPicture } from '@/components/supplier/ProductPicture';
+import { Card, Column, Pill, Row, Text } from '@/components/ui';
 import { productName } from '@/utils/orders';
 
 export function ProductCard({ product }: { product: Product }): ReactElement {
@@ -11,10 +12,7 @@ export function ProductCard({ product }: { product: Product }): ReactElement {
   return (
     <Card testID="product" onPress={() => router.push(`/shop/product/${id}`)}>
       <Row gap="md">
-        <IconTile
-          name={kind === 'can20l' ? 'water' : 'water-outline'}
-          tone={active ? 'info' : 'neutral'}
-        />
+        <ProductPicture kind={kind} />
         <Column gap="xs" grow>
           <Text variant="strong" color={active ? 'ink' : 'muted'}>
             {productName(product)}

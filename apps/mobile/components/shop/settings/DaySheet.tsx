@@ -101,7 +101,7 @@ export function DaySheet({ day, spans, onApply, onClose }: Props): ReactElement 
           label={t('business.hours.everyDay')}
           onPress={() => apply(true)}
         />
-        <Button label={t('common.done')} onPress={() => apply(false)} />
+        <Button label={t('business.hours.done')} onPress={() => apply(false)} />
       </Row>
     </Sheet>
   );

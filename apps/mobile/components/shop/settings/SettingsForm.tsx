@@ -15,7 +15,7 @@ import {
   useAppForm,
 } from '@/components/ui';
 import { useShopSave } from '@/hooks/useShopSave';
-import { changedFields, rupeesText, typedRupees } from '@/utils/typed-fields';
+import { changedFields, orBlank, rupeesText, typedRupees } from '@/utils/typed-fields';
 import { HoursEditor } from './HoursEditor';
 
 const rules = shopSettings.shape;
@@ -23,7 +23,7 @@ const schema = z.object({
   floorRatePaise: typedRupees(rules.floorRatePaise),
   freeFloors: z.number(),
   hours: z.custom<Hours>(),
-  emptiesTerms: z.string().pipe(rules.emptiesTerms.unwrap()),
+  emptiesTerms: orBlank(rules.emptiesTerms.unwrap()),
 });
 
 const EXAMPLE_CLIMB = 2;

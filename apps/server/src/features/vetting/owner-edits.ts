@@ -5,6 +5,7 @@ import {
   type shopEndpoints,
   type VettedChanges,
   vettedFields,
+  wasApproved,
 } from '@water/core';
 import type { z } from 'zod';
 import type { Member } from '../../platform/principal';
@@ -20,7 +21,6 @@ import {
   requireStatus,
   saveSupplier,
   type SupplierEdit,
-  wasApproved,
 } from './supplier-row';
 
 type ShopEdit = z.output<typeof shopEndpoints.updateShop.body>;

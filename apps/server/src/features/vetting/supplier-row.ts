@@ -39,11 +39,6 @@ export function requireStatus({ status }: SupplierRow, ...allowed: SupplierStatu
   throw new Refusal('invalid_state', `The supplier is ${status}, not ${allowed.join(' or ')}`);
 }
 
-/** From its first approval on, what was vetted changes only through an admin. */
-export function wasApproved({ status }: SupplierRow): boolean {
-  return status === 'approved' || status === 'suspended';
-}
-
 /** Writes an edit to a locked supplier, with all that follows from it. */
 export async function saveSupplier(tx: Tx, before: SupplierRow, edit: SupplierEdit): Promise<void> {
   if (Object.keys(edit).length === 0) return;
