@@ -102,6 +102,7 @@ describeOnPostgres('what arrives during an erasure', () => {
     const customer = await market().customer();
     const basket = await market().orderRequest(customer, shop, { paymentMethod: 'upi' });
     await race(shop.owner, [
+      () => shop.owner.refusal(api.updateShop, { carePhone: shop.owner.phone }),
       () => shop.owner.refusal(api.updateShop, { upiId: 'late-arrival@bank' }),
       () => shop.owner.refusal(api.uploadDocument, { kind: 'licence', upload: photo }),
       () => customer.person.refusal(api.placeOrder, basket),
