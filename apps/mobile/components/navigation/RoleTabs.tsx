@@ -53,9 +53,10 @@ export function RoleTabs({ tabs, banner }: { tabs: Tab[]; banner?: ReactNode }):
           options={{
             title,
             tabBarBadge: badge || undefined,
-            tabBarAccessibilityLabel: badge
-              ? t('common.withCount', { label: title, number: badge })
-              : title,
+            // A browser names a tab by what it shows, badge included, as voice control needs.
+            tabBarAccessibilityLabel: Platform.select({
+              native: badge ? t('common.withCount', { label: title, number: badge }) : title,
+            }),
             tabBarIcon: ({ focused, color: ink }) => (
               <Ionicons
                 aria-hidden
