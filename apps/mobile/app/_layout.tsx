@@ -1,3 +1,4 @@
+import '@/services/zod-settings';
 import '@/services/language';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';

@@ -32,6 +32,7 @@ test('five requests with an expired token share one refresh', async () => {
 
 test.each([
   ['timeout', 'timeout'],
+  ['timeout', 'timeout on Android'],
   ['offline', 'unreachable'],
   ['offline', { status: 502, data: '<html>' }],
   ['internal', refuse(500, 'internal')],

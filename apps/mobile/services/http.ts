@@ -42,7 +42,9 @@ client.interceptors.response.use(
 
 function toFailure(error: unknown): Failure {
   if (!isAxiosError<Partial<Failure> | undefined>(error)) return { code: 'internal' };
-  if (error.code === 'ETIMEDOUT') return { code: 'timeout' };
+  // Android reports a call that ran out of time as a network error, in OkHttp's one word.
+  const timedOut = error.code === 'ETIMEDOUT' || error.request?.responseText === 'timeout';
+  if (timedOut) return { code: 'timeout' };
   const { response } = error;
   if (response?.data?.code) return asFailure(response.data);
   return { code: !response || GATEWAY_STATUSES.includes(response.status) ? 'offline' : 'internal' };

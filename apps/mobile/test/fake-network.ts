@@ -1,6 +1,6 @@
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-type Answer = { status: number; data?: unknown } | 'timeout' | 'unreachable';
+type Answer = { status: number; data?: unknown } | 'timeout' | 'timeout on Android' | 'unreachable';
 
 interface Call {
   url: string;
@@ -20,6 +20,9 @@ axios.defaults.adapter = async (config: InternalAxiosRequestConfig) => {
   network.calls.push(call);
   const answer = await network.answer(call);
   if (answer === 'timeout') throw new AxiosError('timeout', AxiosError.ETIMEDOUT, config);
+  if (answer === 'timeout on Android') {
+    throw new AxiosError('down', AxiosError.ERR_NETWORK, config, { responseText: 'timeout' });
+  }
   if (answer === 'unreachable') throw new AxiosError('down', AxiosError.ERR_NETWORK, config);
   const response = { ...answer, config, headers: {}, statusText: '' } as AxiosResponse;
   if (answer.status >= 400) throw new AxiosError('refused', undefined, config, null, response);

@@ -1,7 +1,7 @@
 import { limits } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { color, radius, shadow, size, space } from '@/constants/theme';
 import { useObservable } from '@/hooks/useObservable';
 import { openDialogs, type OpenDialog } from '@/services/dialogs';
@@ -10,6 +10,7 @@ import { ChoiceGroup } from './ChoiceGroup';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { TextField } from './TextField';
+import { TopLayer } from './TopLayer';
 
 /** Draws what `confirm` and `askReason` ask. Mounted once, at the root. */
 export function DialogHost(): ReactElement | null {
@@ -32,7 +33,7 @@ function Dialog({ dialog }: { dialog: OpenDialog }): ReactElement {
   };
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={dialog.title} onRequestClose={cancel}>
+    <TopLayer label={dialog.title} onBack={cancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
           <View style={styles.dialog}>
@@ -74,7 +75,7 @@ function Dialog({ dialog }: { dialog: OpenDialog }): ReactElement {
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </TopLayer>
   );
 }
 
