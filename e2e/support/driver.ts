@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 
 export const otherThan = (code = '') => String((Number(code) + 1) % 10_000).padStart(4, '0');
 

@@ -16,14 +16,15 @@ async function freshFix(accuracy: Location.Accuracy): Promise<Location.LocationO
   return Promise.race([fix, gaveUp]).finally(() => clearTimeout(timer));
 }
 
-/** Asks for permission if need be. `exact` is for a door; a neighbourhood is found sooner. */
+/** Asks for permission if need be. `exact` is for a door; for a neighbourhood an older fix will do. */
 export async function findPosition({ exact = false } = {}): Promise<Point | PositionTrouble> {
   try {
     const { status } = await Location.requestForegroundPermissionsAsync();
     if (status !== Location.PermissionStatus.GRANTED) return 'denied';
-    const fix =
-      (await freshFix(exact ? Location.Accuracy.High : Location.Accuracy.Balanced)) ??
-      (await Location.getLastKnownPositionAsync({ maxAge: OLDEST_FIX_MS }));
+    const fix = exact
+      ? await freshFix(Location.Accuracy.High)
+      : ((await freshFix(Location.Accuracy.Balanced)) ??
+        (await Location.getLastKnownPositionAsync({ maxAge: OLDEST_FIX_MS })));
     return fix ? { lat: fix.coords.latitude, lon: fix.coords.longitude } : 'unavailable';
   } catch {
     return 'unavailable';
