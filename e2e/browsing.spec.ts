@@ -11,7 +11,7 @@ import {
 } from './support';
 import { button } from './support/driver';
 
-const KM_IN_DEGREES = 1 / 111.195;
+const KM_IN_DEGREES = 1 / 111.2;
 const kmNorth = (km: number) => ({ lat: CONNAUGHT_PLACE.lat + km * KM_IN_DEGREES });
 const cardOf = (page: Page, name: string) =>
   page.getByTestId('supplier-card').filter({ hasText: name });

@@ -1,28 +1,19 @@
 import { useStore } from '@tanstack/react-form';
-import {
-  addressInput,
-  compactDigits,
-  field,
-  limits,
-  type Address,
-  type Place,
-  type Point,
-} from '@water/core';
+import { addressInput, field, limits, type Address, type Place, type Point } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { CONNAUGHT_PLACE } from '@/components/map/scene';
 import { Card, ChoiceGroup, Screen, StackHeader, useAppForm } from '@/components/ui';
 import { useAddressSaving } from '@/hooks/useAddressSaving';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useAppSelector } from '@/hooks/useStore';
+import { parseNumber, typed } from '@/utils/typed-fields';
 import { PinPicker } from './PinPicker';
 import { PinPreview } from './PinPreview';
 
-const typedFloor = z.string().overwrite(compactDigits).regex(/^\d+$/).transform(Number);
 const formSchema = addressInput.extend({
-  floor: typedFloor.pipe(field.floor),
+  floor: typed(parseNumber, field.floor),
   landmark: field.textUpTo(limits.line),
 });
 const COMMON_LABELS = ['home', 'work', 'parents'] as const;
