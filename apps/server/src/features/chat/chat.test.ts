@@ -85,6 +85,38 @@ describe('guards', () => {
     expect((await history()).items).toHaveLength(1);
   });
 
+  test('a driver who has left the supplier hears no more of the orders that they delivered', async () => {
+    const { id, shop, mine, owner } = await thread(market(), 'delivered');
+    await shop.owner.call(api.removeMember, { id: shop.driver.id });
+    const [asCustomer, other] = [await openSocket(shop.driver), await market().shop()];
+    await mine.send('chat:send', { orderId: id, text: 'The key is under the mat' });
+    await owner.next('chat:message');
+
+    await other.owner.call(api.inviteMember, { phone: shop.driver.phone, role: 'driver' });
+    const driver = await market().join(shop.driver);
+    const next = await market().order(await market().customer(), { ...other, driver }, 'accepted');
+    await mine.send('chat:send', { orderId: id, text: 'We are away until Monday' });
+    await expect.poll(() => owner.all('chat:message')).toHaveLength(2);
+    await (await openSocket(other.owner)).send('chat:send', { orderId: next.id, text: 'Welcome' });
+
+    await asCustomer.next('chat:message');
+    expect(asCustomer.all('chat:message')).toMatchObject([{ text: 'Welcome' }]);
+    const { items } = await driver.call(api.listNotifications);
+    expect(items.filter(({ kind }) => kind === 'chat_message')).toMatchObject([
+      { orderId: next.id },
+    ]);
+  });
+
+  test('a customer who has joined the staff hears each message once', async () => {
+    const { id, shop, person, mine, owner } = await thread(market(), 'delivered');
+    await shop.owner.call(api.inviteMember, { phone: person.phone, role: 'supplier_staff' });
+    await market().join(person);
+    for (const text of ['One', 'Two']) await owner.send('chat:send', { orderId: id, text });
+    await expect
+      .poll(() => mine.all('chat:message'))
+      .toMatchObject([{ text: 'One' }, { text: 'Two' }]);
+  });
+
   test('blank, unstorable and overlong text is refused; the longest Hindi message fits', async () => {
     const { id, mine, history } = await thread(market());
     for (const text of ['  ', 'a\u0000b', 'a'.repeat(limits.chatMessage + 1)]) {

@@ -37,11 +37,25 @@ async function refuseFlood({ db, now }: Tx, senderId: string, orderId: string): 
   }
 }
 
+/** A driver who leaves is taken off their open orders, but a closed one still names them. */
+async function driverOf(
+  { db }: Tx,
+  { driverId, supplierId, closedAt }: OrderRow,
+): Promise<Recipient | null> {
+  if (!driverId) return null;
+  const stillDrives = and(
+    eq(users.id, driverId),
+    eq(users.supplierId, supplierId),
+    eq(users.role, 'driver'),
+  );
+  return !closedAt || (await db.$count(users, stillDrives)) > 0 ? { userId: driverId } : null;
+}
+
 async function tellOthers(tx: Tx, order: OrderRow, sender: Message['party']): Promise<void> {
   const recipients: Record<Message['party'], Recipient | null> = {
     customer: order.customerId ? { userId: order.customerId } : null,
     supplier: { staffOf: order.supplierId },
-    driver: order.driverId ? { userId: order.driverId } : null,
+    driver: await driverOf(tx, order),
   };
   const others = chatParties.flatMap((party) => (party !== sender && recipients[party]) || []);
   await dropUnreadChatNotices(tx, others, order.id);

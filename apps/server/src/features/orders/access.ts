@@ -4,7 +4,7 @@ import { prepared } from '../../platform/database/prepared';
 import type { Principal } from '../../platform/principal';
 import { found, Refusal } from '../../platform/refusal';
 import type { Scope, Tx } from '../../platform/services';
-import type { Audience } from '../../platform/sockets/hub';
+import { type Audience, driverAudience } from '../../platform/sockets/hub';
 import { type OrderRow, orders } from './tables';
 
 /** A party that is a person. */
@@ -76,6 +76,8 @@ export function maySeeAddress(
 
 /** The sockets of the order's customer, its supplier's staff and its driver. */
 export function audiencesOf({ customerId, supplierId, driverId }: OrderPeople): Audience[] {
-  const people = [customerId, driverId].filter((id) => id !== null);
-  return [`supplier:${supplierId}`, ...people.map((id): Audience => `user:${id}`)];
+  const audiences: Audience[] = [`supplier:${supplierId}`];
+  if (customerId) audiences.push(`user:${customerId}`);
+  if (driverId) audiences.push(driverAudience(supplierId, driverId));
+  return audiences;
 }

@@ -7,6 +7,7 @@ import {
   closeSockets,
   joinAudience,
 } from '../../platform/sockets/broadcast';
+import { workAudience } from '../../platform/sockets/hub';
 import { users } from '../accounts/tables';
 import { lockUser, type UserRow } from '../accounts/users';
 import { openBusinessOf, releaseDriver } from '../orders/system-moves';
@@ -41,9 +42,9 @@ export async function setStanding(tx: Tx, user: UserRow, standing: Standing): Pr
   }
   const rows = await tx.db.update(users).set(standing).where(eq(users.id, user.id)).returning();
   announceAccountChange(tx, `user:${user.id}`);
+  const work = workAudience({ id: user.id, ...standing });
   if (user.role !== 'customer') closeSockets(tx, `user:${user.id}`);
-  else if (standing.role === 'supplier_staff')
-    joinAudience(tx, `user:${user.id}`, `supplier:${standing.supplierId}`);
+  else if (work) joinAudience(tx, `user:${user.id}`, work);
   for (const supplierId of [user.supplierId, standing.supplierId]) {
     if (supplierId) announceAccountChange(tx, `supplier:${supplierId}`);
   }

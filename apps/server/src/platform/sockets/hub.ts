@@ -4,7 +4,22 @@ import type { z } from 'zod';
 import type { Principal } from '../principal';
 
 /** `supplier:` reaches a supplier's staff, not its drivers. */
-export type Audience = `${'user' | 'session' | 'supplier'}:${string}`;
+export type Audience = `${'user' | 'session' | 'supplier' | 'driver'}:${string}`;
+
+/** Reaches a user only while they drive for this supplier: a closed order still names one who has left. */
+export function driverAudience(supplierId: string, driverId: string): Audience {
+  return `driver:${supplierId}:${driverId}`;
+}
+
+/** The audience that a user belongs to by working for a supplier. */
+export function workAudience({
+  id,
+  role,
+  supplierId,
+}: Pick<Principal, 'id' | 'role' | 'supplierId'>): Audience | null {
+  if (!supplierId) return null;
+  return role === 'driver' ? driverAudience(supplierId, id) : `supplier:${supplierId}`;
+}
 
 export type Frame = {
   [E in ServerEvent]: { event: E; data: z.input<(typeof serverEvents)[E]> };
@@ -24,10 +39,11 @@ export function sendText(socket: WebSocket, text: string): boolean {
 export class SocketHub {
   private readonly audiences = new Map<Audience, Set<WebSocket>>();
 
-  add(socket: WebSocket, { id, sessionId, role, supplierId }: Principal): void {
-    this.join(socket, `user:${id}`);
-    this.join(socket, `session:${sessionId}`);
-    if (role === 'supplier_staff') this.join(socket, `supplier:${supplierId}`);
+  add(socket: WebSocket, user: Principal): void {
+    this.join(socket, `user:${user.id}`);
+    this.join(socket, `session:${user.sessionId}`);
+    const work = workAudience(user);
+    if (work) this.join(socket, work);
   }
 
   join(socket: WebSocket, audience: Audience): void {
@@ -50,8 +66,7 @@ export class SocketHub {
   send(to: readonly Audience[], frame: Frame): number {
     if (!this.reaches(to)) return 0;
     const text = JSON.stringify(frame);
-    return to
-      .flatMap((audience) => [...this.of(audience)])
-      .filter((socket) => sendText(socket, text)).length;
+    const sockets = new Set(to.flatMap((audience) => [...this.of(audience)]));
+    return [...sockets].filter((socket) => sendText(socket, text)).length;
   }
 }
