@@ -1,3 +1,4 @@
+import { api } from '@water/core';
 import type { AdminAction } from '../../platform/http/mount';
 import type { Tx } from '../../platform/services';
 import { auditLog } from './tables';
@@ -9,8 +10,8 @@ export async function recordAdminAction(
   tx: Tx,
   { admin, endpoint, params, body, result }: AdminAction,
 ): Promise<void> {
-  // An admin's own sign-in, profile and deletion request are not administration.
-  if (endpoint.method === 'GET' || /^\/(?:me|auth)\b/.test(endpoint.path)) return;
+  // What an admin does as any user may, such as editing their own review, is theirs and not recorded.
+  if (endpoint.access !== 'admin' && endpoint !== api.failOrder) return;
   const { reason, ...rest } = (body ?? {}) as Fields;
   const subject: Fields = { ...(result as Fields), ...(params as Fields) };
   const target = subject.id ?? subject.code;

@@ -60,8 +60,9 @@ export async function claimPayment(tx: Tx, order: OrderRow, utr: string | null):
 
 export async function confirmPayment(tx: Tx, order: OrderRow, utr: string | null): Promise<void> {
   requireMethod(order, 'upi');
-  if (order.paymentStatus !== 'paid')
-    await markPaid(tx, order, 'supplier', { upiRef: utr ?? order.upiRef });
+  // A UTR leads to the payer's bank account, so an erased customer's order takes none.
+  const upiRef = order.customerId && (utr ?? order.upiRef);
+  if (order.paymentStatus !== 'paid') await markPaid(tx, order, 'supplier', { upiRef });
 }
 
 export async function collectCash(tx: Tx, order: OrderRow): Promise<void> {

@@ -1,0 +1,36 @@
+import { api } from '@water/core';
+import { adminApi } from '@water/core/admin';
+import { expect, test } from 'vitest';
+import { eraseAtOnce } from '../../../test/support/deletion';
+import { useServer } from '../../../test/support/server';
+
+const market = useServer();
+const everything = async () => JSON.stringify(await market().dump());
+
+test('a credit confirmed after the erasure opens its refund, and brings no UPI reference back', async () => {
+  const [shop, customer] = [await market().shop(), await market().customer()];
+  const { id, totalPaise } = await market().order(customer, shop, 'placed', {
+    paymentMethod: 'upi',
+  });
+  const utr = '407712345678';
+  await customer.person.call(api.claimPayment, { id, utr });
+  await eraseAtOnce(market(), customer.person);
+
+  expect(await shop.owner.call(api.confirmPayment, { id, utr })).toMatchObject({
+    paymentStatus: 'paid',
+    refund: { status: 'due', amountPaise: totalPaise },
+  });
+  expect(await everything()).not.toContain(utr);
+});
+
+test('what an admin wrote as a customer is not kept in the audit log', async () => {
+  const [shop, customer] = [await market().shop(), await market().customer()];
+  const { id } = await market().order(customer, shop, 'delivered');
+  const { person } = customer;
+  await (await market().admin()).call(adminApi.inviteAdmin, { phone: person.phone });
+  await market().join(person);
+  await person.call(api.rateOrder, { id, stars: 4, text: 'Came up to flat 9C' });
+
+  await eraseAtOnce(market(), person);
+  expect(await everything()).not.toContain('flat 9C');
+});
