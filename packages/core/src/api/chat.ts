@@ -10,7 +10,7 @@ export const messageInput = z.object({
   orderId: field.id,
   text: field.text(limits.chatMessage),
   /** Made on the phone, so that a resend is not a second message. */
-  clientId: field.id.optional(),
+  clientId: field.id.nullish(),
 });
 
 export const messageSchema = z.object({

@@ -11,7 +11,7 @@ export const codeEntryInput = z.object({
   /** Made on the phone for each entry. A repeat returns the first outcome and spends no try. */
   entryId: field.id,
   /** The code that the entry was made for. If it has been replaced, no try is spent. */
-  codeVersion: field.wholeNumber(0, 100).optional(),
+  codeVersion: field.wholeNumber(0, 100).nullish(),
 });
 
 /** `wrong` and `locked` (the fifth wrong entry) spend a try; `refused_locked` and `replaced` do not. */

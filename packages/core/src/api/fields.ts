@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { parseIndianDate } from '../dates';
 import { parseTimeOfDay, type Weekday, weekdays } from '../hours';
 import { limits } from '../limits';
 import { parsePhone } from '../phone';
 import { compactDigits, fitsCharacters } from '../text';
+import { indianDay } from '../time';
 
 export const id = z.guid('must be an id').toLowerCase();
 export const idParam = z.object({ id });
@@ -19,8 +21,15 @@ const inOurCentury = (value: string): boolean => value.startsWith('20');
 export const instantInput = z.iso
   .datetime({ offset: true })
   .refine(inOurCentury, 'must be in this century');
-export const calendarDay = z.iso
-  .date('must be a date such as 2027-03-31')
+/** A day in India: in any usual spelling, or as a moment within it. */
+export const calendarDay = z
+  .string()
+  .overwrite((value) =>
+    instantInput.safeParse(value).success
+      ? indianDay(new Date(value))
+      : (parseIndianDate(value) ?? value),
+  )
+  .check(z.iso.date('must be a date such as 2027-03-31'))
   .refine(inOurCentury, 'must be in this century');
 
 // PostgreSQL cannot store NUL or half of a surrogate pair; the rest have no place in typed text.

@@ -270,13 +270,13 @@ export const orderEndpoints = defineEndpoints({
     ...orderAction,
     path: '/orders/:id/fail',
     summary: 'Supplier or admin: give up; once started, say whether the goods came back',
-    body: z.object({ reason: field.reason, goodsReturned: z.boolean().optional() }),
+    body: z.object({ reason: field.reason, goodsReturned: z.boolean().nullish() }),
   },
   reorder: {
     ...orderAction,
     path: '/orders/:id/reorder',
     summary: 'Customer: what of this order can be had again, at current prices',
-    body: z.object({ addressId: field.id.optional() }),
+    body: z.object({ addressId: field.id.nullish() }),
     reply: reorderSchema,
   },
 });

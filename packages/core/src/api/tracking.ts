@@ -12,7 +12,7 @@ export const pingInput = field.point.extend({
   heading: z.number().min(0).max(360).nullish(),
   at: field.instantInput,
   /** The phone's clock as it sends. With it, a clock that is off does not make `at` wrong. */
-  sentAt: field.instantInput.optional(),
+  sentAt: field.instantInput.nullish(),
 });
 export type PingInput = z.output<typeof pingInput>;
 

@@ -63,7 +63,7 @@ async function metresFromDoor(tx: Tx, order: OrderRow): Promise<number | null> {
 /** An entry that spends no try is never compared, so it teaches nothing about the code. */
 function judge({ keys }: Tx, order: OrderRow, { code, codeVersion }: Entry): Verdict {
   const attemptsLeft = deliveryCodeRules.tries - order.codeAttempts;
-  if (codeVersion !== undefined && codeVersion !== order.codeVersion)
+  if ((codeVersion ?? order.codeVersion) !== order.codeVersion)
     return { outcome: 'replaced', attemptsLeft };
   if (order.codeLocked) return { outcome: 'refused_locked', attemptsLeft };
   const isRight = matchesCode(keys, order, code);

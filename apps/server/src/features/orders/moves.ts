@@ -65,7 +65,7 @@ async function prepare(
       await bookDelivery(tx, order);
       return { invoiceNumber: await nextInvoiceNumber(tx, order.supplierId) };
     case 'fail':
-      if (order.startedAt && why.goodsReturned === undefined && by !== 'system')
+      if (order.startedAt && typeof why.goodsReturned !== 'boolean' && by !== 'system')
         throw invalidInput('goodsReturned', 'is needed once the delivery has started');
       return { ...why, goodsReturned: order.startedAt && (why.goodsReturned ?? null) };
     default:

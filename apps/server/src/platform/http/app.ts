@@ -1,7 +1,12 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { limits, MINUTE, SECOND } from '@water/core';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import Fastify, {
+  errorCodes,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  LogController,
+} from 'fastify';
 import type { Config } from '../config';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -10,7 +15,10 @@ import { answerError } from './errors';
 function acceptBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  // Many clients label a POST as JSON even when an action such as accept has nothing to send.
+  // Many clients label a POST as JSON or a form even when an action such as accept has nothing to send.
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) =>
+    done(bytes.length > 0 ? new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE() : null, undefined),
+  );
   app.addContentTypeParser(
     'application/json',
     { parseAs: 'string' },
