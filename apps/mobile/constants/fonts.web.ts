@@ -1,7 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import devanagari400 from '@fontsource/mukta/files/mukta-devanagari-400-normal.woff2';
 import devanagari600 from '@fontsource/mukta/files/mukta-devanagari-600-normal.woff2';
-import devanagari700 from '@fontsource/mukta/files/mukta-devanagari-700-normal.woff2';
 import latin400 from '@fontsource/mukta/files/mukta-latin-400-normal.woff2';
 import latin600 from '@fontsource/mukta/files/mukta-latin-600-normal.woff2';
 import latin700 from '@fontsource/mukta/files/mukta-latin-700-normal.woff2';
@@ -16,7 +15,8 @@ const RANGES = [ranges.devanagari, ranges['latin-ext'], ranges.latin];
 const PARTS = {
   [font.regular]: [devanagari400, extended400, latin400],
   [font.medium]: [devanagari600, extended600, latin600],
-  [font.heavy]: [devanagari700, extended700, latin700],
+  // Each weight of Devanagari is 100 kB, so the two bold ones share a file.
+  [font.heavy]: [devanagari600, extended700, latin700],
 };
 
 // A browser fetches a part only when the page shows its letters, and draws the text meanwhile.
