@@ -68,6 +68,7 @@ export const size = {
   tabBar: 64,
   emblem: 88,
   textArea: 104,
+  qr: 184,
   map: 240,
   /** The app's width on a desktop. */
   column: 480,
@@ -89,6 +90,7 @@ export const font = {
 
 /** Lines are tall because Devanagari has marks above and below its letters. */
 export const typeScale = {
+  code: { fontFamily: font.heavy, fontSize: 44, lineHeight: 68 },
   display: { fontFamily: font.heavy, fontSize: 34, lineHeight: 48 },
   title: { fontFamily: font.heavy, fontSize: 24, lineHeight: 34 },
   heading: { fontFamily: font.heavy, fontSize: 19, lineHeight: 28 },

@@ -4,6 +4,7 @@ import { serverApi } from './api/server';
 import { browsingSchema, browsingSlice } from './slices/browsing';
 import { cartSchema, cartSlice } from './slices/cart';
 import { chosenAddressSchema, chosenAddressSlice } from './slices/chosen-address';
+import { myOrdersSchema, myOrdersSlice } from './slices/my-orders';
 import { savedSchema, savedSlice } from './slices/saved';
 import { sessionSlice, signedIn, signedOut } from './slices/session';
 import { tasksSchema, tasksSlice } from './slices/tasks';
@@ -13,6 +14,7 @@ const slices = combineSlices(
   browsingSlice,
   cartSlice,
   chosenAddressSlice,
+  myOrdersSlice,
   sessionSlice,
   savedSlice,
   tasksSlice,
@@ -25,6 +27,7 @@ export const keptSchemas: { [Name in keyof RootState]?: z.ZodType<RootState[Name
   browsing: browsingSchema,
   cart: cartSchema,
   chosenAddress: chosenAddressSchema,
+  myOrders: myOrdersSchema,
   saved: savedSchema,
   tasks: tasksSchema,
 };

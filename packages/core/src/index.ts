@@ -32,3 +32,4 @@ export * from './refusals';
 export * from './sound-key';
 export * from './text';
 export * from './time';
+export * from './upi';

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { useKeptOrders } from '@/hooks/useKeptOrders';
+import { useRatingPrompt } from '@/hooks/useRatingPrompt';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
 export default function CustomerLayout(): ReactElement {
+  useKeptOrders();
+  useRatingPrompt();
   return <ScreenStack />;
 }

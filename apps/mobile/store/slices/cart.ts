@@ -1,10 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { orderItemSchema, reorderSchema, type Reorder } from '@water/core';
+import { api, orderItemSchema, reorderSchema, type Reorder } from '@water/core';
 import { z } from 'zod';
 
 /** A product as it was last seen. The server prices the cart afresh at checkout. */
 const cartLineSchema = orderItemSchema.extend({ inStock: z.int() });
 export type CartLine = z.output<typeof cartLineSchema>;
+
+const placementSchema = api.placeOrder.body.extend({ retryKey: z.string() });
+export type Placement = z.output<typeof placementSchema>;
 
 export const cartSchema = z.object({
   supplier: z.object({ id: z.string(), name: z.string() }).nullable(),
@@ -12,6 +15,8 @@ export const cartSchema = z.object({
   couponCode: z.string().nullable(),
   /** What a reorder had to leave out or reduce. */
   shortfall: z.object({ reduced: reorderSchema.shape.items, skipped: reorderSchema.shape.skipped }),
+  /** An order that was sent and got no verdict. Only this very request may be sent again. */
+  unanswered: placementSchema.nullable(),
 });
 export type Cart = z.output<typeof cartSchema>;
 export type CartSupplier = NonNullable<Cart['supplier']>;
@@ -21,6 +26,7 @@ const emptyCart: Cart = {
   lines: [],
   couponCode: null,
   shortfall: { reduced: [], skipped: [] },
+  unanswered: null,
 };
 
 export const cartSlice = createSlice({
@@ -35,7 +41,7 @@ export const cartSlice = createSlice({
       const lines = (known ? cart.lines : [...cart.lines, line])
         .map((each) => (each.productId === line.productId ? line : each))
         .filter(({ qty }) => qty > 0);
-      return lines.length > 0 ? { ...cart, supplier, lines } : emptyCart;
+      return lines.length > 0 ? { ...cart, supplier, lines, unanswered: null } : emptyCart;
     },
     couponSet(cart, { payload }: PayloadAction<string | null>) {
       cart.couponCode = payload;
@@ -49,8 +55,15 @@ export const cartSlice = createSlice({
         skipped: payload.skipped,
       },
     }),
+    placementSent(cart, { payload }: PayloadAction<Placement>) {
+      cart.unanswered = payload;
+    },
+    placementRefused(cart) {
+      cart.unanswered = null;
+    },
     cartEmptied: (): Cart => emptyCart,
   },
 });
 
-export const { lineSet, couponSet, cartRefilled, cartEmptied } = cartSlice.actions;
+export const { lineSet, couponSet, cartRefilled, placementSent, placementRefused, cartEmptied } =
+  cartSlice.actions;

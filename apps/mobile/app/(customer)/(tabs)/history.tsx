@@ -1,12 +1,35 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Skeleton, TabHeader } from '@/components/ui';
+import { InboxBell } from '@/components/inbox/InboxBell';
+import { HistoryCard } from '@/components/my-order/HistoryCard';
+import { EmptyState, PagedList, Screen, TabHeader } from '@/components/ui';
+import { useRecentOrders } from '@/hooks/useKeptOrders';
+import { useListOrdersInfiniteQuery } from '@/store/api/orders';
 
-export default function Tab(): ReactElement {
+export default function HistoryTab(): ReactElement {
   const { t } = useTranslation();
+  const query = useListOrdersInfiniteQuery({});
+  const saved = useRecentOrders();
+  const empty = (
+    <EmptyState
+      icon="receipt"
+      title={t('checkout.history.emptyTitle')}
+      message={t('checkout.history.emptyMessage')}
+      action={{ label: t('checkout.findSupplier'), onPress: () => router.navigate('/home') }}
+    />
+  );
   return (
-    <Screen header={<TabHeader title={t('common.tabs.history')} />}>
-      <Skeleton />
+    <Screen
+      scroll={false}
+      header={<TabHeader title={t('common.tabs.history')} actions={<InboxBell />} />}
+    >
+      <PagedList
+        query={query}
+        fallback={saved}
+        empty={empty}
+        renderItem={(order) => <HistoryCard order={order} />}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ClaimForm } from '@/components/payment/ClaimForm';
+import { PayByUpi } from '@/components/payment/PayByUpi';
+import { EmptyState, Loaded, Screen, StackHeader } from '@/components/ui';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useMyOrder } from '@/hooks/useMyOrder';
+import { awaitsUpi } from '@/utils/payments';
+
+export default function PayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useMyOrder();
+  const order = query.currentData;
+  const backTo = `/order/${query.id}`;
+  const goBack = useGoBack(backTo);
+  const [step, setStep] = useState<'pay' | 'claim'>(order?.paymentClaimedAt ? 'claim' : 'pay');
+  const header = (
+    <StackHeader
+      title={t('checkout.pay.header')}
+      subtitle={order && t('orders.number', { number: order.number })}
+      backTo={backTo}
+    />
+  );
+
+  if (order && awaitsUpi(order)) {
+    const { payeeUpiId } = order;
+    return step === 'pay' && order.status === 'placed' && payeeUpiId ? (
+      <PayByUpi
+        header={header}
+        order={{ ...order, payeeUpiId }}
+        onMaybePaid={() => setStep('claim')}
+      />
+    ) : (
+      <ClaimForm header={header} order={order} onNotPaid={() => setStep('pay')} />
+    );
+  }
+  return (
+    <Screen header={header}>
+      <Loaded query={query}>
+        {({ paymentMethod }) => (
+          <EmptyState
+            icon="checkmark-circle"
+            tone="success"
+            title={t(`checkout.pay.settled.${paymentMethod}`)}
+            action={{ label: t('checkout.order.open'), onPress: goBack }}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

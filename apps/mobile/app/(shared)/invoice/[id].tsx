@@ -1,0 +1,41 @@
+import { isOpenStatus } from '@water/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { InvoiceSheet } from '@/components/invoice/InvoiceSheet';
+import { ReorderButton } from '@/components/my-order/ReorderButton';
+import { Button, Loaded, Row, Screen, StackHeader } from '@/components/ui';
+import { useUser } from '@/hooks/useUser';
+import { useGetInvoiceQuery } from '@/store/api/my-orders';
+import { orderHref } from '@/utils/routes';
+
+export default function InvoiceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { role } = useUser();
+  const query = useGetInvoiceQuery({ id });
+  const invoice = query.currentData;
+  const header = (
+    <StackHeader
+      title={t('checkout.invoice.title')}
+      subtitle={invoice && t('orders.number', { number: invoice.orderNumber })}
+      backTo={orderHref(role, id)}
+    />
+  );
+  const footer = role === 'customer' && invoice && !isOpenStatus(invoice.status) && (
+    <Row>
+      <Button
+        grow
+        variant="outline"
+        label={t('checkout.history.details')}
+        onPress={() => router.dismissTo(orderHref(role, id))}
+      />
+      <ReorderButton id={id} />
+    </Row>
+  );
+  return (
+    <Screen header={header} footer={footer} onRefresh={query.refetch}>
+      <Loaded query={query}>{(loaded) => <InvoiceSheet invoice={loaded} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { formatPaise, type Quote } from '@water/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, Divider, ListRow, Row, Stepper, Text } from '@/components/ui';
+import { mostOrderable, useCart } from '@/hooks/useCart';
+import type { CartSupplier } from '@/store/slices/cart';
+import { productName } from '@/utils/orders';
+
+interface Props {
+  supplier: CartSupplier;
+  /** Its prices are newer than the cart's. */
+  quote: Quote | undefined;
+  disabled: boolean;
+}
+
+export function CartLines({ supplier, quote, disabled }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { lines, setQuantity } = useCart();
+  return (
+    <Card testID="cart-lines">
+      <ListRow
+        icon="storefront"
+        title={supplier.name}
+        subtitle={t('checkout.cart.addMore')}
+        onPress={() => router.push(`/supplier/${supplier.id}`)}
+      />
+      <Divider />
+      {lines.map((line) => {
+        const quoted = quote?.items.find(({ productId }) => productId === line.productId) ?? line;
+        return (
+          <Row key={line.productId} gap="md">
+            <Column gap="none" grow>
+              <Text variant="strong">{productName(quoted)}</Text>
+              <Text variant="small" color="muted">
+                {line.qty} × {formatPaise(quoted.unitPricePaise)} ={' '}
+                {formatPaise(line.qty * quoted.unitPricePaise)}
+              </Text>
+            </Column>
+            <Stepper
+              label={productName(quoted)}
+              value={line.qty}
+              min={0}
+              max={mostOrderable(line)}
+              disabled={disabled}
+              onChange={(qty) => setQuantity(supplier, { ...line, id: line.productId }, qty)}
+            />
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}

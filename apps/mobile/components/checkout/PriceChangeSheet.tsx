@@ -1,0 +1,30 @@
+import { formatPaise } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ItemLines, PriceBreakdown } from '@/components/orders';
+import { Button, Divider, Sheet, Text } from '@/components/ui';
+import type { Placing } from '@/hooks/usePlaceOrder';
+
+export function PriceChangeSheet({ placing }: { placing: Placing }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!placing.priceChange) return null;
+  const { terms, quote } = placing.priceChange;
+  const total = formatPaise(quote.totalPaise);
+  return (
+    <Sheet open title={t('checkout.priceChange.title')} onClose={placing.dismissPriceChange}>
+      <Text color="muted">
+        {t('checkout.priceChange.message', {
+          before: formatPaise(terms.expectedTotalPaise),
+          total,
+        })}
+      </Text>
+      <ItemLines items={quote.items} />
+      <Divider />
+      <PriceBreakdown bill={quote} />
+      <Button
+        label={t('checkout.priceChange.confirm', { total })}
+        onPress={() => placing.place({ ...terms, expectedTotalPaise: quote.totalPaise })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { deliveryCodeRules, type Order } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Icon, Notice, Pill, Row, Text } from '@/components/ui';
+import { useDeliveryCode } from '@/hooks/useDeliveryCode';
+import { useOnline } from '@/hooks/useOnline';
+import { CodeDigits } from './CodeDigits';
+
+export function CodeCard({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const code = useDeliveryCode(order);
+  const wrong = order.codeAttempts;
+  return (
+    <Card testID="code-card">
+      <Row>
+        <Icon name="shield-checkmark" size="lg" />
+        <Text variant="heading" grow>
+          {t('checkout.code.title')}
+        </Text>
+        {order.codeVersion > 1 && <Pill tone="success" label={t('checkout.code.renewed')} />}
+      </Row>
+      {code ? <CodeDigits code={code} /> : null}
+      {code === null ? (
+        <Notice
+          tone="warning"
+          message={t(online ? 'refusals.causes.code_unavailable' : 'checkout.code.notSaved')}
+        />
+      ) : (
+        <Text variant="small" color="muted" align="center">
+          <Text variant="label">{t('checkout.code.onlyAtDoor')}</Text> {t('checkout.code.why')}
+        </Text>
+      )}
+      {wrong > 0 && (
+        <Notice
+          tone="warning"
+          testID="wrong-entries"
+          title={t('checkout.code.wrong', { count: wrong })}
+          message={t('checkout.code.triesLeft', { count: deliveryCodeRules.tries - wrong })}
+        />
+      )}
+    </Card>
+  );
+}

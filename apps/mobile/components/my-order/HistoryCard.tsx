@@ -1,0 +1,41 @@
+import { isOpenStatus, type Order } from '@water/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OrderCard } from '@/components/orders';
+import { RefundPill } from '@/components/payment/RefundPill';
+import { Button, Row, Stars } from '@/components/ui';
+import { useOnline } from '@/hooks/useOnline';
+import { ReorderButton } from './ReorderButton';
+
+export function HistoryCard({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { id, status, rating, refund } = order;
+  const open = isOpenStatus(status);
+  const unrated = status === 'delivered' && !rating;
+  const actions = (
+    <Row>
+      <Button
+        grow
+        compact
+        variant="outline"
+        label={t(unrated ? 'checkout.history.rate' : 'checkout.history.details')}
+        onPress={() => router.push(unrated ? `/order/${id}/rate` : `/order/${id}`)}
+      />
+      <ReorderButton id={id} onCard />
+    </Row>
+  );
+  return (
+    <OrderCard
+      order={order}
+      title={order.supplierName}
+      actions={!open && actions}
+      // Offline, the order's own screen has the breakdown from the phone's copy.
+      onPress={() => router.push(open || !online ? `/order/${id}` : `/invoice/${id}`)}
+    >
+      {rating && <Stars value={rating.stars} />}
+      {refund && <RefundPill refund={refund} />}
+    </OrderCard>
+  );
+}

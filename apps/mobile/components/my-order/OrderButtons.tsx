@@ -1,0 +1,59 @@
+import { formatPaise, isOpenStatus, mayMove, type Order } from '@water/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Row } from '@/components/ui';
+import { useOnline } from '@/hooks/useOnline';
+import { confirm } from '@/services/dialogs';
+import { useCancelOrderMutation } from '@/store/api/my-orders';
+import { awaitsUpi } from '@/utils/payments';
+import { ReorderButton } from './ReorderButton';
+
+export function OrderButtons({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const [cancelOrder, { isLoading }] = useCancelOrderMutation();
+  const { id, status } = order;
+
+  const cancel = async (): Promise<void> => {
+    const sure = await confirm({
+      title: t('checkout.cancel.title'),
+      message: order.paymentMethod === 'upi' ? t('checkout.cancel.refundNote') : undefined,
+      confirmLabel: t('checkout.cancel.confirm'),
+      cancelLabel: t('checkout.cancel.keep'),
+      destructive: true,
+    });
+    if (sure) await cancelOrder({ id });
+  };
+
+  return (
+    <>
+      {status === 'placed' && awaitsUpi(order) && !order.paymentClaimedAt && (
+        <Button
+          label={t('checkout.pay.title', { total: formatPaise(order.totalPaise) })}
+          onPress={() => router.push(`/order/${id}/pay`)}
+        />
+      )}
+      <Row>
+        <Button
+          grow
+          variant="outline"
+          icon="chatbubble-ellipses-outline"
+          label={t('checkout.order.chat')}
+          onPress={() => router.push(`/chat/${id}`)}
+        />
+        {mayMove('cancel', status, 'customer') && (
+          <Button
+            grow
+            variant="dangerOutline"
+            label={t('checkout.cancel.action')}
+            busy={isLoading}
+            disabled={!online}
+            onPress={cancel}
+          />
+        )}
+        {!isOpenStatus(status) && <ReorderButton id={id} />}
+      </Row>
+    </>
+  );
+}

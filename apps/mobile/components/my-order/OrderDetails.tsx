@@ -1,0 +1,59 @@
+import { isOpenStatus, type Order } from '@water/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AddressBlock, ItemLines, OrderSteps, PriceBreakdown } from '@/components/orders';
+import { PaymentNotice } from '@/components/payment/PaymentNotice';
+import { RefundCard } from '@/components/payment/RefundCard';
+import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
+import { Card, Divider, ListRow, Notice, Section, Stars } from '@/components/ui';
+import { CodeCard } from './CodeCard';
+import { LockedCode } from './LockedCode';
+import { OrderHeadline } from './OrderHeadline';
+
+export function OrderDetails({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const { id, status, rating, refund } = order;
+  const Code = order.codeLocked ? LockedCode : CodeCard;
+  return (
+    <>
+      <OrderHeadline order={order} />
+      <PaymentNotice order={order} />
+      {refund && <RefundCard id={id} refund={refund} />}
+      {isOpenStatus(status) && <Code order={order} />}
+      <LiveDeliveryMap order={order} />
+      {order.stalled && <Notice tone="warning" message={t('checkout.order.stalled')} />}
+      {status === 'delivered' && (
+        <Card>
+          <ListRow
+            icon="star"
+            title={t(rating ? 'checkout.rate.yours' : 'checkout.rate.title')}
+            trailing={rating ? <Stars value={rating.stars} size="md" /> : undefined}
+            onPress={() => router.push(`/order/${id}/rate`)}
+          />
+        </Card>
+      )}
+      <Card>
+        <OrderSteps order={order} />
+      </Card>
+      <Section title={t('checkout.address.title')}>
+        <Card>
+          <AddressBlock address={order.addressSnapshot} />
+        </Card>
+      </Section>
+      <Section title={t('checkout.cart.bill')}>
+        <Card>
+          <ItemLines items={order.items} />
+          <Divider />
+          <PriceBreakdown bill={order} />
+          <ListRow
+            icon="document-text"
+            title={t('checkout.invoice.title')}
+            subtitle={order.invoiceNumber ?? undefined}
+            onPress={() => router.push(`/invoice/${id}`)}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { useStore } from '@tanstack/react-form';
+import { limits, MINUTE, ratingInput, type Order } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import {
+  Button,
+  Card,
+  Notice,
+  Screen,
+  StarPicker,
+  Stars,
+  SummaryCard,
+  Text,
+  useAppForm,
+} from '@/components/ui';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useNow } from '@/hooks/useNow';
+import { useOnline } from '@/hooks/useOnline';
+import { toast } from '@/services/toast';
+import { useRateOrderMutation } from '@/store/api/my-orders';
+import { formatDate } from '@/utils/dates';
+import { describeItems } from '@/utils/orders';
+
+export function RatingForm({
+  order,
+  header,
+}: {
+  order: Order;
+  header: ReactElement;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { id, rating } = order;
+  const online = useOnline();
+  const goBack = useGoBack(`/order/${id}`);
+  const [rateOrder] = useRateOrderMutation();
+  const now = useNow(MINUTE);
+  const closed = rating !== null && now > Date.parse(rating.editableUntil);
+
+  const savedText = rating?.text ?? '';
+  const form = useAppForm({
+    defaultValues: { stars: rating?.stars ?? 0, text: savedText } as z.input<typeof ratingInput>,
+    validators: { onSubmit: ratingInput },
+    async onSubmit({ value }) {
+      if (!(await rateOrder({ id, ...value })).data) return;
+      toast.success(t('checkout.rate.thanks'));
+      allowLeaving();
+      goBack();
+    },
+  });
+  const allowLeaving = useLeaveGuard(
+    useStore(form.store, ({ values }) => values.text !== savedText),
+  );
+  const stars = useStore(form.store, ({ values }) => values.stars);
+
+  const footer = !closed && (
+    <form.AppForm>
+      <form.Submit
+        label={t(rating ? 'common.save' : 'checkout.rate.send')}
+        disabled={!online || stars === 0}
+      />
+      {!rating && <Button compact variant="plain" label={t('common.notNow')} onPress={goBack} />}
+    </form.AppForm>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <SummaryCard
+        icon="checkmark-done"
+        title={t('checkout.order.headline.delivered')}
+        subtitle={describeItems(order.items)}
+      />
+      {rating && rating.moderation !== 'visible' && (
+        <Notice tone="warning" message={t(`checkout.rate.moderated.${rating.moderation}`)} />
+      )}
+      {closed ? (
+        <Card>
+          <Stars value={rating.stars} size="lg" />
+          {savedText ? <Text>{savedText}</Text> : null}
+          <Notice message={t('refusals.causes.rating_closed')} />
+        </Card>
+      ) : (
+        <Card>
+          <Text variant="heading" align="center">
+            {t('checkout.rate.question', { supplier: order.supplierName })}
+          </Text>
+          <StarPicker
+            label={t('checkout.rate.yours')}
+            value={stars}
+            onChange={(chosen) => form.setFieldValue('stars', chosen)}
+          />
+          <form.AppField name="text">
+            {(field) => (
+              <field.Text
+                multiline
+                label={t('checkout.rate.review')}
+                hint={t('checkout.rate.reviewHint', { limit: limits.review })}
+              />
+            )}
+          </form.AppField>
+          <Text variant="small" color="muted">
+            {rating
+              ? t('checkout.rate.editableUntil', { date: formatDate(rating.editableUntil) })
+              : t('checkout.rate.editable')}
+          </Text>
+        </Card>
+      )}
+    </Screen>
+  );
+}

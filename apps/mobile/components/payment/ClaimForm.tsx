@@ -1,0 +1,69 @@
+import { formatPaise, utr, type Order } from '@water/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { TimeLeft } from '@/components/my-order/TimeLeft';
+import { Button, Card, Notice, Screen, SummaryCard, useAppForm } from '@/components/ui';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useOnline } from '@/hooks/useOnline';
+import { useClaimPaymentMutation } from '@/store/api/my-orders';
+import { asFailure, describeFailure } from '@/utils/failures';
+
+const claimSchema = z.object({
+  utr: z.string().refine((typed) => !typed.trim() || utr.safeParse(typed).success),
+});
+
+interface Props {
+  header: ReactElement;
+  order: Order;
+  onNotPaid: () => void;
+}
+
+export function ClaimForm({ header, order, onNotPaid }: Props): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const goBack = useGoBack(`/order/${order.id}`);
+  const [claim, { error }] = useClaimPaymentMutation();
+  const payable = order.status === 'placed';
+  const form = useAppForm({
+    defaultValues: { utr: order.upiRef ?? '' },
+    validators: { onSubmit: claimSchema },
+    async onSubmit({ value }) {
+      if ((await claim({ id: order.id, utr: value.utr.trim() || null })).data) goBack();
+    },
+  });
+
+  const footer = (
+    <form.AppForm>
+      <form.Submit label={t('checkout.claim.send')} disabled={!online} />
+      {payable && (
+        <Button compact variant="plain" label={t('checkout.claim.notYet')} onPress={onNotPaid} />
+      )}
+    </form.AppForm>
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <SummaryCard
+        icon="help-circle"
+        title={t('checkout.claim.title', { total: formatPaise(order.totalPaise) })}
+        subtitle={t('checkout.claim.explain', { supplier: order.supplierName })}
+      >
+        {order.deadlineAt ? <TimeLeft order={order} deadlineAt={order.deadlineAt} /> : null}
+      </SummaryCard>
+      {!payable && <Notice tone="warning" message={t('checkout.claim.late')} />}
+      <Card>
+        <form.AppField name="utr">
+          {(field) => (
+            <field.Text
+              label={t('checkout.claim.utr')}
+              hint={t('checkout.claim.utrHint')}
+              invalid={t('checkout.claim.utrInvalid')}
+              error={asFailure(error).code === 'utr_used' ? describeFailure(error) : undefined}
+              inputMode="numeric"
+            />
+          )}
+        </form.AppField>
+      </Card>
+    </Screen>
+  );
+}

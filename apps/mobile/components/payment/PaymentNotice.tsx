@@ -1,0 +1,32 @@
+import type { Order } from '@water/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice } from '@/components/ui';
+import { awaitsUpi } from '@/utils/payments';
+
+function stageOf({ status, paymentClaimedAt }: Order): 'claimed' | 'claimedLate' | 'missed' | null {
+  if (status === 'placed') return paymentClaimedAt ? 'claimed' : null;
+  return paymentClaimedAt ? 'claimedLate' : 'missed';
+}
+
+/** Where an unconfirmed UPI payment stands. */
+export function PaymentNotice({ order }: { order: Order }): ReactElement | null {
+  const { t } = useTranslation();
+  const stage = awaitsUpi(order) && stageOf(order);
+  if (!stage) return null;
+  return (
+    <Notice
+      testID="payment-notice"
+      title={t(`checkout.payment.${stage}.title`)}
+      message={t(`checkout.payment.${stage}.message`)}
+    >
+      <Button
+        compact
+        variant="outline"
+        label={t(`checkout.payment.${stage}.action`)}
+        onPress={() => router.push(`/order/${order.id}/pay`)}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,27 @@
+import { upiLink, type Order } from '@water/core';
+import * as Linking from 'expo-linking';
+
+export type PayableOrder = Pick<Order, 'id' | 'number' | 'supplierName' | 'totalPaise'> & {
+  payeeUpiId: string;
+};
+
+export function paymentLink(order: PayableOrder): string {
+  return upiLink({
+    payeeUpiId: order.payeeUpiId,
+    payeeName: order.supplierName,
+    amountPaise: order.totalPaise,
+    orderId: order.id,
+    orderNumber: order.number,
+  });
+}
+
+/**
+ * False if no app took the link. It never asks `canOpenURL` first: both systems answer no for a
+ * scheme that the app has not declared, even with a UPI app installed.
+ */
+export function openUpiApp(order: PayableOrder): Promise<boolean> {
+  return Linking.openURL(paymentLink(order)).then(
+    () => true,
+    () => false,
+  );
+}
