@@ -4,6 +4,7 @@ import * as Location from 'expo-location';
 import { AppState, Linking, Text } from 'react-native';
 import { Provider } from 'react-redux';
 import { useDoorstep, useLocating } from '@/hooks/useDoorstep';
+import '@/services/language';
 import { rootReducer } from '@/store/reducer';
 import { NoDoorstep } from './NoDoorstep';
 

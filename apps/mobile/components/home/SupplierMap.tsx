@@ -1,12 +1,15 @@
 import type { SupplierCard } from '@water/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AreaMap, type MapMarker } from '@/components/map';
 import { Chip, Column } from '@/components/ui';
 import { space } from '@/constants/theme';
 import type { Doorstep } from '@/hooks/useDoorstep';
 import { SupplierTile } from './SupplierTile';
+
+/** On a shorter screen a whole card would leave the map no room. */
+const TALL_SCREEN = 700;
 
 interface Props {
   doorstep: Doorstep;
@@ -18,6 +21,7 @@ interface Props {
 export function SupplierMap({ doorstep, cards, onMore }: Props): ReactElement {
   const { t } = useTranslation();
   const [tappedId, setTappedId] = useState<string>();
+  const brief = useWindowDimensions().height < TALL_SCREEN;
   const shown = cards.find(({ id }) => id === tappedId) ?? cards[0];
   const markers = useMemo(
     (): MapMarker[] => [
@@ -41,7 +45,7 @@ export function SupplierMap({ doorstep, cards, onMore }: Props): ReactElement {
           <Chip icon="add" label={t('common.showMore')} onPress={onMore} />
         </View>
       )}
-      <View style={styles.card}>{shown && <SupplierTile card={shown} />}</View>
+      <View style={styles.card}>{shown && <SupplierTile card={shown} brief={brief} />}</View>
     </Column>
   );
 }

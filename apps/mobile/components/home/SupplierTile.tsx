@@ -9,15 +9,17 @@ import { describeOpening, formatDistance, formatMinutes } from '@/utils/supplier
 
 interface Props {
   card: SupplierCard;
+  /** Leaves out the badges and prices, where there is little room. */
+  brief?: boolean;
 }
 
-export const SupplierTile = memo(function SupplierTile({ card }: Props): ReactElement {
+export const SupplierTile = memo(function SupplierTile({ card, brief }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Card gap="sm" testID="supplier-card" onPress={() => router.push(`/supplier/${card.id}`)}>
       <Row align="start" gap="md">
         <Column gap="none" grow>
-          <Text variant="price" numberOfLines={2} testID="supplier-name">
+          <Text variant="price" numberOfLines={brief ? 1 : 2} testID="supplier-name">
             {card.name}
           </Text>
           <Text variant="small" color="muted" numberOfLines={1}>
@@ -37,8 +39,8 @@ export const SupplierTile = memo(function SupplierTile({ card }: Props): ReactEl
           <Text variant="label">{formatMinutes(card.etaMinutes)}</Text>
         </Row>
       </Row>
-      {card.checks.length > 0 && <Badges card={card} />}
-      {card.startingPricePaise !== null && (
+      {!brief && card.checks.length > 0 && <Badges card={card} />}
+      {!brief && card.startingPricePaise !== null && (
         <>
           <Divider />
           <Row justify="between" wrap style={styles.wrapping}>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, Row, Text } from '@/components/ui';
 import { useCart } from '@/hooks/useCart';
 import type { Doorstep } from '@/hooks/useDoorstep';
+import { describeFloor } from '@/utils/orders';
 
 interface Props {
   supplier: SupplierPage;
@@ -19,9 +20,10 @@ export function CartBar({ supplier, doorstep }: Props): ReactElement {
     ...product,
     qty: cart.quantityOf(product.id),
   }));
+  const door = doorstep ?? { floor: 0, hasLift: false };
   const { totalPaise } = priceBasket({
     lines,
-    door: doorstep ?? { floor: 0, hasLift: false },
+    door,
     terms: supplier,
     platformFeePaise: supplier.platformFeePaise,
   });
@@ -33,7 +35,9 @@ export function CartBar({ supplier, doorstep }: Props): ReactElement {
           {formatPaise(totalPaise)}
         </Text>
         <Text variant="caption" color="muted">
-          {t(doorstep ? 'browse.supplier.allIn' : 'browse.supplier.beforeFloor', { count })}
+          {doorstep?.address
+            ? t('browse.supplier.allIn', { count })
+            : t('browse.supplier.pricedFor', { count, floor: describeFloor(door) })}
         </Text>
       </Column>
       <Button
