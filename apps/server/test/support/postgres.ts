@@ -55,7 +55,10 @@ function clusterOwner(): { uid: number; gid: number } | undefined {
 }
 
 /** Starts a throw-away cluster on a free loopback port. */
-export async function startPostgres({ fsync = false } = {}): Promise<PostgresCluster> {
+export async function startPostgres({
+  fsync = false,
+  settings = [] as string[],
+} = {}): Promise<PostgresCluster> {
   const programs = findPostgres();
   if (!programs) throw new Error('PostgreSQL was not found. Install it, or put initdb on PATH.');
   const owner = clusterOwner();
@@ -69,16 +72,17 @@ export async function startPostgres({ fsync = false } = {}): Promise<PostgresClu
     run('pg_ctl', '--wait', '--log', path.join(folder, 'server.log'), ...args);
 
   const port = await getPort({ host: '127.0.0.1' });
-  const settings = [
+  const allSettings = [
     `port=${port}`,
     'listen_addresses=127.0.0.1',
     'unix_socket_directories=',
     'max_connections=200',
     `fsync=${fsync}`,
+    ...settings,
   ];
   const locale = process.platform === 'linux' ? 'C.UTF-8' : 'en_US.UTF-8';
   await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale', locale, '-N');
-  await control('start', '-o', settings.map((setting) => `-c ${setting}`).join(' '));
+  await control('start', '-o', allSettings.map((setting) => `-c ${setting}`).join(' '));
 
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   return {

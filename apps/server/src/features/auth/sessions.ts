@@ -1,6 +1,7 @@
 import { after, durations, type Tokens } from '@water/core';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
-import { prepared } from '../../platform/database/prepared';
+import { gathered } from '../../platform/database/gathered';
+import { given, prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
 import type { Authenticator, Principal } from '../../platform/principal';
 import { Refusal } from '../../platform/refusal';
@@ -10,7 +11,7 @@ import { users } from '../accounts/tables';
 import { sessions } from './tables';
 import { issueTokens, readToken, signInAgain } from './tokens';
 
-const selectPrincipal = prepared((db) =>
+const selectPrincipals = prepared((db) =>
   db
     .select({
       id: users.id,
@@ -22,13 +23,17 @@ const selectPrincipal = prepared((db) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+    .where(sql`${sessions.id} = any(${given('ids', 'uuid[]')})`),
 );
 
 /** Asks the database every time, so that sign-out, removal and erasure hold from the next request. */
 export function createAuthenticator({ db, keys, clock }: Services): Authenticator {
+  const findPrincipal = gathered(
+    (ids) => selectPrincipals(db).execute({ ids }),
+    ({ sessionId }) => sessionId,
+  );
   async function bySession(sessionId: string): Promise<Principal> {
-    const [principal] = await selectPrincipal(db).execute({ sessionId });
+    const principal = await findPrincipal(sessionId);
     if (!principal) throw signInAgain();
     return principal;
   }

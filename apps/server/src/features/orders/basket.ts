@@ -1,7 +1,8 @@
 import { type BasketInput, indianDay, type OrderItem } from '@water/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
-import { prepared } from '../../platform/database/prepared';
+import { packed, packedOrNull } from '../../platform/database/packed';
+import { given, prepared } from '../../platform/database/prepared';
 import { found } from '../../platform/refusal';
 import type { Scope } from '../../platform/services';
 import { addresses, users } from '../accounts/tables';
@@ -25,18 +26,18 @@ const shelf = sql<Shelved[]>`(
     'productId', ${products.id}, 'supplierId', ${products.supplierId}, 'brand', ${products.brand},
     'kind', ${products.kind}, 'sizeMl', ${products.sizeMl}, 'unitPricePaise', ${products.unitPricePaise},
     'inStock', ${products.inStock} * ${products.active}::int)), '[]')
-  from ${products} where ${products.id} = any(${value('productIds')}::uuid[]))`;
+  from ${products} where ${products.id} = any(${given('productIds', 'uuid[]')}))`;
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
 const selectFacts = (db: Db) =>
   db
     .select({
-      customer: {
+      customer: packed({
         name: users.name,
         role: users.role,
         deletionRequestedAt: users.deletionRequestedAt,
-      },
-      address: {
+      }),
+      address: packedOrNull({
         label: addresses.label,
         line: addresses.line,
         lat: addresses.lat,
@@ -44,8 +45,8 @@ const selectFacts = (db: Db) =>
         floor: addresses.floor,
         hasLift: addresses.hasLift,
         landmark: addresses.landmark,
-      },
-      supplier: {
+      }),
+      supplier: packedOrNull({
         name: suppliers.name,
         isOpen: suppliers.isOpen,
         hours: suppliers.hours,
@@ -54,13 +55,13 @@ const selectFacts = (db: Db) =>
         emptiesTerms: suppliers.emptiesTerms,
         fssaiNumber: suppliers.fssaiNumber,
         upiId: suppliers.upiId,
-      },
+      }),
       available: isAvailable(value('today')),
       inRadius: isInRadius(addresses.lat, addresses.lon),
       servedCities: settings.servedCities,
       platformFeePaise: settings.platformFeePaise,
       shelf,
-      coupon: coupons,
+      coupon: packedOrNull(getTableColumns(coupons)),
       couponUses: usesBy(users.id, coupons.code),
     })
     .from(users)

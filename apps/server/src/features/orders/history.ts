@@ -52,6 +52,6 @@ export async function listOrders(
   const select = (statements[`${role} ${view}`] ??= preparePage(theirs, view && views[view]));
   const below = sequenceBelow(cursor);
   const rows = await select(scope.db).execute({ id, supplierId, below, limit: limit + 1 });
-  const { items, nextCursor } = toPage(rows, limit, ({ number }) => number);
-  return { items: items.map((order) => presentOrder(scope, order, party)), nextCursor };
+  const { items, nextCursor } = toPage(rows, limit, ({ order }) => order.number);
+  return { items: items.map(({ order }) => presentOrder(scope, order, party)), nextCursor };
 }

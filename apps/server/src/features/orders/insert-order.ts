@@ -1,6 +1,7 @@
 import { indianDay, openStatuses } from '@water/core';
 import { and, eq, getTableColumns, type Placeholder, sql } from 'drizzle-orm';
 import { isOneOf } from '../../platform/database/columns';
+import { packed } from '../../platform/database/packed';
 import { prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
 import type { Tx } from '../../platform/services';
@@ -42,7 +43,8 @@ export interface RetryKey {
   requestHash: string;
 }
 
-interface Inserted extends OrderRow {
+interface Inserted {
+  order: OrderRow;
   /** These two leave the new order out, and count all that committed before the statement began. */
   openOrders: number;
   couponUses: number;
@@ -79,7 +81,7 @@ const insertAll = prepared((db) => {
     .insert(orders)
     .values({ ...given, status: 'placed' })
     .returning({
-      ...getTableColumns(orders),
+      order: packed(getTableColumns(orders)),
       openOrders: sql<number>`(select count(*)::int from ${orders} where ${theirOpenOrders})`,
       couponUses: usesBy(userId, couponCode),
       available: sql<boolean>`(select ${isAvailable(value('today'))} from ${suppliers}

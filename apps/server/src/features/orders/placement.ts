@@ -40,7 +40,7 @@ async function place(tx: Tx, { user, body }: Placing, retryKey: RetryKey): Promi
 
   const id = randomUUID();
   const byUpi = body.paymentMethod === 'upi';
-  const { openOrders, couponUses, available, ...order } = await insertOrder(
+  const { openOrders, couponUses, available, order } = await insertOrder(
     tx,
     {
       ...quote,

@@ -27,7 +27,7 @@ export const recordRoutes = [
 
   route(api.getInvoice, async (call) => {
     const [row] = await selectOrders(call.db).where(eq(orders.id, call.params.id));
-    const { order, party } = admit(row, call.user, ['customer', 'supplier', 'admin']);
+    const { order, party } = admit(row?.order, call.user, ['customer', 'supplier', 'admin']);
     const letterhead = await call.db
       .select({ supplierAddress: suppliers.addressLine, operatorName: settings.operatorName })
       .from(suppliers)

@@ -3,6 +3,7 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import type { Db } from '../../platform/database/database';
+import { packed, packedOrNull } from '../../platform/database/packed';
 import { prepared } from '../../platform/database/prepared';
 import type { Principal } from '../../platform/principal';
 import type { Scope } from '../../platform/services';
@@ -20,34 +21,36 @@ const drivers = alias(users, 'drivers');
 const { deliveryCodeHash, addressId, claimRuling, reasonBy, ...shownColumns } =
   getTableColumns(orders);
 
+const selectedOrder = packed({
+  ...shownColumns,
+  customerName: sql<string | null>`${customers.name}`,
+  driverName: sql<string | null>`${drivers.name}`,
+  refund: packedOrNull({
+    status: refunds.status,
+    amountPaise: refunds.amountPaise,
+    upiId: refunds.upiId,
+    utr: refunds.utr,
+  }),
+  rating: packedOrNull({
+    stars: ratings.stars,
+    text: ratings.text,
+    moderation: ratings.moderation,
+    createdAt: ratings.createdAt,
+  }),
+});
+
 /** Orders with all that `presentOrder` needs. The caller adds `where`, order and limit. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
 export const selectOrders = (db: Db) =>
   db
-    .select({
-      ...shownColumns,
-      customerName: customers.name,
-      driverName: drivers.name,
-      refund: {
-        status: refunds.status,
-        amountPaise: refunds.amountPaise,
-        upiId: refunds.upiId,
-        utr: refunds.utr,
-      },
-      rating: {
-        stars: ratings.stars,
-        text: ratings.text,
-        moderation: ratings.moderation,
-        createdAt: ratings.createdAt,
-      },
-    })
+    .select({ order: selectedOrder })
     .from(orders)
     .leftJoin(customers, eq(customers.id, orders.customerId))
     .leftJoin(drivers, eq(drivers.id, orders.driverId))
     .leftJoin(refunds, eq(refunds.orderId, orders.id))
     .leftJoin(ratings, eq(ratings.orderId, orders.id));
 
-export type SelectedOrder = Awaited<ReturnType<typeof selectOrders>>[number];
+export type SelectedOrder = typeof selectedOrder._.type;
 
 export function reissuesLeft({ codeVersion }: { codeVersion: number }): number {
   return deliveryCodeRules.reissues - (codeVersion - 1);
@@ -117,6 +120,6 @@ const selectOne = prepared((db) => selectOrders(db).where(eq(orders.id, sql.plac
 
 export async function viewOrder(scope: Scope, user: Principal, id: string): Promise<OrderReply> {
   const [row] = await selectOne(scope.db).execute({ id });
-  const { order, party } = admit(row, user);
+  const { order, party } = admit(row?.order, user);
   return presentOrder(scope, order, party);
 }

@@ -51,7 +51,7 @@ export const oversight: Feature = {
         .orderBy(sorted)
         .limit(limit + 1);
       return toPage(
-        rows.map((row) => presentOrder(call, row, 'admin')),
+        rows.map(({ order }) => presentOrder(call, order, 'admin')),
         limit,
         (order) => order.number,
       );

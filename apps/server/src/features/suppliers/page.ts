@@ -1,5 +1,6 @@
 import { indianDay, type Product, type SupplierPage } from '@water/core';
 import { and, eq, sql } from 'drizzle-orm';
+import { packed } from '../../platform/database/packed';
 import { prepared } from '../../platform/database/prepared';
 import { found } from '../../platform/refusal';
 import type { Scope } from '../../platform/services';
@@ -19,7 +20,7 @@ const activeProducts = sql<Product[]>`(
 
 const selectPage = prepared((db) =>
   db
-    .select({ ...profileColumns, products: activeProducts })
+    .select({ supplier: packed({ ...profileColumns, products: activeProducts }) })
     .from(suppliers)
     .leftJoin(trackRecords, ownTrackRecord)
     .where(and(eq(suppliers.id, sql.placeholder('id')), isListed(sql.placeholder('today')))),
@@ -27,6 +28,6 @@ const selectPage = prepared((db) =>
 
 export async function readSupplierPage({ db, now }: Scope, id: string): Promise<SupplierPage> {
   const [row] = await selectPage(db).execute({ id, today: indianDay(now) });
-  const supplier = found(row, 'supplier');
+  const supplier = found(row?.supplier, 'supplier');
   return { ...profileOf(supplier, now), products: supplier.products };
 }

@@ -1,5 +1,6 @@
 import { openState, type SupplierPage } from '@water/core';
 import { eq, sql } from 'drizzle-orm';
+import { packedOrNull } from '../../platform/database/packed';
 import { settings } from '../settings/tables';
 import { type SupplierRow, suppliers, trackRecords } from './tables';
 import { shownTrackRecord } from './track-record';
@@ -30,11 +31,11 @@ const publicColumns = {
 export const profileColumns = {
   ...publicColumns,
   platformFeePaise: sql<number>`(select ${settings.platformFeePaise} from ${settings})`,
-  record: {
+  record: packedOrNull({
     orders: trackRecords.orders,
     delivered: trackRecords.delivered,
     typicalMinutes: trackRecords.typicalMinutes,
-  },
+  }),
 };
 export const ownTrackRecord = eq(trackRecords.supplierId, suppliers.id);
 

@@ -1,6 +1,6 @@
 import type { SupplierSort } from '@water/core';
 import { type SQL, sql } from 'drizzle-orm';
-import { prepared } from '../../platform/database/prepared';
+import { given, prepared } from '../../platform/database/prepared';
 import { settings } from '../settings/tables';
 import { onSphere } from './columns';
 import { isApproved, isAvailable, isInRadius, isServed } from './reach';
@@ -25,13 +25,6 @@ export type Match = [
   /** Null while open, since only the next opening needs them. */
   openRanges: SupplierRow['openRanges'] | null,
 ];
-
-/**
- * A value that the planner cannot see. Planning for each request's values would then gain nothing,
- * so PostgreSQL keeps one plan, and works each value out once for the whole scan.
- */
-const given = (name: string, type: string): SQL =>
-  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 
 const [lat, lon] = [given('lat', 'float8'), given('lon', 'float8')];
 const chord = sql`${suppliers.position} <-> (select ${onSphere(lat, lon)})`;

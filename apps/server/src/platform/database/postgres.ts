@@ -6,6 +6,7 @@ import { paths } from '../paths';
 import { SetupError } from '../setup-error';
 import { type Database, type Db, drizzleOptions, notifyStatements, type Outcome } from './database';
 import { isDeadlock } from './errors';
+import { pipelineReads, writeTogether } from './pipelined';
 import { PostgresListener } from './postgres-listener';
 
 const MIGRATION_LOCK = 7_200_001;
@@ -17,7 +18,7 @@ export function openPostgres(url: string, log: Logger, poolSize = 10): Database 
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
   };
-  const pool = new Pool({ ...connection, max: poolSize, idleTimeoutMillis: 0 });
+  const pool = new Pool({ ...connection, max: poolSize, pipeline: true, idleTimeoutMillis: 0 });
   const reportLoss = (err: Error): void => log.warn({ err }, 'a database connection was lost');
   // The pool listens to idle connections only; unheard, an error on a busy one would end the process.
   pool.on('connect', (client) => client.on('error', reportLoss));
@@ -35,7 +36,9 @@ export function openPostgres(url: string, log: Logger, poolSize = 10): Database 
     let db = drizzles.get(client);
     if (!db) drizzles.set(client, (db = drizzle(client, drizzleOptions)));
     try {
-      await client.query('begin');
+      // `begin` travels with the first statement. Only a lost connection fails it, and that fails the rest.
+      writeTogether(client);
+      client.query('begin').catch(() => undefined);
       const { result, payloads } = await work(db);
       await client.query(`${notifyStatements(payloads)}commit`);
       client.release();
@@ -52,7 +55,7 @@ export function openPostgres(url: string, log: Logger, poolSize = 10): Database 
   }
 
   return {
-    db: drizzle(pool, drizzleOptions),
+    db: drizzle({ client: pipelineReads(pool), ...drizzleOptions }),
     transaction,
     async migrate() {
       const client = new Client(connection);

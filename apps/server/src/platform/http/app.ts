@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { limits, MINUTE, SECOND } from '@water/core';
 import Fastify, {
@@ -7,10 +6,10 @@ import Fastify, {
   type FastifyInstance,
   LogController,
 } from 'fastify';
-import type { Config } from '../config';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { answerError } from './errors';
+import { addSecurityHeaders } from './security-headers';
 
 function acceptBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -28,30 +27,6 @@ function acceptBodies(app: FastifyInstance): void {
   app.addContentTypeParser(/^image\//, { parseAs: 'buffer' }, (_, photo, done) =>
     done(null, photo),
   );
-}
-
-async function addSecurityHeaders(
-  app: FastifyInstance,
-  { mapTileUrl, mode }: Config,
-): Promise<void> {
-  const tileOrigins = mapTileUrl ? [new URL(mapTileUrl).origin] : [];
-  await app.register(helmet, {
-    strictTransportSecurity: mode === 'real',
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        baseUri: ["'none'"],
-        objectSrc: ["'none'"],
-        frameAncestors: ["'none'"],
-        formAction: ["'self'"],
-        // Both web builds write their styles at run time.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:', ...tileOrigins],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-      },
-    },
-  });
 }
 
 async function limitRequests(app: FastifyInstance, max: number): Promise<void> {
@@ -107,7 +82,7 @@ export async function createHttpApp({ config, log }: Services): Promise<FastifyI
     );
     done();
   });
-  await addSecurityHeaders(app, config);
+  addSecurityHeaders(app, config);
   if (config.rateLimits.requestsPerMinute)
     await limitRequests(app, config.rateLimits.requestsPerMinute);
   return app;

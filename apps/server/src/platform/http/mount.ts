@@ -87,6 +87,7 @@ export function mountRoute(
     method,
     url: endpoint.path,
     bodyLimit: endpoint.upload ? limits.photoBytes : limits.jsonBodyBytes,
+    config: { servesData: true },
     onRequest: [admit],
     async handler(request, reply) {
       const { user } = request;
