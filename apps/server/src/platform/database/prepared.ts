@@ -8,7 +8,7 @@ let statements = 0;
  * gain nothing, so PostgreSQL keeps one plan, and works each value out once for the whole scan.
  */
 export function given(name: string, type: string): SQL {
-  return sql`(select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)}`;
+  return sql`((select ${sql.placeholder(name)}::${sql.raw(type)})::${sql.raw(type)})`;
 }
 
 /**
