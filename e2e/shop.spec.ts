@@ -2,10 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { api, HOUR, limits, MINUTE } from '@water/core';
 import { expect, expectAccessible, newPhone, type Page, test } from './support';
 import { button, otherThan } from './support/driver';
+import { field, row, tab } from './support/screen';
 
-const tab = (page: Page, name: string) => page.getByRole('tab', { name });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name });
-const row = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const card = (page: Page, { number }: { number: number }) =>
   page.getByTestId('order-card').filter({ hasText: `#${number}` });
 
@@ -25,7 +23,7 @@ test('a supplier is alerted on any tab, accepts, assigns, rejects, and settles U
   await expect(phone.getByTestId('alert-new')).toContainText(
     new RegExp(`2 new orders.*#${first.number}.*\\d+:\\d\\d left`),
   );
-  await tab(phone, 'Orders, 2').click();
+  await tab(phone, '2 Orders').click();
   await expect(phone.getByTestId('order-card')).toContainText(
     [first, second, busy].map(({ number }) => `#${number}`),
   );

@@ -1,0 +1,216 @@
+import { api, DAY, indianDay, toIndianDate } from '@water/core';
+import { adminApi } from '@water/core/admin';
+import { CONNAUGHT_PLACE, expect, expectAccessible, newPhone, type Page, test } from './support';
+import { button, enterCode } from './support/driver';
+import { actInOffice } from './support/office';
+import { field, row, tab } from './support/screen';
+
+/** Gives the gallery picker a picture as large as a phone's camera takes. */
+async function photograph(page: Page, words: string): Promise<void> {
+  const picture = await page.evaluate((text) => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 3200, height: 2400 });
+    const pen = Object.assign(canvas.getContext('2d')!, {
+      fillStyle: 'ivory',
+      font: '300px serif',
+    });
+    pen.fillRect(0, 0, canvas.width, canvas.height);
+    pen.strokeText(text, 300, 1200);
+    return canvas.toDataURL('image/png').split(',')[1]!;
+  }, words);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'From gallery').click(),
+  ]);
+  const [reply] = await Promise.all([
+    page.waitForResponse((response) => response.request().method() === 'PUT'),
+    chooser.setFiles({
+      name: 'paper.png',
+      mimeType: 'image/png',
+      buffer: Buffer.from(picture, 'base64'),
+    }),
+  ]);
+  expect(reply.status()).toBe(200);
+  await expect(page.getByRole('img', { name: /^Photo of the/ })).toHaveJSProperty(
+    'naturalWidth',
+    1800,
+  );
+}
+
+const daysFromNow = (days: number) => indianDay(new Date(Date.now() + days * DAY));
+
+test('a supplier is invited, refused, approved, listed, rated and suspended', async ({
+  market,
+  openApp,
+  openOffice,
+}) => {
+  const invited = await market.person('Mohan Gupta');
+  const office = await openOffice();
+  await office.getByRole('menuitem', { name: 'Suppliers' }).click();
+  await office.getByRole('link', { name: 'Create' }).click();
+  await office.getByLabel('Business name').fill('Neer Jal');
+  await office.getByLabel("Owner's mobile number").fill(invited.phone);
+  await office.getByLabel('Latitude').fill(String(CONNAUGHT_PLACE.lat + 0.01));
+  await office.getByLabel('Longitude').fill(String(CONNAUGHT_PLACE.lon));
+  await button(office, 'Create and invite the owner').click();
+  await expect(office).toHaveURL(/show/);
+
+  const owner = await openApp(invited);
+  await button(owner, 'Accept invitation').click();
+  await button(owner, 'Complete your application').click();
+  await expect(owner.getByText('1 of 3 steps done')).toBeVisible();
+  await expectAccessible(owner);
+  await button(owner, 'Next: Business details').click();
+  await field(owner, 'Address').fill('4 Panchkuian Road');
+  await field(owner, 'care number').fill('011-2345 6789');
+  await button(owner, 'Save').click();
+  await button(owner, 'Next: FSSAI licence').click();
+  await field(owner, 'FSSAI number').fill('१३३२ 1001 000123');
+  await field(owner, 'Valid until').fill('31/02/2099');
+  await photograph(owner, 'Blurred');
+  await button(owner, 'Save').click();
+  await expect(owner.getByText('Type a date that has not passed')).toBeVisible();
+  await expectAccessible(owner);
+  await field(owner, 'Valid until').fill('31 Mar 2099');
+  await button(owner, 'Save').click();
+  await button(owner, 'Submit for approval').click();
+  await expect(owner.getByRole('heading', { name: 'Under review' })).toBeVisible();
+
+  await office.reload();
+  await actInOffice(office, 'Reject', { reason: 'The licence photo is blurred' });
+  await expect(owner.getByTestId('status-reason')).toContainText('The licence photo is blurred');
+  await expectAccessible(owner);
+  await row(owner, 'FSSAI licence').click();
+  await expect(field(owner, 'Valid until')).toHaveValue('31/03/2099');
+  await photograph(owner, 'FSSAI licence');
+  await button(owner, 'Back').click();
+  await row(owner, 'Lab report').click();
+  await owner.getByRole('switch', { name: 'I have a lab report' }).click();
+  await field(owner, 'Laboratory').fill('Shriram Institute');
+  await field(owner, 'Date of the test').fill('१५-१-२५');
+  await field(owner, 'TDS').fill('85');
+  await field(owner, 'pH').fill('7.2');
+  await button(owner, 'Save').click();
+  await expect(row(owner, /^Lab report/)).toContainText('Still needed: photo of the report');
+  await button(owner, 'Next: Lab report').click();
+  await photograph(owner, 'Lab report');
+  await button(owner, 'Back').click();
+  await button(owner, 'Submit again').click();
+  await button(owner, 'Add your products').click();
+  await button(owner, 'Add product').first().click();
+  await field(owner, 'Brand').fill('Bisleri');
+  await field(owner, 'Price').fill('40');
+  await field(owner, 'Stock').fill('50');
+  await button(owner, 'Save').click();
+  await tab(owner, 'Business').click();
+  await row(owner, 'Settings').click();
+  await row(owner, 'Monday').click();
+  for (const end of ['Opens', 'Closes']) await field(owner, end).fill('12 am');
+  await button(owner, 'Use for every day').click();
+  await button(owner, 'Save').click();
+
+  const customer = await openApp((await market.customer()).person);
+  await expect(customer.getByText('Nobody delivers here yet')).toBeVisible();
+  await office.reload();
+  await actInOffice(office, 'Approve', { choose: 'licence photo' });
+  await expect(owner.getByTestId('standing').filter({ visible: true })).toContainText('Approved');
+
+  await customer.reload();
+  await row(customer, 'Neer Jal').click();
+  await expect(customer.getByTestId('checks')).toContainText('13321001000123');
+  const supplierPage = customer.url();
+  await button(customer, 'Add Bisleri 20 L can').click();
+  await row(customer, 'View cart').click();
+  await row(customer, 'Place Order').click();
+
+  const rider = await market.member(invited, 'driver');
+  await owner.getByTestId('alert-new').click();
+  await button(owner, 'Accept').click();
+  await row(owner, 'Ravi Kumar').click();
+  const driver = await openApp(rider);
+  await row(driver, 'Start delivery').click();
+  await row(driver, 'Enter code').click();
+  await enterCode(
+    driver,
+    (await customer.getByTestId('delivery-code').innerText()).replace(/\D/g, ''),
+  );
+  await customer.getByRole('radio', { name: '4 stars' }).click();
+  await field(customer, 'Review').fill('Cold and quick');
+  await button(customer, 'Send rating').click();
+
+  await button(owner, 'Back').click();
+  await expect(owner.getByTestId('star-histogram')).toContainText('4.0');
+  await expectAccessible(owner);
+  await row(owner, /^Reviews/).click();
+  await button(owner, 'Reply').click();
+  await field(owner, 'Your reply').fill('Thank you, Asha');
+  await button(owner, 'Post reply').click();
+  await expect(owner.getByTestId('review')).toContainText(/Cold and quick.*Thank you, Asha/);
+  await expect(button(owner, 'Reply')).toBeHidden();
+  await expectAccessible(owner);
+  await customer.goto(supplierPage);
+  await expect(customer.getByTestId('review')).toContainText('Thank you, Asha');
+
+  await actInOffice(office, 'Suspend', { reason: 'Broken seals' });
+  await customer.reload();
+  await expect(customer.getByText('This supplier is not available')).toBeVisible();
+  await customer.goto('/app/home');
+  await expect(customer.getByText('Nobody delivers here yet')).toBeVisible();
+  await button(owner, 'Back').click();
+  await button(owner, 'See details').click();
+  await expect(owner.getByTestId('status-reason')).toContainText('Broken seals');
+  await expect(owner.getByTestId('approval-history').getByRole('listitem')).toContainText([
+    'Suspended',
+    'Approved',
+    'Submitted',
+    'Not approved',
+    'Submitted',
+    'Added to the marketplace',
+  ]);
+  await expectAccessible(owner);
+});
+
+test('an approved supplier requests and withdraws changes, and renews a lapsed licence', async ({
+  market,
+  openApp,
+}) => {
+  const shop = await market.shop({ fssaiExpiresOn: daysFromNow(2) });
+  const owner = await openApp(shop.owner);
+  const changes = owner.getByTestId('requested-changes');
+  await expect(owner.getByTestId('standing')).toContainText('Licence expires soon');
+  await button(owner, 'See details').click();
+
+  await row(owner, 'Delivery area').click();
+  await field(owner, 'Delivery radius').fill('7.5');
+  await button(owner, 'Move the pin').click();
+  await field(owner, 'Search').fill('Karol Bagh');
+  await row(owner, 'Karol Bagh').first().click();
+  await button(owner, 'The pin is on my shop').click();
+  await expectAccessible(owner);
+  await button(owner, 'Save').click();
+  await expect(changes).toContainText(/Shop’s position.*Now5 km.*Requested7.5 km/);
+  expect((await shop.owner.call(api.getShop)).serviceRadiusKm).toBe(5);
+  await expectAccessible(owner);
+  await button(owner, 'Withdraw the changes').click();
+  await owner.getByRole('dialog').getByRole('button', { name: 'Withdraw the changes' }).click();
+  await expect(changes).toBeHidden();
+
+  await row(owner, 'Business details').click();
+  await field(owner, 'Business name').fill('Bisleri Official');
+  await field(owner, 'care number').fill(newPhone());
+  await button(owner, 'Save').click();
+  await expect(changes).toContainText('Bisleri Official');
+  const admin = await market.admin();
+  await admin.call(adminApi.rejectChanges, { id: shop.id, reason: 'Not the name on the licence' });
+  await expect(owner.getByTestId('status-reason')).toContainText('Not the name on the licence');
+
+  await market.advance(4 * DAY);
+  await expect(owner.getByRole('heading', { name: 'Licence has lapsed' })).toBeVisible();
+  await button(owner, 'Send the renewed licence').click();
+  await field(owner, 'Valid until').fill(toIndianDate(daysFromNow(400)));
+  await photograph(owner, 'Renewed');
+  await button(owner, 'Save').click();
+  await expect(changes).toContainText(/Valid until.*A new photo/);
+  await admin.call(adminApi.approveChanges, { id: shop.id, checks: ['licence'] });
+  await expect(owner.getByRole('heading', { name: 'Approved', exact: true })).toBeVisible();
+  await expect(row(owner, 'FSSAI licence').first()).toContainText('Checked');
+});
