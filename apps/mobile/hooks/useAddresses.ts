@@ -10,7 +10,7 @@ const addressesSchema = z.array(addressSchema);
 interface Addresses {
   /** Newest first; the saved copy while offline; undefined until either is known. */
   addresses: Address[] | undefined;
-  /** Undefined if none was chosen, or the chosen one has been deleted. */
+  /** The newest, if none was chosen or the chosen one has been deleted. */
   chosen: Address | undefined;
   choose: (id: string | null) => void;
   error: unknown;
@@ -24,7 +24,7 @@ export function useAddresses(): Addresses {
   const chosenId = useAppSelector((state) => state.chosenAddress.id);
   return {
     addresses,
-    chosen: addresses?.find(({ id }) => id === chosenId),
+    chosen: addresses?.find(({ id }) => id === chosenId) ?? addresses?.[0],
     choose: (id) => void dispatch(addressChosen(id)),
     error,
     refetch,

@@ -24,7 +24,7 @@ interface Whereabouts {
 export function useDoorstep(): Whereabouts {
   const { place, position, door, picked, locating } = useAppSelector((state) => state.browsing);
   const { addresses, chosen, error } = useAddresses();
-  const address = picked ? undefined : (chosen ?? addresses?.[0]);
+  const address = picked ? undefined : chosen;
   const waiting = !picked && !addresses && !error;
   const doorstep = useMemo((): Doorstep | undefined => {
     if (address) {

@@ -11,10 +11,10 @@ import { useDeleteAddressMutation } from '@/store/api/addresses';
 
 export function AddressCard({ address }: { address: Address }): ReactElement {
   const { t } = useTranslation();
-  const { addresses, chosen, choose } = useAddresses();
+  const { chosen, choose } = useAddresses();
   const [deleteAddress, { isLoading }] = useDeleteAddressMutation();
   const { id, label } = address;
-  const inUse = (chosen ?? addresses?.[0])?.id === id;
+  const inUse = chosen?.id === id;
   const remove = async (): Promise<void> => {
     const sure = await confirm({
       title: t('browse.address.deleteTitle', { label }),

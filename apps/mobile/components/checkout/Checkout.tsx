@@ -27,10 +27,9 @@ export function Checkout({ header, supplier, placing }: Props): ReactElement {
   const online = useOnline();
   const { deletionRequestedAt } = useUser();
   const { lines, couponCode, shortfall } = useCart();
-  const { addresses, chosen } = useAddresses();
+  const address = useAddresses().chosen;
   const [preferred, prefer] = useState<Order['paymentMethod']>('cash');
 
-  const address = chosen ?? addresses?.[0];
   const items = lines.map(({ productId, qty }) => ({ productId, qty }));
   const basket = address && { supplierId: supplier.id, addressId: address.id, items, couponCode };
   const pricing = useQuote(basket);
