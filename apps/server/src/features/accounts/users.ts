@@ -20,8 +20,8 @@ export async function findOrCreateUser(
   return only(rows);
 }
 
-/** Makes one user's changes take turns. */
+/** Makes one user's changes take turns. Others can still notify them, while holding an order. */
 export async function lockUser(tx: Tx, id: string): Promise<UserRow> {
-  const [user] = await tx.db.select().from(users).where(eq(users.id, id)).for('update');
+  const [user] = await tx.db.select().from(users).where(eq(users.id, id)).for('no key update');
   return found(user, 'user');
 }

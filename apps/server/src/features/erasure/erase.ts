@@ -1,5 +1,7 @@
+import { openStatuses } from '@water/core';
 import type { ErasureTrigger } from '@water/core/admin';
-import { count, eq } from 'drizzle-orm';
+import { and, count, eq, isNotNull, or } from 'drizzle-orm';
+import { isOneOf } from '../../platform/database/columns';
 import { only } from '../../platform/database/rows';
 import type { Tx } from '../../platform/services';
 import { announceAccountChange, closeSockets } from '../../platform/sockets/broadcast';
@@ -7,7 +9,7 @@ import { users } from '../accounts/tables';
 import type { UserRow } from '../accounts/users';
 import { closeOpenOrders, releaseDriver } from '../orders/system-moves';
 import { orders } from '../orders/tables';
-import { suppliers } from '../suppliers/tables';
+import { lockSupplier } from '../vetting/supplier-row';
 import { suspendOwnerless } from '../vetting/suspension';
 import { eraseHoldings, sumByKind } from './holdings';
 import { strikeMentions } from './mentions';
@@ -15,30 +17,40 @@ import { textReceipt } from './requests';
 import { readSubject, type Subject } from './subject';
 import { deletionRequests } from './tables';
 
+/** Others write to a person's orders and an owner's supplier without touching the user's row. */
+async function seizeBelongings(tx: Tx, { id, isOwner, supplierId }: UserRow): Promise<void> {
+  const owned = isOwner && supplierId;
+  const toWrite = or(isOneOf(orders.status, openStatuses), isNotNull(orders.payeeUpiId));
+  const locked = tx.db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(
+      or(
+        eq(orders.customerId, id),
+        eq(orders.driverId, id),
+        eq(orders.reasonBy, id),
+        owned ? and(eq(orders.supplierId, owned), toWrite) : undefined,
+      ),
+    )
+    .orderBy(orders.number)
+    .for('update');
+  await tx.db.select({ count: count() }).from(locked.as('locked'));
+  if (owned) await lockSupplier(tx, owned, 'update');
+}
+
 /**
  * Waits for every write under way that points to the user, and holds back later ones, which then
  * fail on their foreign key. Undefined if the user is already gone.
  */
 export async function seizeUser(tx: Tx, userId: string): Promise<UserRow | undefined> {
-  const [user] = await tx.db.select().from(users).where(eq(users.id, userId)).for('update');
+  const isThem = eq(users.id, userId);
+  const [seen] = await tx.db.select().from(users).where(isThem);
+  // An action locks its order and then those whom it notifies. The other way round would deadlock.
+  if (seen) await seizeBelongings(tx, seen);
+  const [user] = await tx.db.select().from(users).where(isThem).for('update');
+  // They may have gained an order or a supplier before their row was locked.
+  if (user) await seizeBelongings(tx, user);
   return user;
-}
-
-/** Others write to a customer's orders and an owner's supplier without touching the user's row. */
-async function seizeBelongings(tx: Tx, { id, isOwner, supplierId }: UserRow): Promise<void> {
-  if (isOwner && supplierId)
-    await tx.db
-      .select({ id: suppliers.id })
-      .from(suppliers)
-      .where(eq(suppliers.id, supplierId))
-      .for('update');
-  const locked = tx.db
-    .select({ id: orders.id })
-    .from(orders)
-    .where(eq(orders.customerId, id))
-    .orderBy(orders.number)
-    .for('update');
-  await tx.db.select({ count: count() }).from(locked.as('locked'));
 }
 
 async function closeBusiness(tx: Tx, { id, soleSupplierId }: Subject): Promise<void> {
@@ -51,7 +63,6 @@ async function closeBusiness(tx: Tx, { id, soleSupplierId }: Subject): Promise<v
 
 /** Erases a seized user who has a pending request. `logErasures` must follow the commit. */
 export async function erase(tx: Tx, user: UserRow, trigger: ErasureTrigger): Promise<void> {
-  await seizeBelongings(tx, user);
   const subject = await readSubject(tx.db, user.id);
   await closeBusiness(tx, subject);
 

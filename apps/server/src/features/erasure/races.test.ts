@@ -131,6 +131,37 @@ describeOnPostgres('what arrives during an erasure', () => {
   });
 });
 
+describeOnPostgres('an action that holds an order and has yet to notify its people', () => {
+  const market = useServer();
+
+  test.each(['customer', 'driver', 'owner', 'removal'] as const)(
+    'is not deadlocked by: %s',
+    async (which) => {
+      const [shop, customer] = [await market().shop(), await market().customer()];
+      const order = await market().order(customer, shop, 'accepted');
+      const person = { ...shop, customer: customer.person, removal: shop.driver }[which];
+      const action = await connect(market().databaseUrl);
+      await action.query('begin');
+      await action.query('select from orders where id = $1 for no key update', [order.id]);
+
+      const leaving =
+        which === 'removal'
+          ? shop.owner.call(api.removeMember, { id: person.id })
+          : eraseAtOnce(market(), person);
+      const waiters =
+        'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))';
+      await vi.waitFor(
+        async () => expect((await action.query(waiters)).rows).toHaveLength(1),
+        PATIENTLY,
+      );
+      const notifying = 'select from users where id = $1 for key share nowait';
+      expect((await action.query(notifying, [person.id])).rows).toHaveLength(1);
+      await action.query('commit');
+      await leaving;
+    },
+  );
+});
+
 describeOnPostgres('after trouble', () => {
   const market = useServer();
 

@@ -10,7 +10,7 @@ import { pipelineReads, writeTogether } from './pipelined';
 import { PostgresListener } from './postgres-listener';
 
 const MIGRATION_LOCK = 7_200_001;
-const DEADLOCK_RETRIES = 2;
+const DEADLOCK_RETRIES = 4;
 
 export function openPostgres(url: string, log: Logger, poolSize = 10): Database {
   const connection: ClientConfig = {

@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isLostReference, isOutage } from '../database/errors';
+import { isDeadlock, isLostReference, isOutage } from '../database/errors';
 import type { Logger } from '../log';
 import { invalidInput, Refusal } from '../refusal';
 
@@ -9,7 +9,7 @@ export function toRefusal(error: unknown, log: Pick<Logger, 'error'>): Refusal {
   if (isLostReference(error))
     return new Refusal('not_found', 'Something that this request needs has just been removed');
   log.error({ err: error }, 'a request failed');
-  return isOutage(error)
+  return isOutage(error) || isDeadlock(error)
     ? new Refusal('unavailable', 'The service is briefly unavailable. Try again')
     : new Refusal('internal', 'Something went wrong on our side');
 }
