@@ -9,31 +9,9 @@ import {
   type Page,
 } from './support';
 import { button, enterCode, lockOut, otherThan } from './support/driver';
+import { signalOf } from './support/signal';
 
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
-
-/** A phone has its app installed, so only the server goes out of reach, and a reload still works. */
-async function signalOf(page: Page) {
-  let lost = false;
-  const drops: (() => Promise<void>)[] = [];
-  await page.route(
-    ({ pathname }) => !pathname.startsWith('/app'),
-    (route) => (lost ? route.abort('internetdisconnected') : route.continue()),
-  );
-  await page.routeWebSocket(/\/ws/, (socket) => {
-    if (lost) return socket.close();
-    socket.connectToServer();
-    drops.push(() => socket.close());
-  });
-  await page.reload();
-  return {
-    async lose() {
-      lost = true;
-      await Promise.all(drops.splice(0).map((drop) => drop()));
-    },
-    regain: () => void (lost = false),
-  };
-}
 
 test('a code entered with no signal survives a restart, and delivers when the signal returns', async ({
   market,

@@ -15,10 +15,7 @@ export function paymentLink(order: PayableOrder): string {
   });
 }
 
-/**
- * False if no app took the link. It never asks `canOpenURL` first: both systems answer no for a
- * scheme that the app has not declared, even with a UPI app installed.
- */
+/** False if no app took the link. */
 export function openUpiApp(order: PayableOrder): Promise<boolean> {
   return Linking.openURL(paymentLink(order)).then(
     () => true,

@@ -1,0 +1,108 @@
+import { api, MINUTE } from '@water/core';
+import { expect, expectAccessible, test } from './support';
+import { fillCart, placeOrder, readCode, shown } from './support/customer';
+import { button, enterCode } from './support/driver';
+
+test('a UPI order is paid, confirmed and delivered', async ({ market, openApp }) => {
+  const shop = await market.shop();
+  const { person } = await market.customer();
+  const [phone, supplier, driver] = await Promise.all([
+    openApp(person, { permissions: ['geolocation', 'clipboard-read', 'clipboard-write'] }),
+    openApp(shop.owner),
+    openApp(shop.driver),
+  ]);
+  await fillCart(phone, shop);
+  const id = await placeOrder(phone, 'upi');
+  await expect(phone.getByRole('img', { name: 'QR code for this payment' })).toBeVisible();
+  await expect(shown(phone, 'time-left')).toContainText(/(10|9):\d\d left to pay/);
+  await expectAccessible(phone);
+  await button(phone, 'Copy').click();
+  await expect.poll(() => phone.evaluate(() => navigator.clipboard.readText())).toBe('yamuna@upi');
+
+  await button(phone, 'I have paid').click();
+  const utr = phone.getByRole('textbox', { name: /^UTR/ });
+  await utr.fill('1234');
+  await button(phone, 'Yes, tell the supplier').click();
+  await expect(phone.getByRole('alert')).toContainText('Enter all 12 digits');
+  await expectAccessible(phone);
+  await utr.fill('१२३४ 5678 9012');
+  await button(phone, 'Yes, tell the supplier').click();
+  await expect(phone.getByTestId('payment-notice')).toContainText('checking your payment');
+  expect(await person.call(api.getOrder, { id })).toMatchObject({
+    paymentStatus: 'pending',
+    upiRef: '123456789012',
+  });
+
+  await supplier.goto(`/app/shop/order/${id}`);
+  await button(supplier, 'Confirm payment').click();
+  await button(supplier, 'Yes, I received it').click();
+  await expect(phone.getByText('Paid by UPI')).toBeVisible();
+  await button(supplier, 'Accept').click();
+  await supplier.getByRole('dialog').getByText('Ravi Kumar').click();
+  await button(driver, 'Start Delivery').click();
+  await button(driver, 'Enter Code').click();
+  await enterCode(driver, await readCode(phone));
+  await phone.waitForURL(`**/order/${id}/rate`);
+
+  await supplier.goto(`/app/invoice/${id}`);
+  await expect(supplier.getByTestId('invoice-facts')).toContainText('Reference123456789012');
+});
+
+test('Acceptance 12: an unconfirmed UPI order is cancelled after 10 minutes, and takes a late claim', async ({
+  market,
+  openApp,
+}) => {
+  const shop = await market.shop();
+  const { person } = await market.customer();
+  const phone = await openApp(person);
+  await fillCart(phone, shop);
+  const id = await placeOrder(phone, 'upi');
+  await market.advance(9 * MINUTE);
+  expect((await person.call(api.getOrder, { id })).status).toBe('placed');
+
+  await market.advance(MINUTE);
+  await expect(phone.getByTestId('toast')).toContainText('was cancelled: its UPI payment');
+  await expect(phone.getByText('This order is closed, so do not pay now')).toBeVisible();
+  await expect(phone.getByRole('img', { name: /QR code/ })).toHaveCount(0);
+  await button(phone, 'Back').click();
+  await expect(shown(phone, 'order-status')).toHaveText('Cancelled');
+  await expectAccessible(phone);
+
+  await button(phone, 'I have paid').click();
+  await button(phone, 'Yes, tell the supplier').click();
+  await expect(phone.getByTestId('payment-notice')).toContainText('You told us that you paid');
+  await shop.owner.call(api.confirmPayment, { id });
+  await expect(shown(phone, 'refund-status')).toHaveText(/₹45 refund due/);
+});
+
+test('an order paid and then rejected is refunded', async ({ market, openApp }) => {
+  const shop = await market.shop();
+  const customer = await market.customer();
+  const { id } = await market.order(customer, shop, 'placed', { paymentMethod: 'upi' });
+  await shop.owner.call(api.confirmPayment, { id });
+  const [phone, supplier] = await Promise.all([openApp(customer.person), openApp(shop.owner)]);
+  await Promise.all([phone.goto(`/app/order/${id}`), supplier.goto(`/app/shop/order/${id}`)]);
+
+  await button(supplier, 'Reject').click();
+  await supplier.getByRole('textbox', { name: 'Reason' }).fill('The van broke down');
+  await supplier
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Reject/ })
+    .click();
+  await expect(shown(phone, 'order-steps')).toContainText('The van broke down');
+  const upiId = phone.getByRole('textbox', { name: 'Your UPI id' });
+  await upiId.fill('asha');
+  await button(phone, 'Save').click();
+  await expect(phone.getByRole('alert')).toHaveText('Enter a UPI id such as name@bank.');
+  await upiId.fill(' Asha@OkBank ');
+  await button(phone, 'Save').click();
+  await expect(phone.getByTestId('refund')).toContainText('The refund goes to asha@okbank');
+  await expectAccessible(phone);
+
+  await button(supplier, 'Send refund').click();
+  await button(supplier, 'I have sent it').click();
+  await button(phone, 'I got the refund').click();
+  await button(phone, 'Yes, it is there').click();
+  await expect(shown(phone, 'refund-status')).toHaveText(/₹45 refund received/);
+  await expect(supplier.getByText('Refund of ₹45 received').last()).toBeVisible();
+});
