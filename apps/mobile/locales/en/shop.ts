@@ -124,7 +124,7 @@ export const shop = {
   attempts: {
     title: 'Code attempts',
     formerDriver: 'A former driver',
-    code: 'Code {{number}}',
+    code: 'New code no. {{number}}',
     distance: '{{metres}} m from the door',
     noDistance: 'Position unknown',
     outcome: {

@@ -123,7 +123,7 @@ export const shop: typeof english = {
   attempts: {
     title: 'कोड की कोशिशें',
     formerDriver: 'पुराना ड्राइवर',
-    code: 'कोड {{number}}',
+    code: 'नया कोड नं. {{number}}',
     distance: 'दरवाज़े से {{metres}} मीटर',
     noDistance: 'जगह पता नहीं',
     outcome: {

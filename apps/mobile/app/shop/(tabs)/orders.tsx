@@ -16,6 +16,7 @@ export default function Orders(): ReactElement {
   const header = (
     <Column gap="sm">
       {shop && <StandingNotice onlyProblems shop={shop} />}
+      {shop?.approved && !shop.licenceLapsed && <OpenSwitch shop={shop} />}
       <ChoiceGroup
         variant="chips"
         label={t('shop.show')}
@@ -29,9 +30,7 @@ export default function Orders(): ReactElement {
     <Screen
       scroll={false}
       header={
-        <TabHeader title={t('common.tabs.orders')} subtitle={shop?.name} actions={<InboxBell />}>
-          {shop?.approved && !shop.licenceLapsed && <OpenSwitch shop={shop} />}
-        </TabHeader>
+        <TabHeader title={t('common.tabs.orders')} subtitle={shop?.name} actions={<InboxBell />} />
       }
     >
       {view === 'active' ? (

@@ -19,7 +19,7 @@ function Attempt({ attempt }: { attempt: CodeAttempt }): ReactElement {
   const { driverName, outcome, codeVersion, distanceMetres: metres, at } = attempt;
   const facts = [
     formatWhen(at),
-    t('shop.attempts.code', { number: codeVersion }),
+    codeVersion > 1 && t('shop.attempts.code', { number: codeVersion - 1 }),
     metres === null ? t('shop.attempts.noDistance') : t('shop.attempts.distance', { metres }),
   ];
   return (
@@ -29,7 +29,7 @@ function Attempt({ attempt }: { attempt: CodeAttempt }): ReactElement {
         <Pill tone={TONES[outcome]} label={t(`shop.attempts.outcome.${outcome}`)} />
       </Row>
       <Text variant="small" color="muted">
-        {facts.join(' · ')}
+        {facts.filter(Boolean).join(' · ')}
       </Text>
     </Column>
   );

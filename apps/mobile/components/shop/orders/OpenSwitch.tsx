@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ToggleRow } from '@/components/ui';
-import { color, radius, space } from '@/constants/theme';
+import { color, radius, shadow, space } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { useUpdateShopMutation } from '@/store/api/shop';
 import { formatWhen } from '@/utils/dates';
@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.card,
     backgroundColor: color.card,
+    boxShadow: shadow.card,
   },
 });
