@@ -1,14 +1,5 @@
-import type { Place } from '@water/core';
 import L from 'leaflet';
 import { color, font, size, typeScale } from '@/constants/theme';
-
-/** The room that one label needs, in pixels. */
-const LABEL = { width: 110, height: 40 };
-
-/** The list ranks nothing, and a locality's name tends to be shorter than a post office's. */
-function rank(places: Place[]): Place[] { return places
-  .filter(({ name }) => !/[.\d]|[A-Z]{2}/.test(name))
-  .sort((one, other) => one.name.length - other.name.length);}
 
 const GRID_CELL = 64;
 
@@ -40,7 +31,7 @@ function boundaryLayer(coordinates: number[][][][]): L.Layer {
   });
 }
 
-function labelIcon(name: string): L.DivIcon {
+function labelIcon(name: string, width: number): L.DivIcon {
   const label = document.createElement('div');
   label.textContent = name;
   label.ariaHidden = 'true';
@@ -52,38 +43,33 @@ function labelIcon(name: string): L.DivIcon {
   return L.divIcon({
     html: label,
     className: '',
-    iconSize: [LABEL.width - size.iconLg, size.iconSm],
+    iconSize: [width - size.iconLg, size.iconSm],
   });
 }
 
-/** Names the places in view, leaving out those that would overlap. Returns the way to stop. */
+/** Names the places in view. Returns the way to stop. */
 export function labelPlaces(map: L.Map): () => void {
   const labels = L.layerGroup().addTo(map);
-  let placesByRank: Place[] = [];
-  let stopped = false;
-  const draw = (): void => {
+  const draw = async (): Promise<void> => {
+    // A plain import would put the list, which address search shares, in the first download.
+    const places = await import('@water/core/places').catch(() => undefined);
+    if (!places || !map.hasLayer(labels)) return;
     labels.clearLayers();
     const view = map.getBounds();
-    const taken: L.Point[] = [];
-    for (const { name, lat, lon } of placesByRank) {
-      if (!view.contains([lat, lon])) continue;
-      const spot = map.latLngToContainerPoint([lat, lon]);
-      const overlaps = ({ x, y }: L.Point): boolean =>
-        Math.abs(x - spot.x) < LABEL.width && Math.abs(y - spot.y) < LABEL.height;
-      if (taken.some(overlaps)) continue;
-      taken.push(spot);
-      const options = { icon: labelIcon(name), interactive: false, keyboard: false };
-      L.marker([lat, lon], { ...options, pane: 'shadowPane' }).addTo(labels);
+    const inView = places.bundledPlaces.filter(({ lat, lon }) => view.contains([lat, lon]));
+    const named = places.placesToLabel(inView, ({ lat, lon }) =>
+      map.latLngToContainerPoint([lat, lon]),
+    );
+    for (const { name, lat, lon } of named) {
+      const icon = labelIcon(name, places.LABEL_ROOM.width);
+      L.marker([lat, lon], { icon, interactive: false, keyboard: false, pane: 'shadowPane' }).addTo(
+        labels,
+      );
     }
   };
-  // A plain import would put the list, which address search shares, in the first download.
-  import('@water/core/places').then(({ bundledPlaces }) => {
-    placesByRank = rank(bundledPlaces);
-    if (!stopped) draw();
-  }, () => undefined);
+  void draw();
   map.on('moveend', draw);
   return () => {
-    stopped = true;
     map.off('moveend', draw);
     labels.remove();
   };
