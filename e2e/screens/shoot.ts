@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Shot extends Size {
+  caption: string;
+  png: Buffer;
+}
+
+/** Long enough for a sheet to slide and a map to redraw. */
+const SETTLE_MS = 350;
+const TALLEST = 3400;
+
+function hiddenHeight(): number {
+  const scrollers = [...(document.querySelector('[role=dialog]') ?? document).querySelectorAll('*')]
+    .filter((element) => element.scrollHeight > element.clientHeight)
+    .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY));
+  return Math.max(0, ...scrollers.map((it) => it.scrollHeight - it.clientHeight));
+}
+
+/** With `unroll`, the phone grows until it shows all that would scroll. */
+export async function shoot(page: Page, caption: string, size: Size, unroll: boolean) {
+  await page.setViewportSize(size);
+  await page.waitForTimeout(SETTLE_MS);
+  const extra = unroll ? await page.evaluate(hiddenHeight) : 0;
+  const grown = { ...size, height: Math.min(TALLEST, size.height + extra) };
+  if (extra > 0) {
+    await page.setViewportSize(grown);
+    await page.waitForTimeout(SETTLE_MS);
+  }
+  return { ...grown, caption, png: await page.screenshot() } satisfies Shot;
+}
+
+/** Doubles text but not icons or boxes, as a phone's largest setting does. Returns its undoing. */
+export async function doubleText(page: Page): Promise<() => Promise<void>> {
+  const zoomed = await page.evaluateHandle(() => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir], span, input, textarea')]
+      .map((element) => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        return { style: element.style, before: element.style.cssText, fontFamily, fontSize, lineHeight };
+      })
+      .filter(({ fontFamily }) => fontFamily.includes('Mukta'));
+    for (const { style, fontSize, lineHeight } of texts) {
+      style.fontSize = `calc(2 * ${fontSize})`;
+      style.lineHeight = `calc(2 * ${lineHeight})`;
+    }
+    return texts;
+  });
+  return () => zoomed.evaluate((texts) => texts.forEach((it) => (it.style.cssText = it.before)));
+}

@@ -1,0 +1,30 @@
+import { api } from '@water/core';
+import type { ScreenGroup } from '../screen';
+import { arrangeCast, LONG_REASON, underWay, withWrongCodes } from './cast';
+
+// prettier-ignore
+export const driving: ScreenGroup = async (market) => {
+  const cast = await arrangeCast(market);
+  const as = cast.shop.driver;
+  const idle = await market.member(cast.shop.owner, 'driver');
+  const [delivered, failed] = [await cast.order('delivered'), await cast.order('accepted')];
+  await cast.shop.owner.call(api.failOrder, { id: failed.id, reason: LONG_REASON });
+  const [accepted, moving] = [await cast.order('accepted', 'upi'), await underWay(cast)];
+  const [lastTry, locked] = [await withWrongCodes(cast, 4), await withWrongCodes(cast, 5)];
+  const pathOf = ({ id }: { id: string }) => `/driver/order/${id}`;
+  return [
+    { name: 'tasks', as, path: '/driver/tasks', shows: 'live.task.count_other', loads: true },
+    { name: 'tasks, location denied', as, at: null, path: '/driver/tasks', shows: 'live.sharing.trouble' },
+    { name: 'tasks, empty', as: idle, path: '/driver/tasks', shows: 'live.task.emptyTitle' },
+    { name: 'done', as, path: '/driver/done', shows: 'orders.status.failed', loads: true },
+    { name: 'done, empty', as: idle, path: '/driver/done', shows: 'live.task.noneDoneTitle' },
+    { name: 'order, to start', as, path: pathOf(accepted), shows: 'live.task.start' },
+    { name: 'order, on its way', as, path: pathOf(moving), shows: 'live.task.enterCode', loads: true },
+    { name: 'order, failed', as, path: pathOf(failed), shows: 'live.task.doNotDeliver' },
+    { name: 'code', as, path: `${pathOf(moving)}/code`, shows: 'live.code.ask', loads: true },
+    { name: 'code, last try', as, path: `${pathOf(lastTry)}/code`, shows: 'live.code.triesLeft_one' },
+    { name: 'code, locked', as, path: `${pathOf(locked)}/code`, shows: 'live.code.locked' },
+    { name: 'code, right', as, path: `${pathOf(delivered)}/code`, shows: 'live.code.right' },
+    { name: 'profile', as, path: '/driver/profile', shows: 'account.yourData' },
+  ];
+};

@@ -1,0 +1,54 @@
+import { api } from '@water/core';
+import { leaveRefundOpen } from '../../../apps/server/test/support/deletion';
+import { newCoupon } from '../../../apps/server/test/support/orders';
+import type { Finder, ScreenGroup } from '../screen';
+import { arrangeCast, LONG_REASON, underWay, withReview, withWrongCodes } from './cast';
+
+// prettier-ignore
+export const ordering: ScreenGroup = async (market) => {
+  const cast = await arrangeCast(market);
+  const { shop, customer, order } = cast;
+  const as = customer.person;
+  const newcomer = await market.person();
+  await newCoupon(market, { code: 'SUMMERSPECIAL', kind: 'percent', value: 10, minOrderPaise: 50_00 });
+  const refunded = await leaveRefundOpen(market, customer, shop, LONG_REASON);
+  const rated = await withReview(cast, false);
+  const [accepted, moving] = [await order('accepted'), await underWay(cast)];
+  const [wrong, locked] = [await withWrongCodes(cast, 2), await withWrongCodes(cast, 5)];
+  const [placed, unpaid, claimed] = [await order(), await order('placed', 'upi'), await order('placed', 'upi')];
+  await as.call(api.claimPayment, { id: claimed.id, utr: '123456789012' });
+  const delivered = await order('delivered', 'upi');
+  await shop.owner.call(api.updateProduct, { id: shop.products[1].id, active: false });
+  const supplier = `/supplier/${shop.id}`;
+  const fillCart = async ({ tap }: Finder) => {
+    await tap('browse.supplier.addSpoken');
+    await tap('browse.supplier.toCart');
+  };
+  const useCoupon = async (finder: Finder) => {
+    await fillCart(finder);
+    await finder.tap('checkout.coupon.useSpoken');
+  };
+  return [
+    { name: 'cart, empty', as, path: '/cart', shows: 'checkout.cart.emptyTitle' },
+    { name: 'cart', as, path: supplier, steps: fillCart, shows: 'checkout.cart.placeFor', loads: true },
+    { name: 'cart, coupon', as, path: supplier, steps: useCoupon, shows: 'checkout.coupon.saved' },
+    { name: 'cart, no address', as: newcomer, path: supplier, steps: fillCart, shows: 'checkout.address.none' },
+    { name: 'cart, reordered', as, path: '/history', steps: ({ tap }) => tap('checkout.reorder.action'), shows: 'checkout.reorder.changed' },
+    { name: 'history', as, path: '/history', shows: 'checkout.reorder.action', loads: true },
+    { name: 'history, empty', as: newcomer, path: '/history', shows: 'checkout.history.emptyTitle' },
+    { name: 'order, unpaid', as, path: `/order/${unpaid.id}`, shows: 'checkout.order.headline.unpaid' },
+    { name: 'pay', as, path: `/order/${unpaid.id}/pay`, shows: 'checkout.pay.openApp', loads: true },
+    { name: 'pay, claim', as, path: `/order/${unpaid.id}/pay`, steps: ({ tap }) => tap('checkout.pay.claim'), shows: 'checkout.claim.send' },
+    { name: 'order, UPI pending', as, path: `/order/${claimed.id}`, shows: 'checkout.payment.claimed.title' },
+    { name: 'order, placed', as, path: `/order/${placed.id}`, shows: 'checkout.order.headline.placed' },
+    { name: 'order, accepted', as, path: `/order/${accepted.id}`, shows: 'checkout.order.headline.accepted' },
+    { name: 'order, on its way', as, path: `/order/${moving.id}`, shows: 'checkout.order.headline.out_for_delivery', loads: true },
+    { name: 'order, wrong codes', as, path: `/order/${wrong.id}`, shows: 'checkout.code.wrong_other' },
+    { name: 'order, locked', as, path: `/order/${locked.id}`, shows: 'checkout.code.renew' },
+    { name: 'order, delivered', as, path: `/order/${rated.id}`, shows: 'checkout.order.headline.delivered' },
+    { name: 'order, refund due', as, path: `/order/${refunded.id}`, shows: 'checkout.refund.due.message' },
+    { name: 'order, gone', as, path: `/order/${as.id}`, shows: 'common.notFound' },
+    { name: 'rate', as, path: `/order/${delivered.id}/rate`, shows: 'checkout.rate.send', loads: true },
+    { name: 'invoice', as, path: `/invoice/${delivered.id}`, shows: 'checkout.invoice.soldThrough', loads: true },
+  ];
+};

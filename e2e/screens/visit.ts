@@ -1,0 +1,60 @@
+import { expect, type Page } from '@playwright/test';
+import { api, type Language } from '@water/core';
+import { resources } from '../../apps/mobile/locales';
+import { CONNAUGHT_PLACE } from '../../apps/server/test/support/market';
+import { geolocationOf } from '../support';
+import type { Finder, Screen } from './screen';
+
+/** Matches a string of the app's, whatever fills its blanks. */
+function wording(key: string, language: Language): RegExp {
+  const text: unknown = key
+    .split('.')
+    .reduce((area, name) => Object(area)[name], resources[language].translation);
+  if (typeof text !== 'string') throw new Error(`No string has the key ${key}`);
+  const literals = text.split(/{{\w+}}/).map((part) => part.replace(/[^\p{L}\p{M}\s\d]/gu, '.'));
+  return new RegExp(`^${literals.join('.+')}$`);
+}
+
+export function finderOn(page: Page, language: Language = 'en'): Finder {
+  return {
+    page,
+    text: (key) => page.getByText(wording(key, language)).filter({ visible: true }).last(),
+    tap: (key) =>
+      page
+        .getByRole('button', { name: wording(key, language) })
+        .first()
+        .click(),
+  };
+}
+
+/** Opens the screen's link on a wiped phone that is signed in as its person. */
+export async function openLink(page: Page, screen: Screen, language: Language = 'en') {
+  const { as: person, at = CONNAUGHT_PLACE, path } = screen;
+  const user = await person?.call(api.updateMe, { language });
+  await page.context().clearPermissions();
+  await page.context().grantPermissions(at ? ['geolocation'] : []);
+  if (at) await page.context().setGeolocation(geolocationOf(at));
+  await page.goto(api.getLiveness.path);
+  await page.evaluate(
+    (phone) => {
+      sessionStorage.clear();
+      localStorage.clear();
+      if (!phone.user) return localStorage.setItem('language', phone.language);
+      sessionStorage.setItem('user', JSON.stringify(phone.user));
+      sessionStorage.setItem('tokens', JSON.stringify(phone.tokens));
+    },
+    { user, tokens: person?.tokens, language },
+  );
+  await page.goto(`/app${path}`);
+}
+
+export async function expectShowing(page: Page, screen: Screen, language: Language = 'en') {
+  await expect(finderOn(page, language).text(screen.shows)).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+}
+
+export async function visit(page: Page, screen: Screen, language: Language = 'en') {
+  await openLink(page, screen, language);
+  await screen.steps?.(finderOn(page, language));
+  await expectShowing(page, screen, language);
+}
