@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { api, type Language } from '@water/core';
-import { resources } from '../../apps/mobile/locales';
+// The app is a CommonJS package, so its names arrive on the default export.
+import locales from '../../apps/mobile/locales';
 import { CONNAUGHT_PLACE } from '../../apps/server/test/support/market';
 import { geolocationOf } from '../support';
 import type { Finder, Screen } from './screen';
@@ -9,7 +10,7 @@ import type { Finder, Screen } from './screen';
 function wording(key: string, language: Language): RegExp {
   const text: unknown = key
     .split('.')
-    .reduce((area, name) => Object(area)[name], resources[language].translation);
+    .reduce((area, name) => Object(area)[name], locales.resources[language].translation);
   if (typeof text !== 'string') throw new Error(`No string has the key ${key}`);
   const literals = text.split(/{{\w+}}/).map((part) => part.replace(/[^\p{L}\p{M}\s\d]/gu, '.'));
   return new RegExp(`^${literals.join('.+')}$`);
