@@ -40,7 +40,13 @@ export async function doubleText(page: Page): Promise<() => Promise<void>> {
     const texts = [...document.querySelectorAll<HTMLElement>('[dir], span, input, textarea')]
       .map((element) => {
         const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-        return { style: element.style, before: element.style.cssText, fontFamily, fontSize, lineHeight };
+        return {
+          style: element.style,
+          before: element.style.cssText,
+          fontFamily,
+          fontSize,
+          lineHeight,
+        };
       })
       .filter(({ fontFamily }) => fontFamily.includes('Mukta'));
     for (const { style, fontSize, lineHeight } of texts) {

@@ -1,16 +1,18 @@
+import { createRequire } from 'node:module';
 import { expect, type Page } from '@playwright/test';
 import { api, type Language } from '@water/core';
-// The app is a CommonJS package, so its names arrive on the default export.
-import locales from '../../apps/mobile/locales';
 import { CONNAUGHT_PLACE } from '../../apps/server/test/support/market';
 import { geolocationOf } from '../support';
 import type { Finder, Screen } from './screen';
+
+// The app is a CommonJS package, which Playwright compiles only when it is required.
+const { resources } = createRequire(import.meta.url)('../../apps/mobile/locales');
 
 /** Matches a string of the app's, whatever fills its blanks. */
 function wording(key: string, language: Language): RegExp {
   const text: unknown = key
     .split('.')
-    .reduce((area, name) => Object(area)[name], locales.resources[language].translation);
+    .reduce((area, name) => Object(area)[name], resources[language].translation);
   if (typeof text !== 'string') throw new Error(`No string has the key ${key}`);
   const literals = text.split(/{{\w+}}/).map((part) => part.replace(/[^\p{L}\p{M}\s\d]/gu, '.'));
   return new RegExp(`^${literals.join('.+')}$`);
@@ -29,8 +31,11 @@ export function finderOn(page: Page, language: Language = 'en'): Finder {
 }
 
 /** Opens the screen's link on a wiped phone that is signed in as its person. */
-export async function openLink(page: Page, screen: Screen, language: Language = 'en') {
-  const { as: person, at = CONNAUGHT_PLACE, path } = screen;
+export async function openLink(
+  page: Page,
+  { as: person, at = CONNAUGHT_PLACE, path }: Pick<Screen, 'as' | 'at' | 'path'>,
+  language: Language = 'en',
+) {
   const user = await person?.call(api.updateMe, { language });
   await page.context().clearPermissions();
   await page.context().grantPermissions(at ? ['geolocation'] : []);
