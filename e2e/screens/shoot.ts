@@ -10,8 +10,9 @@ export interface Shot extends Size {
   png: Buffer;
 }
 
-/** Long enough for a sheet to slide and a map to redraw. */
-const SETTLE_MS = 350;
+/** Long enough for a map to redraw, and for a sheet to slide. */
+const SETTLE_MS = 300;
+const SHEET_SETTLE_MS = 1200;
 const TALLEST = 3400;
 
 function hiddenHeight(): number {
@@ -23,13 +24,14 @@ function hiddenHeight(): number {
 
 /** With `unroll`, the phone grows until it shows all that would scroll. */
 export async function shoot(page: Page, caption: string, size: Size, unroll: boolean) {
+  const settling = (await page.getByRole('dialog').count()) ? SHEET_SETTLE_MS : SETTLE_MS;
   await page.setViewportSize(size);
-  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForTimeout(settling);
   const extra = unroll ? await page.evaluate(hiddenHeight) : 0;
   const grown = { ...size, height: Math.min(TALLEST, size.height + extra) };
   if (extra > 0) {
     await page.setViewportSize(grown);
-    await page.waitForTimeout(SETTLE_MS);
+    await page.waitForTimeout(settling);
   }
   return { ...grown, caption, png: await page.screenshot() } satisfies Shot;
 }
@@ -38,6 +40,8 @@ export async function shoot(page: Page, caption: string, size: Size, unroll: boo
 export async function doubleText(page: Page): Promise<() => Promise<void>> {
   const zoomed = await page.evaluateHandle(() => {
     const texts = [...document.querySelectorAll<HTMLElement>('[dir], span, input, textarea')]
+      // The tab bar's labels are set not to scale.
+      .filter((element) => !element.closest('[role=tablist]'))
       .map((element) => {
         const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
         return {

@@ -32,7 +32,9 @@ export async function arrangeCast(market: Market): Promise<Cast> {
       { brand: 'गंगाजल', inStock: 0 },
     ],
   });
-  await shop.driver.call(api.updateMe, { name: 'Mohammed Shahabuddin Ansari Qureshi' });
+  shop.driver.user = await shop.driver.call(api.updateMe, {
+    name: 'Mohammed Shahabuddin Ansari Qureshi',
+  });
   const customer = await market.customer({
     name: 'Venkatalakshmi Subramaniam Raghunathan',
     label: 'Grandmother’s flat',

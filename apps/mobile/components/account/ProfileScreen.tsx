@@ -105,7 +105,7 @@ export function ProfileScreen(): ReactElement {
             <Divider />
           </>
         )}
-        <ListRow icon="mail" title={t('account.inbox')} onPress={() => router.push('/inbox')} />
+        <ListRow icon="mail" title={t('live.inbox.title')} onPress={() => router.push('/inbox')} />
         <Divider />
         <ListRow
           icon="notifications"

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusPill, PaymentPill } from '@/components/orders';
-import { Card, Column, Row, Text } from '@/components/ui';
+import { Card, Column, Row, Text, TitleRow } from '@/components/ui';
 import { cashDue } from '@/utils/code-entry';
 import { formatWhen } from '@/utils/dates';
 import { describeItems } from '@/utils/orders';
@@ -27,21 +27,20 @@ export const TaskCard = memo(function TaskCard({ order }: { order: Order }): Rea
       actions={nextAction(order)}
       testID="task-card"
     >
-      <Row align="start">
-        <Column gap="none" grow>
+      <Column gap="none">
+        <TitleRow aside={<OrderStatusPill order={order} />}>
           <Text variant="price" numberOfLines={2}>
             {order.customerName ?? t('common.roles.customer')}
           </Text>
-          <Text variant="small" color="muted">
-            {t('orders.number', { number: order.number })}
-            {order.closedAt && ` · ${formatWhen(order.closedAt)}`}
-          </Text>
-        </Column>
-        <OrderStatusPill order={order} />
-      </Row>
+        </TitleRow>
+        <Text variant="small" color="muted">
+          {t('orders.number', { number: order.number })}
+          {order.closedAt && ` · ${formatWhen(order.closedAt)}`}
+        </Text>
+      </Column>
       {order.addressSnapshot && <Door address={order.addressSnapshot} />}
       <Fact icon="water" text={describeItems(order.items)} />
-      <Row justify="between">
+      <Row wrap justify="between">
         <PaymentPill order={order} />
         <Text variant="price">{formatPaise(order.totalPaise)}</Text>
       </Row>

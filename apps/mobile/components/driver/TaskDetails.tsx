@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusPill } from '@/components/orders';
 import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
-import { Card, Column, Notice, Row, Text } from '@/components/ui';
+import { Card, Column, Notice, Row, Text, TitleRow } from '@/components/ui';
 import { cashDue } from '@/utils/code-entry';
 import { describeClosing, describeItems } from '@/utils/orders';
 import { AmountToCollect } from './AmountToCollect';
@@ -30,12 +30,9 @@ export function TaskDetails({ order }: { order: Order }): ReactElement {
         />
       )}
       <Card>
-        <Row align="start">
-          <Text variant="heading" grow>
-            {order.customerName ?? t('common.roles.customer')}
-          </Text>
-          <OrderStatusPill order={order} />
-        </Row>
+        <TitleRow aside={<OrderStatusPill order={order} />}>
+          <Text variant="heading">{order.customerName ?? t('common.roles.customer')}</Text>
+        </TitleRow>
         {open && order.addressSnapshot && <Door address={order.addressSnapshot} />}
         <Fact icon="water" text={describeItems(order.items)} />
       </Card>

@@ -33,6 +33,8 @@ export function RoleTabs({ tabs, banner }: { tabs: Tab[]; banner?: ReactNode }):
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
+      // A browser's Back retraces each step; Android's leads to the first tab.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenLayout={({ children }) => <TabScene banner={banner}>{children}</TabScene>}
       screenListeners={{ tabPress: haptics.tap }}
       screenOptions={{
@@ -40,6 +42,8 @@ export function RoleTabs({ tabs, banner }: { tabs: Tab[]; banner?: ReactNode }):
         tabBarHideOnKeyboard: Platform.OS === 'android',
         tabBarActiveTintColor: color.brand,
         tabBarInactiveTintColor: color.muted,
+        // The bar's height is fixed, as in the platforms' own, so larger labels would be cut off.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,

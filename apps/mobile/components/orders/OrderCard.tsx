@@ -1,7 +1,7 @@
 import { formatPaise, isOpenStatus, type Order } from '@water/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Row, Text } from '@/components/ui';
+import { Card, Column, Row, Text, TitleRow } from '@/components/ui';
 import { formatWhen } from '@/utils/dates';
 import { describeItems } from '@/utils/orders';
 import { OrderStatusPill } from './OrderPills';
@@ -32,12 +32,11 @@ export function OrderCard({
   return (
     <Card onPress={onPress} actions={actions} testID="order-card">
       <Column gap="none">
-        <Row align="start">
-          <Text variant="strong" color="brand" numberOfLines={2} grow>
+        <TitleRow aside={<OrderStatusPill order={order} />}>
+          <Text variant="strong" color="brand" numberOfLines={2}>
             {title}
           </Text>
-          <OrderStatusPill order={order} />
-        </Row>
+        </TitleRow>
         <Text variant="small" color="muted">
           {t('orders.number', { number: order.number })} · {formatWhen(order.placedAt)}
         </Text>

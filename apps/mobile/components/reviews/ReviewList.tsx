@@ -24,6 +24,7 @@ export function ReviewList({ query, starCounts, stars, onStars, actionsFor }: Pr
     { value: ALL, label: t('browse.reviews.all') },
     ...BEST_FIRST.map((value) => ({ value, label: String(value), icon: 'star' as const })),
   ];
+  const rated = stars !== undefined || starCounts?.some((count) => count > 0);
   const header = (
     <Column>
       {starCounts && <StarHistogram starCounts={starCounts} />}
@@ -52,7 +53,7 @@ export function ReviewList({ query, starCounts, stars, onStars, actionsFor }: Pr
   return (
     <PagedList
       query={query}
-      header={header}
+      header={rated ? header : undefined}
       empty={empty}
       renderItem={(review) => <ReviewCard review={review} actions={actionsFor?.(review)} />}
     />

@@ -29,7 +29,7 @@ export function TabHeader({
     <BlueGround kind="header" style={[styles.tab, { paddingTop: top + space.lg }]}>
       <Row>
         <Column gap="none" grow>
-          <Text variant="title" color="onBrand" numberOfLines={1}>
+          <Text variant="title" color="onBrand" numberOfLines={2}>
             {title}
           </Text>
           <Subtitle text={subtitle} />
@@ -56,7 +56,7 @@ export function StackHeader({
       <Row gap="md">
         <IconButton icon="arrow-back" variant="glass" label={t('common.back')} onPress={goBack} />
         <Column gap="none" grow>
-          <Text variant="heading" aria-level={1} color="onBrand" numberOfLines={1}>
+          <Text variant="heading" aria-level={1} color="onBrand" numberOfLines={2}>
             {title}
           </Text>
           <Subtitle text={subtitle} />

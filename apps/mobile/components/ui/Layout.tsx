@@ -35,6 +35,22 @@ export function Row({ wrap, style, ...rest }: Props & { wrap?: boolean }): React
   );
 }
 
+/** A title with a pill or price at its end, which drops below when both do not fit on a line. */
+export function TitleRow({
+  aside,
+  children,
+}: {
+  aside: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Row wrap style={styles.titleRow}>
+      <View style={styles.title}>{children}</View>
+      {aside}
+    </Row>
+  );
+}
+
 export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
@@ -64,5 +80,7 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+  titleRow: { rowGap: space.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
   divider: { height: size.hairline, backgroundColor: color.line },
 });

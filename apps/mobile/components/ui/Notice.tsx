@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, tones } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
@@ -50,7 +50,11 @@ export function Notice({
           </Text>
         ) : null}
         {message ? <Text variant="small">{message}</Text> : null}
-        {children}
+        {Children.toArray(children).length > 0 && (
+          <Column gap="sm" style={styles.more}>
+            {children}
+          </Column>
+        )}
       </Column>
     </Row>
   );
@@ -58,5 +62,6 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { padding: space.md, borderRadius: radius.card },
+  more: { marginTop: space.xs },
   icon: { height: size.iconLg, justifyContent: 'center' },
 });

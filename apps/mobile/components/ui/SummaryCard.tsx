@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { color, radius, shadow, size, space } from '@/constants/theme';
 import { BlueGround } from './BlueGround';
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Layout';
+import { Column, Row, TitleRow } from './Layout';
 import { Text } from './Text';
 
 interface Props {
@@ -26,16 +26,17 @@ export function SummaryCard({ title, subtitle, icon, aside, children }: Props): 
           </View>
         )}
         <Column gap="none" grow>
-          <Text variant="heading" color="onBrand">
-            {title}
-          </Text>
+          <TitleRow aside={aside}>
+            <Text variant="heading" color="onBrand">
+              {title}
+            </Text>
+          </TitleRow>
           {subtitle ? (
             <Text variant="small" color="onBrandMuted">
               {subtitle}
             </Text>
           ) : null}
         </Column>
-        {aside}
       </Row>
       {children}
     </BlueGround>

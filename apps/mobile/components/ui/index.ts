@@ -8,7 +8,7 @@ export { useAppForm } from './form';
 export { StackHeader, TabHeader } from './Headers';
 export { Icon, IconTile, type IconName } from './Icon';
 export { IconButton } from './IconButton';
-export { Column, Divider, Row, Section } from './Layout';
+export { Column, Divider, Row, Section, TitleRow } from './Layout';
 export { Loaded } from './Loaded';
 export { Notice } from './Notice';
 export { PagedList } from './PagedList';

@@ -2,7 +2,6 @@ export const account = {
   owner: 'Shop owner',
   editName: 'Edit name',
   addresses: 'Saved addresses',
-  inbox: 'Inbox',
   yourData: 'Your data',
   download: 'Download my data',
   downloadFailed: 'The file could not be saved. Free some space and try again.',
@@ -21,7 +20,8 @@ export const account = {
       notifyChat: 'When someone writes on an order',
       notifyBySms: 'New orders, payments, locks and cancellations, while the app is closed',
     },
-    always: 'Everything still reaches your inbox, and a locked delivery code always alerts you.',
+    always:
+      'Everything is still listed under Notifications, and a locked delivery code always alerts you.',
   },
   help: {
     title: 'Help',

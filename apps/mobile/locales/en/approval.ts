@@ -110,6 +110,7 @@ export const approval = {
   },
   area: {
     summary: 'Within {{km}} km of your shop',
+    radius: 'Delivery radius (km)',
     radiusHint: 'In a straight line, from {{least}} to {{most}} km.',
     move: 'Move the pin',
     moveHint: 'Drag the map until the pin is on your shop.',

@@ -8,7 +8,8 @@ export const auth = {
   sendCode: 'Send code',
   privacy: 'How we use your data',
   demoTitle: 'Try the demo',
-  demoHint: 'Demo data: every shop and person is invented. The SMS code is {{code}}.',
+  demoHint:
+    'Demo data: every shop and person is invented. The SMS code is {{code}}. Order from Yamuna Fresh Water, where Mohan and Ravi work.',
   codeTitle: 'Enter the code',
   codeSentTo: 'Sent by SMS to {{phone}}',
   codeLabel: 'SMS code',

@@ -110,6 +110,7 @@ export const approval: typeof english = {
   },
   area: {
     summary: 'दुकान से {{km}} किमी तक',
+    radius: 'डिलीवरी का दायरा (कि.मी.)',
     radiusHint: 'सीधी दूरी में, {{least}} से {{most}} किमी।',
     move: 'पिन खिसकाएँ',
     moveHint: 'नक्शा खिसकाकर पिन को अपनी दुकान पर लाएँ।',

@@ -10,7 +10,8 @@ export const auth: typeof english = {
   sendCode: 'कोड भेजें',
   privacy: 'हम आपका डेटा कैसे इस्तेमाल करते हैं',
   demoTitle: 'डेमो आज़माएँ',
-  demoHint: 'डेमो डेटा: सभी दुकानें और लोग काल्पनिक हैं। SMS कोड {{code}} है।',
+  demoHint:
+    'डेमो डेटा: सभी दुकानें और लोग काल्पनिक हैं। SMS कोड {{code}} है। Yamuna Fresh Water से ऑर्डर करें, जहाँ Mohan और Ravi काम करते हैं।',
   codeTitle: 'कोड डालें',
   codeSentTo: '{{phone}} पर SMS से भेजा गया',
   codeLabel: 'SMS कोड',

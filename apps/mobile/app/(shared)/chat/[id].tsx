@@ -17,7 +17,11 @@ function OrderChat({ id }: { id: string }): ReactElement {
   const order = useGetOrderQuery({ id }).currentData;
   const chat = useChat(id);
   const connected = useSocketConnected();
-  const parties = [order?.customerName, order?.supplierName, order?.driverName];
+  const others = [
+    role !== 'customer' && order?.customerName,
+    role !== 'supplier_staff' && order?.supplierName,
+    role !== 'driver' && order?.driverName,
+  ];
   const open = order && chat.history.currentData && !isGone(chat.history.error);
 
   return (
@@ -26,7 +30,7 @@ function OrderChat({ id }: { id: string }): ReactElement {
       header={
         <StackHeader
           title={order ? t('live.chat.titleFor', { number: order.number }) : t('live.chat.title')}
-          subtitle={parties.filter(Boolean).join(', ')}
+          subtitle={others.filter(Boolean).join(', ')}
           backTo={orderHref(role, id)}
         />
       }

@@ -77,7 +77,7 @@ export function AreaStep({ shop }: { shop: Shop }): ReactElement {
           <form.AppField name="serviceRadiusKm">
             {(input) => (
               <input.Text
-                label={t('approval.facts.serviceRadiusKm')}
+                label={t('approval.area.radius')}
                 hint={radiusHint}
                 invalid={radiusHint}
                 inputMode="decimal"

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProductPicture } from '@/components/supplier/ProductPicture';
-import { Card, Column, Pill, Row, Text } from '@/components/ui';
+import { Card, Column, Pill, Row, Text, TitleRow } from '@/components/ui';
 import { productName } from '@/utils/orders';
 
 export function ProductCard({ product }: { product: Product }): ReactElement {
@@ -14,9 +14,11 @@ export function ProductCard({ product }: { product: Product }): ReactElement {
       <Row gap="md">
         <ProductPicture kind={kind} />
         <Column gap="xs" grow>
-          <Text variant="strong" color={active ? 'ink' : 'muted'}>
-            {productName(product)}
-          </Text>
+          <TitleRow aside={<Text variant="price">{formatPaise(product.unitPricePaise)}</Text>}>
+            <Text variant="strong" color={active ? 'ink' : 'muted'}>
+              {productName(product)}
+            </Text>
+          </TitleRow>
           <Row wrap gap="xs">
             {inStock > 0 ? (
               <Pill
@@ -29,7 +31,6 @@ export function ProductCard({ product }: { product: Product }): ReactElement {
             {!active && <Pill icon="eye-off-outline" label={t('catalogue.hidden')} />}
           </Row>
         </Column>
-        <Text variant="price">{formatPaise(product.unitPricePaise)}</Text>
       </Row>
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { CodeAttempt, CodeOutcome } from '@water/core';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, ErrorState, Pill, Row, Section, Text } from '@/components/ui';
+import { Card, Column, Divider, ErrorState, Pill, Section, Text, TitleRow } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useListCodeAttemptsQuery } from '@/store/api/shop-orders';
 import { formatWhen } from '@/utils/dates';
@@ -24,10 +24,11 @@ function Attempt({ attempt }: { attempt: CodeAttempt }): ReactElement {
   ];
   return (
     <Column gap="none" testID="code-attempt">
-      <Row wrap justify="between">
+      <TitleRow
+        aside={<Pill tone={TONES[outcome]} label={t(`shop.attempts.outcome.${outcome}`)} />}
+      >
         <Text variant="strong">{driverName || t('shop.attempts.formerDriver')}</Text>
-        <Pill tone={TONES[outcome]} label={t(`shop.attempts.outcome.${outcome}`)} />
-      </Row>
+      </TitleRow>
       <Text variant="small" color="muted">
         {facts.filter(Boolean).join(' · ')}
       </Text>
@@ -43,9 +44,12 @@ export function CodeAttempts({ orderId }: { orderId: string }): ReactElement | n
   return (
     <Section title={t('shop.attempts.title')}>
       <Card>
-        {attempts?.map((attempt) => <Attempt key={attempt.id} attempt={attempt} />) ?? (
-          <ErrorState error={error} onRetry={refetch} />
-        )}
+        {attempts?.map((attempt, index) => (
+          <Fragment key={attempt.id}>
+            {index > 0 && <Divider />}
+            <Attempt attempt={attempt} />
+          </Fragment>
+        )) ?? <ErrorState error={error} onRetry={refetch} />}
       </Card>
     </Section>
   );
