@@ -47,7 +47,9 @@ for (const [group, arrange] of Object.entries(screenGroups)) {
       await test.step(screen.name, async () => {
         await visit(page, screen);
         await expectAccessible(page);
-        expect.soft(await page.evaluate(layoutFaults), screen.name).toEqual([]);
+        await expect.soft
+          .poll(() => page.evaluate(layoutFaults), { message: screen.name, timeout: 5000 })
+          .toEqual([]);
         const route = routes.find((pattern) => pattern.test(screen.path));
         if (screen.steps || !route || !unreloaded.delete(route)) return;
         await page.reload();

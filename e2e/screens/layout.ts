@@ -1,4 +1,4 @@
-/** Runs in the page. Lists controls under 44 points, and text that spills out of its box. */
+/** Runs in the page. Lists controls under 44 points, and what spills out of its box or is cut off. */
 export function layoutFaults(): string[] {
   const controls = `a[href], button, input, textarea, [role=button], [role=link], [role=tab],
   [role=switch], [role=checkbox], [role=radio]`;
@@ -28,7 +28,12 @@ export function layoutFaults(): string[] {
   const isBadge = (element: HTMLElement) => /^\d+\+?$/.test(element.innerText);
   const spilt = shown('[dir=auto]').filter((text) => !isBadge(text) && spills(text));
 
+  const stuck = shown('div').filter(
+    (box) => box.scrollTop > 0 && getComputedStyle(box).overflowY === 'hidden',
+  );
+
   return [
+    ...stuck.map((box) => `Scrolled out of reach: ${nameOf(box)}`),
     ...small.map((element) => `Under 44 points: ${nameOf(element)}`),
     ...spilt.map((element) => `Overflows sideways: ${nameOf(element)}`),
   ];

@@ -12,7 +12,7 @@ export interface Shot extends Size {
 
 /** Long enough for a map to redraw, and for a sheet to slide. */
 const SETTLE_MS = 300;
-const SHEET_SETTLE_MS = 1200;
+const SHEET_SETTLE_MS = 600;
 const TALLEST = 3400;
 
 function hiddenHeight(): number {

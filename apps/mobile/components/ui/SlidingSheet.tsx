@@ -39,6 +39,9 @@ export function SlidingSheet({ open, title, onClose, children }: SheetProps): Re
           />
           <BottomSheet
             enablePanDownToClose
+            // A browser would scroll into the room kept for over-dragging, and hide the title.
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
