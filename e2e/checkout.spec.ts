@@ -34,6 +34,7 @@ test('Acceptance 3: floor charge. Acceptance 4: coupon cap. Acceptance 5: expire
     await expect(shown(phone, 'price-fee')).toHaveText('₹5');
     await expect(total).toHaveText('₹165');
     await expect(shown(phone, 'price-breakdown')).toContainText('4 floors × ₹10 × 2 cans');
+    await expect(phone.getByText('Base ₹80 + floor ₹80 + fee ₹5')).toBeInViewport();
     await expect(phone.getByText('Return one empty can').last()).toBeVisible();
     await expectAccessible(phone);
   });
@@ -149,10 +150,12 @@ test('a double tap, a lost reply and a restart make one order', async ({
   await applyCoupon(phone, coupon);
   await expect(placeButton(phone)).toHaveAccessibleName('Place Order · ₹35');
 
+  let sent = 0;
   await phone.route(
     ({ pathname }) => pathname === '/orders',
     async (route) => {
       if (route.request().method() !== 'POST') return route.continue();
+      sent += 1;
       await route.fetch();
       await route.abort('connectionreset');
     },
@@ -161,6 +164,7 @@ test('a double tap, a lost reply and a restart make one order', async ({
   await expect(phone.getByText('We did not hear back')).toBeVisible();
   const { items: placed } = await person.call(api.listOrders);
   expect(placed).toHaveLength(1);
+  expect(sent).toBe(1);
 
   await phone.unrouteAll();
   await phone.reload();

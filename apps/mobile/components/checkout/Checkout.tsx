@@ -14,6 +14,7 @@ import { CheckoutProblem } from './CheckoutProblem';
 import { CouponCard } from './CouponCard';
 import { DeliveryAddress } from './DeliveryAddress';
 import { PriceAndPayment } from './PriceAndPayment';
+import { PriceRecap } from './PriceRecap';
 import { ShortfallNotice } from './ShortfallNotice';
 
 interface Props {
@@ -59,6 +60,7 @@ export function Checkout({ header, supplier, placing }: Props): ReactElement {
   const footer = (
     <>
       <CheckoutProblem problem={online ? problem : { code: 'offline' }} onRetry={pricing.refetch} />
+      {quote && online && !problem && <PriceRecap quote={quote} method={paymentMethod} />}
       {placeButton}
     </>
   );

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, Notice, Pill, Row, Text } from '@/components/ui';
 import { useDeliveryCode } from '@/hooks/useDeliveryCode';
-import { useOnline } from '@/hooks/useOnline';
+import { useGetOrderQuery } from '@/store/api/orders';
 import { CodeDigits } from './CodeDigits';
 
 export function CodeCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const online = useOnline();
+  const answered = useGetOrderQuery({ id: order.id }).isSuccess;
   const code = useDeliveryCode(order);
   const wrong = order.codeAttempts;
   return (
@@ -24,7 +24,7 @@ export function CodeCard({ order }: { order: Order }): ReactElement {
       {code === null ? (
         <Notice
           tone="warning"
-          message={t(online ? 'refusals.causes.code_unavailable' : 'checkout.code.notSaved')}
+          message={t(answered ? 'refusals.causes.code_unavailable' : 'checkout.code.notSaved')}
         />
       ) : (
         <Text variant="small" color="muted" align="center">

@@ -18,15 +18,19 @@ const ICONS: Record<OrderStatus, IconName> = {
   failed: 'alert-circle',
 };
 
+function stageOf(order: Order): OrderStatus | 'locked' | 'unpaid' {
+  if (order.status === 'out_for_delivery' && order.codeLocked) return 'locked';
+  return order.status === 'placed' && awaitsUpi(order) ? 'unpaid' : order.status;
+}
+
 export function OrderHeadline({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { status, driverName, deadlineAt } = order;
-  const stage = status === 'placed' && awaitsUpi(order) ? 'unpaid' : status;
   const driver = driverName ? t('checkout.order.driver', { name: driverName }) : undefined;
   return (
     <SummaryCard
       icon={ICONS[status]}
-      title={t(`checkout.order.headline.${stage}`)}
+      title={t(`checkout.order.headline.${stageOf(order)}`)}
       subtitle={describeClosing(order) ?? driver}
     >
       <Row wrap>

@@ -19,6 +19,7 @@ export const checkout = {
     payment: 'Payment',
     place: 'Place Order',
     placeFor: 'Place Order · {{total}}',
+    recap: 'Base {{base}} + floor {{floor}} + fee {{fee}}',
   },
   address: {
     title: 'Deliver to',
@@ -93,6 +94,7 @@ export const checkout = {
       cancelled: 'This order was cancelled',
       expired: 'No answer in time',
       failed: 'It could not be delivered',
+      locked: 'Your delivery is on hold',
     },
   },
   cancel: {

@@ -21,6 +21,7 @@ export const checkout: typeof english = {
     payment: 'भुगतान',
     place: 'ऑर्डर करें',
     placeFor: 'ऑर्डर करें · {{total}}',
+    recap: 'सामान {{base}} + मंज़िल {{floor}} + शुल्क {{fee}}',
   },
   address: {
     title: 'डिलीवरी का पता',
@@ -92,6 +93,7 @@ export const checkout: typeof english = {
       cancelled: 'यह ऑर्डर रद्द हो गया',
       expired: 'समय पर जवाब नहीं मिला',
       failed: 'डिलीवरी नहीं हो सकी',
+      locked: 'आपकी डिलीवरी रुकी हुई है',
     },
   },
   cancel: {
