@@ -4,11 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlaceSearch } from '@/components/addresses/PlaceSearch';
 import { AreaMap } from '@/components/map';
-import { Button, Card, Screen, StackHeader, Text, useAppForm } from '@/components/ui';
-import { useShopSave } from '@/hooks/useShopSave';
+import { Button, Card, Screen, StackHeader, Text } from '@/components/ui';
 import { typedNumber } from '@/utils/typed-fields';
 import { DeliveryArea } from './DeliveryArea';
 import { APPROVAL, StepScreen } from './StepScreen';
+import { useStepForm } from './useStepForm';
 
 const schema = vettedFields
   .pick({ lat: true, lon: true })
@@ -17,20 +17,11 @@ const schema = vettedFields
 export function AreaStep({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
   const [moving, setMoving] = useState(false);
-  const [defaultValues] = useState({
+  const form = useStepForm(schema, {
     lat: shop.lat,
     lon: shop.lon,
     serviceRadiusKm: String(shop.serviceRadiusKm),
   });
-  const form = useAppForm({
-    defaultValues,
-    validators: { onSubmit: schema },
-    onSubmit: ({ value }): Promise<void> => save(schema.parse(value)),
-  });
-  const save = useShopSave(
-    useStore(form.store, (state) => !state.isDefaultValue),
-    APPROVAL,
-  );
   const { serviceRadiusKm, ...point } = useStore(form.store, ({ values }) => values);
   const radiusKm =
     schema.shape.serviceRadiusKm.safeParse(serviceRadiusKm).data ?? shop.serviceRadiusKm;

@@ -1,11 +1,10 @@
-import { useStore } from '@tanstack/react-form';
 import { field, formatPhone, shopSettings, type Shop } from '@water/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, useAppForm } from '@/components/ui';
-import { useShopSave } from '@/hooks/useShopSave';
+import { Card } from '@/components/ui';
 import { orBlank } from '@/utils/typed-fields';
-import { APPROVAL, StepScreen } from './StepScreen';
+import { StepScreen } from './StepScreen';
+import { useStepForm } from './useStepForm';
 
 const schema = shopSettings
   .pick({ addressLine: true, carePhone: true })
@@ -13,21 +12,12 @@ const schema = shopSettings
 
 export function DetailsStep({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
-  const [defaultValues] = useState({
+  const form = useStepForm(schema, {
     name: shop.name,
     addressLine: shop.addressLine ?? '',
     carePhone: formatPhone(shop.carePhone ?? ''),
     upiId: shop.upiId ?? '',
   });
-  const form = useAppForm({
-    defaultValues,
-    validators: { onSubmit: schema },
-    onSubmit: ({ value }): Promise<void> => save(schema.parse(value)),
-  });
-  const save = useShopSave(
-    useStore(form.store, (state) => !state.isDefaultValue),
-    APPROVAL,
-  );
   return (
     <form.AppForm>
       <StepScreen step="details" shop={shop} footer={<form.Submit label={t('common.save')} />}>

@@ -1,12 +1,11 @@
-import { useStore } from '@tanstack/react-form';
 import { field, indianDay, toIndianDate, vettedFields, type Shop } from '@water/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, useAppForm } from '@/components/ui';
-import { useShopSave } from '@/hooks/useShopSave';
+import { Card } from '@/components/ui';
 import { orBlank, typedDate } from '@/utils/typed-fields';
 import { PaperPhoto } from './PaperPhoto';
-import { APPROVAL, StepScreen } from './StepScreen';
+import { StepScreen } from './StepScreen';
+import { useStepForm } from './useStepForm';
 
 const schema = vettedFields.pick({ fssaiNumber: true }).extend({
   fssaiExpiresOn: orBlank(
@@ -16,19 +15,10 @@ const schema = vettedFields.pick({ fssaiNumber: true }).extend({
 
 export function LicenceStep({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
-  const [defaultValues] = useState({
+  const form = useStepForm(schema, {
     fssaiNumber: shop.fssaiNumber ?? '',
     fssaiExpiresOn: toIndianDate(shop.fssaiExpiresOn ?? ''),
   });
-  const form = useAppForm({
-    defaultValues,
-    validators: { onSubmit: schema },
-    onSubmit: ({ value }): Promise<void> => save(schema.parse(value)),
-  });
-  const save = useShopSave(
-    useStore(form.store, (state) => !state.isDefaultValue),
-    APPROVAL,
-  );
   return (
     <form.AppForm>
       <StepScreen step="licence" shop={shop} footer={<form.Submit label={t('common.save')} />}>
