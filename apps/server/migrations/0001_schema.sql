@@ -475,6 +475,7 @@ CREATE INDEX "outgoing_sms_phone_index" ON "outgoing_sms" USING btree ("phone");
 CREATE INDEX "suppliers_nearest_index" ON "suppliers" USING gist ("position","area") WHERE "suppliers"."status" in ('approved');--> statement-breakpoint
 CREATE INDEX "suppliers_best_index" ON "suppliers" USING gist ("rating_score","area") WHERE "suppliers"."status" in ('approved');--> statement-breakpoint
 CREATE INDEX "suppliers_area_index" ON "suppliers" USING gist ("area") WHERE "suppliers"."status" in ('approved');--> statement-breakpoint
+CREATE INDEX "suppliers_terms_index" ON "suppliers" USING gin ("search_terms") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "suppliers_licence_notice_on_index" ON "suppliers" USING btree ("licence_notice_on") WHERE "suppliers"."status" in ('approved');--> statement-breakpoint
 CREATE INDEX "suppliers_sequence_index" ON "suppliers" USING btree ("sequence");--> statement-breakpoint
 CREATE INDEX "suppliers_status_sequence_index" ON "suppliers" USING btree ("status","sequence");--> statement-breakpoint

@@ -6,7 +6,7 @@ import type { Tx } from '../../platform/services';
 import { broadcast } from '../../platform/sockets/broadcast';
 import { notify } from '../notifications/notify';
 import { audiencesOf } from './access';
-import { orderEvents, type OrderRow, orders } from './tables';
+import { hasStatus, orderEvents, type OrderRow, orders } from './tables';
 
 export type Told = 'customer' | 'supplier' | 'driver';
 
@@ -36,19 +36,37 @@ export function announceStatus(tx: Tx, order: OrderRow): void {
   broadcast(tx, audiencesOf(order), { event: 'order:status', data });
 }
 
+type Changeable = keyof OrderRow;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
+const prepareUpdate = (names: Changeable[]) =>
+  prepared((db) =>
+    db
+      .update(orders)
+      .set(Object.fromEntries(names.map((name) => [name, sql`${value(name)}`])))
+      .where(and(eq(orders.id, value('orderId')), hasStatus(value('statusBefore'))))
+      .returning({ id: orders.id }),
+  );
+
+/** One statement for each set of columns that the code changes together. */
+const updates: Record<string, ReturnType<typeof prepareUpdate>> = {};
+
 /** Writes to an order that the transaction has locked, and tells its parties' sockets. */
 export async function changeOrder(
   tx: Tx,
   order: OrderRow,
   changes: Partial<OrderRow>,
 ): Promise<OrderRow> {
-  only(
-    await tx.db
-      .update(orders)
-      .set(changes)
-      .where(and(eq(orders.id, order.id), eq(orders.status, order.status)))
-      .returning({ id: orders.id }),
+  const names = (Object.keys(changes) as Changeable[]).filter(
+    (name) => changes[name] !== undefined,
   );
+  const update = (updates[names.join()] ??= prepareUpdate(names));
+  const values = names.map((name) => {
+    const change = changes[name];
+    return [name, change === null ? null : orders[name].mapToDriverValue(change)];
+  });
+  const which = { orderId: order.id, statusBefore: order.status };
+  only(await update(tx.db).execute({ ...Object.fromEntries(values), ...which }));
   const changed = { ...order, ...changes };
   (changed.status === order.status ? announceChange : announceStatus)(tx, changed);
   return changed;

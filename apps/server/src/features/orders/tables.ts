@@ -9,7 +9,7 @@ import {
   paymentMethods,
   paymentStatuses,
 } from '@water/core';
-import { type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -191,3 +191,11 @@ export const invoiceCounters = pgTable(
   },
   (table) => [primaryKey({ columns: [table.supplierId, table.year] })],
 );
+
+/**
+ * Checks the status of an order that is found by its id. Statistics from a quiet hour say that no
+ * order is open, and a plain `=` would then have PostgreSQL read all the open ones by their index.
+ */
+export function hasStatus(status: OrderRow['status'] | Placeholder): SQL {
+  return sql`${orders.status} is not distinct from ${status}`;
+}

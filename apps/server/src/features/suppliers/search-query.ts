@@ -42,8 +42,20 @@ const ranks: Record<SupplierSort, SQL> = {
     end, 1e9)::float8`,
 };
 
-function matchesBy(rank: SQL): SQL {
-  const terms = given('terms', 'tsquery');
+const terms = given('terms', 'tsquery');
+const GLANCE = 20;
+
+/**
+ * Spares text that nobody matches a walk through every supplier in range. A glance at a few rows
+ * settles a common word, for which the index would have the most to read.
+ */
+const anybodyMatches = sql`(${terms} is null
+  or exists (select from (select search_terms from ${suppliers} limit ${sql.raw(String(GLANCE))}) as few
+    where few.search_terms @@ ${terms})
+  or (select count(*) > 0 from ${suppliers} as anybody where anybody.search_terms @@ ${terms}))`;
+
+function matchesBy(sort: SupplierSort): SQL {
+  const rank = ranks[sort];
   const afterRank = given('afterRank', 'float8');
   const filters = sql`(${terms} is null or ${suppliers.searchTerms} @@ ${terms})
     and ${isInRadius(lat, lon)} and ${isAvailable(given('today', 'date'))}
@@ -54,6 +66,11 @@ function matchesBy(rank: SQL): SQL {
       > (${afterRank}, ${given('afterChord', 'float8')}, ${given('afterId', 'uuid')}))`;
   const count = given('count', 'int');
   // An index sorts by rank alone, so the inner query takes every tie and the outer one breaks them.
+  // Prices have no index, and PostgreSQL sorts only the top rows when it need not keep ties.
+  const top =
+    sort === 'price'
+      ? sql`rank, chord, id limit ${count}`
+      : sql`rank fetch first ${count} rows with ties`;
   // Inside `coalesce` the filters count as one guess; multiplied out, they would make the planner
   // expect a single row and see no use in stopping early.
   return sql`
@@ -63,8 +80,8 @@ function matchesBy(rank: SQL): SQL {
         case when ${isOpenNow} then null when is_open then open_ranges else '[]' end as open_ranges
       from ${suppliers}
       where ${isApproved} and ${suppliers.area} @> box(point(${lon}, ${lat})) and coalesce(${filters}, false)
-      order by rank fetch first ${count} rows with ties
-    ) as tied order by rank, chord, id limit ${count}`;
+      order by ${top}
+    ) as tied where ${anybodyMatches} order by rank, chord, id limit ${count}`;
 }
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
@@ -77,7 +94,7 @@ const searchBy = (sort: SupplierSort) =>
         matches: sql<Match[] | null>`(
           select json_agg(json_build_array(rank, chord, id, name, lat, lon, floor_rate_paise, free_floors,
             can_price_paise, bottle_price_paise, star_counts, checks, brands, open_ranges))
-          from (${matchesBy(ranks[sort])}) as page)`,
+          from (${matchesBy(sort)}) as page)`,
       })
       .from(settings)
       .limit(1),

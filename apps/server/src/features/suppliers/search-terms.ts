@@ -83,14 +83,18 @@ function mayBeGeneric(word: string): boolean {
   return genericSounds.has(soundKey(word)) || genericWords.some((other) => other.startsWith(word));
 }
 
+function forgiving(words: string[]): string | null {
+  const names = words.filter((word) => !mayBeGeneric(word));
+  const loose = new Set([...names, shortened(words.join(''))].flatMap(resembles));
+  return names.length > 0 ? [...loose].join(' | ') : null;
+}
+
 /**
  * The `tsquery` texts to try until one finds somebody: first every word as the start of a word, then
  * any word with a slip forgiven. Null asks for everybody.
  */
-export function readingsOf(text = ''): (string | null)[] {
+export function readingsOf(text = ''): (() => string | null)[] {
   const words = tellingWords(text).slice(0, MOST_QUERY_WORDS);
-  if (words.length === 0) return [null];
-  const names = words.filter((word) => !mayBeGeneric(word));
-  const loose = new Set([...names, shortened(words.join(''))].flatMap(resembles));
-  return [words.map(beginsLike).join(' & '), names.length > 0 ? [...loose].join(' | ') : null];
+  if (words.length === 0) return [() => null];
+  return [() => words.map(beginsLike).join(' & '), () => forgiving(words)];
 }

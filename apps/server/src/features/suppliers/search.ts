@@ -76,7 +76,7 @@ export async function searchSuppliers(call: Call<Search>): Promise<Answer<Search
       lat: query.lat,
       lon: query.lon,
       today: indianDay(now),
-      terms: readings[reading] ?? null,
+      terms: readings[reading]?.() ?? null,
       kind: query.kind ?? null,
       minute: minuteOfWeek(now),
       onlyOpen: query.openNow ?? false,

@@ -107,6 +107,7 @@ export const suppliers = pgTable(
       index('suppliers_nearest_index').using('gist', table.position, table.area).where(approved),
       index('suppliers_best_index').using('gist', table.ratingScore, table.area).where(approved),
       index('suppliers_area_index').using('gist', table.area).where(approved),
+      index('suppliers_terms_index').using('gin', table.searchTerms).with({ fastupdate: false }),
       index().on(table.licenceNoticeOn).where(approved),
       index().on(table.sequence),
       index().on(table.status, table.sequence),

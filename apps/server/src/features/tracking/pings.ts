@@ -7,7 +7,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Services, Tx } from '../../platform/services';
 import type { Audience } from '../../platform/sockets/hub';
 import { audiencesOf, loadOrder } from '../orders/access';
-import { orders } from '../orders/tables';
+import { hasStatus, orders } from '../orders/tables';
 import { pingTime, secondsSince } from './ping-time';
 import { routeBetween } from './route';
 import { driverPings } from './tables';
@@ -31,7 +31,7 @@ const insertIfNewest = prepared((db) => {
         and(
           eq(orders.id, value('orderId')),
           eq(orders.driverId, value('driverId')),
-          eq(orders.status, 'out_for_delivery'),
+          hasStatus('out_for_delivery'),
         ),
       )
       .for('share'),
@@ -101,7 +101,7 @@ const selectLivePing = prepared((db) =>
       and(
         eq(driverPings.orderId, value('orderId')),
         eq(driverPings.at, sql`${value('at')}::timestamptz`),
-        eq(orders.status, 'out_for_delivery'),
+        hasStatus('out_for_delivery'),
       ),
     ),
 );

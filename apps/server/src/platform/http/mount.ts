@@ -115,7 +115,7 @@ export function mountRoute(
       const answer = await handle(call as never);
       reply.header('cache-control', 'no-store');
       if (!serialize) return sendFile(reply, answer as FileReply);
-      return reply.type('application/json; charset=utf-8').send(serialize(answer));
+      return reply.type('application/json; charset=utf-8').send(Buffer.from(serialize(answer)));
     },
   });
 }
