@@ -1,4 +1,4 @@
--- {"orderId":"18c15a80-4ef8-4c75-8ecc-44107ff69274","code":"4622","customerPhone":"+919891362418","driverPhone":"+919984512599"}
+-- {"orderId":"02dbc0fe-94e4-4c3b-a319-8dc87baa4e29","code":"3831","customerPhone":"+919226619163","driverPhone":"+919732420937"}
 SET statement_timeout = 0;
 SET lock_timeout = 0;
 SET idle_in_transaction_session_timeout = 0;
@@ -484,185 +484,183 @@ INSERT INTO drizzle.__drizzle_migrations VALUES
 	(1, 'ab080161e11dc6a1a49beb6cdd17d35971e1b1bfd992ef728978bb401e3326b4', 1799220116407),
 	(2, '737aca092fbc7553daeefb8974871a24b217e03dc83862275668df3902501992', 1799222792068);
 INSERT INTO public.addresses VALUES
-	('cd1c5165-6c58-4eea-ab32-60ec55c0b0cd', 1, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL),
-	('70aa2734-e49a-4c9a-add8-421201f43a16', 2, 'b9bef18a-92cb-4edd-b742-0cf45bf506b1', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL);
+	('ac1ab738-7c6f-4797-b95e-ce0e86728491', 1, '60946c1e-85ad-494e-847c-dde604d90609', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL),
+	('822f9aae-fc98-4da5-9067-b89229d3f29e', 2, 'adcfceb8-a293-4b14-b26d-49fedbafc78e', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL);
 INSERT INTO public.audit_log VALUES
-	('c6541dea-74f7-4004-8d20-b7c4530e1e70', 1, '34903242-bc09-4f56-bcd7-2c681f653b9b', 'POST /admin/suppliers', 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-06 08:12:24.734+00'),
-	('de8ea0c8-9995-4276-875f-64877cc73507', 2, '34903242-bc09-4f56-bcd7-2c681f653b9b', 'POST /admin/suppliers', '79ad9476-2302-4fff-aed4-ec56ee6a0f77', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-06 08:12:24.725+00'),
-	('00ab3d3c-832f-46ea-8752-e2cab8d2bb82', 3, '34903242-bc09-4f56-bcd7-2c681f653b9b', 'POST /admin/suppliers/:id/approve', 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', NULL, '{"checks": ["licence"]}', '2027-01-06 08:12:25.124+00'),
-	('c4353eeb-2cd5-41d2-a878-9af2919aec16', 4, '34903242-bc09-4f56-bcd7-2c681f653b9b', 'POST /admin/suppliers/:id/approve', '79ad9476-2302-4fff-aed4-ec56ee6a0f77', NULL, '{"checks": ["licence"]}', '2027-01-06 08:12:25.157+00'),
-	('35c97bc6-df8e-4303-8169-25bd81404b62', 5, '34903242-bc09-4f56-bcd7-2c681f653b9b', 'POST /admin/invitations', '2e217b8b-0d7c-4e9c-9bfd-30408f3af4f8', NULL, '{}', '2027-01-06 08:12:25.604+00'),
-	('ee685f24-4e17-4bee-9d89-8cbf2e38a272', 6, '34903242-bc09-4f56-bcd7-2c681f653b9b', 'POST /admin/coupons', 'C100002', NULL, '{"code": "C100002", "kind": "flat", "value": 100, "active": true, "validTo": "2099-01-01T00:00:00Z", "isPublic": false, "validFrom": "2020-01-01T00:00:00Z", "perUserLimit": 1, "minOrderPaise": 0, "maxDiscountPaise": 100}', '2027-01-06 08:12:25.652+00'),
-	('60015dc6-4fe4-48f4-8612-c635d73d3e97', 7, '34903242-bc09-4f56-bcd7-2c681f653b9b', 'POST /admin/invitations', 'b8e5bc48-840c-4ada-960e-19401f70948b', NULL, '{}', '2027-01-06 08:12:25.683+00');
+	('74eaa52a-d902-4c62-a656-b7b2ffa237c7', 1, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/suppliers', '943b40f9-3d68-4881-aefb-14c5545e1384', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-06 08:50:56.922+00'),
+	('a0879523-8f21-480f-a5cb-21087898854d', 2, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/suppliers', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-06 08:50:56.878+00'),
+	('5659ea4d-6871-4c03-8ebc-6393d398660e', 3, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/suppliers/:id/approve', '943b40f9-3d68-4881-aefb-14c5545e1384', NULL, '{"checks": ["licence"]}', '2027-01-06 08:50:57.509+00'),
+	('ac8d60ef-1930-4f1e-85f3-43819cc63146', 4, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/suppliers/:id/approve', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', NULL, '{"checks": ["licence"]}', '2027-01-06 08:50:57.554+00'),
+	('9c668791-ff6a-4710-a793-3bb50f905e25', 5, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/invitations', '445eef60-1f18-4100-bd9f-276fcf0a091c', NULL, '{}', '2027-01-06 08:50:58.236+00'),
+	('e643d6b2-54dc-4563-b10d-fa3f86e6c3dc', 6, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/coupons', 'C100002', NULL, '{"code": "C100002", "kind": "flat", "value": 100, "active": true, "validTo": "2099-01-01T00:00:00Z", "isPublic": false, "validFrom": "2020-01-01T00:00:00Z", "perUserLimit": 1, "minOrderPaise": 0, "maxDiscountPaise": 100}', '2027-01-06 08:50:58.294+00'),
+	('9f287eaf-d983-47cb-8559-e98ea8589ea4', 7, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/invitations', '44749893-38da-425e-83d5-0e845def646a', NULL, '{}', '2027-01-06 08:50:58.336+00');
 INSERT INTO public.code_entries VALUES
-	('e9438c79-673b-4eb5-a489-3dc5f213113a', '329c29da-42f6-4415-9502-0ea0a5763b60', 1, '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'delivered', 1, 5, NULL, '2027-01-06 08:12:25.447+00'),
-	('996a4b25-fcc7-4dcf-a704-2e6cea761dc4', '37b70369-ba05-4cc4-b6c9-49c645a7708d', 2, '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'delivered', 1, 5, NULL, '2027-01-06 08:12:25.895+00');
+	('2d5907f3-fee8-4e9c-93f9-9351859429a8', '68d80efd-4948-4665-8e37-a8d31ade1bbb', 1, '2edf9e09-514a-4d4e-885c-b490245d7645', 'delivered', 1, 5, NULL, '2027-01-06 08:50:57.986+00'),
+	('30195166-d09c-4ec3-bae3-a2dd83db0383', '2bfd6d3e-201e-4134-970b-d881ce7b041f', 2, '2edf9e09-514a-4d4e-885c-b490245d7645', 'delivered', 1, 5, NULL, '2027-01-06 08:50:58.559+00');
 INSERT INTO public.coupon_uses VALUES
-	('996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 'C100002', 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19');
+	('30195166-d09c-4ec3-bae3-a2dd83db0383', 'C100002', '60946c1e-85ad-494e-847c-dde604d90609');
 INSERT INTO public.coupons VALUES
 	('C100002', NULL, 'flat', 100, 100, 0, '2020-01-01 00:00:00+00', '2099-01-01 00:00:00+00', 1, true, false);
 INSERT INTO public.daily_sales VALUES
-	('c0f2a94e-8869-4ed6-b8ea-68d8109b9684', '2027-01-06', 2, 8900, 1000, 100);
+	('ad0b581d-0203-4517-9f81-29ecc1c60de8', '2027-01-06', 2, 8900, 1000, 100);
 INSERT INTO public.deletion_requests VALUES
-	('72c036b7-03e7-4953-a9a3-759b1858ebd9', 1, 'b7c1a566-670e-4b60-83b4-2b7fd4563a94', 'SBA2-J816-MZ4N-4DGM', 'customer', 'pending', '2027-01-06 08:12:25.696+00', NULL, NULL, NULL, '[]', NULL);
+	('676de019-e5a9-4c2e-98e7-571768dc2f19', 1, '027c603b-b22e-4f03-a3e0-1bb331dbeab0', 'QNBN-M4W8-NGAS-DNGS', 'customer', 'pending', '2027-01-06 08:50:58.365+00', NULL, NULL, NULL, '[]', NULL);
 INSERT INTO public.driver_pings VALUES
-	('18c15a80-4ef8-4c75-8ecc-44107ff69274', '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 28.6315, 77.2167, NULL, '2027-01-06 08:12:25.953+00');
+	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', '2edf9e09-514a-4d4e-885c-b490245d7645', 28.6315, 77.2167, NULL, '2027-01-06 08:50:58.628+00');
 INSERT INTO public.invitations VALUES
-	('b5165320-924b-4043-ae1c-56d48d297031', 9, '+919415325936', 'driver', false, 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', '2027-01-13 08:12:25.674+00'),
-	('b8e5bc48-840c-4ada-960e-19401f70948b', 10, '+919851952761', 'admin', false, NULL, '2027-01-13 08:12:25.683+00');
+	('28e9459c-aaf6-4cf6-99f7-bc8b885d757f', 9, '+919318301041', 'driver', false, 'ad0b581d-0203-4517-9f81-29ecc1c60de8', '2027-01-13 08:50:58.317+00'),
+	('44749893-38da-425e-83d5-0e845def646a', 10, '+919314952333', 'admin', false, NULL, '2027-01-13 08:50:58.336+00');
 INSERT INTO public.invoice_counters VALUES
-	('c0f2a94e-8869-4ed6-b8ea-68d8109b9684', 2026, 2);
+	('ad0b581d-0203-4517-9f81-29ecc1c60de8', 2026, 2);
 INSERT INTO public.messages VALUES
-	('8bbff7cb-e1b0-4fa0-a62f-54183bd87e5b', 1, '18c15a80-4ef8-4c75-8ecc-44107ff69274', '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'driver', NULL, 'गेट पर हूँ', '2027-01-06 08:12:25.945+00');
+	('43611c38-9a28-480f-baa7-e81ea708c353', 1, '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', '2edf9e09-514a-4d4e-885c-b490245d7645', 'driver', NULL, 'गेट पर हूँ', '2027-01-06 08:50:58.619+00');
 INSERT INTO public.notifications VALUES
-	('d3e93de8-cce7-4c28-a6fc-a7be04bc1576', 1, '55a8d606-305a-42b3-94fb-6966950e2dd4', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-06 08:12:25.124+00', NULL),
-	('ff4ff86f-b652-4a91-ad00-ea81639c8523', 2, '735754e2-dc88-454a-84e5-0c6068b2a350', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-06 08:12:25.157+00', NULL),
-	('13849f85-51f1-489f-a8df-4c046c3d5dda', 3, '55a8d606-305a-42b3-94fb-6966950e2dd4', 'order_placed', 'e9438c79-673b-4eb5-a489-3dc5f213113a', 100001, true, '2027-01-06 08:12:30.355+00', '2027-01-06 08:12:25.355+00', NULL),
-	('3bfad040-76b8-46b2-8dca-a08836e42297', 4, '4495fbf9-0f66-41e2-9686-3fe6e268995e', 'order_placed', 'e9438c79-673b-4eb5-a489-3dc5f213113a', 100001, true, '2027-01-06 08:12:30.355+00', '2027-01-06 08:12:25.355+00', NULL),
-	('ee020904-5037-4816-ae29-b688f2811ee4', 5, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'order_accepted', 'e9438c79-673b-4eb5-a489-3dc5f213113a', 100001, true, NULL, '2027-01-06 08:12:25.386+00', NULL),
-	('ef0d8c0e-6bea-4572-8a4b-a8275e406e3d', 6, '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'order_assigned', 'e9438c79-673b-4eb5-a489-3dc5f213113a', 100001, true, NULL, '2027-01-06 08:12:25.416+00', NULL),
-	('91a78dc0-f577-4912-a753-2859b95b1323', 7, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'order_out_for_delivery', 'e9438c79-673b-4eb5-a489-3dc5f213113a', 100001, true, NULL, '2027-01-06 08:12:25.433+00', NULL),
-	('159e1567-4231-49ef-b5b1-91b202d84524', 8, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'order_delivered', 'e9438c79-673b-4eb5-a489-3dc5f213113a', 100001, true, NULL, '2027-01-06 08:12:25.447+00', NULL),
-	('1b0425ec-737f-44b5-92a9-e0b1e65ba49e', 9, '55a8d606-305a-42b3-94fb-6966950e2dd4', 'order_delivered', 'e9438c79-673b-4eb5-a489-3dc5f213113a', 100001, true, NULL, '2027-01-06 08:12:25.447+00', NULL),
-	('a08da956-3fae-40a5-913b-b5ec801fe271', 10, '4495fbf9-0f66-41e2-9686-3fe6e268995e', 'order_delivered', 'e9438c79-673b-4eb5-a489-3dc5f213113a', 100001, true, NULL, '2027-01-06 08:12:25.447+00', NULL),
-	('e1eb4670-81b5-4779-8e97-6372fcf0dd88', 11, '55a8d606-305a-42b3-94fb-6966950e2dd4', 'review_received', 'e9438c79-673b-4eb5-a489-3dc5f213113a', 100001, true, NULL, '2027-01-06 08:12:25.48+00', NULL),
-	('e7580c24-cb1d-4066-a94d-884673674c6b', 12, '4495fbf9-0f66-41e2-9686-3fe6e268995e', 'review_received', 'e9438c79-673b-4eb5-a489-3dc5f213113a', 100001, true, NULL, '2027-01-06 08:12:25.48+00', NULL),
-	('716c692a-17a0-4415-bc1e-426a24bf9470', 13, '55a8d606-305a-42b3-94fb-6966950e2dd4', 'order_placed', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, '2027-01-06 08:12:30.503+00', '2027-01-06 08:12:25.503+00', NULL),
-	('1e32891c-9159-436c-886b-8218676efa2f', 14, '4495fbf9-0f66-41e2-9686-3fe6e268995e', 'order_placed', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, '2027-01-06 08:12:30.503+00', '2027-01-06 08:12:25.503+00', NULL),
-	('52ce6bd3-7b6c-4d53-9704-e18174a5cf9e', 15, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'order_accepted', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.513+00', NULL),
-	('49c82f8f-77b3-4117-8b12-fa6cbd6f83fc', 16, '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'order_assigned', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.526+00', NULL),
-	('0aded667-1074-4e64-b212-297ef07e97da', 17, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'order_out_for_delivery', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.54+00', NULL),
-	('4d3b57a8-ca04-422f-aa7e-05d1211a3727', 18, '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'order_unassigned', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.556+00', NULL),
-	('a2faa23e-bf96-4661-b224-9be5d1344f65', 19, '763bbc7d-ecc3-421e-a45a-d6052d00b5a8', 'order_assigned', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.556+00', NULL),
-	('1ec549fc-5fab-4946-8e6f-787530c29f73', 20, '763bbc7d-ecc3-421e-a45a-d6052d00b5a8', 'order_unassigned', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.572+00', NULL),
-	('20385ea3-3c13-4441-b9ef-28080bdd9aac', 21, '2966a36c-db4e-4ab4-b675-8b67eb35ab98', 'order_assigned', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.572+00', NULL),
-	('f9e5ea6d-e665-472c-ab97-4cbec25762cc', 22, '55a8d606-305a-42b3-94fb-6966950e2dd4', 'order_needs_driver', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.584+00', NULL),
-	('c4740c8b-20a8-42de-9f11-a59993dbfecc', 23, '4495fbf9-0f66-41e2-9686-3fe6e268995e', 'order_needs_driver', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.584+00', NULL),
-	('ec185c32-efb0-41a2-a1f1-f663bcac6f83', 24, '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'order_assigned', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.594+00', NULL),
-	('7476f733-18c6-4347-a08a-4c6753dcb7f9', 25, '55a8d606-305a-42b3-94fb-6966950e2dd4', 'order_placed', '381f78c3-a501-47a9-8dfb-422e98e0777a', 100003, true, '2027-01-06 08:12:30.729+00', '2027-01-06 08:12:25.729+00', NULL),
-	('cc65dd5f-acbb-424e-849f-1ec933b71949', 26, '4495fbf9-0f66-41e2-9686-3fe6e268995e', 'order_placed', '381f78c3-a501-47a9-8dfb-422e98e0777a', 100003, true, '2027-01-06 08:12:30.729+00', '2027-01-06 08:12:25.729+00', NULL),
-	('d79ece43-9315-4d27-820a-9a9905b562d0', 27, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'payment_confirmed', '381f78c3-a501-47a9-8dfb-422e98e0777a', 100003, true, NULL, '2027-01-06 08:12:25.749+00', NULL),
-	('b4cddd54-920d-4d7a-a7da-f0251987a901', 28, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'order_accepted', '381f78c3-a501-47a9-8dfb-422e98e0777a', 100003, true, NULL, '2027-01-06 08:12:25.764+00', NULL),
-	('4791becd-e909-47aa-8509-dc13b862c3eb', 29, '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'order_assigned', '381f78c3-a501-47a9-8dfb-422e98e0777a', 100003, true, NULL, '2027-01-06 08:12:25.775+00', NULL),
-	('da675e76-8e26-4018-b6b8-d5bdd199c80e', 30, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'order_failed', '381f78c3-a501-47a9-8dfb-422e98e0777a', 100003, true, NULL, '2027-01-06 08:12:25.802+00', NULL),
-	('975a1132-639b-4bce-a76c-978650004865', 31, '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'order_failed', '381f78c3-a501-47a9-8dfb-422e98e0777a', 100003, true, NULL, '2027-01-06 08:12:25.802+00', NULL),
-	('286f5d25-c672-45a4-9494-6519deddb7f9', 32, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'refund_due', '381f78c3-a501-47a9-8dfb-422e98e0777a', 100003, true, NULL, '2027-01-06 08:12:25.802+00', NULL),
-	('170d783c-ea2e-4e72-a341-3b5ac35c8cf0', 33, '55a8d606-305a-42b3-94fb-6966950e2dd4', 'refund_due', '381f78c3-a501-47a9-8dfb-422e98e0777a', 100003, true, NULL, '2027-01-06 08:12:25.802+00', NULL),
-	('1d07504c-1d4c-421f-92eb-dbb71973c646', 34, '4495fbf9-0f66-41e2-9686-3fe6e268995e', 'refund_due', '381f78c3-a501-47a9-8dfb-422e98e0777a', 100003, true, NULL, '2027-01-06 08:12:25.802+00', NULL),
-	('f88eabb7-50f2-4b90-a784-8b53c6c7674d', 35, '55a8d606-305a-42b3-94fb-6966950e2dd4', 'order_placed', '996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 100004, true, '2027-01-06 08:12:30.836+00', '2027-01-06 08:12:25.836+00', NULL),
-	('f1c2c3fa-98be-413f-95c2-bbef0e6c9fb6', 36, '4495fbf9-0f66-41e2-9686-3fe6e268995e', 'order_placed', '996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 100004, true, '2027-01-06 08:12:30.836+00', '2027-01-06 08:12:25.836+00', NULL),
-	('02601684-dce3-4f52-a8e5-1aea5d7c0220', 37, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'order_accepted', '996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 100004, true, NULL, '2027-01-06 08:12:25.849+00', NULL),
-	('58f1ba01-4dd5-4d14-88ed-7e209e467da1', 38, '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'order_assigned', '996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 100004, true, NULL, '2027-01-06 08:12:25.864+00', NULL),
-	('25787a7f-1d93-4d52-b9c4-991c68ff11e4', 39, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'order_out_for_delivery', '996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 100004, true, NULL, '2027-01-06 08:12:25.884+00', NULL),
-	('8aba1e67-c070-4ad7-8234-57e87e7c3358', 40, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'order_delivered', '996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 100004, true, NULL, '2027-01-06 08:12:25.895+00', NULL),
-	('d8c35d2a-6c9c-4a33-b19e-fb4694973df9', 41, '55a8d606-305a-42b3-94fb-6966950e2dd4', 'order_delivered', '996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 100004, true, NULL, '2027-01-06 08:12:25.895+00', NULL),
-	('dc33041d-d03e-4b32-844c-28c1eebec673', 42, '4495fbf9-0f66-41e2-9686-3fe6e268995e', 'order_delivered', '996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 100004, true, NULL, '2027-01-06 08:12:25.895+00', NULL),
-	('5b7ec099-b19c-4e24-b219-4f57ab470108', 43, 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'chat_message', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.945+00', NULL),
-	('c8f41a00-467f-4f30-88cc-3cdbf92e805e', 44, '55a8d606-305a-42b3-94fb-6966950e2dd4', 'chat_message', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.945+00', NULL),
-	('5b8642d1-0c1b-4040-83ae-b67d5e85ffbf', 45, '4495fbf9-0f66-41e2-9686-3fe6e268995e', 'chat_message', '18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, true, NULL, '2027-01-06 08:12:25.945+00', NULL);
+	('cdf74e14-17a3-471e-8603-3c7799b5dae7', 1, 'c046d5f5-582f-408c-a0da-f6f5d72b0a22', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-06 08:50:57.509+00', NULL),
+	('3450d5d7-5f9e-4ee7-88e9-93f3fce0513b', 2, '24eed715-dc69-4898-8300-7b1baed88a3b', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-06 08:50:57.554+00', NULL),
+	('7f48323b-0393-4b56-a413-99125393d8a1', 3, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_placed', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, '2027-01-06 08:51:02.854+00', '2027-01-06 08:50:57.854+00', NULL),
+	('6659a391-ee83-4e90-947d-4afaed9af793', 4, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_placed', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, '2027-01-06 08:51:02.854+00', '2027-01-06 08:50:57.854+00', NULL),
+	('4fe1ec6d-361f-4b42-ba35-fb52cec4f9b9', 5, '60946c1e-85ad-494e-847c-dde604d90609', 'order_accepted', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.893+00', NULL),
+	('4117b6db-1dfc-4d29-941f-f45d48b924b6', 6, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_assigned', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.949+00', NULL),
+	('4684deed-c74b-47cb-bfd2-186653836b1e', 7, '60946c1e-85ad-494e-847c-dde604d90609', 'order_out_for_delivery', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.969+00', NULL),
+	('29234114-3c31-4ab8-b8a7-86b6a6cf87ce', 8, '60946c1e-85ad-494e-847c-dde604d90609', 'order_delivered', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.986+00', NULL),
+	('43c7be53-55ea-4121-b184-ede3b1489695', 9, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_delivered', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.986+00', NULL),
+	('da8009a3-fcbc-4559-8b77-ae5d351c5c85', 10, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_delivered', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.986+00', NULL),
+	('0e7b018d-c551-456e-822e-b58e711cfd65', 11, '24eed715-dc69-4898-8300-7b1baed88a3b', 'review_received', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:58.037+00', NULL),
+	('fba79fde-ab8e-4547-b4f3-f6b54e4983d6', 12, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'review_received', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:58.037+00', NULL),
+	('23a4d4ff-ee7f-4771-9593-2a3a6b738d8d', 13, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_placed', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, '2027-01-06 08:51:03.069+00', '2027-01-06 08:50:58.069+00', NULL),
+	('ac8b06b9-fc34-40df-8ff4-a5287ab2ea3b', 14, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_placed', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, '2027-01-06 08:51:03.069+00', '2027-01-06 08:50:58.069+00', NULL),
+	('1616b427-4d98-47ae-b7c2-5f08c21a6f4a', 15, '60946c1e-85ad-494e-847c-dde604d90609', 'order_accepted', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.077+00', NULL),
+	('39a8bfd4-fd15-4620-a2c2-936c43577513', 16, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_assigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.106+00', NULL),
+	('f64bf050-7dbf-46ca-a23e-3d91d6b15a60', 17, '60946c1e-85ad-494e-847c-dde604d90609', 'order_out_for_delivery', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.122+00', NULL),
+	('17d8916a-a702-43a8-96c6-74810c4b39aa', 18, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_unassigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.166+00', NULL),
+	('2a9404b7-2d66-47ba-adce-a9c9a549fc8b', 19, 'c6fda706-0a1d-4d6e-b896-b4f1be57a551', 'order_assigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.166+00', NULL),
+	('e55af7fc-6c16-4205-add4-abe0d094b162', 20, 'c6fda706-0a1d-4d6e-b896-b4f1be57a551', 'order_unassigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.179+00', NULL),
+	('f18df405-d3e3-4484-b83e-97043ea7d448', 21, 'c4dc7fd5-7944-4161-a8c9-86386920c837', 'order_assigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.179+00', NULL),
+	('6232fd59-f8e3-42e0-a879-fe480e202c3b', 22, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_needs_driver', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.197+00', NULL),
+	('d94f0bf6-bba2-46a9-bea3-5756168989d6', 23, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_needs_driver', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.197+00', NULL),
+	('368f1fa4-8aa6-4c63-83e8-acbb2d466170', 24, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_assigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.22+00', NULL),
+	('7088787d-0690-4bfb-b192-032e253601e4', 25, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_placed', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, '2027-01-06 08:51:03.397+00', '2027-01-06 08:50:58.397+00', NULL),
+	('8be5d719-54a6-4cd1-ae02-1e671417705a', 26, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_placed', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, '2027-01-06 08:51:03.397+00', '2027-01-06 08:50:58.397+00', NULL),
+	('51fdc998-adb9-4424-9aa8-4ce39e5a7cb8', 27, '60946c1e-85ad-494e-847c-dde604d90609', 'payment_confirmed', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.416+00', NULL),
+	('976b1634-76fc-4324-8b6b-a51e1f2ad3df', 28, '60946c1e-85ad-494e-847c-dde604d90609', 'order_accepted', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.43+00', NULL),
+	('0b35602d-b20e-4651-9969-297b93eb6c5a', 29, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_assigned', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.451+00', NULL),
+	('735e1a0f-1d77-46c8-9e07-507b1e5bb5fc', 30, '60946c1e-85ad-494e-847c-dde604d90609', 'order_failed', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.476+00', NULL),
+	('37c347a0-c5cc-4f26-9da0-e9606bb9104b', 31, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_failed', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.476+00', NULL),
+	('09ee624a-1501-4346-99c0-2ade4e2adeb1', 32, '60946c1e-85ad-494e-847c-dde604d90609', 'refund_due', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.476+00', NULL),
+	('604687c5-cb1f-41d0-9088-a285ceb71374', 33, '24eed715-dc69-4898-8300-7b1baed88a3b', 'refund_due', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.476+00', NULL),
+	('3ab42367-1ee6-4c54-be45-bbb3aceb3541', 34, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'refund_due', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.476+00', NULL),
+	('ab62b2b0-46f7-4a47-8464-fd485d0a1d11', 35, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_placed', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, '2027-01-06 08:51:03.505+00', '2027-01-06 08:50:58.505+00', NULL),
+	('d2cfcec1-4513-4e6f-8f6a-87ff94a45d0e', 36, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_placed', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, '2027-01-06 08:51:03.505+00', '2027-01-06 08:50:58.505+00', NULL),
+	('219e562e-25f1-4205-9727-0f795286276a', 37, '60946c1e-85ad-494e-847c-dde604d90609', 'order_accepted', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.519+00', NULL),
+	('38998dae-9426-4dae-ac84-28dcaba72846', 38, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_assigned', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.528+00', NULL),
+	('e35e5ad5-759d-4f51-8c0b-1d95792ca0b2', 39, '60946c1e-85ad-494e-847c-dde604d90609', 'order_out_for_delivery', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.541+00', NULL),
+	('1a08a5e8-4bd9-44b5-8133-4a11d2b90c07', 40, '60946c1e-85ad-494e-847c-dde604d90609', 'order_delivered', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.559+00', NULL),
+	('1de79dbd-1c14-4617-90cf-dd721d8474db', 41, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_delivered', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.559+00', NULL),
+	('dda70066-7912-4f08-9997-927fe49b4f70', 42, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_delivered', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.559+00', NULL),
+	('9bd73a94-dfd4-420b-a8e2-c836ded8990e', 43, '60946c1e-85ad-494e-847c-dde604d90609', 'chat_message', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.619+00', NULL),
+	('dd730b02-06fd-4ada-84ca-b5f10309bbf5', 44, '24eed715-dc69-4898-8300-7b1baed88a3b', 'chat_message', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.619+00', NULL),
+	('6633af76-97fc-4f62-9986-670049c0e048', 45, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'chat_message', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.619+00', NULL);
 INSERT INTO public.order_events VALUES
-	('e9438c79-673b-4eb5-a489-3dc5f213113a', 1, 'placed', 'customer', '2027-01-06 08:12:25.355+00'),
-	('e9438c79-673b-4eb5-a489-3dc5f213113a', 2, 'accepted', 'supplier', '2027-01-06 08:12:25.386+00'),
-	('e9438c79-673b-4eb5-a489-3dc5f213113a', 3, 'driver_assigned', 'supplier', '2027-01-06 08:12:25.416+00'),
-	('e9438c79-673b-4eb5-a489-3dc5f213113a', 4, 'out_for_delivery', 'driver', '2027-01-06 08:12:25.433+00'),
-	('e9438c79-673b-4eb5-a489-3dc5f213113a', 5, 'delivered', 'driver', '2027-01-06 08:12:25.447+00'),
-	('18c15a80-4ef8-4c75-8ecc-44107ff69274', 6, 'placed', 'customer', '2027-01-06 08:12:25.503+00'),
-	('18c15a80-4ef8-4c75-8ecc-44107ff69274', 7, 'accepted', 'supplier', '2027-01-06 08:12:25.513+00'),
-	('18c15a80-4ef8-4c75-8ecc-44107ff69274', 8, 'driver_assigned', 'supplier', '2027-01-06 08:12:25.526+00'),
-	('18c15a80-4ef8-4c75-8ecc-44107ff69274', 9, 'out_for_delivery', 'driver', '2027-01-06 08:12:25.54+00'),
-	('18c15a80-4ef8-4c75-8ecc-44107ff69274', 10, 'driver_assigned', 'supplier', '2027-01-06 08:12:25.556+00'),
-	('18c15a80-4ef8-4c75-8ecc-44107ff69274', 11, 'driver_assigned', 'supplier', '2027-01-06 08:12:25.572+00'),
-	('18c15a80-4ef8-4c75-8ecc-44107ff69274', 12, 'driver_removed', 'system', '2027-01-06 08:12:25.584+00'),
-	('18c15a80-4ef8-4c75-8ecc-44107ff69274', 13, 'driver_assigned', 'supplier', '2027-01-06 08:12:25.594+00'),
-	('381f78c3-a501-47a9-8dfb-422e98e0777a', 14, 'placed', 'customer', '2027-01-06 08:12:25.729+00'),
-	('381f78c3-a501-47a9-8dfb-422e98e0777a', 15, 'payment_confirmed', 'supplier', '2027-01-06 08:12:25.749+00'),
-	('381f78c3-a501-47a9-8dfb-422e98e0777a', 16, 'accepted', 'supplier', '2027-01-06 08:12:25.764+00'),
-	('381f78c3-a501-47a9-8dfb-422e98e0777a', 17, 'driver_assigned', 'supplier', '2027-01-06 08:12:25.775+00'),
-	('381f78c3-a501-47a9-8dfb-422e98e0777a', 18, 'failed', 'supplier', '2027-01-06 08:12:25.802+00'),
-	('381f78c3-a501-47a9-8dfb-422e98e0777a', 19, 'refund_due', 'system', '2027-01-06 08:12:25.802+00'),
-	('996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 20, 'placed', 'customer', '2027-01-06 08:12:25.836+00'),
-	('996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 21, 'accepted', 'supplier', '2027-01-06 08:12:25.849+00'),
-	('996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 22, 'driver_assigned', 'supplier', '2027-01-06 08:12:25.864+00'),
-	('996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 23, 'out_for_delivery', 'driver', '2027-01-06 08:12:25.884+00'),
-	('996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 24, 'delivered', 'driver', '2027-01-06 08:12:25.895+00');
+	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 1, 'placed', 'customer', '2027-01-06 08:50:57.854+00'),
+	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 2, 'accepted', 'supplier', '2027-01-06 08:50:57.893+00'),
+	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 3, 'driver_assigned', 'supplier', '2027-01-06 08:50:57.949+00'),
+	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 4, 'out_for_delivery', 'driver', '2027-01-06 08:50:57.969+00'),
+	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 5, 'delivered', 'driver', '2027-01-06 08:50:57.986+00'),
+	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 6, 'placed', 'customer', '2027-01-06 08:50:58.069+00'),
+	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 7, 'accepted', 'supplier', '2027-01-06 08:50:58.077+00'),
+	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 8, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.106+00'),
+	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 9, 'out_for_delivery', 'driver', '2027-01-06 08:50:58.122+00'),
+	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 10, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.166+00'),
+	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 11, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.179+00'),
+	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 12, 'driver_removed', 'system', '2027-01-06 08:50:58.197+00'),
+	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 13, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.22+00'),
+	('6c241a7b-4186-49d7-a718-e474b0ba9438', 14, 'placed', 'customer', '2027-01-06 08:50:58.397+00'),
+	('6c241a7b-4186-49d7-a718-e474b0ba9438', 15, 'payment_confirmed', 'supplier', '2027-01-06 08:50:58.416+00'),
+	('6c241a7b-4186-49d7-a718-e474b0ba9438', 16, 'accepted', 'supplier', '2027-01-06 08:50:58.43+00'),
+	('6c241a7b-4186-49d7-a718-e474b0ba9438', 17, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.451+00'),
+	('6c241a7b-4186-49d7-a718-e474b0ba9438', 18, 'failed', 'supplier', '2027-01-06 08:50:58.476+00'),
+	('6c241a7b-4186-49d7-a718-e474b0ba9438', 19, 'refund_due', 'system', '2027-01-06 08:50:58.476+00'),
+	('30195166-d09c-4ec3-bae3-a2dd83db0383', 20, 'placed', 'customer', '2027-01-06 08:50:58.505+00'),
+	('30195166-d09c-4ec3-bae3-a2dd83db0383', 21, 'accepted', 'supplier', '2027-01-06 08:50:58.519+00'),
+	('30195166-d09c-4ec3-bae3-a2dd83db0383', 22, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.528+00'),
+	('30195166-d09c-4ec3-bae3-a2dd83db0383', 23, 'out_for_delivery', 'driver', '2027-01-06 08:50:58.541+00'),
+	('30195166-d09c-4ec3-bae3-a2dd83db0383', 24, 'delivered', 'driver', '2027-01-06 08:50:58.559+00');
 INSERT INTO public.orders VALUES
-	('e9438c79-673b-4eb5-a489-3dc5f213113a', 100001, 'delivered', 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'cd1c5165-6c58-4eea-ab32-60ec55c0b0cd', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54e1439c-6a71-41a6-95e3-0471454d5183", "unitPricePaise": 4000}]', 'Yamuna Water', '13101805639042', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 08:12:25.355+00', NULL, '2027-01-06 08:12:25.386+00', '2027-01-06 08:12:25.433+00', '2027-01-06 08:12:25.447+00', false, NULL, NULL, NULL, NULL, 'FY2627-000001'),
-	('18c15a80-4ef8-4c75-8ecc-44107ff69274', 100002, 'out_for_delivery', 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'cd1c5165-6c58-4eea-ab32-60ec55c0b0cd', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54e1439c-6a71-41a6-95e3-0471454d5183", "unitPricePaise": 4000}]', 'Yamuna Water', '13101805639042', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, 'ba9693abb6e1e0a15f08620c7a58e634', 'c013aaa4', 'c0dcfe8aeb4b2b6ff49d986a1de4c83bda2e3019c300ea397175352300074b95', 1, 0, false, false, '2027-01-06 08:12:25.503+00', '2027-01-06 11:12:25.503+00', '2027-01-06 08:12:25.513+00', '2027-01-06 08:12:25.54+00', NULL, false, NULL, NULL, NULL, NULL, NULL),
-	('381f78c3-a501-47a9-8dfb-422e98e0777a', 100003, 'failed', 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'cd1c5165-6c58-4eea-ab32-60ec55c0b0cd', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54e1439c-6a71-41a6-95e3-0471454d5183", "unitPricePaise": 4000}]', 'Yamuna Water', '13101805639042', 'yamuna@upi', 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'upi', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 08:12:25.729+00', NULL, '2027-01-06 08:12:25.764+00', NULL, '2027-01-06 08:12:25.802+00', false, NULL, 'गाड़ी खराब', '55a8d606-305a-42b3-94fb-6966950e2dd4', NULL, NULL),
-	('996a4b25-fcc7-4dcf-a704-2e6cea761dc4', 100004, 'delivered', 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 'cd1c5165-6c58-4eea-ab32-60ec55c0b0cd', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54e1439c-6a71-41a6-95e3-0471454d5183", "unitPricePaise": 4000}]', 'Yamuna Water', '13101805639042', NULL, 0, 1000, 4000, 0, 500, 100, 4400, 'C100002', 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 08:12:25.836+00', NULL, '2027-01-06 08:12:25.849+00', '2027-01-06 08:12:25.884+00', '2027-01-06 08:12:25.895+00', false, NULL, NULL, NULL, NULL, 'FY2627-000002');
-INSERT INTO public.outgoing_sms VALUES
-	('6dd1681e-22f2-4bd4-ac20-2a42f7a90115', '+919189733377', 'deletion_requested', 'en', '{"date": "13/01/2027", "receipt": "SBA2-J816-MZ4N-4DGM"}', 0, '2027-01-06 08:12:25.696+00', '2027-01-07 08:12:25.696+00');
+	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, 'delivered', '60946c1e-85ad-494e-847c-dde604d90609', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', '2edf9e09-514a-4d4e-885c-b490245d7645', 'ac1ab738-7c6f-4797-b95e-ce0e86728491', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54d328d5-0618-4409-a6b4-b330e1847e34", "unitPricePaise": 4000}]', 'Yamuna Water', '16239678928168', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 08:50:57.854+00', NULL, '2027-01-06 08:50:57.893+00', '2027-01-06 08:50:57.969+00', '2027-01-06 08:50:57.986+00', false, NULL, NULL, NULL, NULL, 'FY2627-000001'),
+	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, 'out_for_delivery', '60946c1e-85ad-494e-847c-dde604d90609', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', '2edf9e09-514a-4d4e-885c-b490245d7645', 'ac1ab738-7c6f-4797-b95e-ce0e86728491', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54d328d5-0618-4409-a6b4-b330e1847e34", "unitPricePaise": 4000}]', 'Yamuna Water', '16239678928168', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, '04061ea3a5c06d85f2d39e2fd716ed9b', 'c013aaa4', 'bc2e5b2392e72fe626a5d2e9e5c0dd98356043060f15a821440dc59ef7bebbd4', 1, 0, false, false, '2027-01-06 08:50:58.069+00', '2027-01-06 11:50:58.069+00', '2027-01-06 08:50:58.077+00', '2027-01-06 08:50:58.122+00', NULL, false, NULL, NULL, NULL, NULL, NULL),
+	('6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, 'failed', '60946c1e-85ad-494e-847c-dde604d90609', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', '2edf9e09-514a-4d4e-885c-b490245d7645', 'ac1ab738-7c6f-4797-b95e-ce0e86728491', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54d328d5-0618-4409-a6b4-b330e1847e34", "unitPricePaise": 4000}]', 'Yamuna Water', '16239678928168', 'yamuna@upi', 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'upi', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 08:50:58.397+00', NULL, '2027-01-06 08:50:58.43+00', NULL, '2027-01-06 08:50:58.476+00', false, NULL, 'गाड़ी खराब', '24eed715-dc69-4898-8300-7b1baed88a3b', NULL, NULL),
+	('30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, 'delivered', '60946c1e-85ad-494e-847c-dde604d90609', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', '2edf9e09-514a-4d4e-885c-b490245d7645', 'ac1ab738-7c6f-4797-b95e-ce0e86728491', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54d328d5-0618-4409-a6b4-b330e1847e34", "unitPricePaise": 4000}]', 'Yamuna Water', '16239678928168', NULL, 0, 1000, 4000, 0, 500, 100, 4400, 'C100002', 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 08:50:58.505+00', NULL, '2027-01-06 08:50:58.519+00', '2027-01-06 08:50:58.541+00', '2027-01-06 08:50:58.559+00', false, NULL, NULL, NULL, NULL, 'FY2627-000002');
 INSERT INTO public.products VALUES
-	('c36e3a0f-c684-466c-a584-c981dbee7f9b', 1, '79ad9476-2302-4fff-aed4-ec56ee6a0f77', 'Bisleri', 'can20l', 20000, 4000, 100, true),
-	('54e1439c-6a71-41a6-95e3-0471454d5183', 2, 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', 'Bisleri', 'can20l', 20000, 4000, 97, true);
+	('c394d621-8d0c-4ece-b4f1-fe7a2534dd5b', 1, '943b40f9-3d68-4881-aefb-14c5545e1384', 'Bisleri', 'can20l', 20000, 4000, 100, true),
+	('54d328d5-0618-4409-a6b4-b330e1847e34', 2, 'ad0b581d-0203-4517-9f81-29ecc1c60de8', 'Bisleri', 'can20l', 20000, 4000, 97, true);
 INSERT INTO public.ratings VALUES
-	('3129eb93-4e37-456e-9ef6-bfc34710e908', 1, 'e9438c79-673b-4eb5-a489-3dc5f213113a', 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', 4, 'Good', false, NULL, NULL, NULL, 'visible', NULL, '2027-01-06 08:12:25.48+00');
+	('fb36926b-8183-48db-87a7-d6a9bc826638', 1, '2d5907f3-fee8-4e9c-93f9-9351859429a8', '60946c1e-85ad-494e-847c-dde604d90609', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', 4, 'Good', false, NULL, NULL, NULL, 'visible', NULL, '2027-01-06 08:50:58.037+00');
 INSERT INTO public.refunds VALUES
-	('381f78c3-a501-47a9-8dfb-422e98e0777a', 'due', 4500, NULL, NULL, '2027-01-06 08:12:25.802+00');
+	('6c241a7b-4186-49d7-a718-e474b0ba9438', 'due', 4500, NULL, NULL, '2027-01-06 08:50:58.476+00');
 INSERT INTO public.retry_keys VALUES
-	('ff658b2d-2a71-4efe-badf-2f0a48ab6f19', '5319eaa2-4ab2-474b-a770-509330ed889a', 'zqwb6_w03tQ3oCFXyykyINAhzla2FpC0_7b0hBfvRDw', 'e9438c79-673b-4eb5-a489-3dc5f213113a', '2027-01-06 08:12:25.355+00'),
-	('ff658b2d-2a71-4efe-badf-2f0a48ab6f19', '840be745-5955-49c4-b1bc-2ca279bbd2b3', 'zqwb6_w03tQ3oCFXyykyINAhzla2FpC0_7b0hBfvRDw', '18c15a80-4ef8-4c75-8ecc-44107ff69274', '2027-01-06 08:12:25.503+00'),
-	('ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'ef38377c-f83e-4cb0-ad61-044f02360cf5', 'ypNmWTOMFHXcM5a6TA-fUJimGUEao2IiqpifS3ojDzw', '381f78c3-a501-47a9-8dfb-422e98e0777a', '2027-01-06 08:12:25.729+00'),
-	('ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 'e94fc06f-ee2f-4e0c-ba18-31369b2bc9b7', 'eHW9XCgVeTqG0_OR6fsyLBMsXMH-51DXee4yE8Bus4s', '996a4b25-fcc7-4dcf-a704-2e6cea761dc4', '2027-01-06 08:12:25.836+00');
+	('60946c1e-85ad-494e-847c-dde604d90609', '3ef9945c-09e0-480e-a882-23dae4c7f884', '4nYUQMG_mNgd8iIZZhiJ7pP2_65U9qsHT4WDyBuyO00', '2d5907f3-fee8-4e9c-93f9-9351859429a8', '2027-01-06 08:50:57.854+00'),
+	('60946c1e-85ad-494e-847c-dde604d90609', '8b967e58-5ed3-4555-b642-be0c61ea2c75', '4nYUQMG_mNgd8iIZZhiJ7pP2_65U9qsHT4WDyBuyO00', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', '2027-01-06 08:50:58.069+00'),
+	('60946c1e-85ad-494e-847c-dde604d90609', '012bd385-57c5-43b0-aa25-8031bc494da8', 'QhJWu3_NcuE6kNHE8kJiH6OU11D5h1qyxGUkvuTCdCI', '6c241a7b-4186-49d7-a718-e474b0ba9438', '2027-01-06 08:50:58.397+00'),
+	('60946c1e-85ad-494e-847c-dde604d90609', '27aaa915-88ed-4ad1-a5ff-88159da4096d', '_c8S-gly1bmepsFl0hzTjoW2zX1gC7q8P6Nx7OONwsQ', '30195166-d09c-4ec3-bae3-a2dd83db0383', '2027-01-06 08:50:58.505+00');
 INSERT INTO public.review_reports VALUES
-	('3129eb93-4e37-456e-9ef6-bfc34710e908', '55a8d606-305a-42b3-94fb-6966950e2dd4', 'Not ours', '2027-01-06 08:12:25.915+00');
+	('fb36926b-8183-48db-87a7-d6a9bc826638', '24eed715-dc69-4898-8300-7b1baed88a3b', 'Not ours', '2027-01-06 08:50:58.584+00');
 INSERT INTO public.sessions VALUES
-	('8f98f053-00b3-4da3-8dc8-b842919c7eae', '34903242-bc09-4f56-bcd7-2c681f653b9b', 0, '2027-04-06 08:12:24.589+00'),
-	('7e60e1f3-b39d-4f1f-aaab-bbec884a9d25', '55a8d606-305a-42b3-94fb-6966950e2dd4', 0, '2027-04-06 08:12:24.642+00'),
-	('f0ff21d8-22c9-40a8-9a51-1c058c6f3c06', '735754e2-dc88-454a-84e5-0c6068b2a350', 0, '2027-04-06 08:12:24.656+00'),
-	('ac229782-a1b5-4b22-ad08-1ce6ae82d8ca', 'ff658b2d-2a71-4efe-badf-2f0a48ab6f19', 0, '2027-04-06 08:12:24.662+00'),
-	('22eac31a-57e3-4fdd-9362-bd3916b6aab1', 'b9bef18a-92cb-4edd-b742-0cf45bf506b1', 0, '2027-04-06 08:12:24.662+00'),
-	('9a59ea2d-18d6-414a-b139-ead777423523', '3e3e4ea3-42cc-4947-adf9-6bd942f890a4', 0, '2027-04-06 08:12:25.015+00'),
-	('91a17f0a-9fb2-4c8a-a2b0-da7c31d7ac53', 'ca345c40-c14e-41dc-bf24-c069b8cc59a3', 0, '2027-04-06 08:12:25.007+00'),
-	('f7793a52-d869-4750-ae68-0e70d316583b', '763bbc7d-ecc3-421e-a45a-d6052d00b5a8', 0, '2027-04-06 08:12:25.214+00'),
-	('1ae5e5b2-59c7-4d42-845f-921670293e62', 'b7c1a566-670e-4b60-83b4-2b7fd4563a94', 0, '2027-04-06 08:12:25.226+00'),
-	('ad34150b-d4ea-48eb-bac3-bfc37dab9ad2', '4495fbf9-0f66-41e2-9686-3fe6e268995e', 0, '2027-04-06 08:12:25.231+00'),
-	('db18a63e-a009-4450-b7e0-7efdba25c9ac', '33eeb339-29e7-4523-98c1-f9f81cb17cd2', 0, '2027-04-06 08:12:25.239+00'),
-	('02688005-d934-4c63-8c48-e846501f9064', '2966a36c-db4e-4ab4-b675-8b67eb35ab98', 0, '2027-04-06 08:12:25.237+00');
+	('4113fdcd-5cbd-42a7-a1c6-6f0edc6e42cb', 'b199f688-dc89-4254-ad90-d2eec1568f0e', 0, '2027-04-06 08:50:56.595+00'),
+	('1170c43f-9737-4806-988f-b1787ef5dc6d', '24eed715-dc69-4898-8300-7b1baed88a3b', 0, '2027-04-06 08:50:56.726+00'),
+	('85d9eff4-b273-4d77-a9aa-24909b9e2252', '60946c1e-85ad-494e-847c-dde604d90609', 0, '2027-04-06 08:50:56.748+00'),
+	('2c07777a-a826-45ba-b61f-03b3ac62a541', 'c046d5f5-582f-408c-a0da-f6f5d72b0a22', 0, '2027-04-06 08:50:56.783+00'),
+	('13434d67-97cd-4a67-919a-13e1eb99876f', 'adcfceb8-a293-4b14-b26d-49fedbafc78e', 0, '2027-04-06 08:50:56.764+00'),
+	('7e142594-26dd-4eae-8efb-4e87685e3db8', '66804550-f762-4dea-b73e-0525e05c9d5c', 0, '2027-04-06 08:50:57.37+00'),
+	('5dba1ce7-ea51-4c53-8642-cfd30d80f8b1', '2edf9e09-514a-4d4e-885c-b490245d7645', 0, '2027-04-06 08:50:57.428+00'),
+	('f5527730-9ee8-4b17-89ce-ecb411a6e04a', 'c6fda706-0a1d-4d6e-b896-b4f1be57a551', 0, '2027-04-06 08:50:57.638+00'),
+	('dcd746f4-c8ff-4e69-8f09-d52e6372e41d', 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 0, '2027-04-06 08:50:57.638+00'),
+	('6cd26645-beff-400c-a2be-1e437bdd0186', 'c4dc7fd5-7944-4161-a8c9-86386920c837', 0, '2027-04-06 08:50:57.679+00'),
+	('509e6d3a-f887-4f40-8ab0-509fd4846df3', '0dfabc07-09f1-45a3-a41a-a8d82d105f41', 0, '2027-04-06 08:50:57.677+00'),
+	('ebe7c3de-31e5-43d4-92ae-38b332a9f100', '027c603b-b22e-4f03-a3e0-1bb331dbeab0', 0, '2027-04-06 08:50:57.691+00');
 INSERT INTO public.settings VALUES
 	(true, 'standin', 500, '{DEL}', '', '');
 INSERT INTO public.sms_codes VALUES
-	('e410d47e-337f-4eef-be88-8bd39ad73658', '+919000000000', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:24.546+00'),
-	('80683225-897b-4ab4-ad4f-8a925e57c1b3', '+919578499827', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:24.618+00'),
-	('a548fdca-b53b-4ecc-bea6-d64c36c7f825', '+919650254145', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:24.623+00'),
-	('78e57246-733f-4f27-b5e3-7fa2b4a90fa4', '+919891362418', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:24.625+00'),
-	('6a4001fd-54de-4d65-b4fa-6031e8af795a', '+919415325936', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:24.639+00'),
-	('2ce62757-d844-4129-9742-db012f904ad8', '+919880358837', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:24.996+00'),
-	('92fc959e-9795-47d5-abc5-f43eab9a35cb', '+919984512599', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:25.009+00'),
-	('332bd572-ab51-4383-a9b9-0a7eab7f2129', '+919414197595', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:25.196+00'),
-	('d6773408-d629-41a5-bdad-9c3058a1b61a', '+919189733377', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:25.199+00'),
-	('01ce4467-5c96-4fb1-8694-88b3abd75e76', '+919380215504', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:25.196+00'),
-	('256722b0-ccd3-4c3f-a25c-424d6e7c6775', '+919988725393', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:25.199+00'),
-	('fd5d2cef-8b83-4506-8a72-cafb179172cc', '+919156931903', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:12:25.197+00'),
-	('be9ab018-4424-492a-93b6-79be49687789', '+919189733377', 'deletion', 'en', NULL, '{}', '2027-01-06 08:12:25.643+00');
+	('f85d7946-ee3d-41e1-a09e-1b9b24f13baf', '+919000000000', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:56.495+00'),
+	('0c6c0279-50bb-41fd-94c6-ebfb89787394', '+919356302138', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:56.668+00'),
+	('1ea53376-6ede-4625-84bb-1cc197d422e0', '+919226619163', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:56.694+00'),
+	('63755497-f38b-4259-9886-9109a5fae04d', '+919318301041', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:56.696+00'),
+	('72ad00b4-798e-4e1f-89df-dd47bec8d0b3', '+919821954362', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:56.676+00'),
+	('963d0cc5-9c57-4f29-bc1b-0c93ce24207b', '+919845058831', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.358+00'),
+	('362c7de4-c2d5-4cae-8569-c0b07505da37', '+919732420937', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.407+00'),
+	('cc9df22c-e8e6-48f6-91e4-653757e066e0', '+919696063468', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.61+00'),
+	('61ff004a-0f2e-4fe6-90e7-4938e00703e0', '+919694014558', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.602+00'),
+	('b4083667-539d-4364-9f61-69a5929a7a7b', '+919805969898', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.611+00'),
+	('ecf87a54-014c-48f5-b20f-56606a1ef2f8', '+919985524790', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.611+00'),
+	('c76e2d3f-055a-4699-984a-ee3562d4f0ba', '+919110389008', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.611+00'),
+	('da95c16d-1880-4d14-a1d6-79ace2b57fb6', '+919110389008', 'deletion', 'en', NULL, '{}', '2027-01-06 08:50:58.284+00');
 INSERT INTO public.supplier_documents VALUES
-	('79ad9476-2302-4fff-aed4-ec56ee6a0f77', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-06 08:12:24.919+00'),
-	('c0f2a94e-8869-4ed6-b8ea-68d8109b9684', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-06 08:12:24.931+00');
+	('943b40f9-3d68-4881-aefb-14c5545e1384', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-06 08:50:57.27+00'),
+	('ad0b581d-0203-4517-9f81-29ecc1c60de8', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-06 08:50:57.331+00');
 INSERT INTO public.supplier_events VALUES
-	('5861e043-7fe9-4900-a22d-b9a4b2a008fb', 1, 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', 'created', '34903242-bc09-4f56-bcd7-2c681f653b9b', NULL, '2027-01-06 08:12:24.734+00'),
-	('2bd257e4-88c8-41c1-8c30-61dd8b8eb646', 2, '79ad9476-2302-4fff-aed4-ec56ee6a0f77', 'created', '34903242-bc09-4f56-bcd7-2c681f653b9b', NULL, '2027-01-06 08:12:24.725+00'),
-	('14376a8b-442b-478e-a7c6-451de2d69cc5', 3, 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', 'submitted', '55a8d606-305a-42b3-94fb-6966950e2dd4', NULL, '2027-01-06 08:12:25.1+00'),
-	('683c7676-8835-47e9-8c0c-97d835a9349c', 4, '79ad9476-2302-4fff-aed4-ec56ee6a0f77', 'submitted', '735754e2-dc88-454a-84e5-0c6068b2a350', NULL, '2027-01-06 08:12:25.107+00'),
-	('9048b303-750e-4609-8040-88e177a73958', 5, 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', 'approved', '34903242-bc09-4f56-bcd7-2c681f653b9b', NULL, '2027-01-06 08:12:25.124+00'),
-	('1726829f-9b29-4de6-bded-39dd3aced47f', 6, '79ad9476-2302-4fff-aed4-ec56ee6a0f77', 'approved', '34903242-bc09-4f56-bcd7-2c681f653b9b', NULL, '2027-01-06 08:12:25.157+00');
+	('9266f37a-bd9d-4917-8f53-92cec2be1173', 1, 'ad0b581d-0203-4517-9f81-29ecc1c60de8', 'created', 'b199f688-dc89-4254-ad90-d2eec1568f0e', NULL, '2027-01-06 08:50:56.878+00'),
+	('5033feac-faf1-40c2-9cc0-c7155fbf5234', 2, '943b40f9-3d68-4881-aefb-14c5545e1384', 'created', 'b199f688-dc89-4254-ad90-d2eec1568f0e', NULL, '2027-01-06 08:50:56.922+00'),
+	('26d16134-3833-4b53-916c-7d8151b9b436', 3, '943b40f9-3d68-4881-aefb-14c5545e1384', 'submitted', 'c046d5f5-582f-408c-a0da-f6f5d72b0a22', NULL, '2027-01-06 08:50:57.467+00'),
+	('c6e54901-9e7e-48f7-9ec9-153141e473eb', 4, '943b40f9-3d68-4881-aefb-14c5545e1384', 'approved', 'b199f688-dc89-4254-ad90-d2eec1568f0e', NULL, '2027-01-06 08:50:57.509+00'),
+	('80ea2778-c98f-43e7-8cbd-419b41925368', 5, 'ad0b581d-0203-4517-9f81-29ecc1c60de8', 'submitted', '24eed715-dc69-4898-8300-7b1baed88a3b', NULL, '2027-01-06 08:50:57.521+00'),
+	('eff1229e-ae94-48c0-98b1-ab974c6cd2ee', 6, 'ad0b581d-0203-4517-9f81-29ecc1c60de8', 'approved', 'b199f688-dc89-4254-ad90-d2eec1568f0e', NULL, '2027-01-06 08:50:57.554+00');
 INSERT INTO public.suppliers VALUES
-	('c0f2a94e-8869-4ed6-b8ea-68d8109b9684', 2, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,1,0}', '{"licence": "2027-01-06T08:12:25.124Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919433958411', '13101805639042', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-06 08:12:24.734+00'),
-	('79ad9476-2302-4fff-aed4-ec56ee6a0f77', 1, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,0,0}', '{"licence": "2027-01-06T08:12:25.157Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919839215473', '17825171891458', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-06 08:12:24.725+00');
+	('ad0b581d-0203-4517-9f81-29ecc1c60de8', 1, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,1,0}', '{"licence": "2027-01-06T08:50:57.554Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919715629157', '16239678928168', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-06 08:50:56.878+00'),
+	('943b40f9-3d68-4881-aefb-14c5545e1384', 2, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,0,0}', '{"licence": "2027-01-06T08:50:57.509Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919531882128', '14994008119133', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-06 08:50:56.922+00');
 INSERT INTO public.track_records VALUES
-	('c0f2a94e-8869-4ed6-b8ea-68d8109b9684', 0, 0, NULL, '2027-01-06 08:12:25.895+00');
+	('ad0b581d-0203-4517-9f81-29ecc1c60de8', 0, 0, NULL, '2027-01-06 08:50:58.559+00');
 INSERT INTO public.users VALUES
-	('34903242-bc09-4f56-bcd7-2c681f653b9b', '+919000000000', '', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:12:24.455+00'),
-	('ff658b2d-2a71-4efe-badf-2f0a48ab6f19', '+919891362418', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:12:24.662+00'),
-	('b9bef18a-92cb-4edd-b742-0cf45bf506b1', '+919415325936', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:12:24.662+00'),
-	('735754e2-dc88-454a-84e5-0c6068b2a350', '+919650254145', 'Mohan Gupta', 'supplier_staff', '79ad9476-2302-4fff-aed4-ec56ee6a0f77', true, NULL, 'en', true, true, true, NULL, '2027-01-06 08:12:24.656+00'),
-	('55a8d606-305a-42b3-94fb-6966950e2dd4', '+919578499827', 'Mohan Gupta', 'supplier_staff', 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', true, NULL, 'en', true, true, true, NULL, '2027-01-06 08:12:24.642+00'),
-	('3e3e4ea3-42cc-4947-adf9-6bd942f890a4', '+919984512599', 'Ravi Kumar', 'driver', 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:12:25.015+00'),
-	('ca345c40-c14e-41dc-bf24-c069b8cc59a3', '+919880358837', 'Ravi Kumar', 'driver', '79ad9476-2302-4fff-aed4-ec56ee6a0f77', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:12:25.007+00'),
-	('4495fbf9-0f66-41e2-9686-3fe6e268995e', '+919380215504', 'Sunita Rao', 'supplier_staff', 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:12:25.231+00'),
-	('763bbc7d-ecc3-421e-a45a-d6052d00b5a8', '+919414197595', 'Ravi Kumar', 'driver', 'c0f2a94e-8869-4ed6-b8ea-68d8109b9684', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:12:25.214+00'),
-	('2966a36c-db4e-4ab4-b675-8b67eb35ab98', '+919156931903', 'Ravi Kumar', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:12:25.237+00'),
-	('33eeb339-29e7-4523-98c1-f9f81cb17cd2', '+919988725393', 'Asha Verma', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:12:25.239+00'),
-	('b7c1a566-670e-4b60-83b4-2b7fd4563a94', '+919189733377', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, '2027-01-06 08:12:25.696+00', '2027-01-06 08:12:25.226+00');
+	('b199f688-dc89-4254-ad90-d2eec1568f0e', '+919000000000', '', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:56.326+00'),
+	('60946c1e-85ad-494e-847c-dde604d90609', '+919226619163', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:56.748+00'),
+	('adcfceb8-a293-4b14-b26d-49fedbafc78e', '+919318301041', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:56.764+00'),
+	('c046d5f5-582f-408c-a0da-f6f5d72b0a22', '+919821954362', 'Mohan Gupta', 'supplier_staff', '943b40f9-3d68-4881-aefb-14c5545e1384', true, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:56.783+00'),
+	('24eed715-dc69-4898-8300-7b1baed88a3b', '+919356302138', 'Mohan Gupta', 'supplier_staff', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', true, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:56.726+00'),
+	('66804550-f762-4dea-b73e-0525e05c9d5c', '+919845058831', 'Ravi Kumar', 'driver', '943b40f9-3d68-4881-aefb-14c5545e1384', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.37+00'),
+	('2edf9e09-514a-4d4e-885c-b490245d7645', '+919732420937', 'Ravi Kumar', 'driver', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.428+00'),
+	('a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', '+919694014558', 'Sunita Rao', 'supplier_staff', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.638+00'),
+	('c6fda706-0a1d-4d6e-b896-b4f1be57a551', '+919696063468', 'Ravi Kumar', 'driver', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.638+00'),
+	('c4dc7fd5-7944-4161-a8c9-86386920c837', '+919985524790', 'Ravi Kumar', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.679+00'),
+	('0dfabc07-09f1-45a3-a41a-a8d82d105f41', '+919805969898', 'Asha Verma', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.677+00'),
+	('027c603b-b22e-4f03-a3e0-1bb331dbeab0', '+919110389008', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, '2027-01-06 08:50:58.365+00', '2027-01-06 08:50:57.691+00');
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 2, true);
 SELECT pg_catalog.setval('public.addresses_sequence_seq', 2, true);
 SELECT pg_catalog.setval('public.audit_log_sequence_seq', 7, true);
