@@ -50,7 +50,7 @@ const GLANCE = 20;
  * settles a common word, for which the index would have the most to read.
  */
 const anybodyMatches = sql`(${terms} is null
-  or exists (select from (select search_terms from ${suppliers} limit ${sql.raw(String(GLANCE))}) as few
+  or exists (select from (select search_terms from ${suppliers} as glance limit ${sql.raw(String(GLANCE))}) as few
     where few.search_terms @@ ${terms})
   or (select count(*) > 0 from ${suppliers} as anybody where anybody.search_terms @@ ${terms}))`;
 
