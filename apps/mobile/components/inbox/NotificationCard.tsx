@@ -1,6 +1,6 @@
 import type { Notification, NotificationKind } from '@water/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, IconTile, Pill, Row, Text, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
@@ -25,7 +25,11 @@ function lookOf(kind: NotificationKind): { name: IconName; tone: Tone } {
   return { name, tone };
 }
 
-export function NotificationCard({ notification }: { notification: Notification }): ReactElement {
+export const NotificationCard = memo(function NotificationCard({
+  notification,
+}: {
+  notification: Notification;
+}): ReactElement {
   const { t } = useTranslation();
   const href = notificationHref(notification, useUser().role);
   const unread = notification.readAt === null;
@@ -45,4 +49,4 @@ export function NotificationCard({ notification }: { notification: Notification 
       </Row>
     </Card>
   );
-}
+});

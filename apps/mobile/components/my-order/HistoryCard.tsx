@@ -1,6 +1,6 @@
 import { isOpenStatus, type Order } from '@water/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderCard } from '@/components/orders';
 import { RefundPill } from '@/components/payment/RefundPill';
@@ -8,7 +8,7 @@ import { Button, Row, Stars } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
 import { ReorderButton } from './ReorderButton';
 
-export function HistoryCard({ order }: { order: Order }): ReactElement {
+export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const { id, status, rating, refund } = order;
@@ -38,4 +38,4 @@ export function HistoryCard({ order }: { order: Order }): ReactElement {
       {refund && <RefundPill refund={refund} />}
     </OrderCard>
   );
-}
+});

@@ -73,7 +73,8 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       initialNumToRender={6}
-      windowSize={9}
+      maxToRenderPerBatch={3}
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl {...pull} />}
       contentContainerStyle={styles.content}
