@@ -10,7 +10,7 @@ export const ordering: ScreenGroup = async (market) => {
   const { shop, customer, order } = cast;
   const as = customer.person;
   const newcomer = await market.person();
-  await newCoupon(market, { code: 'SUMMERSPECIAL', kind: 'percent', value: 10, minOrderPaise: 50_00 });
+  await newCoupon(market, { code: 'SUMMERSPECIAL', kind: 'percent', value: 10, minOrderPaise: 50_00, isPublic: true });
   const refunded = await leaveRefundOpen(market, customer, shop, LONG_REASON);
   const rated = await withReview(cast, false);
   const [accepted, moving] = [await order('accepted'), await underWay(cast)];
@@ -49,6 +49,6 @@ export const ordering: ScreenGroup = async (market) => {
     { name: 'order, refund due', as, path: `/order/${refunded.id}`, shows: 'checkout.refund.due.message' },
     { name: 'order, gone', as, path: `/order/${as.id}`, shows: 'common.notFound' },
     { name: 'rate', as, path: `/order/${delivered.id}/rate`, shows: 'checkout.rate.send', loads: true },
-    { name: 'invoice', as, path: `/invoice/${delivered.id}`, shows: 'checkout.invoice.soldThrough', loads: true },
+    { name: 'invoice', as, path: `/invoice/${delivered.id}`, shows: 'checkout.invoice.facts.number', loads: true },
   ];
 };
