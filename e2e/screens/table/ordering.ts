@@ -49,6 +49,6 @@ export const ordering: ScreenGroup = async (market) => {
     { name: 'order, refund due', as, path: `/order/${refunded.id}`, shows: 'checkout.refund.due.message' },
     { name: 'order, gone', as, path: `/order/${as.id}`, shows: 'common.notFound' },
     { name: 'rate', as, path: `/order/${delivered.id}/rate`, shows: 'checkout.rate.send', loads: true },
-    { name: 'invoice', as, path: `/invoice/${delivered.id}`, shows: 'checkout.invoice.facts.number', loads: true },
+    { name: 'invoice', as, path: `/invoice/${delivered.id}`, shows: 'checkout.invoice.soldThrough', loads: true },
   ];
 };

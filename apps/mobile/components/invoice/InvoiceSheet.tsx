@@ -63,7 +63,9 @@ export function InvoiceSheet({ invoice }: { invoice: Invoice }): ReactElement {
         ))}
       </Card>
       <Text variant="small" color="muted" align="center">
-        {t('checkout.invoice.soldThrough', { operator: invoice.operatorName })}
+        {t('checkout.invoice.soldThrough', {
+          operator: invoice.operatorName || t('common.appName'),
+        })}
       </Text>
     </>
   );

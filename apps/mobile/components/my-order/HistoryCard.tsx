@@ -2,10 +2,11 @@ import { isOpenStatus, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OrderCard } from '@/components/orders';
+import { OrderCard, PaymentPill } from '@/components/orders';
 import { RefundPill } from '@/components/payment/RefundPill';
 import { Button, Row, Stars } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
+import { awaitsUpi } from '@/utils/payments';
 import { ReorderButton } from './ReorderButton';
 
 export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }): ReactElement {
@@ -34,6 +35,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
       // Offline, the order's own screen has the breakdown from the phone's copy.
       onPress={() => router.push(open || !online ? `/order/${id}` : `/invoice/${id}`)}
     >
+      {open && awaitsUpi(order) && <PaymentPill order={order} />}
       {rating && <Stars value={rating.stars} />}
       {refund && <RefundPill refund={refund} />}
     </OrderCard>

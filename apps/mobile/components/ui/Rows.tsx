@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { color, radius, size, space } from '@/constants/theme';
 import { haptics } from '@/services/haptics';
 import { Icon, IconTile, type IconName } from './Icon';
-import { Column } from './Layout';
+import { Column, TitleRow } from './Layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -12,16 +12,20 @@ interface Wording {
   subtitle?: string;
   icon?: IconName;
   destructive?: boolean;
+  /** A pill beside the title, or under it where room is short. */
+  status?: ReactNode;
 }
 
-export function RowWording({ title, subtitle, icon, destructive }: Wording): ReactElement {
+export function RowWording({ title, subtitle, icon, destructive, status }: Wording): ReactElement {
   return (
     <>
       {icon && <IconTile name={icon} tone={destructive ? 'danger' : 'info'} />}
       <Column gap="none" grow>
-        <Text variant="strong" color={destructive ? 'danger' : 'ink'}>
-          {title}
-        </Text>
+        <TitleRow aside={status}>
+          <Text variant="strong" color={destructive ? 'danger' : 'ink'}>
+            {title}
+          </Text>
+        </TitleRow>
         {subtitle ? (
           <Text variant="small" color="muted">
             {subtitle}

@@ -41,7 +41,7 @@ export function DriverSheet({ order, onClose, onDone }: OrderSheetProps): ReactE
                 icon="bicycle"
                 title={name || formatPhone(phone)}
                 subtitle={id === order.driverId ? t('shop.driver.current') : undefined}
-                trailing={
+                status={
                   <Pill tone={openOrders ? 'info' : 'success'} label={describeLoad(openOrders)} />
                 }
                 disabled={isLoading || id === order.driverId}
