@@ -10,7 +10,7 @@ export const ordering: ScreenGroup = async (market) => {
   const { shop, customer, order } = cast;
   const as = customer.person;
   const newcomer = await market.person();
-  await newCoupon(market, { code: 'SUMMERSPECIAL', kind: 'percent', value: 10, minOrderPaise: 50_00, isPublic: true });
+  await newCoupon(market, { code: 'SUMMERSPECIAL', kind: 'percent', value: 10, minOrderPaise: 30_00, isPublic: true });
   const refunded = await leaveRefundOpen(market, customer, shop, LONG_REASON);
   const rated = await withReview(cast, false);
   const [accepted, moving] = [await order('accepted'), await underWay(cast)];
