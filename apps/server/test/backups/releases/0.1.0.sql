@@ -1,4 +1,4 @@
--- {"orderId":"02dbc0fe-94e4-4c3b-a319-8dc87baa4e29","code":"3831","customerPhone":"+919226619163","driverPhone":"+919732420937"}
+-- {"orderId":"77e0acbb-9276-498f-b6d3-5a0654357c75","code":"5030","customerPhone":"+919729919287","driverPhone":"+919693914651"}
 SET statement_timeout = 0;
 SET lock_timeout = 0;
 SET idle_in_transaction_session_timeout = 0;
@@ -482,185 +482,187 @@ CREATE TABLE public.users (
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
 INSERT INTO drizzle.__drizzle_migrations VALUES
 	(1, 'ab080161e11dc6a1a49beb6cdd17d35971e1b1bfd992ef728978bb401e3326b4', 1799220116407),
-	(2, '737aca092fbc7553daeefb8974871a24b217e03dc83862275668df3902501992', 1799222792068);
+	(2, 'b660caf19483a921329c01eff1fe3281ea7ea515100330b40a7da4048b75f0d1', 1799225425336);
 INSERT INTO public.addresses VALUES
-	('ac1ab738-7c6f-4797-b95e-ce0e86728491', 1, '60946c1e-85ad-494e-847c-dde604d90609', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL),
-	('822f9aae-fc98-4da5-9067-b89229d3f29e', 2, 'adcfceb8-a293-4b14-b26d-49fedbafc78e', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL);
+	('d8d37bff-4e26-4496-901e-c43bd680aa44', 1, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL),
+	('85e8a7e0-f424-41a5-90d3-239b22002532', 2, '1cdadd4f-785b-43ba-82b2-2d4e0bb459d6', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL);
 INSERT INTO public.audit_log VALUES
-	('74eaa52a-d902-4c62-a656-b7b2ffa237c7', 1, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/suppliers', '943b40f9-3d68-4881-aefb-14c5545e1384', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-06 08:50:56.922+00'),
-	('a0879523-8f21-480f-a5cb-21087898854d', 2, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/suppliers', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-06 08:50:56.878+00'),
-	('5659ea4d-6871-4c03-8ebc-6393d398660e', 3, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/suppliers/:id/approve', '943b40f9-3d68-4881-aefb-14c5545e1384', NULL, '{"checks": ["licence"]}', '2027-01-06 08:50:57.509+00'),
-	('ac8d60ef-1930-4f1e-85f3-43819cc63146', 4, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/suppliers/:id/approve', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', NULL, '{"checks": ["licence"]}', '2027-01-06 08:50:57.554+00'),
-	('9c668791-ff6a-4710-a793-3bb50f905e25', 5, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/invitations', '445eef60-1f18-4100-bd9f-276fcf0a091c', NULL, '{}', '2027-01-06 08:50:58.236+00'),
-	('e643d6b2-54dc-4563-b10d-fa3f86e6c3dc', 6, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/coupons', 'C100002', NULL, '{"code": "C100002", "kind": "flat", "value": 100, "active": true, "validTo": "2099-01-01T00:00:00Z", "isPublic": false, "validFrom": "2020-01-01T00:00:00Z", "perUserLimit": 1, "minOrderPaise": 0, "maxDiscountPaise": 100}', '2027-01-06 08:50:58.294+00'),
-	('9f287eaf-d983-47cb-8559-e98ea8589ea4', 7, 'b199f688-dc89-4254-ad90-d2eec1568f0e', 'POST /admin/invitations', '44749893-38da-425e-83d5-0e845def646a', NULL, '{}', '2027-01-06 08:50:58.336+00');
+	('5c0b55f0-9cbe-4f1a-b098-aeecc1789f90', 1, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/suppliers', 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-06 09:11:07.911+00'),
+	('d464ae62-77e3-445e-8871-097a85fc85cc', 2, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/suppliers', '5bcdf545-b72e-481c-92c8-69931dd60f3c', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-06 09:11:07.895+00'),
+	('ab1540a4-695b-48f0-9c54-1bec5341354f', 3, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/suppliers/:id/approve', 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', NULL, '{"checks": ["licence"]}', '2027-01-06 09:11:08.408+00'),
+	('2c136117-ca83-433a-93b0-4836752d58bf', 4, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/suppliers/:id/approve', '5bcdf545-b72e-481c-92c8-69931dd60f3c', NULL, '{"checks": ["licence"]}', '2027-01-06 09:11:08.448+00'),
+	('4104d5b9-4d74-4ef7-884e-dfc0fc591af8', 5, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/invitations', 'e55f424b-74ca-42be-af07-bdd78846e781', NULL, '{}', '2027-01-06 09:11:09.076+00'),
+	('d3ab52e4-42ff-43be-988e-0d43d14c19ed', 6, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/coupons', 'C100002', NULL, '{"code": "C100002", "kind": "flat", "value": 100, "active": true, "validTo": "2099-01-01T00:00:00Z", "isPublic": false, "validFrom": "2020-01-01T00:00:00Z", "perUserLimit": 1, "minOrderPaise": 0, "maxDiscountPaise": 100}', '2027-01-06 09:11:09.141+00'),
+	('ed2a3b09-8f99-483d-ad15-2020a6151a03', 7, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/invitations', '6a89dd08-ba44-41c3-aae4-008d232b3c0f', NULL, '{}', '2027-01-06 09:11:09.187+00');
 INSERT INTO public.code_entries VALUES
-	('2d5907f3-fee8-4e9c-93f9-9351859429a8', '68d80efd-4948-4665-8e37-a8d31ade1bbb', 1, '2edf9e09-514a-4d4e-885c-b490245d7645', 'delivered', 1, 5, NULL, '2027-01-06 08:50:57.986+00'),
-	('30195166-d09c-4ec3-bae3-a2dd83db0383', '2bfd6d3e-201e-4134-970b-d881ce7b041f', 2, '2edf9e09-514a-4d4e-885c-b490245d7645', 'delivered', 1, 5, NULL, '2027-01-06 08:50:58.559+00');
+	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 'b9ed6f01-255d-4fdc-bf15-3783a8ffd533', 1, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'delivered', 1, 5, NULL, '2027-01-06 09:11:08.82+00'),
+	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 'a43586f9-68ba-44f9-8c5e-6c8829c76fa4', 2, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'delivered', 1, 5, NULL, '2027-01-06 09:11:09.446+00');
 INSERT INTO public.coupon_uses VALUES
-	('30195166-d09c-4ec3-bae3-a2dd83db0383', 'C100002', '60946c1e-85ad-494e-847c-dde604d90609');
+	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 'C100002', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc');
 INSERT INTO public.coupons VALUES
 	('C100002', NULL, 'flat', 100, 100, 0, '2020-01-01 00:00:00+00', '2099-01-01 00:00:00+00', 1, true, false);
 INSERT INTO public.daily_sales VALUES
-	('ad0b581d-0203-4517-9f81-29ecc1c60de8', '2027-01-06', 2, 8900, 1000, 100);
+	('5bcdf545-b72e-481c-92c8-69931dd60f3c', '2027-01-06', 2, 8900, 1000, 100);
 INSERT INTO public.deletion_requests VALUES
-	('676de019-e5a9-4c2e-98e7-571768dc2f19', 1, '027c603b-b22e-4f03-a3e0-1bb331dbeab0', 'QNBN-M4W8-NGAS-DNGS', 'customer', 'pending', '2027-01-06 08:50:58.365+00', NULL, NULL, NULL, '[]', NULL);
+	('559c668c-7610-428d-8306-9c80492de386', 1, '79b7c2d1-6755-4365-b2a6-2fae71f5fd69', 'YE88-BRYE-HQX5-WYBF', 'customer', 'pending', '2027-01-06 09:11:09.204+00', NULL, NULL, NULL, '[]', NULL);
 INSERT INTO public.driver_pings VALUES
-	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', '2edf9e09-514a-4d4e-885c-b490245d7645', 28.6315, 77.2167, NULL, '2027-01-06 08:50:58.628+00');
+	('77e0acbb-9276-498f-b6d3-5a0654357c75', '87c94eac-1807-409d-95ed-61ef1e5770eb', 28.6315, 77.2167, NULL, '2027-01-06 09:11:09.532+00');
 INSERT INTO public.invitations VALUES
-	('28e9459c-aaf6-4cf6-99f7-bc8b885d757f', 9, '+919318301041', 'driver', false, 'ad0b581d-0203-4517-9f81-29ecc1c60de8', '2027-01-13 08:50:58.317+00'),
-	('44749893-38da-425e-83d5-0e845def646a', 10, '+919314952333', 'admin', false, NULL, '2027-01-13 08:50:58.336+00');
+	('51f9da36-3292-41f8-b5d8-88aa1d4edae3', 9, '+919802566777', 'driver', false, '5bcdf545-b72e-481c-92c8-69931dd60f3c', '2027-01-13 09:11:09.175+00'),
+	('6a89dd08-ba44-41c3-aae4-008d232b3c0f', 10, '+919465405237', 'admin', false, NULL, '2027-01-13 09:11:09.187+00');
 INSERT INTO public.invoice_counters VALUES
-	('ad0b581d-0203-4517-9f81-29ecc1c60de8', 2026, 2);
+	('5bcdf545-b72e-481c-92c8-69931dd60f3c', 2026, 2);
 INSERT INTO public.messages VALUES
-	('43611c38-9a28-480f-baa7-e81ea708c353', 1, '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', '2edf9e09-514a-4d4e-885c-b490245d7645', 'driver', NULL, 'गेट पर हूँ', '2027-01-06 08:50:58.619+00');
+	('b69fb949-c3bd-4f78-a48d-d6aeee2a4be6', 1, '77e0acbb-9276-498f-b6d3-5a0654357c75', '87c94eac-1807-409d-95ed-61ef1e5770eb', 'driver', NULL, 'गेट पर हूँ', '2027-01-06 09:11:09.512+00');
 INSERT INTO public.notifications VALUES
-	('cdf74e14-17a3-471e-8603-3c7799b5dae7', 1, 'c046d5f5-582f-408c-a0da-f6f5d72b0a22', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-06 08:50:57.509+00', NULL),
-	('3450d5d7-5f9e-4ee7-88e9-93f3fce0513b', 2, '24eed715-dc69-4898-8300-7b1baed88a3b', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-06 08:50:57.554+00', NULL),
-	('7f48323b-0393-4b56-a413-99125393d8a1', 3, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_placed', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, '2027-01-06 08:51:02.854+00', '2027-01-06 08:50:57.854+00', NULL),
-	('6659a391-ee83-4e90-947d-4afaed9af793', 4, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_placed', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, '2027-01-06 08:51:02.854+00', '2027-01-06 08:50:57.854+00', NULL),
-	('4fe1ec6d-361f-4b42-ba35-fb52cec4f9b9', 5, '60946c1e-85ad-494e-847c-dde604d90609', 'order_accepted', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.893+00', NULL),
-	('4117b6db-1dfc-4d29-941f-f45d48b924b6', 6, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_assigned', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.949+00', NULL),
-	('4684deed-c74b-47cb-bfd2-186653836b1e', 7, '60946c1e-85ad-494e-847c-dde604d90609', 'order_out_for_delivery', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.969+00', NULL),
-	('29234114-3c31-4ab8-b8a7-86b6a6cf87ce', 8, '60946c1e-85ad-494e-847c-dde604d90609', 'order_delivered', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.986+00', NULL),
-	('43c7be53-55ea-4121-b184-ede3b1489695', 9, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_delivered', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.986+00', NULL),
-	('da8009a3-fcbc-4559-8b77-ae5d351c5c85', 10, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_delivered', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:57.986+00', NULL),
-	('0e7b018d-c551-456e-822e-b58e711cfd65', 11, '24eed715-dc69-4898-8300-7b1baed88a3b', 'review_received', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:58.037+00', NULL),
-	('fba79fde-ab8e-4547-b4f3-f6b54e4983d6', 12, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'review_received', '2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, true, NULL, '2027-01-06 08:50:58.037+00', NULL),
-	('23a4d4ff-ee7f-4771-9593-2a3a6b738d8d', 13, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_placed', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, '2027-01-06 08:51:03.069+00', '2027-01-06 08:50:58.069+00', NULL),
-	('ac8b06b9-fc34-40df-8ff4-a5287ab2ea3b', 14, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_placed', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, '2027-01-06 08:51:03.069+00', '2027-01-06 08:50:58.069+00', NULL),
-	('1616b427-4d98-47ae-b7c2-5f08c21a6f4a', 15, '60946c1e-85ad-494e-847c-dde604d90609', 'order_accepted', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.077+00', NULL),
-	('39a8bfd4-fd15-4620-a2c2-936c43577513', 16, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_assigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.106+00', NULL),
-	('f64bf050-7dbf-46ca-a23e-3d91d6b15a60', 17, '60946c1e-85ad-494e-847c-dde604d90609', 'order_out_for_delivery', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.122+00', NULL),
-	('17d8916a-a702-43a8-96c6-74810c4b39aa', 18, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_unassigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.166+00', NULL),
-	('2a9404b7-2d66-47ba-adce-a9c9a549fc8b', 19, 'c6fda706-0a1d-4d6e-b896-b4f1be57a551', 'order_assigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.166+00', NULL),
-	('e55af7fc-6c16-4205-add4-abe0d094b162', 20, 'c6fda706-0a1d-4d6e-b896-b4f1be57a551', 'order_unassigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.179+00', NULL),
-	('f18df405-d3e3-4484-b83e-97043ea7d448', 21, 'c4dc7fd5-7944-4161-a8c9-86386920c837', 'order_assigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.179+00', NULL),
-	('6232fd59-f8e3-42e0-a879-fe480e202c3b', 22, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_needs_driver', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.197+00', NULL),
-	('d94f0bf6-bba2-46a9-bea3-5756168989d6', 23, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_needs_driver', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.197+00', NULL),
-	('368f1fa4-8aa6-4c63-83e8-acbb2d466170', 24, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_assigned', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.22+00', NULL),
-	('7088787d-0690-4bfb-b192-032e253601e4', 25, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_placed', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, '2027-01-06 08:51:03.397+00', '2027-01-06 08:50:58.397+00', NULL),
-	('8be5d719-54a6-4cd1-ae02-1e671417705a', 26, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_placed', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, '2027-01-06 08:51:03.397+00', '2027-01-06 08:50:58.397+00', NULL),
-	('51fdc998-adb9-4424-9aa8-4ce39e5a7cb8', 27, '60946c1e-85ad-494e-847c-dde604d90609', 'payment_confirmed', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.416+00', NULL),
-	('976b1634-76fc-4324-8b6b-a51e1f2ad3df', 28, '60946c1e-85ad-494e-847c-dde604d90609', 'order_accepted', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.43+00', NULL),
-	('0b35602d-b20e-4651-9969-297b93eb6c5a', 29, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_assigned', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.451+00', NULL),
-	('735e1a0f-1d77-46c8-9e07-507b1e5bb5fc', 30, '60946c1e-85ad-494e-847c-dde604d90609', 'order_failed', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.476+00', NULL),
-	('37c347a0-c5cc-4f26-9da0-e9606bb9104b', 31, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_failed', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.476+00', NULL),
-	('09ee624a-1501-4346-99c0-2ade4e2adeb1', 32, '60946c1e-85ad-494e-847c-dde604d90609', 'refund_due', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.476+00', NULL),
-	('604687c5-cb1f-41d0-9088-a285ceb71374', 33, '24eed715-dc69-4898-8300-7b1baed88a3b', 'refund_due', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.476+00', NULL),
-	('3ab42367-1ee6-4c54-be45-bbb3aceb3541', 34, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'refund_due', '6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, true, NULL, '2027-01-06 08:50:58.476+00', NULL),
-	('ab62b2b0-46f7-4a47-8464-fd485d0a1d11', 35, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_placed', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, '2027-01-06 08:51:03.505+00', '2027-01-06 08:50:58.505+00', NULL),
-	('d2cfcec1-4513-4e6f-8f6a-87ff94a45d0e', 36, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_placed', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, '2027-01-06 08:51:03.505+00', '2027-01-06 08:50:58.505+00', NULL),
-	('219e562e-25f1-4205-9727-0f795286276a', 37, '60946c1e-85ad-494e-847c-dde604d90609', 'order_accepted', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.519+00', NULL),
-	('38998dae-9426-4dae-ac84-28dcaba72846', 38, '2edf9e09-514a-4d4e-885c-b490245d7645', 'order_assigned', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.528+00', NULL),
-	('e35e5ad5-759d-4f51-8c0b-1d95792ca0b2', 39, '60946c1e-85ad-494e-847c-dde604d90609', 'order_out_for_delivery', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.541+00', NULL),
-	('1a08a5e8-4bd9-44b5-8133-4a11d2b90c07', 40, '60946c1e-85ad-494e-847c-dde604d90609', 'order_delivered', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.559+00', NULL),
-	('1de79dbd-1c14-4617-90cf-dd721d8474db', 41, '24eed715-dc69-4898-8300-7b1baed88a3b', 'order_delivered', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.559+00', NULL),
-	('dda70066-7912-4f08-9997-927fe49b4f70', 42, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'order_delivered', '30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, true, NULL, '2027-01-06 08:50:58.559+00', NULL),
-	('9bd73a94-dfd4-420b-a8e2-c836ded8990e', 43, '60946c1e-85ad-494e-847c-dde604d90609', 'chat_message', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.619+00', NULL),
-	('dd730b02-06fd-4ada-84ca-b5f10309bbf5', 44, '24eed715-dc69-4898-8300-7b1baed88a3b', 'chat_message', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.619+00', NULL),
-	('6633af76-97fc-4f62-9986-670049c0e048', 45, 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 'chat_message', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, true, NULL, '2027-01-06 08:50:58.619+00', NULL);
+	('b583c9ca-c05e-4e8c-abfe-3e71ef269dfa', 1, 'c127e971-f708-46cf-9fe6-00d29039b487', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-06 09:11:08.408+00', NULL),
+	('79eac3f1-603b-432b-b80f-3ea654e10c26', 2, '967d308f-4b41-405c-a57e-335c10890403', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-06 09:11:08.448+00', NULL),
+	('53345110-62f3-4eae-aee1-fceae1d33b1a', 3, '967d308f-4b41-405c-a57e-335c10890403', 'order_placed', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, '2027-01-06 09:11:13.717+00', '2027-01-06 09:11:08.717+00', NULL),
+	('e6804f35-644f-461c-95e2-9d2af6d17b35', 4, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_placed', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, '2027-01-06 09:11:13.717+00', '2027-01-06 09:11:08.717+00', NULL),
+	('b9c6026a-0c17-45e0-ac8b-acbd00a814d7', 5, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_accepted', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.752+00', NULL),
+	('9cc32e02-4431-46d8-a864-c37852f62f2d', 6, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_assigned', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.781+00', NULL),
+	('796fdeb1-32ac-4f01-bd48-c5104af6f4fc', 7, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_out_for_delivery', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.805+00', NULL),
+	('10484212-2426-4212-8572-7bb6833e550d', 8, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_delivered', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.82+00', NULL),
+	('ae4d9265-c0f1-419d-a680-a52e30d0a15a', 9, '967d308f-4b41-405c-a57e-335c10890403', 'order_delivered', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.82+00', NULL),
+	('337f5d62-0aae-48ad-a6ac-7acd538c4613', 10, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_delivered', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.82+00', NULL),
+	('2e278fdd-f04e-4773-82b3-be84465a02cb', 11, '967d308f-4b41-405c-a57e-335c10890403', 'review_received', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.897+00', NULL),
+	('2608718a-1ab8-49b3-bb1a-6b4968dcdc94', 12, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'review_received', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.897+00', NULL),
+	('1d46c076-ed14-4532-8932-2dd1550962ca', 13, '967d308f-4b41-405c-a57e-335c10890403', 'order_placed', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, '2027-01-06 09:11:13.941+00', '2027-01-06 09:11:08.941+00', NULL),
+	('52546b75-9b14-43bb-875a-c189beb0f455', 14, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_placed', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, '2027-01-06 09:11:13.941+00', '2027-01-06 09:11:08.941+00', NULL),
+	('e775defc-f63e-4938-a20a-267832f5d678', 15, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_accepted', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:08.953+00', NULL),
+	('a8dd8478-9d5e-4596-8cab-fa002ddbbea3', 16, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_assigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:08.975+00', NULL),
+	('d4c84ab3-28bd-40df-998d-4000633c7a54', 17, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_out_for_delivery', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:08.984+00', NULL),
+	('fb35e442-7aa2-4db3-95a4-f5e3042a7309', 18, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_unassigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09+00', NULL),
+	('13cd9a29-0c57-40ed-9163-73ba0a353ca3', 19, 'db930bcc-5f4f-4113-b773-dd55e639d561', 'order_assigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09+00', NULL),
+	('bbbfb2f3-12b7-4f14-a27a-c6cb85870eda', 20, 'db930bcc-5f4f-4113-b773-dd55e639d561', 'order_unassigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.015+00', NULL),
+	('22baee60-3154-40f4-a25b-c1e232a8c66d', 21, '6f2df22d-f1e4-4911-bfb7-5b6db7d5d0fb', 'order_assigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.015+00', NULL),
+	('87436261-4a9a-49d8-ad87-694234bf9f84', 22, '967d308f-4b41-405c-a57e-335c10890403', 'order_needs_driver', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.026+00', NULL),
+	('a19c23b7-ac15-422a-b811-0698677d9c95', 23, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_needs_driver', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.026+00', NULL),
+	('325bada1-b84c-453f-a5b9-2ec64ed94bd7', 24, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_assigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.056+00', NULL),
+	('7fb2c270-5e23-428b-b69a-d6a1f3c2120e', 25, '967d308f-4b41-405c-a57e-335c10890403', 'order_placed', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, '2027-01-06 09:11:14.259+00', '2027-01-06 09:11:09.259+00', NULL),
+	('1ec53d43-b209-41f7-b6aa-c4b0c62b1e5a', 26, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_placed', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, '2027-01-06 09:11:14.259+00', '2027-01-06 09:11:09.259+00', NULL),
+	('91405ebc-a83c-40fc-ba96-b98fd5d6b37e', 27, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'payment_confirmed', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.278+00', NULL),
+	('2bd9cf65-9dda-40f1-8985-7980291f799d', 28, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_accepted', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.304+00', NULL),
+	('209d1a3b-cdb1-4eb1-893d-69acbafca3c9', 29, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_assigned', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.323+00', NULL),
+	('040ffa3b-0221-4373-8324-5d189899c2d8', 30, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_failed', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.342+00', NULL),
+	('0f677aa2-098c-417b-bcb8-de20977b4e1e', 31, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_failed', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.342+00', NULL),
+	('bc8615ee-6257-45bd-8408-901472958852', 32, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'refund_due', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.342+00', NULL),
+	('12e99821-43f5-4cc5-8c97-35f6d650e21e', 33, '967d308f-4b41-405c-a57e-335c10890403', 'refund_due', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.342+00', NULL),
+	('632aa0fe-2835-415d-9fb8-b7c3c578ea86', 34, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'refund_due', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.342+00', NULL),
+	('7ec33014-8f51-4507-8045-f6780ddedb05', 35, '967d308f-4b41-405c-a57e-335c10890403', 'order_placed', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, '2027-01-06 09:11:14.382+00', '2027-01-06 09:11:09.382+00', NULL),
+	('838390c3-c4c4-4352-9661-53b412087c44', 36, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_placed', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, '2027-01-06 09:11:14.382+00', '2027-01-06 09:11:09.382+00', NULL),
+	('71364f49-7689-441c-a5ad-eb9c9fe68119', 37, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_accepted', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.402+00', NULL),
+	('4952f7df-18d3-4b72-a501-10f09d8852d7', 38, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_assigned', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.416+00', NULL),
+	('64a81348-411a-416a-b810-d41a2cf20c40', 39, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_out_for_delivery', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.434+00', NULL),
+	('dfe9f0bd-afe3-426a-829a-8e9017a7376c', 40, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_delivered', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.446+00', NULL),
+	('59266fbe-7bc5-4cf6-8ae6-41f084ded172', 41, '967d308f-4b41-405c-a57e-335c10890403', 'order_delivered', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.446+00', NULL),
+	('21899dc6-098d-48a8-aabc-a26a66e84e97', 42, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_delivered', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.446+00', NULL),
+	('fe30159d-4303-452e-8197-ac999f5a503f', 43, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'chat_message', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.512+00', NULL),
+	('4654b542-877c-422d-9925-2a9a4d55b039', 44, '967d308f-4b41-405c-a57e-335c10890403', 'chat_message', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.512+00', NULL),
+	('f7964bc2-639a-4824-aceb-cad1ce703e73', 45, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'chat_message', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.512+00', NULL);
 INSERT INTO public.order_events VALUES
-	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 1, 'placed', 'customer', '2027-01-06 08:50:57.854+00'),
-	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 2, 'accepted', 'supplier', '2027-01-06 08:50:57.893+00'),
-	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 3, 'driver_assigned', 'supplier', '2027-01-06 08:50:57.949+00'),
-	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 4, 'out_for_delivery', 'driver', '2027-01-06 08:50:57.969+00'),
-	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 5, 'delivered', 'driver', '2027-01-06 08:50:57.986+00'),
-	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 6, 'placed', 'customer', '2027-01-06 08:50:58.069+00'),
-	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 7, 'accepted', 'supplier', '2027-01-06 08:50:58.077+00'),
-	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 8, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.106+00'),
-	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 9, 'out_for_delivery', 'driver', '2027-01-06 08:50:58.122+00'),
-	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 10, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.166+00'),
-	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 11, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.179+00'),
-	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 12, 'driver_removed', 'system', '2027-01-06 08:50:58.197+00'),
-	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 13, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.22+00'),
-	('6c241a7b-4186-49d7-a718-e474b0ba9438', 14, 'placed', 'customer', '2027-01-06 08:50:58.397+00'),
-	('6c241a7b-4186-49d7-a718-e474b0ba9438', 15, 'payment_confirmed', 'supplier', '2027-01-06 08:50:58.416+00'),
-	('6c241a7b-4186-49d7-a718-e474b0ba9438', 16, 'accepted', 'supplier', '2027-01-06 08:50:58.43+00'),
-	('6c241a7b-4186-49d7-a718-e474b0ba9438', 17, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.451+00'),
-	('6c241a7b-4186-49d7-a718-e474b0ba9438', 18, 'failed', 'supplier', '2027-01-06 08:50:58.476+00'),
-	('6c241a7b-4186-49d7-a718-e474b0ba9438', 19, 'refund_due', 'system', '2027-01-06 08:50:58.476+00'),
-	('30195166-d09c-4ec3-bae3-a2dd83db0383', 20, 'placed', 'customer', '2027-01-06 08:50:58.505+00'),
-	('30195166-d09c-4ec3-bae3-a2dd83db0383', 21, 'accepted', 'supplier', '2027-01-06 08:50:58.519+00'),
-	('30195166-d09c-4ec3-bae3-a2dd83db0383', 22, 'driver_assigned', 'supplier', '2027-01-06 08:50:58.528+00'),
-	('30195166-d09c-4ec3-bae3-a2dd83db0383', 23, 'out_for_delivery', 'driver', '2027-01-06 08:50:58.541+00'),
-	('30195166-d09c-4ec3-bae3-a2dd83db0383', 24, 'delivered', 'driver', '2027-01-06 08:50:58.559+00');
+	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 1, 'placed', 'customer', '2027-01-06 09:11:08.717+00'),
+	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 2, 'accepted', 'supplier', '2027-01-06 09:11:08.752+00'),
+	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 3, 'driver_assigned', 'supplier', '2027-01-06 09:11:08.781+00'),
+	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 4, 'out_for_delivery', 'driver', '2027-01-06 09:11:08.805+00'),
+	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 5, 'delivered', 'driver', '2027-01-06 09:11:08.82+00'),
+	('77e0acbb-9276-498f-b6d3-5a0654357c75', 6, 'placed', 'customer', '2027-01-06 09:11:08.941+00'),
+	('77e0acbb-9276-498f-b6d3-5a0654357c75', 7, 'accepted', 'supplier', '2027-01-06 09:11:08.953+00'),
+	('77e0acbb-9276-498f-b6d3-5a0654357c75', 8, 'driver_assigned', 'supplier', '2027-01-06 09:11:08.975+00'),
+	('77e0acbb-9276-498f-b6d3-5a0654357c75', 9, 'out_for_delivery', 'driver', '2027-01-06 09:11:08.984+00'),
+	('77e0acbb-9276-498f-b6d3-5a0654357c75', 10, 'driver_assigned', 'supplier', '2027-01-06 09:11:09+00'),
+	('77e0acbb-9276-498f-b6d3-5a0654357c75', 11, 'driver_assigned', 'supplier', '2027-01-06 09:11:09.015+00'),
+	('77e0acbb-9276-498f-b6d3-5a0654357c75', 12, 'driver_removed', 'system', '2027-01-06 09:11:09.026+00'),
+	('77e0acbb-9276-498f-b6d3-5a0654357c75', 13, 'driver_assigned', 'supplier', '2027-01-06 09:11:09.056+00'),
+	('c132026c-df60-4124-a5de-f0af3e855278', 14, 'placed', 'customer', '2027-01-06 09:11:09.259+00'),
+	('c132026c-df60-4124-a5de-f0af3e855278', 15, 'payment_confirmed', 'supplier', '2027-01-06 09:11:09.278+00'),
+	('c132026c-df60-4124-a5de-f0af3e855278', 16, 'accepted', 'supplier', '2027-01-06 09:11:09.304+00'),
+	('c132026c-df60-4124-a5de-f0af3e855278', 17, 'driver_assigned', 'supplier', '2027-01-06 09:11:09.323+00'),
+	('c132026c-df60-4124-a5de-f0af3e855278', 18, 'failed', 'supplier', '2027-01-06 09:11:09.342+00'),
+	('c132026c-df60-4124-a5de-f0af3e855278', 19, 'refund_due', 'system', '2027-01-06 09:11:09.342+00'),
+	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 20, 'placed', 'customer', '2027-01-06 09:11:09.382+00'),
+	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 21, 'accepted', 'supplier', '2027-01-06 09:11:09.402+00'),
+	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 22, 'driver_assigned', 'supplier', '2027-01-06 09:11:09.416+00'),
+	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 23, 'out_for_delivery', 'driver', '2027-01-06 09:11:09.434+00'),
+	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 24, 'delivered', 'driver', '2027-01-06 09:11:09.446+00');
 INSERT INTO public.orders VALUES
-	('2d5907f3-fee8-4e9c-93f9-9351859429a8', 100001, 'delivered', '60946c1e-85ad-494e-847c-dde604d90609', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', '2edf9e09-514a-4d4e-885c-b490245d7645', 'ac1ab738-7c6f-4797-b95e-ce0e86728491', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54d328d5-0618-4409-a6b4-b330e1847e34", "unitPricePaise": 4000}]', 'Yamuna Water', '16239678928168', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 08:50:57.854+00', NULL, '2027-01-06 08:50:57.893+00', '2027-01-06 08:50:57.969+00', '2027-01-06 08:50:57.986+00', false, NULL, NULL, NULL, NULL, 'FY2627-000001'),
-	('02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', 100002, 'out_for_delivery', '60946c1e-85ad-494e-847c-dde604d90609', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', '2edf9e09-514a-4d4e-885c-b490245d7645', 'ac1ab738-7c6f-4797-b95e-ce0e86728491', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54d328d5-0618-4409-a6b4-b330e1847e34", "unitPricePaise": 4000}]', 'Yamuna Water', '16239678928168', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, '04061ea3a5c06d85f2d39e2fd716ed9b', 'c013aaa4', 'bc2e5b2392e72fe626a5d2e9e5c0dd98356043060f15a821440dc59ef7bebbd4', 1, 0, false, false, '2027-01-06 08:50:58.069+00', '2027-01-06 11:50:58.069+00', '2027-01-06 08:50:58.077+00', '2027-01-06 08:50:58.122+00', NULL, false, NULL, NULL, NULL, NULL, NULL),
-	('6c241a7b-4186-49d7-a718-e474b0ba9438', 100003, 'failed', '60946c1e-85ad-494e-847c-dde604d90609', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', '2edf9e09-514a-4d4e-885c-b490245d7645', 'ac1ab738-7c6f-4797-b95e-ce0e86728491', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54d328d5-0618-4409-a6b4-b330e1847e34", "unitPricePaise": 4000}]', 'Yamuna Water', '16239678928168', 'yamuna@upi', 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'upi', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 08:50:58.397+00', NULL, '2027-01-06 08:50:58.43+00', NULL, '2027-01-06 08:50:58.476+00', false, NULL, 'गाड़ी खराब', '24eed715-dc69-4898-8300-7b1baed88a3b', NULL, NULL),
-	('30195166-d09c-4ec3-bae3-a2dd83db0383', 100004, 'delivered', '60946c1e-85ad-494e-847c-dde604d90609', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', '2edf9e09-514a-4d4e-885c-b490245d7645', 'ac1ab738-7c6f-4797-b95e-ce0e86728491', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "54d328d5-0618-4409-a6b4-b330e1847e34", "unitPricePaise": 4000}]', 'Yamuna Water', '16239678928168', NULL, 0, 1000, 4000, 0, 500, 100, 4400, 'C100002', 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 08:50:58.505+00', NULL, '2027-01-06 08:50:58.519+00', '2027-01-06 08:50:58.541+00', '2027-01-06 08:50:58.559+00', false, NULL, NULL, NULL, NULL, 'FY2627-000002');
+	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, 'delivered', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5bcdf545-b72e-481c-92c8-69931dd60f3c', '87c94eac-1807-409d-95ed-61ef1e5770eb', 'd8d37bff-4e26-4496-901e-c43bd680aa44', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "24f7e130-27eb-4cdf-bec3-be6e8017f6d4", "unitPricePaise": 4000}]', 'Yamuna Water', '14603921350438', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 09:11:08.717+00', NULL, '2027-01-06 09:11:08.752+00', '2027-01-06 09:11:08.805+00', '2027-01-06 09:11:08.82+00', false, NULL, NULL, NULL, NULL, 'FY2627-000001'),
+	('77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, 'out_for_delivery', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5bcdf545-b72e-481c-92c8-69931dd60f3c', '87c94eac-1807-409d-95ed-61ef1e5770eb', 'd8d37bff-4e26-4496-901e-c43bd680aa44', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "24f7e130-27eb-4cdf-bec3-be6e8017f6d4", "unitPricePaise": 4000}]', 'Yamuna Water', '14603921350438', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, '6c11b558ef4ed834ac4dda29224abd81', 'c013aaa4', 'c4140f6f42d0dd43a60d4301a2bef9e82feaa6199a91f49bb41479fcc28847d8', 1, 0, false, false, '2027-01-06 09:11:08.941+00', '2027-01-06 12:11:08.941+00', '2027-01-06 09:11:08.953+00', '2027-01-06 09:11:08.984+00', NULL, false, NULL, NULL, NULL, NULL, NULL),
+	('c132026c-df60-4124-a5de-f0af3e855278', 100003, 'failed', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5bcdf545-b72e-481c-92c8-69931dd60f3c', '87c94eac-1807-409d-95ed-61ef1e5770eb', 'd8d37bff-4e26-4496-901e-c43bd680aa44', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "24f7e130-27eb-4cdf-bec3-be6e8017f6d4", "unitPricePaise": 4000}]', 'Yamuna Water', '14603921350438', 'yamuna@upi', 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'upi', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 09:11:09.259+00', NULL, '2027-01-06 09:11:09.304+00', NULL, '2027-01-06 09:11:09.342+00', false, NULL, 'गाड़ी खराब', '967d308f-4b41-405c-a57e-335c10890403', NULL, NULL),
+	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, 'delivered', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5bcdf545-b72e-481c-92c8-69931dd60f3c', '87c94eac-1807-409d-95ed-61ef1e5770eb', 'd8d37bff-4e26-4496-901e-c43bd680aa44', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "24f7e130-27eb-4cdf-bec3-be6e8017f6d4", "unitPricePaise": 4000}]', 'Yamuna Water', '14603921350438', NULL, 0, 1000, 4000, 0, 500, 100, 4400, 'C100002', 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 09:11:09.382+00', NULL, '2027-01-06 09:11:09.402+00', '2027-01-06 09:11:09.434+00', '2027-01-06 09:11:09.446+00', false, NULL, NULL, NULL, NULL, 'FY2627-000002');
+INSERT INTO public.outgoing_sms VALUES
+	('de92956f-d88c-4d0e-90c3-1322b44d2c00', '+919608391904', 'deletion_requested', 'en', '{"date": "13/01/2027", "receipt": "YE88-BRYE-HQX5-WYBF"}', 0, '2027-01-06 09:11:09.204+00', '2027-01-07 09:11:09.204+00');
 INSERT INTO public.products VALUES
-	('c394d621-8d0c-4ece-b4f1-fe7a2534dd5b', 1, '943b40f9-3d68-4881-aefb-14c5545e1384', 'Bisleri', 'can20l', 20000, 4000, 100, true),
-	('54d328d5-0618-4409-a6b4-b330e1847e34', 2, 'ad0b581d-0203-4517-9f81-29ecc1c60de8', 'Bisleri', 'can20l', 20000, 4000, 97, true);
+	('64396591-39bc-488e-b615-b88d7284e24c', 2, 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', 'Bisleri', 'can20l', 20000, 4000, 100, true),
+	('24f7e130-27eb-4cdf-bec3-be6e8017f6d4', 1, '5bcdf545-b72e-481c-92c8-69931dd60f3c', 'Bisleri', 'can20l', 20000, 4000, 97, true);
 INSERT INTO public.ratings VALUES
-	('fb36926b-8183-48db-87a7-d6a9bc826638', 1, '2d5907f3-fee8-4e9c-93f9-9351859429a8', '60946c1e-85ad-494e-847c-dde604d90609', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', 4, 'Good', false, NULL, NULL, NULL, 'visible', NULL, '2027-01-06 08:50:58.037+00');
+	('cb6baaf4-df99-4763-b046-11375829436d', 1, '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5bcdf545-b72e-481c-92c8-69931dd60f3c', 4, 'Good', false, NULL, NULL, NULL, 'visible', NULL, '2027-01-06 09:11:08.897+00');
 INSERT INTO public.refunds VALUES
-	('6c241a7b-4186-49d7-a718-e474b0ba9438', 'due', 4500, NULL, NULL, '2027-01-06 08:50:58.476+00');
+	('c132026c-df60-4124-a5de-f0af3e855278', 'due', 4500, NULL, NULL, '2027-01-06 09:11:09.342+00');
 INSERT INTO public.retry_keys VALUES
-	('60946c1e-85ad-494e-847c-dde604d90609', '3ef9945c-09e0-480e-a882-23dae4c7f884', '4nYUQMG_mNgd8iIZZhiJ7pP2_65U9qsHT4WDyBuyO00', '2d5907f3-fee8-4e9c-93f9-9351859429a8', '2027-01-06 08:50:57.854+00'),
-	('60946c1e-85ad-494e-847c-dde604d90609', '8b967e58-5ed3-4555-b642-be0c61ea2c75', '4nYUQMG_mNgd8iIZZhiJ7pP2_65U9qsHT4WDyBuyO00', '02dbc0fe-94e4-4c3b-a319-8dc87baa4e29', '2027-01-06 08:50:58.069+00'),
-	('60946c1e-85ad-494e-847c-dde604d90609', '012bd385-57c5-43b0-aa25-8031bc494da8', 'QhJWu3_NcuE6kNHE8kJiH6OU11D5h1qyxGUkvuTCdCI', '6c241a7b-4186-49d7-a718-e474b0ba9438', '2027-01-06 08:50:58.397+00'),
-	('60946c1e-85ad-494e-847c-dde604d90609', '27aaa915-88ed-4ad1-a5ff-88159da4096d', '_c8S-gly1bmepsFl0hzTjoW2zX1gC7q8P6Nx7OONwsQ', '30195166-d09c-4ec3-bae3-a2dd83db0383', '2027-01-06 08:50:58.505+00');
+	('ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5e5f81f0-dee4-4be3-9067-9a54cafd42e2', 'iLtHzCKQtdp9jeQQJgt4--8Kn-E3a2qFrfCGgVyejj0', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', '2027-01-06 09:11:08.717+00'),
+	('ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'cab25794-f646-4aca-919a-a90ce5a37140', 'iLtHzCKQtdp9jeQQJgt4--8Kn-E3a2qFrfCGgVyejj0', '77e0acbb-9276-498f-b6d3-5a0654357c75', '2027-01-06 09:11:08.941+00'),
+	('ebffb80d-b832-4033-a56f-a7b463bbc1bc', '9d8cbdc9-b16d-4591-9b5b-37b155506016', 'Lpy041k-VuTuAq4ejJNT8C2-eq-rwSgqGaTVGR5QKq0', 'c132026c-df60-4124-a5de-f0af3e855278', '2027-01-06 09:11:09.259+00'),
+	('ebffb80d-b832-4033-a56f-a7b463bbc1bc', '1aeea0b5-d962-4ecf-947e-d200faf3275f', '0zd7wYEb5FwKsfCL6Gu10V46JZHne7Rpz7xY-nckhJw', '6b25b819-2f56-42e0-ad84-cd4d55a634af', '2027-01-06 09:11:09.382+00');
 INSERT INTO public.review_reports VALUES
-	('fb36926b-8183-48db-87a7-d6a9bc826638', '24eed715-dc69-4898-8300-7b1baed88a3b', 'Not ours', '2027-01-06 08:50:58.584+00');
+	('cb6baaf4-df99-4763-b046-11375829436d', '967d308f-4b41-405c-a57e-335c10890403', 'Not ours', '2027-01-06 09:11:09.473+00');
 INSERT INTO public.sessions VALUES
-	('4113fdcd-5cbd-42a7-a1c6-6f0edc6e42cb', 'b199f688-dc89-4254-ad90-d2eec1568f0e', 0, '2027-04-06 08:50:56.595+00'),
-	('1170c43f-9737-4806-988f-b1787ef5dc6d', '24eed715-dc69-4898-8300-7b1baed88a3b', 0, '2027-04-06 08:50:56.726+00'),
-	('85d9eff4-b273-4d77-a9aa-24909b9e2252', '60946c1e-85ad-494e-847c-dde604d90609', 0, '2027-04-06 08:50:56.748+00'),
-	('2c07777a-a826-45ba-b61f-03b3ac62a541', 'c046d5f5-582f-408c-a0da-f6f5d72b0a22', 0, '2027-04-06 08:50:56.783+00'),
-	('13434d67-97cd-4a67-919a-13e1eb99876f', 'adcfceb8-a293-4b14-b26d-49fedbafc78e', 0, '2027-04-06 08:50:56.764+00'),
-	('7e142594-26dd-4eae-8efb-4e87685e3db8', '66804550-f762-4dea-b73e-0525e05c9d5c', 0, '2027-04-06 08:50:57.37+00'),
-	('5dba1ce7-ea51-4c53-8642-cfd30d80f8b1', '2edf9e09-514a-4d4e-885c-b490245d7645', 0, '2027-04-06 08:50:57.428+00'),
-	('f5527730-9ee8-4b17-89ce-ecb411a6e04a', 'c6fda706-0a1d-4d6e-b896-b4f1be57a551', 0, '2027-04-06 08:50:57.638+00'),
-	('dcd746f4-c8ff-4e69-8f09-d52e6372e41d', 'a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', 0, '2027-04-06 08:50:57.638+00'),
-	('6cd26645-beff-400c-a2be-1e437bdd0186', 'c4dc7fd5-7944-4161-a8c9-86386920c837', 0, '2027-04-06 08:50:57.679+00'),
-	('509e6d3a-f887-4f40-8ab0-509fd4846df3', '0dfabc07-09f1-45a3-a41a-a8d82d105f41', 0, '2027-04-06 08:50:57.677+00'),
-	('ebe7c3de-31e5-43d4-92ae-38b332a9f100', '027c603b-b22e-4f03-a3e0-1bb331dbeab0', 0, '2027-04-06 08:50:57.691+00');
+	('1e246265-203b-4297-be7b-ef62951d3ec0', 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 0, '2027-04-06 09:11:07.687+00'),
+	('ad7f51d7-07d6-4350-9bad-f6802b09a326', 'c127e971-f708-46cf-9fe6-00d29039b487', 0, '2027-04-06 09:11:07.776+00'),
+	('f7d87072-dd45-4bc9-9458-15a536ec0470', '967d308f-4b41-405c-a57e-335c10890403', 0, '2027-04-06 09:11:07.762+00'),
+	('2fe05205-f37c-4e6d-9785-e95c189af80c', '1cdadd4f-785b-43ba-82b2-2d4e0bb459d6', 0, '2027-04-06 09:11:07.791+00'),
+	('bb1f7031-8f47-49b7-a520-87b2ae6d855f', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 0, '2027-04-06 09:11:07.803+00'),
+	('6516f79a-3ba4-412a-8fd5-67e5d08f62db', '387c6798-ed29-4296-a3b6-bc4f030acefd', 0, '2027-04-06 09:11:08.287+00'),
+	('6cfd2c36-5e65-48f1-ba71-98df17ea573a', '87c94eac-1807-409d-95ed-61ef1e5770eb', 0, '2027-04-06 09:11:08.306+00'),
+	('5c98bb53-79f5-4f81-bcd1-bae47036a2c7', 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 0, '2027-04-06 09:11:08.525+00'),
+	('bf42f293-eb9f-45bb-b6b1-0eac78c8c29a', 'db930bcc-5f4f-4113-b773-dd55e639d561', 0, '2027-04-06 09:11:08.531+00'),
+	('53dfb0f8-8543-4496-a514-5113123a5e9b', '6f2df22d-f1e4-4911-bfb7-5b6db7d5d0fb', 0, '2027-04-06 09:11:08.54+00'),
+	('78a4f5ed-0b89-439e-810d-64638ded343c', '79b7c2d1-6755-4365-b2a6-2fae71f5fd69', 0, '2027-04-06 09:11:08.545+00'),
+	('2dcd6764-e2e6-45d9-af0f-e45a5b19b45b', 'bd1cdd79-756d-4514-a3c6-d7ea8d611f70', 0, '2027-04-06 09:11:08.554+00');
 INSERT INTO public.settings VALUES
 	(true, 'standin', 500, '{DEL}', '', '');
 INSERT INTO public.sms_codes VALUES
-	('f85d7946-ee3d-41e1-a09e-1b9b24f13baf', '+919000000000', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:56.495+00'),
-	('0c6c0279-50bb-41fd-94c6-ebfb89787394', '+919356302138', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:56.668+00'),
-	('1ea53376-6ede-4625-84bb-1cc197d422e0', '+919226619163', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:56.694+00'),
-	('63755497-f38b-4259-9886-9109a5fae04d', '+919318301041', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:56.696+00'),
-	('72ad00b4-798e-4e1f-89df-dd47bec8d0b3', '+919821954362', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:56.676+00'),
-	('963d0cc5-9c57-4f29-bc1b-0c93ce24207b', '+919845058831', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.358+00'),
-	('362c7de4-c2d5-4cae-8569-c0b07505da37', '+919732420937', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.407+00'),
-	('cc9df22c-e8e6-48f6-91e4-653757e066e0', '+919696063468', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.61+00'),
-	('61ff004a-0f2e-4fe6-90e7-4938e00703e0', '+919694014558', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.602+00'),
-	('b4083667-539d-4364-9f61-69a5929a7a7b', '+919805969898', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.611+00'),
-	('ecf87a54-014c-48f5-b20f-56606a1ef2f8', '+919985524790', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.611+00'),
-	('c76e2d3f-055a-4699-984a-ee3562d4f0ba', '+919110389008', 'sign_in', 'en', NULL, '{}', '2027-01-06 08:50:57.611+00'),
-	('da95c16d-1880-4d14-a1d6-79ace2b57fb6', '+919110389008', 'deletion', 'en', NULL, '{}', '2027-01-06 08:50:58.284+00');
+	('fec6e712-5afb-4a88-bf25-02d81894aa93', '+919000000000', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:07.638+00'),
+	('fe6968d5-3ecf-49e6-88a7-ca09362948d2', '+919997380166', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:07.726+00'),
+	('83dd725f-744e-42f8-90d5-9d375faa20e9', '+919249829644', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:07.742+00'),
+	('8ed8f69b-5e59-4207-b8bf-d01a290a4458', '+919802566777', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:07.751+00'),
+	('b2f70478-17e8-4fb8-b424-d52f10bb3475', '+919729919287', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:07.746+00'),
+	('abd3e4d4-dc70-496e-b128-be0395755bf5', '+919242654682', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.275+00'),
+	('3a342b97-d538-4264-9e8f-ecab203fe4ed', '+919693914651', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.277+00'),
+	('6ccaf41f-2c13-4964-a761-00caa06b0a8f', '+919874996085', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.497+00'),
+	('a9044c36-5738-4eb8-914c-aa8ad3f11cd5', '+919848585015', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.498+00'),
+	('5c7fd5ad-b079-4518-86a9-66452d1c3f86', '+919622115662', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.5+00'),
+	('3a5988d6-55da-4c58-a65e-2e6e4e0dea91', '+919608391904', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.501+00'),
+	('bab6aee0-feb4-4ee5-8117-a6990076e283', '+919259436306', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.5+00'),
+	('359fcd86-d257-4073-afcf-cf701b249798', '+919608391904', 'deletion', 'en', NULL, '{}', '2027-01-06 09:11:09.127+00');
 INSERT INTO public.supplier_documents VALUES
-	('943b40f9-3d68-4881-aefb-14c5545e1384', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-06 08:50:57.27+00'),
-	('ad0b581d-0203-4517-9f81-29ecc1c60de8', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-06 08:50:57.331+00');
+	('5bcdf545-b72e-481c-92c8-69931dd60f3c', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-06 09:11:08.207+00'),
+	('bfb916b9-6928-48a8-bf1c-b34528fdebf1', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-06 09:11:08.199+00');
 INSERT INTO public.supplier_events VALUES
-	('9266f37a-bd9d-4917-8f53-92cec2be1173', 1, 'ad0b581d-0203-4517-9f81-29ecc1c60de8', 'created', 'b199f688-dc89-4254-ad90-d2eec1568f0e', NULL, '2027-01-06 08:50:56.878+00'),
-	('5033feac-faf1-40c2-9cc0-c7155fbf5234', 2, '943b40f9-3d68-4881-aefb-14c5545e1384', 'created', 'b199f688-dc89-4254-ad90-d2eec1568f0e', NULL, '2027-01-06 08:50:56.922+00'),
-	('26d16134-3833-4b53-916c-7d8151b9b436', 3, '943b40f9-3d68-4881-aefb-14c5545e1384', 'submitted', 'c046d5f5-582f-408c-a0da-f6f5d72b0a22', NULL, '2027-01-06 08:50:57.467+00'),
-	('c6e54901-9e7e-48f7-9ec9-153141e473eb', 4, '943b40f9-3d68-4881-aefb-14c5545e1384', 'approved', 'b199f688-dc89-4254-ad90-d2eec1568f0e', NULL, '2027-01-06 08:50:57.509+00'),
-	('80ea2778-c98f-43e7-8cbd-419b41925368', 5, 'ad0b581d-0203-4517-9f81-29ecc1c60de8', 'submitted', '24eed715-dc69-4898-8300-7b1baed88a3b', NULL, '2027-01-06 08:50:57.521+00'),
-	('eff1229e-ae94-48c0-98b1-ab974c6cd2ee', 6, 'ad0b581d-0203-4517-9f81-29ecc1c60de8', 'approved', 'b199f688-dc89-4254-ad90-d2eec1568f0e', NULL, '2027-01-06 08:50:57.554+00');
+	('4e685430-c55e-485c-84ed-b9b45ababc01', 1, '5bcdf545-b72e-481c-92c8-69931dd60f3c', 'created', 'c654ceb0-3384-4967-96c1-a58a2bbfc817', NULL, '2027-01-06 09:11:07.895+00'),
+	('4250c201-9f5f-4630-a670-8b5c7aff9b02', 2, 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', 'created', 'c654ceb0-3384-4967-96c1-a58a2bbfc817', NULL, '2027-01-06 09:11:07.911+00'),
+	('9b5db76c-2d71-4b48-a466-586b0e612fa4', 3, 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', 'submitted', 'c127e971-f708-46cf-9fe6-00d29039b487', NULL, '2027-01-06 09:11:08.371+00'),
+	('6583c588-c839-4bda-9529-cacbde44fa2f', 4, '5bcdf545-b72e-481c-92c8-69931dd60f3c', 'submitted', '967d308f-4b41-405c-a57e-335c10890403', NULL, '2027-01-06 09:11:08.382+00'),
+	('768756b6-0b68-4b06-82f1-8ca23ad81b8b', 5, 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', 'approved', 'c654ceb0-3384-4967-96c1-a58a2bbfc817', NULL, '2027-01-06 09:11:08.408+00'),
+	('12ca24fd-5344-4f95-95f7-db4388688808', 6, '5bcdf545-b72e-481c-92c8-69931dd60f3c', 'approved', 'c654ceb0-3384-4967-96c1-a58a2bbfc817', NULL, '2027-01-06 09:11:08.448+00');
 INSERT INTO public.suppliers VALUES
-	('ad0b581d-0203-4517-9f81-29ecc1c60de8', 1, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,1,0}', '{"licence": "2027-01-06T08:50:57.554Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919715629157', '16239678928168', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-06 08:50:56.878+00'),
-	('943b40f9-3d68-4881-aefb-14c5545e1384', 2, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,0,0}', '{"licence": "2027-01-06T08:50:57.509Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919531882128', '14994008119133', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-06 08:50:56.922+00');
+	('5bcdf545-b72e-481c-92c8-69931dd60f3c', 1, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,1,0}', '{"licence": "2027-01-06T09:11:08.448Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919860672966', '14603921350438', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-06 09:11:07.895+00'),
+	('bfb916b9-6928-48a8-bf1c-b34528fdebf1', 2, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,0,0}', '{"licence": "2027-01-06T09:11:08.408Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919258257405', '11236500252427', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-06 09:11:07.911+00');
 INSERT INTO public.track_records VALUES
-	('ad0b581d-0203-4517-9f81-29ecc1c60de8', 0, 0, NULL, '2027-01-06 08:50:58.559+00');
+	('5bcdf545-b72e-481c-92c8-69931dd60f3c', 0, 0, NULL, '2027-01-06 09:11:09.446+00');
 INSERT INTO public.users VALUES
-	('b199f688-dc89-4254-ad90-d2eec1568f0e', '+919000000000', '', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:56.326+00'),
-	('60946c1e-85ad-494e-847c-dde604d90609', '+919226619163', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:56.748+00'),
-	('adcfceb8-a293-4b14-b26d-49fedbafc78e', '+919318301041', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:56.764+00'),
-	('c046d5f5-582f-408c-a0da-f6f5d72b0a22', '+919821954362', 'Mohan Gupta', 'supplier_staff', '943b40f9-3d68-4881-aefb-14c5545e1384', true, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:56.783+00'),
-	('24eed715-dc69-4898-8300-7b1baed88a3b', '+919356302138', 'Mohan Gupta', 'supplier_staff', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', true, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:56.726+00'),
-	('66804550-f762-4dea-b73e-0525e05c9d5c', '+919845058831', 'Ravi Kumar', 'driver', '943b40f9-3d68-4881-aefb-14c5545e1384', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.37+00'),
-	('2edf9e09-514a-4d4e-885c-b490245d7645', '+919732420937', 'Ravi Kumar', 'driver', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.428+00'),
-	('a3409e80-5e24-4fd1-a2e2-ae5c5d140f97', '+919694014558', 'Sunita Rao', 'supplier_staff', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.638+00'),
-	('c6fda706-0a1d-4d6e-b896-b4f1be57a551', '+919696063468', 'Ravi Kumar', 'driver', 'ad0b581d-0203-4517-9f81-29ecc1c60de8', false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.638+00'),
-	('c4dc7fd5-7944-4161-a8c9-86386920c837', '+919985524790', 'Ravi Kumar', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.679+00'),
-	('0dfabc07-09f1-45a3-a41a-a8d82d105f41', '+919805969898', 'Asha Verma', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 08:50:57.677+00'),
-	('027c603b-b22e-4f03-a3e0-1bb331dbeab0', '+919110389008', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, '2027-01-06 08:50:58.365+00', '2027-01-06 08:50:57.691+00');
+	('c654ceb0-3384-4967-96c1-a58a2bbfc817', '+919000000000', '', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:07.531+00'),
+	('ebffb80d-b832-4033-a56f-a7b463bbc1bc', '+919729919287', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:07.803+00'),
+	('1cdadd4f-785b-43ba-82b2-2d4e0bb459d6', '+919802566777', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:07.791+00'),
+	('c127e971-f708-46cf-9fe6-00d29039b487', '+919249829644', 'Mohan Gupta', 'supplier_staff', 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', true, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:07.776+00'),
+	('967d308f-4b41-405c-a57e-335c10890403', '+919997380166', 'Mohan Gupta', 'supplier_staff', '5bcdf545-b72e-481c-92c8-69931dd60f3c', true, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:07.762+00'),
+	('387c6798-ed29-4296-a3b6-bc4f030acefd', '+919242654682', 'Ravi Kumar', 'driver', 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.287+00'),
+	('87c94eac-1807-409d-95ed-61ef1e5770eb', '+919693914651', 'Ravi Kumar', 'driver', '5bcdf545-b72e-481c-92c8-69931dd60f3c', false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.306+00'),
+	('b7452163-2ae0-47f7-b61b-5cc2b27b21d6', '+919874996085', 'Sunita Rao', 'supplier_staff', '5bcdf545-b72e-481c-92c8-69931dd60f3c', false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.525+00'),
+	('db930bcc-5f4f-4113-b773-dd55e639d561', '+919848585015', 'Ravi Kumar', 'driver', '5bcdf545-b72e-481c-92c8-69931dd60f3c', false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.531+00'),
+	('6f2df22d-f1e4-4911-bfb7-5b6db7d5d0fb', '+919622115662', 'Ravi Kumar', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.54+00'),
+	('bd1cdd79-756d-4514-a3c6-d7ea8d611f70', '+919259436306', 'Asha Verma', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.554+00'),
+	('79b7c2d1-6755-4365-b2a6-2fae71f5fd69', '+919608391904', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, '2027-01-06 09:11:09.204+00', '2027-01-06 09:11:08.545+00');
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 2, true);
 SELECT pg_catalog.setval('public.addresses_sequence_seq', 2, true);
 SELECT pg_catalog.setval('public.audit_log_sequence_seq', 7, true);
@@ -819,6 +821,7 @@ CREATE INDEX suppliers_name_index ON public.suppliers USING gin (name public.gin
 CREATE INDEX suppliers_nearest_index ON public.suppliers USING gist ("position", area) WHERE (status = 'approved'::text);
 CREATE INDEX suppliers_sequence_index ON public.suppliers USING btree (sequence);
 CREATE INDEX suppliers_status_sequence_index ON public.suppliers USING btree (status, sequence);
+CREATE INDEX suppliers_terms_index ON public.suppliers USING gin (search_terms) WITH (fastupdate='false');
 CREATE INDEX suppliers_waiting_since_sequence_index ON public.suppliers USING btree (waiting_since, sequence) WHERE (waiting_since IS NOT NULL);
 CREATE INDEX track_records_due_at_index ON public.track_records USING btree (due_at);
 CREATE INDEX users_admins_index ON public.users USING btree (id) WHERE (role = 'admin'::text);
