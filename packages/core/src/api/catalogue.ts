@@ -20,6 +20,9 @@ export const productInput = productFields.extend({ active: z.boolean().default(t
 export const productSchema = productFields.extend({ id: field.id, supplierId: field.id });
 export type Product = z.output<typeof productSchema>;
 
+/** Repeats the stock as `expectedInStock`, so that a product read, edited and sent back undoes no accept. */
+const ownProductSchema = productSchema.extend({ expectedInStock: stock });
+
 export const catalogueEndpoints = defineEndpoints({
   listProducts: {
     method: 'GET',
@@ -27,7 +30,7 @@ export const catalogueEndpoints = defineEndpoints({
     summary: 'My catalogue, inactive products too',
     access: 'staff',
     query: field.pageQuery,
-    reply: field.pageOf(productSchema),
+    reply: field.pageOf(ownProductSchema),
   },
   getProduct: {
     method: 'GET',
@@ -35,7 +38,7 @@ export const catalogueEndpoints = defineEndpoints({
     summary: 'One of my products',
     access: 'staff',
     params: field.idParam,
-    reply: productSchema,
+    reply: ownProductSchema,
   },
   createProduct: {
     method: 'POST',
@@ -43,7 +46,7 @@ export const catalogueEndpoints = defineEndpoints({
     summary: 'Add a product',
     access: 'staff',
     body: productInput,
-    reply: productSchema,
+    reply: ownProductSchema,
   },
   updateProduct: {
     method: 'PATCH',
@@ -53,7 +56,7 @@ export const catalogueEndpoints = defineEndpoints({
     access: 'staff',
     params: field.idParam,
     body: productFields.extend({ expectedInStock: stock }).partial(),
-    reply: productSchema,
+    reply: ownProductSchema,
   },
   deleteProduct: {
     method: 'DELETE',
@@ -61,6 +64,6 @@ export const catalogueEndpoints = defineEndpoints({
     summary: 'Delete a product; orders keep their own copy',
     access: 'staff',
     params: field.idParam,
-    reply: productSchema,
+    reply: ownProductSchema,
   },
 });

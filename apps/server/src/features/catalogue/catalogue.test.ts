@@ -10,7 +10,7 @@ describe.each(engines)('the catalogue on %s', (engine) => {
     const shop = await market().shop({ products: [{ inStock: 10 }] });
     const { id } = shop.product;
     await market().order(await market().customer(), shop, 'accepted');
-    const stale = { id, unitPricePaise: 45_00, inStock: 10, expectedInStock: 10 };
+    const stale = { ...shop.product, unitPricePaise: 45_00 };
     expect(await shop.owner.refusal(api.updateProduct, stale)).toMatchObject({
       code: 'stock_changed',
       inStock: 9,
@@ -18,6 +18,7 @@ describe.each(engines)('the catalogue on %s', (engine) => {
     expect(await shop.owner.call(api.updateProduct, { id })).toEqual({
       ...shop.product,
       inStock: 9,
+      expectedInStock: 9,
     });
     await shop.owner.call(api.updateProduct, { ...stale, inStock: undefined });
     expect(await shop.owner.call(api.getProduct, { id })).toMatchObject({

@@ -1,20 +1,29 @@
-import { catalogueEndpoints as api } from '@water/core';
+import { catalogueEndpoints as api, type Product } from '@water/core';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { createProduct, deleteProduct, listProducts, readProduct, updateProduct } from './products';
 
+function forEditing(product: Product): Product & { expectedInStock: number } {
+  return { ...product, expectedInStock: product.inStock };
+}
+
 export const catalogue: Feature = {
   routes: [
-    route(api.listProducts, ({ db, user, query }) => listProducts(db, user.supplierId, query)),
-    route(api.getProduct, ({ db, user, params }) => readProduct(db, user.supplierId, params.id)),
+    route(api.listProducts, async ({ db, user, query }) => {
+      const page = await listProducts(db, user.supplierId, query);
+      return { ...page, items: page.items.map(forEditing) };
+    }),
+    route(api.getProduct, ({ db, user, params }) =>
+      readProduct(db, user.supplierId, params.id).then(forEditing),
+    ),
     route(api.createProduct, ({ transact, user, body }) =>
-      transact(({ db }) => createProduct(db, user.supplierId, body)),
+      transact(({ db }) => createProduct(db, user.supplierId, body)).then(forEditing),
     ),
     route(api.updateProduct, ({ transact, user, params, body }) =>
-      transact(({ db }) => updateProduct(db, user.supplierId, params.id, body)),
+      transact(({ db }) => updateProduct(db, user.supplierId, params.id, body)).then(forEditing),
     ),
     route(api.deleteProduct, ({ transact, user, params }) =>
-      transact(({ db }) => deleteProduct(db, user.supplierId, params.id)),
+      transact(({ db }) => deleteProduct(db, user.supplierId, params.id)).then(forEditing),
     ),
   ],
 };
