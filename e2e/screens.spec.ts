@@ -6,6 +6,7 @@ import type { Screen } from './screens/screen';
 import { screenGroups } from './screens/table';
 import { expectShowing, finderOn, openLink, visit } from './screens/visit';
 import { expect, expectAccessible, type Page, test } from './support';
+import { tab } from './support/screen';
 import { fillInSignIn } from './support/sign-in';
 
 const APP_FOLDER = path.join(import.meta.dirname, '../apps/mobile/app');
@@ -59,6 +60,23 @@ for (const [group, arrange] of Object.entries(screenGroups)) {
     }
   });
 }
+
+test('the layout check notices each kind of fault', async ({ page }) => {
+  await visit(page, { name: 'sign-in', path: '/sign-in', shows: 'auth.signInTitle' });
+  await page
+    .getByRole('button', { name: 'Send code' })
+    .evaluate(({ style }) => (style.minHeight = '0'));
+  await page.getByText('Sign in or sign up').evaluate(({ style }) => (style.width = '500px'));
+  await page.getByRole('radiogroup').evaluate((box) => {
+    box.style.cssText += 'height: 20px; overflow: hidden';
+    box.scrollTop = 10;
+  });
+  expect(await page.evaluate(layoutFaults)).toEqual([
+    'Scrolled out of reach: Language',
+    'Under 44 points: Send code',
+    'Overflows sideways: Sign in or sign up',
+  ]);
+});
 
 test('the table of screens has every route', async ({ market }) => {
   const paths: string[] = [];
@@ -117,15 +135,14 @@ test('whoever signs in next sees nothing of the first user', async ({ market, pa
   const order = await market.order(first, shop, 'accepted');
   const second = await market.person('Imran Khan');
   const { text, tap } = finderOn(page);
-  const openTab = (name: string) => page.getByRole('tab', { name }).click();
 
   await openLink(page, { as: first.person, path: `/supplier/${shop.id}` });
   await tap('browse.supplier.addSpoken');
   await tap('browse.supplier.toCart');
   await expect(text('checkout.cart.placeFor')).toBeVisible();
-  await openTab('Orders');
+  await tab(page, 'Orders').click();
   await expect(page.getByTestId('order-card')).toContainText(String(order.number));
-  await openTab('Profile');
+  await tab(page, 'Profile').click();
   await tap('common.signOut');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await fillInSignIn(page, second.phone);
@@ -147,15 +164,15 @@ test('whoever signs in next sees nothing of the first user', async ({ market, pa
     Profile: 'account.addresses',
     Home: 'browse.card.oneCan',
   };
-  for (const [tab, shows] of Object.entries(tabs)) {
-    await openTab(tab);
+  for (const [name, shows] of Object.entries(tabs)) {
+    await tab(page, name).click();
     await expect(text(shows)).toBeVisible();
     const held = await page.evaluate(() =>
       JSON.stringify([document.body.textContent, { ...localStorage }, { ...sessionStorage }]),
     );
     expect(
       traces.filter((trace) => held.includes(trace)),
-      tab,
+      name,
     ).toEqual([]);
   }
   await page.goto(`/app/order/${order.id}`);

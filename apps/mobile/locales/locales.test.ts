@@ -49,6 +49,12 @@ test('Hindi has the same keys and placeholders as English', () => {
   expect(shape(hi)).toEqual(shape(en));
 });
 
+test('no Hindi sentence ends on a number, where its full stop would read as a 1', () => {
+  expect(
+    flatten(hi).filter(([, text]) => /(\d|{{(amount|total|count|number)}})।/.test(text)),
+  ).toEqual([]);
+});
+
 test('every refusal and notification of the server has a text', () => {
   const codes = [...Object.keys(refusalStatuses), 'offline', 'timeout'];
   expect(Object.keys(en.refusals.codes).sort()).toEqual(codes.sort());

@@ -17,11 +17,14 @@ export function TimeLeft({
   const { t } = useTranslation();
   const end = Date.parse(deadlineAt);
   const now = Math.max(useNow(SECOND), Date.parse(order.placedAt));
+  const upiStep = order.paymentClaimedAt
+    ? 'checkout.order.leftToConfirm'
+    : 'checkout.order.leftToPay';
   return (
     <Row role="timer" testID="time-left">
       <Icon name="time-outline" color="action" />
       <Text variant="label" color="onBrand" grow>
-        {t(awaitsUpi(order) ? 'checkout.order.leftToPay' : 'checkout.order.leftToAccept', {
+        {t(awaitsUpi(order) ? upiStep : 'checkout.order.leftToAccept', {
           time: formatCountdown(Math.max(0, end - now)),
         })}
       </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 import { describeFailure, isGone } from '@/utils/failures';
@@ -32,7 +32,11 @@ export function EmptyState({ icon, title, message, tone, action, children }: Pro
           </Text>
         ) : null}
       </Column>
-      {action && <Button variant="solid" {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button variant="solid" {...action} />
+        </View>
+      )}
       {children}
     </Column>
   );
@@ -66,4 +70,5 @@ export function ErrorState({ error, onRetry }: ErrorProps): ReactElement {
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.xxl },
+  action: { minWidth: '60%', maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space } from '@/constants/theme';
+import { radius, size, space } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 import { BlueGround } from './BlueGround';
 import { IconButton } from './IconButton';
@@ -27,7 +27,7 @@ export function TabHeader({
   const { top } = useSafeAreaInsets();
   return (
     <BlueGround kind="header" style={[styles.tab, { paddingTop: top + space.lg }]}>
-      <Row>
+      <Row style={styles.titleRow}>
         <Column gap="none" grow>
           <Text variant="title" color="onBrand" numberOfLines={2}>
             {title}
@@ -83,5 +83,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,
   },
+  // As tall with no buttons as with them, so that the header keeps still between tabs.
+  titleRow: { minHeight: size.touch },
   stack: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

@@ -81,6 +81,7 @@ export const checkout = {
     chat: 'Chat',
     driver: 'Driver: {{name}}',
     leftToPay: '{{time}} left to pay and have it confirmed',
+    leftToConfirm: '{{time}} left for the supplier to confirm it',
     leftToAccept: '{{time}} left for the supplier to accept',
     stalled:
       'This is taking far longer than usual. The supplier and our team have been told. Ask in the chat.',

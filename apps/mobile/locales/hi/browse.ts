@@ -8,7 +8,7 @@ export const browse: typeof english = {
   closed: 'अभी बंद है',
   opens: 'बंद · खुलेगा {{when}}',
   metres: '{{metres}} मी.',
-  kilometres: '{{km}} कि.मी.',
+  kilometres: '{{km}} किमी',
   minutes: '{{minutes}} मिनट',
   hours: '{{hours}} घंटे',
   kinds: {

@@ -15,7 +15,7 @@ export const catalogue: typeof english = {
   },
   brand: 'ब्रांड',
   size: 'साइज़',
-  sizeHint: 'जैसे 500 ml या 1 L।',
+  sizeHint: '500 ml या 1 L की तरह लिखें।',
   sizeInvalid: '500 ml या 1 L जैसा साइज़ लिखें, 100 L तक।',
   price: 'एक की कीमत',
   priceHint: 'मंज़िल शुल्क और प्लेटफ़ॉर्म शुल्क चेकआउट पर जुड़ते हैं।',

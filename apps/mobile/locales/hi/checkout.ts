@@ -81,6 +81,7 @@ export const checkout: typeof english = {
     chat: 'चैट',
     driver: 'ड्राइवर: {{name}}',
     leftToPay: 'भुगतान और उसकी पुष्टि के लिए {{time}} बाकी',
+    leftToConfirm: 'सप्लायर की पुष्टि के लिए {{time}} बाकी',
     leftToAccept: 'सप्लायर के स्वीकार करने के लिए {{time}} बाकी',
     stalled: 'इसमें सामान्य से बहुत ज़्यादा समय लग रहा है। सप्लायर और हमारी टीम को बता दिया गया है। चैट में पूछें।',
     headline: {
@@ -202,7 +203,7 @@ export const checkout: typeof english = {
     yours: 'आपकी रेटिंग',
     question: '{{supplier}} की सेवा कैसी रही?',
     review: 'रिव्यू (ज़रूरी नहीं)',
-    reviewHint: '{{limit}} अक्षरों तक। यह दूसरों को आपके पहले नाम के साथ दिखेगी।',
+    reviewHint: '{{limit}} अक्षरों तक। यह दूसरों को आपके पहले नाम के साथ दिखेगा।',
     editable: 'आप इसे 7 दिन तक बदल सकते हैं।',
     editableUntil: 'आप इसे {{date}} तक बदल सकते हैं।',
     send: 'रेटिंग भेजें',

@@ -43,7 +43,7 @@ export function RequestedChanges({ shop }: { shop: Shop }): ReactElement {
         {listChanges(shop).map(({ fact, before, after }) => (
           <Column key={fact} gap="none">
             <Text variant="strong">{t(`approval.facts.${fact}`)}</Text>
-            <Row>
+            <Row align="start">
               <Side label={t('approval.changes.before')} value={before} />
               <Icon name="arrow-forward" size="sm" color="muted" />
               <Side strong label={t('approval.changes.after')} value={after} />

@@ -21,7 +21,7 @@ export function HoursEditor({ hours, onChange }: Props): ReactElement {
     close();
   };
   return (
-    <Card gap="xs">
+    <Card>
       {weekdays.map((day) => (
         <ListRow
           key={day}
