@@ -41,7 +41,10 @@ export const applyDeadlines: Job = {
   run: ({ transact }) =>
     transact(async (tx) => {
       const due = await lockDue(tx.db).execute({ now: tx.now.toISOString() });
-      for (const order of due) await applyDeadline(tx, order);
+      // Side by side, so that the batch shares its round trips. All must end before any rollback.
+      const steps = due.map((order) => applyDeadline(tx, order));
+      await Promise.allSettled(steps);
+      await Promise.all(steps);
       return due.length;
     }),
 };

@@ -6,10 +6,16 @@ const READS_A_WRITE = 8;
 
 type Read = [config: QueryConfig, values: unknown[]];
 
-/** Holds back what is sent on the connection until the code now running has had its say. */
-export function writeTogether({ connection: { stream } }: PoolClient): void {
-  stream.cork();
-  process.nextTick(() => stream.uncork());
+/** The connection, except that statements issued without waiting for each other leave in one write. */
+export function sharingWrites(client: PoolClient): PoolClient {
+  const { stream } = client.connection;
+  const query = (...statement: Read): Promise<QueryResult> => {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return client.query(...statement);
+  };
+  // Drizzle needs only `query`.
+  return { query } as PoolClient;
 }
 
 /**
@@ -20,8 +26,8 @@ export function pipelineReads(pool: Pool): Pool {
   const reads = new DataLoader<Read, QueryResult>(
     async (batch) => {
       const client = await pool.connect();
-      writeTogether(client);
-      const results = batch.map((read) => client.query(...read).catch((error: Error) => error));
+      const { query } = sharingWrites(client);
+      const results = batch.map((read) => query(...read).catch((error: Error) => error));
       return Promise.all(results).finally(() => client.release());
     },
     { cache: false, maxBatchSize: READS_A_WRITE, batchScheduleFn: (run) => setImmediate(run) },
@@ -30,6 +36,5 @@ export function pipelineReads(pool: Pool): Pool {
     const [{ name, text }] = read;
     return name && text.startsWith('select') ? reads.load(read) : pool.query(...read);
   };
-  // Drizzle needs only `query`.
   return { query } as Pool;
 }

@@ -6,7 +6,7 @@ import { paths } from '../paths';
 import { SetupError } from '../setup-error';
 import { type Database, type Db, drizzleOptions, notifyStatements, type Outcome } from './database';
 import { isDeadlock } from './errors';
-import { pipelineReads, writeTogether } from './pipelined';
+import { pipelineReads, sharingWrites } from './pipelined';
 import { PostgresListener } from './postgres-listener';
 
 const MIGRATION_LOCK = 7_200_001;
@@ -34,11 +34,13 @@ export function openPostgres(url: string, log: Logger, poolSize = 10): Database 
   ): Promise<Result> {
     const client = await pool.connect();
     let db = drizzles.get(client);
-    if (!db) drizzles.set(client, (db = drizzle(client, drizzleOptions)));
+    if (!db)
+      drizzles.set(client, (db = drizzle({ client: sharingWrites(client), ...drizzleOptions })));
     try {
       // `begin` travels with the first statement. Only a lost connection fails it, and that fails the rest.
-      writeTogether(client);
-      client.query('begin').catch(() => undefined);
+      sharingWrites(client)
+        .query('begin')
+        .catch(() => undefined);
       const { result, payloads } = await work(db);
       await client.query(`${notifyStatements(payloads)}commit`);
       client.release();
