@@ -1,5 +1,6 @@
 import type { TestProject } from 'vitest/node';
 import { sharedPostgres } from './postgres';
+import { buildCommandForWorkers } from './process';
 
 declare module 'vitest' {
   export interface ProvidedContext {
@@ -7,7 +8,8 @@ declare module 'vitest' {
   }
 }
 
-export default async function providePostgres(project: TestProject): Promise<() => Promise<void>> {
+export default async function prepareSuite(project: TestProject): Promise<() => Promise<void>> {
+  buildCommandForWorkers();
   const cluster = await sharedPostgres();
   project.provide('postgresUrl', cluster?.url);
   return async () => cluster?.stop();

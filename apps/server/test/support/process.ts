@@ -1,13 +1,20 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile, execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-export const commandLine = [
-  '--import',
-  'tsx',
-  fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url)),
-];
+const inRepository = (path: string) =>
+  fileURLToPath(new URL(`../../../../${path}`, import.meta.url));
+
+export const commandLine = process.env.TEST_BUILT_COMMAND
+  ? [process.env.TEST_BUILT_COMMAND]
+  : ['--import', 'tsx', inRepository('apps/server/src/cli/main.ts')];
+
+/** Has a suite's workers run the command that ships, which starts four times as fast as its source. */
+export function buildCommandForWorkers(): void {
+  execSync('npx tsdown', { cwd: inRepository(''), stdio: 'pipe' });
+  process.env.TEST_BUILT_COMMAND = inRepository('apps/server/dist/cli/main.mjs');
+}
 
 export interface ServerProcess {
   url: string;
