@@ -56,10 +56,9 @@ test('the code shows on another phone and after an offline restart, is in no cac
   const customer = await market.customer();
   const first = await market.order(customer, shop, 'out_for_delivery');
   const second = await market.order(customer, shop, 'out_for_delivery');
-  const [phone, otherPhone] = await Promise.all([
-    openApp(customer.person),
-    openApp(customer.person),
-  ]);
+  // One after the other: a number has one good SMS code at a time.
+  const phone = await openApp(customer.person);
+  const otherPhone = await openApp(customer.person);
   const signal = await signalOf(phone);
   const screen = `/app/order/${first.id}`;
 
