@@ -51,6 +51,5 @@ export const closeCauses = [
   'supplier_suspended',
   'account_erased',
 ] as const;
-export type CloseCause = (typeof closeCauses)[number];
 
 export const deliveryCodeRules = { digits: 4, tries: 5, reissues: 2 } as const;

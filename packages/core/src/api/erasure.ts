@@ -18,7 +18,6 @@ export const MY_DATA_FILE = 'my-data.json';
 export const deletionDays = { due: 7, nearDeadline: 20, deadline: 23, backups: 7 } as const;
 
 export const deletionStatuses = ['pending', 'completed', 'withdrawn'] as const;
-export type DeletionStatus = (typeof deletionStatuses)[number];
 
 /** What erasure removes, grouped as a person would think of it. */
 export const dataKinds = [

@@ -21,7 +21,6 @@ export const ratingSchema = z.object({
   createdAt: field.instant,
   editableUntil: field.instant,
 });
-export type Rating = z.output<typeof ratingSchema>;
 
 /** A rating as everyone else sees it: a first name, and phone numbers masked. */
 export const reviewSchema = z.object({
