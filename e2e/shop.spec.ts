@@ -166,7 +166,7 @@ test('a supplier keeps its catalogue, settings and team, and staff see only thei
   await button(phone, 'Keep editing').click();
   await field(phone, 'Price').fill('₹40.50');
   await button(phone, 'Save').click();
-  await expect(row(phone, 'Kinley 1 L bottle')).toContainText(/1200 in stock.*₹40.50/);
+  await expect(row(phone, 'Kinley 1 L bottle')).toContainText(/₹40.50.*1200 in stock/);
 
   await row(phone, 'Bisleri').click();
   await field(phone, 'Price').fill('45');
@@ -177,7 +177,7 @@ test('a supplier keeps its catalogue, settings and team, and staff see only thei
   await button(phone, 'Save').click();
   await expect(phone.getByText('took it from 100 to 98')).toBeVisible();
   await button(phone, 'Save 148, allowing for that').click();
-  await expect(row(phone, 'Bisleri')).toContainText(/148 in stock.*₹45/);
+  await expect(row(phone, 'Bisleri')).toContainText(/₹45.*148 in stock/);
 
   await row(phone, 'Kinley 1 L').click();
   await phone.getByRole('switch', { name: 'On sale' }).click();
