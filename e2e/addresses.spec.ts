@@ -1,6 +1,6 @@
 import { api, distanceKm } from '@water/core';
 import { CONNAUGHT_PLACE, expect, expectAccessible, test } from './support';
-import { button } from './support/driver';
+import { button } from './support/screen';
 
 const LAJPAT_NAGAR = { lat: 28.5677, lon: 77.2433 };
 

@@ -1,9 +1,9 @@
 import { api, DAY, indianDay, toIndianDate } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { CONNAUGHT_PLACE, expect, expectAccessible, newPhone, type Page, test } from './support';
-import { button, enterCode } from './support/driver';
+import { enterCode } from './support/driver';
 import { actInOffice } from './support/office';
-import { field, row, tab } from './support/screen';
+import { button, field, row, tab } from './support/screen';
 
 /** Gives the gallery picker a picture as large as a phone's camera takes. */
 async function photograph(page: Page, words: string): Promise<void> {

@@ -9,7 +9,7 @@ import {
   test,
   type Page,
 } from './support';
-import { button } from './support/driver';
+import { button } from './support/screen';
 
 const KM_IN_DEGREES = 1 / 111.2;
 const kmNorth = (km: number) => ({ lat: CONNAUGHT_PLACE.lat + km * KM_IN_DEGREES });

@@ -1,8 +1,8 @@
 import { api, DAY } from '@water/core';
 import { newCoupon } from '../apps/server/test/support/orders';
 import { CONNECTION_ERRORS, expect, expectAccessible, NOIDA, test, type Page } from './support';
-import { CAN, fillCart, placeButton, placeOrder, shown } from './support/customer';
-import { button } from './support/driver';
+import { CAN, fillCart, placeButton, placeOrder } from './support/customer';
+import { button, shown } from './support/screen';
 
 async function applyCoupon(page: Page, code: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Coupon code' }).fill(code);

@@ -2,8 +2,8 @@ import { api, type Order } from '@water/core';
 import { findCodeLeaks } from '../apps/server/test/support/code-leaks';
 import { enterWrongCodes, entryFor } from '../apps/server/test/support/orders';
 import { CONNECTION_ERRORS, expect, expectAccessible, test, type Page } from './support';
-import { fillCart, placeButton, placeOrder, readCode, shown } from './support/customer';
-import { button } from './support/driver';
+import { fillCart, placeButton, placeOrder, readCode } from './support/customer';
+import { button, shown } from './support/screen';
 import { signalOf } from './support/signal';
 
 // On the web, local storage holds the caches and session storage stands in for the keychain.

@@ -9,7 +9,8 @@ import {
   test,
   type Page,
 } from './support';
-import { button, enterCode, lockOut, otherThan } from './support/driver';
+import { enterCode, lockOut, otherThan } from './support/driver';
+import { button } from './support/screen';
 
 const status = (page: Page) => page.getByTestId('order-status').filter({ visible: true }).last();
 const northOfDoor = (degrees: number) => ({

@@ -1,7 +1,8 @@
 import { api } from '@water/core';
 import { expect, expectAccessible, test } from './support';
-import { addCans, placeOrder, readCode, shown } from './support/customer';
-import { button, enterCode } from './support/driver';
+import { addCans, placeOrder, readCode } from './support/customer';
+import { enterCode } from './support/driver';
+import { button, shown } from './support/screen';
 
 test('Acceptance 6: customer, supplier and driver deliver a cash order through the screens alone', async ({
   market,

@@ -8,7 +8,8 @@ import {
   test,
   type Page,
 } from './support';
-import { button, enterCode, lockOut, otherThan } from './support/driver';
+import { enterCode, lockOut, otherThan } from './support/driver';
+import { button } from './support/screen';
 import { signalOf } from './support/signal';
 
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));

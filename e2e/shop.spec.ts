@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { api, HOUR, limits, MINUTE } from '@water/core';
 import { expect, expectAccessible, newPhone, type Page, test } from './support';
-import { button, otherThan } from './support/driver';
-import { field, row, tab } from './support/screen';
+import { otherThan } from './support/driver';
+import { button, field, row, tab } from './support/screen';
 
 const card = (page: Page, { number }: { number: number }) =>
   page.getByTestId('order-card').filter({ hasText: `#${number}` });

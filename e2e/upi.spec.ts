@@ -1,7 +1,8 @@
 import { api, MINUTE } from '@water/core';
 import { expect, expectAccessible, test } from './support';
-import { fillCart, placeOrder, readCode, shown } from './support/customer';
-import { button, enterCode } from './support/driver';
+import { fillCart, placeOrder, readCode } from './support/customer';
+import { enterCode } from './support/driver';
+import { button, shown } from './support/screen';
 
 test('a UPI order is paid, confirmed and delivered', async ({ market, openApp }) => {
   const shop = await market.shop();

@@ -1,11 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { button } from './driver';
+import { button, shown } from './screen';
 
 export const CAN = 'Bisleri 20 L can';
-
-/** Screens lower in the stack stay in the page, hidden. */
-export const shown = (page: Page, testId: string) =>
-  page.getByTestId(testId).filter({ visible: true }).last();
 
 export const placeButton = (page: Page) => page.getByRole('button', { name: /^Place Order/ });
 

@@ -1,12 +1,10 @@
 import { expect, type Page } from '@playwright/test';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import { button, field } from './screen';
 
 export const otherThan = (code = '') => String((Number(code) + 1) % 10_000).padStart(4, '0');
 
 export async function enterCode(driver: Page, code = ''): Promise<void> {
-  await driver.getByRole('textbox', { name: 'Delivery code' }).fill(code);
+  await field(driver, 'Delivery code').fill(code);
   await button(driver, 'Confirm code').click();
 }
 
@@ -14,7 +12,7 @@ export async function enterCode(driver: Page, code = ''): Promise<void> {
 export async function lockOut(driver: Page, code?: string): Promise<void> {
   for (const left of ['5 tries', '4 tries', '3 tries', '2 tries', '1 try']) {
     await expect(driver.getByTestId('tries-left')).toHaveText(`${left} left`);
-    await expect(driver.getByRole('textbox', { name: 'Delivery code' })).toHaveValue('');
+    await expect(field(driver, 'Delivery code')).toHaveValue('');
     await enterCode(driver, otherThan(code));
   }
   await expect(driver.getByTestId('code-result')).toContainText('Locked after 5 wrong codes');

@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test';
 
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 
 /** A tappable row or card, by any part of its text. */
 export const row = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+
+/** Screens lower in the stack stay in the page, hidden. */
+export const shown = (page: Page, testId: string) =>
+  page.getByTestId(testId).filter({ visible: true }).last();
