@@ -1,15 +1,13 @@
-import { openStatuses } from '@water/core';
 import { and, count, ne } from 'drizzle-orm';
-import { isOneOf } from '../../platform/database/columns';
 import type { Services } from '../../platform/services';
-import { orders } from '../orders/tables';
+import { isOpenOrder, orders } from '../orders/tables';
 
 /** Tells the operator which older secrets open orders still need, and whether one is missing. */
 export async function reportOlderSecrets({ db, keys, log }: Services): Promise<void> {
   const needed = await db
     .select({ secretId: orders.codeKeyId, openOrders: count() })
     .from(orders)
-    .where(and(isOneOf(orders.status, openStatuses), ne(orders.codeKeyId, keys.current.id)))
+    .where(and(isOpenOrder, ne(orders.codeKeyId, keys.current.id)))
     .groupBy(orders.codeKeyId);
   for (const need of needed) {
     if (keys.all.some(({ id }) => id === need.secretId))

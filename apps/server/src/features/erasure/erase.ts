@@ -1,14 +1,12 @@
-import { openStatuses } from '@water/core';
 import type { ErasureTrigger } from '@water/core/admin';
 import { and, count, eq, isNotNull, or } from 'drizzle-orm';
-import { isOneOf } from '../../platform/database/columns';
 import { only } from '../../platform/database/rows';
 import type { Tx } from '../../platform/services';
 import { announceAccountChange, closeSockets } from '../../platform/sockets/broadcast';
 import { users } from '../accounts/tables';
 import type { UserRow } from '../accounts/users';
 import { closeOpenOrders, releaseDriver } from '../orders/system-moves';
-import { orders } from '../orders/tables';
+import { isOpenOrder, orders } from '../orders/tables';
 import { lockSupplier } from '../vetting/supplier-row';
 import { suspendOwnerless } from '../vetting/suspension';
 import { eraseHoldings, sumByKind } from './holdings';
@@ -20,7 +18,7 @@ import { deletionRequests } from './tables';
 /** Others write to a person's orders and an owner's supplier without touching the user's row. */
 async function seizeBelongings(tx: Tx, { id, isOwner, supplierId }: UserRow): Promise<void> {
   const owned = isOwner && supplierId;
-  const toWrite = or(isOneOf(orders.status, openStatuses), isNotNull(orders.payeeUpiId));
+  const toWrite = or(isOpenOrder, isNotNull(orders.payeeUpiId));
   const locked = tx.db
     .select({ id: orders.id })
     .from(orders)

@@ -1,10 +1,9 @@
-import { type DeletionPreview, openStatuses } from '@water/core';
+import type { DeletionPreview } from '@water/core';
 import { eq, type SQL, sql } from 'drizzle-orm';
-import { isOneOf } from '../../platform/database/columns';
 import type { Db } from '../../platform/database/database';
 import { users } from '../accounts/tables';
-import { orders } from '../orders/tables';
-import { openRefundStatuses, refunds } from '../payments/tables';
+import { isOpenOrder, orders } from '../orders/tables';
+import { isOpenRefund, refunds } from '../payments/tables';
 import { countHoldings } from './holdings';
 import { readSubject, soleSupplierId } from './subject';
 
@@ -13,9 +12,9 @@ const MOST_SHOWN = 20;
 // These select order ids, inside a query that reads `users`.
 const theirMoney = sql`${orders.customerId} = ${users.id} or ${orders.supplierId} = ${soleSupplierId}`;
 const openOrders = sql`select ${orders.id} from ${orders}
-  where ${isOneOf(orders.status, openStatuses)} and (${theirMoney} or ${orders.driverId} = ${users.id})`;
+  where ${isOpenOrder} and (${theirMoney} or ${orders.driverId} = ${users.id})`;
 const openRefunds = sql`select ${orders.id} from ${refunds} join ${orders} on ${orders.id} = ${refunds.orderId}
-  where ${isOneOf(refunds.status, openRefundStatuses)} and (${theirMoney})`;
+  where ${isOpenRefund} and (${theirMoney})`;
 
 const countOf = (ids: SQL): SQL<number> => sql`(select count(*)::int from (${ids}) ids)`;
 

@@ -1,26 +1,23 @@
-import { openStatuses, type OrderView, type Page, type Role } from '@water/core';
+import type { OrderView, Page, Role } from '@water/core';
 import { and, desc, eq, lt, not, type SQL, sql } from 'drizzle-orm';
-import { isOneOf } from '../../platform/database/columns';
 import { sequenceBelow, toPage } from '../../platform/database/paging';
 import { prepared } from '../../platform/database/prepared';
 import type { Principal } from '../../platform/principal';
 import type { Scope } from '../../platform/services';
-import { openRefundStatuses, refunds } from '../payments/tables';
+import { ordersAwaitingRefund } from '../payments/tables';
 import type { Viewer } from './access';
-import { hasUnsettledClaim, orders } from './tables';
+import { hasUnsettledClaim, isOpenOrder, orders } from './tables';
 import { type OrderReply, presentOrder, selectOrders } from './view';
 
 const value = sql.placeholder;
-const isOpen = isOneOf(orders.status, openStatuses);
 const ofMySupplier = eq(orders.supplierId, value('supplierId'));
 
 const views: Record<OrderView, SQL> = {
-  open: isOpen,
-  closed: not(isOpen),
+  open: isOpenOrder,
+  closed: not(isOpenOrder),
   alerts: sql`${orders.lockAlert}`,
   // Starting from the two short lists of unfinished business avoids reading the whole history.
-  money: sql`${orders.id} = any(array(
-    select ${refunds.orderId} from ${refunds} where ${isOneOf(refunds.status, openRefundStatuses)}
+  money: sql`${orders.id} = any(array(${ordersAwaitingRefund}
     union all select ${orders.id} from ${orders} where ${hasUnsettledClaim(orders)}))`,
 };
 

@@ -1,23 +1,20 @@
-import { isOpenStatus, openStatuses } from '@water/core';
+import { isOpenStatus } from '@water/core';
 import { and, count, eq, or, type SQL } from 'drizzle-orm';
-import { isOneOf } from '../../platform/database/columns';
 import type { Db } from '../../platform/database/database';
 import { only } from '../../platform/database/rows';
 import type { Tx } from '../../platform/services';
-import { openRefundStatuses, refunds } from '../payments/tables';
+import { isOpenRefund, refunds } from '../payments/tables';
 import { addToTimeline, changeOrder, tell } from './changes';
 import { applyDeadline } from './deadlines';
 import { moveOrder } from './moves';
-import { type OrderRow, orders } from './tables';
-
-const isOpen = isOneOf(orders.status, openStatuses);
+import { isOpenOrder, type OrderRow, orders } from './tables';
 
 /** Locks the matching orders that are still open once their deadlines have been applied. */
 async function lockOpenOrders(tx: Tx, ...conditions: SQL[]): Promise<OrderRow[]> {
   const rows = await tx.db
     .select()
     .from(orders)
-    .where(and(isOpen, ...conditions))
+    .where(and(isOpenOrder, ...conditions))
     .orderBy(orders.number)
     .for('no key update');
   const current: OrderRow[] = [];
@@ -66,14 +63,14 @@ export async function openBusinessOf(
 ): Promise<{ openOrders: number; openRefunds: number }> {
   const openOrders = await db.$count(
     orders,
-    and(isOpen, or(eq(orders.customerId, userId), eq(orders.driverId, userId))),
+    and(isOpenOrder, or(eq(orders.customerId, userId), eq(orders.driverId, userId))),
   );
   const { openRefunds } = only(
     await db
       .select({ openRefunds: count() })
       .from(refunds)
       .innerJoin(orders, eq(orders.id, refunds.orderId))
-      .where(and(eq(orders.customerId, userId), isOneOf(refunds.status, openRefundStatuses))),
+      .where(and(eq(orders.customerId, userId), isOpenRefund)),
   );
   return { openOrders, openRefunds };
 }

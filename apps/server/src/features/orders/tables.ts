@@ -144,6 +144,7 @@ export const orders = pgTable(
 );
 
 export type OrderRow = typeof orders.$inferSelect;
+export const isOpenOrder = isOneOf(orders.status, openStatuses);
 
 export const orderEvents = pgTable(
   'order_events',

@@ -1,19 +1,16 @@
-import { compactDigits, openStatuses, parsePhone } from '@water/core';
+import { compactDigits, parsePhone } from '@water/core';
 import type { OrderConcern } from '@water/core/admin';
 import { eq, type SQL, sql } from 'drizzle-orm';
-import { isOneOf } from '../../platform/database/columns';
 import { invalidInput } from '../../platform/refusal';
 import { users } from '../accounts/tables';
-import { hasUnsettledClaim, orders } from '../orders/tables';
-import { openRefundStatuses, refunds } from '../payments/tables';
-
-const isOpen = isOneOf(orders.status, openStatuses);
+import { hasUnsettledClaim, isOpenOrder, orders } from '../orders/tables';
+import { ordersAwaitingRefund } from '../payments/tables';
 
 /** Each starts from a short partial index, never from the whole history. */
 export const concernFilters: Record<OrderConcern, SQL> = {
-  locked: sql`${isOpen} and ${orders.codeLocked}`,
-  stalled: sql`${isOpen} and ${orders.stalled}`,
-  refund: sql`${orders.id} = any(array(select ${refunds.orderId} from ${refunds} where ${isOneOf(refunds.status, openRefundStatuses)}))`,
+  locked: sql`${isOpenOrder} and ${orders.codeLocked}`,
+  stalled: sql`${isOpenOrder} and ${orders.stalled}`,
+  refund: sql`${orders.id} = any(array(${ordersAwaitingRefund}))`,
   claim: hasUnsettledClaim(orders),
 };
 
