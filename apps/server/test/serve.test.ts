@@ -5,6 +5,7 @@ import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { Client, Person } from './support/client';
 import { hasKannel, type Kannel, startKannel } from './support/kannel';
 import { newPhone } from './support/market';
+import { openSocket } from './support/socket';
 import { runCommand, type ServerProcess, startProcess } from './support/process';
 import { emptyDatabase, engines, TestServer } from './support/server';
 
@@ -107,6 +108,16 @@ describe.skipIf(!hasKannel || !engines.includes('postgres'))(
         limit: 40,
       });
       expect((await quiet.person.call(api.getMe)).id).toBe(quiet.person.id);
+    });
+
+    test('frames have the same limit and a count of their own, so pings hold up no request', async () => {
+      const { person } = await signInBySms(newPhone(), 'en');
+      const socket = await openSocket(person);
+      const ping = { orderId: person.id, lat: 28.6, lon: 77.2, at: new Date().toISOString() };
+      const codes = [];
+      while (codes.length < 41) codes.push((await socket.send('driver:ping', ping))?.code);
+      expect(codes).toEqual([...Array(40).fill('not_found'), 'rate_limited']);
+      expect((await person.call(api.getMe)).id).toBe(person.id);
     });
 
     test('a real database and one with a fixed code never mix', async () => {

@@ -141,6 +141,7 @@ export const routeTable: Record<keyof typeof api | keyof typeof adminApi, Row> =
   replyToReview: [ourStaff, onReview({ text: 'Thanks' })],
   listTeam: [anyStaff],
   removeMember: [['owner'], ({ people }) => ({ id: people.staff.id }), 'spoils'],
+  leaveTeam: [[...drivers, ...anyStaff], undefined, 'spoils'],
   listTeamInvitations: [owners],
   inviteMember: [owners, () => ({ phone: newPhone(), role: 'driver' })],
   revokeInvitation: [['owner'], ({ invitation }) => ({ id: invitation.id }), 'spoils'],

@@ -61,6 +61,13 @@ export const teamEndpoints = defineEndpoints({
     params: field.idParam,
     reply: field.done,
   },
+  leaveTeam: {
+    method: 'DELETE',
+    path: '/me/team',
+    summary: 'Leave my supplier and be a customer again, as if removed. An owner cannot',
+    access: 'signed_in',
+    reply: field.done,
+  },
   listTeamInvitations: {
     method: 'GET',
     path: '/supplier/invitations',

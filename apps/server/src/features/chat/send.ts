@@ -15,7 +15,7 @@ import { type OrderRow, orders } from '../orders/tables';
 import { messages } from './tables';
 import { isReadOnly, messageColumns } from './thread';
 
-/** For one sender in one chat. Frames pass no request limit, and each message alerts two parties. */
+/** For one sender in one chat. Far below the limit on frames, since each message alerts two parties. */
 const MOST_A_MINUTE = 30;
 
 const said = topic<{ id: string; to: Audience[] }>('said');

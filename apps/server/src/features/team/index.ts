@@ -1,7 +1,6 @@
-import { api, openStatuses } from '@water/core';
+import { api } from '@water/core';
 import { and, eq, getTableColumns, gt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { isOneOf } from '../../platform/database/columns';
 import { expireRows } from '../../platform/database/expiry';
 import { readCursor, toPage } from '../../platform/database/paging';
 import type { Feature } from '../../platform/feature';
@@ -9,7 +8,7 @@ import { route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
 import { users } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
-import { orders } from '../orders/tables';
+import { isOpenOrder, orders } from '../orders/tables';
 import { adminRoutes } from './admin-routes';
 import { listInvitations, readInvitation, takeInvitation } from './invitations';
 import { invite } from './invite';
@@ -37,11 +36,7 @@ export const team: Feature = {
       const afterId = readCursor(query.cursor, z.guid());
       const load = db.$count(
         orders,
-        and(
-          eq(orders.supplierId, user.supplierId),
-          isOneOf(orders.status, openStatuses),
-          eq(orders.driverId, users.id),
-        ),
+        and(eq(orders.supplierId, user.supplierId), isOpenOrder, eq(orders.driverId, users.id)),
       );
       const rows = await db
         .select({ ...getTableColumns(users), openOrders: load })
@@ -62,6 +57,14 @@ export const team: Feature = {
       transact(async (tx) => {
         const member = await lockUser(tx, params.id);
         await removeRole(tx, found(member.supplierId === user.supplierId ? member : null, 'user'));
+        return {};
+      }),
+    ),
+
+    route(api.leaveTeam, ({ transact, user }) =>
+      transact(async (tx) => {
+        const member = await lockUser(tx, user.id);
+        await removeRole(tx, found(member.supplierId ? member : null, 'supplier'));
         return {};
       }),
     ),

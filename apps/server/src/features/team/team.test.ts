@@ -1,5 +1,6 @@
 import { api, DAY, socketCloseCodes } from '@water/core';
 import { describe, expect, test } from 'vitest';
+import { eraseAtOnce } from '../../../test/support/deletion';
 import { engines, useServer } from '../../../test/support/server';
 import { openSocket } from '../../../test/support/socket';
 
@@ -63,6 +64,15 @@ describe.each(engines)('a supplier’s team on %s', (engine) => {
       status: 'out_for_delivery',
       driverId: null,
     });
+  });
+
+  test('a driver can leave, even a supplier that has no owner to remove them; an owner cannot', async () => {
+    const { owner, driver } = await market().shop();
+    expect((await owner.refusal(api.leaveTeam)).cause).toBe('sole_owner');
+    await eraseAtOnce(market(), owner);
+    await driver.call(api.leaveTeam);
+    expect(await driver.call(api.getMe)).toMatchObject({ role: 'customer', supplierId: null });
+    expect((await driver.refusal(api.leaveTeam)).status).toBe(404);
   });
 
   test('no invitation leaves a supplier without its owner, or the marketplace without an admin', async () => {

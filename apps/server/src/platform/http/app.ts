@@ -1,5 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
-import { limits, MINUTE, SECOND } from '@water/core';
+import { limits, MINUTE } from '@water/core';
 import Fastify, {
   errorCodes,
   type FastifyBaseLogger,
@@ -9,6 +8,7 @@ import Fastify, {
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { answerError } from './errors';
+import { limitRequests } from './request-limit';
 import { addSecurityHeaders } from './security-headers';
 
 function acceptBodies(app: FastifyInstance): void {
@@ -27,26 +27,6 @@ function acceptBodies(app: FastifyInstance): void {
   app.addContentTypeParser(/^image\//, { parseAs: 'buffer' }, (_, photo, done) =>
     done(null, photo),
   );
-}
-
-async function limitRequests(app: FastifyInstance, max: number): Promise<void> {
-  await app.register(rateLimit, {
-    max,
-    timeWindow: MINUTE,
-    cache: 50_000,
-    // Many phones share one address, so an address counts only where nobody is signed in.
-    keyGenerator: (request) => request.user?.id ?? request.ip,
-    addHeadersOnExceeding: {
-      'x-ratelimit-limit': false,
-      'x-ratelimit-remaining': false,
-      'x-ratelimit-reset': false,
-    },
-    errorResponseBuilder: (_, { ttl }) =>
-      new Refusal('rate_limited', `At most ${max} requests a minute`, {
-        limit: max,
-        retryAfterSeconds: Math.ceil(ttl / SECOND),
-      }),
-  });
 }
 
 /** Fastify with what every route shares: limits, headers, logging and the shape of errors. */

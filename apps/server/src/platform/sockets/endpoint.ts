@@ -1,8 +1,9 @@
 import websocket from '@fastify/websocket';
 import { durations, limits, SOCKET_PATH, socketCloseCodes } from '@water/core';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { WebSocket, WebSocketServer } from 'ws';
 import { signalsMissed } from '../bus';
+import { frameLimit } from '../http/request-limit';
 import type { Authenticator, Principal } from '../principal';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -13,12 +14,12 @@ import { sendText } from './hub';
 const SERVICE_RESTART = 1012;
 
 /** Answers frames in order, and reads no more while one is in hand, so a flood waits in TCP. */
-function answerInOrder(socket: WebSocket, sessionId: string, answer: FrameAnswerer): void {
+function answerInOrder(socket: WebSocket, opening: FastifyRequest, answer: FrameAnswerer): void {
   let last: Promise<void> = Promise.resolve();
   socket.on('message', (message: Buffer) => {
     socket.pause();
     const turn = last.then(async () => {
-      const frame = await answer(message.toString(), sessionId);
+      const frame = await answer(message.toString(), opening);
       if (frame) sendText(socket, JSON.stringify(frame));
       if (last === turn) socket.resume();
     });
@@ -46,8 +47,9 @@ export async function mountSocket(
   services: Services,
   authenticator: Authenticator,
 ): Promise<void> {
-  const { sockets, bus } = services;
-  const answer = frameAnswerer(handlers, services, authenticator);
+  const { sockets, bus, config } = services;
+  const countFrame = config.rateLimits.requestsPerMinute ? frameLimit(app) : undefined;
+  const answer = frameAnswerer(handlers, services, authenticator, countFrame);
   await app.register(websocket, {
     options: { maxPayload: limits.socketFrameBytes },
     // `ws` has already closed the socket, with a code that names the broken limit.
@@ -80,7 +82,7 @@ export async function mountSocket(
         );
       }
       sockets.add(socket, user);
-      answerInOrder(socket, user.sessionId, answer);
+      answerInOrder(socket, request, answer);
       // A sign-out or removal between the check above and joining the hub would have missed this socket.
       authenticator.bySession(user.sessionId).then(
         ({ supplierId }) => supplierId === user.supplierId || socket.close(SERVICE_RESTART),

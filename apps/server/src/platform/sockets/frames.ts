@@ -1,4 +1,5 @@
 import { type ClientEvent, clientEvents } from '@water/core';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { toRefusal } from '../http/errors';
 import type { Authenticator, Principal } from '../principal';
@@ -38,22 +39,25 @@ function readJson(text: string): unknown {
   }
 }
 
-export type FrameAnswerer = (text: string, sessionId: string) => Promise<Frame | undefined>;
+export type FrameAnswerer = (text: string, opening: FastifyRequest) => Promise<Frame | undefined>;
 
 export function frameAnswerer(
   handlers: readonly FrameHandler[],
   services: Services,
   authenticator: Authenticator,
+  countFrame?: (opening: FastifyRequest) => Promise<void>,
 ): FrameAnswerer {
-  return async (text, sessionId): Promise<Frame | undefined> => {
+  return async (text, opening): Promise<Frame | undefined> => {
     let ref: string | undefined;
     try {
       const frame = parseInput(envelope, readJson(text), 'frame');
       ref = frame.ref;
       if (frame.event === 'heartbeat') return { event: 'heartbeat', data: {} };
+      await countFrame?.(opening);
       const data = parseInput(clientEvents[frame.event], frame.data, 'data');
       const handler = handlers.find(({ event }) => event === frame.event);
       if (!handler) throw invalidInput('event', 'is not one that this server takes');
+      const { sessionId } = opening.user as Principal;
       await handler.handle(data as never, await authenticator.bySession(sessionId), services);
       return ref === undefined ? undefined : { event: 'ack', data: { ref } };
     } catch (error) {
