@@ -56,6 +56,7 @@ test('a supplier is invited, refused, approved, listed, rated and suspended', as
 
   const owner = await openApp(invited);
   await button(owner, 'Accept invitation').click();
+  await expect(owner.getByText('Nothing is on sale')).toBeVisible();
   await button(owner, 'Complete your application').click();
   await expect(owner.getByText('1 of 3 steps done')).toBeVisible();
   await expectAccessible(owner);
@@ -83,8 +84,15 @@ test('a supplier is invited, refused, approved, listed, rated and suspended', as
   await expect(field(owner, 'Valid until')).toHaveValue('31/03/2099');
   await photograph(owner, 'FSSAI licence');
   await button(owner, 'Back').click();
+  const hasReport = owner.getByRole('switch', { name: 'I have a lab report' });
   await row(owner, 'Lab report').click();
-  await owner.getByRole('switch', { name: 'I have a lab report' }).click();
+  await hasReport.click();
+  await button(owner, 'Save').click();
+  await expect(owner.getByText('Type a number from 0 to 14')).toBeVisible();
+  await hasReport.click();
+  await button(owner, 'Save').click();
+  await row(owner, /^Lab report.*Optional/).click();
+  await hasReport.click();
   await field(owner, 'Laboratory').fill('Shriram Institute');
   await field(owner, 'Date of the test').fill('१५-१-२५');
   await field(owner, 'TDS').fill('85');
@@ -101,6 +109,8 @@ test('a supplier is invited, refused, approved, listed, rated and suspended', as
   await field(owner, 'Price').fill('40');
   await field(owner, 'Stock').fill('50');
   await button(owner, 'Save').click();
+  await tab(owner, 'Orders').click();
+  await expect(button(owner, 'Invite a driver')).toBeVisible();
   await tab(owner, 'Business').click();
   await row(owner, 'Settings').click();
   await row(owner, 'Monday').click();
@@ -181,6 +191,9 @@ test('an approved supplier requests and withdraws changes, and renews a lapsed l
 
   await row(owner, 'Delivery area').click();
   await field(owner, 'Delivery radius').fill('7.5');
+  await button(owner, 'Move the pin').click();
+  await button(owner, 'Back').click();
+  await expect(field(owner, 'Delivery radius')).toHaveValue('7.5');
   await button(owner, 'Move the pin').click();
   await field(owner, 'Search').fill('Karol Bagh');
   await row(owner, 'Karol Bagh').first().click();

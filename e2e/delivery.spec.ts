@@ -10,7 +10,7 @@ import {
   type Page,
 } from './support';
 import { enterCode, lockOut, otherThan } from './support/driver';
-import { button } from './support/screen';
+import { button, row } from './support/screen';
 
 const status = (page: Page) => page.getByTestId('order-status').filter({ visible: true }).last();
 const northOfDoor = (degrees: number) => ({
@@ -19,27 +19,30 @@ const northOfDoor = (degrees: number) => ({
 });
 
 test('Acceptance 7: five wrong codes lock the order and alert the supplier; a new code delivers it', async ({
-  market,
-  openApp,
+  openDelivery,
 }) => {
-  const [shop, customer] = [await market.shop(), await market.customer()];
-  const { id, deliveryCode } = await market.order(customer, shop, 'out_for_delivery');
-  const [phone, counter, driver] = await Promise.all([
-    openApp(customer.person),
-    openApp(shop.owner),
-    openApp(shop.driver),
-  ]);
-  await phone.goto(`/app/order/${id}`);
+  const { shop, customer, order, phone, counter, driver } = await openDelivery();
+  const { id, deliveryCode } = order;
+  await counter.goto(`/app/shop/order/${id}`);
+  await row(counter, 'Invoice').click();
+  await expect(counter.getByText('Given only on delivery')).toBeVisible();
   await button(driver, 'Enter Code').click();
   await expectAccessible(driver);
 
   await lockOut(driver, deliveryCode);
-  await expect(counter.getByTestId('alert-locked').first()).toContainText('Delivery locked');
+  await expect(counter.getByTestId('alert-locked')).toContainText('Delivery locked');
   expect(await shop.owner.call(api.getOrder, { id })).toMatchObject({
     codeLocked: true,
     lockAlert: true,
   });
   await expect(status(phone)).toContainText('Locked');
+
+  await counter.getByTestId('alert-locked').click();
+  await expect(counter.getByTestId('alert-locked')).toBeHidden();
+  await button(counter, 'Chat').click();
+  await expect(
+    counter.getByRole('heading', { name: `Chat · Order #${order.number}` }),
+  ).toBeVisible();
 
   await phone.getByRole('button', { name: /^Get a new code/ }).click();
   await expect(driver.getByText('The customer has a new code')).toBeVisible();
@@ -50,13 +53,10 @@ test('Acceptance 7: five wrong codes lock the order and alert the supplier; a ne
 });
 
 test('Acceptance 8: the right code, even on the last try, delivers and opens the Rate screen', async ({
-  market,
-  openApp,
+  openDelivery,
 }) => {
-  const [shop, customer] = [await market.shop(), await market.customer()];
-  const { id, deliveryCode = '' } = await market.order(customer, shop, 'out_for_delivery');
-  const [phone, driver] = await Promise.all([openApp(customer.person), openApp(shop.driver)]);
-  await phone.goto(`/app/order/${id}`);
+  const { customer, order, phone, driver } = await openDelivery();
+  const { id, deliveryCode = '' } = order;
   await button(driver, 'Enter Code').click();
   for (const left of [4, 3, 2, 1]) {
     await enterCode(driver, otherThan(deliveryCode));
@@ -77,18 +77,15 @@ test('Acceptance 8: the right code, even on the last try, delivers and opens the
 
 test('Acceptance 9: the marker moves and the ETA updates, also after the server restarts in mid-delivery', async ({
   market,
-  openApp,
+  openDelivery,
   guard,
 }) => {
   guard.allow(CONNECTION_ERRORS);
-  const [shop, customer] = [await market.shop(), await market.customer()];
-  const { id, deliveryCode } = await market.order(customer, shop, 'accepted');
-  const [phone, counter, driver] = await Promise.all([
-    openApp(customer.person),
-    openApp(shop.owner),
-    openApp(shop.driver, { at: northOfDoor(0.008) }),
-  ]);
-  await phone.goto(`/app/order/${id}`);
+  const { order, phone, counter, driver } = await openDelivery({
+    stage: 'accepted',
+    driverAt: northOfDoor(0.008),
+  });
+  const { id, deliveryCode } = order;
   await counter.goto(`/app/shop/order/${id}`);
   await expect(phone.getByTestId('marker-shop')).toBeVisible();
   await expect(phone.getByTestId('marker-driver')).toHaveCount(0);
@@ -124,18 +121,12 @@ test('Acceptance 9: the marker moves and the ETA updates, also after the server 
 
 test('after a third lock the order can only fail, and with the goods back, stock and coupon return', async ({
   market,
-  openApp,
+  openDelivery,
 }) => {
-  const [shop, customer] = [await market.shop(), await market.customer()];
   const coupon = { couponCode: await newCoupon(market) };
-  const { id } = await market.order(customer, shop, 'out_for_delivery', coupon);
-  const [phone, counter, driver] = await Promise.all([
-    openApp(customer.person),
-    openApp(shop.owner),
-    openApp(shop.driver),
-  ]);
+  const { shop, customer, order, phone, counter, driver } = await openDelivery(coupon);
+  const { id } = order;
   const newCode = phone.getByRole('button', { name: /^Get a new code/ });
-  await phone.goto(`/app/order/${id}`);
   await button(driver, 'Enter Code').click();
 
   for (const lock of [1, 2, 3]) {

@@ -1,13 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { api, HOUR, limits, MINUTE } from '@water/core';
+import { enterWrongCodes } from '../apps/server/test/support/orders';
 import { expect, expectAccessible, newPhone, type Page, test } from './support';
-import { otherThan } from './support/driver';
 import { button, field, row, tab } from './support/screen';
 
 const card = (page: Page, { number }: { number: number }) =>
   page.getByTestId('order-card').filter({ hasText: `#${number}` });
 
-test('a supplier is alerted on any tab, accepts, assigns, rejects, and settles UPI money', async ({
+test('a supplier is alerted on any screen, accepts, assigns, rejects, and settles UPI money', async ({
   market,
   openApp,
 }) => {
@@ -18,11 +17,19 @@ test('a supplier is alerted on any tab, accepts, assigns, rejects, and settles U
   const read = ({ id }: { id: string }) => customer.person.call(api.getOrder, { id });
 
   await tab(phone, 'Catalogue').click();
+  await button(phone, 'Add product').click();
+  await field(phone, 'Brand').fill('Kinley');
   const first = await market.order(customer, shop);
   const second = await market.order(customer, shop);
   await expect(phone.getByTestId('alert-new')).toContainText(
     new RegExp(`2 new orders.*#${first.number}.*\\d+:\\d\\d left`),
   );
+  await phone.getByTestId('alert-new').click();
+  await expect(phone.getByTestId('alert-new')).toContainText(`New order#${second.number}`);
+  await button(phone, 'Back').click();
+  await expect(field(phone, 'Brand')).toHaveValue('Kinley');
+  await button(phone, 'Back').click();
+  await button(phone, 'Discard changes').click();
   await tab(phone, '2 Orders').click();
   await expect(phone.getByTestId('order-card')).toContainText(
     [first, second, busy].map(({ number }) => `#${number}`),
@@ -36,6 +43,13 @@ test('a supplier is alerted on any tab, accepts, assigns, rejects, and settles U
   await row(phone, /Imran Khan.*Free now/).click();
   await expect(card(phone, first)).toContainText('Imran Khan');
   expect(await read(first)).toMatchObject({ status: 'accepted', driverId: spare.id });
+
+  await shop.owner.call(api.updateProduct, { id: shop.product.id, inStock: 0 });
+  await button(phone, 'Accept').click();
+  await expect(sheet).toContainText(/Not enough Bisleri 20 L can.*needs 1.*shows 0/);
+  await button(phone, 'Correct the stock').click();
+  await field(phone, 'Stock').fill('20');
+  await button(phone, 'Save').click();
 
   await button(phone, 'Reject').click();
   await phone.getByRole('radio', { name: 'No driver is free' }).click();
@@ -97,15 +111,7 @@ test('a lock waits for an absent supplier behind a full page of orders, and stay
     const neighbour = await market.customer();
     for (let own = 0; own < limits.openOrders; own++) await market.order(neighbour, shop);
   }
-  for (const { id, deliveryCode } of [seen, failed]) {
-    for (let tries = 0; tries < 5; tries++) {
-      await shop.driver.refusal(api.enterCode, {
-        id,
-        code: otherThan(deliveryCode),
-        entryId: randomUUID(),
-      });
-    }
-  }
+  for (const order of [seen, failed]) await enterWrongCodes(shop.driver, order, 5);
 
   const phone = await openApp(shop.owner);
   const alert = phone.getByTestId('alert-locked');
@@ -115,8 +121,11 @@ test('a lock waits for an absent supplier behind a full page of orders, and stay
     'Fifth wrong code',
     ...Array(4).fill('Wrong code'),
   ]);
+  await expect(alert).toHaveText(/Delivery locked$/);
   await expectAccessible(phone);
-  await phone.goto('/app/shop/business');
+  await phone.goto('/app/inbox');
+  await expect(alert).toContainText('2 deliveries locked');
+  await button(phone, 'Back').click();
   await expect(alert).toContainText('2 deliveries locked');
 
   await alert.click();

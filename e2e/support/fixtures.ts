@@ -5,15 +5,38 @@ import {
   expect,
   type Page,
 } from '@playwright/test';
-import type { Point } from '@water/core';
+import type { Order, Point } from '@water/core';
 import { TRIAL_ADMIN_PHONE } from '../../apps/server/src/modes/trial-config';
-import { CONNAUGHT_PLACE } from '../../apps/server/test/support/market';
-import { Guard } from './guard';
+import {
+  CONNAUGHT_PLACE,
+  type TestCustomer,
+  type TestShop,
+} from '../../apps/server/test/support/market';
+import { CONNECTION_ERRORS, Guard } from './guard';
 import { signInToApp, signInToOffice } from './sign-in';
+import { signalOf } from './signal';
 import { Standin } from './standin';
 
 /** `at` is the phone's position; null denies the location permission. */
 type Device = BrowserContextOptions & { at?: Point | null };
+
+interface Delivery {
+  shop: TestShop;
+  customer: TestCustomer;
+  order: Order;
+  /** The customer's, on the order. */
+  phone: Page;
+  /** The supplier's, on its home. */
+  counter: Page;
+  /** The driver's, on their tasks. */
+  driver: Page;
+}
+
+interface DeliveryOptions {
+  stage?: 'accepted' | 'out_for_delivery';
+  couponCode?: string;
+  driverAt?: Point;
+}
 
 interface Fixtures {
   /** Off by default, since a test signs one phone in both by API and on screen. */
@@ -23,6 +46,10 @@ interface Fixtures {
   /** A blank page on a device of its own, signed out. */
   newDevice(device?: Device): Promise<Page>;
   openApp(person: { phone: string }, device?: Device): Promise<Page>;
+  /** The app on a phone whose signal the test can take away and give back. */
+  openWithSignal(person: { phone: string }): Promise<[Page, Awaited<ReturnType<typeof signalOf>>]>;
+  /** An order with a driver, out for delivery by default, and its three parties signed in. */
+  openDelivery(options?: DeliveryOptions): Promise<Delivery>;
   openOffice(phone?: string): Promise<Page>;
 }
 
@@ -66,6 +93,26 @@ export const test = base.extend<Fixtures>({
       const page = await newDevice(device);
       await signInToApp(page, phone);
       return page;
+    }),
+
+  openWithSignal: ({ openApp, guard }, provide) =>
+    provide(async (person) => {
+      guard.allow(CONNECTION_ERRORS);
+      const page = await openApp(person);
+      return [page, await signalOf(page)];
+    }),
+
+  openDelivery: ({ market, openApp }, provide) =>
+    provide(async ({ stage = 'out_for_delivery', couponCode, driverAt } = {}) => {
+      const [shop, customer] = [await market.shop(), await market.customer()];
+      const order = await market.order(customer, shop, stage, { couponCode });
+      const [phone, counter, driver] = await Promise.all([
+        openApp(customer.person),
+        openApp(shop.owner),
+        openApp(shop.driver, { at: driverAt }),
+      ]);
+      await phone.goto(`/app/order/${order.id}`);
+      return { shop, customer, order, phone, counter, driver };
     }),
 
   openOffice: ({ newDevice }, provide) =>

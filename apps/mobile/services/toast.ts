@@ -1,3 +1,4 @@
+import { SECOND } from '@water/core';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { observable } from '@/utils/observable';
@@ -16,6 +17,8 @@ function show(type: string, text: string, { detail, onPress }: ToastOptions = {}
     type,
     text1: text,
     text2: detail,
+    // A toast covers the header's buttons, so a plain "Saved" leaves sooner.
+    visibilityTime: (type === 'success' && !onPress ? 2 : 4) * SECOND,
     onHide: () => toastShowing.set(false),
     onPress: () => {
       Toast.hide();

@@ -9,7 +9,8 @@ export const selling: ScreenGroup = async (market) => {
   const cast = await arrangeCast(market);
   const { shop, customer, order } = cast;
   const as = shop.owner;
-  const idle = (await market.shop({ products: [] })).owner;
+  const idle = (await market.shop()).owner;
+  const bare = (await market.shop({ products: [] })).owner;
   await as.call(api.inviteMember, { phone: newPhone(), role: 'supplier_staff' });
   await withReview(cast, true);
   const delivered = await withReview(cast, false);
@@ -23,6 +24,7 @@ export const selling: ScreenGroup = async (market) => {
     { name: 'orders', as, path: '/shop/orders', shows: 'shop.groups.toDo', loads: true },
     { name: 'orders, past', as, path: '/shop/orders', steps: ({ text }) => text('shop.views.past').click(), shows: 'orders.status.rejected' },
     { name: 'orders, empty', as: idle, path: '/shop/orders', shows: 'shop.noActive' },
+    { name: 'orders, nothing on sale', as: bare, path: '/shop/orders', shows: 'shop.nothingOnSale' },
     { name: 'order, to confirm payment', as, path: pathOf(claimed), steps: ({ tap }) => tap('shop.credit.button'), shows: 'shop.credit.confirm' },
     { name: 'order, new', as, path: pathOf(placed), shows: 'shop.accept', loads: true },
     { name: 'order, to reject', as, path: pathOf(placed), steps: ({ tap }) => tap('shop.reject.button'), shows: 'shop.reject.confirm' },
@@ -33,7 +35,7 @@ export const selling: ScreenGroup = async (market) => {
     { name: 'order, to refund', as, path: pathOf(refunded), steps: ({ tap }) => tap('shop.refund.button'), shows: 'shop.refund.confirm' },
     { name: 'order, delivered', as, path: pathOf(delivered), shows: 'shop.attempts.outcome.delivered' },
     { name: 'catalogue', as, path: '/shop/catalogue', shows: 'catalogue.soldOut', loads: true },
-    { name: 'catalogue, empty', as: idle, path: '/shop/catalogue', shows: 'catalogue.empty' },
+    { name: 'catalogue, empty', as: bare, path: '/shop/catalogue', shows: 'catalogue.empty' },
     { name: 'product', as, path: `/shop/product/${shop.products[1].id}`, shows: 'catalogue.remove.button', loads: true },
     { name: 'product, blank', as, path: '/shop/product/new', steps: ({ tap }) => tap('common.save'), shows: 'catalogue.priceInvalid' },
     { name: 'business', as, path: '/shop/business', shows: 'business.team.about', loads: true },

@@ -1,14 +1,11 @@
 import { distanceKm, type Place, type Point } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AreaMap } from '@/components/map';
-import { Button, Chip, Column, Screen, StackHeader, Text } from '@/components/ui';
-import { space } from '@/constants/theme';
+import { Button, Column, Screen, StackHeader, Text } from '@/components/ui';
 import { useNearestPlace } from '@/hooks/usePlaces';
-import { findPosition } from '@/services/location/position';
-import { toast } from '@/services/toast';
 import { useSearchSuppliersInfiniteQuery } from '@/store/api/suppliers';
+import { LocateChip } from './LocateChip';
 import { PlaceSearch } from './PlaceSearch';
 
 /** A searched place still names a pin that was nudged this far from it. */
@@ -23,7 +20,6 @@ export function PinPicker({ start, onConfirm }: Props): ReactElement {
   const { t } = useTranslation();
   const [pin, setPin] = useState(start);
   const [searched, setSearched] = useState<Place>();
-  const [locating, setLocating] = useState(false);
   const [typing, setTyping] = useState(false);
   const nearest = useNearestPlace(pin);
   const area = searched && distanceKm(searched, pin) < SAME_PLACE_KM ? searched : nearest;
@@ -31,13 +27,6 @@ export function PinPicker({ start, onConfirm }: Props): ReactElement {
   const goTo = (place: Place): void => {
     setSearched(place);
     setPin({ lat: place.lat, lon: place.lon });
-  };
-  const goToPhone = async (): Promise<void> => {
-    setLocating(true);
-    const found = await findPosition({ exact: true });
-    setLocating(false);
-    if (typeof found === 'string') toast.info(t(`browse.pin.${found}`));
-    else setPin(found);
   };
   const footer = (
     <>
@@ -58,14 +47,7 @@ export function PinPicker({ start, onConfirm }: Props): ReactElement {
     >
       <PlaceSearch onPick={goTo} onTyping={setTyping}>
         <AreaMap fill label={t('browse.pin.title')} pin={{ point: pin, onMove: setPin }} />
-        <View style={styles.locate}>
-          <Chip
-            icon="locate"
-            label={t(locating ? 'browse.pin.locating' : 'browse.where.usePosition')}
-            disabled={locating}
-            onPress={() => void goToPhone()}
-          />
-        </View>
+        <LocateChip onFound={setPin} />
       </PlaceSearch>
     </Screen>
   );
@@ -83,7 +65,3 @@ function Coverage({ pin }: { pin: Point }): ReactElement {
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  locate: { position: 'absolute', right: space.lg, bottom: space.lg },
-});

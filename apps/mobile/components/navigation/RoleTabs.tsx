@@ -16,26 +16,19 @@ interface Tab {
 }
 
 /** A browser keeps a covered tab's controls within the keyboard's reach unless it is hidden. */
-function TabScene({ children, banner }: { children: ReactNode; banner: ReactNode }): ReactElement {
-  const focused = useIsFocused();
-  const covered = !focused && Platform.OS === 'web';
-  return (
-    <View style={covered ? styles.covered : styles.scene}>
-      {children}
-      {focused && banner}
-    </View>
-  );
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const covered = !useIsFocused() && Platform.OS === 'web';
+  return <View style={covered ? styles.covered : styles.scene}>{children}</View>;
 }
 
-/** `banner` sits above the tab bar, on every tab. */
-export function RoleTabs({ tabs, banner }: { tabs: Tab[]; banner?: ReactNode }): ReactElement {
+export function RoleTabs({ tabs }: { tabs: Tab[] }): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
       // A browser's Back retraces each step; Android's leads to the first tab.
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      screenLayout={({ children }) => <TabScene banner={banner}>{children}</TabScene>}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenListeners={{ tabPress: haptics.tap }}
       screenOptions={{
         headerShown: false,

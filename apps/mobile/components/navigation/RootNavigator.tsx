@@ -1,15 +1,24 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { InvitationPrompt } from '@/components/auth/InvitationPrompt';
+import { AlertBars } from '@/components/shop/orders/AlertBars';
+import { ScreenBanner } from '@/components/ui';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useLiveSession } from '@/hooks/useLiveSession';
+import { useOrderAlarm } from '@/hooks/useOrderAlarm';
 import { useStartUp } from '@/hooks/useStartUp';
 import { useAppSelector } from '@/hooks/useStore';
+import { useWorkload } from '@/hooks/useWorkload';
 import { ScreenStack } from './ScreenStack';
 
 function LiveSession(): ReactElement | null {
   useLiveSession();
+  return null;
+}
+
+function OrderAlarm(): ReactElement | null {
+  useOrderAlarm(useWorkload().currentData?.toDo);
   return null;
 }
 
@@ -29,7 +38,7 @@ export function RootNavigator(): ReactElement | null {
     'back-office': role === 'admin',
   };
   return (
-    <>
+    <ScreenBanner value={groups.shop ? AlertBars : undefined}>
       <ScreenStack>
         <Stack.Screen name="index" />
         {Object.entries(groups).map(([name, open]) => (
@@ -39,9 +48,10 @@ export function RootNavigator(): ReactElement | null {
         ))}
       </ScreenStack>
       {user && <LiveSession key={user.id} />}
+      {groups.shop && <OrderAlarm />}
       {role && <InvitationPrompt />}
       <DialogHost />
       <ToastHost />
-    </>
+    </ScreenBanner>
   );
 }

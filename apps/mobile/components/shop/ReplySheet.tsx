@@ -1,10 +1,9 @@
 import { api, type Review } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Sheet, Stars, Text, useAppForm } from '@/components/ui';
+import { FailureNotice, Notice, Sheet, Stars, Text, useAppForm } from '@/components/ui';
 import { useReplyToReviewMutation } from '@/store/api/shop';
 import { asFailure } from '@/utils/failures';
-import { FailureNotice } from './FailureNotice';
 
 export function ReplySheet({
   review,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useGoBack } from '@/hooks/useGoBack';
 import { BlueGround } from './BlueGround';
 import { IconButton } from './IconButton';
@@ -17,22 +18,35 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
-/** Tops a tab screen. `children` go under the title: a place, a search bar, a switch. */
-export function TabHeader({
-  title,
-  subtitle,
-  actions,
-  children,
-}: HeaderProps & { children?: ReactNode }): ReactElement {
+/** Each kind's title, and its room under the status bar. */
+const KINDS = {
+  tab: { variant: 'title', clearance: space.lg, gap: 'sm' },
+  stack: { variant: 'heading', clearance: space.sm, gap: 'md' },
+} as const;
+
+interface FrameProps extends HeaderProps {
+  kind: keyof typeof KINDS;
+  /** Goes before the title. */
+  lead?: ReactNode;
+  children?: ReactNode;
+}
+
+function Frame({ kind, lead, title, subtitle, actions, children }: FrameProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  const { variant, clearance, gap } = KINDS[kind];
   return (
-    <BlueGround kind="header" style={[styles.tab, { paddingTop: top + space.lg }]}>
-      <Row style={styles.titleRow}>
+    <BlueGround kind="header" style={[styles[kind], { paddingTop: top + clearance }]}>
+      <Row gap={gap} style={styles.titleRow}>
+        {lead}
         <Column gap="none" grow>
-          <Text variant="title" color="onBrand" numberOfLines={2}>
+          <Text variant={variant} aria-level={1} color="onBrand" numberOfLines={2}>
             {title}
           </Text>
-          <Subtitle text={subtitle} />
+          {subtitle ? (
+            <Text variant="small" color="onBrandMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
         </Column>
         {actions}
       </Row>
@@ -41,38 +55,32 @@ export function TabHeader({
   );
 }
 
-/** Tops a stacked screen. `backTo` is where Back leads after a deep link; home by default. */
-export function StackHeader({
-  title,
-  subtitle,
-  actions,
-  backTo,
-}: HeaderProps & { backTo?: Href }): ReactElement {
-  const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
-  const goBack = useGoBack(backTo);
-  return (
-    <BlueGround kind="header" style={[styles.stack, { paddingTop: top + space.sm }]}>
-      <Row gap="md">
-        <IconButton icon="arrow-back" variant="glass" label={t('common.back')} onPress={goBack} />
-        <Column gap="none" grow>
-          <Text variant="heading" aria-level={1} color="onBrand" numberOfLines={2}>
-            {title}
-          </Text>
-          <Subtitle text={subtitle} />
-        </Column>
-        {actions}
-      </Row>
-    </BlueGround>
-  );
+/** Tops a tab screen. `children` go under the title: a place, a search bar, a switch. */
+export function TabHeader(props: HeaderProps & { children?: ReactNode }): ReactElement {
+  return <Frame kind="tab" {...props} />;
 }
 
-function Subtitle({ text }: { text: string | undefined }): ReactElement | null {
-  return text ? (
-    <Text variant="small" color="onBrandMuted" numberOfLines={1}>
-      {text}
-    </Text>
-  ) : null;
+interface StackProps extends HeaderProps {
+  /** Where Back leads after a deep link; home by default. */
+  backTo?: Href;
+  /** For a step inside a screen: Back, Android's too, calls this and stays on the screen. */
+  onBack?: () => void;
+}
+
+/** Tops a stacked screen. */
+export function StackHeader({ backTo, onBack, ...header }: StackProps): ReactElement {
+  const { t } = useTranslation();
+  const leave = useGoBack(backTo);
+  useAndroidBack(onBack);
+  const back = (
+    <IconButton
+      icon="arrow-back"
+      variant="glass"
+      label={t('common.back')}
+      onPress={onBack ?? leave}
+    />
+  );
+  return <Frame kind="stack" lead={back} {...header} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
-import { space } from '@/constants/theme';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { FlatList } from 'react-native';
 import { Button } from './Button';
 import { ErrorState } from './EmptyState';
 import type { QueryState } from './Loaded';
 import { Skeleton } from './Skeleton';
+import { useCardList } from './useCardList';
 
 export interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
   hasNextPage: boolean;
@@ -37,7 +36,7 @@ export function PagedList<Item extends { id: string }>({
   fallback,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
-  const pull = usePullToRefresh(query.isUninitialized ? undefined : query.refetch);
+  const list = useCardList(query.isUninitialized ? undefined : query.refetch);
   const pages = query.currentData?.pages;
   const items = useMemo(() => {
     if (!pages) return fallback;
@@ -63,9 +62,8 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
-      tabIndex={0}
+      {...list}
       data={items}
-      keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={whenEmpty()}
@@ -75,11 +73,6 @@ export function PagedList<Item extends { id: string }>({
       initialNumToRender={6}
       maxToRenderPerBatch={3}
       windowSize={7}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={<RefreshControl {...pull} />}
-      contentContainerStyle={styles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: space.md, padding: space.lg } });

@@ -1,10 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, shadow, space } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { OfflineBanner } from './OfflineBanner';
+
+/** Drawn on every screen, under its body: there, its coming and going moves no control. */
+export const ScreenBanner = createContext<ComponentType | undefined>(undefined);
 
 interface Props {
   /** A `TabHeader` or `StackHeader`. */
@@ -26,6 +29,7 @@ export function Screen({
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const Banner = use(ScreenBanner);
   const pull = usePullToRefresh(onRefresh);
   const paddingBottom = aboveTabBar ? 0 : insets.bottom;
   return (
@@ -45,6 +49,7 @@ export function Screen({
         ) : (
           <View style={styles.screen}>{children}</View>
         )}
+        {Banner && <Banner />}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>

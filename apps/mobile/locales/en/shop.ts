@@ -10,6 +10,11 @@ export const shop = {
   },
   noActive: 'All caught up',
   noActiveHint: 'New orders appear here by themselves. Keep the app open to be alerted.',
+  hidden: 'No active orders',
+  hiddenHint: 'New orders come only while customers can find you.',
+  nothingOnSale: 'Nothing is on sale',
+  nothingOnSaleHint: 'Customers can order once your catalogue has a product in stock.',
+  openCatalogue: 'Open the catalogue',
   seePast: 'See past orders',
   noPast: 'No past orders yet',
   noPastHint: 'Delivered and closed orders are kept here.',
@@ -32,6 +37,12 @@ export const shop = {
   stalled: 'Open for over 3 hours',
   stalledHint: 'Check with the driver, change the driver, or mark it failed.',
   accept: 'Accept',
+  short: {
+    title: 'Not enough {{product}}',
+    message:
+      'The order needs {{needed}}, and your catalogue shows {{inStock}}. Correct the stock, or reject the order.',
+    restock: 'Correct the stock',
+  },
   reject: {
     button: 'Reject',
     title: 'Reject order #{{number}}?',

@@ -20,7 +20,10 @@ export const {
       ...everyPage(api.listCodeAttempts),
       providesTags: (_attempts, _error, input) => (input ? [orderTag(input.id)] : []),
     }),
-    acceptOrder: build.mutation({ ...call(api.acceptOrder), ...changesOrder }),
+    acceptOrder: build.mutation({
+      ...call(api.acceptOrder, { inline: ['out_of_stock'] }),
+      ...changesOrder,
+    }),
     rejectOrder: build.mutation({ ...call(api.rejectOrder), ...changesOrder }),
     acknowledgeLock: build.mutation({ ...call(api.acknowledgeLock), ...changesOrder }),
     // These are sent from a sheet, which would cover a toast.

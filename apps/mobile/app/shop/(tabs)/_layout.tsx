@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoleTabs } from '@/components/navigation/RoleTabs';
-import { AlertBars } from '@/components/shop/orders/AlertBars';
 import { useWorkload } from '@/hooks/useWorkload';
 
 export default function ShopTabs(): ReactElement {
@@ -9,7 +8,6 @@ export default function ShopTabs(): ReactElement {
   const toDo = useWorkload().currentData?.toDo ?? [];
   return (
     <RoleTabs
-      banner={<AlertBars toDo={toDo} />}
       tabs={[
         { name: 'orders', title: t('common.tabs.orders'), icon: 'receipt', badge: toDo.length },
         { name: 'catalogue', title: t('common.tabs.catalogue'), icon: 'cube' },

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProductCard } from '@/components/shop/catalogue/ProductCard';
+import { StockedProduct } from '@/components/shop/catalogue/StockedProduct';
 import { EmptyState, IconButton, PagedList, Screen, TabHeader } from '@/components/ui';
 import { useListProductsInfiniteQuery } from '@/store/api/catalogue';
 
@@ -20,7 +20,7 @@ export default function Catalogue(): ReactElement {
     >
       <PagedList
         query={useListProductsInfiniteQuery()}
-        renderItem={(product) => <ProductCard product={product} />}
+        renderItem={(product) => <StockedProduct product={product} />}
         empty={
           <EmptyState
             icon="cube"

@@ -1,8 +1,10 @@
 import { wasApproved } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Checklist, GettingReady, ProgressBar } from '@/components/shop/approval/Checklist';
+import { ApplicationProgress } from '@/components/shop/approval/ApplicationProgress';
+import { Checklist } from '@/components/shop/approval/Checklist';
 import { DeliveryArea } from '@/components/shop/approval/DeliveryArea';
+import { GettingReady } from '@/components/shop/approval/GettingReady';
 import { History } from '@/components/shop/approval/History';
 import { NextStepButton } from '@/components/shop/approval/NextStepButton';
 import { RequestedChanges } from '@/components/shop/approval/RequestedChanges';
@@ -27,7 +29,7 @@ export default function Approval(): ReactElement {
         {(shop) => (
           <>
             <StandingSummary shop={shop}>
-              {shop.status === 'draft' && <ProgressBar shop={shop} />}
+              {shop.status === 'draft' && <ApplicationProgress shop={shop} />}
             </StandingSummary>
             {shop.requestedChanges && <RequestedChanges shop={shop} />}
             <Checklist shop={shop} />

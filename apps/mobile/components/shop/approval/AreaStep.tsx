@@ -2,12 +2,11 @@ import { useStore } from '@tanstack/react-form';
 import { limits, vettedFields, type Point, type Shop } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PlaceSearch } from '@/components/addresses/PlaceSearch';
-import { AreaMap } from '@/components/map';
-import { Button, Card, Screen, StackHeader, Text } from '@/components/ui';
+import { Button, Card } from '@/components/ui';
 import { typedNumber } from '@/utils/typed-fields';
 import { DeliveryArea } from './DeliveryArea';
-import { APPROVAL, StepScreen } from './StepScreen';
+import { ShopPinPicker } from './ShopPinPicker';
+import { StepScreen } from './StepScreen';
 import { useStepForm } from './useStepForm';
 
 const schema = vettedFields
@@ -32,51 +31,32 @@ export function AreaStep({ shop }: { shop: Shop }): ReactElement {
   const move = ({ lat, lon }: Point): void => {
     form.setFieldValue('lat', lat);
     form.setFieldValue('lon', lon);
+    setMoving(false);
   };
 
-  if (moving) {
-    return (
-      <Screen
-        scroll={false}
-        header={<StackHeader title={t('approval.facts.pin')} backTo={APPROVAL} />}
-        footer={
-          <>
-            <Text variant="small" color="muted" align="center">
-              {t('approval.area.moveHint')}
-            </Text>
-            <Button label={t('approval.area.placed')} onPress={() => setMoving(false)} />
-          </>
-        }
-      >
-        <PlaceSearch onPick={move}>
-          <AreaMap fill label={t('approval.area.moveHint')} pin={{ point, onMove: move }} />
-        </PlaceSearch>
-      </Screen>
-    );
-  }
+  if (moving)
+    return <ShopPinPicker start={point} onPlaced={move} onBack={() => setMoving(false)} />;
   return (
-    <form.AppForm>
-      <StepScreen step="area" shop={shop} footer={<form.Submit label={t('common.save')} />}>
-        <DeliveryArea centre={point} radiusKm={radiusKm} />
-        <Button
-          variant="outline"
-          icon="location"
-          label={t('approval.area.move')}
-          onPress={() => setMoving(true)}
-        />
-        <Card>
-          <form.AppField name="serviceRadiusKm">
-            {(input) => (
-              <input.Text
-                label={t('approval.area.radius')}
-                hint={radiusHint}
-                invalid={radiusHint}
-                inputMode="decimal"
-              />
-            )}
-          </form.AppField>
-        </Card>
-      </StepScreen>
-    </form.AppForm>
+    <StepScreen step="area" shop={shop} form={form}>
+      <DeliveryArea centre={point} radiusKm={radiusKm} />
+      <Button
+        variant="outline"
+        icon="location"
+        label={t('approval.area.move')}
+        onPress={() => setMoving(true)}
+      />
+      <Card>
+        <form.AppField name="serviceRadiusKm">
+          {(input) => (
+            <input.Text
+              label={t('approval.area.radius')}
+              hint={radiusHint}
+              invalid={radiusHint}
+              inputMode="decimal"
+            />
+          )}
+        </form.AppField>
+      </Card>
+    </StepScreen>
   );
 }

@@ -2,9 +2,7 @@ import { wasApproved, type Shop } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Column, ListRow, Pill, Row, Section, Text } from '@/components/ui';
-import { color, radius, space } from '@/constants/theme';
+import { Card, ListRow, Pill, Section, Text } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { describeFacts, progressOf } from '@/utils/approval';
 
@@ -16,24 +14,6 @@ const STATE_LOOKS = {
   optional: { tone: 'neutral' },
   done: { tone: 'success', icon: 'checkmark' },
 } as const;
-
-export function ProgressBar({ shop }: { shop: Shop }): ReactElement {
-  const { t } = useTranslation();
-  const steps = progressOf(shop).filter(({ state }) => state !== 'optional');
-  const done = steps.filter(({ state }) => state !== 'needed').length;
-  return (
-    <Column gap="xs">
-      <Row gap="xs">
-        {steps.map(({ step }, index) => (
-          <View key={step} style={[styles.segment, index < done && styles.filled]} />
-        ))}
-      </Row>
-      <Text variant="small" color="onBrandMuted">
-        {t('approval.progress', { done, all: steps.length })}
-      </Text>
-    </Column>
-  );
-}
 
 export function Checklist({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
@@ -68,34 +48,3 @@ export function Checklist({ shop }: { shop: Shop }): ReactElement {
     </Section>
   );
 }
-
-/** Not needed for approval, but no order can be delivered without them. */
-export function GettingReady(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Section title={t('approval.ready.title')}>
-      <Card>
-        <ListRow
-          icon="cube"
-          title={t('approval.ready.products')}
-          onPress={() => router.dismissTo('/shop/catalogue')}
-        />
-        <ListRow
-          icon="time"
-          title={t('approval.ready.hours')}
-          onPress={() => router.push('/shop/settings')}
-        />
-        <ListRow
-          icon="bicycle"
-          title={t('approval.ready.drivers')}
-          onPress={() => router.push('/shop/team')}
-        />
-      </Card>
-    </Section>
-  );
-}
-
-const styles = StyleSheet.create({
-  segment: { flex: 1, height: space.sm, borderRadius: radius.pill, backgroundColor: color.glass },
-  filled: { backgroundColor: color.action },
-});

@@ -19,46 +19,44 @@ export function DetailsStep({ shop }: { shop: Shop }): ReactElement {
     upiId: shop.upiId ?? '',
   });
   return (
-    <form.AppForm>
-      <StepScreen step="details" shop={shop} footer={<form.Submit label={t('common.save')} />}>
-        <Card>
-          <form.AppField name="name">
-            {(input) => <input.Text label={t('approval.facts.name')} autoCapitalize="words" />}
-          </form.AppField>
-          <form.AppField name="addressLine">
-            {(input) => (
-              <input.Text
-                multiline
-                label={t('approval.details.address')}
-                hint={t('approval.details.addressHint')}
-                autoComplete="street-address"
-              />
-            )}
-          </form.AppField>
-          <form.AppField name="carePhone">
-            {(input) => (
-              <input.Text
-                label={t('approval.details.phone')}
-                hint={t('approval.details.phoneHint')}
-                invalid={t('approval.details.phoneHint')}
-                inputMode="tel"
-              />
-            )}
-          </form.AppField>
-          <form.AppField name="upiId">
-            {(input) => (
-              <input.Text
-                label={t('approval.facts.upiId')}
-                hint={t('approval.details.upiHint')}
-                invalid={t('approval.details.upiInvalid')}
-                inputMode="email"
-                autoCapitalize="none"
-                autoCorrect={false}
-              />
-            )}
-          </form.AppField>
-        </Card>
-      </StepScreen>
-    </form.AppForm>
+    <StepScreen step="details" shop={shop} form={form}>
+      <Card>
+        <form.AppField name="name">
+          {(input) => <input.Text label={t('approval.facts.name')} autoCapitalize="words" />}
+        </form.AppField>
+        <form.AppField name="addressLine">
+          {(input) => (
+            <input.Text
+              multiline
+              label={t('approval.details.address')}
+              hint={t('approval.details.addressHint')}
+              autoComplete="street-address"
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="carePhone">
+          {(input) => (
+            <input.Text
+              label={t('approval.details.phone')}
+              hint={t('approval.details.phoneHint')}
+              invalid={t('approval.details.phoneHint')}
+              inputMode="tel"
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="upiId">
+          {(input) => (
+            <input.Text
+              label={t('approval.facts.upiId')}
+              hint={t('approval.details.upiHint')}
+              invalid={t('approval.details.upiInvalid')}
+              inputMode="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+          )}
+        </form.AppField>
+      </Card>
+    </StepScreen>
   );
 }

@@ -20,32 +20,30 @@ export function LicenceStep({ shop }: { shop: Shop }): ReactElement {
     fssaiExpiresOn: toIndianDate(shop.fssaiExpiresOn ?? ''),
   });
   return (
-    <form.AppForm>
-      <StepScreen step="licence" shop={shop} footer={<form.Submit label={t('common.save')} />}>
-        <Card>
-          <form.AppField name="fssaiNumber">
-            {(input) => (
-              <input.Text
-                label={t('approval.facts.fssaiNumber')}
-                hint={t('approval.licence.numberHint')}
-                invalid={t('approval.licence.numberInvalid')}
-                inputMode="numeric"
-              />
-            )}
-          </form.AppField>
-          <form.AppField name="fssaiExpiresOn">
-            {(input) => (
-              <input.Text
-                label={t('approval.facts.fssaiExpiresOn')}
-                hint={t('approval.licence.expiryHint')}
-                invalid={t('approval.licence.expiryInvalid')}
-                keyboardType="numbers-and-punctuation"
-              />
-            )}
-          </form.AppField>
-        </Card>
-        <PaperPhoto kind="licence" documents={shop.documents} />
-      </StepScreen>
-    </form.AppForm>
+    <StepScreen step="licence" shop={shop} form={form}>
+      <Card>
+        <form.AppField name="fssaiNumber">
+          {(input) => (
+            <input.Text
+              label={t('approval.facts.fssaiNumber')}
+              hint={t('approval.licence.numberHint')}
+              invalid={t('approval.licence.numberInvalid')}
+              inputMode="numeric"
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="fssaiExpiresOn">
+          {(input) => (
+            <input.Text
+              label={t('approval.facts.fssaiExpiresOn')}
+              hint={t('approval.licence.expiryHint')}
+              invalid={t('approval.licence.expiryInvalid')}
+              keyboardType="numbers-and-punctuation"
+            />
+          )}
+        </form.AppField>
+      </Card>
+      <PaperPhoto kind="licence" documents={shop.documents} />
+    </StepScreen>
   );
 }

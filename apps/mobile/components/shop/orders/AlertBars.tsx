@@ -1,10 +1,13 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { Order } from '@water/core';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, usePathname } from 'expo-router';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Icon, Tappable, Text } from '@/components/ui';
 import { color, space } from '@/constants/theme';
+import { useWorkload } from '@/hooks/useWorkload';
 import { orderHref } from '@/utils/routes';
 import { customerOf } from '@/utils/shop-orders';
 import { TimeLeft } from './TimeLeft';
@@ -14,13 +17,14 @@ const LOOKS = {
   new: { icon: 'notifications', fill: color.action, ink: 'brand' },
 } as const;
 
-function AlertBar({
-  kind,
-  orders,
-}: {
+interface Props {
   kind: keyof typeof LOOKS;
   orders: Order[];
-}): ReactElement | null {
+  /** Shares its row with the other kind, and leaves out the details. */
+  brief: boolean;
+}
+
+function AlertBar({ kind, orders, brief }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [first] = orders;
   if (!first) return null;
@@ -29,31 +33,46 @@ function AlertBar({
     <Tappable
       testID={`alert-${kind}`}
       onPress={() => router.push(orderHref('supplier_staff', first.id))}
-      style={[styles.bar, { backgroundColor: fill }]}
+      style={[styles.bar, brief && styles.half, { backgroundColor: fill }]}
     >
-      <Icon name={icon} size="lg" color={ink} />
+      <Icon name={icon} size={brief ? 'md' : 'lg'} color={ink} />
       <Column gap="none" grow>
-        <Text variant="strong" color={ink} aria-live="assertive">
+        <Text variant={brief ? 'label' : 'strong'} color={ink} aria-live="assertive">
           {t(`shop.alert.${kind}`, { count: orders.length })}
         </Text>
-        <Text variant="small" color={ink} numberOfLines={1}>
-          #{first.number} · {customerOf(first)}
-        </Text>
+        {!brief && (
+          <Text variant="small" color={ink} numberOfLines={1}>
+            #{first.number} · {customerOf(first)}
+          </Text>
+        )}
       </Column>
-      {first.deadlineAt && <TimeLeft until={first.deadlineAt} />}
-      <Icon name="chevron-forward" color={ink} />
+      {!brief && first.deadlineAt && <TimeLeft until={first.deadlineAt} />}
+      {!brief && <Icon name="chevron-forward" color={ink} />}
     </Tappable>
   );
 }
 
-/** Stays above the tab bar until each lock is seen and each new order answered. */
-export function AlertBars({ toDo }: { toDo: Order[] }): ReactElement {
+function WaitingOrders(): ReactElement {
+  const pathname = usePathname();
+  const onTab = use(BottomTabBarHeightContext) !== undefined;
+  const elsewhere = (useWorkload().currentData?.toDo ?? []).filter(
+    ({ id }) => pathname !== orderHref('supplier_staff', id),
+  );
+  const locked = elsewhere.filter((order) => order.lockAlert);
+  const placed = elsewhere.filter((order) => order.status === 'placed');
+  // A stacked screen needs the room for its own buttons, and perhaps a keyboard.
+  const brief = !onTab && locked.length > 0 && placed.length > 0;
   return (
-    <View>
-      <AlertBar kind="locked" orders={toDo.filter((order) => order.lockAlert)} />
-      <AlertBar kind="new" orders={toDo.filter((order) => order.status === 'placed')} />
+    <View style={brief && styles.pair}>
+      <AlertBar kind="locked" orders={locked} brief={brief} />
+      <AlertBar kind="new" orders={placed} brief={brief} />
     </View>
   );
+}
+
+/** Stays on whichever screen is in front, until each lock is seen and each new order answered. */
+export function AlertBars(): ReactElement | null {
+  return useIsFocused() ? <WaitingOrders /> : null;
 }
 
 const styles = StyleSheet.create({
@@ -64,4 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
+  pair: { flexDirection: 'row' },
+  half: { flex: 1, gap: space.sm, paddingHorizontal: space.md },
 });

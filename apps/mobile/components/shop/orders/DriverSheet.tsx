@@ -1,26 +1,19 @@
 import { formatPhone } from '@water/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, Loaded, Notice, Pill, Sheet } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
+import { FailureNotice, ListRow, Loaded, Notice, Pill, Sheet } from '@/components/ui';
 import { useAssignDriverMutation } from '@/store/api/shop-orders';
 import { useListTeamQuery } from '@/store/api/team';
 import { describeLoad } from '@/utils/shop-orders';
-import { FailureNotice } from '../FailureNotice';
+import { NoDrivers } from '../team/NoDrivers';
 import type { OrderSheetProps } from './sheet-props';
 
 export function DriverSheet({ order, onClose, onDone }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { isOwner } = useUser();
   const query = useListTeamQuery({ role: 'driver' });
   const [assign, { error, isLoading }] = useAssignDriverMutation();
   const choose = async (driverId: string): Promise<void> => {
     if ((await assign({ id: order.id, driverId })).data) onDone();
-  };
-  const invite = (): void => {
-    onClose();
-    router.push('/shop/team');
   };
   return (
     <Sheet open title={t('shop.driver.title', { number: order.number })} onClose={onClose}>
@@ -28,12 +21,7 @@ export function DriverSheet({ order, onClose, onDone }: OrderSheetProps): ReactE
       <Loaded query={query}>
         {(drivers) =>
           drivers.length === 0 ? (
-            <EmptyState
-              icon="bicycle"
-              title={t('shop.driver.none')}
-              message={t('shop.driver.noneHint')}
-              action={isOwner ? { label: t('shop.driver.invite'), onPress: invite } : undefined}
-            />
+            <NoDrivers onLeave={onClose} />
           ) : (
             drivers.map(({ id, name, phone, openOrders }) => (
               <ListRow

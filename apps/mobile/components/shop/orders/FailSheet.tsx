@@ -2,9 +2,16 @@ import { field } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ChoiceGroup, Column, Notice, Sheet, Text, useAppForm } from '@/components/ui';
+import {
+  ChoiceGroup,
+  Column,
+  FailureNotice,
+  Notice,
+  Sheet,
+  Text,
+  useAppForm,
+} from '@/components/ui';
 import { useFailOrderMutation } from '@/store/api/shop-orders';
-import { FailureNotice } from '../FailureNotice';
 import type { OrderSheetProps } from './sheet-props';
 
 const COMMON_REASONS = ['absent', 'code', 'vehicle'] as const;

@@ -3,10 +3,17 @@ import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { IconButton, ListRow, Notice, Sheet, Text, useAppForm } from '@/components/ui';
+import {
+  FailureNotice,
+  IconButton,
+  ListRow,
+  Notice,
+  Sheet,
+  Text,
+  useAppForm,
+} from '@/components/ui';
 import { useConfirmPaymentMutation, useMarkRefundSentMutation } from '@/store/api/shop-orders';
 import { orBlank } from '@/utils/typed-fields';
-import { FailureNotice } from '../FailureNotice';
 import type { OrderSheetProps } from './sheet-props';
 
 const schema = z.object({ utr: orBlank(utrField) });

@@ -1,70 +1,16 @@
-import { formatPaise, type Order } from '@water/core';
+import type { Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components/ui';
-import { askReason } from '@/services/dialogs';
-import { useAcceptOrderMutation, useRejectOrderMutation } from '@/store/api/shop-orders';
 import { awaitsCredit, isUnderWay, needOf } from '@/utils/shop-orders';
+import { AcceptButton, RejectButton, type OrderButtonProps } from './AnswerButtons';
 import { useOrderSheet, type OrderSheetName } from './OrderSheets';
 
-const COMMON_REASONS = ['stock', 'driver', 'closing'] as const;
-
-interface Props {
-  order: Order;
-  /** On a list's card, where yellow would repeat. */
-  inList?: boolean;
-}
-
-function RejectButton({ order, inList }: Props): ReactElement {
-  const { t } = useTranslation();
-  const [reject, { isLoading }] = useRejectOrderMutation();
-  const ask = async (): Promise<void> => {
-    const reason = await askReason({
-      title: t('shop.reject.title', { number: order.number }),
-      message:
-        order.paymentStatus === 'paid'
-          ? t('shop.reject.paidMessage', { amount: formatPaise(order.totalPaise) })
-          : t('shop.reject.message'),
-      suggestions: COMMON_REASONS.map((name) => t(`shop.reject.reasons.${name}`)),
-      confirmLabel: t('shop.reject.confirm'),
-      destructive: true,
-    });
-    if (reason) await reject({ id: order.id, reason });
-  };
-  return (
-    <Button
-      variant="dangerOutline"
-      compact={inList}
-      label={t('shop.reject.button')}
-      busy={isLoading}
-      onPress={ask}
-    />
-  );
-}
-
-/** Accepting leads straight on to choosing the driver. */
-function AcceptButton({ order: { id }, inList }: Props): ReactElement {
-  const { t } = useTranslation();
-  const [accept, { isLoading }] = useAcceptOrderMutation();
-  const open = useOrderSheet();
-  const send = async (): Promise<void> => {
-    const { data: order } = await accept({ id });
-    if (order) open({ sheet: 'driver', order });
-  };
-  return (
-    <Button
-      grow
-      variant={inList ? 'solid' : 'main'}
-      compact={inList}
-      icon="checkmark"
-      label={t('shop.accept')}
-      busy={isLoading}
-      onPress={send}
-    />
-  );
-}
-
-function SheetButton({ order, inList, sheet }: Props & { sheet: OrderSheetName }): ReactElement {
+function SheetButton({
+  order,
+  inList,
+  sheet,
+}: OrderButtonProps & { sheet: OrderSheetName }): ReactElement {
   const { t } = useTranslation();
   const open = useOrderSheet();
   const lead = inList ? 'solid' : 'main';
@@ -94,7 +40,7 @@ export function sheetsFor(order: Order, inList?: boolean): OrderSheetName[] {
   return needOf(order) === 'refund' ? ['refund'] : [];
 }
 
-export function OrderActions(props: Props): ReactElement {
+export function OrderActions(props: OrderButtonProps): ReactElement {
   const { order, inList } = props;
   const isNew = order.status === 'placed';
   return (

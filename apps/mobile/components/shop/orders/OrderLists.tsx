@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, SectionList, StyleSheet } from 'react-native';
-import { EmptyState, Loaded, PagedList, Text } from '@/components/ui';
-import { space } from '@/constants/theme';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { SectionList } from 'react-native';
+import { EmptyState, Loaded, PagedList, Text, useCardList } from '@/components/ui';
 import { useWorkload } from '@/hooks/useWorkload';
 import { useListOrdersInfiniteQuery } from '@/store/api/orders';
+import { NoActiveOrders } from './NoActiveOrders';
 import { ShopOrderCard } from './ShopOrderCard';
 
 const GROUPS = ['toDo', 'underWay'] as const;
@@ -19,13 +18,12 @@ interface Props {
 export function ActiveOrders({ header, onSwitch }: Props): ReactElement {
   const { t } = useTranslation();
   const query = useWorkload();
-  const pull = usePullToRefresh(query.refetch);
+  const list = useCardList(query.refetch);
   const sections = GROUPS.map((key) => ({ key, data: query.currentData?.[key] ?? [] }));
   return (
     <SectionList
-      tabIndex={0}
+      {...list}
       sections={sections.filter(({ data }) => data.length > 0)}
-      keyExtractor={(order) => order.id}
       renderItem={({ item }) => <ShopOrderCard order={item} withActions />}
       renderSectionHeader={({ section: { key, data } }) => (
         <Text variant="heading">{t(`shop.groups.${key}`, { number: data.length })}</Text>
@@ -33,20 +31,9 @@ export function ActiveOrders({ header, onSwitch }: Props): ReactElement {
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <Loaded query={query}>
-          {() => (
-            <EmptyState
-              icon="checkmark-done"
-              title={t('shop.noActive')}
-              message={t('shop.noActiveHint')}
-              action={{ label: t('shop.seePast'), onPress: onSwitch }}
-            />
-          )}
-        </Loaded>
+        <Loaded query={query}>{() => <NoActiveOrders onSeePast={onSwitch} />}</Loaded>
       }
       windowSize={9}
-      refreshControl={<RefreshControl {...pull} />}
-      contentContainerStyle={styles.content}
     />
   );
 }
@@ -69,5 +56,3 @@ export function PastOrders({ header, onSwitch }: Props): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: space.md, padding: space.lg } });

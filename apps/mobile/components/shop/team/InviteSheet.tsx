@@ -1,10 +1,9 @@
 import { api } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceGroup, Sheet, useAppForm } from '@/components/ui';
+import { ChoiceGroup, FailureNotice, Sheet, useAppForm } from '@/components/ui';
 import { useInviteMemberMutation } from '@/store/api/team';
 import { asFailure } from '@/utils/failures';
-import { FailureNotice } from '../FailureNotice';
 
 export const TEAM_ROLES = ['driver', 'supplier_staff'] as const;
 

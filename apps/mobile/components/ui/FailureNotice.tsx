@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Notice } from '@/components/ui';
 import { describeFailure } from '@/utils/failures';
+import { Notice } from './Notice';
 
 export function FailureNotice({ error }: { error: unknown }): ReactElement | null {
   return error ? <Notice tone="danger" message={describeFailure(error)} /> : null;

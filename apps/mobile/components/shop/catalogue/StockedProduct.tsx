@@ -6,7 +6,7 @@ import { ProductPicture } from '@/components/supplier/ProductPicture';
 import { Card, Column, Pill, Row, Text, TitleRow } from '@/components/ui';
 import { productName } from '@/utils/orders';
 
-export function ProductCard({ product }: { product: Product }): ReactElement {
+export function StockedProduct({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
   const { id, kind, inStock, active } = product;
   return (

@@ -1,0 +1,76 @@
+import { formatPaise, type Order } from '@water/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui';
+import { askReason, confirm } from '@/services/dialogs';
+import { useAcceptOrderMutation, useRejectOrderMutation } from '@/store/api/shop-orders';
+import { asFailure } from '@/utils/failures';
+import { productName } from '@/utils/orders';
+import { useOrderSheet } from './OrderSheets';
+
+const COMMON_REASONS = ['stock', 'driver', 'closing'] as const;
+
+export interface OrderButtonProps {
+  order: Order;
+  /** On a list's card, where yellow would repeat. */
+  inList?: boolean;
+}
+
+export function RejectButton({ order, inList }: OrderButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [reject, { isLoading }] = useRejectOrderMutation();
+  const ask = async (): Promise<void> => {
+    const reason = await askReason({
+      title: t('shop.reject.title', { number: order.number }),
+      message:
+        order.paymentStatus === 'paid'
+          ? t('shop.reject.paidMessage', { amount: formatPaise(order.totalPaise) })
+          : t('shop.reject.message'),
+      suggestions: COMMON_REASONS.map((name) => t(`shop.reject.reasons.${name}`)),
+      confirmLabel: t('shop.reject.confirm'),
+      destructive: true,
+    });
+    if (reason) await reject({ id: order.id, reason });
+  };
+  return (
+    <Button
+      variant="dangerOutline"
+      compact={inList}
+      label={t('shop.reject.button')}
+      busy={isLoading}
+      onPress={ask}
+    />
+  );
+}
+
+/** Accepting leads straight on to choosing the driver, or to the product that is short. */
+export function AcceptButton({ order, inList }: OrderButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [accept, { isLoading }] = useAcceptOrderMutation();
+  const open = useOrderSheet();
+  const send = async (): Promise<void> => {
+    const { data: accepted, error } = await accept({ id: order.id });
+    if (accepted) return open({ sheet: 'driver', order: accepted });
+    const { productId, inStock } = asFailure(error);
+    const short = order.items.find((item) => item.productId === productId);
+    if (!short) return;
+    const restock = await confirm({
+      title: t('shop.short.title', { product: productName(short) }),
+      message: t('shop.short.message', { needed: short.qty, inStock }),
+      confirmLabel: t('shop.short.restock'),
+    });
+    if (restock) router.push(`/shop/product/${productId}`);
+  };
+  return (
+    <Button
+      grow
+      variant={inList ? 'solid' : 'main'}
+      compact={inList}
+      icon="checkmark"
+      label={t('shop.accept')}
+      busy={isLoading}
+      onPress={send}
+    />
+  );
+}
