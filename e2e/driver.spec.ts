@@ -1,7 +1,6 @@
 import { api } from '@water/core';
 import {
   CONNAUGHT_PLACE,
-  CONNECTION_ERRORS,
   expect,
   expectAccessible,
   geolocationOf,
@@ -9,22 +8,23 @@ import {
   type Page,
 } from './support';
 import { enterCode, lockOut, otherThan } from './support/driver';
-import { button } from './support/screen';
-import { signalOf } from './support/signal';
+import { button, shown } from './support/screen';
 
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
-test('a code entered with no signal survives a restart, and delivers when the signal returns', async ({
+async function takeCash(driver: Page): Promise<void> {
+  await button(driver, 'Cash Collected').click();
+  await button(driver, 'Yes, received').click();
+}
+
+test('a code and cash taken with no signal survive a restart, and are sent when the signal returns', async ({
   market,
-  openApp,
-  guard,
+  openWithSignal,
 }) => {
-  guard.allow(CONNECTION_ERRORS);
   const shop = await market.shop();
   const customer = await market.customer({ floor: 4, landmark: 'Behind the temple' });
   const { id, deliveryCode } = await market.order(customer, shop, 'accepted');
-  const driver = await openApp(shop.driver);
-  const signal = await signalOf(driver);
+  const [driver, signal] = await openWithSignal(shop.driver);
   await button(driver, 'Start Delivery').click();
   await expect(driver.getByTestId('sharing')).toHaveText(/Sharing your location/);
   await expectAccessible(driver);
@@ -32,6 +32,7 @@ test('a code entered with no signal survives a restart, and delivers when the si
   await signal.lose();
   await driver.goto(`/app/driver/order/${id}`);
   await expect(driver.getByTestId('offline-banner').last()).toBeVisible();
+  await expect(shown(driver, 'sharing')).toContainText('Your location waits for signal');
   await expect(driver.getByText('Floor 4, no lift').last()).toBeVisible();
   await expect(driver.getByText('Landmark: Behind the temple').last()).toBeVisible();
   await expect(driver.getByTestId('amount-to-collect')).toHaveText('₹75');
@@ -43,26 +44,32 @@ test('a code entered with no signal survives a restart, and delivers when the si
     deliveryCode?.replace(/\d/g, (digit) => `${'०१२३४५६७८९'[Number(digit)]} `),
   );
   await expect(driver.getByTestId('code-result')).toContainText('Saved, not confirmed');
+  await expect(shown(driver, 'amount-to-collect')).toHaveText('₹75');
+  await takeCash(driver);
   await driver.reload();
   await expect(driver.getByTestId('code-result')).toContainText('Saved, not confirmed');
+  await expect(driver.getByText('₹75 taken in cash')).toBeVisible();
   await expectAccessible(driver);
   await button(driver, 'Go to my tasks').click();
-  await expect(driver.getByTestId('task-card')).toContainText('Saved, not confirmed');
+  await expect(driver.getByTestId('task-card')).toContainText(
+    /₹75 taken in cash.*Saved, not confirmed/,
+  );
   expect(await stored(driver)).toContain('entryId');
 
   signal.regain();
   await expect(driver.getByTestId('code-answer')).toContainText('Delivered');
-  expect(await customer.person.call(api.getOrder, { id })).toMatchObject({
-    status: 'delivered',
-    codeAttempts: 0,
-  });
+  await expect
+    .poll(() => customer.person.call(api.getOrder, { id }))
+    .toMatchObject({
+      status: 'delivered',
+      paymentStatus: 'paid',
+      codeAttempts: 0,
+    });
   await expect(driver.getByTestId('sharing')).toHaveCount(0);
   await expect.poll(() => stored(driver)).not.toMatch(/entryId|Barakhamba|temple/);
 
   await driver.reload();
   await button(driver, 'Open').click();
-  await button(driver, 'Cash Collected').click();
-  await button(driver, 'Yes, received').click();
   await expect(driver.getByText('Nothing to collect')).toBeVisible();
   await button(driver, 'Go to my tasks').click();
   await expect(driver.getByTestId('code-answer')).toHaveCount(0);
@@ -72,14 +79,11 @@ test('a code entered with no signal survives a restart, and delivers when the si
 
 test('a locked driver with no signal can enter the new code, and a guess at it costs nothing', async ({
   market,
-  openApp,
-  guard,
+  openWithSignal,
 }) => {
-  guard.allow(CONNECTION_ERRORS);
   const [shop, customer] = [await market.shop(), await market.customer()];
   const { id, deliveryCode } = await market.order(customer, shop, 'out_for_delivery');
-  const driver = await openApp(shop.driver);
-  const signal = await signalOf(driver);
+  const [driver, signal] = await openWithSignal(shop.driver);
   await button(driver, 'Enter Code').click();
   await lockOut(driver, deliveryCode);
 
@@ -98,6 +102,8 @@ test('a locked driver with no signal can enter the new code, and a guess at it c
   await expect(driver.getByTestId('code-result')).toContainText('Saved, not confirmed');
   signal.regain();
   await expect(driver.getByTestId('code-result')).toContainText('Delivered');
+  await takeCash(driver);
+  await expect(driver.getByText('Nothing to collect')).toBeVisible();
 });
 
 test('refused location is explained and mended, for two orders at once; a lost order leaves the phone', async ({
@@ -109,7 +115,7 @@ test('refused location is explained and mended, for two orders at once; a lost o
     await market.customer(),
     await market.customer({ name: 'Bilal', line: '9 Janpath' }),
   ];
-  const first = await market.order(asha, shop, 'out_for_delivery');
+  const first = await market.order(asha, shop, 'out_for_delivery', { paymentMethod: 'upi' });
   const second = await market.order(bilal, shop, 'out_for_delivery');
   const driver = await openApp(shop.driver, { at: null });
   await expect(driver.getByTestId('sharing')).toContainText('Your location is not being shared');
@@ -123,9 +129,16 @@ test('refused location is explained and mended, for two orders at once; a lost o
       .toMatchObject({ driver: CONNAUGHT_PLACE });
   }
 
+  const [prepaid, inCash] = await driver.getByTestId('task-card').allTextContents();
+  expect(prepaid).not.toContain('₹');
+  expect(inCash).toContain('₹45');
+
   expect(await stored(driver)).toContain('Janpath');
+  await button(driver, 'Enter Code').last().click();
   const colleague = await market.member(shop.owner, 'driver', 'Imran');
   await shop.owner.call(api.assignDriver, { id: second.id, driverId: colleague.id });
+  await expect(driver.getByTestId('code-result')).toContainText('This order is not with you');
+  await button(driver, 'Go to my tasks').click();
   await expect(driver.getByTestId('task-card')).toHaveCount(1);
   await expect.poll(() => stored(driver)).not.toContain('Janpath');
 

@@ -1,11 +1,11 @@
-import { isOpenStatus, SECOND } from '@water/core';
+import { isOpenStatus } from '@water/core';
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { codeAnswered, openCodeQueue, sendWaitingCodes } from '@/services/code-queue';
-import { online } from '@/services/connection';
 import { haptics } from '@/services/haptics';
+import { keepRetrying } from '@/services/retrying';
 import { toast } from '@/services/toast';
 import { showOrder } from '@/store/api/orders';
 import { orderTag, serverApi } from '@/store/api/server';
@@ -14,8 +14,6 @@ import { codeHref, describeAnswer } from '@/utils/code-entry';
 import { useSocketEvent } from './useSocket';
 import { useAppDispatch } from './useStore';
 import { useUser } from './useUser';
-
-const RETRY_EVERY = 5 * SECOND;
 
 /** Retries saved codes by itself, and makes each answer known wherever the driver is in the app. */
 export function useCodeQueue(): void {
@@ -42,15 +40,12 @@ export function useCodeQueue(): void {
   });
 
   useEffect(() => {
-    const retry = (): void => void sendWaitingCodes();
-    const stops = [codeAnswered.subscribe(announce), online.subscribe(retry)];
-    const timer = setInterval(retry, RETRY_EVERY);
+    const stops = [codeAnswered.subscribe(announce), keepRetrying(sendWaitingCodes)];
     void openCodeQueue(userId);
     return () => {
-      clearInterval(timer);
       stops.forEach((stop) => stop());
       // For a driver just removed from the supplier, the refusal wipes the digits.
-      retry();
+      void sendWaitingCodes();
     };
   }, [announce, userId]);
 }

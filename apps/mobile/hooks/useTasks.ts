@@ -2,6 +2,7 @@ import { limits, type Order } from '@water/core';
 import { useMemo } from 'react';
 import { useListTasksQuery } from '@/store/api/driver';
 import { useGetOrderQuery } from '@/store/api/orders';
+import { isGone } from '@/utils/failures';
 import { useAppSelector } from './useStore';
 
 interface Kept<Data> {
@@ -25,9 +26,9 @@ export function useTasks(): Kept<Order[]> {
   return { ...query, currentData };
 }
 
-/** One order, from the phone's copy until the server answers. */
+/** One order, from the phone's copy until the server answers; none once it is another driver's. */
 export function useTask(id: string): Kept<Order> {
   const query = useGetOrderQuery({ id });
   const kept = useAppSelector((state) => state.tasks.open?.find((task) => task.id === id));
-  return { ...query, currentData: query.currentData ?? kept };
+  return { ...query, currentData: isGone(query.error) ? undefined : (query.currentData ?? kept) };
 }

@@ -28,8 +28,3 @@ export function triesLeft(order: Order, answer: CodeAnswer | undefined): number 
   const told = ofThisCode ? answer.attemptsLeft : undefined;
   return Math.min(counted, told ?? counted);
 }
-
-export function cashDue({ status, paymentMethod, paymentStatus }: Order): boolean {
-  const handedOver = status === 'out_for_delivery' || status === 'delivered';
-  return handedOver && paymentMethod === 'cash' && paymentStatus !== 'paid';
-}

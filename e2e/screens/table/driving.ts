@@ -21,6 +21,7 @@ export const driving: ScreenGroup = async (market) => {
     { name: 'order, to start', as, path: pathOf(accepted), shows: 'live.task.start' },
     { name: 'order, on its way', as, path: pathOf(moving), shows: 'live.task.enterCode', loads: true },
     { name: 'order, failed', as, path: pathOf(failed), shows: 'live.task.doNotDeliver' },
+    { name: 'order, another driver’s', as: idle, path: pathOf(moving), shows: 'live.task.notYours' },
     { name: 'code', as, path: `${pathOf(moving)}/code`, shows: 'live.code.ask', loads: true },
     { name: 'code, last try', as, path: `${pathOf(lastTry)}/code`, shows: 'live.code.triesLeft_one' },
     { name: 'code, locked', as, path: `${pathOf(locked)}/code`, shows: 'live.code.locked' },

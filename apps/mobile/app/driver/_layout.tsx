@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { useCashQueue } from '@/hooks/useCashQueue';
 import { useCodeQueue } from '@/hooks/useCodeQueue';
 import { useLocationSharing } from '@/hooks/useLocationSharing';
 
@@ -7,6 +8,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScree
 
 export default function DriverLayout(): ReactElement {
   useCodeQueue();
+  useCashQueue();
   useLocationSharing();
   return <ScreenStack />;
 }

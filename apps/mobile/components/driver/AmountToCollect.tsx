@@ -2,11 +2,16 @@ import { formatPaise, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SummaryCard, Text } from '@/components/ui';
-import { cashDue } from '@/utils/code-entry';
+import { useCashState } from '@/hooks/useCashState';
 
 export function AmountToCollect({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation();
   const amount = formatPaise(order.totalPaise);
+  const cash = useCashState(order);
+  if (cash === 'saved') {
+    const title = t('live.task.cashSaved', { amount });
+    return <SummaryCard icon="time" title={title} subtitle={t('live.task.cashSavedHint')} />;
+  }
   if (order.paymentStatus === 'paid') {
     const subtitle = `${amount} · ${t(`orders.payment.${order.paymentMethod}.paid`)}`;
     return (
@@ -17,7 +22,7 @@ export function AmountToCollect({ order }: { order: Order }): ReactElement | nul
       />
     );
   }
-  if (order.status !== 'accepted' && !cashDue(order)) return null;
+  if (order.status !== 'accepted' && cash !== 'due') return null;
   return (
     <SummaryCard
       icon="cash"

@@ -1,10 +1,10 @@
 import type { Order } from '@water/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui';
+import { Button, Row } from '@/components/ui';
+import { useCashState } from '@/hooks/useCashState';
 import { useCodeEntry } from '@/hooks/useCodeEntry';
 import { useSocketConnected } from '@/hooks/useSocket';
-import { cashDue } from '@/utils/code-entry';
 import { describeClosing } from '@/utils/orders';
 import { AmountToCollect } from './AmountToCollect';
 import { CodeKeypad } from './CodeKeypad';
@@ -18,6 +18,7 @@ interface Props {
 
 function NotOnTheRoad({ header, order }: Props): ReactElement {
   const { t } = useTranslation();
+  const cashDue = useCashState(order) === 'due';
   if (order.status === 'accepted') {
     const state = { icon: 'bicycle', tone: 'info', title: t('live.code.startFirst') } as const;
     return <CodeResult header={header} {...state} footer={<StartButton order={order} />} />;
@@ -32,8 +33,8 @@ function NotOnTheRoad({ header, order }: Props): ReactElement {
       message={delivered ? t('live.code.right') : describeClosing(order)}
       footer={
         <>
-          <BackToTasks main={!cashDue(order)} />
-          {cashDue(order) && <CashButton order={order} main />}
+          <BackToTasks main={!cashDue} />
+          {cashDue && <CashButton order={order} main />}
         </>
       }
     >
@@ -45,6 +46,7 @@ function NotOnTheRoad({ header, order }: Props): ReactElement {
 export function CodeSteps({ header, order }: Props): ReactElement {
   const { t } = useTranslation();
   const entry = useCodeEntry(order);
+  const cashDue = useCashState(order) === 'due';
   const connected = useSocketConnected();
   if (order.status !== 'out_for_delivery') return <NotOnTheRoad header={header} order={order} />;
   if (entry.stage === 'typing' || entry.stage === 'checking')
@@ -60,11 +62,16 @@ export function CodeSteps({ header, order }: Props): ReactElement {
         message={t('live.code.savedHint')}
         footer={
           <>
-            <Button variant="outline" label={t('live.code.change')} onPress={entry.retype} />
-            <BackToTasks main />
+            <Row align="fill">
+              <Button grow variant="outline" label={t('live.code.change')} onPress={entry.retype} />
+              {cashDue && <BackToTasks grow main={false} />}
+            </Row>
+            {cashDue ? <CashButton order={order} main /> : <BackToTasks main />}
           </>
         }
-      />
+      >
+        <AmountToCollect order={order} />
+      </CodeResult>
     );
   }
   const locked = entry.stage === 'locked';

@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Button, Notice, Pill } from '@/components/ui';
 import { useObservable } from '@/hooks/useObservable';
+import { useOnline } from '@/hooks/useOnline';
 import { restartSharing, sharing } from '@/services/location/sharing';
 
 /** Says that location is being shared, or why it is not and how to mend that. */
 export function SharingNotice(): ReactElement | null {
   const { t } = useTranslation();
   const state = useObservable(sharing);
+  const online = useOnline();
   if (state === 'off') return null;
+  if (!online && (state === 'on' || state === 'simulated'))
+    return <Pill icon="time" label={t('live.sharing.waiting')} testID="sharing" />;
   if (state === 'on' || state === 'starting' || state === 'simulated') {
     const tone = state === 'starting' ? 'neutral' : 'success';
     return <Pill icon="navigate" tone={tone} label={t(`live.sharing.${state}`)} testID="sharing" />;

@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
+import { noteCash } from '@/services/cash-queue';
 import { confirm } from '@/services/dialogs';
 import { haptics } from '@/services/haptics';
-import { useCollectCashMutation, useStartDeliveryMutation } from '@/store/api/driver';
+import { toast } from '@/services/toast';
+import { useStartDeliveryMutation } from '@/store/api/driver';
 import { codeHref } from '@/utils/code-entry';
 import { homeHref } from '@/utils/routes';
 
@@ -43,18 +45,17 @@ export function EnterCodeButton({ order, inList }: Props): ReactElement {
 
 export function CashButton({ order, main }: { order: Order; main?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const [collect, { isLoading }] = useCollectCashMutation();
   const ask = async (): Promise<void> => {
     const title = t('live.task.cashQuestion', { amount: formatPaise(order.totalPaise) });
     if (!(await confirm({ title, confirmLabel: t('live.task.cashYes') }))) return;
-    if ((await collect({ id: order.id })).data) haptics.success();
+    haptics.success();
+    await noteCash(order).catch(() => toast.error(t('live.task.cashNotSaved')));
   };
   return (
     <Button
       label={t('live.task.cashCollected')}
       icon="cash"
       variant={main ? 'main' : 'outline'}
-      busy={isLoading}
       onPress={ask}
     />
   );
@@ -78,12 +79,13 @@ export function ChatButton({
   );
 }
 
-export function BackToTasks({ main }: { main: boolean }): ReactElement {
+export function BackToTasks({ main, grow }: { main: boolean; grow?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <Button
+      grow={grow}
       label={t('live.task.backToTasks')}
-      variant={main ? 'main' : 'plain'}
+      variant={main ? 'main' : 'soft'}
       onPress={() => router.dismissTo(homeHref('driver'))}
     />
   );

@@ -3,28 +3,30 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusPill, PaymentPill } from '@/components/orders';
-import { Card, Column, Row, Text, TitleRow } from '@/components/ui';
-import { cashDue } from '@/utils/code-entry';
+import { Card, Column, Pill, Row, Text, TitleRow } from '@/components/ui';
+import { useCashState } from '@/hooks/useCashState';
 import { formatWhen } from '@/utils/dates';
 import { describeItems } from '@/utils/orders';
 import { orderHref } from '@/utils/routes';
-import { CodeStanding } from './CodeNotices';
+import { CodeStanding } from './CodeStanding';
 import { Door, Fact } from './Door';
 import { CashButton, EnterCodeButton, StartButton } from './TaskButtons';
 
-function nextAction(order: Order): ReactElement | undefined {
+function nextAction(order: Order, cashDue: boolean): ReactElement | undefined {
   if (order.status === 'accepted') return <StartButton order={order} inList />;
   if (order.status === 'out_for_delivery') return <EnterCodeButton order={order} inList />;
-  return cashDue(order) ? <CashButton order={order} /> : undefined;
+  return cashDue ? <CashButton order={order} /> : undefined;
 }
 
 /** Unlike other roles' cards, it leads with the door and leaves out the steps. */
 export const TaskCard = memo(function TaskCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
+  const cash = useCashState(order);
+  const amount = formatPaise(order.totalPaise);
   return (
     <Card
       onPress={() => router.push(orderHref('driver', order.id))}
-      actions={nextAction(order)}
+      actions={nextAction(order, cash === 'due')}
       testID="task-card"
     >
       <Column gap="none">
@@ -41,8 +43,13 @@ export const TaskCard = memo(function TaskCard({ order }: { order: Order }): Rea
       {order.addressSnapshot && <Door address={order.addressSnapshot} />}
       <Fact icon="water" text={describeItems(order.items)} />
       <Row wrap justify="between">
-        <PaymentPill order={order} />
-        <Text variant="price">{formatPaise(order.totalPaise)}</Text>
+        {cash === 'saved' ? (
+          <Pill tone="info" icon="time" label={t('live.task.cashSaved', { amount })} />
+        ) : (
+          <PaymentPill order={order} />
+        )}
+        {/* At a glance, a price on a prepaid order reads as cash to ask for. */}
+        {order.paymentMethod === 'cash' && <Text variant="price">{amount}</Text>}
       </Row>
       <CodeStanding order={order} />
     </Card>

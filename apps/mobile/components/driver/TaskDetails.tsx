@@ -3,15 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusPill } from '@/components/orders';
 import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
-import { Card, Column, Notice, Row, Text, TitleRow } from '@/components/ui';
-import { cashDue } from '@/utils/code-entry';
+import { Card, Notice, Text, TitleRow } from '@/components/ui';
 import { describeClosing, describeItems } from '@/utils/orders';
 import { AmountToCollect } from './AmountToCollect';
-import { CodeStanding } from './CodeNotices';
+import { CodeStanding } from './CodeStanding';
 import { Door, Fact } from './Door';
 import { SharingNotice } from './SharingNotice';
 import { SimulateDrive } from './SimulateDrive';
-import { BackToTasks, CashButton, ChatButton, EnterCodeButton, StartButton } from './TaskButtons';
 
 export function TaskDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -38,32 +36,6 @@ export function TaskDetails({ order }: { order: Order }): ReactElement {
       </Card>
       <AmountToCollect order={order} />
       <LiveDeliveryMap order={order} />
-    </>
-  );
-}
-
-function NextAction({ order }: { order: Order }): ReactElement {
-  if (order.status === 'accepted') return <StartButton order={order} />;
-  if (order.status === 'out_for_delivery') return <EnterCodeButton order={order} />;
-  return cashDue(order) ? <CashButton order={order} main /> : <BackToTasks main />;
-}
-
-/** The next action comes last, nearest to the thumb. */
-export function TaskFooter({ order }: { order: Order }): ReactElement {
-  const chat = <ChatButton order={order} variant="soft" />;
-  return (
-    <>
-      {order.status === 'out_for_delivery' && cashDue(order) ? (
-        <Row>
-          {chat}
-          <Column grow>
-            <CashButton order={order} />
-          </Column>
-        </Row>
-      ) : (
-        chat
-      )}
-      <NextAction order={order} />
     </>
   );
 }

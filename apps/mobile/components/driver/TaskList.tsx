@@ -1,13 +1,11 @@
 import type { Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
-import { Column, EmptyState } from '@/components/ui';
-import { space } from '@/constants/theme';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { UnseenAnswers } from './CodeNotices';
+import { FlatList } from 'react-native';
+import { Column, EmptyState, useCardList } from '@/components/ui';
 import { SharingNotice } from './SharingNotice';
 import { TaskCard } from './TaskCard';
+import { UnseenAnswers } from './UnseenAnswers';
 
 export function TaskList({
   tasks,
@@ -17,12 +15,11 @@ export function TaskList({
   refetch: () => unknown;
 }): ReactElement {
   const { t } = useTranslation();
-  const pull = usePullToRefresh(refetch);
+  const list = useCardList(refetch);
   return (
     <FlatList
-      tabIndex={0}
+      {...list}
       data={tasks}
-      keyExtractor={({ id }) => id}
       renderItem={({ item }) => <TaskCard order={item} />}
       initialNumToRender={4}
       ListHeaderComponent={
@@ -39,10 +36,6 @@ export function TaskList({
           action={{ label: t('live.task.refresh'), onPress: refetch }}
         />
       }
-      refreshControl={<RefreshControl {...pull} />}
-      contentContainerStyle={styles.list}
     />
   );
 }
-
-const styles = StyleSheet.create({ list: { flexGrow: 1, gap: space.md, padding: space.lg } });

@@ -48,12 +48,20 @@ export const live = {
     cashCollected: 'Cash Collected',
     cashQuestion: 'Have you received {{amount}} in cash?',
     cashYes: 'Yes, received',
+    cashSaved: '{{amount}} taken in cash',
+    cashSavedHint: 'Saved on this phone. It is sent by itself when there is signal.',
+    cashNotSaved: 'The phone could not store this. Keep the app open until there is signal.',
+    cashRefused: 'The cash for order #{{number}} was not recorded. Tell your supplier',
+    notYours: 'This order is not with you',
+    notYoursHint:
+      'It may have gone to another driver. Do not deliver it, and ask your supplier about any water or cash you hold for it.',
     doNotDeliver: 'This order is closed. Do not deliver it.',
     backToTasks: 'Go to my tasks',
   },
   sharing: {
     on: 'Sharing your location',
     until: 'It stops when your last delivery closes.',
+    waiting: 'Your location waits for signal',
     starting: 'Finding your location…',
     trouble: 'Your location is not being shared',
     denied:

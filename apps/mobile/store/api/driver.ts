@@ -9,8 +9,11 @@ export const driverApi = serverApi.injectEndpoints({
       providesTags: ['Orders'],
     }),
     startDelivery: build.mutation({ ...call(api.startDelivery), ...changesOrder }),
-    collectCash: build.mutation({ ...call(api.collectCash), ...changesOrder }),
+    collectCash: build.mutation({
+      ...call(api.collectCash, { background: true }),
+      ...changesOrder,
+    }),
   }),
 });
 
-export const { useListTasksQuery, useStartDeliveryMutation, useCollectCashMutation } = driverApi;
+export const { useListTasksQuery, useStartDeliveryMutation } = driverApi;

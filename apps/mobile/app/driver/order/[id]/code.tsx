@@ -2,16 +2,16 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeSteps } from '@/components/driver/CodeSteps';
-import { Loaded, Screen, StackHeader } from '@/components/ui';
+import { MissingTask } from '@/components/driver/MissingTask';
+import { StackHeader } from '@/components/ui';
 import { useTask } from '@/hooks/useTasks';
-import { isGone } from '@/utils/failures';
 import { orderHref } from '@/utils/routes';
 
 export default function Code(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTask(id);
-  const order = isGone(query.error) ? undefined : query.currentData;
+  const order = query.currentData;
   const whose = order && [t('orders.number', { number: order.number }), order.customerName];
   const header = (
     <StackHeader
@@ -21,9 +21,5 @@ export default function Code(): ReactElement {
     />
   );
   if (order) return <CodeSteps key={id} header={header} order={order} />;
-  return (
-    <Screen header={header}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <MissingTask header={header} query={query} />;
 }

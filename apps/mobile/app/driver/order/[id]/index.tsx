@@ -1,27 +1,26 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TaskDetails, TaskFooter } from '@/components/driver/TaskDetails';
-import { Loaded, Screen, StackHeader } from '@/components/ui';
+import { MissingTask } from '@/components/driver/MissingTask';
+import { TaskDetails } from '@/components/driver/TaskDetails';
+import { TaskFooter } from '@/components/driver/TaskFooter';
+import { Screen, StackHeader } from '@/components/ui';
 import { useTask } from '@/hooks/useTasks';
-import { isGone } from '@/utils/failures';
 
 export default function Task(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTask(id);
-  const order = isGone(query.error) ? undefined : query.currentData;
+  const order = query.currentData;
+  if (!order)
+    return <MissingTask header={<StackHeader title={t('common.tabs.tasks')} />} query={query} />;
   return (
     <Screen
-      header={
-        <StackHeader
-          title={order ? t('orders.number', { number: order.number }) : t('common.tabs.tasks')}
-        />
-      }
-      footer={order && <TaskFooter order={order} />}
+      header={<StackHeader title={t('orders.number', { number: order.number })} />}
+      footer={<TaskFooter order={order} />}
       onRefresh={query.refetch}
     >
-      <Loaded query={query}>{(task) => <TaskDetails order={task} />}</Loaded>
+      <TaskDetails order={order} />
     </Screen>
   );
 }
