@@ -2,7 +2,7 @@ import { isOpenStatus, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OrderCard, PaymentPill } from '@/components/orders';
+import { OrderSlip, PaymentPill } from '@/components/orders';
 import { RefundPill } from '@/components/payment/RefundPill';
 import { Button, Row, Stars } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
@@ -28,7 +28,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
     </Row>
   );
   return (
-    <OrderCard
+    <OrderSlip
       order={order}
       title={order.supplierName}
       actions={!open && actions}
@@ -38,6 +38,6 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
       {open && awaitsUpi(order) && <PaymentPill order={order} />}
       {rating && <Stars value={rating.stars} />}
       {refund && <RefundPill refund={refund} />}
-    </OrderCard>
+    </OrderSlip>
   );
 });

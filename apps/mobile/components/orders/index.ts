@@ -1,5 +1,5 @@
 export { AddressBlock } from './AddressBlock';
 export { ItemLines, PriceBreakdown } from './Bill';
-export { OrderCard } from './OrderCard';
+export { OrderSlip } from './OrderSlip';
 export { OrderStatusPill, PaymentPill } from './OrderPills';
 export { OrderSteps } from './OrderSteps';

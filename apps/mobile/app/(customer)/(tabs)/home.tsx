@@ -13,7 +13,7 @@ import { useSupplierSearch, type Filters } from '@/hooks/useSupplierSearch';
 
 const changePlace = (): void => router.push('/place');
 
-export default function HomeScreen(): ReactElement {
+export default function SearchTab(): ReactElement {
   const { t } = useTranslation();
   const whereabouts = useDoorstep();
   useLocating(whereabouts);

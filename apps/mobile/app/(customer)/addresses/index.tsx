@@ -6,7 +6,7 @@ import { AddressCard } from '@/components/addresses/AddressCard';
 import { Button, EmptyState, Loaded, Notice, Screen, StackHeader } from '@/components/ui';
 import { useListAddressesQuery } from '@/store/api/addresses';
 
-export default function AddressesScreen(): ReactElement {
+export default function AddressBook(): ReactElement {
   const { t } = useTranslation();
   const query = useListAddressesQuery();
   const full = (query.currentData?.items.length ?? 0) >= limits.addresses;

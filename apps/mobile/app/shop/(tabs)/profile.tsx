@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/components/account/ProfileScreen';
+export { ProfileTab as default } from '@/components/account/ProfileTab';

@@ -2,7 +2,7 @@ import { formatPaise, isOpenStatus, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OrderCard, PaymentPill } from '@/components/orders';
+import { OrderSlip, PaymentPill } from '@/components/orders';
 import { Button, Icon, Pill, Row, Text } from '@/components/ui';
 import { describeFloor } from '@/utils/orders';
 import { orderHref } from '@/utils/routes';
@@ -60,7 +60,7 @@ export const ShopOrderCard = memo(function ShopOrderCard({
       need && <OrderActions order={order} inList />
     );
   return (
-    <OrderCard
+    <OrderSlip
       order={order}
       title={customerOf(order)}
       onPress={open}
@@ -76,6 +76,6 @@ export const ShopOrderCard = memo(function ShopOrderCard({
         </Row>
       )}
       <Flags order={order} />
-    </OrderCard>
+    </OrderSlip>
   );
 });

@@ -47,7 +47,7 @@ function DataRows({ deletionPending }: { deletionPending: boolean }): ReactEleme
 }
 
 /** The Profile tab of all three roles. */
-export function ProfileScreen(): ReactElement {
+export function ProfileTab(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { name, phone, role, isOwner, deletionRequestedAt } = useUser();

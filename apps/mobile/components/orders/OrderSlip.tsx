@@ -20,7 +20,7 @@ interface Props {
   steps?: boolean;
 }
 
-export function OrderCard({
+export function OrderSlip({
   order,
   title,
   onPress,
