@@ -12,6 +12,7 @@ import axios, { isAxiosError } from 'axios';
 import { t } from 'i18next';
 import { serverUrl } from '@/constants/server';
 import { asFailure, isOutage, type Failure } from '@/utils/failures';
+import { noteServerTime } from '@/utils/server-clock';
 import { online } from './connection';
 import { confirm } from './dialogs';
 import { signInRefusal } from './sign-out';
@@ -52,11 +53,13 @@ function toFailure(error: unknown): Failure {
 
 async function send<T>(call: ApiRequest, token?: string): Promise<T> {
   const headers = { ...call.headers, ...(token && { authorization: `Bearer ${token}` }) };
+  const sentAt = Date.now();
   // Without this, axios labels a POST with no body as a form.
   const response = await client.request<T>({
     ...call,
     headers: call.data ? headers : { ...headers, 'content-type': false },
   });
+  noteServerTime(response.headers.date, sentAt);
   return response.data;
 }
 

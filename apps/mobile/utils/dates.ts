@@ -15,6 +15,7 @@ import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
 import { parseISO } from 'date-fns/parseISO';
 import i18next, { t } from 'i18next';
+import { serverLead } from './server-clock';
 
 type Moment = Date | string | number;
 
@@ -44,7 +45,7 @@ export function formatDateTime(at: Moment): string {
 }
 
 /** "Today, 4:05 pm", likewise yesterday and tomorrow, and the date for any other day. */
-export function formatWhen(at: Moment, now: number = Date.now()): string {
+export function formatWhen(at: Moment, now: number = Date.now() + serverLead.get()): string {
   const dayOf = (moment: Moment): number => Date.parse(indianDay(new Date(moment))) / DAY;
   const name = (['yesterday', 'today', 'tomorrow'] as const)[dayOf(at) - dayOf(now) + 1];
   return name ? t(`common.days.${name}`, { time: formatTime(at) }) : formatDateTime(at);

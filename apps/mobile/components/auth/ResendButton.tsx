@@ -2,7 +2,7 @@ import { SECOND } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Text } from '@/components/ui';
-import { useNow } from '@/hooks/useNow';
+import { usePhoneTime } from '@/hooks/useNow';
 import { formatCountdown } from '@/utils/dates';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 
 export function ResendButton({ resendAt, busy, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const left = resendAt - useNow(SECOND);
+  const left = resendAt - usePhoneTime(SECOND);
   return left > 0 ? (
     <Text role="timer" variant="label" color="muted" align="center">
       {t('auth.resendIn', { time: formatCountdown(left) })}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, IconTile, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useNow } from '@/hooks/useNow';
+import { usePhoneTime } from '@/hooks/useNow';
 import { formatAgo } from '@/utils/dates';
 
 /** Six pings missed in a row. */
@@ -12,7 +12,7 @@ const STALE_AFTER = MINUTE;
 
 function PingAge({ seenAt }: { seenAt: number }): ReactElement {
   const { t } = useTranslation();
-  const now = useNow(SECOND);
+  const now = usePhoneTime(SECOND);
   const stale = now - seenAt > STALE_AFTER;
   return (
     <Text variant="small" color={stale ? 'warning' : 'muted'} testID="ping-age">
