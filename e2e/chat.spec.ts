@@ -48,18 +48,26 @@ test('three parties chat; the code draws a warning; offline or a day after closi
   await expect(phone.getByText('This has your delivery code in it')).toBeVisible();
   await phone.getByRole('button', { name: 'Keep editing' }).click();
   await expect(field(phone)).toHaveValue(/^It is/);
-  await field(phone).clear();
+
+  // Far under 1,000 characters, yet over a socket frame's 8 KB.
+  const families = '👨‍👩‍👧‍👦'.repeat(330);
+  await field(phone).fill(families);
+  await field(phone).press('Enter');
+  await expect(phone.getByRole('alert')).toContainText('too long for one message');
+  await expect(field(phone)).toHaveValue(families);
+  await say(phone, '👨‍👩‍👧‍👦'.repeat(320));
+  await expect(counter.getByTestId('message')).toHaveCount(4);
 
   await phone.context().setOffline(true);
   await expect(field(phone)).not.toBeEditable();
   await say(driver, 'At the gate');
   await phone.context().setOffline(false);
   await expect(field(phone)).toBeEditable();
-  await expect(phone.getByTestId('message')).toHaveCount(4);
+  await expect(phone.getByTestId('message')).toHaveCount(5);
 
   await shop.owner.call(api.failOrder, { id, reason: 'Van broke down' });
   await market.advance(DAY);
   await phone.reload();
   await expect(phone.getByText('This chat is read-only')).toBeVisible();
-  expect((await customer.person.call(api.listMessages, { id })).items).toHaveLength(4);
+  expect((await customer.person.call(api.listMessages, { id })).items).toHaveLength(5);
 });

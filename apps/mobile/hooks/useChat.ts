@@ -1,7 +1,7 @@
 import type { Message } from '@water/core';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useState } from 'react';
-import { sendOverSocket } from '@/services/socket';
+import { fitsOneFrame, sendOverSocket } from '@/services/socket';
 import { toast } from '@/services/toast';
 import { useListMessagesInfiniteQuery, useMarkNotificationsReadMutation } from '@/store/api/live';
 import { asFailure, describeFailure } from '@/utils/failures';
@@ -21,6 +21,8 @@ export interface Chat {
   messages: Message[];
   unsent: Unsent[];
   closed: boolean;
+  /** Emoji and conjuncts take many bytes each, so fewer of them can be sent at once. */
+  fits: (text: string) => boolean;
   /** Given an earlier try's `clientId`, it makes no second message. */
   send: (text: string, clientId?: string) => Promise<void>;
 }
@@ -71,6 +73,7 @@ export function useChat(orderId: string): Chat {
     messages,
     unsent: outbox.filter(({ clientId }) => !messages.some((it) => it.clientId === clientId)),
     closed: pages?.[0]?.readOnly ?? false,
+    fits: (text) => fitsOneFrame('chat:send', { orderId, text, clientId: randomUUID() }),
     send,
   };
 }

@@ -2,6 +2,7 @@ import './event-globals';
 import {
   api,
   durations,
+  limits,
   SECOND,
   SOCKET_PATH,
   type ClientEvent,
@@ -36,6 +37,12 @@ export function onSocketEvent<E extends ServerEvent>(
   };
   listeners.add(listener);
   return () => void listeners.delete(listener);
+}
+
+/** The server drops a connection that sends it a larger frame. */
+export function fitsOneFrame<E extends ClientEvent>(event: E, data: ClientEventData<E>): boolean {
+  const frame = JSON.stringify({ event, data, ref: String(Number.MAX_SAFE_INTEGER) });
+  return new TextEncoder().encode(frame).length <= limits.socketFrameBytes;
 }
 
 /** Resolves when the server has taken the event; throws a `Failure` otherwise. */

@@ -20,8 +20,13 @@ export function Composer({ chat, connected, deliveryCode }: Props): ReactElement
   useLeaveGuard(!chat.closed && (text !== '' || chat.unsent.some(({ failed }) => failed)));
   if (chat.closed) return <Notice icon="lock-closed" message={t('live.chat.closed')} />;
 
-  const fits = fitsCharacters(text, limits.chatMessage);
-  const ready = connected && fits && text !== '';
+  const describeExcess = (): string | undefined => {
+    const limit = limits.chatMessage;
+    if (!fitsCharacters(text, limit)) return t('refusals.input.tooLong', { limit });
+    return chat.fits(text) ? undefined : t('live.chat.tooLarge');
+  };
+  const excess = describeExcess();
+  const ready = connected && !excess && text !== '';
   const warnOfCode = (): Promise<boolean> =>
     confirm({
       title: t('live.chat.codeTitle'),
@@ -48,7 +53,7 @@ export function Composer({ chat, connected, deliveryCode }: Props): ReactElement
           onChangeText={setDraft}
           editable={connected}
           hint={connected ? undefined : t('live.chat.disconnected')}
-          error={fits ? undefined : t('refusals.input.tooLong', { limit: limits.chatMessage })}
+          error={excess}
           enterKeyHint="send"
           blurOnSubmit={false}
           onSubmitEditing={() => void submit()}

@@ -24,6 +24,7 @@ export const live = {
     sending: 'Sending…',
     notSent: 'Not sent',
     sendAgain: 'Send again',
+    tooLarge: 'This is too long for one message. Send it in two parts.',
     disconnected: 'You can write again once you are connected.',
     closed: 'This chat is read-only. It closes 24 hours after the order does.',
     codeTitle: 'This has your delivery code in it',
