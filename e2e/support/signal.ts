@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Endpoint } from '@water/core';
 
 /** A phone has its app installed, so only the server goes out of reach, and a reload still works. */
 export async function signalOf(page: Page) {
@@ -21,4 +22,15 @@ export async function signalOf(page: Page) {
     },
     regain: () => void (lost = false),
   };
+}
+
+/** The server carries out the next such call, and the phone never hears of it. */
+export async function loseNextReply(page: Page, { method, path }: Endpoint): Promise<void> {
+  let lost = false;
+  await page.route(`**${path}`, async (route) => {
+    if (lost || route.request().method() !== method) return route.fallback();
+    lost = true;
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
 }

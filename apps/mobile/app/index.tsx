@@ -4,7 +4,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { homeHref } from '@/utils/routes';
 
 export default function Start(): ReactElement {
-  const user = useAppSelector((state) => state.session.user);
-  if (!user) return <Redirect href="/sign-in" />;
+  const { user, codeSent } = useAppSelector((state) => state.session);
+  if (!user) return <Redirect href={codeSent ? '/verify' : '/sign-in'} />;
   return <Redirect href={user.name || user.role === 'admin' ? homeHref(user.role) : '/name'} />;
 }

@@ -1,44 +1,33 @@
-import { SECOND } from '@water/core';
-import { useState } from 'react';
-import { currentLanguage } from '@/services/language';
-import { useRequestSmsCodeMutation, useVerifySmsCodeMutation } from '@/store/api/account';
+import { useVerifySmsCodeMutation } from '@/store/api/account';
 import { signIn } from '@/store/session-flow';
 import { codeSent } from '@/store/slices/session';
-import { describeFailure } from '@/utils/failures';
+import { useSmsCode, type SmsCode } from './useSmsCode';
 import { useAppDispatch } from './useStore';
 
 interface SmsSignIn {
-  /** Both resolve with whether they worked; if not, `problem` says why. */
+  sms: SmsCode;
+  /** Resolves with whether a code is on its way. */
   sendCode: (phone: string) => Promise<boolean>;
-  verify: (phone: string, code: string) => Promise<boolean>;
-  sending: boolean;
+  verify: (phone: string, code: string) => Promise<void>;
   verifying: boolean;
-  problem: string | undefined;
-  clearProblem: () => void;
 }
 
 export function useSmsSignIn(): SmsSignIn {
   const dispatch = useAppDispatch();
-  const [requestCode, request] = useRequestSmsCodeMutation();
+  const sms = useSmsCode();
   const [verifyCode, verification] = useVerifySmsCodeMutation();
-  const [failure, setFailure] = useState<unknown>();
   return {
+    sms,
     async sendCode(phone) {
-      const { data, error } = await requestCode({ phone, language: currentLanguage() });
-      setFailure(error);
-      if (!data) return false;
-      dispatch(codeSent({ phone, resendAt: Date.now() + data.resendAfterSeconds * SECOND }));
-      return true;
+      const resendAt = await sms.request(phone);
+      if (resendAt) dispatch(codeSent({ phone, resendAt }));
+      return resendAt !== undefined;
     },
     async verify(phone, code) {
       const { data, error } = await verifyCode({ phone, code });
-      setFailure(error);
+      sms.settle(error);
       if (data) await dispatch(signIn(data));
-      return data !== undefined;
     },
-    sending: request.isLoading,
     verifying: verification.isLoading || verification.isSuccess,
-    problem: failure ? describeFailure(failure) : undefined,
-    clearProblem: () => setFailure(undefined),
   };
 }

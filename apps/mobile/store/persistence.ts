@@ -1,15 +1,25 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
-import { userSchema, type User } from '@water/core';
+import { durations, userSchema, type User } from '@water/core';
 import type { z } from 'zod';
 import { secureStore } from '@/services/secure-store';
 import { readForUser, writeForUser } from '@/services/user-storage';
 import { keptSchemas, type RootState } from './reducer';
+import { codeSentSchema, type CodeSent } from './slices/session';
 
 const USER_KEY = 'user';
+const CODE_SENT_KEY = 'code-sent';
 const keptNames = Object.keys(keptSchemas) as (keyof RootState)[];
 
 export function readSavedUser(): Promise<User | undefined> {
   return secureStore.read(USER_KEY, userSchema);
+}
+
+/** A phone short of memory closes the app while its owner reads the SMS. */
+export async function readCodeSent(): Promise<CodeSent | null> {
+  const sent = await secureStore.read(CODE_SENT_KEY, codeSentSchema);
+  if (sent && Date.now() < sent.resendAt - durations.smsResend + durations.smsCode) return sent;
+  if (sent) await secureStore.remove(CODE_SENT_KEY);
+  return null;
 }
 
 export async function readKeptSlices(userId: string): Promise<object> {
@@ -24,13 +34,18 @@ export async function readKeptSlices(userId: string): Promise<object> {
 
 export const persistence = createListenerMiddleware<RootState>();
 
-persistence.startListening({
-  predicate: (_, now, before) => now.session.user !== before.session.user,
-  effect: async (_, { getState }) => {
-    const { user } = getState().session;
-    await (user ? secureStore.write(USER_KEY, user) : secureStore.remove(USER_KEY));
-  },
-});
+for (const [key, part] of [
+  [USER_KEY, 'user'],
+  [CODE_SENT_KEY, 'codeSent'],
+] as const) {
+  persistence.startListening({
+    predicate: (_, now, before) => now.session[part] !== before.session[part],
+    effect: async (_, { getState }) => {
+      const value = getState().session[part];
+      await (value ? secureStore.write(key, value) : secureStore.remove(key));
+    },
+  });
+}
 
 for (const name of keptNames) {
   persistence.startListening({

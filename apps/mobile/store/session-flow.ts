@@ -8,8 +8,8 @@ import { currentTokens, keepTokens } from '@/services/tokens';
 import { wipeUser } from '@/services/user-storage';
 import type { AppThunk } from '.';
 import { serverApi } from './api/server';
-import { readKeptSlices, readSavedUser } from './persistence';
-import { signedIn, signedOut } from './slices/session';
+import { readCodeSent, readKeptSlices, readSavedUser } from './persistence';
+import { codeSent, signedIn, signedOut } from './slices/session';
 
 /** On a poor network, signing out waits no longer than this for the server to hear of it. */
 const FAREWELL_WAIT = 3 * SECOND;
@@ -19,9 +19,13 @@ export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const [tokens, user] = await Promise.all([currentTokens(), readSavedUser()]);
     await showLanguage(user?.language ?? (await pickedLanguage.read()) ?? currentLanguage());
-    dispatch(
-      tokens && user ? signedIn({ user, kept: await readKeptSlices(user.id) }) : signedOut(null),
-    );
+    if (tokens && user) {
+      dispatch(signedIn({ user, kept: await readKeptSlices(user.id) }));
+    } else {
+      const waiting = await readCodeSent();
+      dispatch(signedOut(null));
+      dispatch(codeSent(waiting));
+    }
   };
 }
 

@@ -11,20 +11,19 @@ import { openPublicPage } from '@/services/public-pages';
 import { useSmsSignIn } from '@/hooks/useSmsSignIn';
 import { useAppSelector } from '@/hooks/useStore';
 
+const COUNTRY_CODE = '+91';
 const signInForm = z.object({ phone: field.phone });
 
 export default function SignIn(): ReactElement {
   const { t } = useTranslation();
   const { endedBecause, codeSent } = useAppSelector((state) => state.session);
-  const { sendCode, problem, clearProblem } = useSmsSignIn();
+  const { sms, sendCode } = useSmsSignIn();
   const form = useAppForm({
-    defaultValues: { phone: '' },
+    defaultValues: { phone: codeSent?.phone.slice(COUNTRY_CODE.length) ?? '' },
     validators: { onSubmit: signInForm },
-    listeners: { onChange: clearProblem },
+    listeners: { onChange: () => sms.type('') },
     onSubmit: async ({ value }) => {
-      const phone = parsePhone(value.phone) ?? value.phone;
-      const alreadySent = codeSent?.phone === phone && codeSent.resendAt > Date.now();
-      if (alreadySent || (await sendCode(phone))) router.push('/verify');
+      if (await sendCode(parsePhone(value.phone) ?? value.phone)) router.push('/verify');
     },
   });
 
@@ -39,10 +38,10 @@ export default function SignIn(): ReactElement {
           {(input) => (
             <input.Text
               label={t('auth.phone')}
-              prefix="+91"
+              prefix={COUNTRY_CODE}
               hint={t('auth.phoneHint')}
               invalid={t('auth.phoneInvalid')}
-              error={problem}
+              error={sms.problem}
               inputMode="tel"
               autoComplete="tel"
               onSubmitEditing={() => void form.handleSubmit()}

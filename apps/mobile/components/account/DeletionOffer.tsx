@@ -1,29 +1,18 @@
-import { deletionDays, formatPhone, SMS_CODE_DIGITS } from '@water/core';
+import { deletionDays, SMS_CODE_DIGITS } from '@water/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ResendButton } from '@/components/auth/ResendButton';
-import {
-  Button,
-  Card,
-  DigitEntry,
-  Notice,
-  Screen,
-  StackHeader,
-  SummaryCard,
-  Text,
-} from '@/components/ui';
-import { type DeletionCode, useDeletionCode } from '@/hooks/useDeletionCode';
+import { SmsCodeCard, type SmsCodeCardProps } from '@/components/auth/SmsCodeCard';
+import { Button, Notice, Screen, StackHeader, SummaryCard, Text } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
+import { useSmsCode } from '@/hooks/useSmsCode';
 import { useUser } from '@/hooks/useUser';
+import { useRequestDeletionMutation } from '@/store/api/deletion';
 import { DeletionPreview } from './DeletionPreview';
 
-function CodeStep({ sms, resendAt }: { sms: DeletionCode; resendAt: number }): ReactElement {
+function CodeStep(card: Omit<SmsCodeCardProps, 'onFilled'>): ReactElement {
   const { t } = useTranslation();
-  const { phone } = useUser();
-  const [code, setCode] = useState('');
-  const submit = async (): Promise<void> => {
-    if (!(await sms.confirm(code))) setCode('');
-  };
+  const { digits, settle } = card.sms;
+  const [requestDeletion, { isLoading, isSuccess }] = useRequestDeletionMutation();
   return (
     <Screen
       header={<StackHeader title={t('auth.codeTitle')} />}
@@ -31,28 +20,14 @@ function CodeStep({ sms, resendAt }: { sms: DeletionCode; resendAt: number }): R
         <Button
           variant="danger"
           label={t('account.deletion.confirm')}
-          busy={sms.confirming}
-          disabled={code.length < SMS_CODE_DIGITS}
-          onPress={submit}
+          busy={isLoading || isSuccess}
+          disabled={digits.length < SMS_CODE_DIGITS}
+          onPress={async () => settle((await requestDeletion({ code: digits })).error)}
         />
       }
     >
-      <Card gap="lg">
-        <Text align="center">{t('auth.codeSentTo', { phone: formatPhone(phone) })}</Text>
-        {/* Unlike sign-in, a full code sends nothing: the phone may fill it in by itself. */}
-        <DigitEntry
-          label={t('auth.codeLabel')}
-          digits={SMS_CODE_DIGITS}
-          value={code}
-          invalid={sms.problem !== undefined}
-          onChange={(digits) => {
-            setCode(digits);
-            sms.clearProblem();
-          }}
-        />
-        {sms.problem ? <Notice tone="danger" message={sms.problem} /> : null}
-        <ResendButton resendAt={resendAt} busy={sms.sending} onPress={sms.send} />
-      </Card>
+      {/* Unlike sign-in, a full code sends nothing: the phone may fill it in by itself. */}
+      <SmsCodeCard {...card} />
       <Notice message={t('account.deletion.canWithdraw')} />
     </Screen>
   );
@@ -62,8 +37,15 @@ function CodeStep({ sms, resendAt }: { sms: DeletionCode; resendAt: number }): R
 export function DeletionOffer(): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const sms = useDeletionCode();
-  if (sms.resendAt) return <CodeStep sms={sms} resendAt={sms.resendAt} />;
+  const { phone } = useUser();
+  const sms = useSmsCode('deletion');
+  const [resendAt, setResendAt] = useState<number>();
+  const sendCode = async (): Promise<boolean> => {
+    const next = await sms.request(phone);
+    if (next) setResendAt(next);
+    return next !== undefined;
+  };
+  if (resendAt) return <CodeStep sms={sms} phone={phone} resendAt={resendAt} onResend={sendCode} />;
   return (
     <Screen
       header={<StackHeader title={t('account.deletion.title')} />}
@@ -75,7 +57,7 @@ export function DeletionOffer(): ReactElement {
             label={t('account.deletion.sendCode')}
             busy={sms.sending}
             disabled={!online}
-            onPress={sms.send}
+            onPress={sendCode}
           />
         </>
       }

@@ -22,6 +22,7 @@ import { waitingCodes } from '@/services/code-queue';
 import { confirm } from '@/services/dialogs';
 import { openPublicPage } from '@/services/public-pages';
 import { signOut } from '@/store/session-flow';
+import { LeaveTeamButton } from './LeaveTeamButton';
 
 function DataRows({ deletionPending }: { deletionPending: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +51,7 @@ function DataRows({ deletionPending }: { deletionPending: boolean }): ReactEleme
 export function ProfileTab(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { name, phone, role, isOwner, deletionRequestedAt } = useUser();
+  const { name, phone, role, supplierId, isOwner, deletionRequestedAt } = useUser();
   const leave = async (): Promise<void> => {
     const sure = await confirm({
       title: t('account.signOutTitle'),
@@ -131,6 +132,7 @@ export function ProfileTab(): ReactElement {
       <Section title={t('account.yourData')}>
         <DataRows deletionPending={deletionRequestedAt !== null} />
       </Section>
+      {supplierId !== null && !isOwner && <LeaveTeamButton />}
       <Button
         variant="outline"
         icon="log-out-outline"

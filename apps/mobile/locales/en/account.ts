@@ -8,6 +8,13 @@ export const account = {
   signOutTitle: 'Sign out?',
   signOutMessage: 'What is saved on this phone is cleared. Your account stays.',
   signOutLosesCode: 'A delivery code on this phone is not confirmed yet. Signing out loses it.',
+  leaveTeam: {
+    action: 'Leave this supplier',
+    title: 'Leave this supplier?',
+    message:
+      'You become a customer, and any orders that you are delivering go back to the supplier. Coming back takes a new invitation.',
+    confirm: 'Leave',
+  },
   notifications: {
     title: 'Notification settings',
     titles: {

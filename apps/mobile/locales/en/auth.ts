@@ -9,7 +9,7 @@ export const auth = {
   privacy: 'How we use your data',
   demoTitle: 'Try the demo',
   demoHint:
-    'Demo data: every shop and person is invented. The SMS code is {{code}}. Order from Yamuna Fresh Water, where Mohan and Ravi work.',
+    'Demo data: every shop and person is invented. The SMS code is {{code}}. Order from Yamuna Fresh Water in Amar Colony, where Mohan and Ravi work.',
   codeTitle: 'Enter the code',
   codeSentTo: 'Sent by SMS to {{phone}}',
   codeLabel: 'SMS code',

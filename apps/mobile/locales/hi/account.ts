@@ -10,6 +10,13 @@ export const account: typeof english = {
   signOutTitle: 'साइन आउट करें?',
   signOutMessage: 'इस फ़ोन पर सेव किया डेटा हट जाएगा। आपका खाता बना रहेगा।',
   signOutLosesCode: 'इस फ़ोन पर एक डिलीवरी कोड की पुष्टि बाक़ी है। साइन आउट करने पर वह खो जाएगा।',
+  leaveTeam: {
+    action: 'यह सप्लायर छोड़ें',
+    title: 'यह सप्लायर छोड़ना है?',
+    message:
+      'आप ग्राहक बन जाएँगे, और जो ऑर्डर आप पहुँचा रहे हैं वे सप्लायर को लौट जाएँगे। वापस आने के लिए नया न्योता चाहिए होगा।',
+    confirm: 'छोड़ें',
+  },
   notifications: {
     title: 'सूचनाओं की सेटिंग',
     titles: { notifyOrders: 'ऑर्डर की ख़बर', notifyChat: 'चैट संदेश', notifyBySms: 'ज़रूरी SMS' },

@@ -11,7 +11,7 @@ export const auth: typeof english = {
   privacy: 'हम आपका डेटा कैसे इस्तेमाल करते हैं',
   demoTitle: 'डेमो आज़माएँ',
   demoHint:
-    'डेमो डेटा: सभी दुकानें और लोग काल्पनिक हैं। SMS कोड {{code}} है। Yamuna Fresh Water से ऑर्डर करें, जहाँ Mohan और Ravi काम करते हैं।',
+    'डेमो डेटा: सभी दुकानें और लोग काल्पनिक हैं। SMS कोड {{code}} है। Amar Colony के Yamuna Fresh Water से ऑर्डर करें, जहाँ Mohan और Ravi काम करते हैं।',
   codeTitle: 'कोड डालें',
   codeSentTo: '{{phone}} पर SMS से भेजा गया',
   codeLabel: 'SMS कोड',

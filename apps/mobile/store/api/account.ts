@@ -20,6 +20,7 @@ export const accountApi = serverApi.injectEndpoints({
       ...call(api.declineInvitation, { inline: true }),
       invalidatesTags: ['Invitations'],
     }),
+    leaveTeam: build.mutation({ ...call(api.leaveTeam), invalidatesTags: ['Me'] }),
   }),
 });
 
@@ -32,4 +33,5 @@ export const {
   useListMyInvitationsQuery,
   useAcceptInvitationMutation,
   useDeclineInvitationMutation,
+  useLeaveTeamMutation,
 } = accountApi;

@@ -1,7 +1,11 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '@water/core';
+import { z } from 'zod';
 import type { SignOutReason } from '@/services/sign-out';
 import { accountApi } from '../api/account';
+
+export const codeSentSchema = z.object({ phone: z.string(), resendAt: z.number() });
+export type CodeSent = z.output<typeof codeSentSchema>;
 
 interface Session {
   /** False until the device has been asked for a saved sign-in. */
@@ -10,7 +14,7 @@ interface Session {
   /** Why the last sign-in ended, for the sign-in screen to explain. */
   endedBecause: SignOutReason | null;
   /** The number that waits for its SMS code; kept here so that it is in no URL. */
-  codeSent: { phone: string; resendAt: number } | null;
+  codeSent: CodeSent | null;
 }
 
 const initialState: Session = { restored: false, user: null, endedBecause: null, codeSent: null };
