@@ -1,8 +1,12 @@
 import { api, DAY } from '@water/core';
+import { adminApi } from '@water/core/admin';
+import { requestDeletion } from '../apps/server/test/support/deletion';
 import { newCoupon } from '../apps/server/test/support/orders';
 import { CONNECTION_ERRORS, expect, expectAccessible, NOIDA, test, type Page } from './support';
 import { CAN, fillCart, placeButton, placeOrder } from './support/customer';
 import { button, shown } from './support/screen';
+
+const SEASONAL = 'SUMMERSPECIAL2027';
 
 async function applyCoupon(page: Page, code: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Coupon code' }).fill(code);
@@ -19,7 +23,7 @@ test('Acceptance 3: floor charge. Acceptance 4: coupon cap. Acceptance 5: expire
   await newCoupon(market, { code: 'TEN', kind: 'percent', value: 10, maxDiscountPaise: 5_00 });
   await newCoupon(market, { code: 'OLD', validFrom: daysAgo(9), validTo: daysAgo(2) });
   await newCoupon(market, {
-    code: 'SUMMER',
+    code: SEASONAL,
     title: 'Summer saver',
     isPublic: true,
     minOrderPaise: 100_00,
@@ -55,16 +59,23 @@ test('Acceptance 3: floor charge. Acceptance 4: coupon cap. Acceptance 5: expire
   });
 
   await test.step('a seasonal offer applies once the cart qualifies, and outlives a restart', async () => {
-    await button(phone, 'Use SUMMER').click();
+    await button(phone, `Use ${SEASONAL}`).click();
     await expect(phone.getByRole('alert')).toContainText('items worth ₹100 or more');
     await button(phone, `More: ${CAN}`).click();
     await expect(total).toHaveText('₹235');
     await phone.reload();
-    await expect(phone.getByText('SUMMER applied')).toBeVisible();
+    await phone.setViewportSize({ width: 320, height: 568 });
+    const linesOfCode = await phone.getByText(`${SEASONAL} applied`).evaluate((text, code) => {
+      const range = new Range();
+      range.setStart(text.firstChild!, 0);
+      range.setEnd(text.firstChild!, code.length);
+      return range.getClientRects().length;
+    }, SEASONAL);
+    expect(linesOfCode).toBe(1);
     await total.scrollIntoViewIfNeeded();
     await expectAccessible(phone);
     const order = await person.call(api.getOrder, { id: await placeOrder(phone) });
-    expect(order).toMatchObject({ couponCode: 'SUMMER', totalPaise: 235_00 });
+    expect(order).toMatchObject({ couponCode: SEASONAL, totalPaise: 235_00 });
   });
 });
 
@@ -114,8 +125,19 @@ test('checkout asks before clearing another supplier, explains each refusal, and
   await expect(problem).toContainText('This supplier is closed');
   await expect(button(phone, 'Find another supplier')).toBeVisible();
   await shop.owner.call(api.updateShop, { isOpen: true });
-  await editProduct({ inStock: 1 });
+
+  const admin = await market.admin();
+  await admin.call(adminApi.suspendSupplier, { id: shop.id, reason: 'Complaints' });
   await phone.reload();
+  await expect(problem).toContainText('This supplier is not taking orders.');
+  await expect(placeButton(phone)).toBeDisabled();
+  await admin.call(adminApi.approveSupplier, { id: shop.id, checks: ['licence'] });
+
+  await requestDeletion(person);
+  await button(phone, 'See my request').click();
+  await editProduct({ inStock: 1 });
+  await button(phone, 'Withdraw request').click();
+  await phone.waitForURL('**/cart');
   await expect(problem).toContainText(`${CAN}: only 1 left.`);
   await expectAccessible(phone);
   await button(phone, 'Reduce to 1').click();
@@ -136,7 +158,7 @@ test('checkout asks before clearing another supplier, explains each refusal, and
   expect((await person.call(api.listOrders)).items).toMatchObject([{ totalPaise: 55_00 }]);
 });
 
-test('a double tap, a lost reply and a restart make one order', async ({
+test('a double tap, a lost reply, a restart and a timeout make one order', async ({
   market,
   openApp,
   guard,
@@ -170,7 +192,13 @@ test('a double tap, a lost reply and a restart make one order', async ({
   await phone.reload();
   await expect(button(phone, 'Send again')).toBeEnabled();
   await expectAccessible(phone);
+  await phone.route('**/orders', () => undefined, { times: 1 });
   await button(phone, 'Send again').click();
+  // The question comes after the app's 15 seconds.
+  await phone
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Try again' })
+    .click({ timeout: 40_000 });
   await phone.waitForURL(`**/order/${placed[0]?.id}`);
   expect((await person.call(api.listOrders)).items).toHaveLength(1);
   await button(phone, 'Back').click();
@@ -218,4 +246,36 @@ test('Acceptance 10: reorder skips what is out of stock and says so', async ({
   await phone.waitForURL(`**/invoice/${id}`);
   await button(phone, 'Reorder').click();
   await expect(placeButton(phone)).toBeEnabled();
+
+  await test.step('the oldest order is on a second page, and its rating closes after 7 days', async () => {
+    await customer.person.call(api.rateOrder, { id, stars: 2, text: 'Late' });
+    for (let more = 0; more < 20; more++) {
+      await customer.person.call(api.cancelOrder, { id: (await market.order(customer, shop)).id });
+    }
+    await phone.goto('/app/history');
+    const oldest = phone.getByTestId('order-card').filter({ hasText: 'Delivered' });
+    await expect(async () => {
+      await phone.getByTestId('order-card').last().scrollIntoViewIfNeeded();
+      await expect(oldest).toBeVisible({ timeout: 300 });
+    }).toPass({ intervals: [0] });
+    await oldest.getByRole('button', { name: 'Details' }).click();
+    await button(phone, /^Your rating/).click();
+    await phone.getByRole('radio', { name: '4 stars' }).click();
+    await button(phone, 'Save').click();
+    await expect(button(phone, /^Your rating 4/)).toBeVisible();
+
+    // Moving the stand-in's clock does not move the date on its replies.
+    const date = (await market.advance(8 * DAY)).toUTCString();
+    await phone.route(
+      ({ pathname }) => !pathname.startsWith('/app'),
+      async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, headers: { ...response.headers(), date } });
+      },
+    );
+    await phone.goto(`/app/order/${id}/rate`);
+    await expect(phone.getByText('This rating can no longer be changed.')).toBeVisible();
+    await expect(button(phone, 'Save')).toHaveCount(0);
+    await phone.unrouteAll({ behavior: 'ignoreErrors' });
+  });
 });

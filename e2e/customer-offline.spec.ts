@@ -56,6 +56,7 @@ test('the code shows on another phone and after an offline restart, is in no cac
   const customer = await market.customer();
   const first = await market.order(customer, shop, 'out_for_delivery');
   const second = await market.order(customer, shop, 'out_for_delivery');
+  await market.order(customer, shop);
   // One after the other: a number has one good SMS code at a time.
   const phone = await openApp(customer.person);
   const otherPhone = await openApp(customer.person);
@@ -83,6 +84,12 @@ test('the code shows on another phone and after an offline restart, is in no cac
   await phone.goto(screen);
   await expect(shown(phone, 'offline-banner')).toBeVisible();
   expect(await readCode(phone)).toBe(newCode);
+  await expect(phone.getByText('Keep ₹45 ready for the driver')).toBeVisible();
+
+  // Of three open orders, Home leads to one that is on its way, not to the newest.
+  await phone.goto('/app/');
+  await button(phone, /^Your water is on its way/).click();
+  expect([newCode, second.deliveryCode]).toContain(await readCode(phone));
 
   const codes = [newCode, second.deliveryCode ?? ''];
   for (const device of [phone, otherPhone]) {

@@ -12,6 +12,8 @@ test('a UPI order is paid, confirmed and delivered', async ({ market, openApp })
     openApp(shop.owner),
     openApp(shop.driver),
   ]);
+  // This phone's clock is wrong.
+  await phone.clock.setSystemTime(Date.now() + 7 * MINUTE);
   await fillCart(phone, shop);
   const id = await placeOrder(phone, 'upi');
   await expect(phone.getByRole('img', { name: 'QR code for this payment' })).toBeVisible();
@@ -82,7 +84,8 @@ test('an order paid and then rejected is refunded', async ({ market, openApp }) 
   const { id } = await market.order(customer, shop, 'placed', { paymentMethod: 'upi' });
   await shop.owner.call(api.confirmPayment, { id });
   const [phone, supplier] = await Promise.all([openApp(customer.person), openApp(shop.owner)]);
-  await Promise.all([phone.goto(`/app/order/${id}`), supplier.goto(`/app/shop/order/${id}`)]);
+  await Promise.all([phone.goto(`/app/order/${id}/pay`), supplier.goto(`/app/shop/order/${id}`)]);
+  await expect(phone.getByText('Your payment is confirmed')).toBeVisible();
 
   await button(supplier, 'Reject').click();
   await supplier.getByRole('textbox', { name: 'Reason' }).fill('The van broke down');
@@ -90,6 +93,8 @@ test('an order paid and then rejected is refunded', async ({ market, openApp }) 
     .getByRole('dialog')
     .getByRole('button', { name: /^Reject/ })
     .click();
+  await expect(phone.getByRole('heading', { name: 'The supplier said no' })).toBeVisible();
+  await button(phone, 'See the order').click();
   await expect(shown(phone, 'order-steps')).toContainText('The van broke down');
   const upiId = phone.getByRole('textbox', { name: 'Your UPI id' });
   await upiId.fill('asha');

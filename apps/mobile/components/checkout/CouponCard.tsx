@@ -1,8 +1,8 @@
 import { formatPaise, type Offer, type Quote } from '@water/core';
 import { t as translate } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ListRow, TextField } from '@/components/ui';
+import { Button, Card, Column, Row, Text, TextField } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
 import type { Pricing } from '@/hooks/useQuote';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -23,6 +23,27 @@ function describeOffer({ kind, value, maxDiscountPaise, minOrderPaise, validTo }
     translate('checkout.coupon.minimum', { amount: formatPaise(minOrderPaise) });
   const until = translate('checkout.coupon.until', { date: formatDate(validTo) });
   return [saving, minimum, until].filter(Boolean).join(' · ');
+}
+
+interface LineProps {
+  name: string;
+  detail: string;
+  children: ReactNode;
+}
+
+/** The name has a line to itself, since a code is one long word. */
+function CouponLine({ name, detail, children }: LineProps): ReactElement {
+  return (
+    <Column gap="none">
+      <Text variant="strong">{name}</Text>
+      <Row gap="md">
+        <Text variant="small" color="muted" grow>
+          {detail}
+        </Text>
+        {children}
+      </Row>
+    </Column>
+  );
 }
 
 export function CouponCard({ quote, pricing }: { quote: Quote; pricing: Pricing }): ReactElement {
@@ -46,14 +67,12 @@ export function CouponCard({ quote, pricing }: { quote: Quote; pricing: Pricing 
   if (asked && quote.couponCode && !pricing.couponRefusal) {
     return (
       <Card>
-        <ListRow
-          icon="pricetag"
-          title={t('checkout.coupon.applied', { code: quote.couponCode })}
-          subtitle={t('checkout.coupon.saved', { amount: formatPaise(quote.discountPaise) })}
-          trailing={
-            <Button compact variant="plain" label={t('checkout.remove')} onPress={() => edit('')} />
-          }
-        />
+        <CouponLine
+          name={t('checkout.coupon.applied', { code: quote.couponCode })}
+          detail={t('checkout.coupon.saved', { amount: formatPaise(quote.discountPaise) })}
+        >
+          <Button compact variant="soft" label={t('checkout.remove')} onPress={() => edit('')} />
+        </CouponLine>
       </Card>
     );
   }
@@ -80,21 +99,16 @@ export function CouponCard({ quote, pricing }: { quote: Quote; pricing: Pricing 
         }
       />
       {offers.map((offer) => (
-        <ListRow
-          key={offer.code}
-          title={offer.title ?? offer.code}
-          subtitle={describeOffer(offer)}
-          trailing={
-            <Button
-              compact
-              variant="soft"
-              label={t('checkout.coupon.use')}
-              spokenLabel={t('checkout.coupon.useSpoken', { code: offer.code })}
-              disabled={!online}
-              onPress={() => apply(offer.code)}
-            />
-          }
-        />
+        <CouponLine key={offer.code} name={offer.title ?? offer.code} detail={describeOffer(offer)}>
+          <Button
+            compact
+            variant="soft"
+            label={t('checkout.coupon.use')}
+            spokenLabel={t('checkout.coupon.useSpoken', { code: offer.code })}
+            disabled={!online}
+            onPress={() => apply(offer.code)}
+          />
+        </CouponLine>
       ))}
     </Card>
   );

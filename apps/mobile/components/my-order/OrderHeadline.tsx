@@ -1,43 +1,36 @@
-import type { Order, OrderStatus } from '@water/core';
+import { formatPaise, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusPill, PaymentPill } from '@/components/orders';
-import { Row, SummaryCard, type IconName } from '@/components/ui';
+import { Icon, Row, SummaryCard, Text } from '@/components/ui';
 import { describeClosing } from '@/utils/orders';
-import { awaitsUpi } from '@/utils/payments';
+import { headlineOf, stageOf } from './headline';
 import { TimeLeft } from './TimeLeft';
 
-const ICONS: Record<OrderStatus, IconName> = {
-  placed: 'hourglass',
-  accepted: 'storefront',
-  out_for_delivery: 'bicycle',
-  delivered: 'checkmark-done',
-  rejected: 'close-circle',
-  cancelled: 'close-circle',
-  expired: 'time',
-  failed: 'alert-circle',
-};
-
-function stageOf(order: Order): OrderStatus | 'locked' | 'unpaid' {
-  if (order.status === 'out_for_delivery' && order.codeLocked) return 'locked';
-  return order.status === 'placed' && awaitsUpi(order) ? 'unpaid' : order.status;
+function needsCashSoon(order: Order): boolean {
+  const owed = order.paymentMethod === 'cash' && order.paymentStatus === 'pending';
+  return owed && order.totalPaise > 0 && ['accepted', 'out_for_delivery'].includes(stageOf(order));
 }
 
 export function OrderHeadline({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { status, driverName, deadlineAt } = order;
+  const { driverName, deadlineAt } = order;
   const driver = driverName ? t('checkout.order.driver', { name: driverName }) : undefined;
   return (
-    <SummaryCard
-      icon={ICONS[status]}
-      title={t(`checkout.order.headline.${stageOf(order)}`)}
-      subtitle={describeClosing(order) ?? driver}
-    >
+    <SummaryCard {...headlineOf(order)} subtitle={describeClosing(order) ?? driver}>
       <Row wrap>
         <OrderStatusPill order={order} />
         <PaymentPill order={order} />
       </Row>
       {deadlineAt ? <TimeLeft order={order} deadlineAt={deadlineAt} /> : null}
+      {needsCashSoon(order) && (
+        <Row>
+          <Icon name="cash-outline" color="action" />
+          <Text variant="label" color="onBrand" grow>
+            {t('checkout.order.cashReady', { total: formatPaise(order.totalPaise) })}
+          </Text>
+        </Row>
+      )}
     </SummaryCard>
   );
 }

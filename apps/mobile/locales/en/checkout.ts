@@ -80,6 +80,8 @@ export const checkout = {
     open: 'See the order',
     chat: 'Chat',
     driver: 'Driver: {{name}}',
+    seeWithCode: 'See the order and its code',
+    cashReady: 'Keep {{total}} ready for the driver',
     leftToPay: '{{time}} left to pay and have it confirmed',
     leftToConfirm: '{{time}} left for the supplier to confirm it',
     leftToAccept: '{{time}} left for the supplier to accept',
@@ -139,6 +141,7 @@ export const checkout = {
     copy: 'Copy',
     copied: 'UPI id copied',
     claim: 'I have paid',
+    toRefund: 'Your payment was confirmed. The order shows where your refund stands.',
     settled: {
       upi: 'Your payment is confirmed',
       cash: 'This is a cash order',

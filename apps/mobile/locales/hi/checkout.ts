@@ -80,6 +80,8 @@ export const checkout: typeof english = {
     open: 'ऑर्डर देखें',
     chat: 'चैट',
     driver: 'ड्राइवर: {{name}}',
+    seeWithCode: 'ऑर्डर और उसका कोड देखें',
+    cashReady: 'ड्राइवर के लिए {{total}} तैयार रखें',
     leftToPay: 'भुगतान और उसकी पुष्टि के लिए {{time}} बाकी',
     leftToConfirm: 'सप्लायर की पुष्टि के लिए {{time}} बाकी',
     leftToAccept: 'सप्लायर के स्वीकार करने के लिए {{time}} बाकी',
@@ -136,6 +138,7 @@ export const checkout: typeof english = {
     copy: 'कॉपी करें',
     copied: 'UPI आईडी कॉपी हो गई',
     claim: 'मैंने भुगतान कर दिया',
+    toRefund: 'आपके भुगतान की पुष्टि हो चुकी थी। रिफ़ंड की स्थिति ऑर्डर में दिखती है।',
     settled: {
       upi: 'आपके भुगतान की पुष्टि हो गई',
       cash: 'यह नकद ऑर्डर है',

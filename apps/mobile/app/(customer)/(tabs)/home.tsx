@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { FilterChips } from '@/components/home/FilterChips';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { NoDoorstep } from '@/components/home/NoDoorstep';
+import { OpenOrderLink } from '@/components/home/OpenOrderLink';
 import { SearchBar } from '@/components/home/SearchBar';
 import { SearchResults } from '@/components/home/SearchResults';
 import { IconButton, Screen } from '@/components/ui';
 import { useDoorstep, useLocating } from '@/hooks/useDoorstep';
 import { useSettled } from '@/hooks/useSettled';
+import { useAppSelector } from '@/hooks/useStore';
 import { useSupplierSearch, type Filters } from '@/hooks/useSupplierSearch';
 
 const changePlace = (): void => router.push('/place');
@@ -23,6 +25,9 @@ export default function SearchTab(): ReactElement {
   const [onMap, setOnMap] = useState(false);
   const q = useSettled(text.trim());
   const search = useSupplierSearch(doorstep, q, filters);
+  const openOrders = useAppSelector((state) => state.myOrders.open);
+  // A search needs the room that the keyboard leaves.
+  const footer = openOrders.length > 0 && text === '' && <OpenOrderLink orders={openOrders} />;
 
   const clear = (): void => {
     setText('');
@@ -42,7 +47,7 @@ export default function SearchTab(): ReactElement {
     </HomeHeader>
   );
   return (
-    <Screen scroll={false} header={header}>
+    <Screen scroll={false} header={header} footer={footer}>
       {doorstep && search.served && <FilterChips filters={filters} onChange={setFilters} />}
       {doorstep ? (
         <SearchResults

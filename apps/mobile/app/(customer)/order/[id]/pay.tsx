@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { headlineOf } from '@/components/my-order/headline';
 import { ClaimForm } from '@/components/payment/ClaimForm';
 import { PayByUpi } from '@/components/payment/PayByUpi';
 import { EmptyState, Loaded, Screen, StackHeader } from '@/components/ui';
@@ -34,17 +35,27 @@ export default function PayScreen(): ReactElement {
       <ClaimForm header={header} order={order} onNotPaid={() => setStep('pay')} />
     );
   }
+  const toOrder = { label: t('checkout.order.open'), onPress: goBack };
   return (
     <Screen header={header}>
       <Loaded query={query}>
-        {({ paymentMethod }) => (
-          <EmptyState
-            icon="checkmark-circle"
-            tone="success"
-            title={t(`checkout.pay.settled.${paymentMethod}`)}
-            action={{ label: t('checkout.order.open'), onPress: goBack }}
-          />
-        )}
+        {(settled) =>
+          settled.refund ? (
+            <EmptyState
+              {...headlineOf(settled)}
+              tone="warning"
+              message={t('checkout.pay.toRefund')}
+              action={toOrder}
+            />
+          ) : (
+            <EmptyState
+              icon="checkmark-circle"
+              tone="success"
+              title={t(`checkout.pay.settled.${settled.paymentMethod}`)}
+              action={toOrder}
+            />
+          )
+        }
       </Loaded>
     </Screen>
   );
