@@ -8,6 +8,7 @@ import {
   type Reply,
   type Tokens,
 } from '@water/core';
+import { withTokenRefresh } from '@water/core/token-refresh';
 import axios, { isAxiosError } from 'axios';
 import { t } from 'i18next';
 import { serverUrl } from '@/constants/server';
@@ -16,7 +17,7 @@ import { noteServerTime } from '@/utils/server-clock';
 import { online } from './connection';
 import { confirm } from './dialogs';
 import { signInRefusal } from './sign-out';
-import { accessToken, currentTokens, keepTokens } from './tokens';
+import { currentTokens, keepTokens } from './tokens';
 
 const TIMEOUT = 15 * SECOND;
 /** What a proxy answers for a server that is down. */
@@ -63,38 +64,23 @@ async function send<T>(call: ApiRequest, token?: string): Promise<T> {
   return response.data;
 }
 
-let refreshing: Promise<void> | undefined;
-
-async function refresh(tokens: Tokens): Promise<void> {
-  const { refreshToken } = tokens;
-  // The user may sign out, and someone else in, while the call is under way.
-  const stillCurrent = async (): Promise<boolean> => (await currentTokens()) === tokens;
-  try {
-    const renewed = await send<Tokens>(buildRequest(api.refreshTokens, { refreshToken }));
-    if (await stillCurrent()) await keepTokens(renewed);
-  } catch (error) {
+const withToken = withTokenRefresh({
+  read: currentTokens,
+  keep: keepTokens,
+  renew: (refreshToken) => send<Tokens>(buildRequest(api.refreshTokens, { refreshToken })),
+  isTokenRefusal: (error) => SIGN_IN_REFUSALS.includes(asFailure(error).code),
+  onRenewalFailure(error) {
     const { code } = asFailure(error);
-    if (!isOutage(error) && code !== 'rate_limited' && (await stillCurrent())) {
-      signInRefusal.set({ reason: code === 'account_erased' ? 'erased' : 'forced' });
-    }
-    throw error;
-  }
-}
+    if (isOutage(error) || code === 'rate_limited') return;
+    signInRefusal.set({ reason: code === 'account_erased' ? 'erased' : 'forced' });
+  },
+});
 
-/** On a 401, waits for the one refresh that all calls share and tries once more. */
-async function sendSignedIn<T>(call: ApiRequest): Promise<T> {
-  const used = await accessToken();
-  if (!used) throw { code: 'unauthenticated' } satisfies Failure;
-  try {
-    return await send<T>(call, used);
-  } catch (error) {
-    const tokens = await currentTokens();
-    if (!tokens || !SIGN_IN_REFUSALS.includes(asFailure(error).code)) throw error;
-    if (tokens.accessToken === used) {
-      await (refreshing ??= refresh(tokens).finally(() => (refreshing = undefined)));
-    }
-    return send<T>(call, await accessToken());
-  }
+function sendSignedIn<T>(call: ApiRequest): Promise<T> {
+  return withToken((token) => {
+    if (!token) throw { code: 'unauthenticated' } satisfies Failure;
+    return send<T>(call, token);
+  });
 }
 
 let retryQuestion: Promise<boolean> | undefined;
