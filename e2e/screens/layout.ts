@@ -11,7 +11,9 @@ export function layoutFaults(): string[] {
   const nameOf = (element: HTMLElement) => element.ariaLabel ?? element.innerText;
 
   const small = shown(controls).filter((element) => {
-    const { width, height } = element.getBoundingClientRect();
+    // A tap on an input's label or frame counts as one on the input.
+    const target = element.closest('label, .MuiInputBase-root') ?? element;
+    const { width, height } = target.getBoundingClientRect();
     return Math.round(Math.min(width, height)) < 44;
   });
 

@@ -50,7 +50,7 @@ interface Fixtures {
   openWithSignal(person: { phone: string }): Promise<[Page, Awaited<ReturnType<typeof signalOf>>]>;
   /** An order with a driver, out for delivery by default, and its three parties signed in. */
   openDelivery(options?: DeliveryOptions): Promise<Delivery>;
-  openOffice(phone?: string): Promise<Page>;
+  openOffice(phone?: string, viewport?: Device['viewport']): Promise<Page>;
 }
 
 export const geolocationOf = ({ lat, lon }: Point) => ({ latitude: lat, longitude: lon });
@@ -116,8 +116,8 @@ export const test = base.extend<Fixtures>({
     }),
 
   openOffice: ({ newDevice }, provide) =>
-    provide(async (phone = TRIAL_ADMIN_PHONE) => {
-      const page = await newDevice({ viewport: { width: 1280, height: 900 }, hasTouch: false });
+    provide(async (phone = TRIAL_ADMIN_PHONE, viewport = { width: 1280, height: 900 }) => {
+      const page = await newDevice({ viewport, hasTouch: false });
       await signInToOffice(page, phone);
       return page;
     }),

@@ -21,5 +21,5 @@ export async function signInToOffice(page: Page, phone: string): Promise<void> {
   await page.keyboard.press('Enter');
   await page.getByRole('textbox', { name: /code/i }).fill(FIXED_SMS_CODE);
   await page.keyboard.press('Enter');
-  await page.getByRole('menuitem').first().waitFor();
+  await page.getByRole('heading', { name: /waiting for you/i }).waitFor();
 }

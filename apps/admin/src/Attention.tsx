@@ -1,18 +1,15 @@
 import { Alert, Box, Card, CardActionArea, Stack, Typography } from '@mui/material';
-import { api } from '@water/core';
+import { api, MINUTE, type Reply } from '@water/core';
 import { adminApi, MOST_COUNTED } from '@water/core/admin';
 import type { ReactElement } from 'react';
-import { Link, Loading, Title } from 'react-admin';
+import { Link, LinkBase, Title } from 'react-admin';
+import { filtered } from './parts/links';
+import { Loaded } from './parts/Loaded';
 import { useReply } from './server/use-reply';
 import { color } from './theme';
 
-const filtered = (resource: string, filter: object): string =>
-  `/${resource}?filter=${encodeURIComponent(JSON.stringify(filter))}`;
-
-export function Attention(): ReactElement {
-  const { data, error } = useReply(adminApi.getAttention);
+function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactElement {
   const service = useReply(api.getServiceInfo).data;
-  if (!data) return error ? <Alert severity="error">{error.message}</Alert> : <Loading />;
   const queues: [label: string, count: number, to: string][] = [
     ['Suppliers to review', data.approvals, filtered('suppliers', { waiting: true })],
     ['Reported reviews', data.reportedReviews, filtered('reviews', { reported: true })],
@@ -23,8 +20,7 @@ export function Attention(): ReactElement {
     ['Deletion requests', data.deletions, filtered('deletions', { status: 'pending' })],
   ];
   return (
-    <Stack spacing={2} sx={{ mt: 3 }}>
-      <Title title="Needs attention" />
+    <Stack spacing={2}>
       <Typography variant="h5" component="h1">
         {queues.some(([, count]) => count > 0) ? 'Waiting for you' : 'Nothing is waiting for you'}
       </Typography>
@@ -45,7 +41,7 @@ export function Attention(): ReactElement {
         sx={{
           display: 'grid',
           gap: 2,
-          gridTemplateColumns: 'repeat(auto-fill, minmax(220px, 1fr))',
+          gridTemplateColumns: 'repeat(auto-fill, minmax(min(220px, 45%), 1fr))',
         }}
       >
         {queues.map(([label, count, to]) => (
@@ -53,7 +49,7 @@ export function Attention(): ReactElement {
             key={label}
             sx={{ borderTop: 4, borderColor: count > 0 ? color.action : 'transparent' }}
           >
-            <CardActionArea component={Link} to={to} underline="none" sx={{ p: 2, height: '100%' }}>
+            <CardActionArea component={LinkBase} to={to} sx={{ p: 2, height: '100%' }}>
               <Typography
                 variant="h4"
                 component="p"
@@ -68,5 +64,15 @@ export function Attention(): ReactElement {
         ))}
       </Box>
     </Stack>
+  );
+}
+
+export function Attention(): ReactElement {
+  const { data, error } = useReply(adminApi.getAttention, undefined, MINUTE);
+  return (
+    <>
+      <Title title="Dashboard" />
+      <Loaded error={error}>{data && <Queues data={data} />}</Loaded>
+    </>
   );
 }

@@ -16,6 +16,7 @@ import { CouponCreate, CouponEdit } from './coupons/CouponForm';
 import { CouponList } from './coupons/CouponList';
 import { DeletionList } from './deletions/DeletionList';
 import { DeletionShow } from './deletions/DeletionShow';
+import { NoSuchPage } from './NoSuchPage';
 import { AdminList } from './operator/AdminList';
 import { AuditList } from './operator/AuditList';
 import { SettingsEdit } from './operator/SettingsEdit';
@@ -31,20 +32,29 @@ import { SupplierCreate } from './suppliers/SupplierCreate';
 import { SupplierList } from './suppliers/SupplierList';
 import { SupplierShow } from './suppliers/SupplierShow';
 import { theme } from './theme';
+import { wording } from './wording';
 
-// A refusal should show at once, not after three more tries.
-const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
+const queryClient = new QueryClient({
+  defaultOptions: {
+    // A refusal or a lost connection should show at once, not after more tries or a silent wait.
+    queries: { retry: false, networkMode: 'always', refetchOnReconnect: true },
+    mutations: { networkMode: 'always' },
+  },
+});
 
 export function BackOffice(): ReactElement {
   return (
     <Admin
       disableTelemetry
       requireAuth
+      title="Back office"
       authProvider={authProvider}
       dataProvider={dataProvider}
       queryClient={queryClient}
+      i18nProvider={wording}
       loginPage={SignIn}
       dashboard={Attention}
+      catchAll={NoSuchPage}
       theme={theme}
       darkTheme={null}
     >
@@ -61,7 +71,7 @@ export function BackOffice(): ReactElement {
         icon={OrdersIcon}
         list={OrderList}
         show={OrderShow}
-        recordRepresentation="number"
+        recordRepresentation={({ number }) => `#${number}`}
       />
       <Resource
         name="locks"

@@ -14,10 +14,12 @@ export function SignIn(): ReactElement {
   /** Null until a code has been sent. */
   const [code, setCode] = useState<string | null>(null);
   const [problem, setProblem] = useState<string>();
+  const [busy, setBusy] = useState(false);
 
   function attempt(step: Promise<unknown>): void {
     setProblem(undefined);
-    step.catch((error: Error) => setProblem(error.message));
+    setBusy(true);
+    step.catch((error: Error) => setProblem(error.message)).finally(() => setBusy(false));
   }
   const sendCode = (to: string): Promise<unknown> => request(api.requestSmsCode, { phone: to });
 
@@ -64,6 +66,7 @@ export function SignIn(): ReactElement {
               key="code"
               label="SMS code"
               autoComplete="one-time-code"
+              slotProps={{ htmlInput: { inputMode: 'numeric' } }}
               autoFocus
               required
               value={code}
@@ -71,15 +74,23 @@ export function SignIn(): ReactElement {
             />
           )}
           {problem && <Alert severity="error">{problem}</Alert>}
-          <Button type="submit" variant="contained">
+          <Button type="submit" variant="contained" loading={busy}>
             {code === null ? 'Send code' : 'Sign in'}
           </Button>
           {code !== null && (
-            <Button onClick={() => setCode(null)}>Change the number, or send again</Button>
+            <Button
+              onClick={() => {
+                setCode(null);
+                setProblem(undefined);
+              }}
+            >
+              Change the number, or send again
+            </Button>
           )}
           {demo && demoAdmin && (
             <Button
               variant="outlined"
+              disabled={busy}
               onClick={() =>
                 attempt(
                   sendCode(demoAdmin.phone).then(() =>

@@ -12,7 +12,10 @@ export const color = {
 };
 
 export const headerGradient = `linear-gradient(135deg, ${color.brand}, ${color.brandDark})`;
-const TOUCH = 44;
+export const TOUCH = 44;
+const formPage = { styleOverrides: { root: { maxWidth: 760, '&& > div': { marginTop: 0 } } } };
+/** Grows a line of text to a thumb's size without moving what is around it. */
+const roomToTap = { minWidth: TOUCH, paddingBlock: 12, marginBlock: -12 };
 const heading = { fontWeight: 700, color: color.brand };
 
 export const theme = createTheme({
@@ -27,6 +30,7 @@ export const theme = createTheme({
     background: { default: color.ground },
     text: { primary: '#1F2937', secondary: color.muted },
   },
+  sidebar: { width: 210, closedWidth: 56 },
   shape: { borderRadius: 12 },
   typography: {
     fontFamily: 'system-ui, sans-serif',
@@ -44,8 +48,64 @@ export const theme = createTheme({
       defaultProps: { variant: 'outlined', margin: 'dense', size: 'small', fullWidth: true },
     },
     MuiOutlinedInput: { styleOverrides: { root: { minHeight: TOUCH } } },
+    MuiFormControlLabel: {
+      styleOverrides: { root: { minHeight: TOUCH }, label: { paddingBlock: 4 } },
+    },
+    MuiInputLabel: { styleOverrides: { root: { '&:not(.MuiInputLabel-shrink)': { top: 2 } } } },
+    MuiListItemIcon: { styleOverrides: { root: { minWidth: 40 } } },
+    MuiPaginationItem: { styleOverrides: { root: { minWidth: TOUCH, height: TOUCH } } },
+    MuiTableSortLabel: { styleOverrides: { root: roomToTap } },
+    MuiLink: { styleOverrides: { root: { ...roomToTap, display: 'inline-block' } } },
+    MuiDialog: {
+      styleOverrides: { paper: { '@media (max-width: 599px)': { margin: 8, width: '100%' } } },
+    },
+    RaLayout: {
+      styleOverrides: {
+        root: {
+          minWidth: 0,
+          '&& .RaLayout-content': { minWidth: 0, padding: '16px min(24px, 3vw)' },
+        },
+      },
+    },
+    RaMenuItemLink: {
+      styleOverrides: {
+        root: {
+          '&&.RaMenuItemLink-active': {
+            ...heading,
+            background: color.brandTint,
+            borderRadius: '0 22px 22px 0',
+            '& svg': { color: color.brand },
+          },
+        },
+      },
+    },
+    RaCreate: formPage,
+    RaEdit: formPage,
+    RaShow: {
+      styleOverrides: { root: { '&& > div': { marginTop: 0 }, '& .RaShow-card': { minWidth: 0 } } },
+    },
+    RaToolbar: { styleOverrides: { root: { background: color.brandTint } } },
+    RaListToolbar: {
+      styleOverrides: {
+        root: { '&&': { background: 'none', alignItems: 'center', marginBottom: 8 } },
+      },
+    },
+    RaTopToolbar: {
+      styleOverrides: {
+        root: {
+          '&&': { background: 'none', minHeight: 0, padding: 0, flexShrink: 0, marginLeft: 'auto' },
+        },
+      },
+    },
     RaFilterForm: { styleOverrides: { root: { '&&': { alignItems: 'center' } } } },
-    MuiAppBar: { styleOverrides: { root: { background: headerGradient } } },
+    MuiAppBar: {
+      styleOverrides: {
+        root: {
+          background: headerGradient,
+          '& #react-admin-title': { overflow: 'hidden', textOverflow: 'ellipsis' },
+        },
+      },
+    },
     MuiCard: {
       styleOverrides: {
         root: { borderRadius: 16, boxShadow: '0 2px 10px rgba(23, 58, 104, 0.08)' },

@@ -1,4 +1,3 @@
-import { Stack } from '@mui/material';
 import {
   after,
   DAY,
@@ -11,20 +10,10 @@ import {
 } from '@water/core';
 import type { Coupon } from '@water/core/admin';
 import type { ReactElement } from 'react';
-import {
-  BooleanInput,
-  Create,
-  Edit,
-  NumberInput,
-  RadioButtonGroupInput,
-  required,
-  SaveButton,
-  SimpleForm,
-  TextInput,
-  Toolbar,
-} from 'react-admin';
+import { BooleanInput, Create, RadioButtonGroupInput, required, TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
-import { IndianDateInput, RupeesInput } from '../parts/inputs';
+import { EditPage, InputRow, PageForm } from '../parts/Forms';
+import { CountInput, IndianDateInput, notBefore, RupeesInput } from '../parts/inputs';
 
 /** Amounts and dates as the admin types them. */
 type Typed = Record<'amount' | 'cap' | 'minimum' | 'firstDay' | 'lastDay', string>;
@@ -59,16 +48,14 @@ const kinds = [
   { id: 'percent', name: 'A percentage' },
   { id: 'flat', name: 'A fixed amount' },
 ];
-const inOrder = (lastDay: string, { firstDay }: Typed): string | undefined =>
-  startOf(lastDay) < startOf(firstDay) ? 'It must not be before the first day' : undefined;
 
 function DiscountInputs(): ReactElement {
   if (useWatch({ name: 'kind' }) === 'flat')
-    return <RupeesInput source="amount" label="Discount in rupees" />;
+    return <RupeesInput source="amount" label="Discount in rupees" leastPaise={1} />;
   return (
     <>
-      <NumberInput source="value" label="Percent off" min={1} max={100} validate={required()} />
-      <RupeesInput source="cap" label="At most, in rupees" />
+      <CountInput source="value" label="Percent off" most={100} />
+      <RupeesInput source="cap" label="At most, in rupees" leastPaise={1} />
     </>
   );
 }
@@ -82,43 +69,29 @@ function CouponForm({ coupon }: { coupon?: Coupon }): ReactElement {
     active: true,
     isPublic: false,
   };
-  const row = { gap: 2, width: '100%' };
   return (
-    <SimpleForm
-      defaultValues={coupon ? toTyped(coupon) : fresh}
-      warnWhenUnsavedChanges
-      toolbar={
-        <Toolbar>
-          <SaveButton />
-        </Toolbar>
-      }
-    >
+    <PageForm defaultValues={coupon ? toTyped(coupon) : fresh}>
       <TextInput source="code" readOnly={Boolean(coupon)} validate={required()} />
       <RadioButtonGroupInput source="kind" label="Discount" choices={kinds} />
-      <Stack direction="row" sx={row}>
+      <InputRow>
         <DiscountInputs />
         <RupeesInput source="minimum" label="Minimum order in rupees" />
-      </Stack>
-      <Stack direction="row" sx={row}>
+      </InputRow>
+      <InputRow>
         <IndianDateInput source="firstDay" />
-        <IndianDateInput source="lastDay" alsoValidate={inOrder} />
-        <NumberInput
-          source="perUserLimit"
-          label="Uses for each customer"
-          min={1}
-          validate={required()}
-        />
-      </Stack>
+        <IndianDateInput source="lastDay" alsoValidate={notBefore('firstDay')} />
+        <CountInput source="perUserLimit" label="Uses for each customer" most={1_000_000} />
+      </InputRow>
       <BooleanInput source="isPublic" label="Seasonal discount: offer it to everyone at checkout" />
       <TextInput source="title" label="Name shown at checkout" />
       <BooleanInput source="active" />
-    </SimpleForm>
+    </PageForm>
   );
 }
 
 export function CouponCreate(): ReactElement {
   return (
-    <Create redirect="list" transform={fromTyped} sx={{ maxWidth: 760 }}>
+    <Create redirect="list" transform={fromTyped}>
       <CouponForm />
     </Create>
   );
@@ -126,11 +99,9 @@ export function CouponCreate(): ReactElement {
 
 export function CouponEdit(): ReactElement {
   return (
-    <Edit<Coupon & { id: string }>
-      mutationMode="pessimistic"
+    <EditPage<Coupon & { id: string }>
       transform={fromTyped}
-      sx={{ maxWidth: 760 }}
-      render={({ record }) => (record ? <CouponForm coupon={record} /> : null)}
+      form={(coupon) => <CouponForm coupon={coupon} />}
     />
   );
 }

@@ -22,6 +22,7 @@ export function CouponList(): ReactElement {
     <Table<Coupon & { id: string }>
       filters={filters}
       nothing="No coupon matches. Create one to offer a discount."
+      creates="Create a coupon"
       opens
       columns={{
         Code: (row) => row.code,

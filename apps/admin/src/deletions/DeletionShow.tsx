@@ -2,10 +2,10 @@ import { Alert, Typography } from '@mui/material';
 import { type DataKind, formatPhone } from '@water/core';
 import { adminApi, type DeletionRecord, type ErasureTrigger } from '@water/core/admin';
 import type { ReactElement } from 'react';
-import { Link, Show } from 'react-admin';
+import { Link } from 'react-admin';
 import { Action } from '../parts/Action';
 import { formatMoment, inWords } from '../parts/format';
-import { Facts, Panel, RecordPage } from '../parts/Panel';
+import { Facts, Panel, RecordPage, ShowRecord } from '../parts/Panel';
 import { request } from '../server/request';
 import { DeletionPills } from './DeletionList';
 
@@ -111,11 +111,8 @@ function DeletionPage({ record }: { record: DeletionRecord }): ReactElement {
 
 export function DeletionShow(): ReactElement {
   return (
-    <Show<DeletionRecord>
-      component="div"
-      actions={false}
-      // react-admin first offers the list's row, which has no counts.
-      render={({ record }) => record?.counts && <DeletionPage record={record} />}
+    <ShowRecord<DeletionRecord>
+      page={(record) => record.counts && <DeletionPage record={record} />}
     />
   );
 }

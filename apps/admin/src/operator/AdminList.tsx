@@ -1,15 +1,24 @@
 import { Typography } from '@mui/material';
-import { formatPhone, type Invitation, type User } from '@water/core';
+import { api, formatPhone, type Invitation, type User } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { required, TextInput, TopToolbar } from 'react-admin';
 import { Action } from '../parts/Action';
 import { formatDay } from '../parts/format';
+import { PhoneInput } from '../parts/inputs';
 import { Table } from '../parts/Table';
 import { request } from '../server/request';
 
-const inviteButton = (
+const actions = (
   <TopToolbar>
+    <Action<{ name: string }>
+      label="Set your name"
+      explanation="It shows beside what you do, in the audit log and in each supplier's history."
+      done="Saved"
+      run={(values) => request(api.updateMe, values)}
+    >
+      <TextInput source="name" label="Your name" autoComplete="name" validate={required()} />
+    </Action>
     <Action<{ phone: string }>
       label="Invite an admin"
       look="main"
@@ -17,7 +26,7 @@ const inviteButton = (
       done="Invited"
       run={(values) => request(adminApi.inviteAdmin, values)}
     >
-      <TextInput source="phone" label="Mobile number" validate={required()} />
+      <PhoneInput source="phone" label="Mobile number" />
     </Action>
   </TopToolbar>
 );
@@ -26,7 +35,7 @@ export function AdminList(): ReactElement {
   return (
     <>
       <Table<User>
-        actions={inviteButton}
+        actions={actions}
         nothing="There are no admins."
         columns={{
           Admin: (row) => `${row.name} ${formatPhone(row.phone)}`,
@@ -41,12 +50,11 @@ export function AdminList(): ReactElement {
           ),
         }}
       />
-      <Typography variant="subtitle1" component="h2" gutterBottom>
+      <Typography variant="subtitle1" component="h2" sx={{ mt: 2, mb: 1 }}>
         Open invitations
       </Typography>
       <Table<Invitation>
         resource="invitations"
-        actions={false}
         title={false}
         disableSyncWithLocation
         nothing="Nobody is invited."

@@ -1,7 +1,8 @@
-import { DELHI, formatPaise, parseRupees, type Reply } from '@water/core';
+import { DELHI, formatPaise, limits, parseRupees, type Reply } from '@water/core';
 import type { adminApi } from '@water/core/admin';
 import type { ReactElement } from 'react';
-import { CheckboxGroupInput, Edit, SaveButton, SimpleForm, TextInput, Toolbar } from 'react-admin';
+import { CheckboxGroupInput, TextInput } from 'react-admin';
+import { EditPage, PageForm } from '../parts/Forms';
 import { RupeesInput } from '../parts/inputs';
 
 type Settings = Reply<typeof adminApi.getSettings> & { id: string };
@@ -23,16 +24,10 @@ function fromTyped({
 
 function SettingsForm({ settings }: { settings: Settings }): ReactElement {
   return (
-    <SimpleForm
-      defaultValues={{ fee: formatPaise(settings.platformFeePaise) }}
-      toolbar={
-        <Toolbar>
-          <SaveButton />
-        </Toolbar>
-      }
-    >
+    <PageForm defaultValues={{ fee: formatPaise(settings.platformFeePaise) }}>
       <RupeesInput
         source="fee"
+        mostPaise={limits.platformFeePaise}
         label="Platform fee in rupees"
         helperText="Added to each order from the next checkout on."
       />
@@ -51,20 +46,18 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
         multiline
         helperText="The officer's name, with a phone number or email address."
       />
-    </SimpleForm>
+    </PageForm>
   );
 }
 
 export function SettingsEdit(): ReactElement {
   return (
-    <Edit<Settings>
+    <EditPage<Settings>
       id="current"
       title="Settings"
       redirect={false}
-      mutationMode="pessimistic"
       transform={fromTyped}
-      sx={{ maxWidth: 760 }}
-      render={({ record }) => (record ? <SettingsForm settings={record} /> : null)}
+      form={(settings) => <SettingsForm settings={settings} />}
     />
   );
 }

@@ -13,11 +13,6 @@ const refundSteps: Record<RefundStep, string> = {
   received: 'The customer has it',
   declined: 'Nothing is owed',
 };
-const nextSteps: Partial<Record<string, RefundStep[]>> = {
-  review: ['due', 'declined'],
-  due: ['sent', 'received'],
-  sent: ['received', 'due'],
-};
 
 function Question({
   label,
@@ -51,7 +46,8 @@ export function OrderActions({
   history: OrderEventKind[];
 }): ReactElement {
   const { id } = order;
-  const steps = order.refund && nextSteps[order.refund.status];
+  const refund = order.refund?.status;
+  const refundIsOpen = refund && refund !== 'received' && refund !== 'declined';
   const claimIsOpen =
     order.paymentClaimedAt &&
     order.paymentStatus === 'failed' &&
@@ -94,7 +90,7 @@ export function OrderActions({
           <ReasonInput />
         </Action>
       )}
-      {steps && (
+      {refundIsOpen && (
         <Action<Answered<RefundStep>>
           label="Settle the refund"
           look="main"
@@ -106,7 +102,9 @@ export function OrderActions({
         >
           <Question
             label="Where does it stand?"
-            answers={Object.fromEntries(steps.map((step) => [step, refundSteps[step]]))}
+            answers={Object.fromEntries(
+              Object.entries(refundSteps).filter(([step]) => step !== refund),
+            )}
           />
           <ReasonInput />
         </Action>

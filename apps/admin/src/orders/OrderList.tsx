@@ -13,6 +13,9 @@ export function OrderPills({ order }: { order: Order }): ReactElement {
       <Pill status={order.status} />
       {order.codeLocked && <Pill status="locked" />}
       {order.stalled && <Pill status="stalled" />}
+      {order.paymentClaimedAt && order.paymentStatus !== 'paid' && (
+        <Pill status="payment_claimed" />
+      )}
       {order.refund && <Pill status={`refund_${order.refund.status}`} />}
     </>
   );
@@ -34,6 +37,7 @@ const filters = [
     source="concern"
     label="Needs attention"
     choices={concerns}
+    sx={{ minWidth: 200 }}
     alwaysOn
   />,
 ];

@@ -1,8 +1,9 @@
 import { api, type CodeOutcome, formatPaise, limits, type Order } from '@water/core';
 import type { ReactElement } from 'react';
-import { Link, Show } from 'react-admin';
+import { Link } from 'react-admin';
 import { formatMoment, inWords } from '../parts/format';
-import { Facts, Panel, RecordPage } from '../parts/Panel';
+import { Loaded } from '../parts/Loaded';
+import { Facts, Panel, RecordPage, ShowRecord } from '../parts/Panel';
 import { useReply } from '../server/use-reply';
 import { OrderActions } from './OrderActions';
 import { OrderPills } from './OrderList';
@@ -39,7 +40,7 @@ function InvoicePanel({ id }: { id: string }): ReactElement | null {
     <Panel title="Invoice">
       <Facts
         rows={[
-          ['Number', invoice.invoiceNumber ?? 'Given at delivery'],
+          ['Number', invoice.invoiceNumber ?? 'Given only at delivery'],
           ['Seller', `${invoice.supplierName}, FSSAI ${invoice.fssaiNumber}`],
           ...invoice.items.map(({ qty, brand, sizeMl, unitPricePaise }) => [
             `${qty} × ${brand} ${sizeMl / 1000} L`,
@@ -60,12 +61,14 @@ function InvoicePanel({ id }: { id: string }): ReactElement | null {
 
 function OrderPage({ order }: { order: Order }): ReactElement {
   const { id, addressSnapshot: address, refund } = order;
-  const timeline = useReply(api.getOrderTimeline, { id }).data?.items ?? [];
+  const { data: timeline, error } = useReply(api.getOrderTimeline, { id });
   return (
     <RecordPage
-      title={`Order ${order.number}`}
+      title={`Order #${order.number}`}
       pills={<OrderPills order={order} />}
-      actions={<OrderActions order={order} history={timeline.map(({ kind }) => kind)} />}
+      actions={
+        timeline && <OrderActions order={order} history={timeline.items.map(({ kind }) => kind)} />
+      }
     >
       <Panel title="Details">
         <Facts
@@ -90,12 +93,16 @@ function OrderPage({ order }: { order: Order }): ReactElement {
       </Panel>
       <InvoicePanel id={id} />
       <Panel title="Timeline">
-        <Facts
-          rows={timeline.map(({ at, kind, party }) => [
-            formatMoment(at),
-            `${inWords(kind)} (${party})`,
-          ])}
-        />
+        <Loaded error={error}>
+          {timeline && (
+            <Facts
+              rows={timeline.items.map(({ at, kind, party }) => [
+                formatMoment(at),
+                `${inWords(kind)} (${party})`,
+              ])}
+            />
+          )}
+        </Loaded>
       </Panel>
       <CodeEntries id={id} />
     </RecordPage>
@@ -103,11 +110,5 @@ function OrderPage({ order }: { order: Order }): ReactElement {
 }
 
 export function OrderShow(): ReactElement {
-  return (
-    <Show<Order>
-      component="div"
-      actions={false}
-      render={({ record }) => record && <OrderPage order={record} />}
-    />
-  );
+  return <ShowRecord<Order> page={(order) => <OrderPage order={order} />} />;
 }

@@ -7,8 +7,17 @@ import {
   DialogContentText,
   DialogTitle,
 } from '@mui/material';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { Form, required, SaveButton, TextInput, useNotify, useRefresh } from 'react-admin';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import {
+  Form,
+  required,
+  SaveButton,
+  TextInput,
+  useLogoutIfAccessDenied,
+  useNotify,
+  useRefresh,
+} from 'react-admin';
 
 interface ActionProps<Values> {
   label: string;
@@ -22,6 +31,19 @@ interface ActionProps<Values> {
   children?: ReactNode;
 }
 
+/** Escape cancels too, unless that would lose something typed. */
+function Cancel({ onCancel }: { onCancel(): void }): ReactElement {
+  const { isDirty } = useFormState();
+  useEffect(() => {
+    const onKey = ({ key }: KeyboardEvent): void => {
+      if (key === 'Escape' && !isDirty) onCancel();
+    };
+    addEventListener('keydown', onKey, { capture: true });
+    return () => removeEventListener('keydown', onKey, { capture: true });
+  }, [isDirty, onCancel]);
+  return <Button onClick={onCancel}>Cancel</Button>;
+}
+
 /** A button that asks before it acts. A refusal shows in the dialog, with what was typed kept. */
 export function Action<Values extends object>({
   label,
@@ -32,25 +54,28 @@ export function Action<Values extends object>({
   run,
   children,
 }: ActionProps<Values>): ReactElement {
-  const [open, setOpen] = useState(false);
+  // Held from the click on, so a refresh behind the dialog cannot change what is agreed to.
+  const [asked, setAsked] = useState<{ run: typeof run }>();
   const [refusal, setRefusal] = useState<string>();
   const notify = useNotify();
   const refresh = useRefresh();
+  const signOutIfEnded = useLogoutIfAccessDenied();
   const tone = look === 'danger' ? 'error' : 'primary';
 
   function close(): void {
-    setOpen(false);
+    setAsked(undefined);
     setRefusal(undefined);
     refresh();
   }
 
   async function submit(values: object): Promise<void> {
     try {
-      await run(values as Values);
+      await asked?.run(values as Values);
       notify(done, { type: 'success' });
       close();
     } catch (error) {
       setRefusal((error as Error).message);
+      await signOutIfEnded(error);
     }
   }
 
@@ -59,11 +84,11 @@ export function Action<Values extends object>({
       <Button
         variant={look === 'main' ? 'contained' : 'outlined'}
         color={tone}
-        onClick={() => setOpen(true)}
+        onClick={() => setAsked({ run })}
       >
         {label}
       </Button>
-      <Dialog open={open} fullWidth maxWidth="sm">
+      <Dialog open={Boolean(asked)} fullWidth maxWidth="sm">
         <Form record={{}} defaultValues={defaults as object} onSubmit={submit}>
           <DialogTitle>{label}</DialogTitle>
           <DialogContent>
@@ -72,7 +97,7 @@ export function Action<Values extends object>({
             {refusal && <Alert severity="error">{refusal}</Alert>}
           </DialogContent>
           <DialogActions>
-            <Button onClick={close}>Cancel</Button>
+            <Cancel onCancel={close} />
             <SaveButton label={label} color={tone} icon={<></>} alwaysEnable />
           </DialogActions>
         </Form>

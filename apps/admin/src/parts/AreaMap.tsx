@@ -1,12 +1,12 @@
 import 'leaflet/dist/leaflet.css';
-import { Box } from '@mui/material';
+import { Box, Typography } from '@mui/material';
 import { api, type Point } from '@water/core';
 import { bundledPlaces, LABEL_ROOM, placesToLabel } from '@water/core/places';
 import L from 'leaflet';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useEvent } from 'react-admin';
 import { useReply } from '../server/use-reply';
-import { color } from '../theme';
+import { color, TOUCH } from '../theme';
 
 export interface Area extends Point {
   serviceRadiusKm: number;
@@ -104,19 +104,25 @@ export function AreaMap({ area, requested, onPick }: AreaMapProps): ReactElement
   useGround(map);
   useArea(map, area);
   useArea(map, requested, '4 8');
+  const credit = useReply(api.getServedArea).data?.credit;
   return (
-    <Box
-      ref={holder}
-      role="group"
-      aria-label="Delivery area"
-      sx={{
-        height: 340,
-        width: '100%',
-        zIndex: 0,
-        borderRadius: 1,
-        '&&': { background: color.outside },
-        '& .place-name': { color: color.muted, textAlign: 'center' },
-      }}
-    />
+    <Box sx={{ width: '100%' }}>
+      <Box
+        ref={holder}
+        role="group"
+        aria-label="Delivery area"
+        sx={{
+          height: 340,
+          zIndex: 0,
+          borderRadius: 1,
+          '&&': { background: color.outside },
+          '&& .leaflet-bar a': { width: TOUCH, height: TOUCH, lineHeight: `${TOUCH}px` },
+          '& .place-name': { color: color.muted, textAlign: 'center' },
+        }}
+      />
+      <Typography variant="caption" color="textSecondary">
+        Places: GeoNames (CC BY 4.0). {credit && `Boundary: ${credit}.`}
+      </Typography>
+    </Box>
   );
 }

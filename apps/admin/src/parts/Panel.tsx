@@ -1,5 +1,7 @@
 import { Box, Card, Stack, Typography } from '@mui/material';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { type RaRecord, Show } from 'react-admin';
+import { Loaded, stayOnError } from './Loaded';
 
 export function Panel({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -12,6 +14,20 @@ export function Panel({ title, children }: { title: string; children: ReactNode 
   );
 }
 
+/** Reads the record that the link names. Until it arrives, `page` may get the list's shorter row. */
+export function ShowRecord<Row extends RaRecord>(props: {
+  page(record: Row): ReactNode;
+}): ReactElement {
+  return (
+    <Show<Row>
+      component="div"
+      actions={false}
+      queryOptions={stayOnError}
+      render={({ record, error }) => <Loaded error={error}>{record && props.page(record)}</Loaded>}
+    />
+  );
+}
+
 /** A record's page: its name, statuses and actions, then panels side by side where there is room. */
 export function RecordPage(props: {
   title: string;
@@ -20,13 +36,15 @@ export function RecordPage(props: {
   children: ReactNode;
 }): ReactElement {
   return (
-    <Stack spacing={2} sx={{ my: 2 }}>
+    <Stack spacing={2}>
       <Stack direction="row" sx={{ gap: 1, alignItems: 'center', flexWrap: 'wrap' }}>
         <Typography variant="h5" component="h1" sx={{ overflowWrap: 'anywhere' }}>
           {props.title}
         </Typography>
         <Box sx={{ flexGrow: 1 }}>{props.pills}</Box>
-        {props.actions}
+        <Stack direction="row" sx={{ gap: 1, flexWrap: 'wrap' }}>
+          {props.actions}
+        </Stack>
       </Stack>
       <Box
         sx={{
@@ -51,8 +69,8 @@ export function Facts({ rows }: { rows: Record<string, ReactNode> | ReactNode[][
       component="dl"
       sx={{
         display: 'grid',
-        gridTemplateColumns: 'minmax(140px, auto) 1fr',
-        gap: '6px 16px',
+        gridTemplateColumns: 'min(160px, 40%) 1fr',
+        gap: '8px 16px',
         m: 0,
       }}
     >

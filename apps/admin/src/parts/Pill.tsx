@@ -3,16 +3,19 @@ import type { ReactElement } from 'react';
 import { inWords } from './format';
 
 const tones: [ChipProps['color'], string[]][] = [
-  ['success', ['approved', 'delivered', 'paid', 'received', 'completed', 'visible', 'active']],
+  [
+    'success',
+    ['approved', 'delivered', 'paid', 'refund_received', 'completed', 'visible', 'active'],
+  ],
   [
     'warning',
     [
       'pending',
       'placed',
       'stalled',
-      'review',
-      'due',
-      'sent',
+      'refund_review',
+      'refund_due',
+      'refund_sent',
       'hidden',
       'changes_waiting',
       'payment_claimed',
@@ -43,7 +46,7 @@ export function Pill({ status }: { status: string }): ReactElement {
       variant="outlined"
       color={tone}
       label={inWords(status)}
-      sx={{ mr: 0.5, fontWeight: 600 }}
+      sx={{ mr: 0.5, my: 0.25, fontWeight: 600 }}
     />
   );
 }

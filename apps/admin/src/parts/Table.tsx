@@ -1,6 +1,19 @@
-import { Typography } from '@mui/material';
-import type { ReactElement, ReactNode } from 'react';
-import { DataTable, List, type ListProps, Pagination, type RaRecord } from 'react-admin';
+import { Button, type SxProps, type Theme, Typography } from '@mui/material';
+import type { MouseEvent, ReactElement, ReactNode } from 'react';
+import {
+  DataTable,
+  Link,
+  LinkBase,
+  List,
+  type ListProps,
+  Pagination,
+  type RaRecord,
+  TopToolbar,
+  useGetPathForRecord,
+  useListContext,
+} from 'react-admin';
+import { color } from '../theme';
+import { Loaded, stayOnError } from './Loaded';
 
 interface TableProps<Row extends RaRecord> extends Omit<ListProps, 'children'> {
   columns: Record<string, (row: Row) => ReactNode>;
@@ -9,6 +22,48 @@ interface TableProps<Row extends RaRecord> extends Omit<ListProps, 'children'> {
   /** Said when there are no rows. */
   nothing: string;
   opens?: boolean;
+  /** The label of the button that leads to the form for a new one. */
+  creates?: string;
+}
+
+/** Where columns would not fit, each row is a block of labelled lines. */
+const stackedWhenNarrow: SxProps<Theme> = ({ breakpoints }) => ({
+  overflowX: 'auto',
+  [breakpoints.down('md')]: {
+    '& thead th:not(:has([role=button])), & td:empty': { display: 'none' },
+    '& table, & tbody, & tbody tr': { display: 'block' },
+    '& thead th': { border: 0, pb: 0 },
+    '& tbody tr': { py: 1.5, borderBottom: 1, borderColor: 'divider' },
+    '& td': {
+      display: 'flow-root',
+      maxWidth: 'none',
+      py: 0.5,
+      pl: 14,
+      border: 0,
+      overflowWrap: 'anywhere',
+    },
+    '& td::before': {
+      content: 'attr(data-label)',
+      float: 'left',
+      width: 88,
+      ml: -12,
+      color: color.muted,
+    },
+  },
+});
+
+/** A row opens on a click; this is the way in for a keyboard, or to a new tab. */
+function RowLink({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Link to={useGetPathForRecord() || ''} onClick={(event: MouseEvent) => event.stopPropagation()}>
+      {children}
+    </Link>
+  );
+}
+
+/** With no data, react-admin would count a full page of rows. */
+function Pages(): ReactElement | undefined {
+  return useListContext().data && <Pagination rowsPerPageOptions={[]} />;
 }
 
 /** A list that the server pages, sorts and filters. */
@@ -17,33 +72,48 @@ export function Table<Row extends RaRecord>({
   sortBy,
   nothing,
   opens,
+  creates,
   ...list
 }: TableProps<Row>): ReactElement {
+  const rows = (
+    <DataTable<Row>
+      bulkActionButtons={false}
+      rowClick={opens ? undefined : false}
+      hover={Boolean(opens)}
+      size="medium"
+      sx={stackedWhenNarrow}
+      empty={<Typography sx={{ p: 3 }}>{nothing}</Typography>}
+    >
+      {Object.entries(columns).map(([label, render], index) => (
+        <DataTable.Col<Row>
+          key={label}
+          label={label}
+          data-label={label}
+          source={label === sortBy ? 'age' : undefined}
+          render={opens && index === 0 ? (row) => <RowLink>{render(row)}</RowLink> : render}
+        />
+      ))}
+    </DataTable>
+  );
+  const createButton = (
+    <TopToolbar>
+      <Button variant="contained" component={LinkBase} to="create">
+        {creates}
+      </Button>
+    </TopToolbar>
+  );
   return (
     <List
       perPage={25}
       sort={{ field: 'age', order: 'DESC' }}
-      pagination={<Pagination rowsPerPageOptions={[]} />}
+      pagination={<Pages />}
+      actions={Boolean(creates) && createButton}
       exporter={false}
       empty={false}
       storeKey={false}
+      queryOptions={stayOnError}
+      render={({ data, error }) => <Loaded error={error}>{data && rows}</Loaded>}
       {...list}
-    >
-      <DataTable<Row>
-        bulkActionButtons={false}
-        rowClick={opens ? undefined : false}
-        size="medium"
-        empty={<Typography sx={{ p: 3 }}>{nothing}</Typography>}
-      >
-        {Object.entries(columns).map(([label, render]) => (
-          <DataTable.Col<Row>
-            key={label}
-            label={label}
-            source={label === sortBy ? 'age' : undefined}
-            render={render}
-          />
-        ))}
-      </DataTable>
-    </List>
+    />
   );
 }

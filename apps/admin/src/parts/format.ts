@@ -11,9 +11,12 @@ export const formatDay = (at: string | null): string => (at ? day.format(new Dat
 export const formatMoment = (at: string | null): string =>
   at ? dayAndTime.format(new Date(at)) : '';
 
-/** `out_for_delivery` as "Out for delivery". */
+/** `out_for_delivery` or `outForDelivery` as "Out for delivery". */
 export function inWords(code: string): string {
-  const words = code.replaceAll('_', ' ').replace(/\bupi\b/, 'UPI');
+  const words = code
+    .replace(/(?<=[a-z])[A-Z]/g, (capital) => `_${capital.toLowerCase()}`)
+    .replaceAll('_', ' ')
+    .replace(/\bupi\b/, 'UPI');
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 

@@ -1,7 +1,9 @@
-import { parseIndianDate, parseRupees } from '@water/core';
+import { field, formatPaise, parseIndianDate, parseRupees } from '@water/core';
 import type { ReactElement } from 'react';
 import {
   AutocompleteInput,
+  NumberInput,
+  type NumberInputProps,
   ReferenceInput,
   required,
   TextInput,
@@ -17,8 +19,35 @@ const rupees = readableBy(parseRupees, 'Type an amount such as 40, 40.50 or 1,20
 const date = readableBy(parseIndianDate, 'Type a date such as 31/03/2027');
 
 /** Holds the text as typed; the form turns it into paise when it saves. */
-export function RupeesInput(props: TextInputProps): ReactElement {
-  return <TextInput {...props} validate={rupees} />;
+export function RupeesInput({
+  leastPaise = 0,
+  mostPaise = Number(field.paise.maxValue),
+  ...props
+}: TextInputProps & { leastPaise?: number; mostPaise?: number }): ReactElement {
+  const inRange = (text: string): string | undefined => {
+    const paise = parseRupees(text) ?? 0;
+    if (paise < leastPaise) return `It must be at least ${formatPaise(leastPaise)}`;
+    return paise > mostPaise ? `It must be at most ${formatPaise(mostPaise)}` : undefined;
+  };
+  return (
+    <TextInput
+      {...props}
+      slotProps={{ htmlInput: { inputMode: 'decimal' } }}
+      validate={[...rupees, inRange]}
+    />
+  );
+}
+
+export function CountInput({ most, ...props }: NumberInputProps & { most: number }): ReactElement {
+  const inRange = (count: number): string | undefined =>
+    Number.isInteger(count) && count >= 1 && count <= most
+      ? undefined
+      : `Type a whole number from 1 to ${most}`;
+  return <NumberInput {...props} validate={[required(), inRange]} />;
+}
+
+export function PhoneInput(props: TextInputProps): ReactElement {
+  return <TextInput type="tel" {...props} validate={required()} />;
 }
 
 /** Holds the text as typed; the form turns it into a day when it saves. */
@@ -34,6 +63,14 @@ export function IndianDateInput({
     />
   );
 }
+
+/** For a date that must not come before the one typed in another input. */
+export const notBefore =
+  (source: string): Validator =>
+  (text: string, values: Record<string, string>) =>
+    (parseIndianDate(text) ?? '') < (parseIndianDate(values[source] ?? '') ?? '')
+      ? 'It must not be before the first day'
+      : undefined;
 
 export const supplierFilter = (
   <ReferenceInput key="supplierId" source="supplierId" reference="suppliers" alwaysOn>

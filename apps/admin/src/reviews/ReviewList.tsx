@@ -15,7 +15,10 @@ function Moderation({
   review: ModeratedReview;
 }): ReactElement {
   return (
-    <Stack direction="row" sx={{ gap: 1, whiteSpace: 'nowrap' }}>
+    <Stack
+      direction="row"
+      sx={{ gap: 1, whiteSpace: 'nowrap', flexWrap: { xs: 'wrap', lg: 'nowrap' } }}
+    >
       {reports.length > 0 && (
         <Action
           label="Keep"
@@ -76,7 +79,7 @@ export function ReviewList(): ReactElement {
             )}
           </>
         ),
-        Reports: (row) => row.reports.map(({ reason }) => reason).join(' · '),
+        Reports: (row) => row.reports.map(({ reason }) => reason ?? 'No reason given').join(' · '),
         Status: (row) => (
           <>
             <Pill status={row.moderation} />

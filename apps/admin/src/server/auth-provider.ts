@@ -5,7 +5,7 @@ import { request, savedTokens } from './request';
 export const authProvider: AuthProvider = {
   async login(entry: { phone: string; code: string }) {
     const { user, ...tokens } = await request(api.verifySmsCode, entry);
-    savedTokens.write(tokens);
+    savedTokens.keep(tokens);
     if (user.role === 'admin') return;
     try {
       // Signing in here is how an invited admin accepts.
@@ -21,7 +21,7 @@ export const authProvider: AuthProvider = {
   },
   async logout() {
     if (savedTokens.read()) await request(api.signOut).catch(() => undefined);
-    savedTokens.write(null);
+    savedTokens.keep(null);
   },
   async checkAuth() {
     if (!savedTokens.read()) throw { message: false };

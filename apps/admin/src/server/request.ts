@@ -3,39 +3,31 @@ import {
   buildRequest,
   type Endpoint,
   type Input,
-  type RefusalBody,
   type Reply,
   SECOND,
   type Tokens,
 } from '@water/core';
+import { withTokenRefresh } from '@water/core/token-refresh';
 import { HttpError } from 'react-admin';
+import { refusalOf, UNREACHABLE } from './refusal';
 
 const TIMEOUT = 30 * SECOND;
 
 /** Kept for this tab alone, so closing it signs the admin out of a shared computer. */
 export const savedTokens = {
-  read: (): Tokens | null =>
-    JSON.parse(sessionStorage.getItem('office-tokens') ?? 'null') as Tokens | null,
-  write: (tokens: Tokens | null): void =>
+  read: (): Tokens | undefined =>
+    (JSON.parse(sessionStorage.getItem('office-tokens') ?? 'null') as Tokens | null) ?? undefined,
+  keep: (tokens: Tokens | null): void =>
     sessionStorage.setItem('office-tokens', JSON.stringify(tokens)),
 };
-
-let refreshing: Promise<void> | undefined;
-
-function refresh({ refreshToken }: Tokens): Promise<void> {
-  return (refreshing ??= request(api.refreshTokens, { refreshToken })
-    .then(savedTokens.write)
-    .finally(() => (refreshing = undefined)));
-}
 
 async function send<E extends Endpoint>(
   endpoint: E,
   input?: Input<E>,
-  mayRefresh = endpoint.access !== 'public',
+  token?: string,
 ): Promise<Response> {
   const { method, url, headers, data } = buildRequest(endpoint, input);
-  const tokens = savedTokens.read();
-  if (tokens) headers.authorization = `Bearer ${tokens.accessToken}`;
+  if (token) headers.authorization = `Bearer ${token}`;
   if (data) headers['content-type'] = 'application/json';
   const response = await fetch(url, {
     method,
@@ -43,23 +35,30 @@ async function send<E extends Endpoint>(
     body: JSON.stringify(data),
     signal: AbortSignal.timeout(TIMEOUT),
   }).catch(() => {
-    throw new HttpError('The server cannot be reached. Try again', 0);
+    throw new HttpError(UNREACHABLE, 0);
   });
-  if (response.ok) return response;
-  if (response.status === 401 && tokens && mayRefresh)
-    return refresh(tokens).then(() => send(endpoint, input, false));
-  const { message, field } = (await response.json()) as RefusalBody;
-  // react-admin shows `errors` beside the inputs that they name.
-  throw new HttpError(message, response.status, field && { errors: { [field]: message } });
+  if (!response.ok) throw await refusalOf(response);
+  return response;
+}
+
+const withToken = withTokenRefresh({
+  ...savedTokens,
+  renew: (refreshToken): Promise<Tokens> => request(api.refreshTokens, { refreshToken }),
+  isTokenRefusal: (error) => (error as HttpError).status === 401,
+});
+
+function respond<E extends Endpoint>(endpoint: E, input?: Input<E>): Promise<Response> {
+  if (endpoint.access === 'public') return send(endpoint, input);
+  return withToken((token) => send(endpoint, input, token));
 }
 
 export async function request<E extends Endpoint>(
   endpoint: E,
   input?: Input<E>,
 ): Promise<Reply<E>> {
-  return (await send(endpoint, input)).json() as Promise<Reply<E>>;
+  return (await respond(endpoint, input)).json() as Promise<Reply<E>>;
 }
 
 export async function requestFile<E extends Endpoint>(endpoint: E, input: Input<E>): Promise<Blob> {
-  return (await send(endpoint, input)).blob();
+  return (await respond(endpoint, input)).blob();
 }

@@ -1,10 +1,10 @@
 import { Button, Stack, Typography } from '@mui/material';
 import { formatPaise, indianDay, parseIndianDate, type Reply, toIndianDate } from '@water/core';
-import { adminApi, type Period, type Statement } from '@water/core/admin';
-import { type ReactElement, useState } from 'react';
-import { Form, Link, useNotify } from 'react-admin';
+import { adminApi, type Period, type Statement, type SupplierFile } from '@water/core/admin';
+import type { ReactElement } from 'react';
+import { Form, Link, useGetOne, useMatch, useNavigate, useNotify } from 'react-admin';
 import { formatDay } from '../parts/format';
-import { IndianDateInput, supplierFilter } from '../parts/inputs';
+import { IndianDateInput, notBefore, supplierFilter } from '../parts/inputs';
 import { Table } from '../parts/Table';
 import { requestFile } from '../server/request';
 
@@ -17,12 +17,29 @@ const amountColumns = {
   'Owed to the platform': (row: Amounts) => <strong>{formatPaise(row.owedPaise)}</strong>,
 };
 
-function monthSoFar(): Period {
-  const to = indianDay(new Date());
-  return { from: `${to.slice(0, 8)}01`, to };
+interface View extends Period {
+  supplierId?: string;
 }
 
-function Download({ period, supplierId }: { period: Period; supplierId?: string }): ReactElement {
+const pathOf = ({ from, to, supplierId = '' }: View): string =>
+  `/statements/${from}/${to}/${supplierId}`;
+
+/** The link holds the period and the supplier. Without them it is everyone's month so far. */
+function useView(): View {
+  const {
+    from = '',
+    to = '',
+    supplierId,
+  } = useMatch({ path: '/statements/:from/:to/:supplierId?' })?.params ?? {};
+  const today = indianDay(new Date());
+  return {
+    from: parseIndianDate(from) ?? `${today.slice(0, 8)}01`,
+    to: parseIndianDate(to) ?? today,
+    supplierId,
+  };
+}
+
+function Download({ supplierId, ...period }: View): ReactElement {
   const notify = useNotify();
   async function save(): Promise<void> {
     const file = await (supplierId
@@ -45,46 +62,48 @@ function Download({ period, supplierId }: { period: Period; supplierId?: string 
   );
 }
 
+function PeriodForm(view: View): ReactElement {
+  const navigate = useNavigate();
+  const show = ({ from = '', to = '' }: Partial<Period>): void =>
+    navigate(pathOf({ ...view, from: parseIndianDate(from) ?? '', to: parseIndianDate(to) ?? '' }));
+  const width = { width: 140, minWidth: 0 };
+  return (
+    <Form
+      defaultValues={{ from: toIndianDate(view.from), to: toIndianDate(view.to) }}
+      onSubmit={show}
+    >
+      <Stack direction="row" sx={{ columnGap: 1, mb: 1, alignItems: 'baseline', flexWrap: 'wrap' }}>
+        <IndianDateInput source="from" label="From" sx={width} />
+        <IndianDateInput source="to" label="To" sx={width} alsoValidate={notBefore('from')} />
+        <Button type="submit" variant="outlined">
+          Show
+        </Button>
+        <Download {...view} />
+      </Stack>
+    </Form>
+  );
+}
+
 export function StatementList(): ReactElement {
-  const [period, setPeriod] = useState(monthSoFar);
-  const [supplier, setSupplier] = useState<Statement>();
+  const view = useView();
+  const { supplierId, ...period } = view;
+  const supplier = useGetOne<SupplierFile>('suppliers', { id: supplierId }).data;
   return (
     <>
-      <Form
-        defaultValues={{ from: toIndianDate(period.from), to: toIndianDate(period.to) }}
-        onSubmit={({ from = '', to = '' }: Partial<Period>) =>
-          setPeriod({ from: parseIndianDate(from) ?? '', to: parseIndianDate(to) ?? '' })
-        }
-      >
-        <Stack
-          direction="row"
-          sx={{
-            mt: 2,
-            gap: 2,
-            alignItems: 'baseline',
-            whiteSpace: 'nowrap',
-            '& button': { flexShrink: 0 },
-          }}
-        >
-          <IndianDateInput source="from" label="From" sx={{ maxWidth: 180 }} />
-          <IndianDateInput source="to" label="To" sx={{ maxWidth: 180 }} />
-          <Button type="submit" variant="outlined">
-            Show
-          </Button>
-          <Download period={period} supplierId={supplier?.id} />
-          {supplier && <Button onClick={() => setSupplier(undefined)}>All suppliers</Button>}
-        </Stack>
-      </Form>
-      <Typography variant="h5" component="h1">
-        {supplier?.supplierName ?? 'All suppliers'}, {formatDay(period.from)} to{' '}
-        {formatDay(period.to)}
-      </Typography>
-      {supplier ? (
+      <PeriodForm key={pathOf(view)} {...view} />
+      <Stack direction="row" sx={{ mb: 1, gap: 2, alignItems: 'baseline', flexWrap: 'wrap' }}>
+        <Typography variant="h6" component="h1" color="primary">
+          {supplierId ? (supplier?.name ?? 'One supplier') : 'All suppliers'},{' '}
+          {formatDay(period.from)} to {formatDay(period.to)}
+        </Typography>
+        {supplierId && <Link to={pathOf(period)}>All suppliers</Link>}
+      </Stack>
+      {supplierId ? (
         <Table<Reply<typeof adminApi.listStatementInvoices>['items'][number]>
           key="invoices"
           resource="invoices"
           title="Statements"
-          filter={{ id: supplier.id, ...period }}
+          filter={{ id: supplierId, ...period }}
           disableSyncWithLocation
           nothing="Nothing was delivered in this period."
           columns={{
@@ -99,7 +118,9 @@ export function StatementList(): ReactElement {
           filters={[supplierFilter]}
           nothing="There are no suppliers yet."
           columns={{
-            Supplier: (row) => <Button onClick={() => setSupplier(row)}>{row.supplierName}</Button>,
+            Supplier: (row) => (
+              <Link to={pathOf({ ...period, supplierId: row.id })}>{row.supplierName}</Link>
+            ),
             Orders: (row) => row.orders,
             ...amountColumns,
           }}

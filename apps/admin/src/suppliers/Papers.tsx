@@ -29,14 +29,20 @@ function Paper({
       </Typography>
       {problem && <Alert severity="error">{problem}</Alert>}
       {url && (
-        <a href={url} target="_blank" rel="noreferrer">
+        <Box
+          component="a"
+          href={url}
+          target="_blank"
+          rel="noreferrer"
+          sx={{ display: 'inline-block' }}
+        >
           <Box
             component="img"
             src={url}
             alt={`${title}: open at full size`}
             sx={{ minWidth: 44, maxWidth: '100%', maxHeight: 260, borderRadius: 1 }}
           />
-        </a>
+        </Box>
       )}
     </Box>
   );

@@ -1,8 +1,9 @@
 import { type TrustCheck, trustChecks } from '@water/core';
 import { adminApi, type SupplierFile } from '@water/core/admin';
 import type { ReactElement } from 'react';
-import { CheckboxGroupInput, required, TextInput } from 'react-admin';
+import { CheckboxGroupInput } from 'react-admin';
 import { Action, ReasonedAction } from '../parts/Action';
+import { PhoneInput } from '../parts/inputs';
 import { request } from '../server/request';
 import { asRequested } from './vetted-facts';
 
@@ -32,7 +33,7 @@ function Approval({
     <Action<{ checks: TrustCheck[] }>
       label={label}
       look="main"
-      explanation="Tick only what you have checked yourself. Customers see each tick as a badge with today's date."
+      explanation={`Tick only what you have checked yourself. Customers see each tick as a badge with today's date. ${changes ? 'A badge for something that changes goes unless you tick it again.' : 'It will have no other badges.'}`}
       done={done}
       defaults={{ checks: [] }}
       run={({ checks }) =>
@@ -65,7 +66,7 @@ export function SupplierActions({ file }: { file: SupplierFile }): ReactElement 
           defaults={{ ownerPhone: file.invitedOwnerPhone ?? '' }}
           run={(values) => request(adminApi.inviteOwner, { id, ...values })}
         >
-          <TextInput source="ownerPhone" label="Owner's mobile number" validate={required()} />
+          <PhoneInput source="ownerPhone" label="Owner's mobile number" />
         </Action>
       )}
       {status === 'approved' && (

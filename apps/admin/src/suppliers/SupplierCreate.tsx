@@ -1,17 +1,11 @@
-import { Autocomplete, Stack, TextField } from '@mui/material';
+import { Autocomplete, TextField } from '@mui/material';
 import { api, limits, type Point } from '@water/core';
 import { type ReactElement, useState } from 'react';
-import {
-  Create,
-  NumberInput,
-  required,
-  SaveButton,
-  SimpleForm,
-  TextInput,
-  Toolbar,
-} from 'react-admin';
+import { Create, maxValue, minValue, NumberInput, required, TextInput } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { type Area, AreaMap } from '../parts/AreaMap';
+import { InputRow, PageForm } from '../parts/Forms';
+import { PhoneInput } from '../parts/inputs';
 import { useReply } from '../server/use-reply';
 
 function PinInputs(): ReactElement {
@@ -45,42 +39,32 @@ function PinInputs(): ReactElement {
         area={lat && lon ? { lat, lon, serviceRadiusKm: serviceRadiusKm ?? 0 } : undefined}
         onPick={pick}
       />
-      <Stack direction="row" sx={{ gap: 2, mt: 2, width: '100%' }}>
+      <InputRow>
         <NumberInput source="lat" label="Latitude" validate={required()} />
         <NumberInput source="lon" label="Longitude" validate={required()} />
         <NumberInput
           source="serviceRadiusKm"
           label="Radius in km"
-          min={limits.minRadiusKm}
-          max={limits.maxRadiusKm}
           defaultValue={3}
-          validate={required()}
+          validate={[required(), minValue(limits.minRadiusKm), maxValue(limits.maxRadiusKm)]}
         />
-      </Stack>
+      </InputRow>
     </>
   );
 }
 
 export function SupplierCreate(): ReactElement {
   return (
-    <Create redirect="show" sx={{ maxWidth: 760 }}>
-      <SimpleForm
-        warnWhenUnsavedChanges
-        toolbar={
-          <Toolbar>
-            <SaveButton label="Create and invite the owner" />
-          </Toolbar>
-        }
-      >
+    <Create redirect="show">
+      <PageForm saveLabel="Create and invite the owner">
         <TextInput source="name" label="Business name" validate={required()} />
-        <TextInput
+        <PhoneInput
           source="ownerPhone"
           label="Owner's mobile number"
           helperText="The invitation shows when this number signs in to the app, and lasts 7 days."
-          validate={required()}
         />
         <PinInputs />
-      </SimpleForm>
+      </PageForm>
     </Create>
   );
 }

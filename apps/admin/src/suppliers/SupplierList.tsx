@@ -18,6 +18,9 @@ export function SupplierPills({ supplier }: { supplier: SupplierRow }): ReactEle
   );
 }
 
+export const describeRating = ({ ratingAvg, ratingCount }: SupplierRow): string =>
+  ratingCount ? `${ratingAvg.toFixed(1)} (${ratingCount})` : 'New';
+
 const filters = [
   <TextInput key="q" source="q" label="Name or licence" alwaysOn resettable />,
   <SelectInput key="status" source="status" choices={choicesOf(supplierStatuses)} alwaysOn />,
@@ -35,14 +38,14 @@ export function SupplierList(): ReactElement {
     <Table<SupplierRow>
       filters={filters}
       nothing="No supplier matches. Create one to invite its owner."
+      creates="Create a supplier"
       opens
       columns={{
         Name: (row) => row.name,
         Status: (row) => <SupplierPills supplier={row} />,
         Licence: (row) => row.fssaiNumber,
         Radius: (row) => `${row.serviceRadiusKm} km`,
-        Rating: (row) =>
-          row.ratingCount ? `${row.ratingAvg.toFixed(1)} (${row.ratingCount})` : 'New',
+        Rating: describeRating,
         'Waiting since': (row) => formatMoment(row.waitingSince),
       }}
     />

@@ -1,15 +1,17 @@
-import { Alert, Link as OutsideLink } from '@mui/material';
-import { formatPaise, formatPhone, type Reply } from '@water/core';
+import { Alert, Link as OutsideLink, Stack } from '@mui/material';
+import { api, formatPaise, formatPhone, type Reply } from '@water/core';
 import type { adminApi, SupplierFile } from '@water/core/admin';
 import type { ReactElement } from 'react';
-import { Link, Show } from 'react-admin';
+import { Link } from 'react-admin';
 import { AreaMap } from '../parts/AreaMap';
 import { formatDay, formatMoment, inWords } from '../parts/format';
-import { Facts, Panel, RecordPage } from '../parts/Panel';
+import { filtered } from '../parts/links';
+import { Facts, Panel, RecordPage, ShowRecord } from '../parts/Panel';
 import { Table } from '../parts/Table';
+import { useReply } from '../server/use-reply';
 import { Papers } from './Papers';
 import { SupplierActions } from './SupplierActions';
-import { SupplierPills } from './SupplierList';
+import { describeRating, SupplierPills } from './SupplierList';
 import { asRequested, vettedFacts } from './vetted-facts';
 
 function RequestedChanges({ file }: { file: SupplierFile }): ReactElement {
@@ -50,18 +52,25 @@ function Details({ file }: { file: SupplierFile }): ReactElement {
               ? `Invited: ${formatPhone(invited)}`
               : 'None',
           'Floor charge': `${formatPaise(file.floorRatePaise)} a can for each floor above floor ${file.freeFloors}`,
+          Rating: describeRating(file),
           Checked: file.checkDates
             .map(({ check, checkedAt }) => `${inWords(check)} (${formatDay(checkedAt)})`)
             .join(', '),
           'Last reason': file.statusReason,
         }}
       />
+      <Stack direction="row" sx={{ gap: 3, flexWrap: 'wrap' }}>
+        <Link to={filtered('orders', { supplierId: file.id })}>Its orders</Link>
+        <Link to={filtered('reviews', { supplierId: file.id })}>Its reviews</Link>
+        <Link to={filtered('audit', { target: file.id })}>Its audit log</Link>
+      </Stack>
     </Panel>
   );
 }
 
 function SupplierPage({ file }: { file: SupplierFile }): ReactElement {
   const { lat, lon } = asRequested(file);
+  const search = useReply(api.searchSuppliers, { lat, lon, limit: 1 }).data;
   return (
     <RecordPage
       title={file.name}
@@ -72,12 +81,16 @@ function SupplierPage({ file }: { file: SupplierFile }): ReactElement {
       <Details file={file} />
       <Papers file={file} />
       <Panel title="Pin and radius">
+        {search?.served === false && (
+          <Alert severity="warning">
+            This pin is outside the served area, so no customer would find the supplier.
+          </Alert>
+        )}
         <AreaMap area={file} requested={file.hasRequestedChanges ? asRequested(file) : undefined} />
         <OutsideLink
           href={`https://www.google.com/maps/search/?api=1&query=${lat},${lon}`}
           target="_blank"
           rel="noreferrer"
-          sx={{ py: 1.5 }}
         >
           See the pin in Google Maps
         </OutsideLink>
@@ -86,7 +99,7 @@ function SupplierPage({ file }: { file: SupplierFile }): ReactElement {
         <Table<Reply<typeof adminApi.listSupplierHistory>['items'][number]>
           resource="supplierHistory"
           filter={{ id: file.id }}
-          actions={false}
+          component="div"
           title={false}
           disableSyncWithLocation
           nothing="Nothing yet."
@@ -102,13 +115,8 @@ function SupplierPage({ file }: { file: SupplierFile }): ReactElement {
   );
 }
 
-/** Until the whole file arrives, `record` is the list's shorter row. */
 export function SupplierShow(): ReactElement {
   return (
-    <Show<SupplierFile>
-      component="div"
-      actions={false}
-      render={({ record }) => record?.documents && <SupplierPage file={record} />}
-    />
+    <ShowRecord<SupplierFile> page={(file) => file.documents && <SupplierPage file={file} />} />
   );
 }

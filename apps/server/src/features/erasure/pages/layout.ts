@@ -12,7 +12,7 @@ body{margin:0;background:#F9FAFB;color:#1F2937;font:17px/1.5 Mukta,system-ui,san
 header{padding:8px 0 24px;border-radius:0 0 32px 32px;color:#fff;background:#173A68 linear-gradient(135deg,#1F4F8C,#173A68)}
 header>*,main,footer{max-width:640px;margin:0 auto;padding:0 16px}
 nav,footer{display:flex;flex-wrap:wrap;gap:0 16px;align-items:center;justify-content:space-between}
-nav a,footer a{display:inline-block;padding:10px 0}
+nav a,footer a{display:inline-block;min-width:44px;padding:10px 0}
 header a{color:#fff}header p{color:#DCE8F8}a{color:#1F4F8C}footer{padding-bottom:16px}
 h1{font-size:28px;line-height:1.3}h2{margin:0 0 8px;font-size:20px;color:#1F4F8C}
 section{margin:16px 0;padding:16px;border-radius:16px;background:#fff;box-shadow:0 2px 10px #173A6814;overflow-wrap:anywhere}

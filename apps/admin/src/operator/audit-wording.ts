@@ -1,0 +1,30 @@
+import { api, type Endpoint, formatPaise } from '@water/core';
+import { adminApi } from '@water/core/admin';
+import { formatMoment, inWords } from '../parts/format';
+
+const actionNames = new Map(
+  Object.entries<Endpoint>({ ...api, ...adminApi }).map(([name, { method, path }]) => [
+    `${method} ${path}`,
+    inWords(name),
+  ]),
+);
+
+export const describeAction = (action: string): string => actionNames.get(action) ?? action;
+
+function describeValue(name: string, value: unknown, isMoney: boolean): string {
+  if (isMoney) return formatPaise(Number(value));
+  if (typeof value === 'boolean') return value ? 'yes' : 'no';
+  if (Array.isArray(value)) return value.map(inWords).join(', ') || 'none';
+  return name.startsWith('valid') ? formatMoment(String(value)) : String(value);
+}
+
+/** What an admin sent, in rupees and India's time. */
+export function describeDetails(details: Record<string, unknown>): string {
+  return Object.entries(details)
+    .filter(([name, value]) => name !== 'revision' && value !== null && value !== '')
+    .map(([name, value]) => {
+      const isMoney = name.endsWith('Paise') || (name === 'value' && details.kind === 'flat');
+      return `${inWords(name.replace(/Paise$/, ''))}: ${describeValue(name, value, isMoney)}`;
+    })
+    .join(' · ');
+}
