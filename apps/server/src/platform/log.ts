@@ -2,6 +2,14 @@ import { type DestinationStream, type Logger, pino } from 'pino';
 
 export type { Logger };
 
+/** A write for each line costs a tenth of a search. `flush` sends a line that must not wait. */
+function outputInBatches(): DestinationStream {
+  // Were writes asynchronous, `flush` could call back after one that began before the line came.
+  const output = pino.destination({ sync: true, minLength: 8192, periodicFlush: 250 });
+  process.on('exit', () => output.flushSync());
+  return output;
+}
+
 /** An error's message can quote a query's values, so only its kind, codes and stack frames are kept. */
 function describeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
@@ -21,8 +29,7 @@ function describeError(error: unknown): object {
 /** Logs hold ids only. Give every line a fixed message: pino would otherwise use the error's. */
 export function createLog(
   level: string,
-  // With no `minLength`, `flush` calls back without waiting for the write.
-  destination: DestinationStream = pino.destination({ sync: false, minLength: 1 }),
+  destination: DestinationStream = outputInBatches(),
 ): Logger {
   return pino(
     { level, base: { pid: process.pid }, serializers: { err: describeError } },

@@ -14,6 +14,7 @@ function recordOf(log: Logger): Logger {
 /** Without this line, a restore would bring a withdrawn request back and erase someone who stayed. */
 export function logWithdrawal(log: Logger, requestId: string): void {
   recordOf(log).info({ [WITHDRAWN_ID_FIELD]: requestId }, 'a deletion request was withdrawn');
+  log.flush();
 }
 
 function flush(log: Logger): Promise<void> {
