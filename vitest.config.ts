@@ -1,8 +1,13 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     setupFiles: ['vitest.setup.ts'],
+    // By default a core is left free, and on two that is half the machine.
+    maxWorkers: Math.min(availableParallelism(), 6),
+    // PGlite is closed again before optimising its WebAssembly would pay.
+    execArgv: ['--liftoff-only'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [

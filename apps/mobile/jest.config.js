@@ -22,4 +22,4 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
 });
 
-module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 30_000 };
+module.exports = { projects: ['android', 'ios'].map(project), maxWorkers: 2, testTimeout: 30_000 };

@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 const { writeUsedIcons } = require('./metro/used-icons');
 
@@ -13,6 +14,8 @@ const LEFT_OUT = [
 module.exports = async () => {
   const config = getDefaultConfig(__dirname);
   const usedIcons = await writeUsedIcons(__dirname);
+  // On two cores Metro would use one.
+  config.maxWorkers = Math.max(config.maxWorkers, Math.min(availableParallelism(), 2));
   config.resolver.assetExts.push('woff2');
   config.resolver.resolveRequest = (context, name, platform) => {
     const found = context.resolveRequest(context, name, platform);

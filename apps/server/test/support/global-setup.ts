@@ -1,10 +1,16 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
+import { openPglite } from '../../src/platform/database/pglite';
 import { sharedPostgres } from './postgres';
 import { buildCommandForWorkers } from './process';
 
 declare module 'vitest' {
   export interface ProvidedContext {
     postgresUrl: string | undefined;
+    /** The folder of an empty database. Copies made beside it are removed with it. */
+    blankPglite: string;
   }
 }
 
@@ -12,5 +18,10 @@ export default async function prepareSuite(project: TestProject): Promise<() => 
   buildCommandForWorkers();
   const cluster = await sharedPostgres();
   project.provide('postgresUrl', cluster?.url);
-  return async () => cluster?.stop();
+  const folder = await mkdtemp(join(tmpdir(), 'water-pglite-'));
+  await (await openPglite(join(folder, 'blank'))).close();
+  project.provide('blankPglite', join(folder, 'blank'));
+  return async () => {
+    await Promise.all([cluster?.stop(), rm(folder, { recursive: true })]);
+  };
 }

@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { cp } from 'node:fs/promises';
 import { afterAll, beforeAll, describe, inject } from 'vitest';
 import { buildStandin } from '../../src/modes/standin';
 import type { Config } from '../../src/platform/config';
+import { openPglite } from '../../src/platform/database/pglite';
+import { openPostgres } from '../../src/platform/database/postgres';
 import { createLog } from '../../src/platform/log';
 import type { Sms } from '../../src/platform/sms-gateway';
 import type { Server } from '../../src/server';
@@ -20,6 +24,13 @@ export const describeOnPostgres = describe.skipIf(!postgresUrl);
 /** The address of a new, empty PostgreSQL database. */
 export function emptyDatabase(): Promise<string> {
   return createDatabase(postgresUrl as string);
+}
+
+/** Opening a copy takes a tenth of the time that making a new one does. */
+async function openBlankPglite() {
+  const copy = `${inject('blankPglite')}-${randomUUID()}`;
+  await cp(inject('blankPglite'), copy, { recursive: true });
+  return openPglite(copy);
 }
 
 export interface TestServerOptions {
@@ -61,12 +72,9 @@ export class TestServer extends Market {
       logs.push(line);
       if (line.startsWith('{"level":50') && !sms.down) console.error(line);
     };
-    const server = await buildStandin({
-      databaseUrl,
-      config,
-      sms,
-      log: createLog('info', { write }),
-    });
+    const log = createLog('info', { write });
+    const database = databaseUrl ? openPostgres(databaseUrl, log) : await openBlankPglite();
+    const server = await buildStandin({ database, config, sms, log });
     return new TestServer(
       await server.app.listen({ host: '127.0.0.1', port: 0 }),
       server,
