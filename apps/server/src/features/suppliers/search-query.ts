@@ -39,7 +39,7 @@ const ranks: Record<SupplierSort, SQL> = {
   price: sql`coalesce(case ${kind} when 'bottle' then ${suppliers.bottlePricePaise}
     else ${suppliers.canPricePaise}
       + greatest(0, ${given('floorsClimbed', 'int')} - ${suppliers.freeFloors}) * ${suppliers.floorRatePaise}
-    end, 1e9)::float8`,
+    end, 1000000000)::float8`,
 };
 
 const terms = given('terms', 'tsquery');
@@ -54,6 +54,10 @@ const anybodyMatches = sql`(${terms} is null
     where few.search_terms @@ ${terms})
   or (select count(*) > 0 from ${suppliers} as anybody where anybody.search_terms @@ ${terms}))`;
 
+const cardColumns = sql`name, lat, lon, floor_rate_paise, free_floors, can_price_paise, bottle_price_paise,
+  star_counts, checks, brands,
+  case when ${isOpenNow} then null when is_open then open_ranges else '[]' end as open_ranges`;
+
 function matchesBy(sort: SupplierSort): SQL {
   const rank = ranks[sort];
   const afterRank = given('afterRank', 'float8');
@@ -65,23 +69,21 @@ function matchesBy(sort: SupplierSort): SQL {
     and (${afterRank} is null or (${rank}, ${chord}, ${suppliers.id})
       > (${afterRank}, ${given('afterChord', 'float8')}, ${given('afterId', 'uuid')}))`;
   const count = given('count', 'int');
-  // An index sorts by rank alone, so the inner query takes every tie and the outer one breaks them.
-  // Prices have no index, and PostgreSQL sorts only the top rows when it need not keep ties.
-  const top =
-    sort === 'price'
-      ? sql`rank, chord, id limit ${count}`
-      : sql`rank fetch first ${count} rows with ties`;
+  const standing = sql`${rank} as rank, ${chord} as chord, id`;
   // Inside `coalesce` the filters count as one guess; multiplied out, they would make the planner
   // expect a single row and see no use in stopping early.
+  const candidates = sql`from ${suppliers}
+    where ${isApproved} and ${suppliers.area} @> box(point(${lon}, ${lat})) and coalesce(${filters}, false)`;
+  // An index sorts by rank alone, so its query takes every tie and the outer one breaks them.
+  // Prices have no index: every candidate is ranked, and only the winners' cards are read.
+  const top =
+    sort === 'price'
+      ? sql`select rank, chord, best.id, ${cardColumns}
+        from (select ${standing} ${candidates} order by rank, chord, id limit ${count}) as best,
+          lateral (select * from ${suppliers} where id = best.id limit 1) as ${suppliers}`
+      : sql`select ${standing}, ${cardColumns} ${candidates} order by rank fetch first ${count} rows with ties`;
   return sql`
-    select * from (
-      select ${rank} as rank, ${chord} as chord, id, name, lat, lon, floor_rate_paise, free_floors,
-        can_price_paise, bottle_price_paise, star_counts, checks, brands,
-        case when ${isOpenNow} then null when is_open then open_ranges else '[]' end as open_ranges
-      from ${suppliers}
-      where ${isApproved} and ${suppliers.area} @> box(point(${lon}, ${lat})) and coalesce(${filters}, false)
-      order by ${top}
-    ) as tied where ${anybodyMatches} order by rank, chord, id limit ${count}`;
+    select * from (${top}) as tied where ${anybodyMatches} order by rank, chord, id limit ${count}`;
 }
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
