@@ -30,3 +30,9 @@ export function found<T>(value: T | null | undefined, what: string): T {
   if (value === null || value === undefined) throw new Refusal('not_found', `No such ${what}`);
   return value;
 }
+
+/** For a row inserted under a client's `draftId`: none means that the id is somebody else's. */
+export function drafted<Row>([row]: Row[]): Row {
+  if (!row) throw invalidInput('draftId', 'is already in use');
+  return row;
+}

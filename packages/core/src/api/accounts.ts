@@ -80,7 +80,7 @@ export const accountEndpoints = defineEndpoints({
     path: '/me/addresses',
     summary: 'Save an address',
     access: 'signed_in',
-    body: addressInput,
+    body: addressInput.extend({ draftId: field.draftId }),
     reply: addressSchema,
   },
   updateAddress: {

@@ -45,7 +45,7 @@ export const catalogueEndpoints = defineEndpoints({
     path: '/supplier/products',
     summary: 'Add a product',
     access: 'staff',
-    body: productInput,
+    body: productInput.extend({ draftId: field.draftId }),
     reply: ownProductSchema,
   },
   updateProduct: {

@@ -7,6 +7,8 @@ import { compactDigits, fitsCharacters } from '../text';
 import { indianDay } from '../time';
 
 export const id = z.guid('must be an id').toLowerCase();
+/** Becomes the new row's id, so that a resend after a lost reply saves over it and adds no twin. */
+export const draftId = id.optional();
 export const idParam = z.object({ id });
 export const done = z.object({});
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { api, limits } from '@water/core';
 import { expect, test } from 'vitest';
 import { useServer } from '../../../test/support/server';
@@ -20,6 +21,19 @@ test('an edit changes only what it names, and only for its owner', async () => {
     field: 'floor',
     limit: 40,
   });
+});
+
+test('a resent draft is one address, and nobody else can save over it', async () => {
+  const { person, address } = await market().customer();
+  const draft = { ...address, draftId: randomUUID() };
+  await person.call(api.createAddress, draft);
+  await person.call(api.createAddress, { ...draft, floor: 7 });
+  const stranger = await market().person();
+  expect((await stranger.refusal(api.createAddress, draft)).field).toBe('draftId');
+  expect((await person.call(api.listAddresses)).items).toEqual([
+    { ...address, id: draft.draftId, floor: 7 },
+    address,
+  ]);
 });
 
 test('addresses saved at once stop at the limit, and all fit one page', async () => {

@@ -1,9 +1,8 @@
 import { api, limits } from '@water/core';
 import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 import { sequenceBelow, toPage } from '../../platform/database/paging';
-import { only } from '../../platform/database/rows';
 import { route } from '../../platform/http/route';
-import { found, Refusal } from '../../platform/refusal';
+import { drafted, found, Refusal } from '../../platform/refusal';
 import { addresses } from './tables';
 import { lockUser } from './users';
 
@@ -24,19 +23,24 @@ export const addressRoutes = [
     return toPage(rows, query.limit, (row) => row.sequence);
   }),
 
-  route(api.createAddress, ({ transact, user, body }) =>
+  route(api.createAddress, ({ transact, user, body: { draftId, ...fields } }) =>
     transact(async (tx) => {
       await lockUser(tx, user.id);
+      const [resent] = draftId
+        ? await tx.db.update(addresses).set(fields).where(ownedBy(user.id, draftId)).returning()
+        : [];
+      if (resent) return resent;
       if ((await tx.db.$count(addresses, eq(addresses.userId, user.id))) >= limits.addresses) {
         throw new Refusal('limit_reached', `At most ${limits.addresses} addresses`, {
           cause: 'addresses',
           limit: limits.addresses,
         });
       }
-      return only(
+      return drafted(
         await tx.db
           .insert(addresses)
-          .values({ ...body, userId: user.id })
+          .values({ ...fields, id: draftId, userId: user.id })
+          .onConflictDoNothing()
           .returning(),
       );
     }),

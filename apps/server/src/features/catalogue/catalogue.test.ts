@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { api, limits } from '@water/core';
 import { describe, expect, test } from 'vitest';
 import { describeOnPostgres, engines, useServer } from '../../../test/support/server';
@@ -27,6 +28,18 @@ describe.each(engines)('the catalogue on %s', (engine) => {
     });
     const fresh = { id, inStock: 30, expectedInStock: 9 };
     expect((await shop.owner.call(api.updateProduct, fresh)).inStock).toBe(30);
+  });
+
+  test('a resent draft is one product, and no other supplier can save over it', async () => {
+    const [{ owner, product }, rival] = [await market().draftShop(), await market().draftShop()];
+    const draft = { ...product, draftId: randomUUID() };
+    await owner.call(api.createProduct, draft);
+    await owner.call(api.createProduct, { ...draft, brand: 'Kinley' });
+    expect((await rival.owner.refusal(api.createProduct, draft)).field).toBe('draftId');
+    expect((await owner.call(api.listProducts)).items).toMatchObject([
+      { id: product.id },
+      { id: draft.draftId, brand: 'Kinley' },
+    ]);
   });
 
   test('an edit leaves an inactive product inactive, and another supplier’s is not found', async () => {

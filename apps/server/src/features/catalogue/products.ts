@@ -3,8 +3,7 @@ import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../platform/database/database';
 import { readCursor, toPage } from '../../platform/database/paging';
-import { only } from '../../platform/database/rows';
-import { found, Refusal } from '../../platform/refusal';
+import { drafted, found, Refusal } from '../../platform/refusal';
 import { refreshListings } from '../suppliers/listing';
 import { suppliers } from '../suppliers/tables';
 import { products } from './tables';
@@ -38,8 +37,10 @@ export async function readProduct(db: Db, supplierId: string, id: string): Promi
 export async function createProduct(
   db: Db,
   supplierId: string,
-  fields: ProductFields,
+  { draftId, ...fields }: ProductFields & { draftId?: string },
 ): Promise<Product> {
+  if (draftId && (await db.$count(products, ownProduct(supplierId, draftId))) > 0)
+    return updateProduct(db, supplierId, draftId, fields);
   // Under this lock, two additions cannot both take the last place.
   await db
     .select({ id: suppliers.id })
@@ -54,10 +55,11 @@ export async function createProduct(
   }
   const rows = await db
     .insert(products)
-    .values({ ...fields, supplierId })
+    .values({ ...fields, id: draftId, supplierId })
+    .onConflictDoNothing()
     .returning();
   await refreshListings(db, [supplierId]);
-  return only(rows);
+  return drafted(rows);
 }
 
 export async function updateProduct(
