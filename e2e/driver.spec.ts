@@ -1,4 +1,5 @@
 import { api } from '@water/core';
+import { Client } from '../apps/server/test/support/client';
 import {
   CONNAUGHT_PLACE,
   expect,
@@ -9,6 +10,7 @@ import {
 } from './support';
 import { enterCode, lockOut, otherThan } from './support/driver';
 import { button, shown } from './support/screen';
+import { fillInSignIn } from './support/sign-in';
 
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
@@ -17,7 +19,7 @@ async function takeCash(driver: Page): Promise<void> {
   await button(driver, 'Yes, received').click();
 }
 
-test('a code and cash taken with no signal survive a restart, and are sent when the signal returns', async ({
+test('a code and cash taken with no signal survive a restart and a forced sign-out, then are sent', async ({
   market,
   openWithSignal,
 }) => {
@@ -56,7 +58,11 @@ test('a code and cash taken with no signal survive a restart, and are sent when 
   );
   expect(await stored(driver)).toContain('entryId');
 
+  const tokens = JSON.parse(await driver.evaluate(() => sessionStorage.tokens));
+  await new Client(market.url, tokens).call(api.signOut);
   signal.regain();
+  await driver.waitForURL('**/sign-in', { timeout: 40_000 });
+  await fillInSignIn(driver, shop.driver.phone);
   await expect(driver.getByTestId('code-answer')).toContainText('Delivered');
   await expect
     .poll(() => customer.person.call(api.getOrder, { id }))

@@ -88,6 +88,7 @@ test('a supplier is alerted on any screen, accepts, assigns, rejects, and settle
   await expect(sheet).toContainText('asha@bank');
   await button(phone, 'I have sent it').click();
   await expect(card(phone, late)).toContainText('Refund of ₹65 sent');
+  await expect(phone.getByRole('heading', { name: 'Money to settle (1)' })).toBeVisible();
 
   await market.advance(3 * HOUR);
   await expect(card(phone, busy)).toContainText('Open for over 3 hours');
@@ -121,7 +122,7 @@ test('a lock waits for an absent supplier behind a full page of orders, and stay
     'Fifth wrong code',
     ...Array(4).fill('Wrong code'),
   ]);
-  await expect(alert).toHaveText(/Delivery locked$/);
+  await expect(alert).toContainText(`Delivery locked#${failed.number}`);
   await expectAccessible(phone);
   await phone.goto('/app/inbox');
   await expect(alert).toContainText('2 deliveries locked');

@@ -30,19 +30,26 @@ export function needOf(order: Order): Need | undefined {
 export interface Workload {
   toDo: Order[];
   underWay: Order[];
+  /** Closed, with money that waits on the customer or an admin. */
+  settling: Order[];
 }
 
 /** Sorts by need, then by the nearest deadline, then by age. An order on several lists shows once. */
 export function arrangeWork(orders: Order[]): Workload {
   const rank = (order: Order): number => {
     const need = needOf(order);
-    return need ? NEEDS.indexOf(need) : NEEDS.length + Number(!isOpenStatus(order.status));
+    return need ? NEEDS.indexOf(need) : NEEDS.length;
   };
   const due = (order: Order): number => Date.parse(order.deadlineAt ?? order.placedAt);
   const sorted = [...new Map(orders.map((order) => [order.id, order])).values()].sort(
     (one, other) => rank(one) - rank(other) || due(one) - due(other) || one.number - other.number,
   );
-  return { toDo: sorted.filter(needOf), underWay: sorted.filter((order) => !needOf(order)) };
+  const waiting = sorted.filter((order) => !needOf(order));
+  return {
+    toDo: sorted.filter(needOf),
+    underWay: waiting.filter(({ status }) => isOpenStatus(status)),
+    settling: waiting.filter(({ status }) => !isOpenStatus(status)),
+  };
 }
 
 export function customerOf({ customerId, customerName }: Order): string {

@@ -19,7 +19,7 @@ export function CodeResult({ header, footer, children, ...state }: Props): React
   return (
     <Screen header={header} footer={footer}>
       <Column role="alert" testID="code-result" style={styles.result}>
-        <EmptyState {...state} />
+        <EmptyState tight {...state} />
       </Column>
       {children}
     </Screen>

@@ -6,11 +6,10 @@ import { OrderStatusPill, PaymentPill } from '@/components/orders';
 import { Card, Column, Pill, Row, Text, TitleRow } from '@/components/ui';
 import { useCashState } from '@/hooks/useCashState';
 import { formatWhen } from '@/utils/dates';
-import { describeItems } from '@/utils/orders';
 import { orderHref } from '@/utils/routes';
 import { CodeStanding } from './CodeStanding';
-import { Door, Fact } from './Door';
 import { CashButton, EnterCodeButton, StartButton } from './TaskButtons';
+import { Door, Load } from './TaskFacts';
 
 function nextAction(order: Order, cashDue: boolean): ReactElement | undefined {
   if (order.status === 'accepted') return <StartButton order={order} inList />;
@@ -41,7 +40,7 @@ export const TaskCard = memo(function TaskCard({ order }: { order: Order }): Rea
         </Text>
       </Column>
       {order.addressSnapshot && <Door address={order.addressSnapshot} />}
-      <Fact icon="water" text={describeItems(order.items)} />
+      <Load items={order.items} />
       <Row wrap justify="between">
         {cash === 'saved' ? (
           <Pill tone="info" icon="time" label={t('live.task.cashSaved', { amount })} />

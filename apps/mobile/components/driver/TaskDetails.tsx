@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { OrderStatusPill } from '@/components/orders';
 import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
 import { Card, Notice, Text, TitleRow } from '@/components/ui';
-import { describeClosing, describeItems } from '@/utils/orders';
+import { describeClosing } from '@/utils/orders';
 import { AmountToCollect } from './AmountToCollect';
 import { CodeStanding } from './CodeStanding';
-import { Door, Fact } from './Door';
 import { SharingNotice } from './SharingNotice';
 import { SimulateDrive } from './SimulateDrive';
+import { Door, Load } from './TaskFacts';
 
 export function TaskDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function TaskDetails({ order }: { order: Order }): ReactElement {
           <Text variant="heading">{order.customerName ?? t('common.roles.customer')}</Text>
         </TitleRow>
         {open && order.addressSnapshot && <Door address={order.addressSnapshot} />}
-        <Fact icon="water" text={describeItems(order.items)} />
+        <Load items={order.items} />
       </Card>
       <AmountToCollect order={order} />
       <LiveDeliveryMap order={order} />

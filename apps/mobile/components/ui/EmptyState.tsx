@@ -15,12 +15,22 @@ interface Props {
   message?: string;
   tone?: Tone;
   action?: { label: string; onPress: () => unknown };
+  /** Drops the room above and below, so that what follows stays in view on a small phone. */
+  tight?: boolean;
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone, action, children }: Props): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  tight,
+  children,
+}: Props): ReactElement {
   return (
-    <Column align="center" justify="center" gap="lg" style={styles.state}>
+    <Column align="center" justify="center" gap="lg" style={[styles.state, !tight && styles.roomy]}>
       <IconTile name={icon} tone={tone} large />
       <Column gap="xs">
         <Text variant="heading" align="center">
@@ -69,6 +79,7 @@ export function ErrorState({ error, onRetry }: ErrorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.xxl },
+  state: { flexGrow: 1, paddingHorizontal: space.lg },
+  roomy: { paddingVertical: space.xxl },
   action: { minWidth: '60%', maxWidth: '100%' },
 });

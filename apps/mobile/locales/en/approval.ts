@@ -39,7 +39,6 @@ export const approval = {
   carryOn: 'Complete your application',
   seeMore: 'See details',
   renew: 'Send the renewed licence',
-  tapToChange: 'Tap a line to see or change it.',
   ownerOnly: 'Only the owner can change these details or see the papers.',
   progress: '{{done}} of {{all}} steps done',
   application: 'Your application',

@@ -7,6 +7,7 @@ export const shop = {
   groups: {
     toDo: 'Needs action ({{number}})',
     underWay: 'Under way ({{number}})',
+    settling: 'Money to settle ({{number}})',
   },
   noActive: 'All caught up',
   noActiveHint: 'New orders appear here by themselves. Keep the app open to be alerted.',

@@ -39,7 +39,6 @@ export const approval: typeof english = {
   carryOn: 'अपनी अर्ज़ी पूरी करें',
   seeMore: 'पूरी जानकारी देखें',
   renew: 'नया लाइसेंस भेजें',
-  tapToChange: 'देखने या बदलने के लिए किसी लाइन पर टैप करें।',
   ownerOnly: 'सिर्फ़ मालिक ये जानकारी बदल सकते हैं या कागज़ात देख सकते हैं।',
   progress: '{{all}} में से {{done}} चरण पूरे',
   application: 'आपकी अर्ज़ी',

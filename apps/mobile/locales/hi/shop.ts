@@ -9,6 +9,7 @@ export const shop: typeof english = {
   groups: {
     toDo: 'आपका काम बाकी ({{number}})',
     underWay: 'काम जारी ({{number}})',
+    settling: 'हिसाब बाकी ({{number}})',
   },
   noActive: 'कोई काम बाकी नहीं',
   noActiveHint: 'नए ऑर्डर यहाँ अपने आप आएँगे। अलर्ट पाने के लिए ऐप खुला रखें।',

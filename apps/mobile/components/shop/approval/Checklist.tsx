@@ -36,14 +36,16 @@ export function Checklist({ shop }: { shop: Shop }): ReactElement {
               icon={ICONS[step]}
               title={t(`approval.steps.${step}`)}
               subtitle={things ? t('approval.stillNeeded', { things }) : summaries[step]}
-              trailing={<Pill {...STATE_LOOKS[state]} label={t(`approval.state.${state}`)} />}
+              status={<Pill {...STATE_LOOKS[state]} label={t(`approval.state.${state}`)} />}
               onPress={isOwner ? () => router.push(`/shop/approval/${step}`) : undefined}
             />
           );
         })}
-        <Text variant="small" color="muted">
-          {isOwner ? t('approval.tapToChange') : t('approval.ownerOnly')}
-        </Text>
+        {!isOwner && (
+          <Text variant="small" color="muted">
+            {t('approval.ownerOnly')}
+          </Text>
+        )}
       </Card>
     </Section>
   );

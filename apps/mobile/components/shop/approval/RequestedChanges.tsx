@@ -1,6 +1,7 @@
 import type { Shop } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Icon, Row, Section, Text } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { confirm } from '@/services/dialogs';
@@ -17,7 +18,7 @@ function Side({
   strong?: boolean;
 }): ReactElement {
   return (
-    <Column gap="none" grow>
+    <Column gap="none" style={styles.side}>
       <Text variant="caption" color="muted">
         {label}
       </Text>
@@ -43,7 +44,7 @@ export function RequestedChanges({ shop }: { shop: Shop }): ReactElement {
         {listChanges(shop).map(({ fact, before, after }) => (
           <Column key={fact} gap="none">
             <Text variant="strong">{t(`approval.facts.${fact}`)}</Text>
-            <Row align="start">
+            <Row wrap gap="md">
               <Side label={t('approval.changes.before')} value={before} />
               <Icon name="arrow-forward" size="sm" color="muted" />
               <Side strong label={t('approval.changes.after')} value={after} />
@@ -73,3 +74,5 @@ export function RequestedChanges({ shop }: { shop: Shop }): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ side: { flexShrink: 1 } });

@@ -1,8 +1,7 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { Order } from '@water/core';
 import { router, usePathname } from 'expo-router';
-import { use, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Icon, Tappable, Text } from '@/components/ui';
@@ -40,11 +39,11 @@ function AlertBar({ kind, orders, brief }: Props): ReactElement | null {
         <Text variant={brief ? 'label' : 'strong'} color={ink} aria-live="assertive">
           {t(`shop.alert.${kind}`, { count: orders.length })}
         </Text>
-        {!brief && (
-          <Text variant="small" color={ink} numberOfLines={1}>
-            #{first.number} · {customerOf(first)}
-          </Text>
-        )}
+        {/* The number tells it from an order that is on the screen. */}
+        <Text variant="small" color={ink} numberOfLines={1}>
+          #{first.number}
+          {!brief && ` · ${customerOf(first)}`}
+        </Text>
       </Column>
       {!brief && first.deadlineAt && <TimeLeft until={first.deadlineAt} />}
       {!brief && <Icon name="chevron-forward" color={ink} />}
@@ -54,14 +53,13 @@ function AlertBar({ kind, orders, brief }: Props): ReactElement | null {
 
 function WaitingOrders(): ReactElement {
   const pathname = usePathname();
-  const onTab = use(BottomTabBarHeightContext) !== undefined;
   const elsewhere = (useWorkload().currentData?.toDo ?? []).filter(
     ({ id }) => pathname !== orderHref('supplier_staff', id),
   );
   const locked = elsewhere.filter((order) => order.lockAlert);
   const placed = elsewhere.filter((order) => order.status === 'placed');
-  // A stacked screen needs the room for its own buttons, and perhaps a keyboard.
-  const brief = !onTab && locked.length > 0 && placed.length > 0;
+  // Two rows would leave a small phone little room for its list, or its keyboard.
+  const brief = locked.length > 0 && placed.length > 0;
   return (
     <View style={brief && styles.pair}>
       <AlertBar kind="locked" orders={locked} brief={brief} />

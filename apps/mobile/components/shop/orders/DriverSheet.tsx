@@ -32,8 +32,8 @@ export function DriverSheet({ order, onClose, onDone }: OrderSheetProps): ReactE
                 status={
                   <Pill tone={openOrders ? 'info' : 'success'} label={describeLoad(openOrders)} />
                 }
-                disabled={isLoading || id === order.driverId}
-                onPress={() => choose(id)}
+                disabled={isLoading}
+                onPress={id === order.driverId ? undefined : () => choose(id)}
               />
             ))
           )

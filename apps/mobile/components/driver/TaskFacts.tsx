@@ -1,10 +1,10 @@
-import type { AddressSnapshot } from '@water/core';
+import type { AddressSnapshot, OrderItem } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, Row, Text, type IconName } from '@/components/ui';
-import { describeFloor } from '@/utils/orders';
+import { describeFloor, describeItems } from '@/utils/orders';
 
-export function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
+function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <Row align="start" gap="md">
       <Icon name={icon} size="lg" />
@@ -26,4 +26,9 @@ export function Door({ address }: { address: AddressSnapshot }): ReactElement {
       <Fact icon="business" text={describeFloor(address)} />
     </Column>
   );
+}
+
+/** A line for each product, to count off while loading. */
+export function Load({ items }: { items: OrderItem[] }): ReactElement {
+  return <Fact icon="water" text={items.map((item) => describeItems([item])).join('\n')} />;
 }
