@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { api, MINUTE } from '@water/core';
 import { adminApi } from '@water/core/admin';
-import { isApi } from './screens/office/table';
 import {
   CONNECTION_ERRORS,
   expect,
@@ -11,6 +10,7 @@ import {
   photo,
   test,
 } from './support';
+import { isApi } from './support/api-calls';
 import { actInOffice } from './support/office';
 
 const open = (office: Page, name: string) => office.getByRole('menuitem', { name }).click();
@@ -133,6 +133,7 @@ test('an admin clears the first screen: a claim, a stuck order, a report and a r
   await office.route(isApi, (route) => route.fulfill({ status: 502, body: '<h1>Bad Gateway' }));
   await office.reload();
   await expect(office.getByRole('alert')).toContainText('The server cannot be reached');
+  await expectAccessible(office);
   await office.unrouteAll();
   await office.getByRole('button', { name: 'Try again' }).click();
   await expect(office.getByText('123456789012')).toBeVisible();

@@ -1,7 +1,7 @@
-import path from 'node:path';
 import { type Language, languages } from '@water/core';
 import { expect, type Page, test } from '../support';
-import { saveSheets } from './contact-sheets';
+import { isApi } from '../support/api-calls';
+import { saveSheets, wanted } from './contact-sheets';
 import type { Screen } from './screen';
 import { doubleText, shoot, type Shot } from './shoot';
 import { screenGroups } from './table';
@@ -9,10 +9,6 @@ import { openLink, visit } from './visit';
 
 const LARGE = { width: 390, height: 844 };
 const SMALL = { width: 320, height: 568 };
-const OUTPUT = path.join(import.meta.dirname, 'sheets');
-const wanted = new RegExp(process.env.SCREENS ?? '', 'i');
-
-const isApi = ({ pathname }: URL) => !/^\/(app|health)/.test(pathname);
 
 /** Each leaves the page in one of the states that a screen with server data can be in. */
 const troubles: Record<string, (page: Page, screen: Screen, language: Language) => Promise<void>> =
@@ -74,7 +70,7 @@ for (const [group, arrange] of Object.entries(screenGroups)) {
     const board = await browser.newPage();
     for (const [sheet, shots] of sheets) {
       const zoom = ['troubles', 'large-text'].includes(sheet) ? 0.5 : 1;
-      await saveSheets(board, shots, path.join(OUTPUT, `${group}-${sheet}`), zoom);
+      await saveSheets(board, shots, `${group}-${sheet}`, zoom);
     }
   });
 }

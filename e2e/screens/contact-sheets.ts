@@ -1,9 +1,14 @@
+import path from 'node:path';
 import type { Page } from '@playwright/test';
 import type { Shot } from './shoot';
 
 const SHEET = { width: 2400, height: 1760 };
 const CAPTION_HEIGHT = 28;
 const GAP = 8;
+const OUTPUT = path.join(import.meta.dirname, 'sheets');
+
+/** The screens that `npm run screens` was asked for. */
+export const wanted = new RegExp(process.env.SCREENS ?? '', 'i');
 
 /** Lays shots down columns and across sheets, and saves `<prefix>-1.png` and so on. */
 export async function saveSheets(page: Page, shots: Shot[], prefix: string, zoom: number) {
@@ -30,6 +35,7 @@ export async function saveSheets(page: Page, shots: Shot[], prefix: string, zoom
   const step = Math.floor(SHEET.width / zoom / columnWidth) * columnWidth * zoom;
   for (let x = 0; x < used; x += step) {
     const clip = { x, y: 0, width: Math.min(step, used - x), height: SHEET.height };
-    await page.screenshot({ path: `${prefix}-${x / step + 1}.png`, fullPage: true, clip });
+    const file = path.join(OUTPUT, `${prefix}-${x / step + 1}.png`);
+    await page.screenshot({ path: file, fullPage: true, clip });
   }
 }

@@ -102,7 +102,11 @@ export const theme = createTheme({
       styleOverrides: {
         root: {
           background: headerGradient,
-          '& #react-admin-title': { overflow: 'hidden', textOverflow: 'ellipsis' },
+          '& #react-admin-title, & #react-admin-title span': {
+            display: 'block',
+            overflow: 'hidden',
+            textOverflow: 'ellipsis',
+          },
         },
       },
     },

@@ -1,12 +1,10 @@
-import path from 'node:path';
 import { type Page, test } from '../../support';
-import { saveSheets } from '../contact-sheets';
+import { isApi } from '../../support/api-calls';
+import { saveSheets, wanted } from '../contact-sheets';
 import type { Shot, Size } from '../shoot';
-import { arrangeOffice, emptyPages, isApi, type OfficePage, openAfresh, visit } from './table';
+import { arrangeOffice, emptyPages, type OfficePage, openAfresh, visit } from './table';
 
 const SIZES = { desktop: { width: 1280, height: 800 }, phone: { width: 390, height: 844 } };
-const OUTPUT = path.join(import.meta.dirname, '../sheets');
-const wanted = new RegExp(process.env.SCREENS ?? '', 'i');
 
 const troubles: Record<string, (page: Page, link: string) => Promise<void>> = {
   async offline(page) {
@@ -55,7 +53,7 @@ for (const [device, size] of Object.entries(SIZES)) {
     const board = await browser.newPage();
     for (const [sheet, shots] of Object.entries(sheets).filter(([, { length }]) => length > 0)) {
       const zoom = (device === 'phone' ? 0.75 : 0.6) / (sheet === 'pages' ? 1 : 2);
-      await saveSheets(board, shots, path.join(OUTPUT, `office-${device}-${sheet}`), zoom);
+      await saveSheets(board, shots, `office-${device}-${sheet}`, zoom);
     }
   });
 }

@@ -113,5 +113,3 @@ export async function visit(page: Page, screen: OfficePage): Promise<void> {
   if (screen.press) await page.getByRole('button', { name: screen.press }).click();
   await expectShowing(page, screen);
 }
-
-export const isApi = ({ pathname }: URL) => !/^\/(app|office|health)/.test(pathname);
