@@ -1,5 +1,6 @@
 import { api, DAY } from '@water/core';
 import { CONNECTION_ERRORS, expect, expectAccessible, test, type Page } from './support';
+import { goOffline } from './support/signal';
 
 const field = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 
@@ -58,7 +59,7 @@ test('three parties chat; the code draws a warning; offline or a day after closi
   await say(phone, '👨‍👩‍👧‍👦'.repeat(320));
   await expect(counter.getByTestId('message')).toHaveCount(4);
 
-  await phone.context().setOffline(true);
+  await goOffline(phone);
   await expect(field(phone)).not.toBeEditable();
   await say(driver, 'At the gate');
   await phone.context().setOffline(false);

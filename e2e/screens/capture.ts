@@ -1,6 +1,7 @@
 import { type Language, languages } from '@water/core';
 import { expect, type Page, test } from '../support';
 import { isApi } from '../support/api-calls';
+import { goOffline } from '../support/signal';
 import { saveSheets, wanted } from './contact-sheets';
 import type { Screen } from './screen';
 import { doubleText, shoot, type Shot } from './shoot';
@@ -14,7 +15,7 @@ const SMALL = { width: 320, height: 568 };
 const troubles: Record<string, (page: Page, screen: Screen, language: Language) => Promise<void>> =
   {
     async offline(page) {
-      await page.context().setOffline(true);
+      await goOffline(page);
       await page.getByTestId('offline-banner').last().waitFor();
     },
     async loading(page) {

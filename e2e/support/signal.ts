@@ -34,3 +34,10 @@ export async function loseNextReply(page: Page, { method, path }: Endpoint): Pro
     await route.abort('connectionreset');
   });
 }
+
+/** Switches the device's network off, as flight mode does. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.context().setOffline(true);
+  // NetInfo waits for this event, which the headless shell does not send by itself.
+  await page.evaluate(`navigator.connection.dispatchEvent(new Event('change'))`);
+}
