@@ -6,8 +6,19 @@ import { useObservable } from './useObservable';
 export function usePhoneTime(everyMs: number): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), everyMs);
-    return () => clearInterval(timer);
+    let timer: ReturnType<typeof setTimeout>;
+    // On the clock's own beat, so that two countdowns on a screen turn together.
+    const wait = (): void => {
+      timer = setTimeout(
+        () => {
+          setNow(Date.now());
+          wait();
+        },
+        everyMs - (Date.now() % everyMs),
+      );
+    };
+    wait();
+    return () => clearTimeout(timer);
   }, [everyMs]);
   return now;
 }
