@@ -34,6 +34,8 @@ test('in the app: preview, download, ask, withdraw, ask again, and be forgotten 
   await press(phone, 'Continue with an SMS code');
   await enter('000000');
   await expect(phone.getByRole('alert').filter({ hasText: /wrong/i })).toBeVisible();
+  await press(phone, 'Back');
+  await press(phone, 'Continue with an SMS code');
   await enter(FIXED_SMS_CODE);
   const receipt = await phone.getByTestId('receipt').innerText();
   expect(await customer.person.call(api.getDeletion)).toMatchObject({ receipt });

@@ -35,6 +35,7 @@ export const account: ScreenGroup = async (market) => {
     { name: 'profile', as, path: '/profile', shows: 'account.addresses' },
     { name: 'profile, signing out', as, path: '/profile', steps: ({ tap }) => tap('common.signOut'), shows: 'account.signOutTitle' },
     { name: 'profile, deletion pending', as: leaver.person, path: '/profile', shows: 'account.deletion.scheduled' },
+    { name: 'profile, leaving a supplier', as: cast.shop.driver, path: '/driver/profile', steps: ({ tap }) => tap('account.leaveTeam.action'), shows: 'account.leaveTeam.message' },
     { name: 'edit name', as, path: '/account/name', shows: 'auth.nameHint' },
     { name: 'notification settings', as, path: '/account/notifications', shows: 'account.notifications.always' },
     { name: 'help', as, path: '/account/help', shows: 'account.help.questions.code', loads: true },

@@ -9,13 +9,13 @@ import { useUser } from '@/hooks/useUser';
 import { useRequestDeletionMutation } from '@/store/api/deletion';
 import { DeletionPreview } from './DeletionPreview';
 
-function CodeStep(card: Omit<SmsCodeCardProps, 'onFilled'>): ReactElement {
+function CodeStep({ onBack, ...card }: SmsCodeCardProps & { onBack: () => void }): ReactElement {
   const { t } = useTranslation();
   const { digits, settle } = card.sms;
   const [requestDeletion, { isLoading, isSuccess }] = useRequestDeletionMutation();
   return (
     <Screen
-      header={<StackHeader title={t('auth.codeTitle')} />}
+      header={<StackHeader title={t('auth.codeTitle')} onBack={onBack} />}
       footer={
         <Button
           variant="danger"
@@ -45,7 +45,20 @@ export function DeletionOffer(): ReactElement {
     if (next) setResendAt(next);
     return next !== undefined;
   };
-  if (resendAt) return <CodeStep sms={sms} phone={phone} resendAt={resendAt} onResend={sendCode} />;
+  const backToPreview = (): void => {
+    sms.type('');
+    setResendAt(undefined);
+  };
+  if (resendAt)
+    return (
+      <CodeStep
+        sms={sms}
+        phone={phone}
+        resendAt={resendAt}
+        onResend={sendCode}
+        onBack={backToPreview}
+      />
+    );
   return (
     <Screen
       header={<StackHeader title={t('account.deletion.title')} />}

@@ -22,7 +22,9 @@ const COMMON_LABELS = ['home', 'work', 'parents'] as const;
 export function AddressEditor({ address }: { address: Address | undefined }): ReactElement {
   const { t } = useTranslation();
   const { place, position, door } = useAppSelector((state) => state.browsing);
-  const [pinning, setPinning] = useState(!address);
+  const [step, setStep] = useState<'firstPin' | 'details' | 'movingPin'>(
+    address ? 'details' : 'firstPin',
+  );
   const [area, setArea] = useState<Place>();
   const [defaultValues] = useState(() => ({
     label: address?.label ?? t('browse.address.labels.home'),
@@ -61,9 +63,12 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
     // What the customer wrote is theirs; only a suggestion is replaced.
     if (form.getFieldValue('line') === suggestion) form.setFieldValue('line', lineFor(named));
     setArea(named);
-    setPinning(false);
+    setStep('details');
   };
-  if (pinning) return <PinPicker start={{ lat, lon }} onConfirm={takePin} />;
+  if (step !== 'details') {
+    const keepPin = step === 'movingPin' ? () => setStep('details') : undefined;
+    return <PinPicker start={{ lat, lon }} onConfirm={takePin} onBack={keepPin} />;
+  }
 
   const title = t(address ? 'browse.address.edit' : 'browse.address.add');
   const labels = COMMON_LABELS.map((name) => t(`browse.address.labels.${name}`));
@@ -76,7 +81,7 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
         </form.AppForm>
       }
     >
-      <PinPreview pin={{ lat, lon }} onMove={() => setPinning(true)} />
+      <PinPreview pin={{ lat, lon }} onMove={() => setStep('movingPin')} />
       <Card>
         <form.AppField name="line">
           {(it) => (

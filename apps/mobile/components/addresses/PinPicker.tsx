@@ -14,9 +14,11 @@ const SAME_PLACE_KM = 0.5;
 interface Props {
   start: Point;
   onConfirm: (pin: Point, area: Place | undefined) => void;
+  /** Without it, Back leaves the screen. */
+  onBack?: () => void;
 }
 
-export function PinPicker({ start, onConfirm }: Props): ReactElement {
+export function PinPicker({ start, onConfirm, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const [pin, setPin] = useState(start);
   const [searched, setSearched] = useState<Place>();
@@ -42,7 +44,7 @@ export function PinPicker({ start, onConfirm }: Props): ReactElement {
   return (
     <Screen
       scroll={false}
-      header={<StackHeader title={t('browse.pin.title')} backTo="/addresses" />}
+      header={<StackHeader title={t('browse.pin.title')} backTo="/addresses" onBack={onBack} />}
       footer={!typing && footer}
     >
       <PlaceSearch onPick={goTo} onTyping={setTyping}>

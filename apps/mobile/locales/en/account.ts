@@ -58,7 +58,7 @@ export const account = {
   deletion: {
     title: 'Request data deletion',
     statusTitle: 'Your deletion request',
-    promise: 'Erased in {{due}} days',
+    promise: 'If you ask, we erase it in {{due}} days',
     canWithdraw: 'You can withdraw until your data is erased.',
     terms:
       'An open order or refund can hold it until day {{deadline}}, and no longer. An admin may do it sooner. Backups are clean {{backups}} days later. Meanwhile you can place no new order.',
