@@ -61,7 +61,13 @@ test('Acceptance 3: floor charge. Acceptance 4: coupon cap. Acceptance 5: expire
   await test.step('a seasonal offer applies once the cart qualifies, and outlives a restart', async () => {
     await button(phone, `Use ${SEASONAL}`).click();
     await expect(phone.getByRole('alert')).toContainText('items worth ₹100 or more');
+    let answer = () => {};
+    const answered = new Promise<void>((resolve) => (answer = resolve));
+    await phone.route(`**${api.quoteOrder.path}`, (route) => answered.then(() => route.fallback()));
     await button(phone, `More: ${CAN}`).click();
+    await expect(phone.getByText('Working out the new total…')).toBeVisible();
+    await expect(placeButton(phone)).toHaveAccessibleName('Place Order');
+    answer();
     await expect(total).toHaveText('₹235');
     await phone.reload();
     await phone.setViewportSize({ width: 320, height: 568 });

@@ -9,6 +9,8 @@ export interface Pricing {
   quote: Quote | undefined;
   /** The quote is for the cart as it is now. */
   current: boolean;
+  /** The cart has changed, and its quote is on the way. */
+  pending: boolean;
   /** Why the cart cannot be priced. */
   failure: Failure | undefined;
   /** Why the coupon is left out of the quote. */
@@ -31,11 +33,12 @@ export function useQuote(basket: BasketInput | undefined): Pricing {
     options,
   );
 
-  const { data, currentData, error } = couponRefusal ? plain : asked;
+  const { data, currentData, error, isFetching } = couponRefusal ? plain : asked;
   const refused = error !== undefined && !isOutage(error);
   return {
     quote: refused || !basket ? undefined : (data ?? asked.data),
     current: currentData !== undefined && !refused,
+    pending: isFetching && currentData === undefined,
     failure: error ? asFailure(error) : undefined,
     couponRefusal,
     refetch: () =>

@@ -34,6 +34,7 @@ export const ordering: ScreenGroup = async (market) => {
     { name: 'cart, coupon', as, path: supplier, steps: useCoupon, shows: 'checkout.coupon.saved' },
     { name: 'cart, no address', as: newcomer, path: supplier, steps: fillCart, shows: 'checkout.address.none' },
     { name: 'cart, reordered', as, path: '/history', steps: ({ tap }) => tap('checkout.reorder.action'), shows: 'checkout.reorder.changed' },
+    { name: 'home, open order', as, path: '/home', shows: 'checkout.order.seeWithCode' },
     { name: 'history', as, path: '/history', shows: 'checkout.reorder.action', loads: true },
     { name: 'history, empty', as: newcomer, path: '/history', shows: 'checkout.history.emptyTitle' },
     { name: 'order, unpaid', as, path: `/order/${unpaid.id}`, shows: 'checkout.order.headline.unpaid' },

@@ -48,7 +48,7 @@ export function Checkout({ header, supplier, placing }: Props): ReactElement {
   const placeButton = (
     <Button
       label={
-        quote
+        quote && !pricing.pending
           ? t('checkout.cart.placeFor', { total: formatPaise(quote.totalPaise) })
           : t('checkout.cart.place')
       }
@@ -60,7 +60,9 @@ export function Checkout({ header, supplier, placing }: Props): ReactElement {
   const footer = (
     <>
       <CheckoutProblem problem={online ? problem : { code: 'offline' }} onRetry={pricing.refetch} />
-      {quote && online && !problem && <PriceRecap quote={quote} method={paymentMethod} />}
+      {quote && online && !problem && (
+        <PriceRecap quote={quote} method={paymentMethod} outdated={pricing.pending} />
+      )}
       {placeButton}
     </>
   );

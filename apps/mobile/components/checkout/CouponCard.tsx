@@ -1,8 +1,8 @@
 import { formatPaise, type Offer, type Quote } from '@water/core';
 import { t as translate } from 'i18next';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Row, Text, TextField } from '@/components/ui';
+import { Button, Card, ListRow, Text, TextField, TitleRow } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
 import type { Pricing } from '@/hooks/useQuote';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -11,7 +11,8 @@ import { couponSet } from '@/store/slices/cart';
 import { formatDate } from '@/utils/dates';
 import { describeFailure } from '@/utils/failures';
 
-function describeOffer({ kind, value, maxDiscountPaise, minOrderPaise, validTo }: Offer): string {
+function describeOffer(offer: Offer): { title: string; subtitle: string } {
+  const { title, kind, value, maxDiscountPaise, minOrderPaise, validTo } = offer;
   const saving =
     kind === 'flat'
       ? translate('checkout.coupon.flat', {
@@ -22,28 +23,10 @@ function describeOffer({ kind, value, maxDiscountPaise, minOrderPaise, validTo }
     minOrderPaise > 0 &&
     translate('checkout.coupon.minimum', { amount: formatPaise(minOrderPaise) });
   const until = translate('checkout.coupon.until', { date: formatDate(validTo) });
-  return [saving, minimum, until].filter(Boolean).join(' · ');
-}
-
-interface LineProps {
-  name: string;
-  detail: string;
-  children: ReactNode;
-}
-
-/** The name has a line to itself, since a code is one long word. */
-function CouponLine({ name, detail, children }: LineProps): ReactElement {
-  return (
-    <Column gap="none">
-      <Text variant="strong">{name}</Text>
-      <Row gap="md">
-        <Text variant="small" color="muted" grow>
-          {detail}
-        </Text>
-        {children}
-      </Row>
-    </Column>
-  );
+  return {
+    title: title ?? saving,
+    subtitle: [title && saving, minimum, until].filter(Boolean).join(' · '),
+  };
 }
 
 export function CouponCard({ quote, pricing }: { quote: Quote; pricing: Pricing }): ReactElement {
@@ -67,12 +50,17 @@ export function CouponCard({ quote, pricing }: { quote: Quote; pricing: Pricing 
   if (asked && quote.couponCode && !pricing.couponRefusal) {
     return (
       <Card>
-        <CouponLine
-          name={t('checkout.coupon.applied', { code: quote.couponCode })}
-          detail={t('checkout.coupon.saved', { amount: formatPaise(quote.discountPaise) })}
+        {/* A code is one long word, so the button gives way to it. */}
+        <TitleRow
+          aside={
+            <Button compact variant="plain" label={t('checkout.remove')} onPress={() => edit('')} />
+          }
         >
-          <Button compact variant="soft" label={t('checkout.remove')} onPress={() => edit('')} />
-        </CouponLine>
+          <Text variant="strong">{t('checkout.coupon.applied', { code: quote.couponCode })}</Text>
+          <Text variant="small" color="success">
+            {t('checkout.coupon.saved', { amount: formatPaise(quote.discountPaise) })}
+          </Text>
+        </TitleRow>
       </Card>
     );
   }
@@ -93,22 +81,27 @@ export function CouponCard({ quote, pricing }: { quote: Quote; pricing: Pricing 
             compact
             variant="plain"
             label={t('checkout.coupon.apply')}
+            busy={asked !== null && pricing.pending}
             disabled={!online || !typed.trim()}
             onPress={() => apply(typed)}
           />
         }
       />
       {offers.map((offer) => (
-        <CouponLine key={offer.code} name={offer.title ?? offer.code} detail={describeOffer(offer)}>
-          <Button
-            compact
-            variant="soft"
-            label={t('checkout.coupon.use')}
-            spokenLabel={t('checkout.coupon.useSpoken', { code: offer.code })}
-            disabled={!online}
-            onPress={() => apply(offer.code)}
-          />
-        </CouponLine>
+        <ListRow
+          key={offer.code}
+          {...describeOffer(offer)}
+          trailing={
+            <Button
+              compact
+              variant="soft"
+              label={t('checkout.coupon.use')}
+              spokenLabel={t('checkout.coupon.useSpoken', { code: offer.code })}
+              disabled={!online}
+              onPress={() => apply(offer.code)}
+            />
+          }
+        />
       ))}
     </Card>
   );

@@ -6,10 +6,11 @@ import { Text } from '@/components/ui';
 interface Props {
   quote: Quote;
   method: Order['paymentMethod'];
+  outdated: boolean;
 }
 
 /** Beside the button, so that no charge is out of sight when the order is placed. */
-export function PriceRecap({ quote, method }: Props): ReactElement {
+export function PriceRecap({ quote, method, outdated }: Props): ReactElement {
   const { t } = useTranslation();
   const sum = t('checkout.cart.recap', {
     base: formatPaise(quote.basePaise),
@@ -19,7 +20,9 @@ export function PriceRecap({ quote, method }: Props): ReactElement {
   const discount = quote.discountPaise > 0 ? ` − ${formatPaise(quote.discountPaise)}` : '';
   return (
     <Text variant="small" color="muted" align="center">
-      {sum + discount} · {t(`checkout.methods.${method}.name`)}
+      {outdated
+        ? t('checkout.cart.pricing')
+        : `${sum + discount} · ${t(`checkout.methods.${method}.name`)}`}
     </Text>
   );
 }

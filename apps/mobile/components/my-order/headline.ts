@@ -3,7 +3,11 @@ import { t } from 'i18next';
 import type { IconName } from '@/components/ui';
 import { awaitsUpi } from '@/utils/payments';
 
-const ICONS: Record<OrderStatus, IconName> = {
+type Stage = OrderStatus | 'locked' | 'unpaid';
+
+const ICONS: Record<Stage, IconName> = {
+  unpaid: 'hourglass',
+  locked: 'lock-closed',
   placed: 'hourglass',
   accepted: 'storefront',
   out_for_delivery: 'bicycle',
@@ -14,12 +18,13 @@ const ICONS: Record<OrderStatus, IconName> = {
   failed: 'alert-circle',
 };
 
-export function stageOf(order: Order): OrderStatus | 'locked' | 'unpaid' {
+export function stageOf(order: Order): Stage {
   if (order.status === 'out_for_delivery' && order.codeLocked) return 'locked';
   return order.status === 'placed' && awaitsUpi(order) ? 'unpaid' : order.status;
 }
 
 /** Where an order stands, as its customer is told. */
 export function headlineOf(order: Order): { icon: IconName; title: string } {
-  return { icon: ICONS[order.status], title: t(`checkout.order.headline.${stageOf(order)}`) };
+  const stage = stageOf(order);
+  return { icon: ICONS[stage], title: t(`checkout.order.headline.${stage}`) };
 }

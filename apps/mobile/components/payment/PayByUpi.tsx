@@ -10,10 +10,10 @@ import {
   Column,
   Divider,
   Notice,
-  Row,
   Screen,
   SummaryCard,
   Text,
+  TitleRow,
 } from '@/components/ui';
 import { size } from '@/constants/theme';
 import { useUpiApp } from '@/hooks/useUpiApp';
@@ -57,23 +57,24 @@ export function PayByUpi({ header, order, onMaybePaid }: Props): ReactElement {
           <QRCode value={paymentLink(order)} size={size.qr} />
         </Column>
         <Divider />
-        <Row>
-          <Column gap="none" grow>
-            <Text variant="small" color="muted">
-              {t('checkout.pay.payeeId')}
-            </Text>
-            <Text variant="strong" selectable>
-              {order.payeeUpiId}
-            </Text>
-          </Column>
-          <Button
-            compact
-            variant="soft"
-            icon="copy-outline"
-            label={t('checkout.pay.copy')}
-            onPress={copyId}
-          />
-        </Row>
+        <TitleRow
+          aside={
+            <Button
+              compact
+              variant="soft"
+              icon="copy-outline"
+              label={t('checkout.pay.copy')}
+              onPress={copyId}
+            />
+          }
+        >
+          <Text variant="small" color="muted">
+            {t('checkout.pay.payeeId')}
+          </Text>
+          <Text variant="strong" selectable>
+            {order.payeeUpiId}
+          </Text>
+        </TitleRow>
       </Card>
     </Screen>
   );

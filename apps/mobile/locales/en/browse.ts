@@ -134,7 +134,7 @@ export const browse = {
     title: 'Supplier',
     licenceChecked: 'Licence verified',
     away: 'from your door',
-    eta: 'estimated delivery',
+    eta: 'est. delivery',
     tooFar: 'This supplier does not deliver as far as your door.',
     closedHint: 'You can fill your cart now, and order once this supplier opens.',
     products: 'Water',

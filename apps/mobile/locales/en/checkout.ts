@@ -19,6 +19,7 @@ export const checkout = {
     payment: 'Payment',
     place: 'Place Order',
     placeFor: 'Place Order · {{total}}',
+    pricing: 'Working out the new total…',
     recap: 'Base {{base}} + floor {{floor}} + fee {{fee}}',
   },
   address: {
