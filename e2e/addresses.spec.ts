@@ -1,10 +1,16 @@
 import { api, distanceKm } from '@water/core';
-import { CONNAUGHT_PLACE, expect, expectAccessible, test } from './support';
+import { CONNAUGHT_PLACE, CONNECTION_ERRORS, expect, expectAccessible, test } from './support';
 import { button } from './support/screen';
+import { loseNextReply } from './support/signal';
 
 const LAJPAT_NAGAR = { lat: 28.5677, lon: 77.2433 };
 
-test('an address is pinned, checked, saved, edited and deleted', async ({ market, openApp }) => {
+test('an address is pinned, checked, saved, edited and deleted', async ({
+  market,
+  openApp,
+  guard,
+}) => {
+  guard.allow(CONNECTION_ERRORS);
   await market.shop({ serviceRadiusKm: 15 });
   const person = await market.person();
   const saved = async () => (await person.call(api.listAddresses)).items;
@@ -38,11 +44,15 @@ test('an address is pinned, checked, saved, edited and deleted', async ({ market
   await field('Floor').fill(' ४ ');
   await field('Landmark (optional)').fill('Behind the gurdwara');
   await phone.getByRole('radio', { name: 'Work' }).click();
+  await loseNextReply(phone, api.createAddress);
+  await button(phone, 'Save address').click();
+  await expect(phone.getByTestId('toast')).toContainText('You are offline');
   await button(phone, 'Save address').click();
 
   await expect(button(phone, 'Delivering to: Work · C-14, Lajpat Nagar')).toBeVisible();
   await expect(phone.getByTestId('can-total')).toHaveText('₹75');
-  const [first] = await saved();
+  const [first, ...copies] = await saved();
+  expect(copies).toEqual([]);
   expect(first).toMatchObject({ floor: 4, hasLift: false, landmark: 'Behind the gurdwara' });
   expect(distanceKm(first!, LAJPAT_NAGAR)).toBeLessThan(2);
 
@@ -51,6 +61,8 @@ test('an address is pinned, checked, saved, edited and deleted', async ({ market
     await phone.getByRole('switch').click();
     await button(phone, 'Back').click();
     await button(phone, 'Keep editing').click();
+    await button(phone, 'Move pin').click();
+    await button(phone, 'Back').click();
     await button(phone, 'Move pin').click();
     await button(phone, 'Use my location').click();
     await expect(button(phone, 'Use my location')).toBeEnabled();

@@ -1,5 +1,7 @@
 import type { Address, addressInput } from '@water/core';
+import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
+import { useState } from 'react';
 import type { z } from 'zod';
 import { toast } from '@/services/toast';
 import { useCreateAddressMutation, useUpdateAddressMutation } from '@/store/api/addresses';
@@ -15,8 +17,12 @@ export function useAddressSaving(
   const dispatch = useAppDispatch();
   const [create] = useCreateAddressMutation();
   const [update] = useUpdateAddressMutation();
+  // Saving again after a lost reply makes no second address.
+  const [draftId] = useState(() => randomUUID());
   return async (fields) => {
-    const { data } = await (address ? update({ id: address.id, ...fields }) : create(fields));
+    const { data } = await (address
+      ? update({ id: address.id, ...fields })
+      : create({ draftId, ...fields }));
     if (!data) return false;
     if (!address) dispatch(addressChosen(data.id));
     toast.success(t('browse.address.savedToast'));
