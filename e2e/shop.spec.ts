@@ -1,7 +1,8 @@
 import { api, HOUR, limits, MINUTE } from '@water/core';
 import { enterWrongCodes } from '../apps/server/test/support/orders';
-import { expect, expectAccessible, newPhone, type Page, test } from './support';
+import { CONNECTION_ERRORS, expect, expectAccessible, newPhone, type Page, test } from './support';
 import { button, field, row, tab } from './support/screen';
+import { loseNextReply } from './support/signal';
 
 const card = (page: Page, { number }: { number: number }) =>
   page.getByTestId('order-card').filter({ hasText: `#${number}` });
@@ -157,7 +158,9 @@ test('a lock waits for an absent supplier behind a full page of orders, and stay
 test('a supplier keeps its catalogue, settings and team, and staff see only their part', async ({
   market,
   openApp,
+  guard,
 }) => {
+  guard.allow(CONNECTION_ERRORS);
   const [shop, customer] = [await market.shop(), await market.customer()];
   const phone = await openApp(shop.owner);
   const page = () => customer.person.call(api.getSupplier, { id: shop.id });
@@ -175,7 +178,11 @@ test('a supplier keeps its catalogue, settings and team, and staff see only thei
   await button(phone, 'Back').click();
   await button(phone, 'Keep editing').click();
   await field(phone, 'Price').fill('₹40.50');
+  await loseNextReply(phone, api.createProduct);
   await button(phone, 'Save').click();
+  await expect(phone.getByTestId('toast')).toContainText('offline');
+  await button(phone, 'Save').click();
+  await expect(phone.getByTestId('product')).toHaveCount(2);
   await expect(row(phone, 'Kinley 1 L bottle')).toContainText(/₹40.50.*1200 in stock/);
 
   await row(phone, 'Bisleri').click();

@@ -1,4 +1,5 @@
 import type { Product } from '@water/core';
+import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useCreateProductMutation, useUpdateProductMutation } from '@/store/api/catalogue';
 import { asFailure } from '@/utils/failures';
@@ -23,11 +24,13 @@ export function useProductSave(opened: Product | undefined): ProductSave {
   const [create] = useCreateProductMutation();
   const [update] = useUpdateProductMutation();
   const seen = useRef(opened);
+  // Saving again after a lost reply then makes no second product.
+  const [draftId] = useState(randomUUID);
   const [clash, setClash] = useState<StockClash>();
 
   async function save(fields: Fields): Promise<boolean> {
     const product = seen.current;
-    if (!product) return !(await create(fields)).error;
+    if (!product) return !(await create({ ...fields, draftId })).error;
     const { id, inStock: before } = product;
     const { error } = await update({
       id,
