@@ -3,7 +3,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { notify } from '../notifications/notify';
 import type { SupplierRow } from '../suppliers/tables';
-import { dropPhotos, listPapers, promotePhotos, requestedKinds } from './documents';
+import { dropUnusedLabPhoto, listPapers, promotePhotos, requestedKinds } from './documents';
 import { checksAfter, requireComplete, tick } from './evidence';
 import { type Actor, recordStep } from './history';
 import { discardRequest, requireRequest } from './owner-edits';
@@ -31,6 +31,7 @@ export async function approveSupplier(tx: Tx, id: string, approval: Approval): P
     supplier,
     papers.filter(({ stage }) => stage === 'current'),
   );
+  await dropUnusedLabPhoto(tx.db, supplier);
   await saveSupplier(tx, supplier, {
     status: 'approved',
     checks: tick(supplier, approval.checks, tx.now),
@@ -58,7 +59,7 @@ export async function approveChanges(tx: Tx, id: string, approval: Approval): Pr
   const changed = { ...supplier, ...changes };
   requireComplete(changed, papers);
   await promotePhotos(tx.db, id, photos);
-  if (changes.labReport === null) await dropPhotos(tx.db, id, 'current', ['lab_report']);
+  await dropUnusedLabPhoto(tx.db, changed);
   await saveSupplier(tx, supplier, {
     ...changes,
     checks: {

@@ -4,6 +4,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import type { Db } from '../../platform/database/database';
 import type { FileReply } from '../../platform/http/route';
 import { found, Refusal } from '../../platform/refusal';
+import type { SupplierRow } from '../suppliers/tables';
 import { supplierDocuments } from './tables';
 
 type DocumentRow = typeof supplierDocuments.$inferSelect;
@@ -82,4 +83,12 @@ export async function promotePhotos(
     .update(supplierDocuments)
     .set({ stage: 'current' })
     .where(documentsAt(supplierId, 'requested', kinds));
+}
+
+/** An owner may upload a report's photo and then give no report. */
+export async function dropUnusedLabPhoto(
+  db: Db,
+  { id, labReport }: Pick<SupplierRow, 'id' | 'labReport'>,
+): Promise<void> {
+  if (labReport === null) await dropPhotos(db, id, 'current', ['lab_report']);
 }

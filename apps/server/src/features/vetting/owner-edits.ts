@@ -12,7 +12,14 @@ import type { Member } from '../../platform/principal';
 import { invalidInput, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import type { SupplierRow } from '../suppliers/tables';
-import { dropPhotos, listPapers, type Photo, requestedKinds, storePhoto } from './documents';
+import {
+  dropPhotos,
+  dropUnusedLabPhoto,
+  listPapers,
+  type Photo,
+  requestedKinds,
+  storePhoto,
+} from './documents';
 import { checksAfter, requireComplete } from './evidence';
 import { recordStep } from './history';
 import {
@@ -101,6 +108,7 @@ export async function submitShop(tx: Tx, owner: Member): Promise<void> {
   const supplier = await lockOwnSupplier(tx, owner);
   requireStatus(supplier, 'draft', 'rejected');
   requireComplete(supplier, await listPapers(tx.db, supplier.id));
+  await dropUnusedLabPhoto(tx.db, supplier);
   await saveSupplier(tx, supplier, { status: 'pending', waitingSince: tx.now });
   await recordStep(tx, supplier.id, 'submitted', { actorId: owner.id });
 }

@@ -68,6 +68,20 @@ describe.each(engines)('vetting on %s', (engine) => {
     ]);
   });
 
+  test('the photo of a lab report that was never given is not kept', async () => {
+    const [admin, { id, owner }] = [await market().admin(), await market().draftShop()];
+    const paper = { id, kind: 'lab_report', stage: 'current' } as const;
+    for (const step of [
+      () => owner.call(api.submitShop),
+      () => admin.call(adminApi.approveSupplier, { id, checks: [] }),
+      () => admin.call(adminApi.approveChanges, { id, checks: [] }),
+    ]) {
+      await owner.call(api.uploadDocument, { kind: 'lab_report', upload: photo });
+      await step();
+      expect((await admin.refusal(adminApi.getSupplierDocument, paper)).status).toBe(404);
+    }
+  });
+
   test('a file that changes under the admin’s eyes is not approved', async () => {
     const [admin, { id, owner }] = [await market().admin(), await market().draftShop()];
     await owner.call(api.submitShop);
