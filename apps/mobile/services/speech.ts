@@ -38,8 +38,11 @@ async function worksOnDevice(locale: string): Promise<boolean> {
 }
 
 async function checkAccess(): Promise<SpeechTrouble | undefined> {
-  // A browser asks when listening starts, and reports a refusal as an error.
-  const allowed = Platform.OS === 'web' || (await recogniser.requestPermissionsAsync()).granted;
+  // A browser that has not refused yet asks when listening starts, and reports a no as an error.
+  const allowed =
+    Platform.OS === 'web'
+      ? (await navigator.permissions.query({ name: 'microphone' })).state !== 'denied'
+      : (await recogniser.requestPermissionsAsync()).granted;
   if (!allowed) return 'denied';
   return recogniser.isRecognitionAvailable() ? undefined : 'unavailable';
 }
