@@ -1,10 +1,9 @@
 import { api, type Order } from '@water/core';
 import { findCodeLeaks } from '../apps/server/test/support/code-leaks';
 import { enterWrongCodes, entryFor } from '../apps/server/test/support/orders';
-import { CONNECTION_ERRORS, expect, expectAccessible, test, type Page } from './support';
+import { expect, expectAccessible, test, type Page } from './support';
 import { fillCart, placeButton, placeOrder, readCode } from './support/customer';
 import { button, shown } from './support/screen';
-import { signalOf } from './support/signal';
 
 // On the web, local storage holds the caches and session storage stands in for the keychain.
 const caches = (page: Page) => page.evaluate(() => ({ ...localStorage }));
@@ -14,15 +13,12 @@ const holds = ({ id, codeVersion, deliveryCode }: Order) =>
 
 test('offline, a cold start shows the history, ordering waits, and all recovers by itself', async ({
   market,
-  openApp,
-  guard,
+  openWithSignal,
 }) => {
-  guard.allow(CONNECTION_ERRORS);
   const shop = await market.shop();
   const customer = await market.customer();
   const past = await market.order(customer, shop, 'delivered');
-  const phone = await openApp(customer.person);
-  const signal = await signalOf(phone);
+  const [phone, signal] = await openWithSignal(customer.person);
   await fillCart(phone, shop, 2);
   await expect.poll(async () => JSON.stringify(await caches(phone))).toContain(past.id);
 
@@ -49,18 +45,16 @@ test('offline, a cold start shows the history, ordering waits, and all recovers 
 test('the code shows on another phone and after an offline restart, is in no cache, and is wiped on delivery', async ({
   market,
   openApp,
-  guard,
+  openWithSignal,
 }) => {
-  guard.allow(CONNECTION_ERRORS);
   const shop = await market.shop();
   const customer = await market.customer();
   const first = await market.order(customer, shop, 'out_for_delivery');
   const second = await market.order(customer, shop, 'out_for_delivery');
   await market.order(customer, shop);
   // One after the other: a number has one good SMS code at a time.
-  const phone = await openApp(customer.person);
+  const [phone, signal] = await openWithSignal(customer.person);
   const otherPhone = await openApp(customer.person);
-  const signal = await signalOf(phone);
   const screen = `/app/order/${first.id}`;
 
   await otherPhone.goto(screen);

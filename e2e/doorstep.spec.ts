@@ -1,4 +1,4 @@
-import { api } from '@water/core';
+import { api, DAY, MINUTE } from '@water/core';
 import { expect, expectAccessible, test } from './support';
 import { addCans, placeOrder, readCode } from './support/customer';
 import { enterCode } from './support/driver';
@@ -72,4 +72,26 @@ test('Acceptance 6: customer, supplier and driver deliver a cash order through t
   await expect(shown(customer, 'price-total')).toHaveText('₹165');
   await expectAccessible(customer);
   expect(order).toMatchObject({ status: 'delivered', paymentStatus: 'paid', rating: { stars: 5 } });
+});
+
+test('an order that nobody accepts expires on both screens, and a day later its address is hidden', async ({
+  market,
+  openApp,
+}) => {
+  const [shop, customer] = [await market.shop(), await market.customer()];
+  const { id } = await market.order(customer, shop);
+  const [phone, counter] = await Promise.all([openApp(customer.person), openApp(shop.owner)]);
+  await Promise.all([phone.goto(`/app/order/${id}`), counter.goto(`/app/shop/order/${id}`)]);
+  await expect(button(counter, 'Accept')).toBeVisible();
+
+  await market.advance(15 * MINUTE);
+  for (const page of [phone, counter])
+    await expect(page.getByText('The supplier did not accept within 15 minutes.')).toBeVisible();
+  await expect(button(counter, 'Accept')).toHaveCount(0);
+  await expect(counter.getByText(customer.address.line)).toBeVisible();
+
+  await market.advance(DAY);
+  await counter.reload();
+  await expect(counter.getByText('The address is no longer shown.')).toBeVisible();
+  await expect(counter.getByText(customer.address.line)).toHaveCount(0);
 });

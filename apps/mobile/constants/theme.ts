@@ -34,6 +34,7 @@ export const color = {
 export const tones = {
   neutral: { fill: color.well, ink: '#4B5563' },
   info: { fill: color.brandTint, ink: color.brand },
+  action: { fill: color.action, ink: color.brand },
   success: { fill: '#DFF7EC', ink: color.success },
   warning: { fill: '#FEF3C7', ink: color.warning },
   danger: { fill: '#FEE7E7', ink: color.danger },

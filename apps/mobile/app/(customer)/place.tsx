@@ -4,7 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PlaceSearch } from '@/components/addresses/PlaceSearch';
-import { Card, ChoiceGroup, Divider, ListRow, Screen, Section, StackHeader } from '@/components/ui';
+import {
+  Card,
+  ChoiceGroup,
+  Divider,
+  ErrorState,
+  ListRow,
+  Screen,
+  Section,
+  StackHeader,
+} from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAddresses } from '@/hooks/useAddresses';
 import { useDoorstep } from '@/hooks/useDoorstep';
@@ -18,7 +27,7 @@ export default function PlaceScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const goBack = useGoBack();
-  const { addresses = [] } = useAddresses();
+  const { addresses, error, refetch } = useAddresses();
   const { doorstep } = useDoorstep();
   const choose = (choice: UnknownAction): void => {
     dispatch(choice);
@@ -41,7 +50,8 @@ export default function PlaceScreen(): ReactElement {
               onPress={() => router.replace('/addresses/new')}
             />
           </Card>
-          {addresses.length > 0 && (
+          {!addresses && error !== undefined && <ErrorState error={error} onRetry={refetch} />}
+          {addresses && addresses.length > 0 && (
             <Section title={t('browse.address.saved')}>
               <ChoiceGroup
                 label={t('browse.address.saved')}

@@ -1,8 +1,8 @@
 import { limits, type SupplierCard } from '@water/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
-import { Column, Icon, IconButton, Notice, Row } from '@/components/ui';
+import { Keyboard, StyleSheet, TextInput } from 'react-native';
+import { Column, IconButton, IconTile, Notice, Row } from '@/components/ui';
 import { color, radius, shadow, size, space, typeScale } from '@/constants/theme';
 import type { Heard, SpeechTrouble } from '@/services/speech';
 import { VoiceSheet } from './VoiceSheet';
@@ -46,9 +46,7 @@ export function SearchBar({ text, onText, cards = [] }: Props): ReactElement {
   return (
     <Column gap="sm">
       <Row gap="none" style={[styles.bar, focused && styles.focused]}>
-        <View style={styles.tile}>
-          <Icon name="search" />
-        </View>
+        <IconTile name="search" tone="action" />
         <TextInput
           ref={input}
           role="searchbox"
@@ -95,14 +93,6 @@ const styles = StyleSheet.create({
     boxShadow: shadow.raised,
   },
   focused: { borderColor: color.action },
-  tile: {
-    width: size.touch,
-    height: size.touch,
-    borderRadius: radius.md,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: color.action,
-  },
   input: {
     flex: 1,
     minWidth: 0,

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceGroup, Column, EmptyState, PagedList } from '@/components/ui';
 import type { PagedQuery } from '@/components/ui/PagedList';
+import { useGoBack } from '@/hooks/useGoBack';
 import { ReviewCard } from './ReviewCard';
 import { BEST_FIRST, StarHistogram } from './StarHistogram';
 
@@ -20,6 +21,7 @@ interface Props {
 /** The histogram, a filter by stars and the paged reviews, for a `Screen` that does not scroll. */
 export function ReviewList({ query, starCounts, stars, onStars, actionsFor }: Props): ReactElement {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const options = [
     { value: ALL, label: t('browse.reviews.all') },
     ...BEST_FIRST.map((value) => ({ value, label: String(value), icon: 'star' as const })),
@@ -48,6 +50,7 @@ export function ReviewList({ query, starCounts, stars, onStars, actionsFor }: Pr
       icon="star-outline"
       title={t('browse.reviews.none')}
       message={t('browse.reviews.whoRates')}
+      action={{ label: t('common.goBack'), onPress: goBack }}
     />
   );
   return (
