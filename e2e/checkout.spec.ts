@@ -259,6 +259,10 @@ test('Acceptance 10: reorder skips what is out of stock and says so', async ({
       await customer.person.call(api.cancelOrder, { id: (await market.order(customer, shop)).id });
     }
     await phone.goto('/app/history');
+    const cellOf = (place) =>
+      phone.getByTestId('order-card').nth(place).locator('..').boundingBox();
+    const [upper, lower] = [await cellOf(0), await cellOf(1)];
+    expect(lower.y, 'a gap between cells breaks the windowing').toBeCloseTo(upper.y + upper.height);
     const oldest = phone.getByTestId('order-card').filter({ hasText: 'Delivered' });
     await expect(async () => {
       await phone.getByTestId('order-card').last().scrollIntoViewIfNeeded();

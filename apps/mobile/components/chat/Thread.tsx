@@ -1,13 +1,16 @@
 import type { Message } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, Column, EmptyState } from '@/components/ui';
 import { space } from '@/constants/theme';
 import type { Chat, Unsent } from '@/hooks/useChat';
 import { useUser } from '@/hooks/useUser';
 import { formatWhen } from '@/utils/dates';
 import { Bubble } from './Bubble';
+
+/** Not a `gap`, for the reason given in `useCardList`. */
+const Space = (): ReactElement => <View style={styles.space} />;
 
 export function Thread({ chat, canSend }: { chat: Chat; canSend: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +54,7 @@ export function Thread({ chat, canSend }: { chat: Chat; canSend: boolean }): Rea
       data={[...unsent, ...messages]}
       keyExtractor={(item) => ('id' in item ? item.id : item.clientId)}
       renderItem={({ item }) => ('id' in item ? drawSent(item) : drawUnsent(item))}
+      ItemSeparatorComponent={Space}
       onEndReached={loadOlder}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.thread}
@@ -58,4 +62,4 @@ export function Thread({ chat, canSend }: { chat: Chat; canSend: boolean }): Rea
   );
 }
 
-const styles = StyleSheet.create({ thread: { gap: space.sm, padding: space.lg } });
+const styles = StyleSheet.create({ thread: { padding: space.lg }, space: { height: space.sm } });

@@ -1,8 +1,33 @@
-import { RefreshControl, StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import {
+  RefreshControl,
+  StyleSheet,
+  View,
+  type CellRendererProps,
+  type ScrollViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { space } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
-type CardListProps = ScrollViewProps & { keyExtractor: (item: { id: string }) => string };
+interface CardListProps extends ScrollViewProps {
+  keyExtractor: (item: { id: string }) => string;
+  CellRendererComponent: typeof Cell;
+  ListHeaderComponentStyle: ViewStyle;
+  ListFooterComponentStyle: ViewStyle;
+}
+
+/**
+ * The space between cards must be inside their cells. With a `gap`, a list that finds no cell at
+ * the edge of its window mounts every card from the first.
+ */
+function Cell({
+  children,
+  onLayout,
+  onFocusCapture,
+}: Omit<CellRendererProps<unknown>, 'item'>): ReactElement {
+  return <View {...{ children, onLayout, onFocusCapture }} style={styles.spaced} />;
+}
 
 /** The props that every list of cards shares: keys, spacing, keyboard reach and pull to refresh. */
 export function useCardList(refetch: (() => unknown) | undefined): CardListProps {
@@ -13,7 +38,13 @@ export function useCardList(refetch: (() => unknown) | undefined): CardListProps
     keyboardShouldPersistTaps: 'handled',
     refreshControl: <RefreshControl {...pull} />,
     contentContainerStyle: styles.content,
+    CellRendererComponent: Cell,
+    ListHeaderComponentStyle: styles.spaced,
+    ListFooterComponentStyle: styles.spaced,
   };
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: space.md, padding: space.lg } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: space.lg, paddingBottom: space.lg - space.md },
+  spaced: { paddingBottom: space.md },
+});
