@@ -52,10 +52,10 @@ export async function seizeUser(tx: Tx, userId: string): Promise<UserRow | undef
 }
 
 async function closeBusiness(tx: Tx, { id, soleSupplierId }: Subject): Promise<void> {
-  await closeOpenOrders(tx, { customerId: id });
+  await closeOpenOrders(tx, 'customer', id);
   await releaseDriver(tx, id);
   if (!soleSupplierId) return;
-  await closeOpenOrders(tx, { supplierId: soleSupplierId });
+  await closeOpenOrders(tx, 'supplier', soleSupplierId);
   await suspendOwnerless(tx, soleSupplierId);
 }
 

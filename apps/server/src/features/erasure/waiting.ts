@@ -2,7 +2,7 @@ import type { DeletionPreview } from '@water/core';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { users } from '../accounts/tables';
-import { isOpenOrder, orders } from '../orders/tables';
+import { openOrdersOf, orders } from '../orders/tables';
 import { isOpenRefund, refunds } from '../payments/tables';
 import { countHoldings } from './holdings';
 import { readSubject, soleSupplierId } from './subject';
@@ -12,7 +12,8 @@ const MOST_SHOWN = 20;
 // These select order ids, inside a query that reads `users`.
 const theirMoney = sql`${orders.customerId} = ${users.id} or ${orders.supplierId} = ${soleSupplierId}`;
 const openOrders = sql`select ${orders.id} from ${orders}
-  where ${isOpenOrder} and (${theirMoney} or ${orders.driverId} = ${users.id})`;
+  where ${openOrdersOf('customer', users.id)} or ${openOrdersOf('driver', users.id)}
+    or ${openOrdersOf('supplier', soleSupplierId)}`;
 const openRefunds = sql`select ${orders.id} from ${refunds} join ${orders} on ${orders.id} = ${refunds.orderId}
   where ${isOpenRefund} and (${theirMoney})`;
 

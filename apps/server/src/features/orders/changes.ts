@@ -6,9 +6,7 @@ import type { Tx } from '../../platform/services';
 import { broadcast } from '../../platform/sockets/broadcast';
 import { notify } from '../notifications/notify';
 import { audiencesOf } from './access';
-import { hasStatus, orderEvents, type OrderRow, orders } from './tables';
-
-export type Told = 'customer' | 'supplier' | 'driver';
+import { hasStatus, type Holder, orderEvents, type OrderRow, orders } from './tables';
 
 const value = sql.placeholder;
 const insertEvent = prepared((db) =>
@@ -77,7 +75,7 @@ export async function tell(
   tx: Tx,
   order: OrderRow,
   kind: NotificationKind,
-  parties: readonly Told[],
+  parties: readonly Holder[],
 ): Promise<void> {
   for (const party of parties) {
     const userId = party === 'customer' ? order.customerId : order.driverId;

@@ -6,14 +6,14 @@ import type { Principal } from '../../platform/principal';
 import type { Scope } from '../../platform/services';
 import { ordersAwaitingRefund } from '../payments/tables';
 import type { Viewer } from './access';
-import { hasUnsettledClaim, isOpenOrder, orders } from './tables';
+import { hasUnsettledClaim, isOpenOrder, openOrdersOf, orders } from './tables';
 import { type OrderReply, presentOrder, selectOrders } from './view';
 
 const value = sql.placeholder;
-const ofMySupplier = eq(orders.supplierId, value('supplierId'));
+const [me, mySupplier] = [value('id'), value('supplierId')];
+const ofMySupplier = eq(orders.supplierId, mySupplier);
 
-const views: Record<OrderView, SQL> = {
-  open: isOpenOrder,
+const views: Record<Exclude<OrderView, 'open'>, SQL> = {
   closed: not(isOpenOrder),
   alerts: sql`${orders.lockAlert}`,
   // Starting from the two short lists of unfinished business avoids reading the whole history.
@@ -21,11 +21,11 @@ const views: Record<OrderView, SQL> = {
     union all select ${orders.id} from ${orders} where ${hasUnsettledClaim(orders)}))`,
 };
 
-const lists: Record<Role, [party: Viewer, theirs?: SQL]> = {
-  customer: ['customer', eq(orders.customerId, value('id'))],
-  supplier_staff: ['supplier', ofMySupplier],
-  driver: ['driver', and(ofMySupplier, eq(orders.driverId, value('id')))],
-  admin: ['admin'],
+const lists: Record<Role, [party: Viewer, open: SQL, all?: SQL]> = {
+  customer: ['customer', openOrdersOf('customer', me), eq(orders.customerId, me)],
+  supplier_staff: ['supplier', openOrdersOf('supplier', mySupplier), ofMySupplier],
+  driver: ['driver', openOrdersOf('driver', me), and(ofMySupplier, eq(orders.driverId, me))],
+  admin: ['admin', isOpenOrder],
 };
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
@@ -45,8 +45,9 @@ export async function listOrders(
   { id, role, supplierId }: Principal,
   { view, cursor, limit }: { view?: OrderView; cursor?: string; limit: number },
 ): Promise<Page<OrderReply>> {
-  const [party, theirs] = lists[role];
-  const select = (statements[`${role} ${view}`] ??= preparePage(theirs, view && views[view]));
+  const [party, open, all] = lists[role];
+  const narrowed = view === 'open' ? open : view && views[view];
+  const select = (statements[`${role} ${view}`] ??= preparePage(all, narrowed));
   const below = sequenceBelow(cursor);
   const rows = await select(scope.db).execute({ id, supplierId, below, limit: limit + 1 });
   const { items, nextCursor } = toPage(rows, limit, ({ order }) => order.number);

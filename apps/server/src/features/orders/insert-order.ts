@@ -1,5 +1,5 @@
 import { indianDay } from '@water/core';
-import { and, eq, getTableColumns, type Placeholder, sql } from 'drizzle-orm';
+import { eq, getTableColumns, type Placeholder, sql } from 'drizzle-orm';
 import { packed } from '../../platform/database/packed';
 import { prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
@@ -8,7 +8,7 @@ import { couponUses } from '../coupons/tables';
 import { usesBy } from '../coupons/uses';
 import { isAvailable } from '../suppliers/reach';
 import { suppliers } from '../suppliers/tables';
-import { isOpenOrder, orderEvents, type OrderRow, orders, retryKeys } from './tables';
+import { openOrdersOf, orderEvents, type OrderRow, orders, retryKeys } from './tables';
 
 const givenColumns = [
   'id',
@@ -57,7 +57,7 @@ const given = Object.fromEntries(givenColumns.map((name) => [name, value(name)])
   Placeholder
 >;
 const { id: orderId, customerId: userId, supplierId, couponCode, placedAt } = given;
-const theirOpenOrders = and(eq(orders.customerId, userId), isOpenOrder);
+const theirOpenOrders = openOrdersOf('customer', userId);
 
 const insertAll = prepared((db) => {
   const event = db

@@ -16,17 +16,17 @@ import { noCode } from '../delivery/code';
 import { openRefund } from '../payments/refunds';
 import { bookDelivery } from '../statements/book';
 import { queueRecount } from '../suppliers/track-record';
-import { addToTimeline, changeOrder, tell, type Told } from './changes';
+import { addToTimeline, changeOrder, tell } from './changes';
 import { nextInvoiceNumber } from './invoice-numbers';
 import { goodsAreWithSupplier } from './goods';
-import type { OrderRow } from './tables';
+import type { Holder, OrderRow } from './tables';
 
 export type Explanation = Partial<
   Pick<OrderRow, 'closeCause' | 'cancelReason' | 'reasonBy' | 'goodsReturned'>
 >;
 
 /** Who hears of each move. Whoever made it is left out. */
-const notices: Record<OrderMove, [NotificationKind, Told[]]> = {
+const notices: Record<OrderMove, [NotificationKind, Holder[]]> = {
   accept: ['order_accepted', ['customer']],
   reject: ['order_rejected', ['customer']],
   cancel: ['order_cancelled', ['customer', 'supplier']],

@@ -7,14 +7,14 @@ import { isOpenRefund, refunds } from '../payments/tables';
 import { addToTimeline, changeOrder, tell } from './changes';
 import { applyDeadline } from './deadlines';
 import { moveOrder } from './moves';
-import { isOpenOrder, type OrderRow, orders } from './tables';
+import { hasStatus, type Holder, openOrdersOf, type OrderRow, orders } from './tables';
 
-/** Locks the matching orders that are still open once their deadlines have been applied. */
+/** Locks some open orders, and returns those that are still open once their deadlines are applied. */
 async function lockOpenOrders(tx: Tx, ...conditions: SQL[]): Promise<OrderRow[]> {
   const rows = await tx.db
     .select()
     .from(orders)
-    .where(and(isOpenOrder, ...conditions))
+    .where(and(...conditions))
     .orderBy(orders.number)
     .for('no key update');
   const current: OrderRow[] = [];
@@ -27,21 +27,14 @@ async function lockOpenOrders(tx: Tx, ...conditions: SQL[]): Promise<OrderRow[]>
  * row, so an order that races the suspension is either found here or refused.
  */
 export async function rejectPlacedOrders(tx: Tx, supplierId: string): Promise<void> {
-  const placed = [eq(orders.supplierId, supplierId), eq(orders.status, 'placed')];
+  const placed = [openOrdersOf('supplier', supplierId), hasStatus('placed')];
   for (const order of await lockOpenOrders(tx, ...placed))
     await moveOrder(tx, order, 'reject', 'system', { closeCause: 'supplier_suspended' });
 }
 
 /** For an erasure: placed orders are cancelled and the rest fail. */
-export async function closeOpenOrders(
-  tx: Tx,
-  of: { customerId: string } | { supplierId: string },
-): Promise<void> {
-  const theirs =
-    'customerId' in of
-      ? eq(orders.customerId, of.customerId)
-      : eq(orders.supplierId, of.supplierId);
-  for (const order of await lockOpenOrders(tx, theirs)) {
+export async function closeOpenOrders(tx: Tx, holder: Holder, id: string): Promise<void> {
+  for (const order of await lockOpenOrders(tx, openOrdersOf(holder, id))) {
     const move = order.status === 'placed' ? 'cancel' : 'fail';
     await moveOrder(tx, order, move, 'system', { closeCause: 'account_erased' });
   }
@@ -49,7 +42,7 @@ export async function closeOpenOrders(
 
 /** Hands a driver's open orders back to the supplier. Call it after locking the driver's row. */
 export async function releaseDriver(tx: Tx, driverId: string): Promise<void> {
-  for (const order of await lockOpenOrders(tx, eq(orders.driverId, driverId))) {
+  for (const order of await lockOpenOrders(tx, openOrdersOf('driver', driverId))) {
     await changeOrder(tx, order, { driverId: null });
     await addToTimeline(tx, order, 'driver_removed', 'system');
     await tell(tx, order, 'order_needs_driver', ['supplier']);
@@ -63,7 +56,7 @@ export async function openBusinessOf(
 ): Promise<{ openOrders: number; openRefunds: number }> {
   const openOrders = await db.$count(
     orders,
-    and(isOpenOrder, or(eq(orders.customerId, userId), eq(orders.driverId, userId))),
+    or(openOrdersOf('customer', userId), openOrdersOf('driver', userId)),
   );
   const { openRefunds } = only(
     await db

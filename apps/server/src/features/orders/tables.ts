@@ -9,7 +9,7 @@ import {
   paymentMethods,
   paymentStatuses,
 } from '@water/core';
-import { type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -37,6 +37,9 @@ export function hasUnsettledClaim(
 ): SQL {
   return sql`(${order.paymentClaimedAt} is not null and ${order.paymentStatus} = 'failed' and ${order.claimRuling} is null)`;
 }
+
+const holders = ['customer', 'supplier', 'driver'] as const;
+export type Holder = (typeof holders)[number];
 
 export const orders = pgTable(
   'orders',
@@ -111,12 +114,11 @@ export const orders = pgTable(
     index('orders_undelivered_index')
       .on(table.status, table.number)
       .where(sql`${table.status} <> 'delivered'`),
-    index('orders_open_index')
-      .on(table.supplierId, table.number)
-      .where(isOneOf(table.status, openStatuses)),
-    index('orders_open_by_customer_index')
-      .on(table.customerId, table.number)
-      .where(isOneOf(table.status, openStatuses)),
+    ...holders.map((holder) =>
+      index(`orders_open_of_${holder}_index`)
+        .on(table[`${holder}Id`], table.number)
+        .where(sql`${table.closedAt} is null and ${table[`${holder}Id`]} is not null`),
+    ),
     index('orders_lock_alert_index')
       .on(table.supplierId, table.number)
       .where(sql`${table.lockAlert}`),
@@ -144,7 +146,17 @@ export const orders = pgTable(
 );
 
 export type OrderRow = typeof orders.$inferSelect;
+
+/** For lists of the whole city. One party's orders are found by `openOrdersOf`. */
 export const isOpenOrder = isOneOf(orders.status, openStatuses);
+
+/**
+ * Statistics from a quiet hour say that no order is open, so PostgreSQL would as soon read any index
+ * of open orders from end to end. This condition names no status, and fits the holder's index alone.
+ */
+export function openOrdersOf(holder: Holder, id: SQLWrapper | string): SQL {
+  return sql`(${orders[`${holder}Id`]} = ${id} and ${orders.closedAt} is null)`;
+}
 
 export const orderEvents = pgTable(
   'order_events',
@@ -194,8 +206,8 @@ export const invoiceCounters = pgTable(
 );
 
 /**
- * Checks the status of an order that is found by its id. Statistics from a quiet hour say that no
- * order is open, and a plain `=` would then have PostgreSQL read all the open ones by their index.
+ * Checks the status of an order that is found by its id or its holder. A plain `=` would fit the index
+ * of statuses, which `openOrdersOf` keeps clear of.
  */
 export function hasStatus(status: OrderRow['status'] | Placeholder): SQL {
   return sql`${orders.status} is not distinct from ${status}`;

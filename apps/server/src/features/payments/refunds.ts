@@ -2,14 +2,14 @@ import type { Party, RefundStatus } from '@water/core';
 import { eq } from 'drizzle-orm';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
-import { addToTimeline, announceChange, tell, type Told } from '../orders/changes';
+import { addToTimeline, announceChange, tell } from '../orders/changes';
 import { goodsAreWithSupplier } from '../orders/goods';
-import type { OrderRow } from '../orders/tables';
+import type { Holder, OrderRow } from '../orders/tables';
 import { openRefundStatuses, refunds } from './tables';
 
 type Refund = typeof refunds.$inferSelect;
 
-const sides: Told[] = ['customer', 'supplier'];
+const sides: Holder[] = ['customer', 'supplier'];
 
 async function report(tx: Tx, order: OrderRow, status: RefundStatus, by: Party): Promise<void> {
   await addToTimeline(tx, order, `refund_${status}`, by);

@@ -8,7 +8,7 @@ import { route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
 import { users } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
-import { isOpenOrder, orders } from '../orders/tables';
+import { openOrdersOf, orders } from '../orders/tables';
 import { adminRoutes } from './admin-routes';
 import { listInvitations, readInvitation, takeInvitation } from './invitations';
 import { invite } from './invite';
@@ -34,10 +34,7 @@ export const team: Feature = {
 
     route(api.listTeam, async ({ db, user, query }) => {
       const afterId = readCursor(query.cursor, z.guid());
-      const load = db.$count(
-        orders,
-        and(eq(orders.supplierId, user.supplierId), isOpenOrder, eq(orders.driverId, users.id)),
-      );
+      const load = db.$count(orders, openOrdersOf('driver', users.id));
       const rows = await db
         .select({ ...getTableColumns(users), openOrders: load })
         .from(users)

@@ -1,8 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import type { Tx } from '../../platform/services';
 import { notify } from '../notifications/notify';
 import { rejectPlacedOrders } from '../orders/system-moves';
-import { orders } from '../orders/tables';
+import { hasStatus, openOrdersOf, orders } from '../orders/tables';
 import type { SupplierRow } from '../suppliers/tables';
 import { type Actor, recordStep } from './history';
 import { lockSupplier, requireStatus, saveSupplier } from './supplier-row';
@@ -12,7 +12,7 @@ async function lockAgainstOrders(tx: Tx, id: string): Promise<SupplierRow> {
   await tx.db
     .select({ id: orders.id })
     .from(orders)
-    .where(and(eq(orders.supplierId, id), eq(orders.status, 'placed')))
+    .where(and(openOrdersOf('supplier', id), hasStatus('placed')))
     .orderBy(orders.number)
     .for('no key update');
   return lockSupplier(tx, id, 'update');
