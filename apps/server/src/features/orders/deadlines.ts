@@ -7,7 +7,7 @@ import { addToTimeline, changeOrder, tell } from './changes';
 import { moveOrder } from './moves';
 import { type OrderRow, orders } from './tables';
 
-const BATCH = 20;
+const BATCH = 5;
 
 async function flagAsStalled(tx: Tx, order: OrderRow): Promise<OrderRow> {
   await addToTimeline(tx, order, 'stalled', 'system');
