@@ -26,6 +26,9 @@ test('three parties chat; the code draws a warning; offline or a day after closi
   for (const page of [phone, counter]) await page.goto(`/app/chat/${id}`);
 
   await say(phone, 'घंटी खराब है, <b>knock</b>');
+  // The toast slides over the bell, and could take half of a tap.
+  await expect(driver.getByTestId('toast')).toContainText('New message');
+  await expect(driver.getByTestId('toast')).toHaveCount(0);
   await driver.getByRole('button', { name: 'Notifications, 2' }).click();
   await expectAccessible(driver);
   await driver
