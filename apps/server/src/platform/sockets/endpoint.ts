@@ -19,8 +19,8 @@ function answerInOrder(socket: WebSocket, opening: FastifyRequest, answer: Frame
   socket.on('message', (message: Buffer) => {
     socket.pause();
     const turn = last.then(async () => {
-      const frame = await answer(message.toString(), opening);
-      if (frame) sendText(socket, JSON.stringify(frame));
+      for (const frame of await answer(message.toString(), opening))
+        sendText(socket, JSON.stringify(frame));
       if (last === turn) socket.resume();
     });
     last = turn;

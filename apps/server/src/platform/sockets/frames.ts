@@ -25,8 +25,9 @@ export function onFrame<E extends ClientEvent>(
   return { event, handle };
 }
 
+const eventName = z.enum(Object.keys(clientEvents) as ClientEvent[]);
 const envelope = z.object({
-  event: z.enum(Object.keys(clientEvents) as ClientEvent[]),
+  event: z.unknown().optional(),
   data: z.unknown().optional(),
   ref: z.string().max(80).optional(),
 });
@@ -39,7 +40,7 @@ function readJson(text: string): unknown {
   }
 }
 
-export type FrameAnswerer = (text: string, opening: FastifyRequest) => Promise<Frame | undefined>;
+export type FrameAnswerer = (text: string, opening: FastifyRequest) => Promise<Frame[]>;
 
 export function frameAnswerer(
   handlers: readonly FrameHandler[],
@@ -47,21 +48,23 @@ export function frameAnswerer(
   authenticator: Authenticator,
   countFrame?: (opening: FastifyRequest) => Promise<void>,
 ): FrameAnswerer {
-  return async (text, opening): Promise<Frame | undefined> => {
+  return async (text, opening): Promise<Frame[]> => {
     let ref: string | undefined;
     try {
       const frame = parseInput(envelope, readJson(text), 'frame');
       ref = frame.ref;
-      if (frame.event === 'heartbeat') return { event: 'heartbeat', data: {} };
+      const name = parseInput(eventName, frame.event, 'event');
+      const acks: Frame[] = ref === undefined ? [] : [{ event: 'ack', data: { ref } }];
+      if (name === 'heartbeat') return [{ event: name, data: {} }, ...acks];
       await countFrame?.(opening);
-      const data = parseInput(clientEvents[frame.event], frame.data, 'data');
-      const handler = handlers.find(({ event }) => event === frame.event);
+      const data = parseInput(clientEvents[name], frame.data, 'data');
+      const handler = handlers.find(({ event }) => event === name);
       if (!handler) throw invalidInput('event', 'is not one that this server takes');
       const { sessionId } = opening.user as Principal;
       await handler.handle(data as never, await authenticator.bySession(sessionId), services);
-      return ref === undefined ? undefined : { event: 'ack', data: { ref } };
+      return acks;
     } catch (error) {
-      return { event: 'error', data: { ...toRefusal(error, services.log).body, ref } };
+      return [{ event: 'error', data: { ...toRefusal(error, services.log).body, ref } }];
     }
   };
 }

@@ -37,6 +37,14 @@ test('each bad frame gets an error that names the fault, in order, and the socke
   );
 });
 
+test('every frame with a ref is answered under it', async () => {
+  const socket = await openSocket(await market().person());
+  expect(await socket.send('heartbeat', {})).toBeUndefined();
+  expect(socket.all('heartbeat')).toEqual([{}]);
+  for (const event of ['chat:send', 'driver:ping', 'no such event'])
+    expect(await socket.send(event as never, {} as never)).toMatchObject({ code: 'invalid_input' });
+});
+
 test('an oversize frame closes its socket and no other', async () => {
   const person = await market().person();
   const [loud, quiet] = [await openSocket(person), await openSocket(person)];
