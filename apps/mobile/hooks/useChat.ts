@@ -5,6 +5,7 @@ import { fitsOneFrame, sendOverSocket } from '@/services/socket';
 import { toast } from '@/services/toast';
 import { useListMessagesInfiniteQuery, useMarkNotificationsReadMutation } from '@/store/api/live';
 import { asFailure, describeFailure } from '@/utils/failures';
+import { useNextPage } from './useNextPage';
 import { useSocketEvent } from './useSocket';
 
 /** A message of mine that the server has not yet shown back. */
@@ -32,6 +33,7 @@ export function useChat(orderId: string): Chat {
     { id: orderId },
     { refetchOnMountOrArgChange: true },
   );
+  const loadOlder = useNextPage(history);
   const [heard, setHeard] = useState<Message[]>([]);
   const [outbox, setOutbox] = useState<Unsent[]>([]);
   useSocketEvent('chat:message', (message) => {
@@ -69,7 +71,7 @@ export function useChat(orderId: string): Chat {
 
   return {
     history,
-    loadOlder: () => void (history.hasNextPage && !history.isFetching && history.fetchNextPage()),
+    loadOlder,
     messages,
     unsent: outbox.filter(({ clientId }) => !messages.some((it) => it.clientId === clientId)),
     closed: pages?.[0]?.readOnly ?? false,

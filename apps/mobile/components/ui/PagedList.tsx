@@ -1,18 +1,16 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useNextPage, type Paging } from '@/hooks/useNextPage';
 import { Button } from './Button';
 import { ErrorState } from './EmptyState';
 import type { QueryState } from './Loaded';
 import { Skeleton } from './Skeleton';
 import { useCardList } from './useCardList';
 
-export interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
+export interface PagedQuery<Item> extends QueryState<{ pages: { items: Item[] }[] }>, Paging {
   isFetchNextPageError: boolean;
   isUninitialized: boolean;
-  fetchNextPage: () => unknown;
 }
 
 interface Props<Item> {
@@ -37,6 +35,7 @@ export function PagedList<Item extends { id: string }>({
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const list = useCardList(query.isUninitialized ? undefined : query.refetch);
+  const loadMore = useNextPage(query);
   const pages = query.currentData?.pages;
   const items = useMemo(() => {
     if (!pages) return fallback;
@@ -54,11 +53,6 @@ export function PagedList<Item extends { id: string }>({
     if (!query.hasNextPage) return footer;
     return <Button variant="soft" label={t('common.showMore')} onPress={query.fetchNextPage} />;
   };
-  const loadMore = (): void => {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  };
 
   return (
     <FlatList
@@ -68,7 +62,8 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={whenEmpty()}
       ListFooterComponent={whenEnded()}
-      onEndReached={loadMore}
+      // After a failure the button asks again, or the list would for as long as it failed.
+      onEndReached={query.isFetchNextPageError ? undefined : loadMore}
       onEndReachedThreshold={1}
       initialNumToRender={6}
       maxToRenderPerBatch={3}
