@@ -6,6 +6,12 @@ const READS_A_WRITE = 8;
 
 type Read = [config: QueryConfig, values: unknown[]];
 
+/**
+ * The driver's array waits for the database, so V8 learns to make it in the old generation. Rows left
+ * in it would be copied there too, which took a quarter of a search's CPU.
+ */
+const takeRows = (result: QueryResult): QueryResult => ({ ...result, rows: result.rows.splice(0) });
+
 /** The connection, except that statements issued without waiting for each other leave in one write. */
 export function sharingWrites(client: PoolClient): PoolClient {
   const { stream } = client.connection;
@@ -27,7 +33,7 @@ export function pipelineReads(pool: Pool): Pool {
     async (batch) => {
       const client = await pool.connect();
       const { query } = sharingWrites(client);
-      const results = batch.map((read) => query(...read).catch((error: Error) => error));
+      const results = batch.map((read) => query(...read).then(takeRows, (error: Error) => error));
       return Promise.all(results).finally(() => client.release());
     },
     { cache: false, maxBatchSize: READS_A_WRITE, batchScheduleFn: (run) => setImmediate(run) },
