@@ -6,6 +6,11 @@ export const box = customType<{ data: string }>({ dataType: () => 'box' });
 export const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 export const multirange = customType<{ data: string }>({ dataType: () => 'int4multirange' });
 
+/** A price to sort by, under which those with no such product come last. */
+export function orDearest(pricePaise: SQLWrapper): SQL {
+  return sql`coalesce(${pricePaise}, 1000000000)`;
+}
+
 /** A point on the unit sphere: straight lines between such points sort as great circles do. */
 export function onSphere(lat: SQLWrapper, lon: SQLWrapper): SQL {
   return sql`cube(array[cosd(${lat}) * cosd(${lon}), cosd(${lat}) * sind(${lon}), sind(${lat})])`;

@@ -6,7 +6,7 @@ import { planOf, statementsOn } from '../../../test/support/plans';
 import { describeOnPostgres, useServer } from '../../../test/support/server';
 import { rebuildSuppliers } from './rebuild';
 
-const indexes = { distance: 'nearest', rating: 'best', price: 'area' };
+const indexes = { distance: 'nearest', rating: 'best', price: 'can_price' };
 
 describeOnPostgres('search among 5,000 suppliers', () => {
   const market = useServer();

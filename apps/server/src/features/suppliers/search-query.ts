@@ -2,7 +2,7 @@ import type { SupplierSort } from '@water/core';
 import { type SQL, sql } from 'drizzle-orm';
 import { given, prepared } from '../../platform/database/prepared';
 import { settings } from '../settings/tables';
-import { onSphere } from './columns';
+import { onSphere, orDearest } from './columns';
 import { isApproved, isAvailable, isInRadius, isServed } from './reach';
 import { type SupplierRow, suppliers } from './tables';
 
@@ -31,15 +31,20 @@ const chord = sql`${suppliers.position} <-> (select ${onSphere(lat, lon)})`;
 const kind = given('kind', 'text');
 const isOpenNow = sql`(${suppliers.isOpen} and ${suppliers.openMinutes} @> ${given('minute', 'int')})`;
 
-/** The lowest rank comes first. `<->` lets an index hand rows over already in that order. */
-const ranks: Record<SupplierSort, SQL> = {
+const canPrice = orDearest(suppliers.canPricePaise);
+const floorCharge = sql`greatest(0, ${given('floorsClimbed', 'int')} - ${suppliers.freeFloors}) * ${suppliers.floorRatePaise}`;
+
+type Ranking = SupplierSort | 'bottlePrice';
+
+/**
+ * The lowest rank comes first. `<->` lets an index hand rows over already in that order. Prices leave
+ * out the platform fee, which is the same for all.
+ */
+const ranks: Record<Ranking, SQL> = {
   distance: chord,
   rating: sql`${suppliers.ratingScore} <-> 5::float8`,
-  // The platform fee is left out, being the same for all. Those with no such product come last.
-  price: sql`coalesce(case ${kind} when 'bottle' then ${suppliers.bottlePricePaise}
-    else ${suppliers.canPricePaise}
-      + greatest(0, ${given('floorsClimbed', 'int')} - ${suppliers.freeFloors}) * ${suppliers.floorRatePaise}
-    end, 1000000000)::float8`,
+  price: orDearest(sql`${suppliers.canPricePaise} + ${floorCharge}`),
+  bottlePrice: sql`${orDearest(suppliers.bottlePricePaise)} <-> 0`,
 };
 
 const terms = given('terms', 'tsquery');
@@ -58,7 +63,27 @@ const cardColumns = sql`name, lat, lon, floor_rate_paise, free_floors, can_price
   star_counts, checks, brands,
   case when ${isOpenNow} then null when is_open then open_ranges else '[]' end as open_ranges`;
 
-function matchesBy(sort: SupplierSort): SQL {
+const count = given('count', 'int');
+
+/**
+ * A can's price at the door depends on the floor, so it has no index. But it is never below the price
+ * on the shelf: the cheapest there set a ceiling, and only those shelved under it can still win.
+ */
+function cheapestAtTheDoor(standing: SQL, candidates: SQL): SQL {
+  return sql`
+    with cheapest as (
+      select ${standing}, ${canPrice} as shelved ${candidates}
+      order by ${canPrice} <-> 0 fetch first ${count} rows with ties),
+    best as (
+      select rank, chord, id from cheapest
+      union all select ${standing} ${candidates} and ${canPrice} > (select max(shelved) from cheapest)
+        and ${canPrice} <= (select rank from cheapest order by rank offset ${count} - 1 limit 1)
+      order by rank, chord, id limit ${count})
+    select rank, chord, best.id, ${cardColumns}
+    from best, lateral (select * from ${suppliers} where id = best.id limit 1) as ${suppliers}`;
+}
+
+function matchesBy(sort: Ranking): SQL {
   const rank = ranks[sort];
   const afterRank = given('afterRank', 'float8');
   const filters = sql`(${terms} is null or ${suppliers.searchTerms} @@ ${terms})
@@ -68,26 +93,22 @@ function matchesBy(sort: SupplierSort): SQL {
     and (not ${given('onlyOpen', 'boolean')} or ${isOpenNow})
     and (${afterRank} is null or (${rank}, ${chord}, ${suppliers.id})
       > (${afterRank}, ${given('afterChord', 'float8')}, ${given('afterId', 'uuid')}))`;
-  const count = given('count', 'int');
   const standing = sql`${rank} as rank, ${chord} as chord, id`;
   // Inside `coalesce` the filters count as one guess; multiplied out, they would make the planner
   // expect a single row and see no use in stopping early.
   const candidates = sql`from ${suppliers}
     where ${isApproved} and ${suppliers.area} @> box(point(${lon}, ${lat})) and coalesce(${filters}, false)`;
   // An index sorts by rank alone, so its query takes every tie and the outer one breaks them.
-  // Prices have no index: every candidate is ranked, and only the winners' cards are read.
   const top =
     sort === 'price'
-      ? sql`select rank, chord, best.id, ${cardColumns}
-        from (select ${standing} ${candidates} order by rank, chord, id limit ${count}) as best,
-          lateral (select * from ${suppliers} where id = best.id limit 1) as ${suppliers}`
+      ? cheapestAtTheDoor(standing, candidates)
       : sql`select ${standing}, ${cardColumns} ${candidates} order by rank fetch first ${count} rows with ties`;
   return sql`
     select * from (${top}) as tied where ${anybodyMatches} order by rank, chord, id limit ${count}`;
 }
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it
-const searchBy = (sort: SupplierSort) =>
+const searchBy = (sort: Ranking) =>
   prepared((db) =>
     db
       .select({
@@ -106,4 +127,5 @@ export const searchQueries = {
   distance: searchBy('distance'),
   rating: searchBy('rating'),
   price: searchBy('price'),
+  bottlePrice: searchBy('bottlePrice'),
 };

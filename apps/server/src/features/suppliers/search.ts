@@ -69,9 +69,10 @@ export async function searchSuppliers(call: Call<Search>): Promise<Answer<Search
   const { db, now, query } = call;
   const after = readCursor(query.cursor, cursorKey);
   const readings = readingsOf(query.q);
+  const sort = query.sort === 'price' && query.kind === 'bottle' ? 'bottlePrice' : query.sort;
   const cityCode = cityAt(query);
   for (let reading = after?.[0] ?? 0; ; reading++) {
-    const rows = await searchQueries[query.sort](db).execute({
+    const rows = await searchQueries[sort](db).execute({
       cityCode,
       lat: query.lat,
       lon: query.lon,

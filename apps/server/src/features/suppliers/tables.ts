@@ -21,7 +21,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { isOneOf, moment, primaryId, sequence } from '../../platform/database/columns';
-import { box, cube, multirange, onSphere, tsvector } from './columns';
+import { box, cube, multirange, onSphere, orDearest, tsvector } from './columns';
 
 /** A degree is 111.2 km, so dividing by less leaves the box a margin around the circle. */
 const LAT_SPAN = 'service_radius_km / 110';
@@ -106,7 +106,11 @@ export const suppliers = pgTable(
     return [
       index('suppliers_nearest_index').using('gist', table.position, table.area).where(approved),
       index('suppliers_best_index').using('gist', table.ratingScore, table.area).where(approved),
-      index('suppliers_area_index').using('gist', table.area).where(approved),
+      ...(['can', 'bottle'] as const).map((kind) =>
+        index(`suppliers_${kind}_price_index`)
+          .using('gist', orDearest(table[`${kind}PricePaise`]), table.area)
+          .where(approved),
+      ),
       index('suppliers_terms_index').using('gin', table.searchTerms).with({ fastupdate: false }),
       index().on(table.licenceNoticeOn).where(approved),
       index().on(table.sequence),

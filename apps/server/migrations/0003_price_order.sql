@@ -1,0 +1,3 @@
+DROP INDEX "suppliers_area_index";--> statement-breakpoint
+CREATE INDEX "suppliers_can_price_index" ON "suppliers" USING gist (coalesce("can_price_paise", 1000000000),"area") WHERE "suppliers"."status" in ('approved');--> statement-breakpoint
+CREATE INDEX "suppliers_bottle_price_index" ON "suppliers" USING gist (coalesce("bottle_price_paise", 1000000000),"area") WHERE "suppliers"."status" in ('approved');
