@@ -30,6 +30,20 @@ test('five requests with an expired token share one refresh', async () => {
   expect(await currentTokens()).toEqual({ accessToken: 'fresh', refreshToken: 'next' });
 });
 
+test('a refused call is repeated once, with its body, and a second 401 is final', async () => {
+  network.answer = (call) =>
+    call.url === '/auth/refresh' ? healthy(call) : refuse(401, 'unauthenticated');
+  await expect(request(api.updateMe, { name: 'Asha' })).rejects.toEqual({
+    code: 'unauthenticated',
+  });
+  const body = '{"name":"Asha"}';
+  expect(network.calls).toEqual([
+    { url: '/me', token: 'expired', body },
+    { url: '/auth/refresh', body: '{"refreshToken":"first"}' },
+    { url: '/me', token: 'fresh', body },
+  ]);
+});
+
 test.each([
   ['timeout', 'timeout'],
   ['timeout', 'timeout on Android'],

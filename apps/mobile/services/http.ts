@@ -8,8 +8,8 @@ import {
   type Reply,
   type Tokens,
 } from '@water/core';
-import { withTokenRefresh } from '@water/core/token-refresh';
-import axios, { isAxiosError } from 'axios';
+import { sharedRefresh } from '@water/core/token-refresh';
+import axios, { isAxiosError, type AxiosError } from 'axios';
 import { t } from 'i18next';
 import { serverUrl } from '@/constants/server';
 import { asFailure, isOutage, type Failure } from '@/utils/failures';
@@ -17,12 +17,19 @@ import { noteServerTime } from '@/utils/server-clock';
 import { online } from './connection';
 import { confirm } from './dialogs';
 import { signInRefusal } from './sign-out';
-import { currentTokens, keepTokens } from './tokens';
+import { accessToken, currentTokens, keepTokens } from './tokens';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    token?: string;
+    /** The call is being repeated after a refresh, and gets no other. */
+    refreshed?: boolean;
+  }
+}
 
 const TIMEOUT = 15 * SECOND;
 /** What a proxy answers for a server that is down. */
 const GATEWAY_STATUSES = [502, 503, 504];
-const SIGN_IN_REFUSALS = ['unauthenticated', 'account_erased'];
 
 const client = axios.create({
   baseURL: serverUrl,
@@ -30,15 +37,35 @@ const client = axios.create({
   transitional: { clarifyTimeoutError: true },
 });
 
+const tokenAfter = sharedRefresh({
+  read: currentTokens,
+  keep: keepTokens,
+  renew: (refreshToken) => send<Tokens>(buildRequest(api.refreshTokens, { refreshToken })),
+  onRenewalFailure(error) {
+    const { code } = asFailure(error);
+    if (isOutage(error) || code === 'rate_limited') return;
+    signInRefusal.set({ reason: code === 'account_erased' ? 'erased' : 'forced' });
+  },
+});
+
+client.interceptors.request.use((call) => {
+  if (call.token) call.headers.setAuthorization(`Bearer ${call.token}`);
+  return call;
+});
+
 client.interceptors.response.use(
   (response) => {
     online.set(true);
     return response;
   },
-  (error: unknown) => {
+  async (error: AxiosError) => {
     const failure = toFailure(error);
     if (failure.code !== 'timeout') online.set(failure.code !== 'offline');
-    throw failure;
+    const { config: call, response } = error;
+    const refused = response?.status === 401 && !call?.refreshed && call?.token;
+    const token = refused && (await tokenAfter(refused));
+    if (!token) throw failure;
+    return client.request({ ...call, token, refreshed: true });
   },
 );
 
@@ -53,34 +80,21 @@ function toFailure(error: unknown): Failure {
 }
 
 async function send<T>(call: ApiRequest, token?: string): Promise<T> {
-  const headers = { ...call.headers, ...(token && { authorization: `Bearer ${token}` }) };
   const sentAt = Date.now();
   // Without this, axios labels a POST with no body as a form.
   const response = await client.request<T>({
     ...call,
-    headers: call.data ? headers : { ...headers, 'content-type': false },
+    token,
+    headers: call.data ? call.headers : { ...call.headers, 'content-type': false },
   });
   noteServerTime(response.headers.date, sentAt);
   return response.data;
 }
 
-const withToken = withTokenRefresh({
-  read: currentTokens,
-  keep: keepTokens,
-  renew: (refreshToken) => send<Tokens>(buildRequest(api.refreshTokens, { refreshToken })),
-  isTokenRefusal: (error) => SIGN_IN_REFUSALS.includes(asFailure(error).code),
-  onRenewalFailure(error) {
-    const { code } = asFailure(error);
-    if (isOutage(error) || code === 'rate_limited') return;
-    signInRefusal.set({ reason: code === 'account_erased' ? 'erased' : 'forced' });
-  },
-});
-
-function sendSignedIn<T>(call: ApiRequest): Promise<T> {
-  return withToken((token) => {
-    if (!token) throw { code: 'unauthenticated' } satisfies Failure;
-    return send<T>(call, token);
-  });
+async function sendSignedIn<T>(call: ApiRequest): Promise<T> {
+  const token = await accessToken();
+  if (!token) throw { code: 'unauthenticated' } satisfies Failure;
+  return send<T>(call, token);
 }
 
 let retryQuestion: Promise<boolean> | undefined;

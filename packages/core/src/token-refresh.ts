@@ -6,20 +6,18 @@ export interface TokenKeeper {
   keep(tokens: Tokens): Promise<void> | void;
   /** Calls `POST /auth/refresh`. */
   renew(refreshToken: string): Promise<Tokens>;
-  /** Whether a call failed because the server refused its access token. */
-  isTokenRefusal(error: unknown): boolean;
   /** Not called if the user has signed out meanwhile. */
   onRenewalFailure?(error: unknown): void;
 }
 
-type Send<Result> = (accessToken: string | undefined) => Promise<Result>;
-
-/** Makes a sender that, on a 401, waits for the one refresh that all calls share and tries once more. */
-export function withTokenRefresh(
+/**
+ * Makes a function that is given a refused access token, waits for the one refresh that all calls
+ * share, and resolves with the token to try again with: none once the user has signed out.
+ */
+export function sharedRefresh(
   keeper: TokenKeeper,
-): <Result>(send: Send<Result>) => Promise<Result> {
+): (refused: string) => Promise<string | undefined> {
   let refreshing: Promise<void> | undefined;
-  const accessToken = async (): Promise<string | undefined> => (await keeper.read())?.accessToken;
 
   async function refresh({ refreshToken }: Tokens): Promise<void> {
     // The user may sign out, and someone else in, while the call is under way.
@@ -34,17 +32,10 @@ export function withTokenRefresh(
     }
   }
 
-  return async (send) => {
-    const used = await accessToken();
-    try {
-      return await send(used);
-    } catch (error) {
-      const tokens = await keeper.read();
-      if (!tokens || !keeper.isTokenRefusal(error)) throw error;
-      if (tokens.accessToken === used) {
-        await (refreshing ??= refresh(tokens).finally(() => (refreshing = undefined)));
-      }
-      return send(await accessToken());
-    }
+  return async (refused) => {
+    const tokens = await keeper.read();
+    if (tokens?.accessToken === refused)
+      await (refreshing ??= refresh(tokens).finally(() => (refreshing = undefined)));
+    return (await keeper.read())?.accessToken;
   };
 }

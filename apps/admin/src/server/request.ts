@@ -7,7 +7,7 @@ import {
   SECOND,
   type Tokens,
 } from '@water/core';
-import { withTokenRefresh } from '@water/core/token-refresh';
+import { sharedRefresh } from '@water/core/token-refresh';
 import { HttpError } from 'react-admin';
 import { refusalOf, UNREACHABLE } from './refusal';
 
@@ -41,15 +41,18 @@ async function send<E extends Endpoint>(
   return response;
 }
 
-const withToken = withTokenRefresh({
+const tokenAfter = sharedRefresh({
   ...savedTokens,
   renew: (refreshToken): Promise<Tokens> => request(api.refreshTokens, { refreshToken }),
-  isTokenRefusal: (error) => (error as HttpError).status === 401,
 });
 
 function respond<E extends Endpoint>(endpoint: E, input?: Input<E>): Promise<Response> {
-  if (endpoint.access === 'public') return send(endpoint, input);
-  return withToken((token) => send(endpoint, input, token));
+  const token = endpoint.access === 'public' ? undefined : savedTokens.read()?.accessToken;
+  return send(endpoint, input, token).catch(async (error: HttpError) => {
+    const renewed = token && error.status === 401 && (await tokenAfter(token));
+    if (!renewed) throw error;
+    return send(endpoint, input, renewed);
+  });
 }
 
 export async function request<E extends Endpoint>(
