@@ -1,4 +1,5 @@
 import { api, MINUTE } from '@water/core';
+import { adminApi } from '@water/core/admin';
 import { expect, expectAccessible, test } from './support';
 import { fillCart, placeOrder, readCode } from './support/customer';
 import { enterCode } from './support/driver';
@@ -74,6 +75,9 @@ test('Acceptance 12: an unconfirmed UPI order is cancelled after 10 minutes, and
   await button(phone, 'I have paid').click();
   await button(phone, 'Yes, tell the supplier').click();
   await expect(phone.getByTestId('payment-notice')).toContainText('You told us that you paid');
+  const ruling = { id, upheld: false, reason: 'Not on the statement' };
+  await (await market.admin()).call(adminApi.settleClaim, ruling);
+  await expect(phone.getByTestId('payment-notice')).toContainText('We found no such payment');
   await shop.owner.call(api.confirmPayment, { id });
   await expect(shown(phone, 'refund-status')).toHaveText(/₹45 refund due/);
 });

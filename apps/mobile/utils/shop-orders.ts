@@ -1,13 +1,9 @@
-import { isOpenStatus, type Order } from '@water/core';
+import { hasOpenClaim, isOpenStatus, type Order } from '@water/core';
 import { t } from 'i18next';
 
 /** What an order can need from its supplier, most pressing first. */
 const NEEDS = ['lock', 'answer', 'fail', 'driver', 'stalled', 'credit', 'refund'] as const;
 export type Need = (typeof NEEDS)[number];
-
-export function awaitsCredit(order: Order): boolean {
-  return order.paymentMethod === 'upi' && order.paymentStatus !== 'paid';
-}
 
 export function isUnderWay({ status }: Order): boolean {
   return status === 'accepted' || status === 'out_for_delivery';
@@ -21,7 +17,7 @@ export function needOf(order: Order): Need | undefined {
     fail: underWay && order.codeLocked && order.codeReissuesLeft === 0,
     driver: underWay && !order.driverId,
     stalled: underWay && order.stalled,
-    credit: awaitsCredit(order) && order.paymentClaimedAt !== null,
+    credit: hasOpenClaim(order),
     refund: order.refund?.status === 'due' && order.refund.upiId !== null,
   };
   return NEEDS.find((need) => holds[need]);

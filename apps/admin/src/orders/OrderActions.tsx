@@ -1,4 +1,4 @@
-import { api, mayMove, type Order, type OrderEventKind } from '@water/core';
+import { api, hasOpenClaim, mayMove, type Order } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { RadioButtonGroupInput, required } from 'react-admin';
@@ -38,20 +38,10 @@ interface Answered<Answer = 'yes' | 'no'> {
   reason: string;
 }
 
-export function OrderActions({
-  order,
-  history,
-}: {
-  order: Order;
-  history: OrderEventKind[];
-}): ReactElement {
+export function OrderActions({ order }: { order: Order }): ReactElement {
   const { id } = order;
   const refund = order.refund?.status;
   const refundIsOpen = refund && refund !== 'received' && refund !== 'declined';
-  const claimIsOpen =
-    order.paymentClaimedAt &&
-    order.paymentStatus === 'failed' &&
-    !history.includes('payment_claim_dismissed');
   return (
     <>
       {mayMove('fail', order.status, 'admin') && (
@@ -73,7 +63,7 @@ export function OrderActions({
           <ReasonInput />
         </Action>
       )}
-      {claimIsOpen && (
+      {order.closedAt && hasOpenClaim(order) && (
         <Action<Answered>
           label="Settle the claim"
           look="main"

@@ -1,4 +1,4 @@
-import { formatPaise, type Order, orderStatuses } from '@water/core';
+import { formatPaise, hasOpenClaim, type Order, orderStatuses } from '@water/core';
 import type { OrderConcern } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { SelectInput, TextInput } from 'react-admin';
@@ -13,9 +13,7 @@ export function OrderPills({ order }: { order: Order }): ReactElement {
       <Pill status={order.status} />
       {order.codeLocked && <Pill status="locked" />}
       {order.stalled && <Pill status="stalled" />}
-      {order.paymentClaimedAt && order.paymentStatus !== 'paid' && (
-        <Pill status="payment_claimed" />
-      )}
+      {hasOpenClaim(order) && <Pill status="payment_claimed" />}
       {order.refund && <Pill status={`refund_${order.refund.status}`} />}
     </>
   );

@@ -66,9 +66,7 @@ function OrderPage({ order }: { order: Order }): ReactElement {
     <RecordPage
       title={`Order #${order.number}`}
       pills={<OrderPills order={order} />}
-      actions={
-        timeline && <OrderActions order={order} history={timeline.items.map(({ kind }) => kind)} />
-      }
+      actions={<OrderActions order={order} />}
     >
       <Panel title="Details">
         <Facts

@@ -5,7 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
 import { awaitsUpi } from '@/utils/payments';
 
-function stageOf({ status, paymentClaimedAt }: Order): 'claimed' | 'claimedLate' | 'missed' | null {
+type Stage = 'claimed' | 'claimedLate' | 'missed' | 'dismissed';
+
+function stageOf({ status, paymentClaimedAt, claimDismissed }: Order): Stage | null {
+  if (claimDismissed) return 'dismissed';
   if (status === 'placed') return paymentClaimedAt ? 'claimed' : null;
   return paymentClaimedAt ? 'claimedLate' : 'missed';
 }
@@ -25,7 +28,9 @@ export function PaymentNotice({ order }: { order: Order }): ReactElement | null 
         compact
         variant="outline"
         label={t(`checkout.payment.${stage}.action`)}
-        onPress={() => router.push(`/order/${order.id}/pay`)}
+        onPress={() =>
+          router.push(stage === 'dismissed' ? '/account/help' : `/order/${order.id}/pay`)
+        }
       />
     </Notice>
   );

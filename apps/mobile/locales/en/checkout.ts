@@ -170,6 +170,11 @@ export const checkout = {
       message: 'If the supplier or our team confirms it, your refund will show here.',
       action: 'Add or correct the UTR',
     },
+    dismissed: {
+      title: 'We found no such payment',
+      message: 'Our team checked, so no refund is due. If money did leave your account, tell us.',
+      action: 'Get help',
+    },
     missed: {
       title: 'Did money leave your account?',
       message: 'Tell the supplier, and it will be refunded once confirmed.',

@@ -93,6 +93,8 @@ export const orderSchema = billSchema.extend({
   payeeUpiId: z.string().nullable(),
   upiRef: z.string().nullable(),
   paymentClaimedAt: field.instant.nullable(),
+  /** An admin found no such payment. Copies that phones kept from version 0.1.0 lack it. */
+  claimDismissed: z.boolean().default(false),
   refund: refundSchema.nullable(),
 
   /** Only for the order's customer, and only while it is open. */
@@ -124,6 +126,11 @@ export const orderSchema = billSchema.extend({
     .nullable(),
 });
 export type Order = z.output<typeof orderSchema>;
+
+/** The customer says that they paid, and neither the supplier nor an admin has answered. */
+export function hasOpenClaim(order: Order): boolean {
+  return order.paymentClaimedAt !== null && order.paymentStatus !== 'paid' && !order.claimDismissed;
+}
 
 export const invoiceSchema = orderSchema
   .pick({

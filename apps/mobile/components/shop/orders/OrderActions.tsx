@@ -1,8 +1,9 @@
-import type { Order } from '@water/core';
+import { hasOpenClaim, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components/ui';
-import { awaitsCredit, isUnderWay, needOf } from '@/utils/shop-orders';
+import { awaitsUpi } from '@/utils/payments';
+import { isUnderWay, needOf } from '@/utils/shop-orders';
 import { AcceptButton, RejectButton, type OrderButtonProps } from './AnswerButtons';
 import { useOrderSheet, type OrderSheetName } from './OrderSheets';
 
@@ -15,7 +16,7 @@ function SheetButton({
   const open = useOrderSheet();
   const lead = inList ? 'solid' : 'main';
   // Money can turn up on a closed order that nobody claims to have paid, but it is not a task.
-  const unprompted = order.status !== 'placed' && !order.paymentClaimedAt;
+  const unprompted = order.status !== 'placed' && !hasOpenClaim(order);
   const looks = {
     driver: order.driverId
       ? ({ label: t('shop.driver.change'), variant: 'outline' } as const)
@@ -36,7 +37,7 @@ export function sheetsFor(order: Order, inList?: boolean): OrderSheetName[] {
     if (order.codeLocked && order.codeReissuesLeft === 0) return ['fail'];
     return inList && !order.stalled ? ['driver'] : ['fail', 'driver'];
   }
-  if (awaitsCredit(order)) return ['credit'];
+  if (awaitsUpi(order)) return ['credit'];
   return needOf(order) === 'refund' ? ['refund'] : [];
 }
 
@@ -46,7 +47,7 @@ export function OrderActions(props: OrderButtonProps): ReactElement {
   return (
     <Row align="fill">
       {isNew && <RejectButton {...props} />}
-      {isNew && !awaitsCredit(order) && <AcceptButton {...props} />}
+      {isNew && !awaitsUpi(order) && <AcceptButton {...props} />}
       {sheetsFor(order, inList).map((sheet) => (
         <SheetButton key={sheet} sheet={sheet} {...props} />
       ))}

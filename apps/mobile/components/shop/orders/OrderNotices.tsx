@@ -1,9 +1,9 @@
-import { formatPaise, type Order } from '@water/core';
+import { formatPaise, hasOpenClaim, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Text } from '@/components/ui';
 import { useAcknowledgeLockMutation } from '@/store/api/shop-orders';
-import { awaitsCredit } from '@/utils/shop-orders';
+import { awaitsUpi } from '@/utils/payments';
 
 interface Props {
   order: Order;
@@ -47,7 +47,7 @@ function LockNotice({ order }: Props): ReactElement {
 function CreditNotice({ order }: Props): ReactElement | null {
   const { t } = useTranslation();
   const amount = formatPaise(order.totalPaise);
-  if (order.paymentClaimedAt) {
+  if (hasOpenClaim(order)) {
     return (
       <Notice
         tone="warning"
@@ -87,7 +87,7 @@ export function OrderNotices({ order }: Props): ReactElement {
       {order.stalled && (
         <Notice tone="warning" title={t('shop.stalled')} message={t('shop.stalledHint')} />
       )}
-      {awaitsCredit(order) && <CreditNotice order={order} />}
+      {awaitsUpi(order) && <CreditNotice order={order} />}
       {order.refund && <RefundNotice refund={order.refund} />}
     </>
   );

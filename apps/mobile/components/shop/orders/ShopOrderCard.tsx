@@ -1,4 +1,4 @@
-import { formatPaise, isOpenStatus, type Order } from '@water/core';
+import { formatPaise, hasOpenClaim, isOpenStatus, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { OrderSlip, PaymentPill } from '@/components/orders';
 import { Button, Icon, Pill, Row, Text } from '@/components/ui';
 import { describeFloor } from '@/utils/orders';
 import { orderHref } from '@/utils/routes';
-import { awaitsCredit, customerOf, isUnderWay, needOf } from '@/utils/shop-orders';
+import { customerOf, isUnderWay, needOf } from '@/utils/shop-orders';
 import { OrderActions } from './OrderActions';
 import { TimeLeft } from './TimeLeft';
 
@@ -16,7 +16,7 @@ function Flags({ order }: { order: Order }): ReactElement {
   return (
     <Row wrap gap="xs">
       {deadlineAt && <TimeLeft until={deadlineAt} />}
-      {awaitsCredit(order) && order.paymentClaimedAt ? (
+      {hasOpenClaim(order) ? (
         <Pill tone="warning" icon="phone-portrait-outline" label={t('shop.credit.claimed')} />
       ) : (
         <PaymentPill order={order} />

@@ -18,8 +18,7 @@ export type OrderReply = z.input<typeof orderSchema>;
 
 const customers = alias(users, 'customers');
 const drivers = alias(users, 'drivers');
-const { deliveryCodeHash, addressId, claimRuling, reasonBy, ...shownColumns } =
-  getTableColumns(orders);
+const { deliveryCodeHash, addressId, reasonBy, ...shownColumns } = getTableColumns(orders);
 
 const selectedOrder = packed({
   ...shownColumns,
@@ -90,6 +89,7 @@ export function presentOrder(
     paymentMethod: order.paymentMethod,
     paymentStatus: order.paymentStatus,
     paymentClaimedAt: order.paymentClaimedAt,
+    claimDismissed: order.claimRuling === 'dismissed',
     payeeUpiId: seesAccounts ? order.payeeUpiId : null,
     upiRef: seesAccounts ? order.upiRef : null,
     refund: seesAccounts ? order.refund : null,

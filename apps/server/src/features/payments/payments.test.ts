@@ -152,6 +152,7 @@ describe.each(engines)('payments on %s', (engine) => {
       expect(await admin.call(adminApi.settleClaim, ruling)).toMatchObject({
         status: 'cancelled',
         paymentStatus: upheld ? 'paid' : 'failed',
+        claimDismissed: !upheld,
         refund: upheld ? { status: 'due' } : null,
       });
       const reversal = await admin.refusal(adminApi.settleClaim, { ...ruling, upheld: !upheld });
