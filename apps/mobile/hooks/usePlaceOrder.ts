@@ -1,4 +1,4 @@
-import { quoteSchema, type Quote } from '@water/core';
+import { quoteSchema, type Order, type Quote } from '@water/core';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
@@ -24,10 +24,20 @@ export interface Placing {
   dismissPriceChange: () => void;
 }
 
+/** Lets another hook see that a placement is on its way. */
+export const PLACEMENT = { fixedCacheKey: 'placement' };
+
+export function showPlaced(order: Order): void {
+  haptics.success();
+  router.push(`/order/${order.id}`);
+  const toPay = order.paymentMethod === 'upi' && order.paymentStatus === 'pending';
+  if (toPay) router.push(`/order/${order.id}/pay`);
+}
+
 /** The request stays in the cart, key and all, until the server answers: a resend is never a second order. */
 export function usePlaceOrder(): Placing {
   const dispatch = useAppDispatch();
-  const [placeOrder] = usePlaceOrderMutation();
+  const [placeOrder] = usePlaceOrderMutation(PLACEMENT);
   const [sending, setSending] = useState<Placing['sending']>(null);
   const [priceChange, setPriceChange] = useState<PriceChange>();
   // A second tap can come before the render that disables the button.
@@ -41,11 +51,8 @@ export function usePlaceOrder(): Placing {
     dispatch(placementSent(placement));
     const { data: order, error } = await placeOrder(placement);
     if (order) {
-      haptics.success();
       dispatch(cartEmptied());
-      router.push(`/order/${order.id}`);
-      const toPay = order.paymentMethod === 'upi' && order.paymentStatus === 'pending';
-      if (toPay) router.push(`/order/${order.id}/pay`);
+      showPlaced(order);
     } else if (!isRetryable(error)) {
       dispatch(placementRefused());
       const quote = quoteSchema.safeParse(asFailure(error).breakdown).data;

@@ -82,6 +82,7 @@ export const routeTable: Record<keyof typeof api | keyof typeof adminApi, Row> =
     ({ orderRequest, coupon }) => ({ ...orderRequest, couponCode: coupon.code }),
   ],
   placeOrder: [['customer', 'leaver'], ({ orderRequest }) => orderRequest],
+  findPlacedOrder: [customers, () => ({ retryKey: randomUUID() })],
   listOrders: [signedIn, () => ({ view: 'open' })],
   getOrder: [parties, onOrder()],
   getInvoice: [['customer', ...ourStaff, 'admin'], onOrder()],

@@ -225,6 +225,14 @@ export const orderEndpoints = defineEndpoints({
     }),
     reply: orderSchema,
   },
+  findPlacedOrder: {
+    method: 'GET',
+    path: '/orders/by-key',
+    summary: 'The order that an Idempotency-Key placed, if any. It places nothing',
+    access: 'customer',
+    retryKey: true,
+    reply: z.object({ order: orderSchema.nullable() }),
+  },
   listOrders: {
     method: 'GET',
     path: '/orders',

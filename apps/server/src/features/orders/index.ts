@@ -6,7 +6,7 @@ import { actOnOrder, type OrderCall } from './act';
 import { assignDriver } from './assign';
 import { applyDeadlines } from './deadlines';
 import { type Explanation, moveOrder } from './moves';
-import { placeOrder } from './placement';
+import { findEarlierOrder, placeOrder } from './placement';
 import { quoteBasket } from './quote';
 import { recordRoutes } from './record-routes';
 import { reorder } from './reorder';
@@ -28,6 +28,7 @@ export const orders: Feature = {
   routes: [
     route(api.quoteOrder, (call) => quoteBasket(call, call.user.id, call.body)),
     route(api.placeOrder, placeOrder),
+    route(api.findPlacedOrder, async (call) => ({ order: await findEarlierOrder(call) })),
     route(api.reorder, reorder),
     route(api.acceptOrder, (call) => makeMove(call, 'accept')),
     route(api.rejectOrder, (call) =>

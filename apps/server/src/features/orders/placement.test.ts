@@ -66,6 +66,15 @@ describe.each(engines)('quoting and placing on %s', (engine) => {
     expect(await noticesOf(shop.owner, order)).toEqual(['order_placed']);
   });
 
+  it('finds an order by its key, for its own customer, and places none by asking', async () => {
+    const { person, request } = await basket();
+    const key = { retryKey: request.retryKey };
+    expect(await person.call(api.findPlacedOrder, key)).toEqual({ order: null });
+    const order = await person.call(api.placeOrder, request);
+    expect(await person.call(api.findPlacedOrder, key)).toEqual({ order });
+    expect(await (await market().person()).call(api.findPlacedOrder, key)).toEqual({ order: null });
+  });
+
   it('refuses a key with another body, until the key has expired', async () => {
     const { person, request } = await basket();
     await person.call(api.placeOrder, request);

@@ -79,13 +79,17 @@ async function place(tx: Tx, { user, body }: Placing, retryKey: RetryKey): Promi
   return presentOrder(tx, { ...order, ...joined }, 'customer');
 }
 
-async function findEarlierOrder(call: Placing, retryKey: RetryKey): Promise<OrderReply | null> {
+/** The order that the call's key placed. Given a hash, it refuses an order made by another request. */
+export async function findEarlierOrder(
+  call: Placing | Call<typeof api.findPlacedOrder>,
+  requestHash?: string,
+): Promise<OrderReply | null> {
   const [earlier] = await call.db
     .select()
     .from(retryKeys)
-    .where(and(eq(retryKeys.userId, call.user.id), eq(retryKeys.key, retryKey.key)));
+    .where(and(eq(retryKeys.userId, call.user.id), eq(retryKeys.key, call.retryKey)));
   if (!earlier) return null;
-  if (earlier.requestHash !== retryKey.requestHash)
+  if (requestHash && earlier.requestHash !== requestHash)
     throw new Refusal('retry_key_reused', 'This Idempotency-Key was used for a different order');
   return viewOrder(call, call.user, earlier.orderId);
 }
@@ -105,7 +109,7 @@ export async function placeOrder(call: Placing): Promise<OrderReply> {
     return await call.transact((tx) => place(tx, call, retryKey));
   } catch (error) {
     const mayBeResent = error instanceof Refusal || violates(error, ONE_ORDER_PER_KEY);
-    const earlier = mayBeResent && (await findEarlierOrder(call, retryKey));
+    const earlier = mayBeResent && (await findEarlierOrder(call, retryKey.requestHash));
     if (earlier) return earlier;
     throw error;
   }
