@@ -9,7 +9,7 @@ import {
   type Page,
 } from './support';
 import { enterCode, lockOut, otherThan } from './support/driver';
-import { button, shown } from './support/screen';
+import { button, shown, tab } from './support/screen';
 import { fillInSignIn } from './support/sign-in';
 
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
@@ -57,6 +57,10 @@ test('a code and cash taken with no signal survive a restart and a forced sign-o
     /₹75 taken in cash.*Saved, not confirmed/,
   );
   expect(await stored(driver)).toContain('entryId');
+  await tab(driver, 'Profile').click();
+  await button(driver, 'Sign out').click();
+  await expect(driver.getByRole('dialog')).toContainText(/code.*not confirmed.*Cash.*not recorded/);
+  await button(driver, 'Not now').click();
 
   const tokens = JSON.parse(await driver.evaluate(() => sessionStorage.tokens));
   await new Client(market.url, tokens).call(api.signOut);

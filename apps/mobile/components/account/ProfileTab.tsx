@@ -18,6 +18,7 @@ import {
 import { useDataDownload } from '@/hooks/useDataDownload';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useUser } from '@/hooks/useUser';
+import { waitingCash } from '@/services/cash-queue';
 import { waitingCodes } from '@/services/code-queue';
 import { confirm } from '@/services/dialogs';
 import { openPublicPage } from '@/services/public-pages';
@@ -53,10 +54,13 @@ export function ProfileTab(): ReactElement {
   const dispatch = useAppDispatch();
   const { name, phone, role, supplierId, isOwner, deletionRequestedAt } = useUser();
   const leave = async (): Promise<void> => {
+    const losses = [
+      waitingCodes.get().length > 0 && t('account.signOutLosesCode'),
+      waitingCash.get().length > 0 && t('account.signOutLosesCash'),
+    ];
     const sure = await confirm({
       title: t('account.signOutTitle'),
-      message:
-        waitingCodes.get().length > 0 ? t('account.signOutLosesCode') : t('account.signOutMessage'),
+      message: losses.filter(Boolean).join(' ') || t('account.signOutMessage'),
       confirmLabel: t('common.signOut'),
     });
     if (sure) await dispatch(signOut());

@@ -8,6 +8,7 @@ export const account = {
   signOutTitle: 'Sign out?',
   signOutMessage: 'What is saved on this phone is cleared. Your account stays.',
   signOutLosesCode: 'A delivery code on this phone is not confirmed yet. Signing out loses it.',
+  signOutLosesCash: 'Cash that you collected is not recorded yet. Sign out once you have signal.',
   leaveTeam: {
     action: 'Leave this supplier',
     title: 'Leave this supplier?',

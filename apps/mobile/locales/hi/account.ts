@@ -10,6 +10,7 @@ export const account: typeof english = {
   signOutTitle: 'साइन आउट करें?',
   signOutMessage: 'इस फ़ोन पर सेव किया डेटा हट जाएगा। आपका खाता बना रहेगा।',
   signOutLosesCode: 'इस फ़ोन पर एक डिलीवरी कोड की पुष्टि बाक़ी है। साइन आउट करने पर वह खो जाएगा।',
+  signOutLosesCash: 'आपने जो नकद लिया, वह अभी दर्ज नहीं हुआ है। सिग्नल आने के बाद साइन आउट करें।',
   leaveTeam: {
     action: 'यह सप्लायर छोड़ें',
     title: 'यह सप्लायर छोड़ना है?',
