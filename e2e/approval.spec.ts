@@ -121,7 +121,7 @@ test('a supplier is invited, refused, approved, listed, rated and suspended', as
   const customer = await openApp((await market.customer()).person);
   await expect(customer.getByText('Nobody delivers here yet')).toBeVisible();
   await office.reload();
-  await actInOffice(office, 'Approve', { choose: 'licence photo' });
+  await actInOffice(office, 'Approve', { choose: 'licence photo', reason: 'Clear now' });
   await expect(owner.getByTestId('standing').filter({ visible: true })).toContainText('Approved');
 
   await customer.reload();
@@ -170,7 +170,7 @@ test('a supplier is invited, refused, approved, listed, rated and suspended', as
   await expect(owner.getByTestId('status-reason')).toContainText('Broken seals');
   await expect(owner.getByTestId('approval-history').getByRole('listitem')).toContainText([
     'Suspended',
-    'Approved',
+    /Approved.*Clear now/,
     'Submitted',
     'Not approved',
     'Submitted',

@@ -1,7 +1,7 @@
 import { type TrustCheck, trustChecks } from '@water/core';
 import { adminApi, type SupplierFile } from '@water/core/admin';
 import type { ReactElement } from 'react';
-import { CheckboxGroupInput } from 'react-admin';
+import { CheckboxGroupInput, TextInput } from 'react-admin';
 import { Action, ReasonedAction } from '../parts/Action';
 import { PhoneInput } from '../parts/inputs';
 import { request } from '../server/request';
@@ -30,17 +30,18 @@ function Approval({
     (check) => (check !== 'lab_report' || labReport) && (check !== 'upi' || upiId),
   );
   return (
-    <Action<{ checks: TrustCheck[] }>
+    <Action<{ checks: TrustCheck[]; reason?: string | null }>
       label={label}
       look="main"
       explanation={`Tick only what you have checked yourself. Customers see each tick as a badge with today's date. ${changes ? 'A badge for something that changes goes unless you tick it again.' : 'It will have no other badges.'}`}
       done={done}
       defaults={{ checks: [] }}
-      run={({ checks }) =>
+      run={({ checks, reason }) =>
         request(changes ? adminApi.approveChanges : adminApi.approveSupplier, {
           id,
           revision,
           checks: checks ?? [],
+          reason,
         })
       }
     >
@@ -49,6 +50,12 @@ function Approval({
         label="Checklist"
         row={false}
         choices={given.map((check) => ({ id: check, name: checklist[check] }))}
+      />
+      <TextInput
+        source="reason"
+        label="Reason (optional)"
+        helperText="The supplier reads it"
+        multiline
       />
     </Action>
   );
