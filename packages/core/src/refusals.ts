@@ -51,7 +51,6 @@ export type RefusalCode = keyof typeof refusalStatuses;
 /** Narrows `invalid_state` and `limit_reached`, so that the app can say exactly what is wrong. */
 export type RefusalCause =
   | 'payment_pending'
-  | 'no_driver'
   | 'no_new_codes'
   | 'not_locked'
   | 'code_unavailable'

@@ -58,7 +58,6 @@ export const refusals = {
   },
   causes: {
     payment_pending: 'Confirm the UPI payment first.',
-    no_driver: 'Assign a driver first.',
     no_new_codes: 'No more new codes can be made for this order.',
     not_locked: 'This order is not locked.',
     code_unavailable:

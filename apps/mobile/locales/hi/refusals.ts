@@ -60,7 +60,6 @@ export const refusals: typeof english = {
   },
   causes: {
     payment_pending: 'पहले UPI भुगतान की पुष्टि करें।',
-    no_driver: 'पहले ड्राइवर चुनें।',
     no_new_codes: 'इस ऑर्डर के लिए अब नया कोड नहीं बन सकता।',
     not_locked: 'यह ऑर्डर लॉक नहीं है।',
     code_unavailable: 'इस ऑर्डर का कोड अब उपलब्ध नहीं है। सप्लायर को ऑर्डर बंद करना होगा।',
