@@ -74,7 +74,7 @@ export function useSupplierSearch(
   // The tab stays mounted, so shops would open and close unseen behind other screens.
   useFocusEffect(
     useLatestCallback(() => {
-      if (firstPage && Date.now() - at > MINUTE) void query.refetch();
+      if (error || (firstPage && Date.now() - at > MINUTE)) void query.refetch();
     }),
   );
 

@@ -3,6 +3,7 @@ import { api, durations, MINUTE, SECOND } from '@water/core';
 import { sendOverSocket, socketConnected } from '@/services/socket';
 import { keepTokens } from '@/services/tokens';
 import { store } from '.';
+import { accountApi } from './api/account';
 import { call, orderTag, serverApi } from './api/server';
 import { followServer } from './live-updates';
 
@@ -72,6 +73,19 @@ test('a stale socket refreshes its token, reconnects and refetches what it misse
   await jest.advanceTimersByTimeAsync(31 * SECOND);
   expect(FakeSocket.all.map(({ url }) => url)).toEqual(['/ws?token=old', '/ws?token=fresh']);
   expect(shownStatus()).toBe('accepted');
+});
+
+test('after a start on a stalled network, the first connection refetches what timed out', async () => {
+  const { listMyInvitations } = accountApi.endpoints;
+  stop();
+  network.answer = () => 'timeout';
+  void store.dispatch(listMyInvitations.initiate());
+  stop = store.dispatch(followServer());
+  await jest.advanceTimersByTimeAsync(15 * SECOND);
+
+  network.answer = () => ok({ items: [] });
+  await jest.advanceTimersByTimeAsync(31 * SECOND);
+  expect(listMyInvitations.select()(store.getState()).data).toEqual({ items: [] });
 });
 
 test('an unanswered heartbeat replaces the connection', async () => {
