@@ -98,10 +98,13 @@ test('on the public page, with scripts off: ask, withdraw, ask again and check t
 
 test('in the back office: the deadline warning, the queue, the preview, Erase now and the record', async ({
   market,
+  openApp,
   openOffice,
 }) => {
-  const customer = await market.customer();
-  const { number } = await leaveRefundOpen(market, customer, await market.shop());
+  const [shop, customer] = [await market.shop(), await market.customer()];
+  const { id } = await market.order(customer, shop, 'delivered');
+  await customer.person.call(api.rateOrder, { id, stars: 2 });
+  const { number } = await leaveRefundOpen(market, customer, shop);
   const { receipt } = await requestDeletion(customer.person);
   await market.advance(21 * DAY);
   await requestDeletion(await market.person('Kiran Rao'));
@@ -126,4 +129,9 @@ test('in the back office: the deadline warning, the queue, the preview, Erase no
   await expect(panel('What was erased')).toContainText('Addresses1');
   await expect(panel('Request')).toContainText('By an admin');
   await expect(office.getByRole('main')).not.toContainText('Asha');
+
+  const counter = await openApp(shop.owner);
+  await counter.goto('/app/shop/reviews');
+  await expect(counter.getByTestId('review')).toContainText('A customer');
+  await expect(counter.getByRole('button', { name: 'Reply' })).toHaveCount(0);
 });

@@ -24,7 +24,8 @@ export default function Reviews(): ReactElement {
         onStars={setStars}
         actionsFor={(review) =>
           !review.repliedAt &&
-          !review.textHidden && (
+          !review.textHidden &&
+          review.authorName !== null && (
             <Button
               compact
               variant="soft"
