@@ -75,11 +75,13 @@ test('Acceptance 12: an unconfirmed UPI order is cancelled after 10 minutes, and
   await button(phone, 'I have paid').click();
   await button(phone, 'Yes, tell the supplier').click();
   await expect(phone.getByTestId('payment-notice')).toContainText('You told us that you paid');
-  const ruling = { id, upheld: false, reason: 'Not on the statement' };
-  await (await market.admin()).call(adminApi.settleClaim, ruling);
+  const admin = await market.admin();
+  await admin.call(adminApi.settleClaim, { id, upheld: false, reason: 'Not on the statement' });
   await expect(phone.getByTestId('payment-notice')).toContainText('We found no such payment');
   await shop.owner.call(api.confirmPayment, { id });
   await expect(shown(phone, 'refund-status')).toHaveText(/₹45 refund due/);
+  await admin.call(adminApi.settleRefund, { id, status: 'sent', reason: 'Paid back in cash' });
+  await expect(phone.getByTestId('refund')).toContainText('Our team has recorded it as sent.');
 });
 
 test('an order paid and then rejected is refunded', async ({ market, openApp }) => {

@@ -60,7 +60,11 @@ export function RefundCard({ id, refund }: Props): ReactElement {
   return (
     <Card testID="refund">
       <RefundPill refund={refund} />
-      <Text variant="small">{t(`checkout.refund.${status}.message`, { upiId })}</Text>
+      <Text variant="small">
+        {status === 'sent' && !upiId
+          ? t('checkout.refund.sentOtherwise')
+          : t(`checkout.refund.${status}.message`, { upiId })}
+      </Text>
       {utr ? (
         <Text variant="label" selectable>
           {t('checkout.refund.utr', { utr })}

@@ -203,6 +203,8 @@ export const checkout = {
       label: '{{amount}} refund received',
       message: 'This refund is complete.',
     },
+    sentOtherwise:
+      'Our team has recorded it as sent. If it does not arrive, see Help in your profile.',
     upiId: 'Your UPI id',
     upiIdInvalid: 'Enter a UPI id such as name@bank.',
     goesTo: 'Saved. The refund goes to {{upiId}}.',

@@ -198,6 +198,7 @@ export const checkout: typeof english = {
       label: '{{amount}} का रिफ़ंड मिल गया',
       message: 'यह रिफ़ंड पूरा हो गया।',
     },
+    sentOtherwise: 'हमारी टीम के मुताबिक पैसे भेज दिए गए हैं। न मिलें, तो प्रोफ़ाइल में मदद देखें।',
     upiId: 'आपकी UPI आईडी',
     upiIdInvalid: 'name@bank जैसी UPI आईडी डालें।',
     goesTo: 'सेव हो गई। रिफ़ंड {{upiId}} पर आएगा।',
