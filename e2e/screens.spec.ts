@@ -100,7 +100,11 @@ test('another role’s link leads home, and a desktop gets a phone-width column'
       links: ['/shop/settings', '/driver/done', '/name'],
     },
     { as: owner, home: '/shop/orders', links: ['/cart', '/driver/tasks', '/sign-in'] },
-    { as: driver, home: '/driver/tasks', links: ['/addresses', '/shop/team', '/back-office'] },
+    {
+      as: driver,
+      home: '/driver/tasks',
+      links: ['/addresses', '/shop/team', '/invoice/any', '/back-office'],
+    },
   ];
   for (const { as, home, links } of visitors) {
     for (const link of links) {

@@ -1,5 +1,5 @@
 import { isOpenStatus } from '@water/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InvoiceSheet } from '@/components/invoice/InvoiceSheet';
@@ -7,13 +7,14 @@ import { ReorderButton } from '@/components/my-order/ReorderButton';
 import { Button, Loaded, Row, Screen, StackHeader } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { useGetInvoiceQuery } from '@/store/api/my-orders';
-import { orderHref } from '@/utils/routes';
+import { homeHref, orderHref } from '@/utils/routes';
 
 export default function InvoiceScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { role } = useUser();
-  const query = useGetInvoiceQuery({ id });
+  const query = useGetInvoiceQuery({ id }, { skip: role === 'driver' });
+  if (role === 'driver') return <Redirect href={homeHref(role)} />;
   const invoice = query.currentData;
   const header = (
     <StackHeader
