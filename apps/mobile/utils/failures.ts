@@ -36,9 +36,10 @@ const has = <T extends object>(table: T, key: string | undefined): key is keyof 
   key !== undefined && key in table;
 
 function describeDetail(failure: Failure): string | undefined {
-  const { code, cause, attemptsLeft, minOrderPaise, inStock, nextOpenAt } = failure;
+  const { code, cause, attemptsLeft, minOrderPaise, inStock, nextOpenAt, limit } = failure;
   const field = failure.field?.split('.').pop();
   if (cause && cause in refusals.causes) return t(`refusals.causes.${cause}`);
+  if (field === 'items' && limit) return t('refusals.tooManyProducts', { limit });
   if (code === 'invalid_input' && has(refusals.fields, field)) {
     return t('refusals.checkField', { field: t(`refusals.fields.${field}`) });
   }

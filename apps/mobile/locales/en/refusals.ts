@@ -3,6 +3,7 @@ export const refusals = {
   triesLeft_one: 'Wrong code. {{count}} try left.',
   triesLeft_other: 'Wrong code. {{count}} tries left.',
   minimumOrder: 'This coupon needs items worth {{amount}} or more.',
+  tooManyProducts: 'An order holds at most {{limit}} different products. Remove some.',
   stockLeft: 'Not enough stock: only {{number}} left.',
   opensAt: 'This supplier is closed. Next opening: {{when}}.',
   waitSeconds_one: 'Too many tries. Wait {{count}} second.',

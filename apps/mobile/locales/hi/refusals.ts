@@ -5,6 +5,7 @@ export const refusals: typeof english = {
   triesLeft_one: 'कोड गलत है। {{count}} कोशिश बाकी।',
   triesLeft_other: 'कोड गलत है। {{count}} कोशिशें बाकी।',
   minimumOrder: 'इस कूपन के लिए कम से कम {{amount}} का सामान चाहिए।',
+  tooManyProducts: 'एक ऑर्डर में ज़्यादा से ज़्यादा {{limit}} तरह का सामान आ सकता है। कुछ हटाएँ।',
   stockLeft: 'स्टॉक कम है: सिर्फ़ {{number}} बचे हैं।',
   opensAt: 'यह सप्लायर अभी बंद है। खुलने का समय: {{when}}।',
   waitSeconds_one: 'बहुत कोशिशें हो गईं। {{count}} सेकंड रुकें।',
