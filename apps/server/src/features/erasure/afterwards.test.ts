@@ -3,6 +3,7 @@ import { adminApi } from '@water/core/admin';
 import { expect, test } from 'vitest';
 import { eraseAtOnce } from '../../../test/support/deletion';
 import { useServer } from '../../../test/support/server';
+import { openSocket } from '../../../test/support/socket';
 
 const market = useServer();
 const everything = async () => JSON.stringify(await market().dump());
@@ -21,6 +22,14 @@ test('a credit confirmed after the erasure opens its refund, and brings no UPI r
     refund: { status: 'due', amountPaise: totalPaise },
   });
   expect(await everything()).not.toContain(utr);
+});
+
+test('the supplier and driver of a past order are told to fetch it again', async () => {
+  const [shop, customer] = [await market().shop(), await market().customer()];
+  const { id } = await market().order(customer, shop, 'delivered');
+  const sockets = await Promise.all([shop.owner, shop.driver].map(openSocket));
+  await eraseAtOnce(market(), customer.person);
+  for (const socket of sockets) expect(await socket.next('order:changed')).toEqual({ orderId: id });
 });
 
 test('what an admin wrote as a customer is not kept in the audit log', async () => {

@@ -1,10 +1,11 @@
 import type { ErasureTrigger } from '@water/core/admin';
-import { and, count, eq, isNotNull, or } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, or } from 'drizzle-orm';
 import { only } from '../../platform/database/rows';
 import type { Tx } from '../../platform/services';
 import { announceAccountChange, closeSockets } from '../../platform/sockets/broadcast';
 import { users } from '../accounts/tables';
 import type { UserRow } from '../accounts/users';
+import { announceChange } from '../orders/changes';
 import { closeOpenOrders, releaseDriver } from '../orders/system-moves';
 import { isOpenOrder, orders } from '../orders/tables';
 import { lockSupplier } from '../vetting/supplier-row';
@@ -59,10 +60,21 @@ async function closeBusiness(tx: Tx, { id, soleSupplierId }: Subject): Promise<v
   await suspendOwnerless(tx, soleSupplierId);
 }
 
+/** Has each supplier and driver who served the customer refetch, so that no open list keeps the name. */
+async function refreshOthersLists(tx: Tx, customerId: string): Promise<void> {
+  const newestWithEach = await tx.db
+    .selectDistinctOn([orders.supplierId, orders.driverId])
+    .from(orders)
+    .where(eq(orders.customerId, customerId))
+    .orderBy(orders.supplierId, orders.driverId, desc(orders.number));
+  for (const order of newestWithEach) announceChange(tx, order);
+}
+
 /** Erases a seized user who has a pending request. `logErasures` must follow the commit. */
 export async function erase(tx: Tx, user: UserRow, trigger: ErasureTrigger): Promise<void> {
   const subject = await readSubject(tx.db, user.id);
   await closeBusiness(tx, subject);
+  await refreshOthersLists(tx, user.id);
 
   const completed = await tx.db
     .update(deletionRequests)
