@@ -1,25 +1,30 @@
-import { after, DAY, startOfIndianDay } from '@water/core';
+import { after, DAY, field, type Page, startOfIndianDay } from '@water/core';
 import type { Period, Statement } from '@water/core/admin';
-import { and, between, eq, gte, lt, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gt, gte, lt, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { z } from 'zod';
 import type { Db } from '../../platform/database/database';
+import { readCursor, toPage } from '../../platform/database/paging';
 import { orders } from '../orders/tables';
 import { suppliers } from '../suppliers/tables';
 import { dailySales } from './tables';
 
-/** Enough for every row of a download. */
-export const ALL = 2 ** 31 - 1;
+export interface Paging {
+  cursor?: string;
+  limit: number;
+}
 
 const total = (column: PgColumn, name: string): SQL.Aliased<number> =>
   sql`coalesce(sum(${column}), 0)`.mapWith(Number).as(name);
 
 /** One row for each supplier, in the order that they joined. */
-export async function selectStatements(
+export async function listStatements(
   db: Db,
-  { from, to }: Period,
-  which: SQL | undefined,
-  limit: number,
-): Promise<(Statement & { sequence: number })[]> {
+  { from, to, supplierId, cursor, limit }: Period & Paging & { supplierId?: string },
+): Promise<Page<Statement>> {
+  const which = supplierId
+    ? eq(suppliers.id, supplierId)
+    : gt(suppliers.sequence, readCursor(cursor, z.int()) ?? 0);
   const sums = db
     .select({
       orders: total(dailySales.orders, 'orders'),
@@ -39,14 +44,17 @@ export async function selectStatements(
       salesPaise: sums.salesPaise,
       feesPaise: sums.feesPaise,
       discountsPaise: sums.discountsPaise,
+      owedPaise: sql`${sums.feesPaise} - ${sums.discountsPaise}`.mapWith(Number),
     })
     .from(suppliers)
     .crossJoinLateral(sums)
     .where(which)
     .orderBy(suppliers.sequence)
-    .limit(limit);
-  return rows.map((row) => ({ ...row, owedPaise: row.feesPaise - row.discountsPaise }));
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => row.sequence);
 }
+
+const lineKey = z.tuple([field.instantInput, z.int()]);
 
 export interface InvoiceLine extends Omit<Statement, 'orders'> {
   number: number;
@@ -55,14 +63,13 @@ export interface InvoiceLine extends Omit<Statement, 'orders'> {
 }
 
 /** A supplier's delivered orders, oldest first. */
-export function selectInvoiceLines(
+export async function listInvoiceLines(
   db: Db,
   supplierId: string,
-  { from, to }: Period,
-  which: SQL | undefined,
-  limit: number,
-): Promise<InvoiceLine[]> {
-  return db
+  { from, to, cursor, limit }: Period & Paging,
+): Promise<Page<InvoiceLine>> {
+  const last = readCursor(cursor, lineKey);
+  const rows = await db
     .select({
       id: orders.id,
       number: orders.number,
@@ -81,9 +88,10 @@ export function selectInvoiceLines(
         eq(orders.status, 'delivered'),
         gte(orders.closedAt, startOfIndianDay(from)),
         lt(orders.closedAt, after(startOfIndianDay(to), DAY)),
-        which,
+        last && sql`(${orders.closedAt}, ${orders.number}) > (${last[0]}, ${last[1]})`,
       ),
     )
     .orderBy(orders.closedAt, orders.number)
-    .limit(limit);
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => [row.deliveredAt, row.number]);
 }

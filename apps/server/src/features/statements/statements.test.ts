@@ -1,5 +1,6 @@
 import { api, DAY, indianDay, MINUTE, startOfIndianDay } from '@water/core';
 import { adminApi } from '@water/core/admin';
+import { sql } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { engines, useServer } from '../../../test/support/server';
@@ -89,5 +90,23 @@ describe.each(engines)('statements on %s', (engine) => {
     expect(
       await admin.refusal(adminApi.listStatements, { from: day, to: '2020-01-01' }),
     ).toMatchObject({ field: 'to' });
+  });
+
+  test('a download holds each seller once, across pages that have none', async () => {
+    const day = '2020-02-02';
+    await market().services.db.execute(sql`
+      with joined as (
+        insert into suppliers (name, lat, lon, service_radius_km, city_code, created_at)
+        select n, 28.6, 77.2, 5, 'DEL', now() from generate_series(1, 900) as n returning id, name::int as n)
+      insert into daily_sales select id, ${day}::date, 1, 4500, 500, 0 from joined where n not between 100 and 550`);
+    const admin = await market().admin();
+    const file = await admin.call(adminApi.downloadStatements, { from: day, to: day });
+    const sellers = Array.from({ length: 900 }, (_, at) => at + 1).filter(
+      (n) => n < 100 || n > 550,
+    );
+    expect(Papa.parse(file).data.map(([name]) => name)).toEqual([
+      'Supplier',
+      ...sellers.map(String),
+    ]);
   });
 });

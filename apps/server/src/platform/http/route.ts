@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { Endpoint } from '@water/core';
 import type { z } from 'zod';
 import type { Member, Principal } from '../principal';
@@ -6,7 +7,7 @@ import type { Scope, Services, Transact } from '../services';
 /** The reply of an endpoint that declares no JSON schema. */
 export interface FileReply {
   contentType: string;
-  content: Uint8Array | string;
+  content: Uint8Array | string | Readable;
   /** Makes it a download. Never users' text. */
   fileName?: string;
 }
