@@ -2,7 +2,7 @@ import { api, DAY, indianDay, MINUTE, startOfIndianDay } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { sql } from 'drizzle-orm';
 import Papa from 'papaparse';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { engines, useServer } from '../../../test/support/server';
 
 describe.each(engines)('statements on %s', (engine) => {
@@ -108,5 +108,18 @@ describe.each(engines)('statements on %s', (engine) => {
       'Supplier',
       ...sellers.map(String),
     ]);
+  });
+
+  test('a download that cannot start is refused like any request, not saved as a file', async () => {
+    const admin = await market().admin();
+    const logged = vi.spyOn(console, 'error').mockReturnValue();
+    await market().services.db.execute(sql`drop table daily_sales`);
+    const reply = await admin.fetch(adminApi.downloadStatements, {
+      from: '2020-01-01',
+      to: '2020-01-02',
+    });
+    expect([reply.status, reply.headers.get('content-disposition')]).toEqual([500, null]);
+    expect(await reply.json()).toMatchObject({ code: 'internal' });
+    logged.mockRestore();
   });
 });

@@ -46,5 +46,10 @@ export function answerError(
     ? describeBadRequest(error, request)
     : toRefusal(error, request.log);
   if (body.retryAfterSeconds) reply.header('retry-after', body.retryAfterSeconds);
-  return reply.status(status).send(body);
+  // A download that fails before its first byte has already been labelled as a file.
+  return reply
+    .removeHeader('content-disposition')
+    .type('application/json')
+    .status(status)
+    .send(body);
 }
