@@ -49,7 +49,7 @@ export const gradient = {
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
 export type Space = keyof typeof space;
 
-export const radius = { sm: 8, md: 12, card: 16, section: 24, header: 32, pill: 999 } as const;
+export const radius = { md: 12, card: 16, section: 24, header: 32, pill: 999 } as const;
 
 export const size = {
   hairline: 1,
@@ -73,6 +73,8 @@ export const size = {
   map: 240,
   /** The app's width on a desktop. */
   column: 480,
+  /** Below this height, a screen drops what it can spare. */
+  shortScreen: 720,
 } as const;
 
 export const opacity = { pressed: 0.7, disabled: 0.45 } as const;
@@ -81,6 +83,12 @@ export const shadow = {
   card: '0 2px 10px rgba(23, 58, 104, 0.08)',
   raised: '0 6px 20px rgba(23, 58, 104, 0.18)',
   bar: '0 -2px 12px rgba(23, 58, 104, 0.08)',
+} as const;
+
+export const cardSurface = {
+  backgroundColor: color.card,
+  borderRadius: radius.card,
+  boxShadow: shadow.card,
 } as const;
 
 export const font = {
@@ -101,4 +109,15 @@ export const typeScale = {
   label: { fontFamily: font.medium, fontSize: 14, lineHeight: 21 },
   small: { fontFamily: font.regular, fontSize: 14, lineHeight: 21 },
   caption: { fontFamily: font.medium, fontSize: 12, lineHeight: 18 },
+} as const;
+
+/** A text input that fills a frame. The frame draws the focus ring. */
+export const framedInput = {
+  flex: 1,
+  minWidth: 0,
+  fontFamily: typeScale.body.fontFamily,
+  fontSize: typeScale.body.fontSize,
+  color: color.ink,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
 } as const;

@@ -4,7 +4,7 @@ import { confirm } from '@/services/dialogs';
 import { lineSet, type Cart, type CartSupplier } from '@/store/slices/cart';
 import { useAppDispatch, useAppSelector } from './useStore';
 
-type CartProduct = Pick<Product, 'id' | 'brand' | 'kind' | 'sizeMl' | 'unitPricePaise' | 'inStock'>;
+type Orderable = Pick<Product, 'id' | 'brand' | 'kind' | 'sizeMl' | 'unitPricePaise' | 'inStock'>;
 
 interface CartControls extends Cart {
   /** Cans and bottles, not lines. */
@@ -12,7 +12,7 @@ interface CartControls extends Cart {
   subtotalPaise: number;
   quantityOf: (productId: string) => number;
   /** 0 removes the product. Asks first if the cart holds another supplier's goods. */
-  setQuantity: (supplier: CartSupplier, product: CartProduct, qty: number) => Promise<void>;
+  setQuantity: (supplier: CartSupplier, product: Orderable, qty: number) => Promise<void>;
 }
 
 export function mostOrderable({ inStock }: { inStock: number }): number {

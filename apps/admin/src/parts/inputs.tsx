@@ -2,6 +2,7 @@ import { field, formatPaise, parseIndianDate, parseRupees } from '@water/core';
 import type { ReactElement } from 'react';
 import {
   AutocompleteInput,
+  BooleanInput,
   NumberInput,
   type NumberInputProps,
   ReferenceInput,
@@ -76,4 +77,15 @@ export const supplierFilter = (
   <ReferenceInput key="supplierId" source="supplierId" reference="suppliers" alwaysOn>
     <AutocompleteInput label="Supplier" optionText="name" sx={{ minWidth: 240 }} />
   </ReferenceInput>
+);
+
+/** A switch that narrows the list when on. Off, it asks for everything, not for the opposite. */
+export const onlyFilter = (source: string, label: string): ReactElement => (
+  <BooleanInput
+    key={source}
+    source={source}
+    label={label}
+    alwaysOn
+    parse={(on) => on || undefined}
+  />
 );

@@ -1,10 +1,10 @@
 import { Stack, Typography } from '@mui/material';
 import { adminApi, type ModeratedReview } from '@water/core/admin';
 import type { ReactElement } from 'react';
-import { BooleanInput, Link } from 'react-admin';
+import { Link } from 'react-admin';
 import { Action, ReasonedAction } from '../parts/Action';
 import { formatDay } from '../parts/format';
-import { supplierFilter } from '../parts/inputs';
+import { onlyFilter, supplierFilter } from '../parts/inputs';
 import { Pill } from '../parts/Pill';
 import { Table } from '../parts/Table';
 import { request } from '../server/request';
@@ -48,16 +48,7 @@ function Moderation({
   );
 }
 
-const filters = [
-  supplierFilter,
-  <BooleanInput
-    key="reported"
-    source="reported"
-    label="Reported only"
-    alwaysOn
-    parse={(on) => on || undefined}
-  />,
-];
+const filters = [supplierFilter, onlyFilter('reported', 'Reported only')];
 
 export function ReviewList(): ReactElement {
   return (

@@ -1,8 +1,9 @@
 import { type Reply, supplierStatuses } from '@water/core';
 import type { adminApi } from '@water/core/admin';
 import type { ReactElement } from 'react';
-import { BooleanInput, SelectInput, TextInput } from 'react-admin';
+import { SelectInput, TextInput } from 'react-admin';
 import { choicesOf, formatMoment } from '../parts/format';
+import { onlyFilter } from '../parts/inputs';
 import { Pill } from '../parts/Pill';
 import { Table } from '../parts/Table';
 
@@ -24,13 +25,7 @@ export const describeRating = ({ ratingAvg, ratingCount }: SupplierRow): string 
 const filters = [
   <TextInput key="q" source="q" label="Name or licence" alwaysOn resettable />,
   <SelectInput key="status" source="status" choices={choicesOf(supplierStatuses)} alwaysOn />,
-  <BooleanInput
-    key="waiting"
-    source="waiting"
-    label="Waiting for review"
-    alwaysOn
-    parse={(on) => on || undefined}
-  />,
+  onlyFilter('waiting', 'Waiting for review'),
 ];
 
 export function SupplierList(): ReactElement {

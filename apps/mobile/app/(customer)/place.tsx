@@ -3,17 +3,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { AddressChoice } from '@/components/addresses/AddressChoice';
 import { PlaceSearch } from '@/components/addresses/PlaceSearch';
-import {
-  Card,
-  ChoiceGroup,
-  Divider,
-  ErrorState,
-  ListRow,
-  Screen,
-  Section,
-  StackHeader,
-} from '@/components/ui';
+import { Card, Divider, ErrorState, ListRow, Screen, Section, StackHeader } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAddresses } from '@/hooks/useAddresses';
 import { useDoorstep } from '@/hooks/useDoorstep';
@@ -21,7 +13,6 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useAppDispatch } from '@/hooks/useStore';
 import { placePicked, positionPicked } from '@/store/slices/browsing';
 import { addressChosen } from '@/store/slices/chosen-address';
-import { describeFloor } from '@/utils/orders';
 
 export default function PlaceScreen(): ReactElement {
   const { t } = useTranslation();
@@ -53,13 +44,9 @@ export default function PlaceScreen(): ReactElement {
           {!addresses && error !== undefined && <ErrorState error={error} onRetry={refetch} />}
           {addresses && addresses.length > 0 && (
             <Section title={t('browse.address.saved')}>
-              <ChoiceGroup
+              <AddressChoice
                 label={t('browse.address.saved')}
-                options={addresses.map((address) => ({
-                  value: address.id,
-                  label: address.label,
-                  description: `${address.line}\n${describeFloor(address)}`,
-                }))}
+                addresses={addresses}
                 value={doorstep?.address?.id}
                 onChange={(id) => choose(addressChosen(id))}
               />

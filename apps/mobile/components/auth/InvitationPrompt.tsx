@@ -1,14 +1,13 @@
 import type { Invitation } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Sheet, SummaryCard, Text } from '@/components/ui';
+import { Button, FailureNotice, Sheet, SummaryCard, Text } from '@/components/ui';
 import {
   useAcceptInvitationMutation,
   useDeclineInvitationMutation,
   useListMyInvitationsQuery,
 } from '@/store/api/account';
 import { formatDate } from '@/utils/dates';
-import { describeFailure } from '@/utils/failures';
 
 interface OfferProps {
   invitation: Invitation;
@@ -33,7 +32,7 @@ function Offer({ invitation, onClose }: OfferProps): ReactElement {
         subtitle={t('auth.invitation.expires', { date: formatDate(expiresAt) })}
       />
       <Text color="muted">{t('auth.invitation.consequence')}</Text>
-      {error ? <Notice tone="danger" message={describeFailure(error)} /> : null}
+      <FailureNotice error={error} />
       <Button
         label={t('auth.invitation.accept')}
         busy={acceptance.isLoading}

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Column, Row, TabHeader, Text } from '@/components/ui';
 import { color } from '@/constants/theme';
-
-/** Below this height the keyboard needs the room that the picture would take. */
-const TALL_SCREEN = 720;
+import { useShortScreen } from '@/hooks/useShortScreen';
 
 function WaterCan(): ReactElement {
   return (
@@ -28,7 +25,8 @@ function WaterCan(): ReactElement {
 
 export function WelcomeHeader(): ReactElement {
   const { t } = useTranslation();
-  const tall = useWindowDimensions().height >= TALL_SCREEN;
+  // On a short screen the keyboard needs the room that the picture would take.
+  const tall = !useShortScreen();
   return (
     <TabHeader title={t('common.appName')} subtitle={tall ? undefined : t('auth.tagline')}>
       {tall && (

@@ -2,19 +2,10 @@ import type { Address } from '@water/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddressChoice } from '@/components/addresses/AddressChoice';
 import { AddressBlock } from '@/components/orders';
-import {
-  Button,
-  Card,
-  ChoiceGroup,
-  ErrorState,
-  Section,
-  Sheet,
-  Skeleton,
-  Text,
-} from '@/components/ui';
+import { Button, Card, ErrorState, Section, Sheet, Skeleton, Text } from '@/components/ui';
 import { useAddresses } from '@/hooks/useAddresses';
-import { describeFloor } from '@/utils/orders';
 
 export function DeliveryAddress({ address }: { address: Address | undefined }): ReactElement {
   const { t } = useTranslation();
@@ -58,14 +49,10 @@ export function DeliveryAddress({ address }: { address: Address | undefined }): 
         </Card>
       )}
       <Sheet open={choosing} title={t('checkout.address.title')} onClose={() => setChoosing(false)}>
-        <ChoiceGroup
+        <AddressChoice
           label={t('checkout.address.title')}
           value={address?.id}
-          options={addresses.map((each) => ({
-            value: each.id,
-            label: each.label,
-            description: `${each.line} · ${describeFloor(each)}`,
-          }))}
+          addresses={addresses}
           onChange={(id) => {
             choose(id);
             setChoosing(false);

@@ -1,8 +1,8 @@
 import { formatPaise } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ItemLines, PriceBreakdown } from '@/components/orders';
-import { Button, Divider, Sheet, Text } from '@/components/ui';
+import { ItemisedBill } from '@/components/orders';
+import { Button, Sheet, Text } from '@/components/ui';
 import type { Placing } from '@/hooks/usePlaceOrder';
 
 export function PriceChangeSheet({ placing }: { placing: Placing }): ReactElement | null {
@@ -18,9 +18,7 @@ export function PriceChangeSheet({ placing }: { placing: Placing }): ReactElemen
           total,
         })}
       </Text>
-      <ItemLines items={quote.items} />
-      <Divider />
-      <PriceBreakdown bill={quote} />
+      <ItemisedBill bill={quote} />
       <Button
         label={t('checkout.priceChange.confirm', { total })}
         onPress={() => placing.place({ ...terms, expectedTotalPaise: quote.totalPaise })}

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, Row, Tappable, Text } from '@/components/ui';
 import { color, radius, size } from '@/constants/theme';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { haptics } from '@/services/haptics';
 
 const ROWS = ['123', '456', '789'];
-/** On a shorter screen, full-size keys would push the digits out of view. */
-const TALL_SCREEN = 700;
 
 interface Props {
   onDigit: (digit: string) => void;
@@ -19,7 +18,8 @@ interface Props {
 /** Keys for one thumb: larger than the system keyboard's, and always in the same place. */
 export function NumberPad({ onDigit, onErase, confirm }: Props): ReactElement {
   const { t } = useTranslation();
-  const minHeight = useWindowDimensions().height < TALL_SCREEN ? size.input : size.tabBar;
+  // On a short screen, full-size keys would push the digits out of view.
+  const minHeight = useShortScreen() ? size.input : size.tabBar;
   const key = (label: string, face: ReactElement, press: () => void): ReactElement => (
     <Tappable
       key={label}

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import { Column, IconButton, IconTile, Notice, Row } from '@/components/ui';
-import { color, radius, shadow, size, space, typeScale } from '@/constants/theme';
+import { color, framedInput, radius, shadow, size, space } from '@/constants/theme';
 import type { Heard, SpeechTrouble } from '@/services/speech';
 import { VoiceSheet } from './VoiceSheet';
 
@@ -94,16 +94,9 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: color.action },
   input: {
-    flex: 1,
-    minWidth: 0,
+    ...framedInput,
     minHeight: size.touch,
     paddingHorizontal: space.md,
     paddingVertical: 0,
-    fontFamily: typeScale.body.fontFamily,
-    fontSize: typeScale.body.fontSize,
-    color: color.ink,
-    // The bar draws the focus ring.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -1,15 +1,13 @@
 import type { SupplierCard } from '@water/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AreaMap, type MapMarker } from '@/components/map';
 import { Chip, Column } from '@/components/ui';
 import { space } from '@/constants/theme';
 import type { Doorstep } from '@/hooks/useDoorstep';
+import { useShortScreen } from '@/hooks/useShortScreen';
 import { SupplierTile } from './SupplierTile';
-
-/** On a shorter screen a whole card would leave the map no room. */
-const TALL_SCREEN = 700;
 
 interface Props {
   doorstep: Doorstep;
@@ -21,7 +19,8 @@ interface Props {
 export function SupplierMap({ doorstep, cards, onMore }: Props): ReactElement {
   const { t } = useTranslation();
   const [tappedId, setTappedId] = useState<string>();
-  const brief = useWindowDimensions().height < TALL_SCREEN;
+  // On a short screen a whole card would leave the map no room.
+  const brief = useShortScreen();
   const shown = cards.find(({ id }) => id === tappedId) ?? cards[0];
   const markers = useMemo(
     (): MapMarker[] => [

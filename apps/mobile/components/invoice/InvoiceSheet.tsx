@@ -1,9 +1,9 @@
 import type { Invoice } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ItemLines, OrderStatusPill, PaymentPill, PriceBreakdown } from '@/components/orders';
+import { ItemisedBill, OrderStatusPill, PaymentPill } from '@/components/orders';
 import { RefundPill } from '@/components/payment/RefundPill';
-import { Card, Divider, Row, SummaryCard, Text } from '@/components/ui';
+import { Card, Row, SummaryCard, Text } from '@/components/ui';
 import { formatDateTime } from '@/utils/dates';
 import { describeFloor } from '@/utils/orders';
 
@@ -53,9 +53,7 @@ export function InvoiceSheet({ invoice }: { invoice: Invoice }): ReactElement {
         </Row>
       </SummaryCard>
       <Card>
-        <ItemLines items={invoice.items} />
-        <Divider />
-        <PriceBreakdown bill={invoice} />
+        <ItemisedBill bill={invoice} />
       </Card>
       <Card gap="sm" testID="invoice-facts">
         {facts.map(([name, value]) => (

@@ -2,11 +2,11 @@ import { isOpenStatus, type Order } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddressBlock, ItemLines, OrderSteps, PriceBreakdown } from '@/components/orders';
+import { AddressBlock, OrderBill, OrderSteps } from '@/components/orders';
 import { PaymentNotice } from '@/components/payment/PaymentNotice';
 import { RefundCard } from '@/components/payment/RefundCard';
 import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
-import { Card, Divider, ListRow, Notice, Section, Stars } from '@/components/ui';
+import { Card, ListRow, Notice, Section, Stars } from '@/components/ui';
 import { CodeCard } from './CodeCard';
 import { LockedCode } from './LockedCode';
 import { OrderHeadline } from './OrderHeadline';
@@ -42,17 +42,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
         </Card>
       </Section>
       <Section title={t('checkout.cart.bill')}>
-        <Card>
-          <ItemLines items={order.items} />
-          <Divider />
-          <PriceBreakdown bill={order} />
-          <ListRow
-            icon="document-text"
-            title={t('checkout.invoice.title')}
-            subtitle={order.invoiceNumber ?? undefined}
-            onPress={() => router.push(`/invoice/${id}`)}
-          />
-        </Card>
+        <OrderBill order={order} />
       </Section>
     </>
   );

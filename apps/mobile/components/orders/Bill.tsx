@@ -30,7 +30,7 @@ function AmountLine({ label, working, paise, testID }: LineProps): ReactElement 
   );
 }
 
-export function ItemLines({ items }: { items: OrderItem[] }): ReactElement {
+function ItemLines({ items }: { items: OrderItem[] }): ReactElement {
   useTranslation();
   return (
     <Column gap="sm">
@@ -83,5 +83,16 @@ export function PriceBreakdown({ bill }: { bill: Bill }): ReactElement {
         </Text>
       </Row>
     </Column>
+  );
+}
+
+/** Each item, then the charges. Its parts take the spacing of the card or sheet around them. */
+export function ItemisedBill({ bill }: { bill: Bill }): ReactElement {
+  return (
+    <>
+      <ItemLines items={bill.items} />
+      <Divider />
+      <PriceBreakdown bill={bill} />
+    </>
   );
 }

@@ -1,5 +1,6 @@
 export { AddressBlock } from './AddressBlock';
-export { ItemLines, PriceBreakdown } from './Bill';
+export { ItemisedBill, PriceBreakdown } from './Bill';
+export { OrderBill } from './OrderBill';
 export { OrderSlip } from './OrderSlip';
 export { OrderStatusPill, PaymentPill } from './OrderPills';
 export { OrderSteps } from './OrderSteps';

@@ -8,10 +8,9 @@ import { useGoBack } from '@/hooks/useGoBack';
 import { useOnline } from '@/hooks/useOnline';
 import { useClaimPaymentMutation } from '@/store/api/my-orders';
 import { asFailure, describeFailure } from '@/utils/failures';
+import { orBlank } from '@/utils/typed-fields';
 
-const claimSchema = z.object({
-  utr: z.string().refine((typed) => !typed.trim() || utr.safeParse(typed).success),
-});
+const claimSchema = z.object({ utr: orBlank(utr) });
 
 interface Props {
   header: ReactElement;
@@ -29,7 +28,7 @@ export function ClaimForm({ header, order, onNotPaid }: Props): ReactElement {
     defaultValues: { utr: order.upiRef ?? '' },
     validators: { onSubmit: claimSchema },
     async onSubmit({ value }) {
-      if ((await claim({ id: order.id, utr: value.utr.trim() || null })).data) goBack();
+      if ((await claim({ id: order.id, ...claimSchema.parse(value) })).data) goBack();
     },
   });
 

@@ -1,11 +1,10 @@
-import { trackRecordRules, trustChecks, type LabReport, type SupplierPage } from '@water/core';
+import { trustChecks, type LabReport, type SupplierPage } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, Row, Section, Text } from '@/components/ui';
-import { color, radius, space } from '@/constants/theme';
 import { formatDate } from '@/utils/dates';
-import { formatMinutes } from '@/utils/suppliers';
+import { Measure } from './Measure';
+import { TrackRecord } from './TrackRecord';
 
 interface Props {
   supplier: SupplierPage;
@@ -82,52 +81,3 @@ function LabFigures({ report, checked }: { report: LabReport; checked: boolean }
     </Card>
   );
 }
-
-export function TrackRecord({ trackRecord }: Pick<SupplierPage, 'trackRecord'>): ReactElement {
-  const { t } = useTranslation();
-  const { days, minOrders } = trackRecordRules;
-  return (
-    <Card gap="sm">
-      <Text variant="strong">{t('browse.trust.record')}</Text>
-      {trackRecord && (
-        <Row align="fill">
-          <Measure
-            value={asPercent(trackRecord.completionRate)}
-            label={t('browse.trust.completed')}
-          />
-          {trackRecord.typicalMinutes !== null && (
-            <Measure
-              value={formatMinutes(trackRecord.typicalMinutes)}
-              label={t('browse.trust.typical')}
-            />
-          )}
-        </Row>
-      )}
-      <Text variant="small" color="muted">
-        {trackRecord
-          ? t('browse.trust.recordBasis', { orders: trackRecord.orders, days })
-          : t('browse.trust.noRecord', { orders: minOrders, days })}
-      </Text>
-    </Card>
-  );
-}
-
-/** 100% is kept for a supplier that missed none. */
-function asPercent(rate: number): string {
-  return `${rate < 1 ? Math.min(99, Math.round(rate * 100)) : 100}%`;
-}
-
-function Measure({ value, label }: { value: string; label: string }): ReactElement {
-  return (
-    <Column gap="none" grow accessible style={styles.measure}>
-      <Text variant="price">{value}</Text>
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
-    </Column>
-  );
-}
-
-const styles = StyleSheet.create({
-  measure: { padding: space.md, borderRadius: radius.md, backgroundColor: color.brandTint },
-});

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AreaMap, type MapMarker } from '@/components/map';
-import { color, radius, shadow } from '@/constants/theme';
+import { cardSurface } from '@/constants/theme';
 import { useTracking } from '@/hooks/useTracking';
 import { ArrivalLine } from './ArrivalLine';
 
@@ -57,6 +57,4 @@ export function LiveDeliveryMap({ order }: Props): ReactElement | null {
   return <TripMap key={`${order.id} ${order.driverId}`} order={order} />;
 }
 
-const styles = StyleSheet.create({
-  card: { backgroundColor: color.card, borderRadius: radius.card, boxShadow: shadow.card },
-});
+const styles = StyleSheet.create({ card: cardSurface });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { color, radius, shadow, space, type Space } from '@/constants/theme';
+import { cardSurface, radius, space, type Space } from '@/constants/theme';
 import { Tappable } from './Tappable';
 
 interface Props {
@@ -30,7 +30,7 @@ export function Card({ children, gap = 'md', onPress, actions, testID }: Props):
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: color.card, borderRadius: radius.card, boxShadow: shadow.card },
+  card: cardSurface,
   body: { padding: space.lg, borderRadius: radius.card },
   actions: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.sm },
 });

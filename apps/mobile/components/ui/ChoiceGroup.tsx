@@ -12,7 +12,6 @@ export interface Choice<Value> {
   label: string;
   description?: string;
   icon?: IconName;
-  disabled?: boolean;
 }
 
 interface Props<Value> {
@@ -40,7 +39,6 @@ export function ChoiceGroup<Value extends string | number>({
             radio
             label={option.label}
             icon={option.icon}
-            disabled={option.disabled}
             selected={option.value === value}
             onPress={() => void onChange(option.value)}
           />
@@ -57,7 +55,6 @@ export function ChoiceGroup<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={selected}
-            disabled={option.disabled}
             onPress={() => void onChange(option.value)}
             style={[styles.option, selected && styles.selected]}
           >

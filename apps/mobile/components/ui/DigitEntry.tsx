@@ -11,7 +11,6 @@ interface Props {
   onChange: (value: string) => void;
   onFilled?: (value: string) => unknown;
   invalid?: boolean;
-  disabled?: boolean;
   /** The screen has its own keys: large boxes, and no system keyboard. */
   besidePad?: boolean;
 }
@@ -23,12 +22,10 @@ export function DigitEntry({
   onChange,
   onFilled,
   invalid,
-  disabled,
   besidePad,
 }: Props): ReactElement {
   const boxes = useRef<OtpInputRef>(null);
-  // The library ignores a new value while it is disabled, so it is set again afterwards.
-  useEffect(() => boxes.current?.setValue(value), [value, disabled]);
+  useEffect(() => boxes.current?.setValue(value), [value]);
 
   const accept = (typed: string): void => {
     const next = compactDigits(typed).replace(/\D/g, '').slice(0, digits);
@@ -41,7 +38,6 @@ export function DigitEntry({
     <OtpInput
       ref={boxes}
       numberOfDigits={digits}
-      disabled={disabled}
       hideStick
       focusColor={color.brand}
       textProps={{ maxFontSizeMultiplier: 1.3 }}
@@ -61,7 +57,6 @@ export function DigitEntry({
           invalid && styles.invalid,
         ]),
         focusedPinCodeContainerStyle: styles.focused,
-        disabledPinCodeContainerStyle: styles.disabled,
         pinCodeTextStyle: StyleSheet.flatten([styles.digit, besidePad && typeScale.display]),
       }}
     />
@@ -81,6 +76,5 @@ const styles = StyleSheet.create({
   largeBox: { maxWidth: size.tabBar, height: size.tabBar, borderRadius: radius.card },
   focused: { borderWidth: size.border },
   invalid: { borderColor: color.danger },
-  disabled: { backgroundColor: color.well },
   digit: { ...typeScale.title, color: color.brand },
 });

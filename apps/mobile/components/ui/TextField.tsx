@@ -1,6 +1,6 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { color, radius, size, space, typeScale } from '@/constants/theme';
+import { color, framedInput, radius, size, space } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -87,16 +87,9 @@ const styles = StyleSheet.create({
   focused: { borderColor: color.brand, boxShadow: `0 0 0 ${size.hairline}px ${color.brand}` },
   invalid: { borderColor: color.danger },
   input: {
-    flex: 1,
-    minWidth: 0,
+    ...framedInput,
     minHeight: size.input - size.border,
     padding: 0,
-    fontFamily: typeScale.body.fontFamily,
-    fontSize: typeScale.body.fontSize,
-    color: color.ink,
-    // The box draws the focus ring.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: size.textArea, paddingVertical: space.sm, textAlignVertical: 'top' },
 });

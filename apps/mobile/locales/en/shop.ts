@@ -150,5 +150,4 @@ export const shop = {
   deletedCustomer: 'Deleted customer',
   items: 'Items and bill',
   progress: 'Progress',
-  invoice: 'Invoice',
 };

@@ -148,5 +148,4 @@ export const shop: typeof english = {
   deletedCustomer: 'हटाया गया ग्राहक',
   items: 'सामान और बिल',
   progress: 'प्रगति',
-  invoice: 'बिल',
 };

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { StarHistogram } from '@/components/reviews/StarHistogram';
 import { StandingNotice } from '@/components/shop/approval/Standing';
-import { TrackRecord } from '@/components/supplier/Trust';
+import { TrackRecord } from '@/components/supplier/TrackRecord';
 import { Card, ListRow, Loaded, Screen, TabHeader } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { useGetShopQuery } from '@/store/api/shop';

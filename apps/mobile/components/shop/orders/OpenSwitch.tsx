@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ToggleRow } from '@/components/ui';
-import { color, radius, shadow, space } from '@/constants/theme';
+import { cardSurface, space } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { useUpdateShopMutation } from '@/store/api/shop';
 import { formatWhen } from '@/utils/dates';
@@ -31,11 +31,5 @@ export function OpenSwitch({ shop }: { shop: Shop }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  plate: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
-    borderRadius: radius.card,
-    backgroundColor: color.card,
-    boxShadow: shadow.card,
-  },
+  plate: { ...cardSurface, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

@@ -1,17 +1,15 @@
 import { formatPaise, type Order } from '@water/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AddressBlock,
-  ItemLines,
+  OrderBill,
   OrderStatusPill,
   OrderSteps,
   PaymentPill,
-  PriceBreakdown,
 } from '@/components/orders';
 import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
-import { Card, Divider, ListRow, Row, Section, SummaryCard, Text } from '@/components/ui';
+import { Card, ListRow, Row, Section, SummaryCard, Text } from '@/components/ui';
 import { describeItems } from '@/utils/orders';
 import { customerOf, isUnderWay } from '@/utils/shop-orders';
 import { CodeAttempts } from './CodeAttempts';
@@ -57,18 +55,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
       </Card>
       <LiveDeliveryMap order={order} />
       <Section title={t('shop.items')}>
-        <Card>
-          <ItemLines items={order.items} />
-          <Divider />
-          <PriceBreakdown bill={order} />
-          <Divider />
-          <ListRow
-            icon="document-text"
-            title={t('shop.invoice')}
-            subtitle={order.invoiceNumber ?? undefined}
-            onPress={() => router.push(`/invoice/${id}`)}
-          />
-        </Card>
+        <OrderBill order={order} />
       </Section>
       <Section title={t('shop.progress')}>
         <Card>
