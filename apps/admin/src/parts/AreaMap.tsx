@@ -1,7 +1,7 @@
 import 'leaflet/dist/leaflet.css';
 import { Box, Typography } from '@mui/material';
 import { api, type Point } from '@water/core';
-import { bundledPlaces, LABEL_ROOM, placesToLabel } from '@water/core/places';
+import { bundledPlaces, LABEL_ROOM, layOutLabels } from '@water/core/places';
 import L from 'leaflet';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useEvent } from 'react-admin';
@@ -23,16 +23,21 @@ const DELHI_VIEW: L.MapOptions = { center: [28.64, 77.12], zoom: 10, minZoom: 8,
 
 function drawPlaceNames(map: L.Map, layer: L.LayerGroup): void {
   layer.clearLayers();
-  const inView = bundledPlaces.filter(({ lat, lon }) => map.getBounds().contains([lat, lon]));
-  for (const { name, lat, lon } of placesToLabel(inView, (place) =>
-    map.latLngToContainerPoint([place.lat, place.lon]),
-  )) {
+  const named = layOutLabels(bundledPlaces, {
+    size: map.getSize(),
+    pixelOf: ({ lat, lon }) => map.latLngToContainerPoint([lat, lon]),
+  });
+  for (const { name, x, y } of named) {
     const html = Object.assign(document.createElement('span'), {
       textContent: name,
       ariaHidden: 'true',
     });
     const icon = L.divIcon({ html, className: 'place-name', iconSize: [LABEL_ROOM.width, 16] });
-    L.marker([lat, lon], { icon, interactive: false, keyboard: false }).addTo(layer);
+    L.marker(map.containerPointToLatLng([x, y]), {
+      icon,
+      interactive: false,
+      keyboard: false,
+    }).addTo(layer);
   }
 }
 

@@ -12,4 +12,4 @@ export const bundledPlaces: Place[] = (rows as Row[]).map(([name, lat, lon, pinc
   lon,
   pincode,
 }));
-export { LABEL_ROOM, placesToLabel } from './labels';
+export { LABEL_ROOM, layOutLabels } from './labels';

@@ -23,7 +23,7 @@ function useLayer(map: L.Map, layer: L.Layer): void {
   }, [map, layer]);
 }
 
-function useGround(map: L.Map): void {
+function useGround(map: L.Map, { markers }: MapScene): void {
   const area = useGetServedAreaQuery().data?.coordinates;
   const tileUrl = useGetServiceInfoQuery().data?.mapTileUrl;
   const ground = useMemo(
@@ -31,7 +31,10 @@ function useGround(map: L.Map): void {
     [area, tileUrl],
   );
   useLayer(map, ground);
-  useEffect(() => (tileUrl ? undefined : labelPlaces(map)), [map, tileUrl]);
+  useEffect(() => {
+    const points = (markers ?? []).map(({ point }) => point);
+    return tileUrl ? undefined : labelPlaces(map, points);
+  }, [map, tileUrl, markers]);
 }
 
 function useShapes(map: L.Map, { circle, route }: MapScene): void {
@@ -89,7 +92,7 @@ function Scene({ map, scene }: { map: L.Map; scene: MapScene }): ReactElement | 
   const { t } = useTranslation();
   const paint = useMemo(() => markerPainter(map), [map]);
   useCamera(map, scene);
-  useGround(map);
+  useGround(map, scene);
   useShapes(map, scene);
   useEffect(() => paint(scene.markers ?? []), [paint, scene.markers]);
   return scene.still ? null : (

@@ -1,3 +1,4 @@
+import type { Point } from '@water/core';
 import L from 'leaflet';
 import { color, font, size, typeScale } from '@/constants/theme';
 
@@ -47,24 +48,27 @@ function labelIcon(name: string, width: number): L.DivIcon {
   });
 }
 
-/** Names the places in view. Returns the way to stop. */
-export function labelPlaces(map: L.Map): () => void {
+/** Names the places in view, around the markers. Returns the way to stop. */
+export function labelPlaces(map: L.Map, markers: Point[]): () => void {
   const labels = L.layerGroup().addTo(map);
   const draw = async (): Promise<void> => {
     // A plain import would put the list, which address search shares, in the first download.
     const places = await import('@water/core/places').catch(() => undefined);
     if (!places || !map.hasLayer(labels)) return;
     labels.clearLayers();
-    const view = map.getBounds();
-    const inView = places.bundledPlaces.filter(({ lat, lon }) => view.contains([lat, lon]));
-    const named = places.placesToLabel(inView, ({ lat, lon }) =>
-      map.latLngToContainerPoint([lat, lon]),
-    );
-    for (const { name, lat, lon } of named) {
+    const named = places.layOutLabels(places.bundledPlaces, {
+      size: map.getSize(),
+      pixelOf: ({ lat, lon }) => map.latLngToContainerPoint([lat, lon]),
+      markers,
+    });
+    for (const { name, x, y } of named) {
       const icon = labelIcon(name, places.LABEL_ROOM.width);
-      L.marker([lat, lon], { icon, interactive: false, keyboard: false, pane: 'shadowPane' }).addTo(
-        labels,
-      );
+      L.marker(map.containerPointToLatLng([x, y]), {
+        icon,
+        interactive: false,
+        keyboard: false,
+        pane: 'shadowPane',
+      }).addTo(labels);
     }
   };
   void draw();
