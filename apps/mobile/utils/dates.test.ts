@@ -16,7 +16,13 @@ test('days and times are those of India', () => {
 
 test('Hindi has Hindi words and the digits 0 to 9', async () => {
   await showLanguage('hi');
-  expect(formatDateTime(justPastMidnightInIndia)).toMatch(/^6 जन\S* 2027, 12:05 \S+$/);
+  expect(formatDateTime(justPastMidnightInIndia)).toBe('6 जनवरी 2027, रात 12:05');
+  expect(['08:56', '13:00', '19:59', '20:00'].map(formatTimeOfDay)).toEqual([
+    'सुबह 8:56',
+    'दोपहर 1:00',
+    'शाम 7:59',
+    'रात 8:00',
+  ]);
   expect(formatAgo(now - 120_000, now)).toBe('2 मिनट पहले');
 });
 

@@ -10,7 +10,6 @@ import {
 } from '@water/core';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import type { Locale } from 'date-fns/locale';
 import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
 import { parseISO } from 'date-fns/parseISO';
@@ -19,11 +18,21 @@ import { serverLead } from './server-clock';
 
 type Moment = Date | string | number;
 
-const TIME = 'h:mm aaa';
-const currentLocale = (): Locale => (i18next.language === 'hi' ? hi : enIN);
+/** Hindi says "सुबह 8:56", not the library's bookish word for am, and does not shorten months. */
+const STYLES = {
+  en: { locale: enIN, date: 'd MMM yyyy', time: 'h:mm aaa' },
+  hi: { locale: hi, date: 'd MMMM yyyy', time: 'B h:mm' },
+};
+const style = (): typeof STYLES.en => STYLES[i18next.language === 'hi' ? 'hi' : 'en'];
+
+/** The library's evening lasts until midnight. */
+const NIGHT_FROM_HOUR = 20;
 
 function formatWallClock(wallClock: Date, pattern: string): string {
-  return format(wallClock, pattern, { locale: currentLocale() });
+  const { locale } = style();
+  const isNight = wallClock.getHours() >= NIGHT_FROM_HOUR;
+  const night = `'${locale.localize.dayPeriod('night')}'`;
+  return format(wallClock, isNight ? pattern.replace('B', night) : pattern, { locale });
 }
 
 /** Formats what a clock in India shows, whatever zone the phone is set to. */
@@ -33,15 +42,15 @@ function formatInIndia(at: Moment, pattern: string): string {
 }
 
 export function formatDate(at: Moment): string {
-  return formatInIndia(at, 'd MMM yyyy');
+  return formatInIndia(at, style().date);
 }
 
 export function formatTime(at: Moment): string {
-  return formatInIndia(at, TIME);
+  return formatInIndia(at, style().time);
 }
 
 export function formatDateTime(at: Moment): string {
-  return formatInIndia(at, `d MMM yyyy, ${TIME}`);
+  return formatInIndia(at, `${style().date}, ${style().time}`);
 }
 
 /** "Today, 4:05 pm", likewise yesterday and tomorrow, and the date for any other day. */
@@ -55,7 +64,7 @@ export function formatAgo(at: Moment, now: number): string {
   const then = Math.min(new Date(at).getTime(), now - SECOND);
   // The Hindi locale writes Devanagari digits here; the rest of the app writes 0 to 9.
   return toAsciiDigits(
-    formatDistanceStrict(then, now, { addSuffix: true, locale: currentLocale() }),
+    formatDistanceStrict(then, now, { addSuffix: true, locale: style().locale }),
   );
 }
 
@@ -68,7 +77,7 @@ export function formatCountdown(milliseconds: number): string {
 
 /** An opening hour such as `21:00`, as "9:00 pm". */
 export function formatTimeOfDay(time: string): string {
-  return formatWallClock(parseISO(`2024-01-01T${time}`), TIME);
+  return formatWallClock(parseISO(`2024-01-01T${time}`), style().time);
 }
 
 export function formatWeekday(day: Weekday): string {
