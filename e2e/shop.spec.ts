@@ -47,7 +47,7 @@ test('a supplier is alerted on any screen, accepts, assigns, rejects, and settle
 
   await shop.owner.call(api.updateProduct, { id: shop.product.id, inStock: 0 });
   await button(phone, 'Accept').click();
-  await expect(sheet).toContainText(/Not enough Bisleri 20 L can.*needs 1.*shows 0/);
+  await expect(sheet).toContainText(/Not enough Bisleri 20\sL can.*needs 1.*shows 0/);
   await button(phone, 'Correct the stock').click();
   await field(phone, 'Stock').fill('20');
   await button(phone, 'Save').click();

@@ -9,9 +9,10 @@ export function formatVolume(sizeMl: number): string {
     : t('orders.litres', { amount: sizeMl / ML_PER_LITRE });
 }
 
-/** "Bisleri 20 L can". */
+/** "Bisleri 20 L can". A line never breaks inside the size. */
 export function productName(item: Pick<OrderItem, 'brand' | 'kind' | 'sizeMl'>): string {
-  return t(`orders.product.${item.kind}`, { brand: item.brand, size: formatVolume(item.sizeMl) });
+  const size = formatVolume(item.sizeMl).replace(' ', '\u00A0');
+  return t(`orders.product.${item.kind}`, { brand: item.brand, size });
 }
 
 export function describeItems(items: OrderItem[]): string {

@@ -5,7 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AddressChoice } from '@/components/addresses/AddressChoice';
 import { PlaceSearch } from '@/components/addresses/PlaceSearch';
-import { Card, Divider, ErrorState, ListRow, Screen, Section, StackHeader } from '@/components/ui';
+import {
+  Card,
+  Divider,
+  ErrorState,
+  ListRow,
+  Screen,
+  Section,
+  Skeleton,
+  StackHeader,
+} from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAddresses } from '@/hooks/useAddresses';
 import { useDoorstep } from '@/hooks/useDoorstep';
@@ -41,7 +50,8 @@ export default function PlaceScreen(): ReactElement {
               onPress={() => router.replace('/addresses/new')}
             />
           </Card>
-          {!addresses && error !== undefined && <ErrorState error={error} onRetry={refetch} />}
+          {!addresses &&
+            (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton cards={1} />)}
           {addresses && addresses.length > 0 && (
             <Section title={t('browse.address.saved')}>
               <AddressChoice

@@ -86,6 +86,7 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
         <form.AppField name="line">
           {(it) => (
             <it.Text
+              multiline
               label={t('browse.address.line')}
               hint={t('browse.address.lineHint')}
               invalid={

@@ -25,7 +25,7 @@ function describeOffer(offer: Offer): { title: string; subtitle: string } {
   const until = translate('checkout.coupon.until', { date: formatDate(validTo) });
   return {
     title: title ?? saving,
-    subtitle: [title && saving, minimum, until].filter(Boolean).join(' · '),
+    subtitle: [offer.code, title && saving, minimum, until].filter(Boolean).join(' · '),
   };
 }
 

@@ -37,7 +37,7 @@ export function HomeHeader({ doorstep, onChangePlace, action, children }: Props)
     <BlueGround kind="header" style={[styles.header, { paddingTop: top + space.md }]}>
       <Row>
         <Column gap="none" grow>
-          <Text variant="title" color="onBrand" numberOfLines={1}>
+          <Text variant="heading" aria-level={1} color="onBrand" numberOfLines={1}>
             {t('browse.greeting', { name: firstName })}
           </Text>
           <Tappable

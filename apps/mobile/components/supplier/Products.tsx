@@ -10,11 +10,13 @@ import { ProductPicture } from './ProductPicture';
 const FIRST_SHOWN = 8;
 const THEN_SHOWN = 30;
 
+const soldOut = ({ inStock }: Product): number => Number(inStock === 0);
+
 export function Products({ supplier }: { supplier: SupplierPage }): ReactElement {
   const { t } = useTranslation();
   const cart = useCart();
   const [shown, setShown] = useState(FIRST_SHOWN);
-  const { products } = supplier;
+  const products = [...supplier.products].sort((one, other) => soldOut(one) - soldOut(other));
   return (
     <Section title={t('browse.supplier.products')}>
       <Card>
@@ -57,22 +59,24 @@ function ProductRow({ product, qty, onChange }: RowProps): ReactElement {
       <ProductPicture kind={product.kind} />
       <Column gap="none" grow>
         <Text variant="strong">{name}</Text>
-        <Row wrap gap="sm">
-          <Text variant="price">{formatPaise(product.unitPricePaise)}</Text>
-          <Stock left={product.inStock} />
+        <Row wrap justify="between">
+          <Column gap="none">
+            <Text variant="price">{formatPaise(product.unitPricePaise)}</Text>
+            <Stock left={product.inStock} />
+          </Column>
+          {qty > 0 && <Stepper label={name} value={qty} min={0} max={most} onChange={onChange} />}
+          {qty === 0 && most > 0 && (
+            <Button
+              compact
+              variant="outline"
+              icon="add"
+              label={t('browse.supplier.add')}
+              spokenLabel={t('browse.supplier.addSpoken', { name })}
+              onPress={() => onChange(1)}
+            />
+          )}
         </Row>
       </Column>
-      {qty > 0 && <Stepper label={name} value={qty} min={0} max={most} onChange={onChange} />}
-      {qty === 0 && most > 0 && (
-        <Button
-          compact
-          variant="outline"
-          icon="add"
-          label={t('browse.supplier.add')}
-          spokenLabel={t('browse.supplier.addSpoken', { name })}
-          onPress={() => onChange(1)}
-        />
-      )}
     </Row>
   );
 }
