@@ -22,6 +22,7 @@ export const TaskCard = memo(function TaskCard({ order }: { order: Order }): Rea
   const { t } = useTranslation();
   const cash = useCashState(order);
   const amount = formatPaise(order.totalPaise);
+  const nothingOwed = order.status === 'failed' && order.paymentStatus !== 'paid';
   return (
     <Card
       onPress={() => router.push(orderHref('driver', order.id))}
@@ -47,8 +48,8 @@ export const TaskCard = memo(function TaskCard({ order }: { order: Order }): Rea
         ) : (
           <PaymentPill order={order} />
         )}
-        {/* At a glance, a price on a prepaid order reads as cash to ask for. */}
-        {order.paymentMethod === 'cash' && <Text variant="price">{amount}</Text>}
+        {/* At a glance, a price on a prepaid or failed order reads as cash to ask for. */}
+        {order.paymentMethod === 'cash' && !nothingOwed && <Text variant="price">{amount}</Text>}
       </Row>
       <CodeStanding order={order} />
     </Card>

@@ -6,7 +6,7 @@ import { Button, Row } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
 import { confirm } from '@/services/dialogs';
 import { useCancelOrderMutation } from '@/store/api/my-orders';
-import { awaitsUpi } from '@/utils/payments';
+import { stageOf } from './headline';
 import { ReorderButton } from './ReorderButton';
 
 export function OrderButtons({ order }: { order: Order }): ReactElement {
@@ -28,7 +28,7 @@ export function OrderButtons({ order }: { order: Order }): ReactElement {
 
   return (
     <>
-      {status === 'placed' && awaitsUpi(order) && !order.paymentClaimedAt && (
+      {stageOf(order) === 'unpaid' && (
         <Button
           label={t('checkout.pay.title', { total: formatPaise(order.totalPaise) })}
           onPress={() => router.push(`/order/${id}/pay`)}

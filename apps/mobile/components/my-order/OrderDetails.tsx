@@ -15,13 +15,14 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { id, status, rating, refund } = order;
   const Code = order.codeLocked ? LockedCode : CodeCard;
+  const undeliverable = order.codeLocked && order.codeReissuesLeft === 0;
   return (
     <>
       <OrderHeadline order={order} />
       <PaymentNotice order={order} />
       {refund && <RefundCard id={id} refund={refund} />}
       {isOpenStatus(status) && <Code order={order} />}
-      <LiveDeliveryMap order={order} />
+      {!undeliverable && <LiveDeliveryMap order={order} />}
       {order.stalled && <Notice tone="warning" message={t('checkout.order.stalled')} />}
       {status === 'delivered' && (
         <Card>

@@ -20,7 +20,8 @@ const ICONS: Record<Stage, IconName> = {
 
 export function stageOf(order: Order): Stage {
   if (order.status === 'out_for_delivery' && order.codeLocked) return 'locked';
-  return order.status === 'placed' && awaitsUpi(order) ? 'unpaid' : order.status;
+  const toPay = order.status === 'placed' && awaitsUpi(order) && !order.paymentClaimedAt;
+  return toPay ? 'unpaid' : order.status;
 }
 
 /** Where an order stands, as its customer is told. */

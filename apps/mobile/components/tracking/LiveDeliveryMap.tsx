@@ -32,13 +32,6 @@ function TripMap({ order }: Props): ReactElement {
 
   return (
     <View style={styles.card} testID="live-map">
-      <AreaMap
-        label={t('live.map.label')}
-        markers={markers}
-        route={route}
-        fitKey={`${markers.length} ${scale}`}
-        still
-      />
       {tracking?.etaMinutes ? (
         <ArrivalLine
           minutes={tracking.etaMinutes}
@@ -46,6 +39,13 @@ function TripMap({ order }: Props): ReactElement {
           seenAt={tracking.seenAt}
         />
       ) : null}
+      <AreaMap
+        label={t('live.map.label')}
+        markers={markers}
+        route={route}
+        fitKey={`${markers.length} ${scale}`}
+        still
+      />
     </View>
   );
 }
