@@ -66,6 +66,7 @@ export const shop = {
     current: 'Has this order',
     staysLocked: 'A new driver does not unlock the order. Only the customer can.',
     none: 'No drivers yet',
+    noOther: 'No other driver to take it',
     noneHint: 'The owner invites drivers by mobile number, under Team.',
     invite: 'Invite a driver',
   },

@@ -1,8 +1,8 @@
 import { wasApproved, type Shop } from '@water/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, Pill, Section, Text } from '@/components/ui';
+import { Card, Divider, ListRow, Pill, Section, Text } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { describeFacts, progressOf } from '@/utils/approval';
 
@@ -28,17 +28,19 @@ export function Checklist({ shop }: { shop: Shop }): ReactElement {
   return (
     <Section title={wasApproved(shop) ? t('approval.onFile') : t('approval.application')}>
       <Card>
-        {progressOf(shop).map(({ step, state, missing }) => {
+        {progressOf(shop).map(({ step, state, missing }, index) => {
           const things = missing.map((thing) => t(`approval.missing.${thing}`)).join(', ');
           return (
-            <ListRow
-              key={step}
-              icon={ICONS[step]}
-              title={t(`approval.steps.${step}`)}
-              subtitle={things ? t('approval.stillNeeded', { things }) : summaries[step]}
-              status={<Pill {...STATE_LOOKS[state]} label={t(`approval.state.${state}`)} />}
-              onPress={isOwner ? () => router.push(`/shop/approval/${step}`) : undefined}
-            />
+            <Fragment key={step}>
+              {index > 0 && <Divider />}
+              <ListRow
+                icon={ICONS[step]}
+                title={t(`approval.steps.${step}`)}
+                subtitle={things ? t('approval.stillNeeded', { things }) : summaries[step]}
+                status={<Pill {...STATE_LOOKS[state]} label={t(`approval.state.${state}`)} />}
+                onPress={isOwner ? () => router.push(`/shop/approval/${step}`) : undefined}
+              />
+            </Fragment>
           );
         })}
         {!isOwner && (

@@ -1,8 +1,7 @@
 import type { Shop } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Card, Column, Icon, Row, Section, Text } from '@/components/ui';
+import { Button, Card, Column, Row, Section, Text } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 import { confirm } from '@/services/dialogs';
 import { useWithdrawChangesMutation } from '@/store/api/shop';
@@ -18,7 +17,7 @@ function Side({
   strong?: boolean;
 }): ReactElement {
   return (
-    <Column gap="none" style={styles.side}>
+    <Column gap="none" grow>
       <Text variant="caption" color="muted">
         {label}
       </Text>
@@ -44,9 +43,8 @@ export function RequestedChanges({ shop }: { shop: Shop }): ReactElement {
         {listChanges(shop).map(({ fact, before, after }) => (
           <Column key={fact} gap="none">
             <Text variant="strong">{t(`approval.facts.${fact}`)}</Text>
-            <Row wrap gap="md">
+            <Row align="start" gap="md">
               <Side label={t('approval.changes.before')} value={before} />
-              <Icon name="arrow-forward" size="sm" color="muted" />
               <Side strong label={t('approval.changes.after')} value={after} />
             </Row>
           </Column>
@@ -74,5 +72,3 @@ export function RequestedChanges({ shop }: { shop: Shop }): ReactElement {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ side: { flexShrink: 1 } });

@@ -20,8 +20,8 @@ export function DriverSheet({ order, onClose, onDone }: OrderSheetProps): ReactE
       {order.codeLocked && <Notice icon="lock-closed" message={t('shop.driver.staysLocked')} />}
       <Loaded query={query}>
         {(drivers) =>
-          drivers.length === 0 ? (
-            <NoDrivers onLeave={onClose} />
+          drivers.every(({ id }) => id === order.driverId) ? (
+            <NoDrivers noOther={drivers.length > 0} onLeave={onClose} />
           ) : (
             drivers.map(({ id, name, phone, openOrders }) => (
               <ListRow

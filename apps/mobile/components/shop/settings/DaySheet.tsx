@@ -94,15 +94,14 @@ export function DaySheet({ day, spans, onApply, onClose }: Props): ReactElement 
           onPress={() => setTyped([...typed, { open: '', close: '' }])}
         />
       )}
-      <Row align="fill">
+      <Column gap="sm">
         <Button
-          grow
           variant="outline"
           label={t('business.hours.everyDay')}
           onPress={() => apply(true)}
         />
         <Button label={t('business.hours.done')} onPress={() => apply(false)} />
-      </Row>
+      </Column>
     </Sheet>
   );
 }

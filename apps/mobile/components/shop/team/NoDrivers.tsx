@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
 import { useUser } from '@/hooks/useUser';
 
-/** `onLeave` closes the sheet that it is in, if any, before the team's screen opens. */
-export function NoDrivers({ onLeave }: { onLeave?: () => void }): ReactElement {
+interface Props {
+  /** There is one, but nobody to take over from them. */
+  noOther?: boolean;
+  /** Closes the sheet that this is in, if any, before the team's screen opens. */
+  onLeave?: () => void;
+}
+
+export function NoDrivers({ noOther, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
   const { isOwner } = useUser();
   const invite = (): void => {
@@ -15,7 +21,8 @@ export function NoDrivers({ onLeave }: { onLeave?: () => void }): ReactElement {
   return (
     <EmptyState
       icon="bicycle"
-      title={t('shop.driver.none')}
+      tight={noOther}
+      title={t(noOther ? 'shop.driver.noOther' : 'shop.driver.none')}
       message={t('shop.driver.noneHint')}
       action={isOwner ? { label: t('shop.driver.invite'), onPress: invite } : undefined}
     />
