@@ -7,6 +7,7 @@ export const color = {
   brandTint: '#EAF1FB',
   action: '#FFD700',
   ground: '#F9FAFB',
+  warningTint: '#FEF3C7',
   muted: '#5B6472',
   outside: '#DADFE7',
 };
@@ -59,6 +60,12 @@ export const theme = createTheme({
     MuiDialog: {
       styleOverrides: { paper: { '@media (max-width: 599px)': { margin: 8, width: '100%' } } },
     },
+    MuiDialogActions: {
+      styleOverrides: { root: { position: 'sticky', bottom: 0, zIndex: 1, background: 'white' } },
+    },
+    MuiAlert: {
+      styleOverrides: { root: { '&.MuiAlert-colorWarning': { background: color.warningTint } } },
+    },
     RaLayout: {
       styleOverrides: {
         root: {
@@ -94,6 +101,8 @@ export const theme = createTheme({
       styleOverrides: {
         root: {
           '&&': { background: 'none', minHeight: 0, padding: 0, flexShrink: 0, marginLeft: 'auto' },
+          flexWrap: 'wrap',
+          maxWidth: '100%',
         },
       },
     },

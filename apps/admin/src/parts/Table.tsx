@@ -1,4 +1,4 @@
-import { Button, type SxProps, type Theme, Typography } from '@mui/material';
+import { Button, Stack, type SxProps, type Theme, Typography } from '@mui/material';
 import type { MouseEvent, ReactElement, ReactNode } from 'react';
 import {
   DataTable,
@@ -61,6 +61,20 @@ function RowLink({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+function NoRows({ sentence }: { sentence: string }): ReactElement {
+  const { filterValues, setFilters } = useListContext();
+  return (
+    <Stack spacing={2} sx={{ p: 3, alignItems: 'start' }}>
+      <Typography>{sentence}</Typography>
+      {Object.keys(filterValues).length > 0 && (
+        <Button variant="outlined" onClick={() => setFilters({})}>
+          Show all
+        </Button>
+      )}
+    </Stack>
+  );
+}
+
 /** With no data, react-admin would count a full page of rows. */
 function Pages(): ReactElement | undefined {
   return useListContext().data && <Pagination rowsPerPageOptions={[]} />;
@@ -82,7 +96,7 @@ export function Table<Row extends RaRecord>({
       hover={Boolean(opens)}
       size="medium"
       sx={stackedWhenNarrow}
-      empty={<Typography sx={{ p: 3 }}>{nothing}</Typography>}
+      empty={<NoRows sentence={nothing} />}
     >
       {Object.entries(columns).map(([label, render], index) => (
         <DataTable.Col<Row>
