@@ -11,6 +11,12 @@ import { openLink, visit } from './visit';
 const LARGE = { width: 390, height: 844 };
 const SMALL = { width: 320, height: 568 };
 
+/** Wipes the phone where it can, since a saved copy would hide the trouble. */
+async function reopen(page: Page, screen: Screen, language: Language) {
+  await (screen.steps ? page.reload() : openLink(page, screen, language));
+  await page.getByRole('heading').first().waitFor();
+}
+
 /** Each leaves the page in one of the states that a screen with server data can be in. */
 const troubles: Record<string, (page: Page, screen: Screen, language: Language) => Promise<void>> =
   {
@@ -18,15 +24,14 @@ const troubles: Record<string, (page: Page, screen: Screen, language: Language) 
       await goOffline(page);
       await page.getByTestId('offline-banner').last().waitFor();
     },
-    async loading(page) {
-      await page.route(isApi, () => undefined);
-      await page.reload();
-      await page.getByRole('heading').first().waitFor();
-    },
     async error(page, screen, language) {
       await page.route(isApi, (route) => route.fulfill({ status: 500, json: {} }));
-      await (screen.steps ? page.reload() : openLink(page, screen, language));
-      await page.getByRole('heading').first().waitFor();
+      await reopen(page, screen, language);
+    },
+    // Last, since the calls that it holds up are answered afterwards and would be saved.
+    async loading(page, screen, language) {
+      await page.route(isApi, () => undefined);
+      await reopen(page, screen, language);
     },
   };
 

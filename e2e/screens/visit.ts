@@ -60,6 +60,7 @@ export async function expectShowing(page: Page, screen: Screen, language: Langua
 }
 
 export async function visit(page: Page, screen: Screen, language: Language = 'en') {
+  await page.unrouteAll();
   await openLink(page, screen, language);
   await screen.steps?.(finderOn(page, language));
   await expectShowing(page, screen, language);

@@ -4,7 +4,7 @@ import { saveSheets, wanted } from '../contact-sheets';
 import type { Shot, Size } from '../shoot';
 import { arrangeOffice, emptyPages, type OfficePage, openAfresh, visit } from './table';
 
-const SIZES = { desktop: { width: 1280, height: 800 }, phone: { width: 390, height: 844 } };
+const SIZES = { desktop: { width: 1280, height: 800 }, phone: { width: 320, height: 568 } };
 
 const troubles: Record<string, (page: Page, link: string) => Promise<void>> = {
   async offline(page) {

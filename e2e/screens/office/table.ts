@@ -17,6 +17,8 @@ export interface OfficePage {
   link: string;
   /** A text that proves this state is showing. */
   shows: string;
+  /** What to type in the first field. */
+  type?: string;
   /** The name of a button to press first. */
   press?: string;
   /** It reads from the server, so it has loading, error and offline states too. */
@@ -66,6 +68,7 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
   return [
     { name: 'dashboard', link: at(''), shows: 'Waiting for you', loads: true },
     { name: 'suppliers', link: at('suppliers'), shows: 'Changes waiting', loads: true },
+    { name: 'suppliers, filter cleared', link: at('suppliers?filter={"q":"zzzzqq"}'), press: 'Show all', shows: 'Changes waiting' },
     { name: 'new supplier', link: at('suppliers/create'), shows: 'Then click the map' },
     { name: 'supplier, pending', link: at(`suppliers/${pending.id}/show`), shows: 'outside the served area' },
     { name: 'supplier, changes', link: supplier, shows: 'Requested changes', loads: true },
@@ -93,7 +96,10 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
     { name: 'privacy, Hindi', link: `${publicPages.privacy}?lang=hi`, shows: 'UPI' },
     { name: 'delete my data', link: publicPages.deletion, shows: 'What stays' },
     { name: 'delete my data, Hindi', link: `${publicPages.deletion}?lang=hi`, shows: 'UPI' },
+    { name: 'delete my data, bad number', link: publicPages.deletion, type: '123', press: 'Send me a code', shows: '10-digit' },
+    { name: 'delete my data, code', link: publicPages.deletion, type: newPhone(), press: 'Send me a code', shows: 'Enter the code' },
     { name: 'receipt', link: `${publicPages.receipt}?receipt=${receipt}`, shows: 'Scheduled' },
+    { name: 'receipt, Hindi', link: `${publicPages.receipt}?receipt=${receipt}&lang=hi`, shows: receipt },
   ];
 }
 
@@ -110,6 +116,7 @@ export async function openAfresh(page: Page, link: string): Promise<void> {
 
 export async function visit(page: Page, screen: OfficePage): Promise<void> {
   await openAfresh(page, screen.link);
+  if (screen.type) await page.getByRole('textbox').first().fill(screen.type);
   if (screen.press) await page.getByRole('button', { name: screen.press }).click();
   await expectShowing(page, screen);
 }

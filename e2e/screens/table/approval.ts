@@ -1,4 +1,4 @@
-import { api } from '@water/core';
+import { api, DAY, indianDay } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import type { Finder, ScreenGroup } from '../screen';
 import { LONG_SHOP_NAME, withRequestedChanges } from './cast';
@@ -14,6 +14,7 @@ export const approval: ScreenGroup = async (market) => {
   const [changing, suspended] = [await market.shop(), await market.shop()];
   await withRequestedChanges(changing);
   await admin.call(adminApi.suspendSupplier, { id: suspended.id, reason });
+  const expiring = await market.shop({ fssaiExpiresOn: indianDay(new Date(Date.now() + 5 * DAY)) });
   const staff = await market.member(changing.owner, 'supplier_staff');
   const path = '/shop/approval';
   const addReport = ({ page }: Finder) => page.getByRole('switch').click();
@@ -28,6 +29,7 @@ export const approval: ScreenGroup = async (market) => {
     { name: 'under review', as: pending.owner, path, shows: 'approval.standing.pending.title' },
     { name: 'rejected', as: rejected.owner, path, shows: 'approval.resubmit' },
     { name: 'changes waiting', as: changing.owner, path, shows: 'approval.changes.title' },
+    { name: 'licence expiring', as: expiring.owner, path, shows: 'approval.renew' },
     { name: 'seen by staff', as: staff, path, shows: 'approval.ownerOnly' },
     { name: 'suspended', as: suspended.owner, path: '/shop/business', shows: 'approval.standing.suspended.title' },
   ];

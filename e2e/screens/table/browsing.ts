@@ -1,12 +1,16 @@
 import { api } from '@water/core';
 import { NOIDA } from '../../../apps/server/test/support/market';
 import type { Finder, ScreenGroup } from '../screen';
-import { arrangeCast, withReview } from './cast';
+import { arrangeCast, trustedShop, withReview } from './cast';
+import { startListening } from './steps';
 
 const NARELA = { lat: 28.85, lon: 77.09 };
 
 const search = (words: string) => (finder: Finder) =>
   finder.page.getByRole('searchbox').fill(words);
+
+const findPlace = (words: string) => (finder: Finder) =>
+  finder.page.getByRole('textbox').fill(words);
 
 // prettier-ignore
 export const browsing: ScreenGroup = async (market) => {
@@ -15,6 +19,7 @@ export const browsing: ScreenGroup = async (market) => {
   await withReview(cast, true);
   await withReview(cast, false);
   const closed = await market.shop({ name: 'शीतल जल भंडार', lat: 28.62, isOpen: false });
+  const trusted = await trustedShop(market);
   const newcomer = await market.person();
   const { label, line, lat, lon } = cast.customer.address;
   await as.call(api.createAddress, { label: `Near ${label}`, line, lat, lon, floor: 0, hasLift: true });
@@ -35,12 +40,16 @@ export const browsing: ScreenGroup = async (market) => {
     { name: 'home, ranking', as, path: '/home', steps: ({ tap }) => tap('browse.sort.distance.label'), shows: 'browse.sort.unsponsored' },
     { name: 'home, floor', as: newcomer, path: '/home', steps: ({ text }) => text('orders.groundFloor').click(), shows: 'browse.door.title' },
     { name: 'home, no match', as, path: '/home', steps: search('zzzzqq'), shows: 'browse.noMatch.title' },
+    { name: 'home, listening', as, path: '/home', steps: startListening, shows: 'browse.voice.listening' },
     { name: 'home, no microphone', as, path: '/home', steps: ({ tap }) => tap('browse.voice.title'), shows: 'browse.voice.denied' },
     { name: 'home, outside Delhi', as: newcomer, at: NOIDA, path: '/home', shows: 'browse.nowhere.unserved.title' },
     { name: 'home, nobody delivers', as: newcomer, at: NARELA, path: '/home', shows: 'browse.nowhere.nobody.title' },
     { name: 'home, location denied', as: newcomer, at: null, path: '/home', shows: 'browse.nowhere.denied.title' },
     { name: 'place', as, path: '/place', shows: 'browse.where.usePosition', loads: true },
+    { name: 'place, no match', as, path: '/place', steps: findPlace('999999'), shows: 'browse.place.none' },
     { name: 'supplier', as, path: supplier, shows: 'browse.trust.title', loads: true },
+    { name: 'supplier, in the cart', as, path: supplier, steps: ({ tap }) => tap('browse.supplier.addSpoken'), shows: 'browse.supplier.toCart' },
+    { name: 'supplier, every check', as, path: `/supplier/${trusted.id}`, shows: 'browse.trust.completed' },
     { name: 'supplier, closed', as, path: `/supplier/${closed.id}`, shows: 'browse.supplier.closedHint' },
     { name: 'supplier, second cart', as, path: supplier, steps: switchSupplier, shows: 'checkout.otherSupplier.title' },
     { name: 'supplier, gone', as, path: `/supplier/${as.id}`, shows: 'browse.gone.title' },

@@ -1,5 +1,6 @@
 // Names and texts as long as real ones get, to find what they would break.
-import { api, type Order } from '@water/core';
+import { api, type Order, trackRecordRules, trustChecks } from '@water/core';
+import { adminApi } from '@water/core/admin';
 import type { Person } from '../../../apps/server/test/support/client';
 import {
   type Market,
@@ -55,6 +56,38 @@ export async function withWrongCodes({ shop, order }: Cast, times: number): Prom
   const started = await order('out_for_delivery');
   await enterWrongCodes(shop.driver, started, times);
   return started;
+}
+
+/** Locked three times, which leaves no new code to ask for. */
+export async function lockedForGood(cast: Cast): Promise<Order> {
+  let order = await withWrongCodes(cast, 5);
+  while (order.codeReissuesLeft > 0) {
+    order = await cast.customer.person.call(api.reissueCode, { id: order.id });
+    await enterWrongCodes(cast.shop.driver, order, 5);
+  }
+  return order;
+}
+
+/** Has every badge, a lab report, and orders enough for a track record. */
+export async function trustedShop(market: Market): Promise<TestShop> {
+  const shop = await market.draftShop({
+    name: 'Aravalli Springs',
+    lon: 77.25,
+    fssaiExpiresOn: '2099-03-31',
+    labReport: {
+      lab: 'National Capital Water and Food Testing Laboratory',
+      testedOn: '2025-11-20',
+      tds: 118,
+      ph: 7.2,
+    },
+  });
+  await shop.owner.call(api.uploadDocument, { kind: 'lab_report', upload: photo });
+  await shop.owner.call(api.submitShop);
+  const [admin, regular] = [await market.admin(), await market.customer()];
+  await admin.call(adminApi.approveSupplier, { id: shop.id, checks: [...trustChecks] });
+  for (let made = 0; made < trackRecordRules.minOrders; made++)
+    await market.order(regular, shop, 'delivered');
+  return shop;
 }
 
 export async function withReview({ shop, customer, order }: Cast, replied: boolean) {

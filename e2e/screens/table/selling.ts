@@ -10,6 +10,9 @@ export const selling: ScreenGroup = async (market) => {
   const { shop, customer, order } = cast;
   const as = shop.owner;
   const idle = (await market.shop()).owner;
+  const small = await market.shop();
+  const taken = await market.order(customer, small, 'accepted');
+  await market.member(as, 'driver');
   const bare = (await market.shop({ products: [] })).owner;
   await as.call(api.inviteMember, { phone: newPhone(), role: 'supplier_staff' });
   await withReview(cast, true);
@@ -30,6 +33,7 @@ export const selling: ScreenGroup = async (market) => {
     { name: 'order, to reject', as, path: pathOf(placed), steps: ({ tap }) => tap('shop.reject.button'), shows: 'shop.reject.confirm' },
     { name: 'order, on its way', as, path: pathOf(moving), shows: 'shop.driver.change' },
     { name: 'order, drivers', as, path: pathOf(moving), steps: ({ tap }) => tap('shop.driver.change'), shows: 'shop.driver.current' },
+    { name: 'order, no other driver', as: small.owner, path: pathOf(taken), steps: ({ tap }) => tap('shop.driver.change'), shows: 'shop.driver.noOther' },
     { name: 'order, to fail', as, path: pathOf(moving), steps: ({ tap }) => tap('shop.fail.button'), shows: 'shop.fail.goods' },
     { name: 'order, locked', as, path: pathOf(locked), shows: 'shop.attempts.outcome.locked' },
     { name: 'order, to refund', as, path: pathOf(refunded), steps: ({ tap }) => tap('shop.refund.button'), shows: 'shop.refund.confirm' },
