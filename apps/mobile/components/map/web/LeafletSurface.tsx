@@ -59,8 +59,12 @@ function useCamera(map: L.Map, scene: MapScene): void {
     movingItself.current = true;
     map.invalidateSize({ pan: false });
     if (!pin) {
-      const padding: L.PointTuple = [space.xl, space.xl];
-      map.fitBounds(frameOf(scene).map(toLatLng), { padding, animate: false });
+      const zoomButtons = scene.still ? 0 : size.touch;
+      map.fitBounds(frameOf(scene).map(toLatLng), {
+        paddingTopLeft: [space.xl, space.xl],
+        paddingBottomRight: [space.xl + zoomButtons, space.xl],
+        animate: false,
+      });
     } else if (!isSameSpot(pin.point, toPoint(map.getCenter()))) {
       map.setView(toLatLng(pin.point), map.getZoom(), { animate: false });
     }
