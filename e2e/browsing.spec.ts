@@ -170,6 +170,28 @@ test('search forgives spelling and script; filters, sorts and the map agree', as
   await expectListed(phone, [rated]);
 });
 
+test('suppliers too close for a pin each share one, which taps go through and zooming parts', async ({
+  market,
+  openApp,
+}) => {
+  await market.shop({ name: 'Corner Shop', ...kmNorth(1.9) });
+  await market.shop({ name: 'Next Door', ...kmNorth(2.1) });
+  await market.shop({ name: 'Far Depot', ...kmNorth(4) });
+  const phone = await openApp((await market.customer()).person);
+  await button(phone, 'Show map').click();
+  const pins = phone.getByTestId('marker-shop');
+  await pins.getByText('1/2').click();
+  await expectListed(phone, ['Next Door']);
+  await expectAccessible(phone);
+  await pins.getByText('2/2').click();
+  await expectListed(phone, ['Corner Shop']);
+  await expect(pins).toHaveCount(2);
+
+  await button(phone, 'Zoom in').click();
+  await button(phone, 'Zoom in').click();
+  await expect(pins).toHaveCount(3);
+});
+
 test('further pages load on scrolling', async ({ market, openApp }) => {
   const names = Array.from({ length: 22 }, (_, index) => `Depot ${index + 1}`);
   await market.admin();

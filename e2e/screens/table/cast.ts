@@ -72,7 +72,6 @@ export async function lockedForGood(cast: Cast): Promise<Order> {
 export async function trustedShop(market: Market): Promise<TestShop> {
   const shop = await market.draftShop({
     name: 'Aravalli Springs',
-    lon: 77.25,
     fssaiExpiresOn: '2099-03-31',
     labReport: {
       lab: 'National Capital Water and Food Testing Laboratory',

@@ -19,6 +19,17 @@ export function distanceKm(from: Point, to: Point): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** Each point joins the first group whose leader is nearer than `km`, or leads a new one. */
+export function groupNearby<T extends Point>(points: T[], km: number): [T, ...T[]][] {
+  const groups: [T, ...T[]][] = [];
+  for (const point of points) {
+    const group = groups.find(([leader]) => distanceKm(leader, point) < km);
+    if (group) group.push(point);
+    else groups.push([point]);
+  }
+  return groups;
+}
+
 /** Time on the road, for a driver who has set out. */
 export function driveMinutes(km: number): number {
   return Math.max(1, Math.ceil((km / DELIVERY_SPEED_KMH) * 60));

@@ -1,10 +1,10 @@
-import type { SupplierCard } from '@water/core';
+import { groupNearby, type SupplierCard } from '@water/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AreaMap, type MapMarker } from '@/components/map';
 import { Chip, Column } from '@/components/ui';
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import type { Doorstep } from '@/hooks/useDoorstep';
 import { useShortScreen } from '@/hooks/useShortScreen';
 import { SupplierTile } from './SupplierTile';
@@ -19,26 +19,43 @@ interface Props {
 export function SupplierMap({ doorstep, cards, onMore }: Props): ReactElement {
   const { t } = useTranslation();
   const [tappedId, setTappedId] = useState<string>();
+  const [kmPerPoint, setKmPerPoint] = useState(0);
   // On a short screen a whole card would leave the map no room.
   const brief = useShortScreen();
   const shown = cards.find(({ id }) => id === tappedId) ?? cards[0];
   const markers = useMemo(
     (): MapMarker[] => [
       { id: 'door', point: doorstep, kind: 'you', label: t('browse.map.door') },
-      ...cards.map(({ id, name, lat, lon }) => ({
-        id,
-        point: { lat, lon },
-        kind: 'shop' as const,
-        label: name,
-        selected: id === shown?.id,
-        onPress: () => setTappedId(id),
-      })),
+      // Pins that would cover each other are one pin, and each tap on it shows its next supplier.
+      ...groupNearby(cards, kmPerPoint * size.touch).map((group): MapMarker => {
+        const [leader] = group;
+        const place = group.findIndex((card) => card === shown) + 1;
+        const next = group[place] ?? leader;
+        const tally = place ? `${place}/${group.length}` : String(group.length);
+        const text = group.length > 1 ? tally : undefined;
+        return {
+          id: leader.id,
+          point: leader,
+          kind: 'shop',
+          text,
+          label: text ? t('browse.map.shared', { tally, name: next.name }) : next.name,
+          selected: place > 0,
+          onPress: () => setTappedId(next.id),
+        };
+      }),
     ],
-    [doorstep, cards, shown, t],
+    [doorstep, cards, kmPerPoint, shown, t],
   );
   return (
     <Column gap="none" grow>
-      <AreaMap fill label={t('browse.map.suppliers')} markers={markers} />
+      <AreaMap
+        fill
+        label={t('browse.map.suppliers')}
+        markers={markers}
+        fit={[doorstep, ...cards]}
+        fitKey={cards.map(({ id }) => id).join()}
+        onScale={setKmPerPoint}
+      />
       {onMore && (
         <View style={styles.more}>
           <Chip icon="add" label={t('common.showMore')} onPress={onMore} />

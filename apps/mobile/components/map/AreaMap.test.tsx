@@ -41,6 +41,17 @@ test('a marker glides to its new position', async () => {
   expect(latitude()).toBe(28.7);
 });
 
+test('the scale follows the ground that the map shows', async () => {
+  const onScale = jest.fn();
+  render(<AreaMap label="Suppliers" fit={[shop]} onScale={onScale} />);
+  const map = await screen.findByTestId('google-map');
+  fireEvent(map, 'layout', { nativeEvent: { layout: { width: 400 } } });
+  const region = { latitude: shop.lat, longitude: shop.lon, longitudeDelta: 0.1 };
+  fireEvent(map, 'regionChangeComplete', region, { isGesture: true });
+  // A tenth of a degree of longitude is 9.76 km at Delhi.
+  expect(onScale.mock.lastCall[0] * 400).toBeCloseTo(9.76);
+});
+
 test('only the user’s own gesture moves a picked pin', async () => {
   const onMove = jest.fn();
   render(<AreaMap label="Pin" pin={{ point: shop, onMove }} />);

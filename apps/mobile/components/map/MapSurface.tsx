@@ -1,4 +1,4 @@
-import type { Point } from '@water/core';
+import { distanceKm, type Point } from '@water/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import MapView, {
@@ -10,13 +10,14 @@ import MapView, {
   type Region,
 } from 'react-native-maps';
 import useLatestCallback from 'use-latest-callback';
-import { Icon } from '@/components/ui';
+import { Icon, Text } from '@/components/ui';
 import { color, radius, size, space } from '@/constants/theme';
 import {
   frameKeyOf,
   frameOf,
   GLIDE_MS,
   isSameSpot,
+  lookKeyOf,
   lookOf,
   type MapMarker,
   type MapScene,
@@ -36,6 +37,10 @@ function regionOf(scene: MapScene): Region {
     latitudeDelta: (high.lat - low.lat) * MARGIN,
     longitudeDelta: (high.lon - low.lon) * MARGIN,
   };
+}
+
+function kmAcross({ latitude: lat, longitudeDelta }: Region): number {
+  return distanceKm({ lat, lon: 0 }, { lat, lon: longitudeDelta });
 }
 
 /** Follows `point`, gliding to each new value. */
@@ -78,18 +83,29 @@ function Badge({ marker }: { marker: MapMarker }): ReactElement {
       onPress={marker.onPress}
     >
       <View style={[styles.badge, { backgroundColor: color[fill] }]}>
-        <Icon name={icon} color={ink} />
+        {marker.text ? (
+          <Text variant="label" allowFontScaling={false} style={{ color: color[ink] }}>
+            {marker.text}
+          </Text>
+        ) : (
+          <Icon name={icon} color={ink} />
+        )}
       </View>
     </Marker>
   );
 }
 
 export function MapSurface(scene: MapScene): ReactElement {
-  const { markers = [], circle, route, still, pin } = scene;
+  const { markers = [], circle, route, still, pin, onScale } = scene;
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => regionOf(scene));
   const centre = useRef(toPoint(initialRegion));
   const [ready, setReady] = useState(false);
+  const [kmShown, setKmShown] = useState(() => kmAcross(initialRegion));
+  const [width, setWidth] = useState<number>();
+  useEffect(() => {
+    if (width) onScale?.(kmShown / width);
+  }, [onScale, kmShown, width]);
 
   const frame = useLatestCallback(() => {
     if (!pin) map.current?.animateToRegion(regionOf(scene));
@@ -114,10 +130,12 @@ export function MapSurface(scene: MapScene): ReactElement {
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onMapReady={() => setReady(true)}
       onPress={({ nativeEvent }) => pin?.onMove(toPoint(nativeEvent.coordinate))}
       onRegionChangeComplete={(region, { isGesture }) => {
         centre.current = toPoint(region);
+        setKmShown(kmAcross(region));
         if (isGesture) pin?.onMove(centre.current);
       }}
     >
@@ -138,7 +156,7 @@ export function MapSurface(scene: MapScene): ReactElement {
         />
       )}
       {markers.map((marker) => (
-        <Badge key={`${marker.id} ${lookOf(marker).fill}`} marker={marker} />
+        <Badge key={`${marker.id} ${lookKeyOf(marker)}`} marker={marker} />
       ))}
     </MapView>
   );
@@ -146,7 +164,7 @@ export function MapSurface(scene: MapScene): ReactElement {
 
 const styles = StyleSheet.create({
   badge: {
-    width: size.chip,
+    minWidth: size.chip,
     height: size.chip,
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,6 +7,8 @@ export interface MapMarker {
   point: Point;
   kind: keyof typeof MARKER_LOOKS;
   label: string;
+  /** A few characters, drawn in place of the icon. */
+  text?: string;
   selected?: boolean;
   onPress?: () => void;
 }
@@ -20,6 +22,8 @@ export interface MapScene {
   fit?: Point[];
   /** The map frames again when this changes; by default, when markers come or go. */
   fitKey?: string | number;
+  /** Told how much ground a point of the screen covers, whenever that changes. */
+  onScale?: (kmPerPoint: number) => void;
   /** No panning or zooming, so that the page scrolls over it. */
   still?: boolean;
   /** Picking mode: the map moves under a fixed pin. */
@@ -37,6 +41,11 @@ const MARKER_LOOKS = {
 
 export function lookOf({ kind, selected }: MapMarker): MarkerLook {
   return { ...MARKER_LOOKS[kind], ...(selected && { fill: 'action', ink: 'brand' }) };
+}
+
+/** Changes when a marker must be drawn again. */
+export function lookKeyOf(marker: MapMarker): string {
+  return [lookOf(marker).fill, marker.text].join();
 }
 
 /** How long a marker takes to glide to a new position. */

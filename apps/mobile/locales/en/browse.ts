@@ -94,6 +94,7 @@ export const browse = {
     show: 'Show map',
     hide: 'Show list',
     suppliers: 'Suppliers that deliver to you',
+    shared: '{{tally}} suppliers here. Show {{name}}',
     door: 'Your door',
   },
   saved: {

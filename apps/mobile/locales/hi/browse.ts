@@ -96,6 +96,7 @@ export const browse: typeof english = {
     show: 'नक्शा दिखाएँ',
     hide: 'सूची दिखाएँ',
     suppliers: 'आपके यहाँ पहुँचाने वाले सप्लायर',
+    shared: 'यहाँ {{tally}} सप्लायर। {{name}} दिखाएँ',
     door: 'आपका दरवाज़ा',
   },
   saved: {

@@ -1,5 +1,5 @@
 import 'leaflet/dist/leaflet.css';
-import type { Point } from '@water/core';
+import { distanceKm, type Point } from '@water/core';
 import L from 'leaflet';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -92,10 +92,21 @@ function useCamera(map: L.Map, scene: MapScene): void {
   }, [map, frame, pick]);
 }
 
+function useScale(map: L.Map, { onScale }: MapScene): void {
+  useEffect(() => {
+    const under = (x: number): Point => toPoint(map.containerPointToLatLng([x, 0]));
+    const report = (): void => onScale?.(distanceKm(under(0), under(1)));
+    report();
+    map.on('zoomend', report);
+    return () => void map.off('zoomend', report);
+  }, [map, onScale]);
+}
+
 function Scene({ map, scene }: { map: L.Map; scene: MapScene }): ReactElement | null {
   const { t } = useTranslation();
   const paint = useMemo(() => markerPainter(map), [map]);
   useCamera(map, scene);
+  useScale(map, scene);
   useGround(map, scene);
   useShapes(map, scene);
   useEffect(() => paint(scene.markers ?? []), [paint, scene.markers]);

@@ -1,20 +1,22 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import L from 'leaflet';
-import { color, shadow, size } from '@/constants/theme';
-import { GLIDE_MS, lookOf, type MapMarker } from '../scene';
+import { color, font, radius, shadow, size, typeScale } from '@/constants/theme';
+import { GLIDE_MS, lookKeyOf, lookOf, type MapMarker } from '../scene';
 
 const ON_TOP = 1000;
 
 function badgeIcon(marker: MapMarker): L.DivIcon {
   const { icon, fill, ink } = lookOf(marker);
   const badge = document.createElement('div');
-  badge.textContent = String.fromCodePoint(Number(Ionicons.glyphMap[icon]));
+  badge.textContent = marker.text ?? String.fromCodePoint(Number(Ionicons.glyphMap[icon]));
   badge.ariaHidden = 'true';
   Object.assign(badge.style, {
-    width: `${size.chip}px`,
+    width: 'max-content',
+    minWidth: `${size.chip}px`,
     margin: `${(size.touch - size.chip) / 2}px`,
-    borderRadius: '50%',
-    font: `${size.icon}px/${size.chip}px ionicons`,
+    borderRadius: `${radius.pill}px`,
+    font: marker.text ? `${typeScale.label.fontSize}px ${font.heavy}` : `${size.icon}px ionicons`,
+    lineHeight: `${size.chip}px`,
     textAlign: 'center',
     color: color[ink],
     background: color[fill],
@@ -43,7 +45,7 @@ function draw(map: L.Map, marker: MapMarker): Drawn {
 function update(drawn: Drawn, marker: MapMarker): void {
   const { layer, marker: before } = drawn;
   drawn.marker = marker;
-  if (lookOf(before).fill !== lookOf(marker).fill) layer.setIcon(badgeIcon(marker));
+  if (lookKeyOf(before) !== lookKeyOf(marker)) layer.setIcon(badgeIcon(marker));
   layer.setZIndexOffset(lookOf(marker).fill === 'action' ? ON_TOP : 0);
   const element = layer.getElement();
   if (!element) return;
