@@ -1,6 +1,6 @@
 import type { Point } from '@water/core';
 import L from 'leaflet';
-import { color, font, size, typeScale } from '@/constants/theme';
+import { color, font, size, space, typeScale } from '@/constants/theme';
 
 const GRID_CELL = 64;
 
@@ -48,6 +48,14 @@ function labelIcon(name: string, width: number): L.DivIcon {
   });
 }
 
+function underZoomButtons(map: L.Map): Point[] {
+  const inset = space.sm + size.touch / 2;
+  return [inset, inset + size.touch].map((y) => {
+    const { lat, lng } = map.containerPointToLatLng([map.getSize().x - inset, y]);
+    return { lat, lon: lng };
+  });
+}
+
 /** Names the places in view, around the markers. Returns the way to stop. */
 export function labelPlaces(map: L.Map, markers: Point[]): () => void {
   const labels = L.layerGroup().addTo(map);
@@ -59,7 +67,7 @@ export function labelPlaces(map: L.Map, markers: Point[]): () => void {
     const named = places.layOutLabels(places.bundledPlaces, {
       size: map.getSize(),
       pixelOf: ({ lat, lon }) => map.latLngToContainerPoint([lat, lon]),
-      markers,
+      markers: [...markers, ...underZoomButtons(map)],
     });
     for (const { name, x, y } of named) {
       const icon = labelIcon(name, places.LABEL_ROOM.width);
