@@ -132,7 +132,7 @@ test('search forgives spelling and script; filters, sorts and the map agree', as
   await customer.person.call(api.rateOrder, { id, stars: 5 });
   const phone = await openApp(customer.person);
   await expectListed(phone, [near, rated, cheap]);
-  await expect(cardOf(phone, cheap)).toContainText(/Closed · Opens (Today|Tomorrow)/);
+  await expect(cardOf(phone, cheap)).toContainText(/Closed · Opens: (Today|Tomorrow)/);
 
   // Neighbours differ in their results, so no step passes on the last one's list.
   for (const [typed, names] of [

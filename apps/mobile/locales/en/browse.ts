@@ -4,7 +4,7 @@ export const browse = {
   new: 'New',
   open: 'Open now',
   closed: 'Closed for now',
-  opens: 'Closed · Opens {{when}}',
+  opens: 'Closed · Opens: {{when}}',
   metres: '{{metres}} m',
   kilometres: '{{km}} km',
   minutes: '{{minutes}} min',
