@@ -253,6 +253,8 @@ test('Acceptance 10: reorder skips what is out of stock and says so', async ({
       await customer.person.call(api.cancelOrder, { id: (await market.order(customer, shop)).id });
     }
     await phone.goto('/app/history');
+    // The saved copy shows first, and its cards are replaced.
+    await expect(phone.getByTestId('order-card').first()).toContainText('Cancelled');
     const cellOf = (place) =>
       phone.getByTestId('order-card').nth(place).locator('..').boundingBox();
     const [upper, lower] = [await cellOf(0), await cellOf(1)];
