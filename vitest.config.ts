@@ -6,6 +6,9 @@ export default defineConfig({
     setupFiles: ['vitest.setup.ts'],
     // By default a core is left free, and on two that is half the machine.
     maxWorkers: Math.min(availableParallelism(), 6),
+    // Files share a warm process, which saves over a third of the time. Each has its own database.
+    isolate: false,
+    unstubEnvs: true,
     // PGlite is closed again before optimising its WebAssembly would pay.
     execArgv: ['--liftoff-only'],
     testTimeout: 120_000,
