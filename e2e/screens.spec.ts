@@ -42,7 +42,7 @@ for (const [group, arrange] of Object.entries(screenGroups)) {
     newDevice,
   }) => {
     test.slow();
-    const page = await newDevice({ viewport: { width: 320, height: 568 } });
+    const page = await newDevice({ viewport: { width: 320, height: 568 }, onDisk: true });
     const unreloaded = new Set(routes);
     for (const screen of await arrange(market)) {
       await test.step(screen.name, async () => {

@@ -17,8 +17,12 @@ import { signInToApp, signInToOffice } from './sign-in';
 import { signalOf } from './signal';
 import { Standin } from './standin';
 
-/** `at` is the phone's position; null denies the location permission. */
-type Device = BrowserContextOptions & { at?: Point | null };
+interface Device extends BrowserContextOptions {
+  /** The phone's position; null denies the location permission. */
+  at?: Point | null;
+  /** A profile on disk keeps compiled code, which pays in a test that opens many pages. */
+  onDisk?: boolean;
+}
 
 interface Delivery {
   shop: TestShop;
@@ -73,12 +77,15 @@ export const test = base.extend<Fixtures>({
 
   newDevice: async ({ browser, market, guard }, provide) => {
     const contexts: BrowserContext[] = [];
-    await provide(async ({ at = CONNAUGHT_PLACE, ...options } = {}) => {
-      const context = await browser.newContext({
+    await provide(async ({ at = CONNAUGHT_PLACE, onDisk, ...chosen } = {}) => {
+      const options = {
         baseURL: market.url,
         ...(at && { geolocation: geolocationOf(at), permissions: ['geolocation'] }),
-        ...options,
-      });
+        ...chosen,
+      };
+      const context = await (onDisk
+        ? browser.browserType().launchPersistentContext('', options)
+        : browser.newContext(options));
       contexts.push(context);
       guard.watch(context);
       return context.newPage();
