@@ -70,8 +70,8 @@ export class Sweep {
       const handled = await job.run(this.services);
       if (handled === 0) break;
       total += handled;
-      // Resting as long as it worked leaves a backlog at most half of the process.
-      if (gently) await sleep(performance.now() - began);
+      // Resting twice as long as it worked leaves a backlog at most a third of the process.
+      if (gently) await sleep(2 * (performance.now() - began));
     }
     return total;
   }

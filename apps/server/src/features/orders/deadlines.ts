@@ -7,7 +7,8 @@ import { addToTimeline, changeOrder, tell } from './changes';
 import { moveOrder } from './moves';
 import { type OrderRow, orders } from './tables';
 
-const BATCH = 5;
+/** A request waits for the batch in hand, so a larger one shows in its p99. */
+const BATCH = 2;
 
 async function flagAsStalled(tx: Tx, order: OrderRow): Promise<OrderRow> {
   await addToTimeline(tx, order, 'stalled', 'system');

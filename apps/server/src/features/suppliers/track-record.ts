@@ -6,7 +6,7 @@ import type { Job } from '../../platform/sweep';
 import { orders } from '../orders/tables';
 import { trackRecords } from './tables';
 
-const BATCH = 5;
+const BATCH = 2;
 
 const markDue = prepared((db) =>
   db
