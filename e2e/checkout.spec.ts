@@ -253,12 +253,13 @@ test('Acceptance 10: reorder skips what is out of stock and says so', async ({
       await customer.person.call(api.cancelOrder, { id: (await market.order(customer, shop)).id });
     }
     await phone.goto('/app/history');
-    // The saved copy shows first, and its cards are replaced.
-    await expect(phone.getByTestId('order-card').first()).toContainText('Cancelled');
-    const cellOf = (place) =>
-      phone.getByTestId('order-card').nth(place).locator('..').boundingBox();
-    const [upper, lower] = [await cellOf(0), await cellOf(1)];
-    expect(lower.y, 'a gap between cells breaks the windowing').toBeCloseTo(upper.y + upper.height);
+    // Measured in one go, since the saved copy shows first and its cards then move.
+    const gap = () =>
+      phone.getByTestId('order-card').evaluateAll((cards) => {
+        const [upper, lower] = cards.map((card) => card.parentElement.getBoundingClientRect());
+        return lower ? lower.top - upper.bottom : NaN;
+      });
+    await expect.poll(gap, 'a gap between cells breaks the windowing').toBeCloseTo(0);
     const oldest = phone.getByTestId('order-card').filter({ hasText: 'Delivered' });
     await expect(async () => {
       await phone.getByTestId('order-card').last().scrollIntoViewIfNeeded();

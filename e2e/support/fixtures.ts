@@ -72,6 +72,8 @@ export const test = base.extend<Fixtures>({
   guard: async ({ market }, provide) => {
     const guard = new Guard(market.url);
     await provide(guard);
+    // A leap expires tokens without the app knowing, so it may reconnect with one before refreshing.
+    if (market.clockHasLeapt) guard.allow(/WebSocket connection .* HTTP Authentication failed/);
     expect(guard.problems).toEqual([]);
   },
 

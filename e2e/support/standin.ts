@@ -7,6 +7,8 @@ const adminUrl = process.env.TEST_POSTGRES_URL;
 
 /** An empty market in a server process of its own. */
 export class Standin extends Market {
+  clockHasLeapt = false;
+
   private constructor(
     private running: ServerProcess,
     private readonly command: string[],
@@ -25,6 +27,11 @@ export class Standin extends Market {
 
   get logs(): string[] {
     return this.running.lines;
+  }
+
+  override advance(milliseconds: number): Promise<Date> {
+    this.clockHasLeapt ||= milliseconds > 0;
+    return super.advance(milliseconds);
   }
 
   /** Kills the server, runs `whileDown`, and starts it again with the same port, data and time. */
