@@ -253,6 +253,7 @@ test('Acceptance 10: reorder skips what is out of stock and says so', async ({
       await customer.person.call(api.cancelOrder, { id: (await market.order(customer, shop)).id });
     }
     await phone.goto('/app/history');
+    await expect(phone.getByTestId('order-card').first()).toContainText('Cancelled');
     // Measured in one go, since the saved copy shows first and its cards then move.
     const gap = () =>
       phone.getByTestId('order-card').evaluateAll((cards) => {
