@@ -1,5 +1,5 @@
 import '@/services/zod-settings';
-import '@/services/language';
+import '@/services/account/language';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { Provider } from 'react-redux';

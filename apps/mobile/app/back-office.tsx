@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen, TabHeader } from '@/components/ui';
 import { serverUrl } from '@/constants/server';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch } from '@/hooks/state/useStore';
 import { signOut } from '@/store/session-flow';
 
 export default function BackOffice(): ReactElement {

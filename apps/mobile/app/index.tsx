@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/state/useStore';
 import { homeHref } from '@/utils/routes';
 
 export default function Start(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Screen, TabHeader, useAppForm } from '@/components/ui';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch } from '@/hooks/state/useStore';
 import { useUpdateMeMutation } from '@/store/api/account';
 import { signOut } from '@/store/session-flow';
 import { nameForm, nameInput } from '@/utils/name-form';

@@ -1,7 +1,7 @@
 import type { Language } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/hooks/useLanguage';
+import { useLanguage } from '@/hooks/account/useLanguage';
 import { ChoiceGroup } from './ui';
 import type { Choice } from './ui/ChoiceGroup';
 

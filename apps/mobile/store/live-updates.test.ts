@@ -1,7 +1,7 @@
 import { afterExpiry, network, ok } from '@/test/fake-network';
 import { api, durations, MINUTE, SECOND } from '@water/core';
-import { sendOverSocket, socketConnected } from '@/services/socket';
-import { keepTokens } from '@/services/tokens';
+import { sendOverSocket, socketConnected } from '@/services/network/socket';
+import { keepTokens } from '@/services/account/tokens';
 import { store } from '.';
 import { accountApi } from './api/account';
 import { call, orderTag, serverApi } from './api/server';

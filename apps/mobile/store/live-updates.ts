@@ -1,5 +1,5 @@
 import { SECOND } from '@water/core';
-import { onSocketEvent, openSocket, socketConnected } from '@/services/socket';
+import { onSocketEvent, openSocket, socketConnected } from '@/services/network/socket';
 import type { AppThunk } from '.';
 import { orderTag, serverApi, tagTypes } from './api/server';
 

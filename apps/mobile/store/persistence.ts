@@ -1,8 +1,8 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { durations, userSchema, type User } from '@water/core';
 import type { z } from 'zod';
-import { secureStore } from '@/services/secure-store';
-import { readForUser, writeForUser } from '@/services/user-storage';
+import { secureStore } from '@/services/storage/secure-store';
+import { readForUser, writeForUser } from '@/services/storage/user-storage';
 import { keptSchemas, type RootState } from './reducer';
 import { codeSentSchema, type CodeSent } from './slices/session';
 

@@ -1,11 +1,11 @@
 import { api, SECOND, type Reply } from '@water/core';
-import { dismissDialogs } from '@/services/dialogs';
-import { request } from '@/services/http';
-import { currentLanguage, pickedLanguage, showLanguage } from '@/services/language';
-import { runCleanUps, type SignOutReason } from '@/services/sign-out';
-import { toast } from '@/services/toast';
-import { currentTokens, keepTokens } from '@/services/tokens';
-import { wipeUser } from '@/services/user-storage';
+import { dismissDialogs } from '@/services/feedback/dialogs';
+import { request } from '@/services/network/http';
+import { currentLanguage, pickedLanguage, showLanguage } from '@/services/account/language';
+import { runCleanUps, type SignOutReason } from '@/services/account/sign-out';
+import { toast } from '@/services/feedback/toast';
+import { currentTokens, keepTokens } from '@/services/account/tokens';
+import { wipeUser } from '@/services/storage/user-storage';
 import type { AppThunk } from '.';
 import { serverApi } from './api/server';
 import { readCodeSent, readKeptSlices, readSavedUser } from './persistence';

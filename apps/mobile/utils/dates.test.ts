@@ -1,4 +1,4 @@
-import { showLanguage } from '@/services/language';
+import { showLanguage } from '@/services/account/language';
 import { formatAgo, formatCountdown, formatDateTime, formatTimeOfDay, formatWhen } from './dates';
 
 const justPastMidnightInIndia = '2027-01-05T18:35:00Z';

@@ -1,4 +1,4 @@
-import '@/services/language';
+import '@/services/account/language';
 import { describeFailure } from './failures';
 
 test('a cart with too many products is told the limit', () => {

@@ -7,9 +7,9 @@ import { DemoAccounts } from '@/components/auth/DemoAccounts';
 import { WelcomeHeader } from '@/components/auth/WelcomeHeader';
 import { LanguageSwitch } from '@/components/LanguageSwitch';
 import { Button, Card, Notice, Screen, Text, useAppForm } from '@/components/ui';
-import { openPublicPage } from '@/services/public-pages';
-import { useSmsSignIn } from '@/hooks/useSmsSignIn';
-import { useAppSelector } from '@/hooks/useStore';
+import { openPublicPage } from '@/services/account/public-pages';
+import { useSmsSignIn } from '@/hooks/account/useSmsSignIn';
+import { useAppSelector } from '@/hooks/state/useStore';
 
 const COUNTRY_CODE = '+91';
 const signInForm = z.object({ phone: field.phone });

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SmsCodeCard } from '@/components/auth/SmsCodeCard';
 import { Button, Screen, StackHeader } from '@/components/ui';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useSmsSignIn } from '@/hooks/useSmsSignIn';
-import { useAppSelector } from '@/hooks/useStore';
+import { useGoBack } from '@/hooks/screen/useGoBack';
+import { useSmsSignIn } from '@/hooks/account/useSmsSignIn';
+import { useAppSelector } from '@/hooks/state/useStore';
 
 export default function Verify(): ReactElement | null {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
-import { useKeptOrders } from '@/hooks/useKeptOrders';
-import { useRatingPrompt } from '@/hooks/useRatingPrompt';
-import { useUnansweredOrder } from '@/hooks/useUnansweredOrder';
+import { useKeptOrders } from '@/hooks/my-orders/useKeptOrders';
+import { useRatingPrompt } from '@/hooks/my-orders/useRatingPrompt';
+import { useUnansweredOrder } from '@/hooks/checkout/useUnansweredOrder';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 

@@ -16,10 +16,10 @@ import {
   StackHeader,
 } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAddresses } from '@/hooks/useAddresses';
-import { useDoorstep } from '@/hooks/useDoorstep';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAddresses } from '@/hooks/addresses/useAddresses';
+import { useDoorstep } from '@/hooks/addresses/useDoorstep';
+import { useGoBack } from '@/hooks/screen/useGoBack';
+import { useAppDispatch } from '@/hooks/state/useStore';
 import { placePicked, positionPicked } from '@/store/slices/browsing';
 import { addressChosen } from '@/store/slices/chosen-address';
 

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotificationCard } from '@/components/inbox/NotificationCard';
 import { EmptyState, PagedList, Screen, StackHeader } from '@/components/ui';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/screen/useGoBack';
 import {
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,

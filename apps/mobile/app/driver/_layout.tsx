@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
-import { useCashQueue } from '@/hooks/useCashQueue';
-import { useCodeQueue } from '@/hooks/useCodeQueue';
-import { useLocationSharing } from '@/hooks/useLocationSharing';
+import { useCashQueue } from '@/hooks/driving/useCashQueue';
+import { useCodeQueue } from '@/hooks/driving/useCodeQueue';
+import { useLocationSharing } from '@/hooks/driving/useLocationSharing';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { OrderSheets } from '@/components/shop/orders/OrderSheets';
-import { useFreshRatings } from '@/hooks/useFreshRatings';
+import { useFreshRatings } from '@/hooks/browsing/useFreshRatings';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 

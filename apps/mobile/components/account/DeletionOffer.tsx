@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SmsCodeCard, type SmsCodeCardProps } from '@/components/auth/SmsCodeCard';
 import { Button, Notice, Screen, StackHeader, SummaryCard, Text } from '@/components/ui';
-import { useOnline } from '@/hooks/useOnline';
-import { useSmsCode } from '@/hooks/useSmsCode';
-import { useUser } from '@/hooks/useUser';
+import { useOnline } from '@/hooks/live/useOnline';
+import { useSmsCode } from '@/hooks/account/useSmsCode';
+import { useUser } from '@/hooks/account/useUser';
 import { useRequestDeletionMutation } from '@/store/api/deletion';
 import { DeletionPreview } from './DeletionPreview';
 

@@ -14,8 +14,8 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { useDataDownload } from '@/hooks/useDataDownload';
-import { useUser } from '@/hooks/useUser';
+import { useDataDownload } from '@/hooks/account/useDataDownload';
+import { useUser } from '@/hooks/account/useUser';
 import { usePreviewDeletionQuery } from '@/store/api/deletion';
 import { orderHref } from '@/utils/routes';
 

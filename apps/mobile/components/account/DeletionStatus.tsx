@@ -12,11 +12,11 @@ import {
   SummaryCard,
   Text,
 } from '@/components/ui';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useNow } from '@/hooks/useNow';
-import { useOnline } from '@/hooks/useOnline';
-import { openPublicPage } from '@/services/public-pages';
-import { toast } from '@/services/toast';
+import { useGoBack } from '@/hooks/screen/useGoBack';
+import { useNow } from '@/hooks/state/useNow';
+import { useOnline } from '@/hooks/live/useOnline';
+import { openPublicPage } from '@/services/account/public-pages';
+import { toast } from '@/services/feedback/toast';
 import { useWithdrawDeletionMutation } from '@/store/api/deletion';
 import { formatDate } from '@/utils/dates';
 import { DeletionPreview } from './DeletionPreview';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
-import { useOnline } from '@/hooks/useOnline';
-import { confirm } from '@/services/dialogs';
+import { useOnline } from '@/hooks/live/useOnline';
+import { confirm } from '@/services/feedback/dialogs';
 import { useLeaveTeamMutation } from '@/store/api/account';
 
 export function LeaveTeamButton(): ReactElement {

@@ -15,13 +15,13 @@ import {
   Section,
   TabHeader,
 } from '@/components/ui';
-import { useDataDownload } from '@/hooks/useDataDownload';
-import { useAppDispatch } from '@/hooks/useStore';
-import { useUser } from '@/hooks/useUser';
-import { waitingCash } from '@/services/cash-queue';
-import { waitingCodes } from '@/services/code-queue';
-import { confirm } from '@/services/dialogs';
-import { openPublicPage } from '@/services/public-pages';
+import { useDataDownload } from '@/hooks/account/useDataDownload';
+import { useAppDispatch } from '@/hooks/state/useStore';
+import { useUser } from '@/hooks/account/useUser';
+import { waitingCash } from '@/services/outbox/cash-queue';
+import { waitingCodes } from '@/services/outbox/code-queue';
+import { confirm } from '@/services/feedback/dialogs';
+import { openPublicPage } from '@/services/account/public-pages';
 import { signOut } from '@/store/session-flow';
 import { LeaveTeamButton } from './LeaveTeamButton';
 

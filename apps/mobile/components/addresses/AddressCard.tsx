@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddressBlock } from '@/components/orders';
 import { Button, Card, Column, Divider, IconButton, Pill, Row } from '@/components/ui';
-import { useAddresses } from '@/hooks/useAddresses';
-import { confirm } from '@/services/dialogs';
-import { toast } from '@/services/toast';
+import { useAddresses } from '@/hooks/addresses/useAddresses';
+import { confirm } from '@/services/feedback/dialogs';
+import { toast } from '@/services/feedback/toast';
 import { useDeleteAddressMutation } from '@/store/api/addresses';
 
 export function AddressCard({ address }: { address: Address }): ReactElement {

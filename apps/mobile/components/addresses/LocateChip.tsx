@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { findPosition } from '@/services/location/position';
-import { toast } from '@/services/toast';
+import { toast } from '@/services/feedback/toast';
 
 /** Floats over a pin's map, and finds where the phone is. */
 export function LocateChip({ onFound }: { onFound: (position: Point) => void }): ReactElement {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AreaMap } from '@/components/map';
 import { Button, Column, Screen, StackHeader, Text } from '@/components/ui';
-import { useNearestPlace } from '@/hooks/usePlaces';
+import { useNearestPlace } from '@/hooks/addresses/usePlaces';
 import { useSearchSuppliersInfiniteQuery } from '@/store/api/suppliers';
 import { LocateChip } from './LocateChip';
 import { PlaceSearch } from './PlaceSearch';

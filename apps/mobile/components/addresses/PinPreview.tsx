@@ -2,7 +2,7 @@ import type { Point } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow } from '@/components/ui';
-import { useNearestPlace } from '@/hooks/usePlaces';
+import { useNearestPlace } from '@/hooks/addresses/usePlaces';
 
 export function PinPreview({ pin, onMove }: { pin: Point; onMove: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState, IconButton, ListRow, Skeleton, TextField } from '@/components/ui';
 import { color, space } from '@/constants/theme';
-import { placeKey, usePlaceSearch } from '@/hooks/usePlaces';
+import { placeKey, usePlaceSearch } from '@/hooks/addresses/usePlaces';
 
 interface Props {
   onPick: (place: Place) => void;

@@ -2,7 +2,7 @@ import { SECOND } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Text } from '@/components/ui';
-import { usePhoneTime } from '@/hooks/useNow';
+import { usePhoneTime } from '@/hooks/state/useNow';
 import { formatCountdown } from '@/utils/dates';
 
 interface Props {

@@ -2,8 +2,8 @@ import { formatPhone, SMS_CODE_DIGITS } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, DigitEntry, Notice, Text } from '@/components/ui';
-import type { SmsCode } from '@/hooks/useSmsCode';
-import { toast } from '@/services/toast';
+import type { SmsCode } from '@/hooks/account/useSmsCode';
+import { toast } from '@/services/feedback/toast';
 import { useGetServiceInfoQuery } from '@/store/api/account';
 import { ResendButton } from './ResendButton';
 

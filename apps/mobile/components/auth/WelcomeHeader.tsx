@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Column, Row, TabHeader, Text } from '@/components/ui';
 import { color } from '@/constants/theme';
-import { useShortScreen } from '@/hooks/useShortScreen';
+import { useShortScreen } from '@/hooks/screen/useShortScreen';
 
 function WaterCan(): ReactElement {
   return (

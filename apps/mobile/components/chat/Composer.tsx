@@ -2,9 +2,9 @@ import { compactDigits, fitsCharacters, limits } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, IconButton, Notice, Row, TextField } from '@/components/ui';
-import type { Chat } from '@/hooks/useChat';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { confirm } from '@/services/dialogs';
+import type { Chat } from '@/hooks/live/useChat';
+import { useLeaveGuard } from '@/hooks/screen/useLeaveGuard';
+import { confirm } from '@/services/feedback/dialogs';
 
 interface Props {
   chat: Chat;

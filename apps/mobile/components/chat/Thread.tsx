@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, Column, EmptyState } from '@/components/ui';
 import { space } from '@/constants/theme';
-import type { Chat, Unsent } from '@/hooks/useChat';
-import { useUser } from '@/hooks/useUser';
+import type { Chat, Unsent } from '@/hooks/live/useChat';
+import { useUser } from '@/hooks/account/useUser';
 import { formatWhen } from '@/utils/dates';
 import { Bubble } from './Bubble';
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Divider, ListRow, Row, Stepper, Text } from '@/components/ui';
-import { mostOrderable, useCart } from '@/hooks/useCart';
+import { mostOrderable, useCart } from '@/hooks/checkout/useCart';
 import type { CartSupplier } from '@/store/slices/cart';
 import { productName } from '@/utils/orders';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Text } from '@/components/ui';
-import { useCart } from '@/hooks/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 import { describeFailure, type Failure } from '@/utils/failures';
 import { productName } from '@/utils/orders';
 

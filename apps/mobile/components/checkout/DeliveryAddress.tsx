@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AddressChoice } from '@/components/addresses/AddressChoice';
 import { AddressBlock } from '@/components/orders';
 import { Button, Card, ErrorState, Section, Sheet, Skeleton, Text } from '@/components/ui';
-import { useAddresses } from '@/hooks/useAddresses';
+import { useAddresses } from '@/hooks/addresses/useAddresses';
 
 export function DeliveryAddress({ address }: { address: Address | undefined }): ReactElement {
   const { t } = useTranslation();

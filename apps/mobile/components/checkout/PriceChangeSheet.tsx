@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemisedBill } from '@/components/orders';
 import { Button, Sheet, Text } from '@/components/ui';
-import type { Placing } from '@/hooks/usePlaceOrder';
+import type { Placing } from '@/hooks/checkout/usePlaceOrder';
 
 export function PriceChangeSheet({ placing }: { placing: Placing }): ReactElement | null {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { formatPaise } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen } from '@/components/ui';
-import { useOnline } from '@/hooks/useOnline';
-import type { Placing } from '@/hooks/usePlaceOrder';
-import { useAppDispatch } from '@/hooks/useStore';
-import { confirm } from '@/services/dialogs';
+import { useOnline } from '@/hooks/live/useOnline';
+import type { Placing } from '@/hooks/checkout/usePlaceOrder';
+import { useAppDispatch } from '@/hooks/state/useStore';
+import { confirm } from '@/services/feedback/dialogs';
 import { cartEmptied, type Placement } from '@/store/slices/cart';
 
 interface Props {

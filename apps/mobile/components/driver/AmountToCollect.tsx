@@ -2,7 +2,7 @@ import { formatPaise, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SummaryCard, Text } from '@/components/ui';
-import { useCashState } from '@/hooks/useCashState';
+import { useCashState } from '@/hooks/driving/useCashState';
 
 export function AmountToCollect({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, DigitEntry, Notice, Screen, Text } from '@/components/ui';
-import type { CodeEntry } from '@/hooks/useCodeEntry';
+import type { CodeEntry } from '@/hooks/driving/useCodeEntry';
 import { NumberPad } from './NumberPad';
 import { TriesLeft } from './TriesLeft';
 

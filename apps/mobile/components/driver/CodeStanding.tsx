@@ -2,7 +2,7 @@ import type { Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
-import { useCodeState } from '@/hooks/useCodeState';
+import { useCodeState } from '@/hooks/driving/useCodeState';
 import { triesLeft } from '@/utils/code-entry';
 
 /** Where an open order's code stands, if there is anything to say. */

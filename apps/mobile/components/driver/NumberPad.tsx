@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Tappable, Text } from '@/components/ui';
 import { color, radius, size } from '@/constants/theme';
-import { useShortScreen } from '@/hooks/useShortScreen';
-import { haptics } from '@/services/haptics';
+import { useShortScreen } from '@/hooks/screen/useShortScreen';
+import { haptics } from '@/services/feedback/haptics';
 
 const ROWS = ['123', '456', '789'];
 

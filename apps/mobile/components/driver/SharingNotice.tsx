@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { Button, Notice, Pill } from '@/components/ui';
-import { useObservable } from '@/hooks/useObservable';
-import { useOnline } from '@/hooks/useOnline';
+import { useObservable } from '@/hooks/state/useObservable';
+import { useOnline } from '@/hooks/live/useOnline';
 import { restartSharing, sharing } from '@/services/location/sharing';
 
 /** Says that location is being shared, or why it is not and how to mend that. */

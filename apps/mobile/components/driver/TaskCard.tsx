@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusPill, PaymentPill } from '@/components/orders';
 import { Card, Column, Pill, Row, Text, TitleRow } from '@/components/ui';
-import { useCashState } from '@/hooks/useCashState';
+import { useCashState } from '@/hooks/driving/useCashState';
 import { formatWhen } from '@/utils/dates';
 import { orderHref } from '@/utils/routes';
 import { CodeStanding } from './CodeStanding';

@@ -1,7 +1,7 @@
 import type { Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { Column, Row } from '@/components/ui';
-import { useCashState } from '@/hooks/useCashState';
+import { useCashState } from '@/hooks/driving/useCashState';
 import { BackToTasks, CashButton, ChatButton, EnterCodeButton, StartButton } from './TaskButtons';
 
 function NextAction({ order, cashDue }: { order: Order; cashDue: boolean }): ReactElement {

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row } from '@/components/ui';
-import { useObservable } from '@/hooks/useObservable';
-import { codeAnswers, markAnswerSeen } from '@/services/code-queue';
+import { useObservable } from '@/hooks/state/useObservable';
+import { codeAnswers, markAnswerSeen } from '@/services/outbox/code-queue';
 import { codeHref, describeAnswer } from '@/utils/code-entry';
 
 /** Answers that came while the phone was in a pocket. Each stays until the driver has seen it. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui';
 import { space } from '@/constants/theme';
-import type { Filters } from '@/hooks/useSupplierSearch';
+import type { Filters } from '@/hooks/browsing/useSupplierSearch';
 import { RankingSheet } from './RankingSheet';
 
 interface Props {

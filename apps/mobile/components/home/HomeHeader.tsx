@@ -6,9 +6,9 @@ import { InboxBell } from '@/components/inbox/InboxBell';
 import { Column, Icon, Row, Tappable, Text } from '@/components/ui';
 import { BlueGround } from '@/components/ui/BlueGround';
 import { radius, size, space } from '@/constants/theme';
-import type { Doorstep } from '@/hooks/useDoorstep';
-import { useNearestPlace } from '@/hooks/usePlaces';
-import { useUser } from '@/hooks/useUser';
+import type { Doorstep } from '@/hooks/addresses/useDoorstep';
+import { useNearestPlace } from '@/hooks/addresses/usePlaces';
+import { useUser } from '@/hooks/account/useUser';
 
 interface Props {
   doorstep: Doorstep | undefined;

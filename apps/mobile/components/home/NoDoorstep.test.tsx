@@ -3,12 +3,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { AppState, Linking, Text } from 'react-native';
 import { Provider } from 'react-redux';
-import { useDoorstep, useLocating } from '@/hooks/useDoorstep';
-import '@/services/language';
+import { useDoorstep, useLocating } from '@/hooks/addresses/useDoorstep';
+import '@/services/account/language';
 import { rootReducer } from '@/store/reducer';
 import { NoDoorstep } from './NoDoorstep';
 
-jest.mock('@/hooks/useAddresses', () => ({ useAddresses: () => ({ addresses: [] }) }));
+jest.mock('@/hooks/addresses/useAddresses', () => ({ useAddresses: () => ({ addresses: [] }) }));
 jest.mock('expo-location', () => ({
   Accuracy: { Balanced: 3 },
   PermissionStatus: { GRANTED: 'granted' },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, Platform, ScrollView, StyleSheet } from 'react-native';
 import { Button, EmptyState, Skeleton } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch } from '@/hooks/state/useStore';
 import type { PositionTrouble } from '@/services/location/position';
 import { positionPicked } from '@/store/slices/browsing';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Icon, ListRow, Sheet, Stepper, Tappable, Text, ToggleRow } from '@/components/ui';
 import { color, radius, space } from '@/constants/theme';
-import type { Doorstep } from '@/hooks/useDoorstep';
-import { useAppDispatch } from '@/hooks/useStore';
+import type { Doorstep } from '@/hooks/addresses/useDoorstep';
+import { useAppDispatch } from '@/hooks/state/useStore';
 import { doorSet } from '@/store/slices/browsing';
 import { describeFloor } from '@/utils/orders';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import { Column, IconButton, IconTile, Notice, Row } from '@/components/ui';
 import { color, framedInput, radius, shadow, size, space } from '@/constants/theme';
-import type { Heard, SpeechTrouble } from '@/services/speech';
+import type { Heard, SpeechTrouble } from '@/services/voice/speech';
 import { VoiceSheet } from './VoiceSheet';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Notice, PagedList } from '@/components/ui';
-import type { Doorstep } from '@/hooks/useDoorstep';
-import type { SavedResults, SupplierSearch } from '@/hooks/useSupplierSearch';
+import type { Doorstep } from '@/hooks/addresses/useDoorstep';
+import type { SavedResults, SupplierSearch } from '@/hooks/browsing/useSupplierSearch';
 import { formatWhen } from '@/utils/dates';
 import { describeFloor } from '@/utils/orders';
 import { PriceBasis } from './PriceBasis';

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AreaMap, type MapMarker } from '@/components/map';
 import { Chip, Column } from '@/components/ui';
 import { size, space } from '@/constants/theme';
-import type { Doorstep } from '@/hooks/useDoorstep';
-import { useShortScreen } from '@/hooks/useShortScreen';
+import type { Doorstep } from '@/hooks/addresses/useDoorstep';
+import { useShortScreen } from '@/hooks/screen/useShortScreen';
 import { SupplierTile } from './SupplierTile';
 
 interface Props {

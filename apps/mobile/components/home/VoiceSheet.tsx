@@ -6,8 +6,8 @@ import useLatestCallback from 'use-latest-callback';
 import { LANGUAGE_OPTIONS } from '@/components/LanguageSwitch';
 import { Button, ChoiceGroup, Column, IconTile, Sheet, Text } from '@/components/ui';
 import { color, radius, size, space } from '@/constants/theme';
-import { currentLanguage } from '@/services/language';
-import { listen, LISTEN_MS, type Heard, type Listening } from '@/services/speech';
+import { currentLanguage } from '@/services/account/language';
+import { listen, LISTEN_MS, type Heard, type Listening } from '@/services/voice/speech';
 
 /** Apple's advice for contextual strings. */
 const MOST_EXPECTED = 100;

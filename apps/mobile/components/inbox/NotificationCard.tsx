@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, IconTile, Pill, Row, Text, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 import { formatWhen } from '@/utils/dates';
 import { describeNotification, notificationHref } from '@/utils/notifications';
 

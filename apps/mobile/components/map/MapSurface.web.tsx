@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { lazyPart, useLazyPart } from '@/hooks/useLazyPart';
+import { lazyPart, useLazyPart } from '@/hooks/screen/useLazyPart';
 import type { MapScene } from './scene';
 
 const leafletSurface = lazyPart(() => import('./web/LeafletSurface'));

@@ -2,7 +2,7 @@ import { deliveryCodeRules, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, Notice, Pill, Row, Text } from '@/components/ui';
-import { useDeliveryCode } from '@/hooks/useDeliveryCode';
+import { useDeliveryCode } from '@/hooks/my-orders/useDeliveryCode';
 import { useGetOrderQuery } from '@/store/api/orders';
 import { CodeDigits } from './CodeDigits';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { OrderSlip, PaymentPill } from '@/components/orders';
 import { RefundPill } from '@/components/payment/RefundPill';
 import { Button, Row, Stars } from '@/components/ui';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/hooks/live/useOnline';
 import { awaitsUpi } from '@/utils/payments';
 import { ReorderButton } from './ReorderButton';
 

@@ -2,8 +2,8 @@ import { deliveryCodeRules, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Notice, Text } from '@/components/ui';
-import { useOnline } from '@/hooks/useOnline';
-import { haptics } from '@/services/haptics';
+import { useOnline } from '@/hooks/live/useOnline';
+import { haptics } from '@/services/feedback/haptics';
 import { useReissueCodeMutation } from '@/store/api/my-orders';
 
 /** The locked code is not shown: the server would refuse it. */

@@ -14,11 +14,11 @@ import {
   Text,
   useAppForm,
 } from '@/components/ui';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useNow } from '@/hooks/useNow';
-import { useOnline } from '@/hooks/useOnline';
-import { toast } from '@/services/toast';
+import { useGoBack } from '@/hooks/screen/useGoBack';
+import { useLeaveGuard } from '@/hooks/screen/useLeaveGuard';
+import { useNow } from '@/hooks/state/useNow';
+import { useOnline } from '@/hooks/live/useOnline';
+import { toast } from '@/services/feedback/toast';
 import { useRateOrderMutation } from '@/store/api/my-orders';
 import { formatDate } from '@/utils/dates';
 import { describeItems } from '@/utils/orders';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
-import { useOnline } from '@/hooks/useOnline';
-import { useReorder } from '@/hooks/useReorder';
+import { useOnline } from '@/hooks/live/useOnline';
+import { useReorder } from '@/hooks/checkout/useReorder';
 
 /** For a row of buttons. `onCard` makes it quiet enough to repeat down a list. */
 export function ReorderButton({ id, onCard }: { id: string; onCard?: boolean }): ReactElement {

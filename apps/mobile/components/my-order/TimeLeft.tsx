@@ -2,7 +2,7 @@ import { SECOND, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text } from '@/components/ui';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/state/useNow';
 import { formatCountdown } from '@/utils/dates';
 import { awaitsUpi } from '@/utils/payments';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, size, space, typeScale } from '@/constants/theme';
-import { haptics } from '@/services/haptics';
+import { haptics } from '@/services/feedback/haptics';
 
 interface Tab {
   name: string;

@@ -5,11 +5,11 @@ import { AlertBars } from '@/components/shop/orders/AlertBars';
 import { ScreenBanner } from '@/components/ui';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { useLiveSession } from '@/hooks/useLiveSession';
-import { useOrderAlarm } from '@/hooks/useOrderAlarm';
-import { useStartUp } from '@/hooks/useStartUp';
-import { useAppSelector } from '@/hooks/useStore';
-import { useWorkload } from '@/hooks/useWorkload';
+import { useLiveSession } from '@/hooks/live/useLiveSession';
+import { useOrderAlarm } from '@/hooks/shop/useOrderAlarm';
+import { useStartUp } from '@/hooks/account/useStartUp';
+import { useAppSelector } from '@/hooks/state/useStore';
+import { useWorkload } from '@/hooks/shop/useWorkload';
 import { ScreenStack } from './ScreenStack';
 
 function LiveSession(): ReactElement | null {

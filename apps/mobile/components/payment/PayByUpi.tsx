@@ -16,9 +16,9 @@ import {
   TitleRow,
 } from '@/components/ui';
 import { size } from '@/constants/theme';
-import { useUpiApp } from '@/hooks/useUpiApp';
-import { toast } from '@/services/toast';
-import { paymentLink, type PayableOrder } from '@/services/upi';
+import { useUpiApp } from '@/hooks/checkout/useUpiApp';
+import { toast } from '@/services/feedback/toast';
+import { paymentLink, type PayableOrder } from '@/services/payment/upi';
 
 interface Props {
   header: ReactElement;

@@ -2,8 +2,8 @@ import { api } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Text, useAppForm } from '@/components/ui';
-import { useOnline } from '@/hooks/useOnline';
-import { confirm } from '@/services/dialogs';
+import { useOnline } from '@/hooks/live/useOnline';
+import { confirm } from '@/services/feedback/dialogs';
 import { useMarkRefundReceivedMutation, useSetRefundUpiIdMutation } from '@/store/api/my-orders';
 import { RefundPill, type Refund } from './RefundPill';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { askReason } from '@/services/dialogs';
-import { toast } from '@/services/toast';
+import { askReason } from '@/services/feedback/dialogs';
+import { toast } from '@/services/feedback/toast';
 import { useReportReviewMutation } from '@/store/api/reviews';
 
 const COMMON_REASONS = ['abusive', 'fake', 'personal'] as const;

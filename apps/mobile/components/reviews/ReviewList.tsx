@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceGroup, Column, EmptyState, PagedList } from '@/components/ui';
 import type { PagedQuery } from '@/components/ui/PagedList';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/screen/useGoBack';
 import { ReviewCard } from './ReviewCard';
 import { BEST_FIRST, StarHistogram } from './StarHistogram';
 

@@ -2,7 +2,7 @@ import type { Shop } from '@water/core';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Loaded, Screen, StackHeader } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 import { useGetShopQuery } from '@/store/api/shop';
 
 interface Props {

@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row, Text } from '@/components/ui';
-import { useCart } from '@/hooks/useCart';
-import type { Doorstep } from '@/hooks/useDoorstep';
+import { useCart } from '@/hooks/checkout/useCart';
+import type { Doorstep } from '@/hooks/addresses/useDoorstep';
 import { describeFloor } from '@/utils/orders';
 
 interface Props {

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, ListRow, Section, Text } from '@/components/ui';
-import type { Doorstep } from '@/hooks/useDoorstep';
+import type { Doorstep } from '@/hooks/addresses/useDoorstep';
 import { describeFloor } from '@/utils/orders';
 
 function describeFloorTerms({ floorRatePaise, freeFloors }: SupplierPage): string {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { AreaMap, type MapMarker } from '@/components/map';
 import { Card, Divider, ListRow, Pill, Section, Text } from '@/components/ui';
-import type { Doorstep } from '@/hooks/useDoorstep';
-import { toast } from '@/services/toast';
+import type { Doorstep } from '@/hooks/addresses/useDoorstep';
+import { toast } from '@/services/feedback/toast';
 import { formatDistance, reaches } from '@/utils/suppliers';
 
 interface Props {

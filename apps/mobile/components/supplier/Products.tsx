@@ -2,7 +2,7 @@ import { formatPaise, limits, type Product, type SupplierPage } from '@water/cor
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Divider, Row, Section, Stepper, Text } from '@/components/ui';
-import { mostOrderable, useCart } from '@/hooks/useCart';
+import { mostOrderable, useCart } from '@/hooks/checkout/useCart';
 import { productName } from '@/utils/orders';
 import { ProductPicture } from './ProductPicture';
 

@@ -2,7 +2,7 @@ import type { SupplierPage } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
-import type { Doorstep } from '@/hooks/useDoorstep';
+import type { Doorstep } from '@/hooks/addresses/useDoorstep';
 import { reaches } from '@/utils/suppliers';
 import { Charges } from './Charges';
 import { DeliveryArea } from './DeliveryArea';

@@ -2,7 +2,7 @@ import { deliveryMinutes, distanceKm, type SupplierPage } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Pill, Row, SummaryCard, Text } from '@/components/ui';
-import type { Doorstep } from '@/hooks/useDoorstep';
+import type { Doorstep } from '@/hooks/addresses/useDoorstep';
 import { describeOpening, formatDistance, formatMinutes, reaches } from '@/utils/suppliers';
 
 interface Props {

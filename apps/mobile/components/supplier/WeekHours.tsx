@@ -2,7 +2,7 @@ import { DAY, MINUTE, minuteOfWeek, weekdays, type SupplierPage } from '@water/c
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Section, Text } from '@/components/ui';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/state/useNow';
 import { formatWeekday } from '@/utils/dates';
 import { describeSpan } from '@/utils/opening-hours';
 

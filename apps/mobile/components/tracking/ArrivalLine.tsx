@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, IconTile, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { usePhoneTime } from '@/hooks/useNow';
+import { usePhoneTime } from '@/hooks/state/useNow';
 import { formatAgo } from '@/utils/dates';
 
 /** Six pings missed in a row. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AreaMap, type MapMarker } from '@/components/map';
 import { cardSurface } from '@/constants/theme';
-import { useTracking } from '@/hooks/useTracking';
+import { useTracking } from '@/hooks/live/useTracking';
 import { ArrivalLine } from './ArrivalLine';
 
 interface Props {

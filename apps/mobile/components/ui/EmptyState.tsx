@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/constants/theme';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useGoBack } from '@/hooks/screen/useGoBack';
 import { describeFailure, isGone } from '@/utils/failures';
 import { Button } from './Button';
 import { IconTile, type IconName } from './Icon';

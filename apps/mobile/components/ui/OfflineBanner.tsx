@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radius, space, tones } from '@/constants/theme';
-import { useOnline } from '@/hooks/useOnline';
+import { useOnline } from '@/hooks/live/useOnline';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';

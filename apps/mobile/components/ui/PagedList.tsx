@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { useNextPage, type Paging } from '@/hooks/useNextPage';
+import { useNextPage, type Paging } from '@/hooks/screen/useNextPage';
 import { Button } from './Button';
 import { ErrorState } from './EmptyState';
 import type { QueryState } from './Loaded';

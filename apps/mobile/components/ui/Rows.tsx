@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { color, radius, size, space } from '@/constants/theme';
-import { haptics } from '@/services/haptics';
+import { haptics } from '@/services/feedback/haptics';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column, TitleRow } from './Layout';
 import { Tappable } from './Tappable';

@@ -3,7 +3,7 @@ import { createContext, use, type ComponentType, type ReactElement, type ReactNo
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, shadow, space } from '@/constants/theme';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { usePullToRefresh } from '@/hooks/screen/usePullToRefresh';
 import { OfflineBanner } from './OfflineBanner';
 
 /** Drawn on every screen, under its body: there, its coming and going moves no control. */

@@ -1,6 +1,6 @@
 import { SECOND } from '@water/core';
 import type { ReactElement } from 'react';
-import { lazyPart, useLazyPart } from '@/hooks/useLazyPart';
+import { lazyPart, useLazyPart } from '@/hooks/screen/useLazyPart';
 import type { SheetProps } from './SlidingSheet';
 
 /** Late enough to let the first screen load, soon enough to be there when the network goes. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { haptics } from '@/services/haptics';
+import { haptics } from '@/services/feedback/haptics';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';

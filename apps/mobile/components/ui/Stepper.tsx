@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { color, radius, size } from '@/constants/theme';
-import { haptics } from '@/services/haptics';
+import { haptics } from '@/services/feedback/haptics';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';

@@ -3,8 +3,8 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { radius, shadow, space } from '@/constants/theme';
-import { useObservable } from '@/hooks/useObservable';
-import { toastShowing } from '@/services/toast';
+import { useObservable } from '@/hooks/state/useObservable';
+import { toastShowing } from '@/services/feedback/toast';
 import { Notice, type NoticeTone } from './Notice';
 
 type Props = ToastConfigParams<unknown> & { tone: NoticeTone };

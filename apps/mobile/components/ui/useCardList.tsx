@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { space } from '@/constants/theme';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { usePullToRefresh } from '@/hooks/screen/usePullToRefresh';
 
 interface CardListProps extends ScrollViewProps {
   keyExtractor: (item: { id: string }) => string;

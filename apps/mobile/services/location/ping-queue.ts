@@ -1,7 +1,7 @@
 import { durations, PING_SHELF_LIFE, pingInput, type PingInput } from '@water/core';
 import { isRetryable } from '@/utils/failures';
-import { sendOverSocket } from '../socket';
-import { inTurn, userQueue } from '../user-queue';
+import { sendOverSocket } from '@/services/network/socket';
+import { inTurn, userQueue } from '@/services/outbox/user-queue';
 import type { Fix } from './source';
 
 /** As many as can still be fresh, with ten orders out at once. */

@@ -1,15 +1,15 @@
-import '../language';
+import '@/services/account/language';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { PING_SHELF_LIFE, SECOND } from '@water/core';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { runCleanUps } from '../sign-out';
-import { sendOverSocket } from '../socket';
-import { wipeUser } from '../user-storage';
+import { runCleanUps } from '@/services/account/sign-out';
+import { sendOverSocket } from '@/services/network/socket';
+import { wipeUser } from '@/services/storage/user-storage';
 import { openPingQueue, sendQueuedPings } from './ping-queue';
 import { restartSharing, shareLocationFor, sharing } from './sharing';
 
-jest.mock('../socket', () => ({ sendOverSocket: jest.fn() }));
+jest.mock('@/services/network/socket', () => ({ sendOverSocket: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location/build/Location.types').LocationAccuracy,

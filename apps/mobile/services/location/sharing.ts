@@ -1,6 +1,6 @@
 import { durations, SECOND } from '@water/core';
 import { observable } from '@/utils/observable';
-import { onSignOut } from '../sign-out';
+import { onSignOut } from '@/services/account/sign-out';
 import { gps } from './gps';
 import { keepPingsOnlyFor, queuePings, sendQueuedPings } from './ping-queue';
 import type { Fix, PositionSource, Trouble, Watcher } from './source';

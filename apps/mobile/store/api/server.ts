@@ -1,7 +1,7 @@
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import type { Endpoint, Input, Reply } from '@water/core';
-import { request } from '@/services/http';
-import { toast } from '@/services/toast';
+import { request } from '@/services/network/http';
+import { toast } from '@/services/feedback/toast';
 import { asFailure, describeFailure, type Failure } from '@/utils/failures';
 
 export const tagTypes = [

@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '@water/core';
 import { z } from 'zod';
-import type { SignOutReason } from '@/services/sign-out';
+import type { SignOutReason } from '@/services/account/sign-out';
 import { accountApi } from '../api/account';
 
 export const codeSentSchema = z.object({ phone: z.string(), resendAt: z.number() });

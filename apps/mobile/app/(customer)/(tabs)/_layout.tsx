@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoleTabs } from '@/components/navigation/RoleTabs';
-import { useCart } from '@/hooks/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 
 export default function CustomerTabs(): ReactElement {
   const { t } = useTranslation();

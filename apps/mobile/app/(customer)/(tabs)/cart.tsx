@@ -5,8 +5,8 @@ import { Checkout } from '@/components/checkout/Checkout';
 import { PriceChangeSheet } from '@/components/checkout/PriceChangeSheet';
 import { UnansweredOrder } from '@/components/checkout/UnansweredOrder';
 import { EmptyState, Screen, TabHeader } from '@/components/ui';
-import { useCart } from '@/hooks/useCart';
-import { usePlaceOrder } from '@/hooks/usePlaceOrder';
+import { useCart } from '@/hooks/checkout/useCart';
+import { usePlaceOrder } from '@/hooks/checkout/usePlaceOrder';
 
 export default function CartTab(): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { HistoryCard } from '@/components/my-order/HistoryCard';
 import { EmptyState, PagedList, Screen, TabHeader } from '@/components/ui';
-import { useRecentOrders } from '@/hooks/useKeptOrders';
+import { useRecentOrders } from '@/hooks/my-orders/useKeptOrders';
 import { useListOrdersInfiniteQuery } from '@/store/api/orders';
 
 export default function HistoryTab(): ReactElement {

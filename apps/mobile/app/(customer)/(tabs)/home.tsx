@@ -8,10 +8,10 @@ import { OpenOrderLink } from '@/components/home/OpenOrderLink';
 import { SearchBar } from '@/components/home/SearchBar';
 import { SearchResults } from '@/components/home/SearchResults';
 import { IconButton, Screen } from '@/components/ui';
-import { useDoorstep, useLocating } from '@/hooks/useDoorstep';
-import { useSettled } from '@/hooks/useSettled';
-import { useAppSelector } from '@/hooks/useStore';
-import { useSupplierSearch, type Filters } from '@/hooks/useSupplierSearch';
+import { useDoorstep, useLocating } from '@/hooks/addresses/useDoorstep';
+import { useSettled } from '@/hooks/state/useSettled';
+import { useAppSelector } from '@/hooks/state/useStore';
+import { useSupplierSearch, type Filters } from '@/hooks/browsing/useSupplierSearch';
 
 const changePlace = (): void => router.push('/place');
 

@@ -2,9 +2,9 @@ import { useStore } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Screen, StackHeader, useAppForm } from '@/components/ui';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useUser } from '@/hooks/useUser';
+import { useGoBack } from '@/hooks/screen/useGoBack';
+import { useLeaveGuard } from '@/hooks/screen/useLeaveGuard';
+import { useUser } from '@/hooks/account/useUser';
 import { useUpdateMeMutation } from '@/store/api/account';
 import { nameForm, nameInput } from '@/utils/name-form';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, Screen, StackHeader, ToggleRow } from '@/components/ui';
-import { useOnline } from '@/hooks/useOnline';
-import { useUser } from '@/hooks/useUser';
+import { useOnline } from '@/hooks/live/useOnline';
+import { useUser } from '@/hooks/account/useUser';
 import { useUpdateMeMutation } from '@/store/api/account';
 
 const SETTINGS = [

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { InvoiceSheet } from '@/components/invoice/InvoiceSheet';
 import { ReorderButton } from '@/components/my-order/ReorderButton';
 import { Button, Loaded, Row, Screen, StackHeader } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 import { useGetInvoiceQuery } from '@/store/api/my-orders';
 import { homeHref, orderHref } from '@/utils/routes';
 

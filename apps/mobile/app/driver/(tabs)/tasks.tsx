@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TaskList } from '@/components/driver/TaskList';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { Loaded, Screen, TabHeader } from '@/components/ui';
-import { useTasks } from '@/hooks/useTasks';
+import { useTasks } from '@/hooks/driving/useTasks';
 
 export default function Tasks(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoleTabs } from '@/components/navigation/RoleTabs';
-import { useWorkload } from '@/hooks/useWorkload';
+import { useWorkload } from '@/hooks/shop/useWorkload';
 
 export default function ShopTabs(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { StarHistogram } from '@/components/reviews/StarHistogram';
 import { StandingNotice } from '@/components/shop/approval/Standing';
 import { TrackRecord } from '@/components/supplier/TrackRecord';
 import { Card, ListRow, Loaded, Screen, TabHeader } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 import { useGetShopQuery } from '@/store/api/shop';
 
 export default function Business(): ReactElement {

@@ -10,7 +10,7 @@ import { NextStepButton } from '@/components/shop/approval/NextStepButton';
 import { RequestedChanges } from '@/components/shop/approval/RequestedChanges';
 import { StandingSummary } from '@/components/shop/approval/Standing';
 import { Loaded, Screen, Section, StackHeader } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 import { useGetShopQuery } from '@/store/api/shop';
 
 export default function Approval(): ReactElement {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, ListRow, Pill, Section, Text } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 import { describeFacts, progressOf } from '@/utils/approval';
 
 const ICONS = { details: 'storefront', area: 'map', licence: 'ribbon', lab: 'flask' } as const;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { color } from '@/constants/theme';
-import { paperSource, type Paper } from '@/services/paper-photos';
+import { paperSource, type Paper } from '@/services/files/paper-photos';
 
 /** Fills its parent. Memoised, since on the web every render of the image fetches it again. */
 export const PaperImage = memo(function PaperImage({

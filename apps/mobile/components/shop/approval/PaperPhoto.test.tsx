@@ -7,9 +7,9 @@ import * as picker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { Provider } from 'react-redux';
 import { serverUrl } from '@/constants/server';
-import '@/services/language';
-import type { Paper } from '@/services/paper-photos';
-import { keepTokens } from '@/services/tokens';
+import '@/services/account/language';
+import type { Paper } from '@/services/files/paper-photos';
+import { keepTokens } from '@/services/account/tokens';
 import { serverApi } from '@/store/api/server';
 import { PaperPhoto } from './PaperPhoto';
 

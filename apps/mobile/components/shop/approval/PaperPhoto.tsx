@@ -9,7 +9,7 @@ import {
   type Paper,
   type PhotoOrigin,
   type PhotoProblem,
-} from '@/services/paper-photos';
+} from '@/services/files/paper-photos';
 import { useUploadDocumentMutation } from '@/store/api/shop';
 import { formatWhen } from '@/utils/dates';
 import { describeFailure, isRetryable } from '@/utils/failures';

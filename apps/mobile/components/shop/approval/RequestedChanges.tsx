@@ -2,8 +2,8 @@ import type { Shop } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Row, Section, Text } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
-import { confirm } from '@/services/dialogs';
+import { useUser } from '@/hooks/account/useUser';
+import { confirm } from '@/services/feedback/dialogs';
 import { useWithdrawChangesMutation } from '@/store/api/shop';
 import { listChanges } from '@/utils/approval';
 

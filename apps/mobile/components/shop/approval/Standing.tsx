@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, SummaryCard, Text } from '@/components/ui';
-import { useNow } from '@/hooks/useNow';
-import { useUser } from '@/hooks/useUser';
+import { useNow } from '@/hooks/state/useNow';
+import { useUser } from '@/hooks/account/useUser';
 import { standingOf, type Standing } from '@/utils/approval';
 import { formatDate } from '@/utils/dates';
 

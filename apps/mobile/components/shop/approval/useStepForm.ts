@@ -3,7 +3,7 @@ import type { api, Input } from '@water/core';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { useAppForm } from '@/components/ui';
-import { useShopSave } from '@/hooks/useShopSave';
+import { useShopSave } from '@/hooks/shop/useShopSave';
 import { APPROVAL } from './StepScreen';
 
 /** A step's form, which keeps what is typed while the supplier is refetched around it. */

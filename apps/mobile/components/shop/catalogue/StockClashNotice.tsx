@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
-import type { StockClash } from '@/hooks/useProductSave';
+import type { StockClash } from '@/hooks/shop/useProductSave';
 
 interface Props {
   clash: StockClash;

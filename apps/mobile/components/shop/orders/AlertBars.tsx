@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Icon, Tappable, Text } from '@/components/ui';
 import { color, space } from '@/constants/theme';
-import { useWorkload } from '@/hooks/useWorkload';
+import { useWorkload } from '@/hooks/shop/useWorkload';
 import { orderHref } from '@/utils/routes';
 import { customerOf } from '@/utils/shop-orders';
 import { TimeLeft } from './TimeLeft';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
-import { askReason, confirm } from '@/services/dialogs';
+import { askReason, confirm } from '@/services/feedback/dialogs';
 import { useAcceptOrderMutation, useRejectOrderMutation } from '@/store/api/shop-orders';
 import { asFailure } from '@/utils/failures';
 import { productName } from '@/utils/orders';

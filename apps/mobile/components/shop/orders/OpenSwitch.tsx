@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ToggleRow } from '@/components/ui';
 import { cardSurface, space } from '@/constants/theme';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/state/useNow';
 import { useUpdateShopMutation } from '@/store/api/shop';
 import { formatWhen } from '@/utils/dates';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 import { EmptyState, Loaded, PagedList, Text, useCardList } from '@/components/ui';
-import { useWorkload } from '@/hooks/useWorkload';
+import { useWorkload } from '@/hooks/shop/useWorkload';
 import { useListOrdersInfiniteQuery } from '@/store/api/orders';
 import { NoActiveOrders } from './NoActiveOrders';
 import { ShopOrderCard } from './ShopOrderCard';

@@ -1,6 +1,6 @@
 import type { Order } from '@water/core';
 import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
-import { haptics } from '@/services/haptics';
+import { haptics } from '@/services/feedback/haptics';
 import { useGetOrderQuery } from '@/store/api/orders';
 import { useAcknowledgeLockMutation } from '@/store/api/shop-orders';
 import { DriverSheet } from './DriverSheet';

@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui';
-import { useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/state/useNow';
 import { formatCountdown } from '@/utils/dates';
 
 const URGENT = 3 * MINUTE;

@@ -14,7 +14,7 @@ import {
   Text,
   useAppForm,
 } from '@/components/ui';
-import { useShopSave } from '@/hooks/useShopSave';
+import { useShopSave } from '@/hooks/shop/useShopSave';
 import { changedFields, orBlank, rupeesText, typedRupees } from '@/utils/typed-fields';
 import { HoursEditor } from './HoursEditor';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui';
-import { useUser } from '@/hooks/useUser';
+import { useUser } from '@/hooks/account/useUser';
 
 interface Props {
   /** There is one, but nobody to take over from them. */

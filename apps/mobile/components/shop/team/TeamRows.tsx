@@ -2,7 +2,7 @@ import { formatPhone, type Invitation, type Member } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, Pill } from '@/components/ui';
-import { confirm } from '@/services/dialogs';
+import { confirm } from '@/services/feedback/dialogs';
 import { useRemoveMemberMutation, useRevokeInvitationMutation } from '@/store/api/team';
 import { formatDate } from '@/utils/dates';
 import { describeLoad } from '@/utils/shop-orders';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OrderButtons } from '@/components/my-order/OrderButtons';
 import { OrderDetails } from '@/components/my-order/OrderDetails';
 import { Loaded, Screen, StackHeader } from '@/components/ui';
-import { useMyOrder } from '@/hooks/useMyOrder';
+import { useMyOrder } from '@/hooks/my-orders/useMyOrder';
 
 export default function OrderScreen(): ReactElement {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { headlineOf } from '@/components/my-order/headline';
 import { ClaimForm } from '@/components/payment/ClaimForm';
 import { PayByUpi } from '@/components/payment/PayByUpi';
 import { EmptyState, Loaded, Screen, StackHeader } from '@/components/ui';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useMyOrder } from '@/hooks/useMyOrder';
+import { useGoBack } from '@/hooks/screen/useGoBack';
+import { useMyOrder } from '@/hooks/my-orders/useMyOrder';
 import { awaitsUpi } from '@/utils/payments';
 
 export default function PayScreen(): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RatingForm } from '@/components/my-order/RatingForm';
 import { EmptyState, Loaded, Screen, StackHeader } from '@/components/ui';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useMyOrder } from '@/hooks/useMyOrder';
+import { useGoBack } from '@/hooks/screen/useGoBack';
+import { useMyOrder } from '@/hooks/my-orders/useMyOrder';
 
 export default function RateScreen(): ReactElement {
   const { t } = useTranslation();

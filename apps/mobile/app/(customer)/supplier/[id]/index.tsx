@@ -5,8 +5,8 @@ import { CartBar } from '@/components/supplier/CartBar';
 import { SupplierDetails } from '@/components/supplier/SupplierDetails';
 import { SupplierGone } from '@/components/supplier/SupplierGone';
 import { Loaded, Screen, StackHeader } from '@/components/ui';
-import { useCart } from '@/hooks/useCart';
-import { useDoorstep } from '@/hooks/useDoorstep';
+import { useCart } from '@/hooks/checkout/useCart';
+import { useDoorstep } from '@/hooks/addresses/useDoorstep';
 import { useGetSupplierQuery } from '@/store/api/suppliers';
 import { isGone } from '@/utils/failures';
 

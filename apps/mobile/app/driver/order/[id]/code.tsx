@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeSteps } from '@/components/driver/CodeSteps';
 import { MissingTask } from '@/components/driver/MissingTask';
 import { StackHeader } from '@/components/ui';
-import { useTask } from '@/hooks/useTasks';
+import { useTask } from '@/hooks/driving/useTasks';
 import { orderHref } from '@/utils/routes';
 
 export default function Code(): ReactElement {

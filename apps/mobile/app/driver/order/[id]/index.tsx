@@ -5,7 +5,7 @@ import { MissingTask } from '@/components/driver/MissingTask';
 import { TaskDetails } from '@/components/driver/TaskDetails';
 import { TaskFooter } from '@/components/driver/TaskFooter';
 import { Screen, StackHeader } from '@/components/ui';
-import { useTask } from '@/hooks/useTasks';
+import { useTask } from '@/hooks/driving/useTasks';
 
 export default function Task(): ReactElement {
   const { t } = useTranslation();
