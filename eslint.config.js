@@ -1,8 +1,10 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import imports from 'eslint-plugin-import';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { layers } from './apps/server/layers.js';
 
 const APPS = ['mobile', 'admin', 'server'];
 /** The phone app's folders, top first. A folder imports only from its own level and below. */
@@ -16,6 +18,14 @@ const LEVELS = [
 ];
 const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/{test,__tests__,__mocks__}/**', 'e2e/**'];
 
+const FEATURES = 'apps/server/src/features';
+const features = Object.values(layers).flat();
+const unplaced = readdirSync(`${import.meta.dirname}/${FEATURES}`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory() && !features.includes(entry.name))
+  .map(({ name }) => name);
+if (unplaced.length > 0)
+  throw new Error(`Give ${unplaced.join(', ')} a place in apps/server/layers.js`);
+
 const inApp = (folders) => folders.map((folder) => `apps/mobile/${folder}`);
 const zones = [
   { target: 'packages', from: 'apps', message: 'Shared code imports no app.' },
@@ -28,6 +38,18 @@ const zones = [
     target: inApp(folders),
     from: inApp(LEVELS.slice(0, index + 1).flat()),
     message: 'The app’s folders import downwards only.',
+  })),
+  {
+    target: 'apps/server/src/platform',
+    from: 'apps/server/src',
+    except: ['./platform'],
+    message: 'The platform knows no feature.',
+  },
+  ...features.map((feature, index) => ({
+    target: `${FEATURES}/${feature}`,
+    from: 'apps/server/src',
+    except: ['./platform', ...features.slice(0, index + 1).map((lower) => `./features/${lower}`)],
+    message: `${feature} may import only the features before it in apps/server/layers.js.`,
   })),
 ];
 

@@ -2,13 +2,16 @@ import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { audit } from './audit';
 import { auth } from './auth';
+import { browsing } from './browsing';
 import { catalogue } from './catalogue';
 import { chat } from './chat';
+import { checkout } from './checkout';
 import { coupons } from './coupons';
 import { delivery } from './delivery';
 import { erasure } from './erasure';
 import { inbox } from './notifications';
-import { orders } from './orders';
+import { moves } from './order-moves';
+import { orderViews } from './order-views';
 import { oversight } from './oversight';
 import { payments } from './payments';
 import { places } from './places';
@@ -17,8 +20,8 @@ import { service } from './service';
 import { settings } from './settings';
 import { sms } from './sms';
 import { statements } from './statements';
-import { suppliers } from './suppliers';
 import { team } from './team';
+import { trackRecord } from './track-record';
 import { tracking } from './tracking';
 import { vetting } from './vetting';
 
@@ -26,13 +29,16 @@ export const features: Feature[] = [
   accounts,
   audit,
   auth,
+  browsing,
   catalogue,
   chat,
+  checkout,
   coupons,
   delivery,
   erasure,
   inbox,
-  orders,
+  moves,
+  orderViews,
   oversight,
   payments,
   places,
@@ -41,8 +47,8 @@ export const features: Feature[] = [
   settings,
   sms,
   statements,
-  suppliers,
   team,
+  trackRecord,
   tracking,
   vetting,
 ];

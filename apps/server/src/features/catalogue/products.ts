@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Db } from '../../platform/database/database';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { drafted, found, Refusal } from '../../platform/refusal';
-import { refreshListings } from '../suppliers/listing';
+import { refreshListings } from './listing';
 import { suppliers } from '../suppliers/tables';
 import { products } from './tables';
 

@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/prepared';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
-import { refreshListings } from '../suppliers/listing';
+import { refreshListings } from './listing';
 import { products } from './tables';
 
 const value = sql.placeholder;

@@ -14,7 +14,7 @@ import {
 import { engines, useServer } from '../../../test/support/server';
 import { openSocket } from '../../../test/support/socket';
 import { orders } from '../orders/tables';
-import { issueCode, revealCode } from './code';
+import { issueCode, revealCode } from '../orders/code';
 
 describe.each(engines)('entering the code on %s', (engine) => {
   const market = useServer({ engine });

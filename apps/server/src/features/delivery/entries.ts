@@ -12,10 +12,10 @@ import { prepared } from '../../platform/database/prepared';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { changeOrder, tell } from '../orders/changes';
-import { moveOrder, wrongState } from '../orders/moves';
+import { moveOrder, wrongState } from '../order-moves/moves';
 import type { OrderRow } from '../orders/tables';
 import { driverPings } from '../tracking/tables';
-import { matchesCode } from './code';
+import { matchesCode } from '../orders/code';
 import { lockCode } from './lock';
 import { codeEntries } from './tables';
 

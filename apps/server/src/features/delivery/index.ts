@@ -1,7 +1,7 @@
 import { api } from '@water/core';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { actOnOrder } from '../orders/act';
+import { actOnOrder } from '../order-moves/act';
 import { enterCode } from './entries';
 import { acknowledgeLock, reissueCode } from './lock';
 import { reportOlderSecrets } from './rotation';

@@ -3,8 +3,8 @@ import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { addToTimeline, changeOrder, tell } from '../orders/changes';
 import type { OrderRow } from '../orders/tables';
-import { reissuesLeft } from '../orders/view';
-import { issueCode, revealCode } from './code';
+import { reissuesLeft } from '../order-views/view';
+import { issueCode, revealCode } from '../orders/code';
 
 export async function lockCode(tx: Tx, order: OrderRow): Promise<void> {
   await changeOrder(tx, order, {

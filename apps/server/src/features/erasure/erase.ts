@@ -6,7 +6,7 @@ import { announceAccountChange, closeSockets } from '../../platform/sockets/broa
 import { users } from '../accounts/tables';
 import type { UserRow } from '../accounts/users';
 import { announceChange } from '../orders/changes';
-import { closeOpenOrders, releaseDriver } from '../orders/system-moves';
+import { closeOpenOrders, releaseDriver } from '../order-moves/system-moves';
 import { isOpenOrder, orders } from '../orders/tables';
 import { lockSupplier } from '../vetting/supplier-row';
 import { suspendOwnerless } from '../vetting/suspension';

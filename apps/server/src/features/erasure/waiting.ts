@@ -3,7 +3,7 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { users } from '../accounts/tables';
 import { openOrdersOf, orders } from '../orders/tables';
-import { isOpenRefund, refunds } from '../payments/tables';
+import { isOpenRefund, refunds } from '../money/tables';
 import { countHoldings } from './holdings';
 import { readSubject, soleSupplierId } from './subject';
 

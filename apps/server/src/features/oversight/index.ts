@@ -8,7 +8,7 @@ import { route } from '../../platform/http/route';
 import { countDeletionsNearDeadline } from '../erasure/queue';
 import { deletionRequests, isPending } from '../erasure/tables';
 import { orders } from '../orders/tables';
-import { presentOrder, selectOrders } from '../orders/view';
+import { presentOrder, selectOrders } from '../order-views/view';
 import { reviewReports } from '../ratings/tables';
 import { suppliers } from '../suppliers/tables';
 import { concernFilters, numberOrPhoneFilter } from './order-filters';

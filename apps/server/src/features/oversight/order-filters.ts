@@ -4,7 +4,7 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 import { invalidInput } from '../../platform/refusal';
 import { users } from '../accounts/tables';
 import { hasUnsettledClaim, isOpenOrder, orders } from '../orders/tables';
-import { ordersAwaitingRefund } from '../payments/tables';
+import { ordersAwaitingRefund } from '../money/tables';
 
 /** Each starts from a short partial index, never from the whole history. */
 export const concernFilters: Record<OrderConcern, SQL> = {

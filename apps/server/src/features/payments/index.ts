@@ -2,9 +2,9 @@ import { api } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { actOnOrder } from '../orders/act';
+import { actOnOrder } from '../order-moves/act';
 import { claimPayment, collectCash, confirmPayment, settleClaim } from './payments';
-import { markRefundReceived, markRefundSent, setRefundUpiId, settleRefund } from './refunds';
+import { markRefundReceived, markRefundSent, setRefundUpiId, settleRefund } from '../money/refunds';
 
 export const payments: Feature = {
   routes: [

@@ -4,10 +4,10 @@ import { violates } from '../../platform/database/errors';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { addToTimeline, changeOrder, tell } from '../orders/changes';
-import { wrongState } from '../orders/moves';
+import { wrongState } from '../order-moves/moves';
 import { ONE_PAYMENT_PER_UTR, type OrderRow, orders } from '../orders/tables';
-import { queueRecount } from '../suppliers/track-record';
-import { openRefund } from './refunds';
+import { queueRecount } from '../track-record/track-record';
+import { openRefund } from '../money/refunds';
 
 const utrUsed = (): Refusal =>
   new Refusal('utr_used', 'This UTR has already paid for another order', { field: 'utr' });

@@ -1,6 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
-import { suppliers } from '../suppliers/tables';
+import { moveStarCount } from '../suppliers/writes';
 import type { RatingRow } from './tables';
 
 function countedStars(rating: RatingRow | undefined): number | undefined {
@@ -13,14 +12,5 @@ export async function moveStars(
   before: RatingRow | undefined,
   after: RatingRow,
 ): Promise<void> {
-  const [from, to] = [countedStars(before), countedStars(after)];
-  if (from === to) return;
-  const counts = [1, 2, 3, 4, 5].map(
-    (stars) =>
-      sql`${suppliers.starCounts}[${stars}] + ${Number(stars === to) - Number(stars === from)}`,
-  );
-  await db
-    .update(suppliers)
-    .set({ starCounts: sql`array[${sql.join(counts, sql`, `)}]` })
-    .where(eq(suppliers.id, after.supplierId));
+  await moveStarCount(db, after.supplierId, countedStars(before), countedStars(after));
 }

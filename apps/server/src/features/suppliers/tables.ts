@@ -18,7 +18,6 @@ import {
   jsonb,
   pgTable,
   text,
-  uuid,
 } from 'drizzle-orm/pg-core';
 import { isOneOf, moment, primaryId, sequence } from '../../platform/database/columns';
 import { box, cube, multirange, onSphere, orDearest, tsvector } from './columns';
@@ -124,17 +123,3 @@ export const suppliers = pgTable(
   },
 );
 export type SupplierRow = typeof suppliers.$inferSelect;
-
-/** Has no foreign key, so that closing an order never waits for its supplier's row. */
-export const trackRecords = pgTable(
-  'track_records',
-  {
-    supplierId: uuid().primaryKey(),
-    orders: integer().notNull().default(0),
-    delivered: integer().notNull().default(0),
-    typicalMinutes: integer(),
-    /** When to count again: an order has closed, or the oldest one leaves the window. */
-    dueAt: moment(),
-  },
-  (table) => [index().on(table.dueAt)],
-);

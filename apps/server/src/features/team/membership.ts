@@ -10,7 +10,7 @@ import {
 import { workAudience } from '../../platform/sockets/hub';
 import { users } from '../accounts/tables';
 import { lockUser, type UserRow } from '../accounts/users';
-import { openBusinessOf, releaseDriver } from '../orders/system-moves';
+import { openBusinessOf, releaseDriver } from '../order-moves/system-moves';
 import { takeInvitation } from './invitations';
 import { invitations } from './tables';
 

@@ -3,18 +3,18 @@ import type { supplierRowSchema, vettingEndpoints } from '@water/core/admin';
 import { and, desc, eq, ilike, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { readCursor, sequenceBelow, toPage } from '../../platform/database/paging';
-import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import type { Scope, Tx } from '../../platform/services';
 import { users } from '../accounts/tables';
-import { refreshListings } from '../suppliers/listing';
+import { refreshListings } from '../catalogue/listing';
 import { suppliers } from '../suppliers/tables';
 import { ratingOf } from '../suppliers/trust';
+import { insertSupplier } from '../suppliers/writes';
 import { invite } from '../team/invite';
 import { invitations } from '../team/tables';
 import { recordStep } from './history';
 import { hasLapsed } from './shop';
-import { cityCodeOf, lockSupplier } from './supplier-row';
+import { lockSupplier } from './supplier-row';
 
 type ListQuery = z.output<typeof vettingEndpoints.listSuppliers.query>;
 type NewSupplier = z.output<typeof vettingEndpoints.createSupplier.body>;
@@ -78,11 +78,7 @@ export async function createSupplier(
   adminId: string,
   { ownerPhone, ...fields }: NewSupplier,
 ): Promise<string> {
-  const rows = await tx.db
-    .insert(suppliers)
-    .values({ ...fields, cityCode: cityCodeOf(fields), createdAt: tx.now })
-    .returning({ id: suppliers.id });
-  const { id } = only(rows);
+  const id = await insertSupplier(tx, fields);
   await refreshListings(tx.db, [id]);
   await recordStep(tx, id, 'created', { actorId: adminId });
   await inviteOwner(tx, id, ownerPhone);

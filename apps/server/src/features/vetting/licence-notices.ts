@@ -1,11 +1,12 @@
 import { DAY, indianDay, MINUTE, type NotificationKind } from '@water/core';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, lte } from 'drizzle-orm';
 import type { Tx } from '../../platform/services';
 import { announceAccountChange } from '../../platform/sockets/broadcast';
 import type { Job } from '../../platform/sweep';
 import { notify } from '../notifications/notify';
 import { isApproved } from '../suppliers/reach';
 import { licenceNoticeDays, suppliers } from '../suppliers/tables';
+import { setLicenceNoticesSent } from '../suppliers/writes';
 
 const BATCH = 50;
 
@@ -27,10 +28,7 @@ async function sendDueNotices(tx: Tx): Promise<number> {
   for (const { id, lastDay } of due) {
     const daysPast = (Date.parse(today) - Date.parse(lastDay as string)) / DAY;
     const passed = licenceNoticeDays.filter((days) => days <= daysPast);
-    await tx.db
-      .update(suppliers)
-      .set({ licenceNoticesSent: passed.length })
-      .where(eq(suppliers.id, id));
+    await setLicenceNoticesSent(tx.db, id, passed.length);
     for (const latest of passed.slice(-1)) await notify(tx, { staffOf: id }, notices[latest]);
     announceAccountChange(tx, `supplier:${id}`);
   }

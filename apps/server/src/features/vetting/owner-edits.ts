@@ -12,6 +12,7 @@ import type { Member } from '../../platform/principal';
 import { invalidInput, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import type { SupplierRow } from '../suppliers/tables';
+import type { SupplierEdit } from '../suppliers/writes';
 import {
   dropPhotos,
   dropUnusedLabPhoto,
@@ -22,13 +23,7 @@ import {
 } from './documents';
 import { checksAfter, requireComplete } from './evidence';
 import { recordStep } from './history';
-import {
-  lockOwnSupplier,
-  lockSupplier,
-  requireStatus,
-  saveSupplier,
-  type SupplierEdit,
-} from './supplier-row';
+import { lockOwnSupplier, lockSupplier, requireStatus, saveSupplier } from './supplier-row';
 
 type ShopEdit = z.output<typeof shopEndpoints.updateShop.body>;
 

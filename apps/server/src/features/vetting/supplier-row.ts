@@ -1,20 +1,13 @@
-import type { Point, SupplierStatus } from '@water/core';
+import type { SupplierStatus } from '@water/core';
 import { eq } from 'drizzle-orm';
 import type { Member } from '../../platform/principal';
 import { found, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { announceAccountChange } from '../../platform/sockets/broadcast';
 import { users } from '../accounts/tables';
-import { cityAt } from '../places/geography';
-import { refreshListings } from '../suppliers/listing';
+import { refreshListings } from '../catalogue/listing';
 import { type SupplierRow, suppliers } from '../suppliers/tables';
-
-export type SupplierEdit = Partial<typeof suppliers.$inferInsert>;
-
-/** A supplier may stand outside every city; it is then listed nowhere. */
-export function cityCodeOf(point: Point): string {
-  return cityAt(point) ?? 'OUTSIDE';
-}
+import { type SupplierEdit, updateSupplier } from '../suppliers/writes';
 
 /** Only the `update` strength also waits for, and holds back, orders being placed. */
 export async function lockSupplier(
@@ -42,16 +35,7 @@ export function requireStatus({ status }: SupplierRow, ...allowed: SupplierStatu
 /** Writes an edit to a locked supplier, with all that follows from it. */
 export async function saveSupplier(tx: Tx, before: SupplierRow, edit: SupplierEdit): Promise<void> {
   if (Object.keys(edit).length === 0) return;
-  const next = { ...before, ...edit };
-  const moved = next.lat !== before.lat || next.lon !== before.lon;
-  await tx.db
-    .update(suppliers)
-    .set({
-      ...edit,
-      ...(moved && { cityCode: cityCodeOf(next) }),
-      ...(next.fssaiExpiresOn !== before.fssaiExpiresOn && { licenceNoticesSent: 0 }),
-    })
-    .where(eq(suppliers.id, before.id));
+  await updateSupplier(tx.db, before, edit);
   if (edit.name || edit.hours) await refreshListings(tx.db, [before.id]);
   announceAccountChange(tx, `supplier:${before.id}`);
 }

@@ -1,7 +1,7 @@
 import { and } from 'drizzle-orm';
 import type { Tx } from '../../platform/services';
 import { notify } from '../notifications/notify';
-import { rejectPlacedOrders } from '../orders/system-moves';
+import { rejectPlacedOrders } from '../order-moves/system-moves';
 import { hasStatus, openOrdersOf, orders } from '../orders/tables';
 import type { SupplierRow } from '../suppliers/tables';
 import { type Actor, recordStep } from './history';

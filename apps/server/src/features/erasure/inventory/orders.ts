@@ -1,7 +1,7 @@
 import { couponUses } from '../../coupons/tables';
 import { codeEntries } from '../../delivery/tables';
 import { orderEvents, orders, retryKeys } from '../../orders/tables';
-import { refunds } from '../../payments/tables';
+import { refunds } from '../../money/tables';
 import { driverPings } from '../../tracking/tables';
 import { classify } from './classify';
 import { isTheirOrder, isTheirSoleSupplier, isThem, workedOn } from './links';

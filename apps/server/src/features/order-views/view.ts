@@ -8,11 +8,11 @@ import { prepared } from '../../platform/database/prepared';
 import type { Principal } from '../../platform/principal';
 import type { Scope } from '../../platform/services';
 import { users } from '../accounts/tables';
-import { revealCode } from '../delivery/code';
-import { refunds } from '../payments/tables';
+import { revealCode } from '../orders/code';
+import { refunds } from '../money/tables';
 import { ratings } from '../ratings/tables';
-import { admit, maySeeAddress, type Viewer } from './access';
-import { orders } from './tables';
+import { admit, maySeeAddress, type Viewer } from '../orders/access';
+import { orders } from '../orders/tables';
 
 export type OrderReply = z.input<typeof orderSchema>;
 

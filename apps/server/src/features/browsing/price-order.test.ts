@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { CONNAUGHT_PLACE } from '../../../test/support/market';
 import { engines, useServer } from '../../../test/support/server';
-import { suppliers } from './tables';
+import { suppliers } from '../suppliers/tables';
 
 const price = fc.constantFrom(null, 30_00, 35_00, 40_00, 41_00, 60_00);
 const shops = fc.array(

@@ -2,9 +2,10 @@ import { openState, type SupplierPage } from '@water/core';
 import { eq, sql } from 'drizzle-orm';
 import { packedOrNull } from '../../platform/database/packed';
 import { settings } from '../settings/tables';
-import { type SupplierRow, suppliers, trackRecords } from './tables';
-import { shownTrackRecord } from './track-record';
-import { badgesOf, ratingOf } from './trust';
+import { type SupplierRow, suppliers } from '../suppliers/tables';
+import { trackRecords } from '../track-record/tables';
+import { shownTrackRecord } from '../track-record/track-record';
+import { badgesOf, ratingOf } from '../suppliers/trust';
 
 const publicColumns = {
   id: suppliers.id,

@@ -12,14 +12,14 @@ import { invalidInput, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { returnStock, takeStock } from '../catalogue/stock';
 import { releaseCoupon } from '../coupons/uses';
-import { noCode } from '../delivery/code';
-import { openRefund } from '../payments/refunds';
+import { noCode } from '../orders/code';
+import { openRefund } from '../money/refunds';
 import { bookDelivery } from '../statements/book';
-import { queueRecount } from '../suppliers/track-record';
-import { addToTimeline, changeOrder, tell } from './changes';
-import { nextInvoiceNumber } from './invoice-numbers';
-import { goodsAreWithSupplier } from './goods';
-import type { Holder, OrderRow } from './tables';
+import { queueRecount } from '../track-record/track-record';
+import { addToTimeline, changeOrder, tell } from '../orders/changes';
+import { nextInvoiceNumber } from '../orders/invoice-numbers';
+import { goodsAreWithSupplier } from '../orders/goods';
+import type { Holder, OrderRow } from '../orders/tables';
 
 export type Explanation = Partial<
   Pick<OrderRow, 'closeCause' | 'cancelReason' | 'reasonBy' | 'goodsReturned'>

@@ -3,11 +3,11 @@ import { and, count, eq, or, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { only } from '../../platform/database/rows';
 import type { Tx } from '../../platform/services';
-import { isOpenRefund, refunds } from '../payments/tables';
-import { addToTimeline, changeOrder, tell } from './changes';
+import { isOpenRefund, refunds } from '../money/tables';
+import { addToTimeline, changeOrder, tell } from '../orders/changes';
 import { applyDeadline } from './deadlines';
 import { moveOrder } from './moves';
-import { hasStatus, type Holder, openOrdersOf, type OrderRow, orders } from './tables';
+import { hasStatus, type Holder, openOrdersOf, type OrderRow, orders } from '../orders/tables';
 
 /** Locks some open orders, and returns those that are still open once their deadlines are applied. */
 async function lockOpenOrders(tx: Tx, ...conditions: SQL[]): Promise<OrderRow[]> {

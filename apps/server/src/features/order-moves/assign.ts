@@ -3,9 +3,9 @@ import { invalidInput } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { broadcast } from '../../platform/sockets/broadcast';
 import { users } from '../accounts/tables';
-import { addToTimeline, changeOrder, tell } from './changes';
+import { addToTimeline, changeOrder, tell } from '../orders/changes';
 import { wrongState } from './moves';
-import type { OrderRow } from './tables';
+import type { OrderRow } from '../orders/tables';
 
 /** Status and tries stay as they are, so a driver who takes over carries on from where it stands. */
 export async function assignDriver(tx: Tx, order: OrderRow, driverId: string): Promise<void> {

@@ -8,7 +8,7 @@ import { couponUses } from '../coupons/tables';
 import { usesBy } from '../coupons/uses';
 import { isAvailable } from '../suppliers/reach';
 import { suppliers } from '../suppliers/tables';
-import { openOrdersOf, orderEvents, type OrderRow, orders, retryKeys } from './tables';
+import { openOrdersOf, orderEvents, type OrderRow, orders, retryKeys } from '../orders/tables';
 
 const givenColumns = [
   'id',

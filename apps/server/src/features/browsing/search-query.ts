@@ -2,9 +2,9 @@ import type { SupplierSort } from '@water/core';
 import { type SQL, sql } from 'drizzle-orm';
 import { given, prepared } from '../../platform/database/prepared';
 import { settings } from '../settings/tables';
-import { onSphere, orDearest } from './columns';
-import { isApproved, isAvailable, isInRadius, isServed } from './reach';
-import { type SupplierRow, suppliers } from './tables';
+import { onSphere, orDearest } from '../suppliers/columns';
+import { isApproved, isAvailable, isInRadius, isServed } from '../suppliers/reach';
+import { type SupplierRow, suppliers } from '../suppliers/tables';
 
 /** Where a supplier stands in a list: by the sort's rank, then nearest first, then by id. */
 export type Standing = [rank: number, chord: number, id: string];

@@ -8,9 +8,9 @@ import { products } from '../catalogue/tables';
 import { settings } from '../settings/tables';
 import { isAvailable, isInRadius } from '../suppliers/reach';
 import { suppliers } from '../suppliers/tables';
-import { loadOrder } from './access';
+import { loadOrder } from '../orders/access';
 import { requireReach } from './reach';
-import type { OrderRow } from './tables';
+import type { OrderRow } from '../orders/tables';
 
 type Reordering = Call<typeof api.reorder>;
 

@@ -4,9 +4,9 @@ import { only } from '../../platform/database/rows';
 import { route } from '../../platform/http/route';
 import { settings } from '../settings/tables';
 import { suppliers } from '../suppliers/tables';
-import { admit, loadOrder } from './access';
+import { admit, loadOrder } from '../orders/access';
 import { listOrders } from './history';
-import { orderEvents, orders } from './tables';
+import { orderEvents, orders } from '../orders/tables';
 import { presentOrder, selectOrders, viewOrder } from './view';
 
 const ERASED_NAME = 'Deleted customer';

@@ -5,7 +5,7 @@ import type { MovableClock } from '../../platform/clock';
 import { enterWrongCodes, entryFor, noticesOf, stockOf } from '../../../test/support/orders';
 import { engines, useServer } from '../../../test/support/server';
 import { openSocket } from '../../../test/support/socket';
-import { financialYear, formatInvoiceNumber } from './invoice-numbers';
+import { financialYear, formatInvoiceNumber } from '../orders/invoice-numbers';
 
 describe.each(engines)("an order's life on %s", (engine) => {
   const market = useServer({ engine });

@@ -1,9 +1,10 @@
 import { openRanges, type ProductKind } from '@water/core';
-import { and, eq, gt, inArray, min, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, min } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
-import { products } from '../catalogue/tables';
-import { termsOf } from './search-terms';
-import { type SupplierRow, suppliers } from './tables';
+import { products } from './tables';
+import { termsOf } from '../suppliers/search-terms';
+import { type SupplierRow, suppliers } from '../suppliers/tables';
+import { type Listing, saveListings } from '../suppliers/writes';
 
 const BRANDS_ON_A_CARD = 4;
 
@@ -14,7 +15,7 @@ interface Offer {
 }
 
 /** `offers` come cheapest first. */
-function listingOf(supplier: Pick<SupplierRow, 'id' | 'name' | 'hours'>, offers: Offer[]): object {
+function listingOf(supplier: Pick<SupplierRow, 'id' | 'name' | 'hours'>, offers: Offer[]): Listing {
   const cheapest = (kind: ProductKind): number | null =>
     offers.find((offer) => offer.kind === kind)?.pricePaise ?? null;
   const brands = [...new Map(offers.map(({ brand }) => [brand.toLowerCase(), brand])).values()];
@@ -57,11 +58,5 @@ export async function refreshListings(db: Db, supplierIds: string[]): Promise<vo
   const offersOf = new Map(rows.map(({ id }): [string, Offer[]] => [id, []]));
   for (const offer of offers) offersOf.get(offer.of)?.push(offer);
   const listings = rows.map((row) => listingOf(row, offersOf.get(row.id) ?? []));
-  await db.execute(sql`
-    update ${suppliers} set can_price_paise = fresh.can, bottle_price_paise = fresh.bottle,
-      open_minutes = fresh.minutes, search_terms = array_to_tsvector(fresh.terms),
-      open_ranges = fresh.ranges, brands = fresh.brands
-    from json_to_recordset(${JSON.stringify(listings)}::text::json) as fresh
-      (id uuid, can int, bottle int, minutes int4multirange, terms text[], ranges json, brands json)
-    where ${suppliers.id} = fresh.id and ${inArray(suppliers.id, supplierIds)}`);
+  await saveListings(db, listings);
 }

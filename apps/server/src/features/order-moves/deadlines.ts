@@ -3,9 +3,9 @@ import { lte, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/prepared';
 import type { Tx } from '../../platform/services';
 import type { Job } from '../../platform/sweep';
-import { addToTimeline, changeOrder, tell } from './changes';
+import { addToTimeline, changeOrder, tell } from '../orders/changes';
 import { moveOrder } from './moves';
-import { type OrderRow, orders } from './tables';
+import { type OrderRow, orders } from '../orders/tables';
 
 /** A request waits for the batch in hand, so a larger one shows in its p99. */
 const BATCH = 2;

@@ -19,7 +19,7 @@ import {
   useServer,
 } from '../../../test/support/server';
 import { cityAt } from '../places/geography';
-import { suppliers } from './tables';
+import { suppliers } from '../suppliers/tables';
 
 const RADIANS = Math.PI / 180;
 

@@ -1,17 +1,11 @@
-import { api, DAY, type OrderMove, orderMoves } from '@water/core';
-import { expireRows } from '../../platform/database/expiry';
+import { api, type OrderMove, orderMoves } from '@water/core';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { actOnOrder, type OrderCall } from './act';
 import { assignDriver } from './assign';
 import { applyDeadlines } from './deadlines';
 import { type Explanation, moveOrder } from './moves';
-import { findEarlierOrder, placeOrder } from './placement';
-import { quoteBasket } from './quote';
-import { recordRoutes } from './record-routes';
-import { reorder } from './reorder';
-import { retryKeys } from './tables';
-import type { OrderReply } from './view';
+import type { OrderReply } from '../order-views/view';
 
 /** `deliver` has no route of its own: only the right code makes that move. */
 function makeMove(
@@ -24,12 +18,8 @@ function makeMove(
   );
 }
 
-export const orders: Feature = {
+export const moves: Feature = {
   routes: [
-    route(api.quoteOrder, (call) => quoteBasket(call, call.user.id, call.body)),
-    route(api.placeOrder, placeOrder),
-    route(api.findPlacedOrder, async (call) => ({ order: await findEarlierOrder(call) })),
-    route(api.reorder, reorder),
     route(api.acceptOrder, (call) => makeMove(call, 'accept')),
     route(api.rejectOrder, (call) =>
       makeMove(call, 'reject', { cancelReason: call.body.reason, reasonBy: call.user.id }),
@@ -47,7 +37,6 @@ export const orders: Feature = {
     route(api.assignDriver, (call) =>
       actOnOrder(call, ['supplier'], (tx, order) => assignDriver(tx, order, call.body.driverId)),
     ),
-    ...recordRoutes,
   ],
-  jobs: [applyDeadlines, expireRows('forget retry keys', retryKeys.createdAt, 7 * DAY)],
+  jobs: [applyDeadlines],
 };

@@ -2,10 +2,10 @@ import type { Party } from '@water/core';
 import type { Principal } from '../../platform/principal';
 import { Refusal } from '../../platform/refusal';
 import type { Transact, Tx } from '../../platform/services';
-import { lockOrder, type Viewer } from './access';
+import { lockOrder, type Viewer } from '../orders/access';
 import { applyDeadline } from './deadlines';
-import type { OrderRow } from './tables';
-import { type OrderReply, viewOrder } from './view';
+import type { OrderRow } from '../orders/tables';
+import { type OrderReply, viewOrder } from '../order-views/view';
 
 export interface OrderCall {
   user: Principal;

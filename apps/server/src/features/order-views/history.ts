@@ -4,9 +4,9 @@ import { sequenceBelow, toPage } from '../../platform/database/paging';
 import { prepared } from '../../platform/database/prepared';
 import type { Principal } from '../../platform/principal';
 import type { Scope } from '../../platform/services';
-import { ordersAwaitingRefund } from '../payments/tables';
-import type { Viewer } from './access';
-import { hasUnsettledClaim, isOpenOrder, openOrdersOf, orders } from './tables';
+import { ordersAwaitingRefund } from '../money/tables';
+import type { Viewer } from '../orders/access';
+import { hasUnsettledClaim, isOpenOrder, openOrdersOf, orders } from '../orders/tables';
 import { type OrderReply, presentOrder, selectOrders } from './view';
 
 const value = sql.placeholder;

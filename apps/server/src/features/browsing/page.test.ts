@@ -4,7 +4,8 @@ import { afterAll, describe, expect, test, vi } from 'vitest';
 import { CONNAUGHT_PLACE } from '../../../test/support/market';
 import { engines, useServer } from '../../../test/support/server';
 import { rebuildSuppliers } from './rebuild';
-import { suppliers, trackRecords } from './tables';
+import { suppliers } from '../suppliers/tables';
+import { trackRecords } from '../track-record/tables';
 
 afterAll(() => void vi.unstubAllEnvs());
 

@@ -6,8 +6,9 @@ import { found } from '../../platform/refusal';
 import type { Scope } from '../../platform/services';
 import { products } from '../catalogue/tables';
 import { ownTrackRecord, profileColumns, profileOf } from './profile';
-import { isListed } from './reach';
-import { suppliers, trackRecords } from './tables';
+import { isListed } from '../suppliers/reach';
+import { suppliers } from '../suppliers/tables';
+import { trackRecords } from '../track-record/tables';
 
 /** Cans first, then cheapest first. */
 const activeProducts = sql<Product[]>`(

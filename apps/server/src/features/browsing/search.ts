@@ -16,8 +16,8 @@ import { only } from '../../platform/database/rows';
 import type { Answer, Call } from '../../platform/http/route';
 import { cityAt } from '../places/geography';
 import { type Match, searchQueries } from './search-query';
-import { readingsOf } from './search-terms';
-import { badgesOf, ratingOf } from './trust';
+import { readingsOf } from '../suppliers/search-terms';
+import { badgesOf, ratingOf } from '../suppliers/trust';
 
 type Search = typeof browsingEndpoints.searchSuppliers;
 

@@ -6,14 +6,14 @@ import type { Call } from '../../platform/http/route';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { requireUseLeft } from '../coupons/eligibility';
-import { issueCode } from '../delivery/code';
+import { issueCode } from '../orders/code';
 import { type BasketFacts, readBasket } from './basket';
-import { announceStatus, tell } from './changes';
+import { announceStatus, tell } from '../orders/changes';
 import { insertOrder, type RetryKey } from './insert-order';
 import { checkAndPrice } from './quote';
 import { supplierUnavailable } from './reach';
-import { ONE_ORDER_PER_KEY, retryKeys } from './tables';
-import { type OrderReply, presentOrder, viewOrder } from './view';
+import { ONE_ORDER_PER_KEY, retryKeys } from '../orders/tables';
+import { type OrderReply, presentOrder, viewOrder } from '../order-views/view';
 
 type Placing = Call<typeof api.placeOrder>;
 

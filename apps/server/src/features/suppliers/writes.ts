@@ -1,0 +1,92 @@
+import type { Point } from '@water/core';
+import { eq, inArray, type SQL, sql } from 'drizzle-orm';
+import type { Db } from '../../platform/database/database';
+import { only } from '../../platform/database/rows';
+import type { Scope } from '../../platform/services';
+import { cityAt } from '../places/geography';
+import { type SupplierRow, suppliers } from './tables';
+
+// Every write to the suppliers' table is here, with the columns that follow from it.
+
+type NewSupplier = typeof suppliers.$inferInsert;
+export type SupplierEdit = Partial<NewSupplier>;
+
+/** A supplier may stand outside every city; it is then listed nowhere. */
+function cityCodeOf(point: Point): string {
+  return cityAt(point) ?? 'OUTSIDE';
+}
+
+export async function insertSupplier(
+  { db, now }: Scope,
+  fields: Omit<NewSupplier, 'cityCode' | 'createdAt'>,
+): Promise<string> {
+  const rows = await db
+    .insert(suppliers)
+    .values({ ...fields, cityCode: cityCodeOf(fields), createdAt: now })
+    .returning({ id: suppliers.id });
+  return only(rows).id;
+}
+
+/** `before` is the row as it was locked. */
+export async function updateSupplier(
+  db: Db,
+  before: SupplierRow,
+  edit: SupplierEdit,
+): Promise<void> {
+  const next = { ...before, ...edit };
+  const moved = next.lat !== before.lat || next.lon !== before.lon;
+  await db
+    .update(suppliers)
+    .set({
+      ...edit,
+      ...(moved && { cityCode: cityCodeOf(next) }),
+      ...(next.fssaiExpiresOn !== before.fssaiExpiresOn && { licenceNoticesSent: 0 }),
+    })
+    .where(eq(suppliers.id, before.id));
+}
+
+export async function setLicenceNoticesSent(db: Db, id: string, sent: number): Promise<void> {
+  await db.update(suppliers).set({ licenceNoticesSent: sent }).where(eq(suppliers.id, id));
+}
+
+/** Moves one rating between bars of the histogram. Undefined is a rating that does not count. */
+export async function moveStarCount(
+  db: Db,
+  id: string,
+  from: number | undefined,
+  to: number | undefined,
+): Promise<void> {
+  if (from === to) return;
+  const counts = [1, 2, 3, 4, 5].map(
+    (stars) =>
+      sql`${suppliers.starCounts}[${stars}] + ${Number(stars === to) - Number(stars === from)}`,
+  );
+  await setStarCounts(db, [id], sql`array[${sql.join(counts, sql`, `)}]`);
+}
+
+/** `starCounts` gives five numbers for the row of `suppliers` in hand. */
+export async function setStarCounts(db: Db, ids: string[], starCounts: SQL): Promise<void> {
+  await db.update(suppliers).set({ starCounts }).where(inArray(suppliers.id, ids));
+}
+
+/** What search keeps of a supplier's name, hours and products. */
+export interface Listing {
+  id: string;
+  can: number | null;
+  bottle: number | null;
+  minutes: string;
+  terms: string[];
+  ranges: SupplierRow['openRanges'];
+  brands: string[];
+}
+
+export async function saveListings(db: Db, listings: Listing[]): Promise<void> {
+  const supplierIds = listings.map(({ id }) => id);
+  await db.execute(sql`
+    update ${suppliers} set can_price_paise = fresh.can, bottle_price_paise = fresh.bottle,
+      open_minutes = fresh.minutes, search_terms = array_to_tsvector(fresh.terms),
+      open_ranges = fresh.ranges, brands = fresh.brands
+    from json_to_recordset(${JSON.stringify(listings)}::text::json) as fresh
+      (id uuid, can int, bottle int, minutes int4multirange, terms text[], ranges json, brands json)
+    where ${suppliers.id} = fresh.id and ${inArray(suppliers.id, supplierIds)}`);
+}
