@@ -1,4 +1,4 @@
-import { parseIndianDate, parseRupees, toAsciiDigits } from '@water/core';
+import { parseIndianDate, parseRupees, cleanTyped } from '@water/core';
 import { z } from 'zod';
 
 /** A text field whose value is read by `parse`, then held to the server's own `rule`. */
@@ -11,12 +11,12 @@ export function typed<Value>(
 
 /** A text field that may be left blank, which means null. */
 export function orBlank<Value>(rule: z.ZodType<Value>): z.ZodType<Value | null, string> {
-  return typed((text) => text.trim() || null, rule.nullable());
+  return typed((text) => (cleanTyped(text) ? text.trim() : null), rule.nullable());
 }
 
 /** "1,200", "7.5" or "२०"; null if unclear. */
 export function parseNumber(text: string): number | null {
-  const plain = toAsciiDigits(text).trim();
+  const plain = cleanTyped(text);
   // As with rupees, a comma must group thousands, so "7,5" is refused and not read as 75.
   return /^(?:\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.\d+)?$/.test(plain)
     ? Number(plain.replaceAll(',', ''))
@@ -29,7 +29,7 @@ const SMALLEST_BOTTLE_ML = 100;
 
 /** "500 ml", "1.5 L" or a bare "2", in millilitres; null if unclear. */
 export function parseVolume(text: string): number | null {
-  const [, digits = '', millilitres, litres] = VOLUME.exec(toAsciiDigits(text).trim()) ?? [];
+  const [, digits = '', millilitres, litres] = VOLUME.exec(cleanTyped(text)) ?? [];
   const amount = parseNumber(digits);
   if (amount === null) return null;
   const inLitres = litres || (!millilitres && amount < SMALLEST_BOTTLE_ML);

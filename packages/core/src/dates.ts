@@ -1,4 +1,4 @@
-import { toAsciiDigits } from './text';
+import { cleanTyped } from './text';
 
 const ENGLISH_MONTHS =
   'january february march april may june july august september october november december'.split(
@@ -22,7 +22,7 @@ function monthNumber(word: string): number {
 /** A date as Indians write it, day first (31/03/2027, 31-3-27, 31 Mar 2027), as `YYYY-MM-DD`; null if it is not one. */
 export function parseIndianDate(text: string): string | null {
   const parts =
-    toAsciiDigits(text)
+    cleanTyped(text)
       .toLowerCase()
       .replace(/(\d)(?:st|nd|rd|th)\b/, '$1')
       .match(/[^\s,./-]+/g) ?? [];

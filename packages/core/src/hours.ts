@@ -1,4 +1,4 @@
-import { toAsciiDigits } from './text';
+import { cleanTyped } from './text';
 import { after, DAY, INDIA_OFFSET, MINUTE } from './time';
 
 export const weekdays = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
@@ -22,9 +22,7 @@ export function everyDay(span: Span): Hours {
 
 /** A time as people type it ("6", "6.30", "9 pm", "24:00") as `HH:MM`; null if it is not one. */
 export function parseTimeOfDay(text: string): string | null {
-  const match = /^(\d{1,2})(?:[:.]?([0-5]\d))?\s*(?:([ap])\.?m\.?)?$/i.exec(
-    toAsciiDigits(text).trim(),
-  );
+  const match = /^(\d{1,2})(?:[:.]?([0-5]\d))?\s*(?:([ap])\.?m\.?)?$/i.exec(cleanTyped(text));
   if (!match) return null;
   const [, hourText, minutes = '00', half] = match;
   const typed = Number(hourText);

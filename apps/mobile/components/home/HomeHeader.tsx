@@ -1,3 +1,4 @@
+import { givenName } from '@water/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -31,7 +32,7 @@ function usePlaceName(doorstep: Doorstep | undefined): string {
 export function HomeHeader({ doorstep, onChangePlace, action, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const [firstName] = useUser().name.split(/\s+/);
+  const firstName = givenName(useUser().name);
   const place = usePlaceName(doorstep);
   return (
     <BlueGround kind="header" style={[styles.header, { paddingTop: top + space.md }]}>

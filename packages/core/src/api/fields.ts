@@ -3,7 +3,7 @@ import { parseIndianDate } from '../dates';
 import { parseTimeOfDay, type Weekday, weekdays } from '../hours';
 import { limits } from '../limits';
 import { parsePhone } from '../phone';
-import { compactDigits, fitsCharacters } from '../text';
+import { cleanPasted, compactDigits, fitsCharacters, trimProse } from '../text';
 import { indianDay } from '../time';
 
 export const id = z.guid('must be an id').toLowerCase();
@@ -41,7 +41,7 @@ const UNSTORABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 export function textUpTo(most: number): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite(trimProse)
     .refine((value) => !UNSTORABLE.test(value), 'must not hold control characters')
     .refine((value) => fitsCharacters(value, most), {
       error: `must be at most ${most} characters`,
@@ -88,7 +88,7 @@ export const phone = z
 
 export const upiId = z
   .string()
-  .trim()
+  .overwrite(cleanPasted)
   .toLowerCase()
   .regex(/^[a-z0-9._-]{2,64}@[a-z][a-z0-9]{1,31}$/, 'must be a UPI id such as shop@bank');
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import { closeCauses, orderStatuses, parties } from '../order-states';
 import { mergeLines, productKinds } from '../pricing';
+import { cleanPasted } from '../text';
 import { addressSnapshotSchema } from './accounts';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
@@ -14,7 +15,7 @@ export const refundStatuses = ['review', 'declined', 'due', 'sent', 'received'] 
 
 export type RefundStatus = (typeof refundStatuses)[number];
 
-export const couponCode = field.textUpTo(40).toUpperCase();
+export const couponCode = field.textUpTo(40).overwrite(cleanPasted).toUpperCase();
 
 const quantity = field.wholeNumber(1, limits.quantity);
 const requestedLine = z.object({ productId: field.id, qty: quantity });

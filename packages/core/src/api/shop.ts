@@ -34,7 +34,13 @@ export const supplierEventKinds = [
 /** Unlike an account's number, a care number may be a landline or toll-free. */
 const carePhone = z
   .string()
-  .overwrite((value) => parsePhone(value) ?? compactDigits(value).replace(/[().]/g, ''))
+  .overwrite(
+    (value) =>
+      parsePhone(value) ??
+      compactDigits(value)
+        .replace(/[().]/g, '')
+        .replace(/^(?:\+|00)?910?(?=[1-9]\d{9}$)/, '+91'),
+  )
   .regex(
     /^(?:(?:\+91|0)[1-9]\d{9}|18[06]0\d{6,7})$/,
     'must be a mobile, a landline with its STD code, or a toll-free number',
