@@ -2,7 +2,7 @@ import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { durations, userSchema, type User } from '@water/core';
 import type { z } from 'zod';
 import { secureStore } from '@/services/storage/secure-store';
-import { readForUser, writeForUser } from '@/services/storage/user-storage';
+import { migrateUser, readForUser, writeForUser } from '@/services/storage/user-storage';
 import { keptSchemas, type RootState } from './reducer';
 import { codeSentSchema, type CodeSent } from './slices/session';
 
@@ -23,6 +23,7 @@ export async function readCodeSent(): Promise<CodeSent | null> {
 }
 
 export async function readKeptSlices(userId: string): Promise<object> {
+  await migrateUser(userId);
   const entries = await Promise.all(
     keptNames.map(async (name) => [
       name,

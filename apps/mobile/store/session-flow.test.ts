@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { User } from '@water/core';
 import * as SecureStore from 'expo-secure-store';
 import { z } from 'zod';
+import { dismissDialogs, openDialogs } from '@/services/feedback/dialogs';
 import { pushGateway } from '@/services/notifications/push-gateway';
 import { secureStore } from '@/services/storage/secure-store';
 import { readForUser, writeForUser } from '@/services/storage/user-storage';
@@ -51,11 +52,15 @@ test('a restart restores the user and their caches with no network', async () =>
   expect(store.getState()).toMatchObject({ session: { user }, saved: { history: [1] } });
 });
 
-test('a damaged cache is dropped', async () => {
+test('a damaged value is given up with a notice, once', async () => {
   await AsyncStorage.setItem(`user.${user.id}.saved`, '{"history":');
   await store.dispatch(restoreSession());
   expect(store.getState().saved).toEqual({});
   expect(store.getState().session.user).toEqual(user);
+  expect(openDialogs.get()).toHaveLength(1);
+  dismissDialogs();
+  await store.dispatch(restoreSession());
+  expect(openDialogs.get()).toEqual([]);
 });
 
 test.each([

@@ -34,3 +34,4 @@ export * from './sound-key';
 export * from './text';
 export * from './time';
 export * from './upi';
+export * from './versions';

@@ -8,9 +8,11 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { useLiveSession } from '@/hooks/live/useLiveSession';
 import { useOrderAlarm } from '@/hooks/shop/useOrderAlarm';
 import { useStartUp } from '@/hooks/account/useStartUp';
+import { useOutdated } from '@/hooks/account/useOutdated';
 import { useAppSelector } from '@/hooks/state/useStore';
 import { useWorkload } from '@/hooks/shop/useWorkload';
 import { ScreenStack } from './ScreenStack';
+import { UpdateScreen } from './UpdateScreen';
 
 function LiveSession(): ReactElement | null {
   useLiveSession();
@@ -26,7 +28,9 @@ function OrderAlarm(): ReactElement | null {
 export function RootNavigator(): ReactElement | null {
   const ready = useStartUp();
   const user = useAppSelector((state) => state.session.user);
+  const outdated = useOutdated();
   if (!ready) return null;
+  if (outdated) return <UpdateScreen />;
   const role = user?.name || user?.role === 'admin' ? user.role : undefined;
   const groups = {
     '(auth)': !user,

@@ -25,7 +25,7 @@ export interface Filters {
 }
 
 const doorSchema = field.point.extend({ floor: field.floor, hasLift: z.boolean() });
-const savedResultsSchema = doorSchema.extend({
+export const savedResultsSchema = doorSchema.extend({
   at: z.number(),
   items: z.array(supplierCardSchema),
 });

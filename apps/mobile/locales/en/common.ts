@@ -36,6 +36,13 @@ export const common = {
   badLink: 'This link is wrong or out of date.',
   crashTitle: 'This screen stopped working',
   crashMessage: 'Your orders are safe. Try again, or start from home.',
+  updateTitle: 'Please update the app',
+  updateMessage:
+    'This version is too old to work. Your orders and all saved on this phone are kept.',
+  update: 'Update',
+  storedLostTitle: 'Something saved on this phone could not be read',
+  storedLostMessage:
+    'Orders that were sent are safe. Check your cart, or anything you did offline.',
   days: {
     yesterday: 'Yesterday, {{time}}',
     today: 'Today, {{time}}',

@@ -6,6 +6,8 @@ export const serviceInfoSchema = z.object({
   platformFeePaise: z.int(),
   operatorName: z.string(),
   grievanceContact: z.string(),
+  /** An older app asks to be updated. */
+  oldestAppVersion: z.string(),
   /** The operator's own tile server for web maps, as a `{z}/{x}/{y}` template. */
   mapTileUrl: z.string().nullable(),
   /** Present in the demo alone. */
@@ -36,7 +38,7 @@ export const serviceEndpoints = defineEndpoints({
   getServiceInfo: {
     method: 'GET',
     path: '/service',
-    summary: 'Who runs this marketplace, and its fee',
+    summary: 'Who runs this marketplace, its fee, and the oldest app that it supports',
     access: 'public',
     reply: serviceInfoSchema,
   },
