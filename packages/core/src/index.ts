@@ -26,6 +26,7 @@ export * from './given-name';
 export * from './hours';
 export * from './limits';
 export * from './money';
+export * from './notification-rules';
 export * from './order-states';
 export * from './phone';
 export * from './pricing';

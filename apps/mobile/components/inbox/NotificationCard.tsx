@@ -1,4 +1,4 @@
-import type { Notification, NotificationKind } from '@water/core';
+import { notificationRules, type Notification, type NotificationRule } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,22 +8,17 @@ import { useUser } from '@/hooks/account/useUser';
 import { formatWhen } from '@/utils/dates';
 import { describeNotification, notificationHref } from '@/utils/notifications';
 
-/** The first pattern that a kind matches gives its look. */
-const LOOKS: [RegExp, IconName, Tone][] = [
-  [/^chat/, 'chatbubble-ellipses', 'info'],
-  [/^code_reissued/, 'lock-open', 'info'],
-  [/^code/, 'lock-closed', 'danger'],
-  [/^payment|^refund/, 'cash', 'info'],
-  [/^review/, 'star', 'info'],
-  [/delivered|approved|accepted/, 'checkmark-circle', 'success'],
-  [/rejected|cancelled|expired|failed|suspended|lapsed/, 'close-circle', 'danger'],
-  [/^licence|stalled|needs_driver/, 'warning', 'warning'],
-];
-
-function lookOf(kind: NotificationKind): { name: IconName; tone: Tone } {
-  const [, name = 'water', tone = 'info'] = LOOKS.find(([kinds]) => kinds.test(kind)) ?? [];
-  return { name, tone };
-}
+const LOOKS: Record<NotificationRule['look'], { name: IconName; tone: Tone }> = {
+  order: { name: 'water', tone: 'info' },
+  good: { name: 'checkmark-circle', tone: 'success' },
+  bad: { name: 'close-circle', tone: 'danger' },
+  warning: { name: 'warning', tone: 'warning' },
+  locked: { name: 'lock-closed', tone: 'danger' },
+  unlocked: { name: 'lock-open', tone: 'info' },
+  money: { name: 'cash', tone: 'info' },
+  chat: { name: 'chatbubble-ellipses', tone: 'info' },
+  review: { name: 'star', tone: 'info' },
+};
 
 export const NotificationCard = memo(function NotificationCard({
   notification,
@@ -32,13 +27,15 @@ export const NotificationCard = memo(function NotificationCard({
 }): ReactElement {
   const { t } = useTranslation();
   const href = notificationHref(notification, useUser().role);
-  const unread = notification.readAt === null;
+  const unread = notification.readAt === null && !notification.fromEarlierRole;
+  const { title, detail } = describeNotification(notification);
   return (
     <Card onPress={href ? () => router.push(href) : undefined} testID="notification">
       <Row gap="md">
-        <IconTile {...lookOf(notification.kind)} />
+        <IconTile {...LOOKS[notificationRules[notification.kind].look]} />
         <Column gap="none" grow>
-          <Text variant={unread ? 'strong' : 'body'}>{describeNotification(notification)}</Text>
+          <Text variant={unread ? 'strong' : 'body'}>{title}</Text>
+          {detail ? <Text variant="small">{detail}</Text> : null}
           <Row justify="between">
             <Text variant="small" color="muted">
               {formatWhen(notification.createdAt)}

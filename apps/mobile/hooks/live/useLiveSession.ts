@@ -28,7 +28,8 @@ export function useLiveSession(): void {
   const announce = useLatestCallback((notification: Notification) => {
     const target = notificationHref(notification, role) ?? '/inbox';
     if (notification.kind === 'chat_message' && pathname === target) return;
-    toast.info(describeNotification(notification), { onPress: () => router.navigate(target) });
+    const { title, detail } = describeNotification(notification);
+    toast.info(title, { detail, onPress: () => router.navigate(target) });
   });
 
   useEffect(() => dispatch(followServer()), [dispatch]);

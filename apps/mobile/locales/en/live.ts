@@ -9,6 +9,12 @@ export const live = {
     stale: 'Last seen {{ago}}. The signal may be weak.',
   },
   inbox: {
+    cans_one: '{{count}} can',
+    cans_other: '{{count}} cans',
+    bottles_one: '{{count}} bottle',
+    bottles_other: '{{count}} bottles',
+    stars_one: '{{count}} star',
+    stars_other: '{{count}} stars',
     title: 'Notifications',
     unread: 'New',
     emptyTitle: 'Nothing yet',

@@ -11,6 +11,12 @@ export const live: typeof english = {
     stale: 'आखिरी लोकेशन {{ago}} मिली। सिग्नल कमज़ोर हो सकता है।',
   },
   inbox: {
+    cans_one: '{{count}} कैन',
+    cans_other: '{{count}} कैन',
+    bottles_one: '{{count}} बोतल',
+    bottles_other: '{{count}} बोतलें',
+    stars_one: '{{count}} स्टार',
+    stars_other: '{{count}} स्टार',
     title: 'सूचनाएँ',
     unread: 'नई',
     emptyTitle: 'अभी कुछ नहीं',

@@ -9,6 +9,10 @@ export const smsTemplateNames = [
   'code_locked',
   'order_cancelled',
   'order_cancelled_unpaid',
+  'order_out_for_delivery',
+  'order_rejected',
+  'order_expired',
+  'order_failed',
   'deletion_requested',
   'deletion_completed',
 ] as const;

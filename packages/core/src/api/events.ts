@@ -18,6 +18,8 @@ export const socketCloseCodes = {
 export const clientEvents = {
   /** Echoed, so that a client can tell a dead connection from a quiet one. */
   heartbeat: field.done,
+  /** The app has put this notification in front of its user, who then needs no SMS. */
+  'notification:shown': field.idParam,
   'chat:send': messageInput,
   'driver:ping': pingInput,
 };

@@ -1,49 +1,33 @@
 import { z } from 'zod';
+import { notificationKinds } from '../notification-rules';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
 
-export const notificationKinds = [
-  'order_placed',
-  'order_accepted',
-  'order_rejected',
-  'order_cancelled',
-  'order_cancelled_unpaid',
-  'order_expired',
-  'order_assigned',
-  'order_unassigned',
-  'order_needs_driver',
-  'order_out_for_delivery',
-  'order_delivered',
-  'order_failed',
-  'order_stalled',
-  'code_wrong',
-  'code_locked',
-  'code_reissued',
-  'payment_claimed',
-  'payment_confirmed',
-  'refund_due',
-  'refund_sent',
-  'refund_received',
-  'chat_message',
-  'supplier_approved',
-  'supplier_rejected',
-  'supplier_suspended',
-  'changes_approved',
-  'changes_rejected',
-  'licence_expires_in_30_days',
-  'licence_expires_in_7_days',
-  'licence_lapsed',
-  'review_received',
-  'review_replied',
-] as const;
-export type NotificationKind = (typeof notificationKinds)[number];
+/** Figures as they were when it was sent. Nothing personal belongs here. */
+const notificationFacts = z
+  .object({
+    cans: z.int(),
+    bottles: z.int(),
+    amountPaise: z.int(),
+    stars: z.int(),
+    day: z.string(),
+  })
+  .partial();
+export type NotificationFacts = z.output<typeof notificationFacts>;
 
-/** It holds no words: each app says it in its user's language. */
+/** It holds no sentence: each app says it in its user's language. */
 export const notificationSchema = z.object({
   id: field.id,
   kind: z.enum(notificationKinds),
   orderId: field.id.nullable(),
   orderNumber: z.int().nullable(),
+  /** Whatever else it is about, such as a review. */
+  subjectId: field.id.nullable(),
+  personName: z.string().nullable(),
+  supplierName: z.string().nullable(),
+  facts: notificationFacts,
+  /** Its reader has since changed role or team, so it leads nowhere and is not counted. */
+  fromEarlierRole: z.boolean(),
   createdAt: field.instant,
   readAt: field.instant.nullable(),
 });
@@ -64,9 +48,9 @@ export const notificationEndpoints = defineEndpoints({
   markNotificationsRead: {
     method: 'POST',
     path: '/me/notifications/read',
-    summary: "Mark my inbox as read, or only what it says of one order's chat",
+    summary: 'Mark my inbox as read, or only what it says of one order or its chat',
     access: 'signed_in',
-    body: z.object({ chatOf: field.id.optional() }),
+    body: z.object({ orderId: field.id.optional(), chatOf: field.id.optional() }),
     reply: field.done,
   },
 });

@@ -51,7 +51,12 @@ async function driverOf(
   return !closedAt || (await db.$count(users, stillDrives)) > 0 ? { userId: driverId } : null;
 }
 
-async function tellOthers(tx: Tx, order: OrderRow, sender: Message['party']): Promise<void> {
+async function tellOthers(
+  tx: Tx,
+  order: OrderRow,
+  sender: Message['party'],
+  senderId: string,
+): Promise<void> {
   const recipients: Record<Message['party'], Recipient | null> = {
     customer: order.customerId ? { userId: order.customerId } : null,
     supplier: { staffOf: order.supplierId },
@@ -59,7 +64,8 @@ async function tellOthers(tx: Tx, order: OrderRow, sender: Message['party']): Pr
   };
   const others = chatParties.flatMap((party) => (party !== sender && recipients[party]) || []);
   await dropUnreadChatNotices(tx, others, order.id);
-  for (const recipient of others) await notify(tx, recipient, 'chat_message', order);
+  const about = { order, fromUserId: senderId, fromSupplierId: order.supplierId };
+  for (const recipient of others) await notify(tx, recipient, 'chat_message', about);
 }
 
 /** The order's lock keeps its parties fixed, and its messages in one order for every reader. */
@@ -81,7 +87,7 @@ export function sendMessage(
       .returning({ id: messages.id });
     if (!message) return;
     tx.publish(said, { id: message.id, to: audiencesOf(order) });
-    await tellOthers(tx, order, party);
+    await tellOthers(tx, order, party, user.id);
   });
 }
 

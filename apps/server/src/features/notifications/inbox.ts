@@ -1,12 +1,13 @@
 import { api, MOST_UNREAD } from '@water/core';
-import { and, count, desc, eq, inArray, isNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNull, lt, ne, or, type SQL, sql } from 'drizzle-orm';
 import { sequenceBelow, toPage } from '../../platform/database/paging';
 import { prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
 import { route } from '../../platform/http/route';
 import type { Tx } from '../../platform/services';
 import { users } from '../accounts/tables';
-import type { Recipient } from './notify';
+import { isOfPresentRole, selectEntries } from './entries';
+import { isStaffOf, type Recipient } from './notify';
 import { notifications } from './tables';
 
 const value = sql.placeholder;
@@ -14,25 +15,21 @@ const isMine = eq(notifications.userId, value('userId'));
 const isUnread = isNull(notifications.readAt);
 
 const readInbox = prepared((db) =>
-  db
-    .select()
-    .from(notifications)
-    .where(and(isMine, lt(notifications.sequence, value('below'))))
+  selectEntries(db, and(isMine, lt(notifications.sequence, value('below'))))
     .orderBy(desc(notifications.sequence))
     .limit(value('limit')),
 );
 
 const countUnread = prepared((db) =>
-  db
-    .select({ unread: count() })
-    .from(
-      db
-        .select({ userId: notifications.userId })
-        .from(notifications)
-        .where(and(isMine, isUnread))
-        .limit(MOST_UNREAD)
-        .as('unread'),
-    ),
+  db.select({ unread: count() }).from(
+    db
+      .select({ userId: notifications.userId })
+      .from(notifications)
+      .innerJoin(users, eq(users.id, notifications.userId))
+      .where(and(isMine, isUnread, isOfPresentRole))
+      .limit(MOST_UNREAD)
+      .as('unread'),
+  ),
 );
 
 function isAboutChatOf(orderId: string): SQL | undefined {
@@ -46,9 +43,7 @@ export async function dropUnreadChatNotices(
   orderId: string,
 ): Promise<void> {
   const isRecipient = recipients.map((to) =>
-    'userId' in to
-      ? eq(users.id, to.userId)
-      : and(eq(users.supplierId, to.staffOf), eq(users.role, 'supplier_staff')),
+    'userId' in to ? eq(users.id, to.userId) : isStaffOf(to.staffOf),
   );
   const readers = db
     .select({ id: users.id })
@@ -68,17 +63,19 @@ export const inboxRoutes = [
     return { ...toPage(rows, limit, (row) => row.sequence), ...only(counts) };
   }),
 
-  route(api.markNotificationsRead, async ({ db, now, user, body: { chatOf } }) => {
-    await db
-      .update(notifications)
-      .set({ readAt: now, smsDueAt: null })
-      .where(
-        and(
-          eq(notifications.userId, user.id),
-          isUnread,
-          chatOf ? isAboutChatOf(chatOf) : undefined,
-        ),
-      );
+  route(api.markNotificationsRead, async ({ db, now, user, body: { orderId, chatOf } }) => {
+    const unread = and(eq(notifications.userId, user.id), isUnread);
+    // A chat that has been read needs no line in the inbox.
+    if (chatOf) await db.delete(notifications).where(and(unread, isAboutChatOf(chatOf)));
+    else {
+      const chosen = orderId
+        ? and(eq(notifications.orderId, orderId), ne(notifications.kind, 'chat_message'))
+        : undefined;
+      await db
+        .update(notifications)
+        .set({ readAt: now, smsDueAt: null })
+        .where(and(unread, chosen));
+    }
     return {};
   }),
 ];

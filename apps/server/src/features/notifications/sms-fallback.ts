@@ -1,15 +1,23 @@
-import { durations, MINUTE, SECOND } from '@water/core';
+import { durations, goesBySms, MINUTE, SECOND } from '@water/core';
 import { and, eq, inArray, lte } from 'drizzle-orm';
+import { onFrame } from '../../platform/sockets/frames';
 import type { Job } from '../../platform/sweep';
 import { users } from '../accounts/tables';
 import { queueSms } from '../sms/outbox';
-import { isUrgent } from './notify';
 import { notifications } from './tables';
 
 const BATCH = 50;
 const VALID_MINUTES = 60;
 
-/** Sends by SMS each urgent notification that no live socket, on any process, took in time. */
+/** An open socket proves nothing: Android answers its pings while the app sleeps. */
+export const callOffSms = onFrame('notification:shown', async ({ id }, user, { db }) => {
+  await db
+    .update(notifications)
+    .set({ smsDueAt: null })
+    .where(and(eq(notifications.id, id), eq(notifications.userId, user.id)));
+});
+
+/** Sends by SMS each urgent notification that no app has shown in time. */
 export const smsUntakenNotifications: Job = {
   name: 'send untaken notifications by SMS',
   every: SECOND,
@@ -33,7 +41,7 @@ export const smsUntakenNotifications: Job = {
           language: users.language,
         });
       for (const { kind, orderNumber, phone, language } of rows) {
-        if (!isUrgent(kind)) continue;
+        if (!goesBySms(kind)) continue;
         await queueSms(tx, {
           phone,
           language,

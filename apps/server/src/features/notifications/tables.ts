@@ -1,6 +1,6 @@
-import { notificationKinds } from '@water/core';
+import { type NotificationFacts, notificationKinds, roles } from '@water/core';
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId, sequence } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
 
@@ -15,9 +15,17 @@ export const notifications = pgTable(
     kind: text({ enum: notificationKinds }).notNull(),
     orderId: uuid(),
     orderNumber: bigint({ mode: 'number' }),
+    subjectId: uuid(),
+    /** The recipient's role and supplier at the time. */
+    role: text({ enum: roles }),
+    teamId: uuid(),
+    /** No foreign key, which would lock this person's row at every checkout. */
+    fromUserId: uuid(),
+    fromSupplierId: uuid(),
+    facts: jsonb().$type<NotificationFacts>().notNull().default({}),
     /** False where the user's settings keep it to the inbox. */
     pushed: boolean().notNull(),
-    /** When it goes by SMS, unless a live socket takes it first. */
+    /** When it goes by SMS, unless the app shows it first. */
     smsDueAt: moment(),
     createdAt: moment().notNull(),
     readAt: moment(),
@@ -27,6 +35,12 @@ export const notifications = pgTable(
     index()
       .on(table.userId, table.orderId)
       .where(sql`${table.readAt} is null`),
+    index()
+      .on(table.orderId)
+      .where(sql`${table.readAt} is null`),
+    index()
+      .on(table.fromUserId)
+      .where(sql`${table.fromUserId} is not null`),
     index().on(table.createdAt),
     index()
       .on(table.smsDueAt)

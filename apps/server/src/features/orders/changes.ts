@@ -1,10 +1,17 @@
-import type { NotificationKind, OrderEventKind, Party } from '@water/core';
+import type {
+  NotificationFacts,
+  NotificationKind,
+  OrderEventKind,
+  OrderItem,
+  Party,
+} from '@water/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
 import type { Tx } from '../../platform/services';
 import { broadcast } from '../../platform/sockets/broadcast';
 import { notify } from '../notifications/notify';
+import { outdateNotifications } from '../notifications/outdating';
 import { audiencesOf } from './access';
 import { hasStatus, type Holder, orderEvents, type OrderRow, orders } from './tables';
 
@@ -66,20 +73,37 @@ export async function changeOrder(
   const which = { orderId: order.id, statusBefore: order.status };
   only(await update(tx.db).execute({ ...Object.fromEntries(values), ...which }));
   const changed = { ...order, ...changes };
-  (changed.status === order.status ? announceChange : announceStatus)(tx, changed);
+  if (changed.status === order.status) announceChange(tx, changed);
+  else {
+    announceStatus(tx, changed);
+    await outdateNotifications(tx, order.id);
+  }
   return changed;
 }
 
-/** Notifies those of `parties` that the order has. */
+function factsOf({ items, totalPaise }: OrderRow): NotificationFacts {
+  const count = (kind: OrderItem['kind']): number =>
+    items.reduce((sum, item) => sum + (item.kind === kind ? item.qty : 0), 0);
+  return { cans: count('can20l'), bottles: count('bottle'), amountPaise: totalPaise };
+}
+
+/** Notifies those of `parties` that the order has. `facts` replace the order's own, such as its total. */
 export async function tell(
   tx: Tx,
   order: OrderRow,
   kind: NotificationKind,
   parties: readonly Holder[],
+  facts?: NotificationFacts,
 ): Promise<void> {
+  const about = {
+    order,
+    fromUserId: order.customerId,
+    fromSupplierId: order.supplierId,
+    facts: { ...factsOf(order), ...facts },
+  };
   for (const party of parties) {
     const userId = party === 'customer' ? order.customerId : order.driverId;
-    if (party === 'supplier') await notify(tx, { staffOf: order.supplierId }, kind, order);
-    else if (userId) await notify(tx, { userId }, kind, order);
+    if (party === 'supplier') await notify(tx, { staffOf: order.supplierId }, kind, about);
+    else if (userId) await notify(tx, { userId }, kind, about);
   }
 }

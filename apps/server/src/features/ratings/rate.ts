@@ -52,7 +52,12 @@ export async function rateOrder(
     .onConflictDoNothing({ target: ratings.orderId })
     .returning();
   if (created) {
-    await notify(tx, { staffOf: order.supplierId }, 'review_received', order);
+    await notify(tx, { staffOf: order.supplierId }, 'review_received', {
+      order,
+      subjectId: created.id,
+      fromUserId: customerId,
+      facts: { stars },
+    });
     await moveStars(tx.db, undefined, created);
   }
   const rating = created ?? (await editRating(tx, orderId, { stars, text }));

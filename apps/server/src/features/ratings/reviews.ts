@@ -95,7 +95,11 @@ export async function replyToReview(
   }
   const answer = { reply: text, repliedBy: staff.id, repliedAt: tx.now };
   await tx.db.update(ratings).set(answer).where(eq(ratings.id, id));
-  await notify(tx, { userId: rating.customerId }, 'review_replied', order);
+  await notify(tx, { userId: rating.customerId }, 'review_replied', {
+    order,
+    subjectId: id,
+    fromSupplierId: rating.supplierId,
+  });
   return publicReview({ ...rating, ...answer }, author);
 }
 

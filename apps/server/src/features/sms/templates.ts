@@ -32,6 +32,22 @@ const builtIn: Record<SmsTemplateName, Record<Language, string>> = {
     en: 'Water Marketplace: order {order} was cancelled because its payment was not confirmed in 10 minutes.',
     hi: 'वॉटर मार्केटप्लेस: 10 मिनट में भुगतान की पुष्टि न होने से ऑर्डर {order} रद्द हो गया।',
   },
+  order_out_for_delivery: {
+    en: 'Water Marketplace: order {order} is on its way. Your delivery code is in the app.',
+    hi: 'वॉटर मार्केटप्लेस: ऑर्डर {order} रास्ते में है। डिलीवरी कोड ऐप में है।',
+  },
+  order_rejected: {
+    en: 'Water Marketplace: the supplier rejected order {order}. Open the app to choose another.',
+    hi: 'वॉटर मार्केटप्लेस: सप्लायर ने ऑर्डर {order} नहीं लिया। ऐप में दूसरा सप्लायर चुनें।',
+  },
+  order_expired: {
+    en: 'Water Marketplace: order {order} was not accepted in time and is not coming. Open the app to order again.',
+    hi: 'वॉटर मार्केटप्लेस: ऑर्डर {order} समय पर स्वीकार नहीं हुआ और नहीं आएगा। ऐप में फिर ऑर्डर करें।',
+  },
+  order_failed: {
+    en: 'Water Marketplace: order {order} will not be delivered. Open the app to see why.',
+    hi: 'वॉटर मार्केटप्लेस: ऑर्डर {order} नहीं पहुँचेगा। वजह ऐप में देखें।',
+  },
   deletion_requested: {
     en: 'Water Marketplace: your data will be erased from {date}. Until then you can withdraw in the app. Receipt: {receipt}',
     hi: 'वॉटर मार्केटप्लेस: आपका डेटा {date} से मिटाया जाएगा। तब तक ऐप में अनुरोध वापस ले सकते हैं। रसीद: {receipt}',

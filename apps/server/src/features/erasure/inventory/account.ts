@@ -57,10 +57,12 @@ export const contactTables = [
   classify(notifications, {
     // prettier-ignore
     plain: [
-      'id', 'sequence', 'kind', 'orderId', 'orderNumber', 'pushed', 'smsDueAt', 'createdAt', 'readAt',
+      'id', 'sequence', 'kind', 'orderId', 'orderNumber', 'subjectId', 'role', 'teamId',
+      'fromSupplierId', 'facts', 'pushed', 'smsDueAt', 'createdAt', 'readAt',
     ],
-    personal: ['userId'],
+    personal: ['userId', 'fromUserId'],
     holdings: [
+      { kind: 'records', whose: isThem(notifications.fromUserId), erase: ['fromUserId'] },
       {
         kind: 'notifications',
         whose: isThem(notifications.userId),

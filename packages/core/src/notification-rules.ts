@@ -1,0 +1,98 @@
+import type { Role } from './api/accounts';
+
+/** The app's screen for each role that has one. `:order` and `:subject` stand for those ids. */
+type Screens = Partial<Record<Role, `/${string}`>>;
+
+export interface NotificationRule {
+  /** An `alarm` rings like a new order, an `update` has the phone's usual sound, `news` has none. */
+  urgency: 'alarm' | 'update' | 'news';
+  /** How long it counts as unseen. A change of its order's status outdates `until_order_moves`. */
+  unseen: 'never' | 'until_order_moves' | 'until_read';
+  look: 'order' | 'good' | 'bad' | 'warning' | 'locked' | 'unlocked' | 'money' | 'chat' | 'review';
+  opens: Screens;
+  /** The facts that follow the names of the person and supplier that it comes from. */
+  says?: readonly ('goods' | 'amount' | 'stars' | 'day')[];
+  /** The user's switch that keeps it to the inbox. */
+  mutedBy?: 'notifyOrders' | 'notifyChat';
+  /** Who gets it by SMS, in the template of the same name, unless their app shows it first. */
+  smsTo?: readonly Role[];
+}
+
+const orderScreens: Screens = {
+  customer: '/order/:order',
+  supplier_staff: '/shop/order/:order',
+  driver: '/driver/order/:order',
+};
+const chat = '/chat/:order';
+
+const ofOrder = {
+  urgency: 'update',
+  unseen: 'until_read',
+  opens: orderScreens,
+  says: ['goods'],
+  mutedBy: 'notifyOrders',
+} as const;
+const progress = { ...ofOrder, unseen: 'until_order_moves' } as const;
+const forTheRecord = { ...ofOrder, urgency: 'news', unseen: 'never' } as const;
+const notComing = { ...ofOrder, look: 'bad', smsTo: ['customer'] } as const;
+const cancelled = { ...notComing, smsTo: ['customer', 'supplier_staff'] } as const;
+const ofStanding = {
+  urgency: 'update',
+  unseen: 'until_read',
+  opens: { supplier_staff: '/shop/approval' },
+} as const;
+
+/** Every kind of notification. Its sentence is among the app's `notifications` texts. */
+// prettier-ignore
+const rules = {
+  order_placed: { ...progress, look: 'order', urgency: 'alarm', says: ['goods', 'amount'], smsTo: ['supplier_staff'] },
+  order_accepted: { ...progress, look: 'good' },
+  order_rejected: notComing,
+  order_cancelled: cancelled,
+  order_cancelled_unpaid: cancelled,
+  order_expired: notComing,
+  order_assigned: { ...progress, look: 'order', urgency: 'alarm' },
+  order_unassigned: { ...ofOrder, look: 'warning', opens: {} },
+  order_needs_driver: { ...progress, look: 'warning' },
+  order_out_for_delivery: { ...progress, look: 'order', smsTo: ['customer'] },
+  order_delivered: { ...forTheRecord, look: 'good' },
+  order_failed: { ...notComing, smsTo: ['customer', 'driver'] },
+  order_stalled: { ...progress, look: 'warning' },
+
+  code_wrong: { ...progress, look: 'locked' },
+  code_locked: { ...ofOrder, look: 'locked', urgency: 'alarm', mutedBy: undefined, smsTo: ['customer', 'supplier_staff'] },
+  code_reissued: { ...progress, look: 'unlocked' },
+
+  payment_claimed: { ...ofOrder, look: 'money', urgency: 'alarm', says: ['amount'], smsTo: ['supplier_staff'] },
+  payment_confirmed: { ...progress, look: 'money', says: ['amount'] },
+  refund_due: { ...ofOrder, look: 'money' },
+  refund_sent: { ...ofOrder, look: 'money' },
+  refund_received: { ...forTheRecord, look: 'money' },
+
+  chat_message: { ...ofOrder, look: 'chat', says: [], mutedBy: 'notifyChat', opens: { customer: chat, supplier_staff: chat, driver: chat } },
+
+  supplier_approved: { ...ofStanding, look: 'good' },
+  supplier_rejected: { ...ofStanding, look: 'bad' },
+  supplier_suspended: { ...ofStanding, look: 'bad' },
+  changes_approved: { ...ofStanding, look: 'good' },
+  changes_rejected: { ...ofStanding, look: 'bad' },
+  licence_expires_in_30_days: { ...ofStanding, look: 'warning' },
+  licence_expires_in_7_days: { ...ofStanding, look: 'warning' },
+  licence_lapsed: { ...ofStanding, look: 'bad' },
+
+  review_received: { ...ofOrder, look: 'review', urgency: 'news', says: ['stars'], opens: { supplier_staff: '/shop/reviews' } },
+  review_replied: { ...ofOrder, look: 'review', urgency: 'news', says: [] },
+} as const satisfies Record<string, NotificationRule>;
+
+export type NotificationKind = keyof typeof rules;
+/** The kinds that need an SMS template. */
+export type SmsNotificationKind = {
+  [Kind in NotificationKind]: (typeof rules)[Kind] extends { smsTo: unknown } ? Kind : never;
+}[NotificationKind];
+
+export const notificationRules: Record<NotificationKind, NotificationRule> = rules;
+export const notificationKinds = Object.keys(rules) as [NotificationKind, ...NotificationKind[]];
+
+export function goesBySms(kind: NotificationKind): kind is SmsNotificationKind {
+  return notificationRules[kind].smsTo !== undefined;
+}
