@@ -4,7 +4,8 @@ import { trialConfig } from '../../src/modes/trial-config';
 import type { Person } from '../support/client';
 import { useServer } from '../support/server';
 import { openSocket } from '../support/socket';
-import { endpoints, everyone, frameTable, parties, routeTable } from './table';
+import { everyone, parties } from './row';
+import { endpoints, frameTable, routeTable } from './table';
 import { buildWorld, type World } from './world';
 
 // Each new world signs the admin in again.
@@ -33,7 +34,7 @@ test('the tables name every route that the server has, and every frame that it t
 
 test('everyone outside a route’s row is turned away, and changes nothing', async () => {
   const before = await market().dump();
-  for (const [name, [admitted, input]] of Object.entries(routeTable)) {
+  for (const [name, { who: admitted, input }] of Object.entries(routeTable)) {
     for (const actor of everyone.filter((each) => !admitted.includes(each))) {
       const { status } = await world.people[actor].fetch(endpoints[name], input?.(world));
       const strangerToOrder =
@@ -50,7 +51,7 @@ test('frames are taken from, and sent to, only the parties of the order', async 
   const sockets = await Promise.all(
     actors.map((actor) => openSocket(world.people[actor] as Person)),
   );
-  for (const [event, [admitted, input]] of Object.entries(frameTable)) {
+  for (const [event, { who: admitted, input }] of Object.entries(frameTable)) {
     const errors = await Promise.all(
       sockets.map((socket) => socket.send(event as never, input(world) as never)),
     );
@@ -68,7 +69,7 @@ test('frames are taken from, and sent to, only the parties of the order', async 
 
 test.each(Object.entries(routeTable))(
   '%s lets in those of its row',
-  async (name, [admitted, input, spoils]) => {
+  async (name, { who: admitted, input, spoils }) => {
     for (const actor of admitted) {
       const { status } = await world.people[actor].fetch(endpoints[name], input?.(world));
       // A refusal on the order's state, or on a business rule, comes after the door.

@@ -80,7 +80,7 @@ const mutations = (count: number) => fc.sample(fc.tuple(fc.nat(), fc.nat(), oddV
 const fieldsOf = (schema?: z.ZodType) =>
   Object.keys((schema as z.ZodObject | undefined)?.shape ?? {});
 const routes = Object.entries(routeTable)
-  .map(([name, [admitted, input]]) => {
+  .map(([name, { who: admitted, input }]) => {
     const endpoint = endpoints[name];
     return {
       name,
@@ -169,7 +169,7 @@ test(`${BAD_REQUESTS} bad requests and ${BAD_FRAMES} bad frames are refused by n
   const frames = mutations(BAD_FRAMES * 3).flatMap(([pick, slot, value]) => {
     const event = events[pick % events.length];
     const fields = fieldsOf(clientEvents[event]);
-    const data = { ...frameTable[event][1](world), [fields[slot % fields.length]]: value };
+    const data = { ...frameTable[event].input(world), [fields[slot % fields.length]]: value };
     return clientEvents[event].safeParse(data).success ? [] : [slot % 10 ? { event, data } : value];
   });
   for (const frame of frames.slice(0, BAD_FRAMES)) socket.raw.send(JSON.stringify(frame));

@@ -4,8 +4,7 @@ import { FIXED_SMS_CODE } from '../../src/modes/trial-config';
 import { Market, newPhone } from '../support/market';
 
 /** One delivery under way, with everyone who might have a view on it and one of everything to act on. */
-export async function buildWorld(url: string) {
-  const market = new Market(url);
+export async function buildWorld(url: string, market = new Market(url)) {
   const admin = await market.admin();
   const [shop, otherShop, customer, otherCustomer] = await Promise.all([
     market.shop(),
@@ -49,6 +48,7 @@ export async function buildWorld(url: string) {
   await admin.call(adminApi.createCoupon, coupon);
 
   return {
+    market,
     people: {
       visitor: market.visitor,
       customer: customer.person,
