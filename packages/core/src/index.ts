@@ -22,6 +22,7 @@ export * from './api/team';
 export * from './api/tracking';
 export * from './dates';
 export * from './distance';
+export * from './edits';
 export * from './given-name';
 export * from './hours';
 export * from './limits';

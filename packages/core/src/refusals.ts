@@ -13,6 +13,7 @@ export const refusalStatuses = {
   limit_reached: 409,
   invalid_state: 409,
   already_exists: 409,
+  edit_conflict: 409,
 
   sms_code_wrong: 422,
   sms_code_expired: 422,
@@ -72,6 +73,8 @@ export interface RefusalDetails {
   field?: string;
   /** With `profile_incomplete`. */
   missing?: string[];
+  /** With `edit_conflict`: the value that each contested field has now. */
+  conflicts?: Record<string, unknown>;
   limit?: number;
   retryAfterSeconds?: number;
   attemptsLeft?: number;

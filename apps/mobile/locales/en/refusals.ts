@@ -39,6 +39,7 @@ export const refusals = {
     out_of_stock: 'An item is out of stock.',
     price_changed: 'The price has changed. Check the new total.',
     retry_key_reused: 'This order was already sent. Check your orders.',
+    edit_conflict: 'This changed while you were editing. Check it again.',
     stock_changed: 'The stock changed while you were editing. Check it again.',
     profile_incomplete: 'Some business details are missing.',
     coupon_unknown: 'There is no such coupon.',

@@ -41,6 +41,7 @@ export const refusals: typeof english = {
     out_of_stock: 'एक सामान स्टॉक में नहीं है।',
     price_changed: 'कीमत बदल गई है। नया कुल देखें।',
     retry_key_reused: 'यह ऑर्डर पहले ही भेजा जा चुका है। अपने ऑर्डर देखें।',
+    edit_conflict: 'इस बीच इसमें बदलाव हो गया। फिर से जाँचें।',
     stock_changed: 'इस बीच स्टॉक बदल गया। फिर से जाँचें।',
     profile_incomplete: 'कारोबार की कुछ जानकारी अधूरी है।',
     coupon_unknown: 'ऐसा कोई कूपन नहीं है।',

@@ -55,7 +55,7 @@ export const catalogueEndpoints = defineEndpoints({
       'Edit a product. With `expectedInStock`, a stock edit is refused if the stock has moved since',
     access: 'staff',
     params: field.idParam,
-    body: productFields.extend({ expectedInStock: stock }).partial(),
+    body: productFields.extend({ expectedInStock: stock, was: field.was }).partial(),
     reply: ownProductSchema,
   },
   deleteProduct: {

@@ -9,6 +9,8 @@ import { indianDay } from '../time';
 export const id = z.guid('must be an id').toLowerCase();
 /** Becomes the new row's id, so that a resend after a lost reply saves over it and adds no twin. */
 export const draftId = id.optional();
+/** In an edit, what the user saw in each field. One that has changed since is an `edit_conflict`. */
+export const was = z.record(z.string(), z.unknown(), 'must be an object').optional();
 export const idParam = z.object({ id });
 export const done = z.object({});
 

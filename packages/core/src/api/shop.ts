@@ -118,7 +118,7 @@ export const shopEndpoints = defineEndpoints({
     summary:
       "Edit my supplier. Vetted fields are the owner's alone, and after approval wait for an admin",
     access: 'staff',
-    body: shopSettings.extend(vettedFields.shape).partial(),
+    body: shopSettings.extend(vettedFields.shape).partial().extend({ was: field.was }),
     reply: shopSchema,
   },
   uploadDocument: {

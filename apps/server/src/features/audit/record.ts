@@ -1,9 +1,13 @@
 import { api } from '@water/core';
 import type { AdminAction } from '../../platform/http/mount';
+import { isRepeat } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
 import { auditLog } from './tables';
 
 type Fields = Partial<Record<string, unknown>>;
+
+/** A person's number, and what only guards a form against resends and conflicts. */
+const UNRECORDED = /phone|^draftId$|^was$/i;
 
 /** Called inside the transaction of everything that an admin does to the marketplace. */
 export async function recordAdminAction(
@@ -12,6 +16,7 @@ export async function recordAdminAction(
 ): Promise<void> {
   // What an admin does as any user may, such as editing their own review, is theirs and not recorded.
   if (endpoint.access !== 'admin' && endpoint !== api.failOrder) return;
+  if (isRepeat(tx)) return;
   const { reason, ...rest } = (body ?? {}) as Fields;
   const subject: Fields = { ...(result as Fields), ...(params as Fields) };
   const target = subject.id ?? subject.code;
@@ -20,7 +25,7 @@ export async function recordAdminAction(
     action: `${endpoint.method} ${endpoint.path}`,
     target: typeof target === 'string' ? target : null,
     note: typeof reason === 'string' ? reason : null,
-    details: Object.fromEntries(Object.entries(rest).filter(([name]) => !/phone/i.test(name))),
+    details: Object.fromEntries(Object.entries(rest).filter(([name]) => !UNRECORDED.test(name))),
     at: tx.now,
   });
 }

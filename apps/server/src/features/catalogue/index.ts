@@ -17,10 +17,10 @@ export const catalogue: Feature = {
       readProduct(db, user.supplierId, params.id).then(forEditing),
     ),
     route(api.createProduct, ({ transact, user, body }) =>
-      transact(({ db }) => createProduct(db, user.supplierId, body)).then(forEditing),
+      transact((tx) => createProduct(tx, user.supplierId, body)).then(forEditing),
     ),
     route(api.updateProduct, ({ transact, user, params, body }) =>
-      transact(({ db }) => updateProduct(db, user.supplierId, params.id, body)).then(forEditing),
+      transact((tx) => updateProduct(tx, user.supplierId, params.id, body)).then(forEditing),
     ),
     route(api.deleteProduct, ({ transact, user, params }) =>
       transact(({ db }) => deleteProduct(db, user.supplierId, params.id)).then(forEditing),

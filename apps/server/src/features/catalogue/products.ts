@@ -1,9 +1,11 @@
-import { limits, type Page, type Product } from '@water/core';
+import { type Edit, limits, type Page, type Product } from '@water/core';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../platform/database/database';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { drafted, found, Refusal } from '../../platform/refusal';
+import { changesOf } from '../../platform/repeats';
+import type { Tx } from '../../platform/services';
 import { refreshListings } from './listing';
 import { suppliers } from '../suppliers/tables';
 import { products } from './tables';
@@ -35,12 +37,13 @@ export async function readProduct(db: Db, supplierId: string, id: string): Promi
 }
 
 export async function createProduct(
-  db: Db,
+  tx: Tx,
   supplierId: string,
   { draftId, ...fields }: ProductFields & { draftId?: string },
 ): Promise<Product> {
+  const { db } = tx;
   if (draftId && (await db.$count(products, ownProduct(supplierId, draftId))) > 0)
-    return updateProduct(db, supplierId, draftId, fields);
+    return updateProduct(tx, supplierId, draftId, fields);
   // Under this lock, two additions cannot both take the last place.
   await db
     .select({ id: suppliers.id })
@@ -63,14 +66,17 @@ export async function createProduct(
 }
 
 export async function updateProduct(
-  db: Db,
+  tx: Tx,
   supplierId: string,
   id: string,
-  { expectedInStock, ...changes }: Partial<ProductFields> & { expectedInStock?: number },
+  { expectedInStock, ...edit }: Edit<ProductFields> & { expectedInStock?: number },
 ): Promise<Product> {
+  const { db } = tx;
   const isOwn = ownProduct(supplierId, id);
   const [row] = await db.select().from(products).where(isOwn).for('no key update');
   const product = found(row, 'product');
+  const changes = changesOf(tx, product, edit);
+  if (!changes) return product;
   const { inStock } = product;
   if (changes.inStock !== undefined && (expectedInStock ?? inStock) !== inStock) {
     throw new Refusal('stock_changed', `The stock has changed to ${inStock} since you looked`, {
@@ -78,7 +84,6 @@ export async function updateProduct(
       inStock,
     });
   }
-  if (Object.keys(changes).length === 0) return product;
   await db.update(products).set(changes).where(isOwn);
   await refreshListings(db, [supplierId]);
   return { ...product, ...changes };

@@ -4,6 +4,7 @@ import type { Db } from '../../platform/database/database';
 import { toPage } from '../../platform/database/paging';
 import { route } from '../../platform/http/route';
 import { found, invalidInput, Refusal } from '../../platform/refusal';
+import { changesOf } from '../../platform/repeats';
 import { codeAfter } from './cursor';
 import type { CouponRow } from './eligibility';
 import { coupons, couponUses } from './tables';
@@ -62,10 +63,12 @@ export const couponAdminRoutes = [
   ),
 
   route(adminApi.updateCoupon, ({ transact, params: { code }, body }) =>
-    transact(async ({ db }) => {
+    transact(async (tx) => {
+      const { db } = tx;
       const hasCode = eq(coupons.code, code);
       const [row] = await db.select().from(coupons).where(hasCode).for('no key update');
-      const merged = { ...found(row, 'coupon'), ...body };
+      const coupon = found(row, 'coupon');
+      const merged = { ...coupon, ...changesOf(tx, coupon, body) };
       const terms = {
         ...merged,
         validFrom: new Date(merged.validFrom),

@@ -1,6 +1,7 @@
 import type { Party, RefundStatus } from '@water/core';
 import { eq } from 'drizzle-orm';
 import { Refusal } from '../../platform/refusal';
+import { markRepeat } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
 import { addToTimeline, announceChange, tell } from '../orders/changes';
 import { goodsAreWithSupplier } from '../orders/goods';
@@ -61,7 +62,7 @@ async function advance(
   changes: Pick<Refund, 'status'> & Partial<Refund>,
   by: Party,
 ): Promise<void> {
-  if (refund.status === changes.status) return;
+  if (refund.status === changes.status) return markRepeat(tx);
   await write(tx, order, changes);
   await report(tx, order, changes.status, by);
 }

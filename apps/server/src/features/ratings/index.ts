@@ -2,7 +2,7 @@ import { ratingEndpoints as api } from '@water/core';
 import { moderationEndpoints as admin } from '@water/core/admin';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { closeReports, listAllReviews, moderate } from './moderation';
+import { dismissReports, listAllReviews, moderate } from './moderation';
 import { rateOrder } from './rate';
 import { listPublicReviews, listReviews, replyToReview, reportReview } from './reviews';
 
@@ -23,13 +23,13 @@ export const ratings: Feature = {
 
     route(admin.listAllReviews, ({ db, query }) => listAllReviews(db, query)),
     route(admin.hideReview, ({ transact, params, body }) =>
-      transact(({ db }) => moderate(db, params.id, 'hidden', body.reason)),
+      transact((tx) => moderate(tx, params.id, 'hidden', body.reason)),
     ),
     route(admin.voidReview, ({ transact, params, body }) =>
-      transact(({ db }) => moderate(db, params.id, 'void', body.reason)),
+      transact((tx) => moderate(tx, params.id, 'void', body.reason)),
     ),
     route(admin.dismissReports, ({ transact, params }) =>
-      transact(({ db }) => closeReports(db, params.id)),
+      transact((tx) => dismissReports(tx, params.id)),
     ),
   ],
 };

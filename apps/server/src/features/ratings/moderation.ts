@@ -5,6 +5,8 @@ import type { z } from 'zod';
 import type { Db } from '../../platform/database/database';
 import { sequenceBelow, toPage } from '../../platform/database/paging';
 import { found, Refusal } from '../../platform/refusal';
+import { markRepeat } from '../../platform/repeats';
+import type { Tx } from '../../platform/services';
 import { users } from '../accounts/tables';
 import { suppliers } from '../suppliers/tables';
 import { moveStars } from './star-counts';
@@ -50,22 +52,31 @@ export async function listAllReviews(
   return toPage(await findReviews(db, filter, limit + 1), limit, (row) => row.sequence);
 }
 
-export async function closeReports(db: Db, id: string): Promise<Moderated> {
-  await db.delete(reviewReports).where(eq(reviewReports.ratingId, id));
+async function closeReports(tx: Tx, id: string, isNewRuling: boolean): Promise<Moderated> {
+  const { db } = tx;
+  const closed = await db.delete(reviewReports).where(eq(reviewReports.ratingId, id)).returning();
+  if (!isNewRuling && closed.length === 0) markRepeat(tx);
   const [review] = await findReviews(db, eq(ratings.id, id), 1);
   return found(review, 'review');
 }
 
+export function dismissReports(tx: Tx, id: string): Promise<Moderated> {
+  return closeReports(tx, id, false);
+}
+
 export async function moderate(
-  db: Db,
+  tx: Tx,
   id: string,
   moderation: 'hidden' | 'void',
   moderationReason: string,
 ): Promise<Moderated> {
+  const { db } = tx;
   const [row] = await db.select().from(ratings).where(eq(ratings.id, id)).for('no key update');
   const before = found(row, 'review');
+  if (before.moderation === moderation && before.moderationReason === moderationReason)
+    return closeReports(tx, id, false);
   if (before.moderation === 'void') throw new Refusal('invalid_state', 'This review is void');
   await db.update(ratings).set({ moderation, moderationReason }).where(eq(ratings.id, id));
   await moveStars(db, before, { ...before, moderation });
-  return closeReports(db, id);
+  return closeReports(tx, id, true);
 }

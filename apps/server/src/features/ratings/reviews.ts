@@ -121,5 +121,6 @@ export async function reportReview(
     .onConflictDoUpdate({
       target: [reviewReports.ratingId, reviewReports.reporterId],
       set: { reason, at: now },
+      setWhere: ne(reviewReports.reason, reason),
     });
 }

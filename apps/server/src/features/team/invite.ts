@@ -1,7 +1,8 @@
 import { after, durations, type Role } from '@water/core';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt, isNull } from 'drizzle-orm';
 import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
+import { markRepeat } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
 import { announceAccountChange } from '../../platform/sockets/broadcast';
 import { users } from '../accounts/tables';
@@ -26,6 +27,14 @@ export async function invite(
   if (isColleague && !isOwner) {
     throw new Refusal('already_exists', 'That number is already on the team', { field: 'phone' });
   }
+  const isOpenAlready = and(
+    eq(invitations.phone, phone),
+    supplierId ? eq(invitations.supplierId, supplierId) : isNull(invitations.supplierId),
+    eq(invitations.role, role),
+    eq(invitations.isOwner, isOwner),
+    gt(invitations.expiresAt, tx.now),
+  );
+  if (await tx.db.$count(invitations, isOpenAlready)) markRepeat(tx);
   const terms = { role, isOwner, expiresAt: after(tx.now, durations.invitation) };
   const rows = await tx.db
     .insert(invitations)

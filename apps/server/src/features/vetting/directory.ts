@@ -3,21 +3,12 @@ import type { supplierRowSchema, vettingEndpoints } from '@water/core/admin';
 import { and, desc, eq, ilike, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { readCursor, sequenceBelow, toPage } from '../../platform/database/paging';
-import { Refusal } from '../../platform/refusal';
-import type { Scope, Tx } from '../../platform/services';
-import { users } from '../accounts/tables';
-import { refreshListings } from '../catalogue/listing';
+import type { Scope } from '../../platform/services';
 import { suppliers } from '../suppliers/tables';
 import { ratingOf } from '../suppliers/trust';
-import { insertSupplier } from '../suppliers/writes';
-import { invite } from '../team/invite';
-import { invitations } from '../team/tables';
-import { recordStep } from './history';
 import { hasLapsed } from './shop';
-import { lockSupplier } from './supplier-row';
 
 type ListQuery = z.output<typeof vettingEndpoints.listSuppliers.query>;
-type NewSupplier = z.output<typeof vettingEndpoints.createSupplier.body>;
 
 const queueKey = z.tuple([z.iso.datetime().startsWith('2'), z.int()]);
 
@@ -59,28 +50,4 @@ export async function listSuppliers(
     hasRequestedChanges: row.requestedChanges !== null,
   }));
   return toPage(items, limit, (row) => (waiting ? [row.waitingSince, row.sequence] : row.sequence));
-}
-
-/** Replaces any earlier invitation to own it, so that a mistyped number can be put right. */
-export async function inviteOwner(tx: Tx, supplierId: string, phone: string): Promise<void> {
-  await lockSupplier(tx, supplierId);
-  if (await tx.db.$count(users, and(eq(users.supplierId, supplierId), eq(users.isOwner, true)))) {
-    throw new Refusal('already_exists', 'The supplier has an owner', { field: 'ownerPhone' });
-  }
-  await tx.db
-    .delete(invitations)
-    .where(and(eq(invitations.supplierId, supplierId), eq(invitations.isOwner, true)));
-  await invite(tx, { phone, role: 'supplier_staff', supplierId, isOwner: true });
-}
-
-export async function createSupplier(
-  tx: Tx,
-  adminId: string,
-  { ownerPhone, ...fields }: NewSupplier,
-): Promise<string> {
-  const id = await insertSupplier(tx, fields);
-  await refreshListings(tx.db, [id]);
-  await recordStep(tx, id, 'created', { actorId: adminId });
-  await inviteOwner(tx, id, ownerPhone);
-  return id;
 }

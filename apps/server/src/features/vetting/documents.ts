@@ -58,6 +58,14 @@ export async function readPhoto(
   return found(photo, 'photo');
 }
 
+export async function isStored(
+  db: Db,
+  { supplierId, stage, kind, content }: DocumentRow,
+): Promise<boolean> {
+  const isSame = and(documentsAt(supplierId, stage, [kind]), eq(supplierDocuments.content, content));
+  return (await db.$count(supplierDocuments, isSame)) > 0;
+}
+
 export async function storePhoto(db: Db, row: DocumentRow): Promise<void> {
   await dropPhotos(db, row.supplierId, row.stage, [row.kind]);
   await db.insert(supplierDocuments).values(row);

@@ -10,12 +10,14 @@ import {
 import type { z } from 'zod';
 import type { Member } from '../../platform/principal';
 import { invalidInput, Refusal } from '../../platform/refusal';
+import { changesOf } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
 import type { SupplierRow } from '../suppliers/tables';
 import type { SupplierEdit } from '../suppliers/writes';
 import {
   dropPhotos,
   dropUnusedLabPhoto,
+  isStored,
   listPapers,
   type Photo,
   requestedKinds,
@@ -56,9 +58,10 @@ async function requestChanges(
   return { requestedChanges, waitingSince: supplier.waitingSince ?? tx.now };
 }
 
-export async function editShop(tx: Tx, user: Member, edit: ShopEdit): Promise<void> {
+export async function editShop(tx: Tx, user: Member, sent: ShopEdit): Promise<void> {
   const supplier = await lockOwnSupplier(tx, user);
   const waiting = supplier.requestedChanges;
+  const edit = changesOf(tx, { ...supplier, ...waiting }, sent) ?? {};
   const settings = changesTo(supplier, edit, (name) => !isVetted(name));
   const vetted = changesTo({ ...supplier, ...waiting }, edit, isVetted);
   const [vettedName] = Object.keys(vetted);
@@ -93,7 +96,9 @@ export async function uploadPaper(
   const supplier = await lockOwnSupplier(tx, owner);
   const waits = wasApproved(supplier);
   const stage = waits ? 'requested' : 'current';
-  await storePhoto(tx.db, { supplierId: supplier.id, kind, stage, ...photo, uploadedAt: tx.now });
+  const paper = { supplierId: supplier.id, kind, stage, ...photo, uploadedAt: tx.now } as const;
+  if (await isStored(tx.db, paper)) return;
+  await storePhoto(tx.db, paper);
   const request =
     waits && (await requestChanges(tx, supplier, owner, supplier.requestedChanges ?? {}));
   await saveSupplier(tx, supplier, { ...request, revision: supplier.revision + 1 });

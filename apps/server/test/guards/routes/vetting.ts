@@ -36,7 +36,7 @@ export const vettingRows = {
   },
 
   listSuppliers: { who: ['admin'], input: () => ({ q: 'yamuna', status: 'approved' }) },
-  createSupplier: { who: ['admin'], input: newSupplier, renews: ['invitations.expires_at'] },
+  createSupplier: { who: ['admin'], input: newSupplier },
   getSupplierFile: { who: ['admin'], input: onSupplier() },
   getSupplierDocument: { who: ['admin'], input: onSupplier({ kind: 'licence' }) },
   listSupplierHistory: { who: ['admin'], input: onSupplier() },

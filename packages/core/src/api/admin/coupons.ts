@@ -64,6 +64,6 @@ export const couponAdminEndpoints = defineEndpoints({
     ...oneCoupon,
     method: 'PATCH',
     summary: 'Edit or deactivate a coupon; existing orders keep their discount',
-    body: couponTerms.partial(),
+    body: couponTerms.partial().extend({ was: field.was }),
   },
 });

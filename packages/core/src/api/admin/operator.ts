@@ -33,7 +33,7 @@ export const operatorEndpoints = defineEndpoints({
     ...settings,
     method: 'PATCH',
     summary: 'Change settings; existing orders keep their fee',
-    body: settingsSchema.partial(),
+    body: settingsSchema.partial().extend({ was: field.was }),
   },
   listAdmins: {
     method: 'GET',

@@ -74,7 +74,7 @@ export const vettingEndpoints = defineEndpoints({
     access: 'admin',
     body: vettedFields
       .pick({ name: true, lat: true, lon: true, serviceRadiusKm: true })
-      .extend({ ownerPhone: field.phone }),
+      .extend({ ownerPhone: field.phone, draftId: field.draftId }),
     reply: supplierFileSchema,
   },
   getSupplierFile: {
