@@ -36,10 +36,7 @@ export function fieldsOf<Fields>(values: FieldValues, base: object): Partial<Fie
   return fields as Partial<Fields>;
 }
 
-function only(
-  values: FieldValues,
-  keep: (path: string, value: unknown) => boolean,
-): FieldValues {
+function only(values: FieldValues, keep: (path: string, value: unknown) => boolean): FieldValues {
   return Object.fromEntries(Object.entries(values).filter(([path, value]) => keep(path, value)));
 }
 

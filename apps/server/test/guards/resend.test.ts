@@ -32,7 +32,9 @@ const differences = (before: Set<string>, after: Set<string>) => [
   ...[...after].filter((line) => !before.has(line)).map((line) => `+ ${line}`),
 ];
 
-const writers = Object.keys({ ...routeTable, ...endpoints }).filter((name) => endpoints[name].method !== 'GET');
+const writers = Object.keys({ ...routeTable, ...endpoints }).filter(
+  (name) => endpoints[name].method !== 'GET',
+);
 
 test.each(writers)('%s, sent twice, leaves what it leaves once', async (name) => {
   const row = routeTable[name as RouteName];

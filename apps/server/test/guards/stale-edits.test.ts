@@ -19,7 +19,11 @@ test('an edit of a field that has changed since is refused with its value, and c
     [owner, api.updateProduct, { id: product.id }, 'unitPricePaise'],
   ] as const;
   for (const [person, endpoint, key, field] of cases) {
-    const edit = (value: number, was: number) => ({ ...key, [field]: value, was: { [field]: was } });
+    const edit = (value: number, was: number) => ({
+      ...key,
+      [field]: value,
+      was: { [field]: was },
+    });
     await person.call(endpoint, { ...key, [field]: 7 });
     expect(await person.refusal(endpoint, edit(9, 3))).toMatchObject({
       status: 409,
@@ -34,7 +38,10 @@ test('an edit of a field that has changed since is refused with its value, and c
 
 test('two people who edit different days both keep their hours', async () => {
   const { owner } = await market().shop();
-  const [allDay, morning] = [{ open: '00:00', close: '00:00' }, { open: '06:00', close: '12:00' }];
+  const [allDay, morning] = [
+    { open: '00:00', close: '00:00' },
+    { open: '06:00', close: '12:00' },
+  ];
   const opened = everyDay(allDay);
   const was = Object.fromEntries(Object.keys(opened).map((day) => [`hours.${day}`, [allDay]]));
   await owner.call(api.updateShop, { hours: { ...opened, sun: [] }, was });

@@ -68,12 +68,9 @@ export const couponAdminRoutes = [
       const hasCode = eq(coupons.code, code);
       const [row] = await db.select().from(coupons).where(hasCode).for('no key update');
       const coupon = found(row, 'coupon');
-      const merged = { ...coupon, ...changesOf(tx, coupon, body) };
-      const terms = {
-        ...merged,
-        validFrom: new Date(merged.validFrom),
-        validTo: new Date(merged.validTo),
-      };
+      const dateOf = (sent?: string): Date | undefined => (sent ? new Date(sent) : undefined);
+      const edit = { ...body, validFrom: dateOf(body.validFrom), validTo: dateOf(body.validTo) };
+      const terms = { ...coupon, ...changesOf(tx, coupon, edit) } as CouponRow;
       requireSoundTerms(terms);
       await db.update(coupons).set(terms).where(hasCode);
       return readCoupon(db, code);

@@ -62,7 +62,10 @@ export async function isStored(
   db: Db,
   { supplierId, stage, kind, content }: DocumentRow,
 ): Promise<boolean> {
-  const isSame = and(documentsAt(supplierId, stage, [kind]), eq(supplierDocuments.content, content));
+  const isSame = and(
+    documentsAt(supplierId, stage, [kind]),
+    eq(supplierDocuments.content, content),
+  );
   return (await db.$count(supplierDocuments, isSame)) > 0;
 }
 

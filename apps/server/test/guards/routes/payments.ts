@@ -18,7 +18,11 @@ async function aRefundToSend(world: World) {
 
 export const paymentRows = {
   collectCash: { who: ['driver'], input: onOrder() },
-  claimPayment: { who: ['customer'], input: onOrder({ utr: '123456789012' }), ready: anUnpaidOrder },
+  claimPayment: {
+    who: ['customer'],
+    input: onOrder({ utr: '123456789012' }),
+    ready: anUnpaidOrder,
+  },
   confirmPayment: {
     who: ourStaff,
     input: onOrder({ utr: '123456789012' }),
