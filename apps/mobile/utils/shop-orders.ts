@@ -1,19 +1,15 @@
-import { hasOpenClaim, isOpenStatus, type Order } from '@water/core';
+import { hasOpenClaim, isOpenStatus, isUnderWay, mayAct, type Order } from '@water/core';
 import { t } from 'i18next';
 
 /** What an order can need from its supplier, most pressing first. */
 const NEEDS = ['lock', 'answer', 'fail', 'driver', 'stalled', 'credit', 'refund'] as const;
 export type Need = (typeof NEEDS)[number];
 
-export function isUnderWay({ status }: Order): boolean {
-  return status === 'accepted' || status === 'out_for_delivery';
-}
-
 export function needOf(order: Order): Need | undefined {
   const underWay = isUnderWay(order);
   const holds: Record<Need, boolean> = {
     lock: order.lockAlert,
-    answer: order.status === 'placed',
+    answer: mayAct('supplier', 'reject', order),
     fail: underWay && order.codeLocked && order.codeReissuesLeft === 0,
     driver: underWay && !order.driverId,
     stalled: underWay && order.stalled,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { limits } from './limits';
-import { couponKinds, mergeLines, priceBasket, productKinds } from './pricing';
+import { billLines, couponKinds, mergeLines, priceBasket, productKinds } from './pricing';
 
 const line = fc.record({
   kind: fc.constantFrom(...productKinds),
@@ -57,6 +57,19 @@ test.each([
     ).toBe(discountPaise);
   },
 );
+
+test('a bill’s lines add up to its total, with only the discount taken off', () => {
+  fc.assert(
+    fc.property(basket, (given) => {
+      const bill = priceBasket(given);
+      const lines = billLines(bill);
+      expect(lines.reduce((sum, { paise }) => sum + paise, 0)).toBe(bill.totalPaise);
+      expect(lines.filter(({ paise }) => paise < 0)).toEqual(
+        bill.discountPaise > 0 ? [{ charge: 'discount', paise: -bill.discountPaise }] : [],
+      );
+    }),
+  );
+});
 
 test('a percentage rounds down', () => {
   const lines = [{ kind: 'bottle', qty: 1, unitPricePaise: 999 }] as const;

@@ -25,12 +25,28 @@ export interface DiscountTerms {
   maxDiscountPaise: number;
 }
 
-export interface Breakdown {
-  basePaise: number;
-  floorChargePaise: number;
-  platformFeePaise: number;
-  discountPaise: number;
-  totalPaise: number;
+/** The parts of a total, in the order in which a bill shows them, and whether each adds or takes off. */
+export const charges = [
+  { name: 'base', field: 'basePaise', sign: 1 },
+  { name: 'floorCharge', field: 'floorChargePaise', sign: 1 },
+  { name: 'platformFee', field: 'platformFeePaise', sign: 1 },
+  { name: 'discount', field: 'discountPaise', sign: -1 },
+] as const;
+export type Charge = (typeof charges)[number]['name'];
+
+export const chargeFields = charges.map(({ field }) => field);
+export type ChargeField = (typeof chargeFields)[number];
+
+export type Breakdown = Record<ChargeField | 'totalPaise', number>;
+
+export interface BillLine {
+  charge: Charge;
+  /** Negative for what is taken off, so that a bill's lines add up to its total. */
+  paise: number;
+}
+
+export function billLines(amounts: Record<ChargeField, number>): BillLine[] {
+  return charges.map(({ name, field, sign }) => ({ charge: name, paise: sign * amounts[field] }));
 }
 
 export interface Basket {
@@ -59,8 +75,9 @@ export function priceBasket({ lines, door, terms, platformFeePaise, coupon }: Ba
   const basePaise = lines.reduce((sum, line) => sum + line.qty * line.unitPricePaise, 0);
   const floorChargePaise = chargedFloors(door, terms) * terms.floorRatePaise * countCans(lines);
   const discountPaise = coupon ? discountOn(basePaise, coupon) : 0;
-  const totalPaise = basePaise + floorChargePaise + platformFeePaise - discountPaise;
-  return { basePaise, floorChargePaise, platformFeePaise, discountPaise, totalPaise };
+  const bill = { basePaise, floorChargePaise, platformFeePaise, discountPaise, totalPaise: 0 };
+  for (const { field, sign } of charges) bill.totalPaise += sign * bill[field];
+  return bill;
 }
 
 export interface RequestedLine {

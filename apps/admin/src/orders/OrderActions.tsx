@@ -1,4 +1,4 @@
-import { api, hasOpenClaim, mayMove, type Order } from '@water/core';
+import { api, hasOpenClaim, isOpenRefundStatus, mayAct, type Order } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { RadioButtonGroupInput, required } from 'react-admin';
@@ -41,10 +41,9 @@ interface Answered<Answer = 'yes' | 'no'> {
 export function OrderActions({ order }: { order: Order }): ReactElement {
   const { id } = order;
   const refund = order.refund?.status;
-  const refundIsOpen = refund && refund !== 'received' && refund !== 'declined';
   return (
     <>
-      {mayMove('fail', order.status, 'admin') && (
+      {mayAct('admin', 'fail', order) && (
         <Action<Answered>
           label="Fail the order"
           look="danger"
@@ -80,7 +79,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
           <ReasonInput />
         </Action>
       )}
-      {refundIsOpen && (
+      {refund && isOpenRefundStatus(refund) && (
         <Action<Answered<RefundStep>>
           label="Settle the refund"
           look="main"

@@ -1,4 +1,13 @@
-import { api, type CodeOutcome, formatPaise, limits, type Order } from '@water/core';
+import {
+  api,
+  type Bill,
+  billLines,
+  type Charge,
+  type CodeOutcome,
+  formatPaise,
+  limits,
+  type Order,
+} from '@water/core';
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
 import { formatMoment, inWords } from '../parts/format';
@@ -33,6 +42,20 @@ function CodeEntries({ id }: { id: string }): ReactElement | null {
   );
 }
 
+/** A line with no label is left out: the items stand for the base price. */
+function chargeRows(bill: Bill): string[][] {
+  const labels: Record<Charge, string | null> = {
+    base: null,
+    floorCharge: 'Floor charge',
+    platformFee: 'Platform fee',
+    discount: bill.couponCode && `Discount (${bill.couponCode})`,
+  };
+  return billLines(bill).flatMap(({ charge, paise }) => {
+    const label = labels[charge];
+    return label ? [[label, formatPaise(paise)]] : [];
+  });
+}
+
 function InvoicePanel({ id }: { id: string }): ReactElement | null {
   const invoice = useReply(api.getInvoice, { id }).data;
   if (!invoice) return null;
@@ -46,12 +69,7 @@ function InvoicePanel({ id }: { id: string }): ReactElement | null {
             `${qty} × ${brand} ${sizeMl / 1000} L`,
             formatPaise(qty * unitPricePaise),
           ]),
-          ['Floor charge', formatPaise(invoice.floorChargePaise)],
-          ['Platform fee', formatPaise(invoice.platformFeePaise)],
-          [
-            `Discount (${invoice.couponCode})`,
-            invoice.couponCode && formatPaise(-invoice.discountPaise),
-          ],
+          ...chargeRows(invoice),
           ['Total', <strong key="total">{formatPaise(invoice.totalPaise)}</strong>],
         ]}
       />

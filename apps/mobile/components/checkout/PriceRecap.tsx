@@ -1,4 +1,4 @@
-import { formatPaise, type Order, type Quote } from '@water/core';
+import { billLines, formatPaise, type Order, type Quote } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
@@ -12,17 +12,15 @@ interface Props {
 /** Beside the button, so that no charge is out of sight when the order is placed. */
 export function PriceRecap({ quote, method, outdated }: Props): ReactElement {
   const { t } = useTranslation();
-  const sum = t('checkout.cart.recap', {
-    base: formatPaise(quote.basePaise),
-    floor: formatPaise(quote.floorChargePaise),
-    fee: formatPaise(quote.platformFeePaise),
-  });
-  const discount = quote.discountPaise > 0 ? ` − ${formatPaise(quote.discountPaise)}` : '';
+  const sum = billLines(quote)
+    .filter(({ charge, paise }) => charge !== 'discount' || paise < 0)
+    .map(({ charge, paise }) =>
+      t(`orders.recap.${charge}`, { amount: formatPaise(Math.abs(paise)) }),
+    )
+    .join(' ');
   return (
     <Text variant="small" color="muted" align="center">
-      {outdated
-        ? t('checkout.cart.pricing')
-        : `${sum + discount} · ${t(`checkout.methods.${method}.name`)}`}
+      {outdated ? t('checkout.cart.pricing') : `${sum} · ${t(`checkout.methods.${method}.name`)}`}
     </Text>
   );
 }

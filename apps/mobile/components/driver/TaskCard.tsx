@@ -1,4 +1,4 @@
-import { formatPaise, type Order } from '@water/core';
+import { formatPaise, mayAct, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +12,8 @@ import { CashButton, EnterCodeButton, StartButton } from './TaskButtons';
 import { Door, Load } from './TaskFacts';
 
 function nextAction(order: Order, cashDue: boolean): ReactElement | undefined {
-  if (order.status === 'accepted') return <StartButton order={order} inList />;
-  if (order.status === 'out_for_delivery') return <EnterCodeButton order={order} inList />;
+  if (mayAct('driver', 'start', order)) return <StartButton order={order} inList />;
+  if (mayAct('driver', 'deliver', order)) return <EnterCodeButton order={order} inList />;
   return cashDue ? <CashButton order={order} /> : undefined;
 }
 

@@ -1,4 +1,4 @@
-import { isOpenStatus, type Order } from '@water/core';
+import { isAbandoned, isOpenStatus, mayAct, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusPill } from '@/components/orders';
@@ -18,9 +18,11 @@ export function TaskDetails({ order }: { order: Order }): ReactElement {
     <>
       <CodeStanding order={order} />
       {order.status === 'out_for_delivery' && <SharingNotice />}
-      {order.status === 'accepted' && <Notice icon="navigate" message={t('live.task.startHint')} />}
+      {mayAct('driver', 'start', order) && (
+        <Notice icon="navigate" message={t('live.task.startHint')} />
+      )}
       <SimulateDrive order={order} />
-      {!open && order.status !== 'delivered' && (
+      {isAbandoned(order) && (
         <Notice
           tone="danger"
           title={t('live.task.doNotDeliver')}

@@ -1,12 +1,12 @@
-import type { Order } from '@water/core';
+import { mayAct, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { Column, Row } from '@/components/ui';
 import { useCashState } from '@/hooks/driving/useCashState';
 import { BackToTasks, CashButton, ChatButton, EnterCodeButton, StartButton } from './TaskButtons';
 
 function NextAction({ order, cashDue }: { order: Order; cashDue: boolean }): ReactElement {
-  if (order.status === 'accepted') return <StartButton order={order} />;
-  if (order.status === 'out_for_delivery') return <EnterCodeButton order={order} />;
+  if (mayAct('driver', 'start', order)) return <StartButton order={order} />;
+  if (mayAct('driver', 'deliver', order)) return <EnterCodeButton order={order} />;
   return cashDue ? <CashButton order={order} main /> : <BackToTasks main />;
 }
 

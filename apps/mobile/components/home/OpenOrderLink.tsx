@@ -1,11 +1,17 @@
-import type { Order } from '@water/core';
+import { type OrderStage, stageOf, type Order } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { headlineOf, stageOf } from '@/components/my-order/headline';
+import { headlineOf } from '@/components/my-order/headline';
 import { ListRow } from '@/components/ui';
 
-const MOST_PRESSING_FIRST = ['locked', 'out_for_delivery', 'unpaid', 'accepted', 'placed'];
+const MOST_PRESSING_FIRST: OrderStage[] = [
+  'locked',
+  'out_for_delivery',
+  'unpaid',
+  'accepted',
+  'placed',
+];
 const rankOf = (order: Order): number => MOST_PRESSING_FIRST.indexOf(stageOf(order));
 
 /** With the driver at the door, the code is one tap from opening the app. */

@@ -1,4 +1,4 @@
-import { isOpenStatus, type Order } from '@water/core';
+import { awaitsUpi, isOpenStatus, mayAct, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { OrderSlip, PaymentPill } from '@/components/orders';
 import { RefundPill } from '@/components/payment/RefundPill';
 import { Button, Row, Stars } from '@/components/ui';
 import { useOnline } from '@/hooks/live/useOnline';
-import { awaitsUpi } from '@/utils/payments';
 import { ReorderButton } from './ReorderButton';
 
 export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }): ReactElement {
@@ -14,7 +13,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
   const online = useOnline();
   const { id, status, rating, refund } = order;
   const open = isOpenStatus(status);
-  const unrated = status === 'delivered' && !rating;
+  const unrated = mayAct('customer', 'rate', order) && !rating;
   const actions = (
     <Row>
       <Button

@@ -1,4 +1,4 @@
-import { formatPaise, isOpenStatus, mayMove, type Order } from '@water/core';
+import { formatPaise, isOpenStatus, mayAct, stageOf, type Order } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { Button, Row } from '@/components/ui';
 import { useOnline } from '@/hooks/live/useOnline';
 import { confirm } from '@/services/feedback/dialogs';
 import { useCancelOrderMutation } from '@/store/api/my-orders';
-import { stageOf } from './headline';
 import { ReorderButton } from './ReorderButton';
 
 export function OrderButtons({ order }: { order: Order }): ReactElement {
@@ -42,7 +41,7 @@ export function OrderButtons({ order }: { order: Order }): ReactElement {
           label={t('checkout.order.chat')}
           onPress={() => router.push(`/chat/${id}`)}
         />
-        {mayMove('cancel', status, 'customer') && (
+        {mayAct('customer', 'cancel', order) && (
           <Button
             grow
             variant="dangerOutline"

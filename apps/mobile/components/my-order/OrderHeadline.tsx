@@ -1,15 +1,15 @@
-import { formatPaise, type Order } from '@water/core';
+import { formatPaise, isUnderWay, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusPill, PaymentPill } from '@/components/orders';
 import { Icon, Row, SummaryCard, Text } from '@/components/ui';
 import { describeClosing } from '@/utils/orders';
-import { headlineOf, stageOf } from './headline';
+import { headlineOf } from './headline';
 import { TimeLeft } from './TimeLeft';
 
 function needsCashSoon(order: Order): boolean {
   const owed = order.paymentMethod === 'cash' && order.paymentStatus === 'pending';
-  return owed && order.totalPaise > 0 && ['accepted', 'out_for_delivery'].includes(stageOf(order));
+  return owed && order.totalPaise > 0 && isUnderWay(order) && !order.codeLocked;
 }
 
 export function OrderHeadline({ order }: { order: Order }): ReactElement {

@@ -1,10 +1,9 @@
-import { SECOND, type Order } from '@water/core';
+import { awaitsUpi, SECOND, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text } from '@/components/ui';
 import { useNow } from '@/hooks/state/useNow';
 import { formatCountdown } from '@/utils/dates';
-import { awaitsUpi } from '@/utils/payments';
 
 /** For a summary card. It only informs: the server's clock closes the order. */
 export function TimeLeft({

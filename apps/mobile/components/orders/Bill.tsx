@@ -1,4 +1,11 @@
-import { countCans, formatPaise, type Bill, type OrderItem } from '@water/core';
+import {
+  billLines,
+  type Charge,
+  countCans,
+  formatPaise,
+  type Bill,
+  type OrderItem,
+} from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Divider, Row, Text } from '@/components/ui';
@@ -53,26 +60,17 @@ export function PriceBreakdown({ bill }: { bill: Bill }): ReactElement {
     formatPaise(bill.floorRatePaise),
     t('orders.cans', { count: countCans(bill.items) }),
   ].join(' × ');
+  const details: Record<Charge, Pick<LineProps, 'working' | 'testID'>> = {
+    base: { testID: 'price-base' },
+    floorCharge: { testID: 'price-floor', working: bill.floorChargePaise > 0 ? climb : null },
+    platformFee: { testID: 'price-fee' },
+    discount: { testID: 'price-discount', working: bill.couponCode },
+  };
   return (
     <Column gap="sm" testID="price-breakdown">
-      <AmountLine testID="price-base" label={t('orders.base')} paise={bill.basePaise} />
-      <AmountLine
-        testID="price-floor"
-        label={t('orders.floorCharge')}
-        working={bill.floorChargePaise > 0 ? climb : null}
-        paise={bill.floorChargePaise}
-      />
-      <AmountLine
-        testID="price-fee"
-        label={t('orders.platformFee')}
-        paise={bill.platformFeePaise}
-      />
-      <AmountLine
-        testID="price-discount"
-        label={t('orders.discount')}
-        working={bill.couponCode}
-        paise={-bill.discountPaise}
-      />
+      {billLines(bill).map(({ charge, paise }) => (
+        <AmountLine key={charge} label={t(`orders.${charge}`)} paise={paise} {...details[charge]} />
+      ))}
       <Divider />
       <Row>
         <Text variant="price" grow>

@@ -1,4 +1,4 @@
-import { isOpenStatus, type Order, type OrderStatus } from '@water/core';
+import { isAbandoned, isOpenStatus, type Order, type OrderStatus } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui';
@@ -34,9 +34,8 @@ interface PaymentProps {
 
 export function PaymentPill({ order }: PaymentProps): ReactElement {
   const { t } = useTranslation();
-  const { status, paymentMethod: method, paymentStatus } = order;
-  const abandoned = !isOpenStatus(status) && status !== 'delivered';
-  const state = abandoned && paymentStatus === 'pending' ? 'failed' : paymentStatus;
+  const { paymentMethod: method, paymentStatus } = order;
+  const state = isAbandoned(order) && paymentStatus === 'pending' ? 'failed' : paymentStatus;
   const unpaidTone = method === 'upi' && state === 'pending' ? 'warning' : 'neutral';
   return (
     <Pill

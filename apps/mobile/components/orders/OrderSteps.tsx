@@ -1,4 +1,4 @@
-import { isOpenStatus, type Order, type OrderStatus } from '@water/core';
+import { isAbandoned, type Order, type OrderStatus } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type IconName, Timeline, TimelineStrip } from '@/components/ui';
@@ -21,7 +21,7 @@ function stepsOf(order: Order): Step[] {
     { status: 'out_for_delivery', icon: 'bicycle', at: order.startedAt },
     { status: 'delivered', icon: 'home', at: order.deliveredAt },
   ];
-  if (isOpenStatus(order.status) || order.status === 'delivered') return steps;
+  if (!isAbandoned(order)) return steps;
   const end: Step = { status: order.status, icon: 'close', at: order.closedAt, stopped: true };
   return [...steps.filter((step) => step.at), end];
 }

@@ -1,9 +1,8 @@
-import type { Order } from '@water/core';
+import { awaitsUpi, type Order } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components/ui';
-import { awaitsUpi } from '@/utils/payments';
 
 type Stage = 'claimed' | 'claimedLate' | 'missed' | 'dismissed';
 

@@ -1,4 +1,4 @@
-import { distanceKm, type Order } from '@water/core';
+import { distanceKm, isUnderWay, type Order } from '@water/core';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -52,7 +52,7 @@ function TripMap({ order }: Props): ReactElement {
 
 /** The shop, the door and the moving driver, with the ETA. Nothing before acceptance or once closed. */
 export function LiveDeliveryMap({ order }: Props): ReactElement | null {
-  if (order.status !== 'accepted' && order.status !== 'out_for_delivery') return null;
+  if (!isUnderWay(order)) return null;
   // A replaced driver's last position must not stay on the map.
   return <TripMap key={`${order.id} ${order.driverId}`} order={order} />;
 }

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { isOpenStatus } from '@water/core';
+import { isOpenStatus, mayAct } from '@water/core';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { haptics } from '@/services/feedback/haptics';
@@ -16,7 +16,7 @@ export function useRatingPrompt(): void {
   );
   const { currentData: order, error } = useGetOrderQuery(id ? { id } : skipToken);
   const ended = order ? !isOpenStatus(order.status) : isGone(error);
-  const unrated = order?.status === 'delivered' && !order.rating;
+  const unrated = order !== undefined && mayAct('customer', 'rate', order) && !order.rating;
 
   useEffect(() => {
     if (!id || !ended) return;

@@ -20,7 +20,6 @@ export const checkout = {
     place: 'Place Order',
     placeFor: 'Place Order · {{total}}',
     pricing: 'Working out the new total…',
-    recap: 'Base {{base}} + floor {{floor}} + fee {{fee}}',
   },
   address: {
     title: 'Deliver to',

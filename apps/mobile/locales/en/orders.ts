@@ -45,6 +45,12 @@ export const orders = {
   cans_other: '{{count}} cans',
   platformFee: 'Platform fee',
   discount: 'Discount',
+  recap: {
+    base: 'Base {{amount}}',
+    floorCharge: '+ floor {{amount}}',
+    platformFee: '+ fee {{amount}}',
+    discount: '− {{amount}}',
+  },
   total: 'Total',
   groundFloor: 'Ground floor',
   floorWithLift: 'Floor {{floor}}, with lift',

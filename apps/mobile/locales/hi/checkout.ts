@@ -22,7 +22,6 @@ export const checkout: typeof english = {
     place: 'ऑर्डर करें',
     placeFor: 'ऑर्डर करें · {{total}}',
     pricing: 'नया कुल जोड़ा जा रहा है…',
-    recap: 'सामान {{base}} + मंज़िल {{floor}} + शुल्क {{fee}}',
   },
   address: {
     title: 'डिलीवरी का पता',

@@ -47,6 +47,12 @@ export const orders: typeof english = {
   cans_other: '{{count}} कैन',
   platformFee: 'प्लेटफ़ॉर्म शुल्क',
   discount: 'छूट',
+  recap: {
+    base: 'सामान {{amount}}',
+    floorCharge: '+ मंज़िल {{amount}}',
+    platformFee: '+ शुल्क {{amount}}',
+    discount: '− {{amount}}',
+  },
   total: 'कुल',
   groundFloor: 'ग्राउंड फ़्लोर',
   floorWithLift: 'मंज़िल {{floor}}, लिफ़्ट है',

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { orderStatuses } from '../order-states';
+import { refundStatuses } from '../refund-states';
 import { compactDigits } from '../text';
 import { smsCode } from './auth';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
-import { refundStatuses } from './orders';
 
 export const publicPages = {
   privacy: '/privacy',

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { closeCauses, orderStatuses, parties } from '../order-states';
-import { mergeLines, productKinds } from '../pricing';
+import { type ChargeField, chargeFields, mergeLines, productKinds } from '../pricing';
 import { cleanPasted } from '../text';
+import { refundStatuses } from '../refund-states';
 import { addressSnapshotSchema } from './accounts';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
@@ -10,10 +11,6 @@ import { ratingSchema } from './ratings';
 
 export const paymentMethods = ['cash', 'upi'] as const;
 export const paymentStatuses = ['pending', 'paid', 'failed'] as const;
-/** `review` waits for an admin, who makes it `due` or `declined`. */
-export const refundStatuses = ['review', 'declined', 'due', 'sent', 'received'] as const;
-
-export type RefundStatus = (typeof refundStatuses)[number];
 
 export const couponCode = field.textUpTo(40).overwrite(cleanPasted).toUpperCase();
 
@@ -47,13 +44,12 @@ export const orderItemSchema = z.object({
 });
 export type OrderItem = z.output<typeof orderItemSchema>;
 
+type Amounts = Record<ChargeField, z.ZodInt>;
+
 /** The price with all that went into it, so that its arithmetic can be shown. */
 export const billSchema = z.object({
   items: z.array(orderItemSchema),
-  basePaise: z.int(),
-  floorChargePaise: z.int(),
-  platformFeePaise: z.int(),
-  discountPaise: z.int(),
+  ...(Object.fromEntries(chargeFields.map((name) => [name, z.int()])) as Amounts),
   totalPaise: z.int(),
   chargedFloors: z.int(),
   floorRatePaise: z.int(),

@@ -1,3 +1,4 @@
+import { mayAct } from '@water/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ export default function ShopOrder(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGetOrderQuery({ id }, { refetchOnMountOrArgChange: true });
   const order = query.currentData;
-  const actionable = order && (order.status === 'placed' || sheetsFor(order).length > 0);
+  const actionable = order && (mayAct('supplier', 'reject', order) || sheetsFor(order).length > 0);
   return (
     <Screen
       header={

@@ -1,9 +1,8 @@
-import { hasOpenClaim, type Order } from '@water/core';
+import { awaitsUpi, hasOpenClaim, mayAct, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components/ui';
-import { awaitsUpi } from '@/utils/payments';
-import { isUnderWay, needOf } from '@/utils/shop-orders';
+import { needOf } from '@/utils/shop-orders';
 import { AcceptButton, RejectButton, type OrderButtonProps } from './AnswerButtons';
 import { useOrderSheet, type OrderSheetName } from './OrderSheets';
 
@@ -33,7 +32,7 @@ function SheetButton({
 
 /** The sheets that an order can open. A card offers only what the order needs. */
 export function sheetsFor(order: Order, inList?: boolean): OrderSheetName[] {
-  if (isUnderWay(order)) {
+  if (mayAct('supplier', 'fail', order)) {
     if (order.codeLocked && order.codeReissuesLeft === 0) return ['fail'];
     return inList && !order.stalled ? ['driver'] : ['fail', 'driver'];
   }
@@ -43,11 +42,10 @@ export function sheetsFor(order: Order, inList?: boolean): OrderSheetName[] {
 
 export function OrderActions(props: OrderButtonProps): ReactElement {
   const { order, inList } = props;
-  const isNew = order.status === 'placed';
   return (
     <Row align="fill">
-      {isNew && <RejectButton {...props} />}
-      {isNew && !awaitsUpi(order) && <AcceptButton {...props} />}
+      {mayAct('supplier', 'reject', order) && <RejectButton {...props} />}
+      {mayAct('supplier', 'accept', order) && <AcceptButton {...props} />}
       {sheetsFor(order, inList).map((sheet) => (
         <SheetButton key={sheet} sheet={sheet} {...props} />
       ))}

@@ -1,4 +1,4 @@
-import { formatPaise, type Order } from '@water/core';
+import { formatPaise, mayAct, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,7 +11,7 @@ import {
 import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
 import { Card, ListRow, Row, Section, SummaryCard, Text } from '@/components/ui';
 import { describeItems } from '@/utils/orders';
-import { customerOf, isUnderWay } from '@/utils/shop-orders';
+import { customerOf } from '@/utils/shop-orders';
 import { CodeAttempts } from './CodeAttempts';
 import { OrderNotices } from './OrderNotices';
 import { TimeLeft } from './TimeLeft';
@@ -43,7 +43,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
       {lockMatters && attempts}
       <Card>
         <AddressBlock address={order.addressSnapshot} />
-        {(driverId || isUnderWay(order)) && (
+        {(driverId || mayAct('supplier', 'assign', order)) && (
           <ListRow
             icon="bicycle"
             title={driverId ? driverName || t('common.roles.driver') : t('shop.noDriver')}

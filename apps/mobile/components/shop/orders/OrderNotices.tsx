@@ -1,9 +1,8 @@
-import { formatPaise, hasOpenClaim, type Order } from '@water/core';
+import { awaitsUpi, formatPaise, hasOpenClaim, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Text } from '@/components/ui';
 import { useAcknowledgeLockMutation } from '@/store/api/shop-orders';
-import { awaitsUpi } from '@/utils/payments';
 
 interface Props {
   order: Order;

@@ -1,4 +1,4 @@
-import { formatPaise, hasOpenClaim, isOpenStatus, type Order } from '@water/core';
+import { formatPaise, hasOpenClaim, isOpenStatus, isUnderWay, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { OrderSlip, PaymentPill } from '@/components/orders';
 import { Button, Icon, Pill, Row, Text } from '@/components/ui';
 import { describeFloor } from '@/utils/orders';
 import { orderHref } from '@/utils/routes';
-import { customerOf, isUnderWay, needOf } from '@/utils/shop-orders';
+import { customerOf, needOf } from '@/utils/shop-orders';
 import { OrderActions } from './OrderActions';
 import { TimeLeft } from './TimeLeft';
 

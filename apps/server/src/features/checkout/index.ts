@@ -3,7 +3,7 @@ import { expireRows } from '../../platform/database/expiry';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { retryKeys } from '../orders/tables';
-import { findEarlierOrder, placeOrder } from './placement';
+import { findEarlierOrder, placeOrder } from './place-once';
 import { quoteBasket } from './quote';
 import { reorder } from './reorder';
 

@@ -1,4 +1,4 @@
-import { indianDay } from '@water/core';
+import { chargeFields, indianDay } from '@water/core';
 import { eq, getTableColumns, type Placeholder, sql } from 'drizzle-orm';
 import { packed } from '../../platform/database/packed';
 import { prepared } from '../../platform/database/prepared';
@@ -22,10 +22,7 @@ const givenColumns = [
   'payeeUpiId',
   'chargedFloors',
   'floorRatePaise',
-  'basePaise',
-  'floorChargePaise',
-  'platformFeePaise',
-  'discountPaise',
+  ...chargeFields,
   'totalPaise',
   'couponCode',
   'paymentMethod',

@@ -1,4 +1,4 @@
-import type { Party, RefundStatus } from '@water/core';
+import { openRefundStatuses, type Party, type RefundStatus } from '@water/core';
 import { eq } from 'drizzle-orm';
 import { Refusal } from '../../platform/refusal';
 import { markRepeat } from '../../platform/repeats';
@@ -6,7 +6,7 @@ import type { Tx } from '../../platform/services';
 import { addToTimeline, announceChange, tell } from '../orders/changes';
 import { goodsAreWithSupplier } from '../orders/goods';
 import type { Holder, OrderRow } from '../orders/tables';
-import { openRefundStatuses, refunds } from './tables';
+import { refunds } from './tables';
 
 type Refund = typeof refunds.$inferSelect;
 

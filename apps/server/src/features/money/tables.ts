@@ -1,10 +1,8 @@
-import { refundStatuses } from '@water/core';
+import { openRefundStatuses, refundStatuses } from '@water/core';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { isOneOf, moment } from '../../platform/database/columns';
 import { orders } from '../orders/tables';
-
-export const openRefundStatuses = ['review', 'due', 'sent'] as const;
 
 export const refunds = pgTable(
   'refunds',

@@ -1,3 +1,4 @@
+import { mayAct } from '@water/core';
 import { and, eq } from 'drizzle-orm';
 import { invalidInput } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
@@ -9,8 +10,7 @@ import type { OrderRow } from '../orders/tables';
 
 /** Status and tries stay as they are, so a driver who takes over carries on from where it stands. */
 export async function assignDriver(tx: Tx, order: OrderRow, driverId: string): Promise<void> {
-  if (order.status !== 'accepted' && order.status !== 'out_for_delivery')
-    throw wrongState(order, 'assign');
+  if (!mayAct('supplier', 'assign', order)) throw wrongState(order, 'assign');
   if (order.driverId === driverId) return;
   // The lock makes a removal of this driver wait, and then find this order to release.
   const [driver] = await tx.db

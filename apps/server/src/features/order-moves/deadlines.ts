@@ -4,6 +4,7 @@ import { prepared } from '../../platform/database/prepared';
 import type { Tx } from '../../platform/services';
 import type { Job } from '../../platform/sweep';
 import { addToTimeline, changeOrder, tell } from '../orders/changes';
+import { type DeadlineKind, nextDeadline } from '../orders/deadline';
 import { moveOrder } from './moves';
 import { type OrderRow, orders } from '../orders/tables';
 
@@ -13,17 +14,21 @@ const BATCH = 2;
 async function flagAsStalled(tx: Tx, order: OrderRow): Promise<OrderRow> {
   await addToTimeline(tx, order, 'stalled', 'system');
   await tell(tx, order, 'order_stalled', ['supplier']);
-  return changeOrder(tx, order, { stalled: true, dueAt: null });
+  return changeOrder(tx, order, { stalled: true });
 }
+
+const onMissing: Record<DeadlineKind, (tx: Tx, order: OrderRow) => Promise<OrderRow>> = {
+  payment: (tx, order) => moveOrder(tx, order, 'cancel', 'system', { closeCause: 'unpaid' }),
+  acceptance: (tx, order) =>
+    moveOrder(tx, order, 'expire', 'system', { closeCause: 'not_accepted' }),
+  delivery: flagAsStalled,
+};
 
 /** Does to a locked order whatever has fallen due, dated at the deadline however late this runs. */
 export async function applyDeadline(tx: Tx, order: OrderRow): Promise<OrderRow> {
-  if (!order.dueAt || order.dueAt > tx.now) return order;
-  const then = { ...tx, now: order.dueAt };
-  if (order.status !== 'placed') return flagAsStalled(then, order);
-  return order.paymentMethod === 'upi' && order.paymentStatus === 'pending'
-    ? moveOrder(then, order, 'cancel', 'system', { closeCause: 'unpaid' })
-    : moveOrder(then, order, 'expire', 'system', { closeCause: 'not_accepted' });
+  const deadline = nextDeadline(order);
+  if (!deadline || !order.dueAt || order.dueAt > tx.now) return order;
+  return onMissing[deadline.kind]({ ...tx, now: order.dueAt }, order);
 }
 
 const lockDue = prepared((db) =>

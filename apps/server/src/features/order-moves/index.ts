@@ -4,7 +4,8 @@ import { route } from '../../platform/http/route';
 import { actOnOrder, type OrderCall } from './act';
 import { assignDriver } from './assign';
 import { applyDeadlines } from './deadlines';
-import { type Explanation, moveOrder } from './moves';
+import type { Explanation } from './effects';
+import { moveOrder } from './moves';
 import type { OrderReply } from '../order-views/view';
 
 /** `deliver` has no route of its own: only the right code makes that move. */

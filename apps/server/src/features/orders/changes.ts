@@ -13,6 +13,7 @@ import { broadcast } from '../../platform/sockets/broadcast';
 import { notify } from '../notifications/notify';
 import { outdateNotifications } from '../notifications/outdating';
 import { audiencesOf } from './access';
+import { nextDeadline } from './deadline';
 import { hasStatus, type Holder, orderEvents, type OrderRow, orders } from './tables';
 
 const value = sql.placeholder;
@@ -56,12 +57,17 @@ const prepareUpdate = (names: Changeable[]) =>
 /** One statement for each set of columns that the code changes together. */
 const updates: Record<string, ReturnType<typeof prepareUpdate>> = {};
 
-/** Writes to an order that the transaction has locked, and tells its parties' sockets. */
-export async function changeOrder(
-  tx: Tx,
-  order: OrderRow,
-  changes: Partial<OrderRow>,
-): Promise<OrderRow> {
+export type OrderChanges = Partial<Omit<OrderRow, 'dueAt'>>;
+
+function withDeadline(order: OrderRow, changes: OrderChanges): Partial<OrderRow> {
+  const next = nextDeadline({ ...order, ...changes });
+  const same = next?.kind === nextDeadline(order)?.kind;
+  return same ? changes : { ...changes, dueAt: next?.at ?? null };
+}
+
+/** Writes to an order that the transaction has locked, moves its deadline, and tells its sockets. */
+export async function changeOrder(tx: Tx, order: OrderRow, given: OrderChanges): Promise<OrderRow> {
+  const changes = withDeadline(order, given);
   const names = (Object.keys(changes) as Changeable[]).filter(
     (name) => changes[name] !== undefined,
   );

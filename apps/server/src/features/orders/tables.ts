@@ -1,5 +1,7 @@
 import {
   type AddressSnapshot,
+  type ChargeField,
+  charges,
   closeCauses,
   openStatuses,
   orderEventKinds,
@@ -36,6 +38,13 @@ export function hasUnsettledClaim(
   order: Record<'paymentClaimedAt' | 'paymentStatus' | 'claimRuling', PgColumn>,
 ): SQL {
   return sql`(${order.paymentClaimedAt} is not null and ${order.paymentStatus} = 'failed' and ${order.claimRuling} is null)`;
+}
+
+function sumOfCharges(order: Record<ChargeField, PgColumn>): SQL {
+  const terms = charges.map(({ field, sign }, at) =>
+    at === 0 ? order[field] : sql`${sql.raw(sign < 0 ? '-' : '+')} ${order[field]}`,
+  );
+  return sql.join(terms, sql` `);
 }
 
 const holders = ['customer', 'supplier', 'driver'] as const;
@@ -91,7 +100,7 @@ export const orders = pgTable(
     lockAlert: boolean().notNull().default(false),
 
     placedAt: moment().notNull(),
-    /** When the sweep next has work here: the payment or acceptance deadline, or the 3-hour flag. */
+    /** The time of `nextDeadline`, kept here so that the sweep finds it by index. */
     dueAt: moment(),
     acceptedAt: moment(),
     startedAt: moment(),
@@ -138,10 +147,7 @@ export const orders = pgTable(
     uniqueIndex()
       .on(table.supplierId, table.invoiceNumber)
       .where(sql`${table.invoiceNumber} is not null`),
-    check(
-      'orders_total_is_its_parts',
-      sql`${table.totalPaise} = ${table.basePaise} + ${table.floorChargePaise} + ${table.platformFeePaise} - ${table.discountPaise}`,
-    ),
+    check('orders_total_is_its_parts', sql`${table.totalPaise} = ${sumOfCharges(table)}`),
   ],
 );
 

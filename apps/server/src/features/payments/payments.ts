@@ -1,9 +1,9 @@
-import { after, durations, type Party } from '@water/core';
+import { isAbandoned, type Party } from '@water/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { violates } from '../../platform/database/errors';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
-import { addToTimeline, changeOrder, tell } from '../orders/changes';
+import { addToTimeline, changeOrder, type OrderChanges, tell } from '../orders/changes';
 import { wrongState } from '../order-moves/moves';
 import { ONE_PAYMENT_PER_UTR, type OrderRow, orders } from '../orders/tables';
 import { queueRecount } from '../track-record/track-record';
@@ -22,19 +22,18 @@ async function markPaid(
   tx: Tx,
   order: OrderRow,
   by: Party,
-  changes: Partial<OrderRow> = {},
+  changes: OrderChanges = {},
 ): Promise<void> {
   const paid = await changeOrder(tx, order, {
     ...changes,
     paymentStatus: 'paid',
-    ...(order.status === 'placed' && { dueAt: after(order.placedAt, durations.acceptOrder) }),
   }).catch((error: unknown) => {
     throw violates(error, ONE_PAYMENT_PER_UTR) ? utrUsed() : error;
   });
   const inCash = paid.paymentMethod === 'cash';
   await addToTimeline(tx, paid, inCash ? 'cash_collected' : 'payment_confirmed', by);
   if (!inCash) await tell(tx, paid, 'payment_confirmed', ['customer']);
-  if (!paid.closedAt || paid.status === 'delivered') return;
+  if (!isAbandoned(paid)) return;
   await openRefund(tx, paid);
   await queueRecount(tx, [paid.supplierId]);
 }

@@ -1,4 +1,4 @@
-import { after, durations, type ratingInput, type ratingSchema } from '@water/core';
+import { after, durations, mayAct, type ratingInput, type ratingSchema } from '@water/core';
 import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import { only } from '../../platform/database/rows';
@@ -35,15 +35,15 @@ export async function rateOrder(
   orderId: string,
   { stars, text = null }: z.output<typeof ratingInput>,
 ): Promise<z.input<typeof ratingSchema>> {
-  const { id, number, status, supplierId } = orders;
+  const { id, number, status, supplierId, paymentMethod, paymentStatus } = orders;
   // The lock keeps an erasure from unlinking the order meanwhile.
   const [row] = await tx.db
-    .select({ id, number, status, supplierId })
+    .select({ id, number, status, supplierId, paymentMethod, paymentStatus })
     .from(orders)
     .where(and(eq(orders.id, orderId), eq(orders.customerId, customerId)))
     .for('share');
   const order = found(row, 'order');
-  if (order.status !== 'delivered') {
+  if (!mayAct('customer', 'rate', order)) {
     throw new Refusal('invalid_state', 'Only a delivered order can be rated');
   }
   const [created] = await tx.db

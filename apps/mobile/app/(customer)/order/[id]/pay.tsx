@@ -1,3 +1,4 @@
+import { awaitsUpi, mayAct } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { headlineOf } from '@/components/my-order/headline';
@@ -6,7 +7,6 @@ import { PayByUpi } from '@/components/payment/PayByUpi';
 import { EmptyState, Loaded, Screen, StackHeader } from '@/components/ui';
 import { useGoBack } from '@/hooks/screen/useGoBack';
 import { useMyOrder } from '@/hooks/my-orders/useMyOrder';
-import { awaitsUpi } from '@/utils/payments';
 
 export default function PayScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export default function PayScreen(): ReactElement {
 
   if (order && awaitsUpi(order)) {
     const { payeeUpiId } = order;
-    return step === 'pay' && order.status === 'placed' && payeeUpiId ? (
+    return step === 'pay' && mayAct('customer', 'pay', order) && payeeUpiId ? (
       <PayByUpi
         header={header}
         order={{ ...order, payeeUpiId }}

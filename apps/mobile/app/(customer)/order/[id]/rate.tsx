@@ -1,3 +1,4 @@
+import { mayAct } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RatingForm } from '@/components/my-order/RatingForm';
@@ -19,7 +20,7 @@ export default function RateScreen(): ReactElement {
     />
   );
 
-  if (order?.status === 'delivered') {
+  if (order && mayAct('customer', 'rate', order)) {
     return <RatingForm key={order.id} order={order} header={header} />;
   }
   return (

@@ -1,3 +1,4 @@
+import { chargeFields } from '@water/core';
 import { couponUses } from '../../coupons/tables';
 import { codeEntries } from '../../delivery/tables';
 import { orderEvents, orders, retryKeys } from '../../orders/tables';
@@ -9,9 +10,8 @@ import { isTheirOrder, isTheirSoleSupplier, isThem, workedOn } from './links';
 /** What an invoice shows, with or without its customer. */
 // prettier-ignore
 const invoice = [
-  'id', 'number', 'invoiceNumber', 'status', 'placedAt', 'closedAt', 'items', 'basePaise',
-  'chargedFloors', 'floorRatePaise', 'floorChargePaise', 'platformFeePaise', 'couponCode',
-  'discountPaise', 'totalPaise', 'paymentMethod', 'paymentStatus',
+  'id', 'number', 'invoiceNumber', 'status', 'placedAt', 'closedAt', 'items', ...chargeFields,
+  'chargedFloors', 'floorRatePaise', 'couponCode', 'totalPaise', 'paymentMethod', 'paymentStatus',
 ] as const;
 const seller = ['supplierName', 'fssaiNumber'] as const;
 

@@ -1,0 +1,96 @@
+import { mayAct, type NotificationKind, type OrderMove, type Party } from '@water/core';
+import { invalidInput, Refusal } from '../../platform/refusal';
+import type { Tx } from '../../platform/services';
+import { returnStock, takeStock } from '../catalogue/stock';
+import { releaseCoupon } from '../coupons/uses';
+import { openRefund } from '../money/refunds';
+import type { OrderChanges } from '../orders/changes';
+import { goodsAreWithSupplier } from '../orders/goods';
+import { nextInvoiceNumber } from '../orders/invoice-numbers';
+import type { Holder, OrderRow } from '../orders/tables';
+import { bookDelivery } from '../statements/book';
+import { queueRecount } from '../track-record/track-record';
+
+export type Explanation = Pick<
+  OrderChanges,
+  'closeCause' | 'cancelReason' | 'reasonBy' | 'goodsReturned'
+>;
+
+type Step = (tx: Tx, order: OrderRow) => Promise<void>;
+
+interface Effects {
+  /** Runs first and may refuse. Returns the columns that are written with the new status. */
+  before?(
+    tx: Tx,
+    order: OrderRow,
+    by: Party,
+    why: Explanation,
+  ): Promise<OrderChanges> | OrderChanges;
+  notice: NotificationKind;
+  /** Whoever made the move is left out. */
+  told: Holder[];
+  /** Run in turn on the moved order. */
+  afterwards: Step[];
+}
+
+const restock: Step = async (tx, order) => {
+  if (goodsAreWithSupplier(order)) await returnStock(tx, order.supplierId, order.items);
+};
+
+const freeCoupon: Step = async (tx, order) => {
+  if (order.couponCode) await releaseCoupon(tx, order.id);
+};
+
+const refund: Step = async (tx, order) => {
+  if (order.paymentStatus === 'paid') await openRefund(tx, order);
+};
+
+const recount: Step = (tx, order) => queueRecount(tx, [order.supplierId]);
+
+/** For an order that will never be delivered. */
+const unwind = [freeCoupon, refund, recount];
+
+/** All that each move does besides setting the status, in the move's own transaction. */
+export const effects: Record<OrderMove, Effects> = {
+  accept: {
+    async before(tx, order, by) {
+      if (!mayAct(by, 'accept', order))
+        throw new Refusal('invalid_state', 'Confirm the UPI payment before accepting', {
+          cause: 'payment_pending',
+        });
+      await takeStock(tx, order.supplierId, order.items);
+      return { acceptedAt: tx.now };
+    },
+    notice: 'order_accepted',
+    told: ['customer'],
+    afterwards: [],
+  },
+  reject: { notice: 'order_rejected', told: ['customer'], afterwards: unwind },
+  cancel: { notice: 'order_cancelled', told: ['customer', 'supplier'], afterwards: unwind },
+  expire: { notice: 'order_expired', told: ['customer', 'supplier'], afterwards: unwind },
+  start: {
+    before: (tx) => ({ startedAt: tx.now }),
+    notice: 'order_out_for_delivery',
+    told: ['customer'],
+    afterwards: [],
+  },
+  deliver: {
+    async before(tx, order) {
+      await bookDelivery(tx, order);
+      return { invoiceNumber: await nextInvoiceNumber(tx, order.supplierId) };
+    },
+    notice: 'order_delivered',
+    told: ['customer', 'supplier'],
+    afterwards: [recount],
+  },
+  fail: {
+    before(_tx, { startedAt }, by, { goodsReturned }) {
+      if (startedAt && typeof goodsReturned !== 'boolean' && by !== 'system')
+        throw invalidInput('goodsReturned', 'is needed once the delivery has started');
+      return { goodsReturned: startedAt && (goodsReturned ?? null) };
+    },
+    notice: 'order_failed',
+    told: ['customer', 'supplier', 'driver'],
+    afterwards: [restock, ...unwind],
+  },
+};
