@@ -3,6 +3,7 @@ import { api, MINUTE, type Reply } from '@water/core';
 import { adminApi, MOST_COUNTED } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { Link, LinkBase, Title } from 'react-admin';
+import { Vitals } from './operator/Vitals';
 import { filtered } from './parts/links';
 import { Loaded } from './parts/Loaded';
 import { useReply } from './server/use-reply';
@@ -31,6 +32,7 @@ function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactE
           </Link>
         </Alert>
       )}
+      <Vitals />
       {service && !(service.operatorName && service.grievanceContact) && (
         <Alert severity="warning">
           Customers cannot yet see who runs this marketplace.{' '}

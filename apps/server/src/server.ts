@@ -59,14 +59,12 @@ export async function buildServer({
     sockets: new SocketHub(),
     sms,
     log,
+    jobs: features.flatMap(({ jobs = [] }) => jobs),
   };
   await database.listen(services.bus);
   for (const feature of features) await feature.start?.(services);
 
-  const sweep = new Sweep(
-    features.flatMap(({ jobs = [] }) => jobs),
-    services,
-  );
+  const sweep = new Sweep(services);
   const routes = [
     ...features.flatMap(({ routes = [] }) => routes),
     ...(extraRoutes?.(sweep) ?? []),

@@ -19,7 +19,10 @@ export const serveCommand = new Command('serve')
     const log = createLog('info');
     const server = await buildRealServer(env, log);
     if (env.METRICS_PORT)
-      await measure(server.app).listen({ host: env.METRICS_HOST, port: env.METRICS_PORT });
+      await measure(server.app, server.services).listen({
+        host: env.METRICS_HOST,
+        port: env.METRICS_PORT,
+      });
     const port = await listen(server, env.HOST, env.PORT);
     log.info(`ready at ${env.TLS_KEY_FILE ? 'https' : 'http'}://${env.HOST}:${port}`);
   });

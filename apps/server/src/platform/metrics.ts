@@ -1,8 +1,10 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { readBacklogs } from './backlog';
+import type { Services } from './services';
 
 /** Measures `app`, and returns a second app that serves `/metrics`, for a port that the public cannot reach. */
-export function measure(app: FastifyInstance): FastifyInstance {
+export function measure(app: FastifyInstance, services: Services): FastifyInstance {
   const register = new Registry();
   collectDefaultMetrics({ register });
   const requests = new Histogram({
@@ -21,6 +23,20 @@ export function measure(app: FastifyInstance): FastifyInstance {
       },
     }),
   );
+  // Prometheus keeps the label `job` for itself.
+  const jobGauge = (name: string, help: string): Gauge =>
+    new Gauge({ name, help, labelNames: ['work'], registers: [register] });
+  const lag = jobGauge('timed_work_lag_seconds', 'How long the oldest due row has waited');
+  const failing = jobGauge('timed_work_failing_rows', 'Due rows whose last try failed');
+  async function measureBacklogs(): Promise<void> {
+    // While the database is away these two are left out, and the others are still wanted.
+    const backlogs = await readBacklogs(services).catch(() => []);
+    for (const gauge of [lag, failing]) gauge.reset();
+    for (const { job, lagSeconds, failingRows } of backlogs) {
+      lag.set({ work: job }, lagSeconds);
+      failing.set({ work: job }, failingRows);
+    }
+  }
   app.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
     requests.observe(
       { method, route: routeOptions.url ?? 'unknown', status: reply.statusCode },
@@ -30,9 +46,10 @@ export function measure(app: FastifyInstance): FastifyInstance {
   });
 
   const metrics = Fastify();
-  metrics.get('/metrics', async (_, reply) =>
-    reply.type(register.contentType).send(await register.metrics()),
-  );
+  metrics.get('/metrics', async (_, reply) => {
+    await measureBacklogs();
+    return reply.type(register.contentType).send(await register.metrics());
+  });
   app.addHook('onClose', () => metrics.close());
   return metrics;
 }

@@ -6,6 +6,7 @@ import type { Keyring } from './keys';
 import type { Logger } from './log';
 import type { SmsGateway } from './sms-gateway';
 import type { SocketHub } from './sockets/hub';
+import type { Job } from './sweep';
 
 /** What reading needs. Requests and transactions are both scopes. */
 export interface Scope {
@@ -33,6 +34,7 @@ export interface Services {
   sockets: SocketHub;
   sms: SmsGateway;
   log: Logger;
+  jobs: readonly Job[];
 }
 
 export function scopeOf({ db, clock, keys }: Services): Scope {

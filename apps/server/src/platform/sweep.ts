@@ -1,16 +1,20 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { SQL } from 'drizzle-orm';
 import type { Services } from './services';
 
+/** A longer rest would not spare requests more, and would slow a backlog of slow rows threefold. */
+const LONGEST_REST_MS = 15;
+
+/** Make one with `eachDueRow`, `eachDueRowUnlocked` or `expireRows`. */
 export interface Job {
   name: string;
   /** The pause between looks when nothing is due, in milliseconds. */
   every: number;
-  /**
-   * Does one small batch of what is due, taking rows `FOR UPDATE SKIP LOCKED`, and returns how many.
-   * It is called again until it returns 0.
-   */
+  /** Does one small step of what is due, and returns how many rows it took. Called until that is 0. */
   run(services: Services): Promise<number>;
+  /** Two SQL values: since when the oldest due row has waited, and how many due rows are failing. */
+  backlog(now: SQL): SQL;
 }
 
 /** Runs timed work. Each job has its own loop, so a slow gateway delays no deadline. */
@@ -19,14 +23,12 @@ export class Sweep {
   private readonly turns = new Map<Job, Promise<unknown>>();
   private loops: Promise<void>[] = [];
 
-  constructor(
-    private readonly jobs: readonly Job[],
-    private readonly services: Services,
-  ) {}
+  constructor(private readonly services: Services) {}
 
   start(): void {
-    setMaxListeners(this.jobs.length + 1, this.stopping.signal);
-    this.loops = this.jobs.map((job) => this.repeat(job));
+    const { jobs } = this.services;
+    setMaxListeners(jobs.length + 1, this.stopping.signal);
+    this.loops = jobs.map((job) => this.repeat(job));
   }
 
   /** Returns once nothing is due, including work that other work made due. */
@@ -34,7 +36,7 @@ export class Sweep {
     let handled;
     do {
       handled = 0;
-      for (const job of this.jobs) handled += await this.takeTurn(job, false);
+      for (const job of this.services.jobs) handled += await this.takeTurn(job, false);
     } while (handled > 0);
   }
 
@@ -70,8 +72,8 @@ export class Sweep {
       const handled = await job.run(this.services);
       if (handled === 0) break;
       total += handled;
-      // Resting twice as long as it worked leaves a backlog at most a third of the process.
-      if (gently) await sleep(2 * (performance.now() - began));
+      // Resting twice as long as it worked leaves a backlog about a third of the process.
+      if (gently) await sleep(Math.min(2 * (performance.now() - began), LONGEST_REST_MS));
     }
     return total;
   }

@@ -20,13 +20,28 @@ export const serviceInfoSchema = z.object({
 });
 export type ServiceInfo = z.output<typeof serviceInfoSchema>;
 
+const backlogSchema = z.object({
+  job: z.string(),
+  /** How long the job's oldest due row has waited. */
+  lagSeconds: z.int(),
+  failingRows: z.int(),
+});
+export type Backlog = z.output<typeof backlogSchema>;
+
+/** What an operator should watch, in `/health` and on the back office's first screen. */
+export const vitalsSchema = z.object({
+  /** The worst lag of any job, the failing rows of all, and the jobs that have either. */
+  timedWork: backlogSchema.omit({ job: true }).extend({ behind: z.array(backlogSchema) }),
+});
+export type Vitals = z.output<typeof vitalsSchema>;
+
 export const serviceEndpoints = defineEndpoints({
   getHealth: {
     method: 'GET',
     path: '/health',
     summary: 'Readiness: 200 when the database answers',
     access: 'public',
-    reply: z.object({ status: z.literal('ready'), deletionsNearDeadline: z.int() }),
+    reply: vitalsSchema.extend({ status: z.literal('ready'), deletionsNearDeadline: z.int() }),
   },
   getLiveness: {
     method: 'GET',

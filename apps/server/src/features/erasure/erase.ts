@@ -83,7 +83,6 @@ export async function erase(tx: Tx, user: UserRow, trigger: ErasureTrigger): Pro
       userId: null,
       unloggedUserId: user.id,
       role: user.role,
-      retryAt: null,
       closedAt: tx.now,
       trigger,
     })

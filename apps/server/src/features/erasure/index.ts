@@ -9,7 +9,7 @@ import { logWithdrawal } from './erasure-log';
 import { mountPages } from './pages';
 import { eraseNow, listDeletions, readRecord } from './queue';
 import { findPending, openRequest, readByReceipt, withdrawRequest } from './requests';
-import { eraseDueUsers } from './schedule';
+import { eraseDueUsers, logUnloggedErasures } from './schedule';
 import { readSubject } from './subject';
 import { previewErasure } from './waiting';
 
@@ -50,5 +50,5 @@ export const erasure: Feature = {
     route(adminApi.eraseNow, eraseNow),
   ],
   pages: mountPages,
-  jobs: [eraseDueUsers],
+  jobs: [eraseDueUsers, logUnloggedErasures],
 };

@@ -3,6 +3,7 @@ import type { adminApi } from '@water/core/admin';
 import { and, eq, gt, like, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/paging';
+import { isFailing } from '../../platform/due-rows';
 import type { Answer, Call } from '../../platform/http/route';
 import { found, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/services';
@@ -10,7 +11,7 @@ import { users } from '../accounts/tables';
 import { erase, seizeUser } from './erase';
 import { logErasures } from './erasure-log';
 import { findPending } from './requests';
-import { deletionRequests, isPending, queuePlace } from './tables';
+import { deletionRequests, ERASURE_JOB, isPending, queuePlace } from './tables';
 import { type DatedRequest, hasReached, withDates } from './timeline';
 import { previewErasure, waitingCounts } from './waiting';
 
@@ -38,6 +39,7 @@ async function readQueue(
       phone: users.phone,
       ...waitingCounts,
       nearDeadline: isNearDeadline(now),
+      failing: sql<boolean>`${isPending} and ${isFailing(ERASURE_JOB, deletionRequests.id)}`,
       place: sql`${place}`.mapWith(Number),
     })
     .from(deletionRequests)
@@ -48,7 +50,6 @@ async function readQueue(
   return rows.map(({ request, ...rest }) => ({
     ...withDates(request),
     ...rest,
-    failing: request.retryAt !== null,
   }));
 }
 

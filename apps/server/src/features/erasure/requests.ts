@@ -75,7 +75,7 @@ export async function withdrawRequest(tx: Tx, userId: string): Promise<DatedRequ
   await lockUser(tx, userId);
   const [request] = await tx.db
     .update(deletionRequests)
-    .set({ status: 'withdrawn', userId: null, retryAt: null, closedAt: tx.now })
+    .set({ status: 'withdrawn', userId: null, closedAt: tx.now })
     .where(eq(deletionRequests.userId, userId))
     .returning();
   await markUser(tx, userId, null);

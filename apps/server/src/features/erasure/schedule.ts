@@ -1,66 +1,50 @@
-import { after, MINUTE, SECOND } from '@water/core';
-import { and, eq, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
-import { type Scope, scopeOf, type Services } from '../../platform/services';
-import type { Job } from '../../platform/sweep';
+import { deletionDays, SECOND } from '@water/core';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { eachDueRowUnlocked } from '../../platform/due-rows';
+import type { Services } from '../../platform/services';
 import { users } from '../accounts/tables';
 import { erase, seizeUser } from './erase';
 import { logErasures } from './erasure-log';
-import { deletionRequests, isPending } from './tables';
-import { hasReached } from './timeline';
+import { deletionRequests, ERASURE_JOB, isPending, type RequestRow } from './tables';
 import { hasNothingOpen } from './waiting';
 
-const RETRY_AFTER = 5 * MINUTE;
+const days = (day: keyof typeof deletionDays): SQL =>
+  sql`make_interval(hours => ${deletionDays[day] * 24})`;
 
-interface Due {
-  userId: string;
-  nothingOpen: boolean;
-}
+const nothingOpen = sql<boolean>`exists (
+  select from ${users} where ${users.id} = ${deletionRequests.userId} and ${hasNothingOpen})`;
+const dueAt = sql`(${deletionRequests.requestedAt} + case when ${nothingOpen} then ${days('due')} else ${days('deadline')} end)`;
 
-async function findDue({ db, now }: Scope, among?: SQL): Promise<Due | undefined> {
-  const [due] = await db
-    .select({ userId: users.id, nothingOpen: sql<boolean>`${hasNothingOpen}` })
-    .from(deletionRequests)
-    .innerJoin(users, eq(users.id, deletionRequests.userId))
-    .where(
-      and(
-        among,
-        isPending,
-        hasReached('due', now),
-        or(isNull(deletionRequests.retryAt), lte(deletionRequests.retryAt, now)),
-        or(hasReached('deadline', now), hasNothingOpen),
-      ),
-    )
-    .orderBy(deletionRequests.requestedAt)
-    .limit(1);
-  return due;
-}
-
-/** Looks again once the user is seized: they may have withdrawn, or another process been first. */
-function eraseIfStillDue({ transact }: Services, userId: string): Promise<void> {
-  return transact(async (tx) => {
-    const user = await seizeUser(tx, userId);
-    const due = await findDue(tx, eq(deletionRequests.userId, userId));
+/** Looks again once the user is seized: they may have withdrawn, or opened something new. */
+async function eraseIfStillDue(services: Services, { id, userId }: RequestRow): Promise<void> {
+  await services.transact(async (tx) => {
+    const user = userId && (await seizeUser(tx, userId));
+    const [due] = await tx.db
+      .select({ nothingOpen: sql<boolean>`${nothingOpen}` })
+      .from(deletionRequests)
+      .where(and(eq(deletionRequests.id, id), isPending, sql`${dueAt} <= ${tx.now.toISOString()}`));
     if (user && due) await erase(tx, user, due.nothingOpen ? 'schedule' : 'deadline');
   });
+  await logErasures(services);
 }
 
-export const eraseDueUsers: Job = {
-  name: 'erase users who are due',
+export const eraseDueUsers = eachDueRowUnlocked({
+  name: ERASURE_JOB,
   every: 30 * SECOND,
-  async run(services) {
-    const scope = scopeOf(services);
-    const due = await findDue(scope);
-    if (!due) return logErasures(services);
-    try {
-      await eraseIfStillDue(services, due.userId);
-    } catch (err) {
-      services.log.error({ err, userId: due.userId }, 'an erasure failed and will be tried again');
-      await scope.db
-        .update(deletionRequests)
-        .set({ retryAt: after(scope.now, RETRY_AFTER) })
-        .where(eq(deletionRequests.userId, due.userId));
-    }
-    await logErasures(services);
-    return 1;
-  },
-};
+  table: deletionRequests,
+  id: deletionRequests.id,
+  dueAt,
+  where: (now) => and(isPending, sql`${deletionRequests.requestedAt} <= ${now} - ${days('due')}`),
+  work: eraseIfStillDue,
+});
+
+/** Makes up for a crash between an erasure's commit and its line. */
+export const logUnloggedErasures = eachDueRowUnlocked({
+  name: 'log erasures',
+  every: 30 * SECOND,
+  table: deletionRequests,
+  id: deletionRequests.id,
+  dueAt: deletionRequests.closedAt,
+  where: () => sql`${deletionRequests.unloggedUserId} is not null`,
+  work: logErasures,
+});

@@ -23,8 +23,6 @@ export const deletionRequests = pgTable(
     role: text({ enum: roles }).notNull(),
     status: text({ enum: deletionStatuses }).notNull().default('pending'),
     requestedAt: moment().notNull(),
-    /** Set by a failed erasure, so that it holds up no other. */
-    retryAt: moment(),
     closedAt: moment(),
     trigger: text({ enum: erasureTriggers }),
     counts: jsonb().$type<DataCounts>().notNull().default([]),
@@ -48,5 +46,7 @@ export const deletionRequests = pgTable(
   ],
 );
 export type RequestRow = typeof deletionRequests.$inferSelect;
+
+export const ERASURE_JOB = 'erase users who are due';
 
 export const isPending = isOneOf(deletionRequests.status, ['pending']);

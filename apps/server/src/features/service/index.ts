@@ -1,8 +1,11 @@
-import { api } from '@water/core';
+import { api, DAY } from '@water/core';
+import { expireRows } from '../../platform/database/expiry';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { jobRetries } from '../../platform/tables';
 import { countDeletionsNearDeadline } from '../erasure/queue';
 import { readSettings } from '../settings/settings';
+import { readVitals } from './vitals';
 
 /** Raise it in the release that stops answering an older app's calls. */
 const OLDEST_APP_VERSION = '0.1.0';
@@ -14,6 +17,7 @@ export const service: Feature = {
     route(api.getHealth, async (call) => ({
       status: 'ready' as const,
       deletionsNearDeadline: await countDeletionsNearDeadline(call),
+      ...(await readVitals(call.services)),
     })),
 
     route(api.getServiceInfo, async ({ db, services: { config } }) => ({
@@ -23,4 +27,6 @@ export const service: Feature = {
       demo: config.demo,
     })),
   ],
+  // A row that is still due renews its retry within minutes.
+  jobs: [expireRows('forget old retries', jobRetries.retryAt, DAY)],
 };

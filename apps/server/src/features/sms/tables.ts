@@ -1,5 +1,5 @@
 import { languages } from '@water/core';
-import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from '../../platform/database/columns';
 import { smsTemplateNames } from '../../platform/sms-gateway';
 
@@ -12,9 +12,8 @@ export const outgoingSms = pgTable(
     template: text({ enum: smsTemplateNames }).notNull(),
     language: text({ enum: languages }).notNull(),
     values: jsonb().$type<Record<string, string>>().notNull(),
-    attempts: integer().notNull().default(0),
     dueAt: moment().notNull(),
     expiresAt: moment().notNull(),
   },
-  (table) => [index().on(table.dueAt), index().on(table.phone)],
+  (table) => [index().on(table.dueAt), index().on(table.expiresAt), index().on(table.phone)],
 );

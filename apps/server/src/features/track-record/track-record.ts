@@ -1,12 +1,10 @@
 import { after, DAY, SECOND, type SupplierPage, trackRecordRules } from '@water/core';
-import { inArray, lte, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/prepared';
-import type { Scope, Tx } from '../../platform/services';
-import type { Job } from '../../platform/sweep';
+import { eachDueRow } from '../../platform/due-rows';
+import type { Scope } from '../../platform/services';
 import { orders } from '../orders/tables';
 import { trackRecords } from './tables';
-
-const BATCH = 2;
 
 const markDue = prepared((db) =>
   db
@@ -43,24 +41,14 @@ export async function recount({ db, now }: Scope, supplierIds: string[]): Promis
     where ${inArray(trackRecords.supplierId, supplierIds)}`);
 }
 
-async function recountDue(tx: Tx): Promise<number> {
-  const due = await tx.db
-    .select({ id: trackRecords.supplierId })
-    .from(trackRecords)
-    .where(lte(trackRecords.dueAt, tx.now))
-    .orderBy(trackRecords.dueAt)
-    .limit(BATCH)
-    .for('update', { skipLocked: true });
-  const ids = due.map(({ id }) => id);
-  if (ids.length > 0) await recount(tx, ids);
-  return ids.length;
-}
-
-export const trackRecordJob: Job = {
-  name: 'track records',
+export const trackRecordJob = eachDueRow({
+  name: 'count track records',
   every: 5 * SECOND,
-  run: ({ transact }) => transact(recountDue),
-};
+  table: trackRecords,
+  id: trackRecords.supplierId,
+  dueAt: trackRecords.dueAt,
+  work: (tx, { supplierId }) => recount(tx, [supplierId]),
+});
 
 export function shownTrackRecord(
   record: Pick<typeof trackRecords.$inferSelect, 'orders' | 'delivered' | 'typicalMinutes'> | null,

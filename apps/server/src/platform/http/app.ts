@@ -1,4 +1,4 @@
-import { limits, MINUTE } from '@water/core';
+import { limits, MINUTE, SECOND } from '@water/core';
 import Fastify, {
   errorCodes,
   type FastifyBaseLogger,
@@ -27,6 +27,14 @@ function acceptBodies(app: FastifyInstance): void {
   app.addContentTypeParser(/^image\//, { parseAs: 'buffer' }, (_, photo, done) =>
     done(null, photo),
   );
+}
+
+/** Closing would otherwise wait out the keep-alive of each connection that had a request in hand. */
+function closePromptly(app: FastifyInstance): void {
+  app.addHook('preClose', async () => {
+    const closer = setInterval(() => app.server.closeIdleConnections(), SECOND / 10).unref();
+    app.server.once('close', () => clearInterval(closer));
+  });
 }
 
 /** Fastify with what every route shares: limits, headers, logging and the shape of errors. */
@@ -62,6 +70,7 @@ export async function createHttpApp({ config, log }: Services): Promise<FastifyI
     );
     done();
   });
+  closePromptly(app);
   addSecurityHeaders(app, config);
   if (config.rateLimits.requestsPerMinute)
     await limitRequests(app, config.rateLimits.requestsPerMinute);

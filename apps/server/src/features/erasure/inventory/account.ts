@@ -1,3 +1,4 @@
+import { jobRetries } from '../../../platform/tables';
 import { addresses, users } from '../../accounts/tables';
 import { sessions, smsCodes, smsCounters } from '../../auth/tables';
 import { notifications } from '../../notifications/tables';
@@ -54,6 +55,7 @@ export const contactTables = [
   }),
   // Its keys are keyed hashes of network addresses, tied to no account, and last a day at most.
   classify(smsCounters, { plain: ['key', 'sent', 'expiresAt'] }),
+  classify(jobRetries, { plain: ['job', 'rowId', 'failures', 'retryAt'] }),
   classify(notifications, {
     // prettier-ignore
     plain: [
@@ -72,7 +74,7 @@ export const contactTables = [
     ],
   }),
   classify(outgoingSms, {
-    plain: ['id', 'template', 'language', 'attempts', 'dueAt', 'expiresAt'],
+    plain: ['id', 'template', 'language', 'dueAt', 'expiresAt'],
     personal: ['phone', 'values'],
     // Last, because a notification that is being turned into an SMS holds its own row until then.
     holdings: [
@@ -94,7 +96,7 @@ export const contactTables = [
   classify(deletionRequests, {
     // prettier-ignore
     plain: [
-      'id', 'sequence', 'receipt', 'role', 'status', 'requestedAt', 'retryAt', 'closedAt', 'trigger',
+      'id', 'sequence', 'receipt', 'role', 'status', 'requestedAt', 'closedAt', 'trigger',
       'counts',
     ],
     // Completing the request clears the first, and logging the erasure clears the second.
