@@ -1,3 +1,4 @@
+import { TEST_ALL } from '../apps/server/test/support/depth';
 import { layoutFaults } from './screens/layout';
 import { arrangeOffice, visit } from './screens/office/table';
 import { expect, expectAccessible, test } from './support';
@@ -20,7 +21,7 @@ test('every back-office and public page opens by its link, is accessible and fit
       document.documentElement.scrollWidth > innerWidth ? ['The page scrolls sideways'] : [],
     )),
   ];
-  for (const screen of screens) {
+  for (const screen of screens.filter(({ press }) => TEST_ALL || !press)) {
     await test.step(screen.name, async () => {
       await visit(office, screen);
       for (const size of SIZES) {

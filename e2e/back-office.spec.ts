@@ -12,6 +12,7 @@ import {
 } from './support';
 import { isApi } from './support/api-calls';
 import { actInOffice } from './support/office';
+import { signInToOffice } from './support/sign-in';
 
 const open = (office: Page, name: string) => office.getByRole('menuitem', { name }).click();
 
@@ -195,6 +196,7 @@ test('an admin clears the first screen: a claim, a stuck order, a report and a r
 test('only an admin, or someone invited to be one, gets in, and lists page on the server', async ({
   market,
   openOffice,
+  newDevice,
   page,
 }) => {
   const phone = newPhone();
@@ -212,7 +214,8 @@ test('only an admin, or someone invited to be one, gets in, and lists page on th
   const office = await openOffice();
   await open(office, 'Admins');
   await actInOffice(office, 'Invite an admin', { type: { 'Mobile number': phone } });
-  const colleague = await openOffice(phone);
+  const colleague = await newDevice({ viewport: { width: 1280, height: 900 } });
+  await signInToOffice(colleague, phone);
 
   const admin = await market.admin();
   for (let serial = 1; serial <= 26; serial++) {

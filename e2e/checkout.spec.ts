@@ -13,7 +13,7 @@ async function applyCoupon(page: Page, code: string): Promise<void> {
   await button(page, 'Apply').click();
 }
 
-test('Acceptance 3: floor charge. Acceptance 4: coupon cap. Acceptance 5: expired coupon', async ({
+test('Acceptance 3, 4 and 5: checkout charges for floors, caps a percent coupon and refuses an expired one', async ({
   market,
   openApp,
 }) => {

@@ -4,7 +4,7 @@ import { addCans, placeOrder, readCode } from './support/customer';
 import { enterCode } from './support/driver';
 import { button, shown } from './support/screen';
 
-test('Acceptance 6: customer, supplier and driver deliver a cash order through the screens alone', async ({
+test('Acceptance 6: Accept reaches the customer as a push and on the timeline, in a cash order made and delivered through the screens alone', async ({
   market,
   openApp,
 }) => {

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/chromium';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: process.env.CI === 'true',
   retries: 0,
-  workers: 2,
+  workers: Math.min(availableParallelism(), 6),
   timeout: 180_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
@@ -20,8 +21,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // No name resolves, so a stray request fails the test without leaving the machine.
-      args: ['--no-proxy-server', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+      args: [
+        // Emulating a graphics card costs more than drawing without one.
+        '--disable-gpu',
+        // No name resolves, so a stray request fails the test without leaving the machine.
+        '--no-proxy-server',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      ],
     },
   },
 });

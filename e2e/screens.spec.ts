@@ -1,10 +1,11 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { formatPhone } from '@water/core';
+import { TEST_ALL } from '../apps/server/test/support/depth';
 import { layoutFaults } from './screens/layout';
 import type { Screen } from './screens/screen';
 import { screenGroups } from './screens/table';
-import { expectShowing, finderOn, openLink, visit } from './screens/visit';
+import { expectShowing, finderOn, openLink, visit, walkOn } from './screens/visit';
 import { expect, expectAccessible, type Page, test } from './support';
 import { tab } from './support/screen';
 import { fillInSignIn } from './support/sign-in';
@@ -43,16 +44,20 @@ for (const [group, arrange] of Object.entries(screenGroups)) {
   }) => {
     test.slow();
     const page = await newDevice({ viewport: { width: 320, height: 568 }, onDisk: true });
-    const unreloaded = new Set(routes);
+    const unvisited = new Set(routes);
+    let previous: Screen | undefined;
     for (const screen of await arrange(market)) {
+      const route = routes.find((pattern) => pattern.test(screen.path));
+      const isFirstOfRoute = !screen.steps && !!route && unvisited.delete(route);
+      if (!isFirstOfRoute && !TEST_ALL) continue;
       await test.step(screen.name, async () => {
-        await visit(page, screen);
+        await walkOn(page, screen, previous);
+        previous = screen;
         await expectAccessible(page);
         await expect.soft
           .poll(() => page.evaluate(layoutFaults), { message: screen.name, timeout: 5000 })
           .toEqual([]);
-        const route = routes.find((pattern) => pattern.test(screen.path));
-        if (screen.steps || !route || !unreloaded.delete(route)) return;
+        if (!isFirstOfRoute) return;
         await page.reload();
         await expectShowing(page, screen);
         await expectWayBack(page, screen);

@@ -1,10 +1,11 @@
 // Runs every suite that this machine can, and says what it left out. CI may leave nothing out.
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { findPostgres } from '../apps/server/test/support/postgres';
-import { findChromium } from '../e2e/support/chromium';
+import { parseArgs } from 'node:util';
+import { missingPrograms } from './test-programs';
 import { buildWebApps } from './web-apps';
 
 /** Vitest and jest count skipped tests in the first field, Playwright in the second. */
@@ -13,16 +14,33 @@ interface Report {
   stats?: { skipped: number };
 }
 
+const { all } = parseArgs({ options: { all: { type: 'boolean', default: false } } }).values;
 const folder = mkdtempSync(path.join(tmpdir(), 'water-tests-'));
-const reportFile = path.join(folder, 'report.json');
 const results: string[] = [];
 const skipped: string[] = [];
 
-function runSuite(title: string, command: string): void {
-  console.log(`\n=== ${title} ===`);
+/** A suite that runs `beside` another holds its output until it ends. */
+async function runSuite(
+  title: string,
+  command: (reportFile: string) => string,
+  { beside = false } = {},
+): Promise<void> {
+  const reportFile = path.join(folder, `${title}.json`);
+  const env = { ...process.env, TEST_ALL: String(all), PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile };
+  const heading = `\n=== ${title} ===`;
+  const held = [`${heading}\n`];
   const startedAt = Date.now();
-  const env = { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile };
-  const { status } = spawnSync(command, { shell: true, stdio: 'inherit', env });
+  if (!beside) console.log(heading);
+  const suite = spawn(command(reportFile), {
+    shell: true,
+    env,
+    stdio: beside ? 'pipe' : 'inherit',
+  });
+  for (const output of [suite.stdout, suite.stderr])
+    output?.setEncoding('utf8').on('data', (text: string) => held.push(text));
+  const [status] = await once(suite, 'close');
+  if (beside) console.log(held.join(''));
+
   const seconds = Math.round((Date.now() - startedAt) / 1000);
   results.push(`${status === 0 ? 'passed ' : 'FAILED '} ${title} (${seconds} s)`);
   if (status !== 0) process.exitCode = 1;
@@ -30,30 +48,31 @@ function runSuite(title: string, command: string): void {
   const report: Report = JSON.parse(readFileSync(reportFile, 'utf8'));
   const count = report.numPendingTests ?? report.stats?.skipped;
   if (count) skipped.push(`${count} of the tests in "${title}"`);
-  rmSync(reportFile);
 }
 
-if (!process.env.TEST_POSTGRES_URL && !findPostgres()) {
-  skipped.push('Race and restart tests: PostgreSQL was not found');
-}
-runSuite(
-  'Rules and server',
-  `vitest run --reporter=default --reporter=json --outputFile.json="${reportFile}"`,
-);
-runSuite(
-  'App on the Android and iOS presets',
-  `npm test -w apps/mobile -- --json --outputFile="${reportFile}"`,
-);
-if (findChromium()) {
-  await buildWebApps();
-  runSuite('Browser', 'playwright test -c e2e --reporter=list,json');
-} else {
-  skipped.push('Browser: Chromium was not found (install it, or set CHROMIUM_PATH)');
-}
+const missing = missingPrograms();
+const hasBrowser = !missing.has('Chromium');
+await Promise.all([
+  runSuite(
+    'Rules and server',
+    (file) => `vitest run --reporter=default --reporter=json --outputFile.json="${file}"`,
+  ),
+  runSuite(
+    'App on the Android and iOS presets',
+    (file) => `npm test -w apps/mobile -- --json --outputFile="${file}"`,
+    { beside: true },
+  ),
+  hasBrowser && buildWebApps(),
+]);
+if (hasBrowser) await runSuite('Browser', () => 'playwright test -c e2e --reporter=list,json');
+else skipped.push('every browser test');
 rmSync(folder, { recursive: true });
 
 console.log(['', ...results, ...skipped.map((what) => `skipped ${what}`)].join('\n'));
-if (skipped.length > 0 && process.env.CI === 'true') {
-  console.error('CI allows no skipped test.');
-  process.exitCode = 1;
+if (skipped.length > 0) {
+  console.log([...missing.values()].join('\n'));
+  if (process.env.CI === 'true') {
+    console.error('CI allows no skipped test.');
+    process.exitCode = 1;
+  }
 }

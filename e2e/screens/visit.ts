@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { api, type Language } from '@water/core';
 import { CONNAUGHT_PLACE } from '../../apps/server/test/support/market';
 import { geolocationOf } from '../support';
+import { plantStorage } from '../support/sign-in';
 import type { Finder, Screen } from './screen';
 
 // The app is a CommonJS package, which Playwright compiles only when it is required.
@@ -40,16 +41,9 @@ export async function openLink(
   await page.context().clearPermissions();
   await page.context().grantPermissions(at ? ['geolocation'] : []);
   if (at) await page.context().setGeolocation(geolocationOf(at));
-  await page.goto(api.getLiveness.path);
-  await page.evaluate(
-    (phone) => {
-      sessionStorage.clear();
-      localStorage.clear();
-      if (!phone.user) return localStorage.setItem('language', phone.language);
-      sessionStorage.setItem('user', JSON.stringify(phone.user));
-      sessionStorage.setItem('tokens', JSON.stringify(phone.tokens));
-    },
-    { user, tokens: person?.tokens, language },
+  await plantStorage(
+    page,
+    person ? { session: { user, tokens: person.tokens } } : { local: { language } },
   );
   await page.goto(`/app${path}`);
 }
@@ -64,4 +58,16 @@ export async function visit(page: Page, screen: Screen, language: Language = 'en
   await openLink(page, screen, language);
   await screen.steps?.(finderOn(page, language));
   await expectShowing(page, screen, language);
+}
+
+/** Goes on from `previous` without loading the app again, where that leaves nothing of it behind. */
+export async function walkOn(page: Page, screen: Screen, previous?: Screen) {
+  const isSamePhone = screen.as && screen.as === previous?.as && screen.at === previous.at;
+  if (!isSamePhone || previous.steps || screen.steps || screen.path === '/')
+    return visit(page, screen);
+  await page.evaluate((link) => {
+    history.pushState(null, '', link);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/app${screen.path}`);
+  await expectShowing(page, screen);
 }

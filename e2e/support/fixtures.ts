@@ -7,13 +7,14 @@ import {
 } from '@playwright/test';
 import type { Order, Point } from '@water/core';
 import { TRIAL_ADMIN_PHONE } from '../../apps/server/src/modes/trial-config';
+import { signIn } from '../../apps/server/test/support/client';
 import {
   CONNAUGHT_PLACE,
   type TestCustomer,
   type TestShop,
 } from '../../apps/server/test/support/market';
 import { CONNECTION_ERRORS, Guard } from './guard';
-import { signInToApp, signInToOffice } from './sign-in';
+import { openSignedIn, plantStorage } from './sign-in';
 import { signalOf } from './signal';
 import { Standin } from './standin';
 
@@ -49,9 +50,13 @@ interface Fixtures {
   guard: Guard;
   /** A blank page on a device of its own, signed out. */
   newDevice(device?: Device): Promise<Page>;
-  openApp(person: { phone: string }, device?: Device): Promise<Page>;
+  /** A device with a sign-in of its own, on the role's home or at `path`, such as `/cart`. */
+  openApp(person: { phone: string }, device?: Device & { path?: string }): Promise<Page>;
   /** The app on a phone whose signal the test can take away and give back. */
-  openWithSignal(person: { phone: string }): Promise<[Page, Awaited<ReturnType<typeof signalOf>>]>;
+  openWithSignal(
+    person: { phone: string },
+    path?: string,
+  ): Promise<[Page, Awaited<ReturnType<typeof signalOf>>]>;
   /** An order with a driver, out for delivery by default, and its three parties signed in. */
   openDelivery(options?: DeliveryOptions): Promise<Delivery>;
   openOffice(phone?: string, viewport?: Device['viewport']): Promise<Page>;
@@ -97,18 +102,20 @@ export const test = base.extend<Fixtures>({
 
   page: async ({ newDevice }, provide) => provide(await newDevice()),
 
-  openApp: ({ newDevice }, provide) =>
-    provide(async ({ phone }, device) => {
+  openApp: ({ market, newDevice }, provide) =>
+    provide(async ({ phone }, { path, ...device } = {}) => {
       const page = await newDevice(device);
-      await signInToApp(page, phone);
+      await openSignedIn(page, await signIn(market.url, phone), path);
       return page;
     }),
 
-  openWithSignal: ({ openApp, guard }, provide) =>
-    provide(async (person) => {
+  openWithSignal: ({ market, newDevice, guard }, provide) =>
+    provide(async ({ phone }, path) => {
       guard.allow(CONNECTION_ERRORS);
-      const page = await openApp(person);
-      return [page, await signalOf(page)];
+      const page = await newDevice();
+      const signal = await signalOf(page);
+      await openSignedIn(page, await signIn(market.url, phone), path);
+      return [page, signal];
     }),
 
   openDelivery: ({ market, openApp }, provide) =>
@@ -116,18 +123,20 @@ export const test = base.extend<Fixtures>({
       const [shop, customer] = [await market.shop(), await market.customer()];
       const order = await market.order(customer, shop, stage, { couponCode });
       const [phone, counter, driver] = await Promise.all([
-        openApp(customer.person),
+        openApp(customer.person, { path: `/order/${order.id}` }),
         openApp(shop.owner),
         openApp(shop.driver, { at: driverAt }),
       ]);
-      await phone.goto(`/app/order/${order.id}`);
       return { shop, customer, order, phone, counter, driver };
     }),
 
-  openOffice: ({ newDevice }, provide) =>
+  openOffice: ({ market, newDevice }, provide) =>
     provide(async (phone = TRIAL_ADMIN_PHONE, viewport = { width: 1280, height: 900 }) => {
       const page = await newDevice({ viewport, hasTouch: false });
-      await signInToOffice(page, phone);
+      const { tokens } = await signIn(market.url, phone);
+      await plantStorage(page, { session: { 'office-tokens': tokens } });
+      await page.goto('/office/');
+      await page.getByRole('heading', { name: /waiting for you/i }).waitFor();
       return page;
     }),
 });

@@ -1,5 +1,29 @@
 import type { Page } from '@playwright/test';
+import { api } from '@water/core';
 import { FIXED_SMS_CODE } from '../../apps/server/src/modes/trial-config';
+import type { Person } from '../../apps/server/test/support/client';
+
+/** Wipes the device, then stores these items as the app or the back office would have. */
+export async function plantStorage(
+  page: Page,
+  items: { session?: Record<string, unknown>; local?: Record<string, string> },
+): Promise<void> {
+  await page.goto(api.getLiveness.path);
+  await page.evaluate(({ session = {}, local = {} }) => {
+    sessionStorage.clear();
+    localStorage.clear();
+    for (const [key, value] of Object.entries(session))
+      sessionStorage.setItem(key, JSON.stringify(value));
+    for (const [key, value] of Object.entries(local)) localStorage.setItem(key, value);
+  }, items);
+}
+
+/** Opens a link of the app with the person's sign-in already on the device. */
+export async function openSignedIn(page: Page, { user, tokens }: Person, path = '/') {
+  await plantStorage(page, { session: { user, tokens } });
+  await page.goto(`/app${path}`);
+  if (path === '/') await page.waitForURL(/\/app\/\w/);
+}
 
 /** Ends on the role's home, or on the name screen for a new number. Works in either language. */
 export async function signInToApp(page: Page, phone: string): Promise<void> {

@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { Endpoint } from '@water/core';
 
-/** A phone has its app installed, so only the server goes out of reach, and a reload still works. */
+/**
+ * Call it before the app loads. A phone has its app installed, so only the server goes out of reach,
+ * and a reload still works.
+ */
 export async function signalOf(page: Page) {
   let lost = false;
   const drops: (() => Promise<void>)[] = [];
@@ -14,7 +17,6 @@ export async function signalOf(page: Page) {
     socket.connectToServer();
     drops.push(() => socket.close());
   });
-  await page.reload();
   return {
     async lose() {
       lost = true;

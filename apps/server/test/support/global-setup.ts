@@ -3,14 +3,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
 import { openPglite } from '../../src/platform/database/pglite';
+import { TEST_ALL } from './depth';
 import { sharedPostgres } from './postgres';
 import { buildCommandForWorkers } from './process';
 
 declare module 'vitest' {
   export interface ProvidedContext {
     postgresUrl: string | undefined;
-    /** The folder of an empty database. Copies made beside it are removed with it. */
-    blankPglite: string;
+    /** An empty database's folder, if the run opens many. Copies made beside it are removed with it. */
+    blankPglite?: string;
   }
 }
 
@@ -19,8 +20,10 @@ export default async function prepareSuite(project: TestProject): Promise<() => 
   const cluster = await sharedPostgres();
   project.provide('postgresUrl', cluster?.url);
   const folder = await mkdtemp(join(tmpdir(), 'water-pglite-'));
-  await (await openPglite(join(folder, 'blank'))).close();
-  project.provide('blankPglite', join(folder, 'blank'));
+  if (TEST_ALL || !cluster) {
+    await (await openPglite(join(folder, 'blank'))).close();
+    project.provide('blankPglite', join(folder, 'blank'));
+  }
   return async () => {
     await Promise.all([cluster?.stop(), rm(folder, { recursive: true })]);
   };

@@ -1,17 +1,14 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { unescapeBuffer } from 'node:querystring';
 import { createInterface } from 'node:readline';
 import getPort from 'get-port';
+import { FAKE_SMSC } from './kannel-programs';
 
-const FAKE_SMSC = '/usr/lib/kannel/test/fakesmsc';
-
-/** Debian's `kannel` and `kannel-extras`. */
-export const hasKannel = existsSync(FAKE_SMSC);
+export { hasKannel } from './kannel-programs';
 
 export interface Kannel {
   /** The settings that point `serve` at it. */

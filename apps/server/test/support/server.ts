@@ -8,6 +8,7 @@ import { openPostgres } from '../../src/platform/database/postgres';
 import { createLog } from '../../src/platform/log';
 import type { Sms } from '../../src/platform/sms-gateway';
 import type { Server } from '../../src/server';
+import { TEST_ALL } from './depth';
 import { Market } from './market';
 import { createDatabase } from './postgres';
 
@@ -15,8 +16,10 @@ export type Engine = 'pglite' | 'postgres';
 
 const postgresUrl = inject('postgresUrl');
 
-/** PGlite, and PostgreSQL where it was found: for `describe.each`. */
-export const engines: Engine[] = postgresUrl ? ['pglite', 'postgres'] : ['pglite'];
+/** For `describe.each`: PostgreSQL where it was found, with PGlite too in a run of everything. */
+export const engines: Engine[] = postgresUrl
+  ? [...(TEST_ALL ? (['pglite'] as const) : []), 'postgres']
+  : ['pglite'];
 
 /** For races and several processes, which PGlite's one connection cannot show. */
 export const describeOnPostgres = describe.skipIf(!postgresUrl);
@@ -28,8 +31,10 @@ export function emptyDatabase(): Promise<string> {
 
 /** Opening a copy takes a tenth of the time that making a new one does. */
 async function openBlankPglite() {
-  const copy = `${inject('blankPglite')}-${randomUUID()}`;
-  await cp(inject('blankPglite'), copy, { recursive: true });
+  const blank = inject('blankPglite');
+  if (!blank) return openPglite();
+  const copy = `${blank}-${randomUUID()}`;
+  await cp(blank, copy, { recursive: true });
   return openPglite(copy);
 }
 
