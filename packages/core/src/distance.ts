@@ -35,7 +35,10 @@ export function driveMinutes(km: number): number {
   return Math.max(1, Math.ceil((km / DELIVERY_SPEED_KMH) * 60));
 }
 
-/** Time to the door, for an order still at the supplier's. */
-export function deliveryMinutes(km: number): number {
-  return LOADING_MINUTES + driveMinutes(km);
+/**
+ * Time to the door, for an order still at the supplier's: what its orders typically take, if it has
+ * a record, but never less than loading and the drive to this door.
+ */
+export function deliveryMinutes(km: number, typicalMinutes?: number | null): number {
+  return Math.max(typicalMinutes ?? 0, LOADING_MINUTES + driveMinutes(km));
 }

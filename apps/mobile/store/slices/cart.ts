@@ -14,7 +14,7 @@ export const cartSchema = z.object({
   lines: z.array(cartLineSchema),
   couponCode: z.string().nullable(),
   /** What a reorder had to leave out or reduce. */
-  shortfall: z.object({ reduced: reorderSchema.shape.items, skipped: reorderSchema.shape.skipped }),
+  shortfall: z.object({ reduced: z.array(cartLineSchema.extend({ previousQty: z.int() })), skipped: reorderSchema.shape.skipped }),
   /** An order that was sent and got no verdict. Only this very request may be sent again. */
   unanswered: placementSchema.nullable(),
 });

@@ -44,8 +44,16 @@ export const addressInput = z.object({
 export const addressSnapshotSchema = addressInput.extend({ landmark: z.string().nullable() });
 export type AddressSnapshot = z.output<typeof addressSnapshotSchema>;
 
-export const addressSchema = addressSnapshotSchema.extend({ id: field.id, userId: field.id });
+export const addressSchema = addressSnapshotSchema.extend({
+  id: field.id,
+  userId: field.id,
+  /** One address has it. Copies that phones kept from version 0.1.0 lack it. */
+  isDefault: z.boolean().default(false),
+});
 export type Address = z.output<typeof addressSchema>;
+
+/** True takes the default from the address that had it. False changes nothing. */
+const addressBody = addressInput.extend({ isDefault: z.boolean().optional() });
 
 export const accountEndpoints = defineEndpoints({
   getMe: {
@@ -78,9 +86,9 @@ export const accountEndpoints = defineEndpoints({
   createAddress: {
     method: 'POST',
     path: '/me/addresses',
-    summary: 'Save an address',
+    summary: 'Save an address; the first becomes the default',
     access: 'signed_in',
-    body: addressInput.extend({ draftId: field.draftId }),
+    body: addressBody.extend({ draftId: field.draftId }),
     reply: addressSchema,
   },
   updateAddress: {
@@ -89,13 +97,13 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Edit an address; orders keep their own copy',
     access: 'signed_in',
     params: field.idParam,
-    body: addressInput.partial(),
+    body: addressBody.partial(),
     reply: addressSchema,
   },
   deleteAddress: {
     method: 'DELETE',
     path: '/me/addresses/:id',
-    summary: 'Delete an address',
+    summary: 'Delete an address; the default passes to the oldest one left',
     access: 'signed_in',
     params: field.idParam,
     reply: addressSchema,

@@ -7,7 +7,7 @@ const stars = field.wholeNumber(1, 5);
 
 export const ratingInput = z.object({ stars, text: field.optionalText(limits.review) });
 
-/** `hidden` takes the text out of sight; `void` takes the stars too. */
+/** `hidden` takes the text and name out of sight; `void` takes the stars too. */
 export const moderationStates = ['visible', 'hidden', 'void'] as const;
 
 /** A rating as its author sees it. */
@@ -28,7 +28,7 @@ export const reviewSchema = z.object({
   stars,
   text: z.string().nullable(),
   textHidden: z.boolean(),
-  /** Null if the author gave no name, or is erased. */
+  /** Null if the author gave no name, is erased, or the text is hidden. */
   authorName: z.string().nullable(),
   createdAt: field.instant,
   edited: z.boolean(),
@@ -52,6 +52,14 @@ export const ratingEndpoints = defineEndpoints({
     body: ratingInput,
     reply: ratingSchema,
   },
+  getMyReview: {
+    method: 'GET',
+    path: '/orders/:id/review',
+    summary: "My order's rating as others see it, with the supplier's reply",
+    access: 'signed_in',
+    params: field.idParam,
+    reply: reviewSchema,
+  },
   listReviews: {
     method: 'GET',
     path: '/suppliers/:id/reviews',
@@ -70,7 +78,7 @@ export const ratingEndpoints = defineEndpoints({
   replyToReview: {
     method: 'POST',
     path: '/supplier/reviews/:id/reply',
-    summary: 'Reply to a review, once',
+    summary: 'Reply to a review: once, and again after each edit by its author',
     access: 'staff',
     params: field.idParam,
     body: z.object({ text: field.text(limits.review) }),

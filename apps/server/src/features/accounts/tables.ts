@@ -8,6 +8,7 @@ import {
   integer,
   pgTable,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { moment, primaryId, sequence } from '../../platform/database/columns';
@@ -60,6 +61,11 @@ export const addresses = pgTable(
     floor: integer().notNull(),
     hasLift: boolean().notNull(),
     landmark: text(),
+    isDefault: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.userId, table.sequence)],
+  (table) => [
+    index().on(table.userId, table.sequence),
+    uniqueIndex('addresses_one_default_index').on(table.userId).where(sql`${table.isDefault}`),
+  ],
 );
+export type AddressRow = typeof addresses.$inferSelect;

@@ -6,6 +6,7 @@ import { found } from '../../platform/refusal';
 import type { Scope } from '../../platform/services';
 import { products } from '../catalogue/tables';
 import { ownTrackRecord, profileColumns, profileOf } from './profile';
+import { maskBrand, maskPhones } from '../suppliers/mask';
 import { isListed } from '../suppliers/reach';
 import { suppliers } from '../suppliers/tables';
 import { trackRecords } from '../track-record/tables';
@@ -30,5 +31,11 @@ const selectPage = prepared((db) =>
 export async function readSupplierPage({ db, now }: Scope, id: string): Promise<SupplierPage> {
   const [row] = await selectPage(db).execute({ id, today: indianDay(now) });
   const supplier = found(row?.supplier, 'supplier');
-  return { ...profileOf(supplier, now), products: supplier.products };
+  const { addressLine, emptiesTerms, carePhone } = supplier;
+  return {
+    ...profileOf(supplier, now),
+    addressLine: maskPhones(addressLine, carePhone),
+    emptiesTerms: maskPhones(emptiesTerms, carePhone),
+    products: supplier.products.map(maskBrand),
+  };
 }

@@ -5,6 +5,7 @@ import { settings } from '../settings/tables';
 import { onSphere, orDearest } from '../suppliers/columns';
 import { isApproved, isAvailable, isInRadius, isServed } from '../suppliers/reach';
 import { type SupplierRow, suppliers } from '../suppliers/tables';
+import { typicalMinutesOf } from '../track-record/track-record';
 
 /** Where a supplier stands in a list: by the sort's rank, then nearest first, then by id. */
 export type Standing = [rank: number, chord: number, id: string];
@@ -24,6 +25,7 @@ export type Match = [
   brands: string[],
   /** Null while open, since only the next opening needs them. */
   openRanges: SupplierRow['openRanges'] | null,
+  typicalMinutes: number | null,
 ];
 
 const [lat, lon] = [given('lat', 'float8'), given('lon', 'float8')];
@@ -116,7 +118,8 @@ const searchBy = (sort: Ranking) =>
         served: isServed(sql.placeholder('cityCode')),
         matches: sql<Match[] | null>`(
           select json_agg(json_build_array(rank, chord, id, name, lat, lon, floor_rate_paise, free_floors,
-            can_price_paise, bottle_price_paise, star_counts, checks, brands, open_ranges))
+            can_price_paise, bottle_price_paise, star_counts, checks, brands, open_ranges,
+            ${typicalMinutesOf(sql`page.id`)}))
           from (${matchesBy(sort)}) as page)`,
       })
       .from(settings)

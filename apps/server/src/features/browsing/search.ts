@@ -32,7 +32,7 @@ function cardOf(
   platformFeePaise: number,
 ): SupplierCard {
   const [, , id, name, lat, lon, floorRatePaise, freeFloors, can, bottle, ...rest] = match;
-  const [starCounts, checks, brands, openRanges] = rest;
+  const [starCounts, checks, brands, openRanges, typicalMinutes] = rest;
   const km = distanceKm(query, { lat, lon });
   const { openNow, nextOpenAt } = openRanges ? openStateIn(openRanges, now) : OPEN;
   const { ratingAvg, ratingCount } = ratingOf(starCounts);
@@ -50,7 +50,7 @@ function cardOf(
     freeFloors,
     checks: badgesOf(checks),
     distanceKm: Math.round(km * 1000) / 1000,
-    etaMinutes: deliveryMinutes(km),
+    etaMinutes: deliveryMinutes(km, typicalMinutes),
     startingPricePaise: query.kind ? { can20l: can, bottle }[query.kind] : cheapest,
     canTotalPaise:
       can &&

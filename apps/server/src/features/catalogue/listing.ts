@@ -2,6 +2,7 @@ import { openRanges, type ProductKind } from '@water/core';
 import { and, eq, gt, inArray, min } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { products } from './tables';
+import { maskBrand } from '../suppliers/mask';
 import { termsOf } from '../suppliers/search-terms';
 import { type SupplierRow, suppliers } from '../suppliers/tables';
 import { type Listing, saveListings } from '../suppliers/writes';
@@ -56,7 +57,7 @@ export async function refreshListings(db: Db, supplierIds: string[]): Promise<vo
     .groupBy(products.supplierId, products.brand, products.kind)
     .orderBy(pricePaise, products.brand);
   const offersOf = new Map(rows.map(({ id }): [string, Offer[]] => [id, []]));
-  for (const offer of offers) offersOf.get(offer.of)?.push(offer);
+  for (const offer of offers) offersOf.get(offer.of)?.push(maskBrand(offer));
   const listings = rows.map((row) => listingOf(row, offersOf.get(row.id) ?? []));
   await saveListings(db, listings);
 }

@@ -53,6 +53,7 @@ const selectFacts = (db: Db) =>
         floorRatePaise: suppliers.floorRatePaise,
         freeFloors: suppliers.freeFloors,
         emptiesTerms: suppliers.emptiesTerms,
+        carePhone: suppliers.carePhone,
         fssaiNumber: suppliers.fssaiNumber,
         upiId: suppliers.upiId,
       }),

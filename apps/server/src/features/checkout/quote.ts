@@ -11,6 +11,7 @@ import {
 import { found, invalidInput, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/services';
 import { requireUsable } from '../coupons/eligibility';
+import { maskBrand, maskPhones } from '../suppliers/mask';
 import { type BasketFacts, readBasket } from './basket';
 import { requireReach, supplierUnavailable } from './reach';
 
@@ -36,7 +37,7 @@ function toItem(
       productId,
       inStock,
     });
-  return { ...item, qty };
+  return maskBrand({ ...item, qty });
 }
 
 /** Quote and placement both come through here, so they cannot disagree. */
@@ -69,7 +70,7 @@ export function checkAndPrice(facts: BasketFacts, basket: BasketInput, now: Date
     floorRatePaise: supplier.floorRatePaise,
     couponCode: coupon?.code ?? null,
     acceptsUpi: supplier.upiId !== null && breakdown.totalPaise > 0,
-    emptiesTerms: supplier.emptiesTerms,
+    emptiesTerms: maskPhones(supplier.emptiesTerms, supplier.carePhone),
   };
   return { quote, address, supplier };
 }

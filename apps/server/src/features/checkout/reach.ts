@@ -13,9 +13,13 @@ export function supplierUnavailable(): Refusal {
   return new Refusal('supplier_unavailable', 'This supplier is not taking orders');
 }
 
-export function requireReach({ available, inRadius, servedCities }: Reach, door: Point): void {
-  if (!available) throw supplierUnavailable();
+export function isInRange({ inRadius, servedCities }: Reach, door: Point): boolean {
   const city = cityAt(door);
-  if (!inRadius || city === null || !servedCities.includes(city))
+  return inRadius === true && city !== null && servedCities.includes(city);
+}
+
+export function requireReach(reach: Reach, door: Point): void {
+  if (!reach.available) throw supplierUnavailable();
+  if (!isInRange(reach, door))
     throw new Refusal('out_of_range', 'This supplier does not deliver to that address');
 }

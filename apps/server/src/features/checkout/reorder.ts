@@ -1,30 +1,51 @@
-import { type api, indianDay, type OrderItem, type Point, type Reorder } from '@water/core';
-import { and, eq, inArray } from 'drizzle-orm';
+import { type AddressSnapshot, type api, indianDay, type OrderItem, type Reorder } from '@water/core';
+import { eq, inArray } from 'drizzle-orm';
 import { only } from '../../platform/database/rows';
 import type { Call } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
-import { addresses } from '../accounts/tables';
+import { type AddressRow, addresses } from '../accounts/tables';
 import { products } from '../catalogue/tables';
 import { settings } from '../settings/tables';
+import { maskBrand } from '../suppliers/mask';
 import { isAvailable, isInRadius } from '../suppliers/reach';
 import { suppliers } from '../suppliers/tables';
 import { loadOrder } from '../orders/access';
-import { requireReach } from './reach';
+import { isInRange, requireReach } from './reach';
 import type { OrderRow } from '../orders/tables';
 
 type Reordering = Call<typeof api.reorder>;
 
-/** The address asked for, or else the order's own: as saved today, or as it was if since deleted. */
-async function findDoor(
-  { db, user, body }: Reordering,
-  order: OrderRow,
-): Promise<Point & { id?: string }> {
-  const id = found(body.addressId ?? order.addressId, 'address');
-  const [saved] = await db
-    .select()
-    .from(addresses)
-    .where(and(eq(addresses.id, id), eq(addresses.userId, user.id)));
-  return found(saved ?? (body.addressId ? null : order.addressSnapshot), 'address');
+type Door = AddressSnapshot & { id?: string };
+
+/** The address asked for. Or else the order's own, as saved today or as it was, and then the default. */
+function doorsToTry({ body }: Reordering, order: OrderRow, saved: AddressRow[]): [Door, ...Door[]] {
+  const withId = (wanted: string | null): Door | undefined => saved.find(({ id }) => id === wanted);
+  if (body.addressId) return [found(withId(body.addressId), 'address')];
+  const own = found(withId(order.addressId) ?? order.addressSnapshot, 'address');
+  return [own, ...saved.filter(({ isDefault }) => isDefault)];
+}
+
+/** The first of the doors that the supplier delivers to. */
+async function findReachable(
+  call: Reordering,
+  supplierId: string,
+  [door, next]: [Door, ...Door[]],
+): Promise<{ door: Door; supplierName: string }> {
+  const supplier = only(
+    await call.db
+      .select({
+        name: suppliers.name,
+        available: isAvailable(indianDay(call.now)),
+        inRadius: isInRadius(door.lat, door.lon),
+        servedCities: settings.servedCities,
+      })
+      .from(suppliers)
+      .crossJoin(settings)
+      .where(eq(suppliers.id, supplierId)),
+  );
+  if (next && !isInRange(supplier, door)) return findReachable(call, supplierId, [next]);
+  requireReach(supplier, door);
+  return { door, supplierName: supplier.name };
 }
 
 function restock(
@@ -39,34 +60,25 @@ function restock(
     else if (product.inStock === 0) skipped.push({ ...item, reason: 'out_of_stock' });
     else {
       const qty = Math.min(item.qty, product.inStock);
-      items.push({ ...product, productId: product.id, qty, previousQty: item.qty });
+      items.push({ ...product, productId: product.id, qty, previousQty: item.qty, previousUnitPricePaise: item.unitPricePaise });
     }
   }
   return { items, skipped };
 }
 
 export async function reorder(call: Reordering): Promise<Reorder> {
-  const { order } = await loadOrder(call, call.user, call.params.id, ['customer']);
-  const door = await findDoor(call, order);
-  const supplier = only(
-    await call.db
-      .select({
-        name: suppliers.name,
-        available: isAvailable(indianDay(call.now)),
-        inRadius: isInRadius(door.lat, door.lon),
-        servedCities: settings.servedCities,
-      })
-      .from(suppliers)
-      .crossJoin(settings)
-      .where(eq(suppliers.id, order.supplierId)),
-  );
-  requireReach(supplier, door);
+  const { db, user } = call;
+  const { order } = await loadOrder(call, user, call.params.id, ['customer']);
+  const saved = await db.select().from(addresses).where(eq(addresses.userId, user.id));
+  const doors = doorsToTry(call, order, saved);
+  const { door, supplierName } = await findReachable(call, order.supplierId, doors);
   const productIds = order.items.map(({ productId }) => productId);
-  const shelf = await call.db.select().from(products).where(inArray(products.id, productIds));
+  const shelf = await db.select().from(products).where(inArray(products.id, productIds));
   return {
     supplierId: order.supplierId,
-    supplierName: supplier.name,
+    supplierName,
     addressId: door.id ?? null,
-    ...restock(order.items, shelf),
+    previousAddressId: saved.find(({ id }) => id === order.addressId)?.id ?? null,
+    ...restock(order.items, shelf.map(maskBrand)),
   };
 }

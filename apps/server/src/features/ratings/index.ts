@@ -4,13 +4,14 @@ import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { dismissReports, listAllReviews, moderate } from './moderation';
 import { rateOrder } from './rate';
-import { listPublicReviews, listReviews, replyToReview, reportReview } from './reviews';
+import { listPublicReviews, listReviews, readOwnReview, replyToReview, reportReview } from './reviews';
 
 export const ratings: Feature = {
   routes: [
     route(api.rateOrder, ({ transact, user, params, body }) =>
       transact((tx) => rateOrder(tx, user.id, params.id, body)),
     ),
+    route(api.getMyReview, ({ db, user, params }) => readOwnReview(db, user.id, params.id)),
     route(api.listReviews, (call) => listPublicReviews(call, call.params.id, call.query)),
     route(api.listShopReviews, ({ db, user, query }) => listReviews(db, user.supplierId, query)),
     route(api.replyToReview, ({ transact, user, params, body }) =>

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { only } from '../../platform/database/rows';
 import { found, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
+import { broadcast } from '../../platform/sockets/broadcast';
 import { notify } from '../notifications/notify';
 import { orders } from '../orders/tables';
 import { moveStars } from './star-counts';
@@ -23,7 +24,8 @@ async function editRating(tx: Tx, orderId: string, verdict: Verdict): Promise<Ra
     });
   }
   if (verdict.stars === before.stars && verdict.text === before.text) return before;
-  const edit = { ...verdict, edited: true };
+  // The supplier answered other words, so its reply is withdrawn and it may give another.
+  const edit = { ...verdict, edited: true, reply: null, repliedBy: null, repliedAt: null };
   const edited = only(await tx.db.update(ratings).set(edit).where(ofOrder).returning());
   await moveStars(tx.db, before, edited);
   return edited;
@@ -61,5 +63,6 @@ export async function rateOrder(
     await moveStars(tx.db, undefined, created);
   }
   const rating = created ?? (await editRating(tx, orderId, { stars, text }));
+  broadcast(tx, [`user:${customerId}`], { event: 'order:changed', data: { orderId } });
   return { ...rating, editableUntil: editableUntil(rating) };
 }

@@ -49,6 +49,20 @@ describe.each(engines)('ratings on %s', (engine) => {
     expect((await person.call(api.listNotifications)).items[0]?.kind).toBe('review_replied');
   });
 
+  test('its author reads the reply, care number and all, until an edit withdraws it', async () => {
+    const { shop, person, order, id, shown } = await rated('Loved it');
+    await shop.owner.call(api.updateShop, { carePhone: '011 2600 0011' });
+    const text = 'Glad you loved it! Ring 011-26000011';
+    await shop.owner.call(api.replyToReview, { id, text });
+    await person.call(api.rateOrder, { id: order.id, stars: 2, text: 'Loved it' });
+    expect(await person.call(api.getMyReview, order)).toMatchObject({ id, reply: text });
+
+    await person.call(api.rateOrder, { id: order.id, stars: 1, text: 'Seal was broken' });
+    expect(await shown()).toMatchObject([{ text: 'Seal was broken', reply: null, repliedAt: null }]);
+    await shop.owner.call(api.replyToReview, { id, text: 'We will replace it' });
+    expect(await shown()).toMatchObject([{ reply: 'We will replace it' }]);
+  });
+
   test('hiding keeps the stars, voiding takes them, and an edit escapes neither', async () => {
     const { shop, person, order, id, shown, starCounts } = await rated('Abuse');
     const admin = await market().admin();
@@ -62,7 +76,7 @@ describe.each(engines)('ratings on %s', (engine) => {
     await shop.owner.call(api.reportReview, { id, reason: 'Still rude' });
     await admin.call(adminApi.hideReview, { id, reason: 'Abusive' });
     await person.call(api.rateOrder, { id: order.id, stars: 1, text: 'More abuse' });
-    expect(await shown()).toMatchObject([{ stars: 1, text: null, textHidden: true }]);
+    expect(await shown()).toMatchObject([{ stars: 1, text: null, textHidden: true, authorName: null }]);
     expect([await queue(), await starCounts()]).toEqual([[], [1, 0, 0, 0, 0]]);
 
     await admin.call(adminApi.voidReview, { id, reason: 'A rival wrote it' });

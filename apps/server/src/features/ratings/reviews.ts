@@ -11,7 +11,7 @@ import { notify } from '../notifications/notify';
 import { orders } from '../orders/tables';
 import { isListed } from '../suppliers/reach';
 import { suppliers } from '../suppliers/tables';
-import { firstNameOf, maskPhones } from './mask';
+import { firstNameOf, maskPhones } from '../suppliers/mask';
 import { type RatingRow, ratings, reviewReports } from './tables';
 
 type Review = z.input<typeof reviewSchema>;
@@ -20,18 +20,38 @@ type ReviewQuery = z.output<typeof ratingEndpoints.listReviews.query>;
 const isCounted = ne(ratings.moderation, 'void');
 const byAuthor = eq(users.id, ratings.customerId);
 
-/** The reply goes out of sight with the text, which it may quote. */
-function publicReview(rating: RatingRow, author: string | null): Review {
-  const textHidden = rating.moderation !== 'visible';
-  const shown = (text: string | null): string | null =>
-    textHidden ? null : text && maskPhones(text);
+const reviewColumns = { rating: ratings, author: users.name, carePhone: suppliers.carePhone };
+const bySupplier = eq(suppliers.id, ratings.supplierId);
+
+interface ReviewRow {
+  rating: RatingRow;
+  author: string | null;
+  carePhone: string | null;
+}
+
+/** The author's name and the reply go out of sight with the text: either may be the abuse, or quote it. */
+function publicReview({ rating, author, carePhone }: ReviewRow): Review {
+  if (rating.moderation !== 'visible') {
+    return { ...rating, text: null, reply: null, textHidden: true, authorName: null };
+  }
   return {
     ...rating,
-    text: shown(rating.text),
-    reply: shown(rating.reply),
-    textHidden,
+    text: maskPhones(rating.text),
+    reply: maskPhones(rating.reply, carePhone),
+    textHidden: false,
     authorName: firstNameOf(author),
   };
+}
+
+/** Even once the supplier is no longer listed. */
+export async function readOwnReview(db: Db, customerId: string, orderId: string): Promise<Review> {
+  const [row] = await db
+    .select(reviewColumns)
+    .from(ratings)
+    .innerJoin(suppliers, bySupplier)
+    .leftJoin(users, byAuthor)
+    .where(and(eq(ratings.orderId, orderId), eq(ratings.customerId, customerId)));
+  return publicReview(found(row, 'review'));
 }
 
 export async function listReviews(
@@ -40,8 +60,9 @@ export async function listReviews(
   { stars, cursor, limit }: ReviewQuery,
 ): Promise<Page<Review>> {
   const rows = await db
-    .select({ rating: ratings, author: users.name })
+    .select(reviewColumns)
     .from(ratings)
+    .innerJoin(suppliers, bySupplier)
     .leftJoin(users, byAuthor)
     .where(
       and(
@@ -54,7 +75,7 @@ export async function listReviews(
     .orderBy(desc(ratings.sequence))
     .limit(limit + 1);
   const { items, nextCursor } = toPage(rows, limit, ({ rating }) => rating.sequence);
-  return { items: items.map(({ rating, author }) => publicReview(rating, author)), nextCursor };
+  return { items: items.map(publicReview), nextCursor };
 }
 
 export async function listPublicReviews(
@@ -76,17 +97,14 @@ export async function replyToReview(
   text: string,
 ): Promise<Review> {
   const [row] = await tx.db
-    .select({
-      rating: ratings,
-      author: users.name,
-      order: { id: orders.id, number: orders.number },
-    })
+    .select({ ...reviewColumns, order: { id: orders.id, number: orders.number } })
     .from(ratings)
+    .innerJoin(suppliers, bySupplier)
     .innerJoin(orders, eq(orders.id, ratings.orderId))
     .leftJoin(users, byAuthor)
     .where(and(eq(ratings.id, id), eq(ratings.supplierId, staff.supplierId), isCounted))
     .for('no key update', { of: ratings });
-  const { rating, author, order } = found(row, 'review');
+  const { rating, order, ...parties } = found(row, 'review');
   if (rating.repliedAt) {
     throw new Refusal('invalid_state', 'This review has its reply', { cause: 'already_replied' });
   }
@@ -100,7 +118,7 @@ export async function replyToReview(
     subjectId: id,
     fromSupplierId: rating.supplierId,
   });
-  return publicReview({ ...rating, ...answer }, author);
+  return publicReview({ ...parties, rating: { ...rating, ...answer } });
 }
 
 /** A second report from the same person replaces the first. */

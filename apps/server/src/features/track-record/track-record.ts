@@ -1,5 +1,5 @@
 import { after, DAY, SECOND, type SupplierPage, trackRecordRules } from '@water/core';
-import { inArray, sql } from 'drizzle-orm';
+import { inArray, type SQL, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/prepared';
 import { eachDueRow } from '../../platform/due-rows';
 import type { Scope } from '../../platform/services';
@@ -49,6 +49,12 @@ export const trackRecordJob = eachDueRow({
   dueAt: trackRecords.dueAt,
   work: (tx, { supplierId }) => recount(tx, [supplierId]),
 });
+
+/** The typical time that `shownTrackRecord` would give, for a query that lists suppliers. */
+export function typicalMinutesOf(supplierId: SQL): SQL {
+  return sql`(select record.typical_minutes from ${trackRecords} as record
+    where record.supplier_id = ${supplierId} and record.orders >= ${sql.raw(String(trackRecordRules.minOrders))})`;
+}
 
 export function shownTrackRecord(
   record: Pick<typeof trackRecords.$inferSelect, 'orders' | 'delivered' | 'typicalMinutes'> | null,

@@ -11,6 +11,7 @@ export const reviewRows = {
     who: ['customer'],
     input: ({ review }) => ({ id: review.orderId, stars: 5, text: 'Better' }),
   },
+  getMyReview: { who: ['customer'], input: ({ review }) => ({ id: review.orderId }) },
   listReviews: { who: signedIn, input: onSupplier({ stars: 4 }) },
   reportReview: { who: signedIn, input: onReview(reason) },
   listShopReviews: { who: anyStaff },

@@ -38,7 +38,7 @@ export const moderationEndpoints = defineEndpoints({
   hideReview: {
     ...decision,
     path: '/admin/reviews/:id/hide',
-    summary: 'Hide the text; the stars stay',
+    summary: 'Hide the text and its author’s name; the stars stay',
     body: withReason,
   },
   voidReview: {

@@ -32,7 +32,7 @@ export const accountTable = classify(users, {
 
 export const contactTables = [
   classify(addresses, {
-    plain: ['id', 'sequence'],
+    plain: ['id', 'sequence', 'isDefault'],
     personal: ['userId', ...door],
     holdings: [
       {
