@@ -53,9 +53,13 @@ const config: ExpoConfig = {
     versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
     // expo-task-manager schedules persisted jobs, which Android refuses without this.
-    permissions: ['RECEIVE_BOOT_COMPLETED'],
-    // The system's photo picker needs no access to storage.
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'],
+    permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
+    // The system's photo picker needs no access to storage, and no notification comes from Google.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
     adaptiveIcon: { foregroundImage: ICON, backgroundColor: BRAND_BLUE },
   },
   web: { bundler: 'metro', output: 'single', favicon: ICON, themeColor: BRAND_BLUE },
@@ -66,6 +70,11 @@ const config: ExpoConfig = {
     'expo-image',
     'expo-image-picker',
     'expo-speech-recognition',
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_BLUE, sounds: ['./assets/chime.wav'] },
+    ],
     [
       'expo-location',
       {

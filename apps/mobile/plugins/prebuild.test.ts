@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync, type SpawnSyncReturns } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -16,27 +16,47 @@ const manifestOf = async (variant: string) => {
 };
 const infoPlist = () => plist.parse(read(`${IOS}/Info.plist`));
 
+let prebuild: SpawnSyncReturns<string>;
+
 beforeAll(() => {
   for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
     cpSync(path.join(APP, name), path.join(copy, name), { recursive: true });
   }
   symlinkSync(path.join(APP, '../../node_modules'), path.join(copy, 'node_modules'), 'junction');
-  execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'prebuild', '--no-install'], {
-    cwd: copy,
-    stdio: 'pipe',
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_PUBLIC_API_URL: 'http://127.0.0.1:3000',
-      APP_ID: 'org.example.water',
-      BUILD_NUMBER: '7',
-      GOOGLE_MAPS_ANDROID_KEY: 'android-key',
-      GOOGLE_MAPS_IOS_KEY: '',
+  prebuild = spawnSync(
+    process.execPath,
+    ['node_modules/expo/bin/cli', 'prebuild', '--no-install'],
+    {
+      cwd: copy,
+      encoding: 'utf8',
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_PUBLIC_API_URL: 'http://127.0.0.1:3000',
+        APP_ID: 'org.example.water',
+        BUILD_NUMBER: '7',
+        GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+        GOOGLE_MAPS_IOS_KEY: '',
+      },
     },
-  });
+  );
 });
 afterAll(() => rmSync(copy, { recursive: true }));
+
+test('prebuild gives no warning', () => {
+  expect(prebuild).toMatchObject({ status: 0, stderr: '' });
+  expect(prebuild.stdout).not.toMatch(/»|warn/i);
+});
+
+test('both projects are light only, and hold the chime', () => {
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
+    /expo_system_ui_user_interface_style[^>]*>light</,
+  );
+  expect(infoPlist().UIUserInterfaceStyle).toBe('Light');
+  for (const folder of ['android/app/src/main/res/raw', IOS])
+    expect(read(`${folder}/chime.wav`)).toBe(read('assets/chime.wav'));
+});
 
 describe('the Android project', () => {
   test('asks for no permission but those that the app uses', async () => {
@@ -53,12 +73,18 @@ describe('the Android project', () => {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
-    expect(named(true)).toEqual(['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW']);
+    expect(named(true)).toEqual([
+      'READ_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ]);
   });
 
   test('sees UPI apps and speech recognisers', async () => {

@@ -1,4 +1,4 @@
-import type { Role } from '@water/core';
+import { field, type Role } from '@water/core';
 
 const HOMES = {
   customer: '/home',
@@ -15,4 +15,10 @@ export function homeHref(role: Role): string {
 
 export function orderHref(role: Role, orderId: string): string {
   return role === 'admin' ? HOMES.admin : `${ORDER_PATHS[role]}/${orderId}`;
+}
+
+/** The order whose own screen `pathname` is. */
+export function orderIdAt(role: Role, pathname: string): string | undefined {
+  const id = field.id.safeParse(pathname.split('/').at(-1)).data;
+  return id && pathname === orderHref(role, id) ? id : undefined;
 }

@@ -67,18 +67,20 @@ function useGlide({ lat, lon }: Point): LatLng {
 function Badge({ marker }: { marker: MapMarker }): ReactElement {
   const { icon, fill, ink } = lookOf(marker);
   // Google redraws a tracked marker on every frame, so tracking stops once it has been drawn.
-  const [drawn, setDrawn] = useState(false);
+  const look = lookKeyOf(marker);
+  const [drawn, setDrawn] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => setDrawn(true), GLIDE_MS);
+    setDrawn(undefined);
+    const timer = setTimeout(() => setDrawn(look), GLIDE_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [look]);
   return (
     <Marker
       coordinate={useGlide(marker.point)}
       anchor={{ x: 0.5, y: 0.5 }}
       accessibilityLabel={marker.label}
       title={marker.onPress ? undefined : marker.label}
-      tracksViewChanges={!drawn}
+      tracksViewChanges={drawn !== look}
       zIndex={fill === 'action' ? 1 : 0}
       onPress={marker.onPress}
     >
@@ -122,6 +124,7 @@ export function MapSurface(scene: MapScene): ReactElement {
     <MapView
       ref={map}
       provider={PROVIDER_GOOGLE}
+      userInterfaceStyle="light"
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
       scrollEnabled={!still}
@@ -156,7 +159,7 @@ export function MapSurface(scene: MapScene): ReactElement {
         />
       )}
       {markers.map((marker) => (
-        <Badge key={`${marker.id} ${lookKeyOf(marker)}`} marker={marker} />
+        <Badge key={marker.id} marker={marker} />
       ))}
     </MapView>
   );

@@ -7,6 +7,8 @@ import { DialogHost } from '@/components/ui/DialogHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useLiveSession } from '@/hooks/live/useLiveSession';
 import { useOrderAlarm } from '@/hooks/shop/useOrderAlarm';
+import { useOrderChime } from '@/hooks/shop/useOrderChime';
+import { useStayAwake } from '@/hooks/alerts/useStayAwake';
 import { useStartUp } from '@/hooks/account/useStartUp';
 import { useOutdated } from '@/hooks/account/useOutdated';
 import { useAppSelector } from '@/hooks/state/useStore';
@@ -20,7 +22,10 @@ function LiveSession(): ReactElement | null {
 }
 
 function OrderAlarm(): ReactElement | null {
-  useOrderAlarm(useWorkload().currentData?.toDo);
+  const toDo = useWorkload().currentData?.toDo;
+  useOrderAlarm(toDo);
+  useOrderChime(toDo);
+  useStayAwake();
   return null;
 }
 

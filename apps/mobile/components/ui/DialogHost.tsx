@@ -1,10 +1,11 @@
 import { limits } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { color, radius, shadow, size, space } from '@/constants/theme';
 import { useObservable } from '@/hooks/state/useObservable';
 import { openDialogs, type OpenDialog } from '@/services/feedback/dialogs';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Button } from './Button';
 import { ChoiceGroup } from './ChoiceGroup';
 import { Column } from './Layout';
@@ -34,7 +35,7 @@ function Dialog({ dialog }: { dialog: OpenDialog }): ReactElement {
 
   return (
     <TopLayer label={dialog.title} onBack={cancel}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <AboveKeyboard style={styles.scrim}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
           <View style={styles.dialog}>
             <Column gap="xs">
@@ -74,7 +75,7 @@ function Dialog({ dialog }: { dialog: OpenDialog }): ReactElement {
             </Column>
           </View>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </TopLayer>
   );
 }

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, use, type ComponentType, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, shadow, space } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/screen/usePullToRefresh';
+import { AboveKeyboard } from './AboveKeyboard';
 import { OfflineBanner } from './OfflineBanner';
 
 /** Drawn on every screen, under its body: there, its coming and going moves no control. */
@@ -34,7 +35,7 @@ export function Screen({
   const paddingBottom = aboveTabBar ? 0 : insets.bottom;
   return (
     <View style={[styles.screen, footer ? styles.withFooter : null, { paddingBottom }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <AboveKeyboard style={styles.screen}>
         {header}
         <OfflineBanner />
         {scroll ? (
@@ -51,7 +52,7 @@ export function Screen({
         )}
         {Banner && <Banner />}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, size, space } from '@/constants/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -29,7 +30,7 @@ export function SlidingSheet({ open, title, onClose, children }: SheetProps): Re
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <AboveKeyboard style={styles.scrim}>
         <GestureHandlerRootView style={styles.column}>
           {/* Not a Pressable, which would take the dialog's first focus. */}
           <View
@@ -63,7 +64,7 @@ export function SlidingSheet({ open, title, onClose, children }: SheetProps): Re
             </BottomSheetScrollView>
           </BottomSheet>
         </GestureHandlerRootView>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -5,6 +5,7 @@ import { fitsOneFrame, sendOverSocket } from '@/services/network/socket';
 import { toast } from '@/services/feedback/toast';
 import { useListMessagesInfiniteQuery, useMarkNotificationsReadMutation } from '@/store/api/live';
 import { asFailure, describeFailure } from '@/utils/failures';
+import { useInFront } from '@/hooks/screen/useInFront';
 import { useNextPage } from '@/hooks/screen/useNextPage';
 import { useSocketEvent } from './useSocket';
 
@@ -48,10 +49,11 @@ export function useChat(orderId: string): Chat {
   }, [heard, pages]);
 
   const [markRead] = useMarkNotificationsReadMutation();
+  const inFront = useInFront();
   const newestId = messages[0]?.id;
   useEffect(() => {
-    if (newestId) void markRead({ chatOf: orderId });
-  }, [markRead, newestId, orderId]);
+    if (newestId && inFront) void markRead({ chatOf: orderId });
+  }, [inFront, markRead, newestId, orderId]);
 
   const send = async (text: string, clientId: string = randomUUID()): Promise<void> => {
     const keep = (failed: boolean): void =>

@@ -1,14 +1,13 @@
-import { api, type Notification } from '@water/core';
-import { router, usePathname } from 'expo-router';
+import { api } from '@water/core';
 import { useEffect } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { useAskingToAlert } from '@/hooks/alerts/useAlertPermission';
+import { useAnnouncements } from '@/hooks/alerts/useAnnouncements';
+import { useSeenOrder } from '@/hooks/alerts/useSeenOrder';
 import { request } from '@/services/network/http';
 import { showLanguage } from '@/services/account/language';
 import { pushGateway } from '@/services/notifications/push-gateway';
-import { toast } from '@/services/feedback/toast';
 import { useGetMeQuery } from '@/store/api/account';
 import { followServer } from '@/store/live-updates';
-import { describeNotification, notificationHref } from '@/utils/notifications';
 import { useAppDispatch } from '@/hooks/state/useStore';
 import { useUser } from '@/hooks/account/useUser';
 
@@ -22,20 +21,12 @@ async function registerForPush(): Promise<void> {
 export function useLiveSession(): void {
   const dispatch = useAppDispatch();
   const { role, language } = useUser();
-  const pathname = usePathname();
   useGetMeQuery();
-
-  const announce = useLatestCallback((notification: Notification) => {
-    const target = notificationHref(notification, role) ?? '/inbox';
-    if (notification.kind === 'chat_message' && pathname === target) return;
-    const { title, detail } = describeNotification(notification);
-    toast.info(title, { detail, onPress: () => router.navigate(target) });
-  });
+  useAnnouncements(role);
+  useAskingToAlert(role);
+  useSeenOrder(role);
 
   useEffect(() => dispatch(followServer()), [dispatch]);
   useEffect(() => void showLanguage(language), [language]);
-  useEffect(() => {
-    void registerForPush();
-    return pushGateway.onMessage(announce);
-  }, [announce]);
+  useEffect(() => void registerForPush(), []);
 }

@@ -26,7 +26,7 @@ export const account = {
     hints: {
       notifyOrders: 'From acceptance to delivery',
       notifyChat: 'When someone writes on an order',
-      notifyBySms: 'New orders, payments, locks and cancellations, while the app is closed',
+      notifyBySms: 'What cannot wait, when the app could not show it',
     },
     always:
       'Everything is still listed under Notifications, and a locked delivery code always alerts you.',

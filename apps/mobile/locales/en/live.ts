@@ -8,6 +8,20 @@ export const live = {
     updated: 'Location updated {{ago}}',
     stale: 'Last seen {{ago}}. The signal may be weak.',
   },
+  alerts: {
+    channels: {
+      alarm: 'New orders and emergencies',
+      update: 'Order updates and chat',
+      news: 'Other news',
+    },
+    off: 'Notifications are off',
+    costsShop:
+      'With this app out of sight, a new order makes no sound. You may get only an SMS, and an unanswered order is lost in 10 to 15 minutes.',
+    costs: 'With this app out of sight, only the most urgent news reaches you, by SMS.',
+    allow: 'Turn on notifications',
+    stayAwake: 'Keep this screen on',
+    stayAwakeHint: 'For the counter, so that every new order rings. Keep it charging',
+  },
   inbox: {
     cans_one: '{{count}} can',
     cans_other: '{{count}} cans',

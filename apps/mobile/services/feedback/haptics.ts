@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
 
 /** Pauses and buzzes in turn, in milliseconds: long enough to be felt in a pocket. */
-const ALARM = [0, 600, 300, 600, 300, 600];
+export const ALARM_PATTERN = [0, 600, 300, 600, 300, 600];
 
 // Browsers log a warning for vibration that no tap asked for.
 function play(feedback: () => unknown): void {
@@ -14,5 +14,5 @@ export const haptics = {
   success: (): void =>
     play(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
   error: (): void => play(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error)),
-  alarm: (): void => play(() => Vibration.vibrate(ALARM)),
+  alarm: (): void => play(() => Vibration.vibrate(ALARM_PATTERN)),
 };

@@ -4,12 +4,15 @@ import { PING_SHELF_LIFE, SECOND } from '@water/core';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { runCleanUps } from '@/services/account/sign-out';
-import { sendOverSocket } from '@/services/network/socket';
+import { sendOverSocket, socketConnected } from '@/services/network/socket';
 import { wipeUser } from '@/services/storage/user-storage';
 import { openPingQueue, sendQueuedPings } from './ping-queue';
 import { restartSharing, shareLocationFor, sharing } from './sharing';
 
-jest.mock('@/services/network/socket', () => ({ sendOverSocket: jest.fn() }));
+jest.mock('@/services/network/socket', () => ({
+  sendOverSocket: jest.fn(),
+  socketConnected: require('@/utils/observable').observable(true),
+}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location/build/Location.types').LocationAccuracy,
@@ -145,4 +148,20 @@ test('the queue is bounded, and what is too old to use is never sent', async () 
   jest.setSystemTime(Date.now() + PING_SHELF_LIFE);
   await sendQueuedPings();
   expect([sent(), await queued()]).toEqual([[], []]);
+});
+
+test('a fix holds its task open only while the socket must reconnect', async () => {
+  await shareLocationFor([A]);
+  const endsAtOnce = async () => {
+    let ended = false;
+    const locations = [{ coords: { latitude: 28.1, longitude: 77.2, heading: 0 } }];
+    const executionInfo = { eventId: '1', taskName };
+    void task({ data: { locations }, error: null, executionInfo }).then(() => (ended = true));
+    await jest.advanceTimersByTimeAsync(1);
+    return ended;
+  };
+  expect(await endsAtOnce()).toBe(true);
+  socketConnected.set(false);
+  expect(await endsAtOnce()).toBe(false);
+  socketConnected.set(true);
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AlertsOffNotice } from '@/components/inbox/AlertsOffNotice';
 import { Card, Notice, Screen, StackHeader, ToggleRow } from '@/components/ui';
+import { useStayAwakeChoice } from '@/hooks/alerts/useStayAwake';
 import { useOnline } from '@/hooks/live/useOnline';
 import { useUser } from '@/hooks/account/useUser';
 import { useUpdateMeMutation } from '@/store/api/account';
@@ -16,10 +18,13 @@ export default function NotificationSettings(): ReactElement {
   const user = useUser();
   const online = useOnline();
   const [save, { isLoading, originalArgs }] = useUpdateMeMutation();
+  const [awake, setAwake] = useStayAwakeChoice();
+  const isStaff = user.role === 'supplier_staff';
   // A switch moves at once, and moves back if the save fails.
   const shown = { ...user, ...(isLoading ? originalArgs : undefined) };
   return (
     <Screen header={<StackHeader title={t('account.notifications.title')} />}>
+      <AlertsOffNotice forShop={isStaff} />
       <Card gap="lg">
         {SETTINGS.map(({ setting, icon }) => (
           <ToggleRow
@@ -33,6 +38,17 @@ export default function NotificationSettings(): ReactElement {
           />
         ))}
       </Card>
+      {isStaff && (
+        <Card>
+          <ToggleRow
+            icon="sunny"
+            title={t('live.alerts.stayAwake')}
+            subtitle={t('live.alerts.stayAwakeHint')}
+            value={awake}
+            onChange={setAwake}
+          />
+        </Card>
+      )}
       <Notice message={t('account.notifications.always')} />
     </Screen>
   );

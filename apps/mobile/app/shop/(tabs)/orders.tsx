@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AlertsOffNotice } from '@/components/inbox/AlertsOffNotice';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { StandingNotice } from '@/components/shop/approval/Standing';
 import { OpenSwitch } from '@/components/shop/orders/OpenSwitch';
@@ -17,6 +18,7 @@ export default function Orders(): ReactElement {
     <Column gap="sm">
       {shop && <StandingNotice onlyProblems shop={shop} />}
       {shop?.approved && !shop.licenceLapsed && <OpenSwitch shop={shop} />}
+      <AlertsOffNotice forShop />
       <ChoiceGroup
         variant="chips"
         label={t('shop.show')}
