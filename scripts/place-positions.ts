@@ -16,6 +16,11 @@ const AGREE_KM = 3;
 /** A rural PIN code reaches this far from its centre. */
 const PIN_REACH_KM = 10;
 
+/** Where the second-nearest other centre is farther than this, a PIN code spans several villages. */
+const CROWDED_KM = 3.6;
+
+export type Positioned = Place & { rough?: boolean };
+
 type Named = Pick<Place, 'name'>;
 const soundAlike = (one: Named, other: Named): boolean =>
   soundKey(one.name.replaceAll(' ', '')) === soundKey(other.name.replaceAll(' ', ''));
@@ -29,7 +34,13 @@ function checkedCentre(samePin: PostOffice[], towns: Place[]): Point | undefined
   return contradicted ? named[0] : centre;
 }
 
-function positionOffice(office: PostOffice, offices: PostOffice[], towns: Place[]): Place[] {
+function isWide(pincode: string, centre: Point, offices: PostOffice[]): boolean {
+  const others = offices.filter((office) => office.pincode !== pincode);
+  const gaps = new Set(others.flatMap((other) => (other.centre ? distanceKm(other.centre, centre) : [])));
+  return ([...gaps].sort((a, b) => a - b)[1] ?? Infinity) > CROWDED_KM;
+}
+
+function positionOffice(office: PostOffice, offices: PostOffice[], towns: Place[]): Positioned[] {
   const { name, pincode, own, exact } = office;
   const centre = checkedCentre(
     offices.filter((other) => other.pincode === pincode),
@@ -41,11 +52,13 @@ function positionOffice(office: PostOffice, offices: PostOffice[], towns: Place[
   const trusted =
     exact && (!centre || distanceKm(own, centre) <= (shared ? AGREE_KM : PIN_REACH_KM));
   const point = town ?? (trusted ? own : centre);
-  return point ? [{ name, lat: point.lat, lon: point.lon, pincode }] : [];
+  if (!point) return [];
+  const rough = point === centre && isWide(pincode, point, offices);
+  return [{ name, lat: point.lat, lon: point.lon, pincode, rough }];
 }
 
 /** A town with a post office of its name is that office's row, or is misplaced if far from it. */
-export function positionPlaces(towns: Place[], offices: PostOffice[]): Place[] {
+export function positionPlaces(towns: Place[], offices: PostOffice[]): Positioned[] {
   const posted = offices.flatMap((office) => positionOffice(office, offices, towns));
   const unposted = towns.filter((town) => !posted.some((office) => soundAlike(office, town)));
   return [...posted, ...unposted].filter(

@@ -31,6 +31,7 @@ export * from './notification-rules';
 export * from './order-actions';
 export * from './order-states';
 export * from './phone';
+export * from './pincode';
 export * from './pricing';
 export * from './refund-states';
 export * from './refusals';

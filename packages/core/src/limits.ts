@@ -11,6 +11,8 @@ export const limits = {
   line: 300,
   review: 500,
   chatMessage: 1000,
+  /** Room for a pasted maps link. */
+  placeQuery: 1000,
   orderLines: 30,
   quantity: 20,
   addresses: 30,

@@ -39,6 +39,8 @@ export const addressInput = z.object({
   floor: field.floor,
   hasLift: z.boolean(),
   landmark: field.optionalText(limits.line),
+  /** Near the border it decides whether the door is in Delhi. */
+  pincode: field.pincode.nullish(),
 });
 
 export const addressSnapshotSchema = addressInput.extend({ landmark: z.string().nullable() });

@@ -82,6 +82,7 @@ export const browsingEndpoints = defineEndpoints({
     query: field.pageQuery.extend({
       lat: field.queryNumber(field.lat),
       lon: field.queryNumber(field.lon),
+      pincode: field.pincode.optional(),
       q: field.textUpTo(limits.line).optional(),
       kind: z.enum(productKinds).optional(),
       openNow: field.queryFlag.optional(),
@@ -91,7 +92,12 @@ export const browsingEndpoints = defineEndpoints({
     }),
     reply: field
       .pageOf(supplierCardSchema)
-      .extend({ served: z.boolean(), platformFeePaise: z.int() }),
+      .extend({
+        served: z.boolean(),
+        /** The point is so near the border that its PIN code decides which side it is on. */
+        nearBorder: z.boolean(),
+        platformFeePaise: z.int(),
+      }),
   },
   getSupplier: {
     method: 'GET',

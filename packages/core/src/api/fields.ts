@@ -81,6 +81,7 @@ export const paise = wholeNumber(0, 2 ** 31 - 1);
 export const lat = z.number().min(-90).max(90);
 export const lon = z.number().min(-180).max(180);
 export const point = z.object({ lat, lon });
+export const pincode = digits(6).regex(/^[1-9]/, 'must not start with 0');
 export const floor = wholeNumber(0, limits.floor);
 
 export const phone = z

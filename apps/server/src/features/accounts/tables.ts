@@ -62,6 +62,7 @@ export const addresses = pgTable(
     hasLift: boolean().notNull(),
     landmark: text(),
     isDefault: boolean().notNull().default(false),
+    pincode: text(),
   },
   (table) => [
     index().on(table.userId, table.sequence),

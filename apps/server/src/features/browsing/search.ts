@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { only } from '../../platform/database/rows';
 import type { Answer, Call } from '../../platform/http/route';
-import { cityAt } from '../places/geography';
+import { cityAt, isNearBorder } from '../places/geography';
 import { type Match, searchQueries } from './search-query';
 import { readingsOf } from '../suppliers/search-terms';
 import { badgesOf, ratingOf } from '../suppliers/trust';
@@ -94,6 +94,6 @@ export async function searchSuppliers(call: Call<Search>): Promise<Answer<Search
       ...last.slice(0, 3),
     ]);
     const cards = items.map((match) => cardOf(match, call, platformFeePaise));
-    return { items: cards, nextCursor, served, platformFeePaise };
+    return { items: cards, nextCursor, served, nearBorder: isNearBorder(query), platformFeePaise };
   }
 }

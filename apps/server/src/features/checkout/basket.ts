@@ -45,6 +45,7 @@ const selectFacts = (db: Db) =>
         floor: addresses.floor,
         hasLift: addresses.hasLift,
         landmark: addresses.landmark,
+        pincode: addresses.pincode,
       }),
       supplier: packedOrNull({
         name: suppliers.name,

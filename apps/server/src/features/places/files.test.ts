@@ -32,6 +32,18 @@ describe('a places file', () => {
     expect(checkPlaces(jsonRows(JSON.stringify(places)))).toEqual(places);
   });
 
+  test('reads the same as a GeoJSON of points, and names a feature that is not one', () => {
+    const features = places.map(({ name, pincode, lat, lon }) => ({
+      type: 'Feature',
+      properties: { name, 'addr:postcode': pincode, lat: 0 },
+      geometry: { type: 'Point', coordinates: [lon, lat, 216] },
+    }));
+    const read = (...more) =>
+      jsonRows(JSON.stringify({ type: 'FeatureCollection', features: [...features, ...more] }));
+    expect(checkPlaces(read())).toEqual(places);
+    expect(() => read({ type: 'Feature', geometry: null })).toThrow(/Row 3 .* with a Point/);
+  });
+
   test('takes a Hindi name and aliases as other names', () => {
     const [place] = fromCsv('name,lat,lon,name_hi,aliases\nSaket,28.5,77.2,साकेत,PVR | J Block');
     expect(place.aliases).toEqual(['साकेत', 'PVR', 'J Block']);

@@ -26,7 +26,7 @@ export async function importBoundary(transact: Transact, file: string): Promise<
 
 /** Replaces the places imported before, in every running server. Returns their number. */
 export async function importPlaces(transact: Transact, file: string): Promise<number> {
-  const readRows = extname(file).toLowerCase() === '.json' ? jsonRows : csvRows;
+  const readRows = /^\.(geo)?json$/i.test(extname(file)) ? jsonRows : csvRows;
   const places = checkPlaces(readRows(await readImportFile(file)));
   await save(transact, { places });
   return places.length;

@@ -12,7 +12,7 @@ const HEADINGS: Record<string, string[]> = {
   name: ['name', 'place', 'placename', 'locality', 'नाम'],
   lat: ['lat', 'latitude'],
   lon: ['lon', 'lng', 'long', 'longitude'],
-  pincode: ['pincode', 'pin', 'postcode', 'postalcode'],
+  pincode: ['pincode', 'pin', 'postcode', 'postalcode', 'addrpostcode'],
   nameHi: ['namehi', 'hindi', 'hindiname'],
   aliases: ['aliases', 'alias'],
 };
@@ -67,11 +67,36 @@ export function csvRows(anyText: string): PlaceRow[] {
   });
 }
 
+const record = z.record(z.string(), z.unknown());
+const collection = z.object({ type: z.literal('FeatureCollection'), features: z.array(z.unknown()) });
+const feature = z.object({ type: z.literal('Feature') });
+const pointFeature = z.object({
+  properties: record.nullish(),
+  geometry: z.object({
+    type: z.literal('Point'),
+    coordinates: z.tuple([z.unknown(), z.unknown()], z.unknown()),
+  }),
+});
+
+/** The geometry gives the position, whatever the properties say of it. */
+function featureRow(item: unknown, number: number): PlaceRow {
+  const { data } = pointFeature.safeParse(item);
+  if (!data) throw new ImportError(`Row ${number} must be a GeoJSON Feature with a Point.`);
+  const [lon, lat] = data.geometry.coordinates;
+  const { cells } = toRow(number, Object.entries(data.properties ?? {}));
+  return { number, cells: { ...cells, lat, lon } };
+}
+
+/** A list of places, or a GeoJSON of points. */
 export function jsonRows(text: string): PlaceRow[] {
-  const list = parseJson(text);
-  if (!Array.isArray(list)) throw new ImportError('The JSON must be a list of places.');
+  const json = parseJson(text);
+  const isFeature = (item: unknown): boolean => feature.safeParse(item).success;
+  const list = collection.safeParse(json).data?.features ?? (isFeature(json) ? [json] : json);
+  if (!Array.isArray(list))
+    throw new ImportError('The JSON must be a list of places, or a FeatureCollection of points.');
   return list.map((item: unknown, index) => {
-    const { data } = z.record(z.string(), z.unknown()).safeParse(item);
+    if (isFeature(item)) return featureRow(item, index + 1);
+    const { data } = record.safeParse(item);
     if (!data) throw new ImportError(`Row ${index + 1} must be an object with name, lat and lon.`);
     return toRow(index + 1, Object.entries(data));
   });

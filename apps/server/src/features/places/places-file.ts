@@ -53,7 +53,7 @@ export function checkPlaces(rows: PlaceRow[]): NamedPlace[] {
   if (rows.length > MOST_NAMES) throw tooMany;
 
   const problems: string[] = [];
-  const places = new Map<string, Required<NamedPlace>>();
+  const places = new Map<string, NamedPlace & { aliases: string[] }>();
   for (const { number, cells } of rows) {
     const { data, error } = rowSchema.safeParse(cells);
     const problem = data

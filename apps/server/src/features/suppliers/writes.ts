@@ -1,4 +1,4 @@
-import type { Point } from '@water/core';
+import { OUTSIDE, pincodeIn } from '@water/core';
 import { eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { only } from '../../platform/database/rows';
@@ -11,9 +11,9 @@ import { type SupplierRow, suppliers } from './tables';
 type NewSupplier = typeof suppliers.$inferInsert;
 export type SupplierEdit = Partial<NewSupplier>;
 
-/** A supplier may stand outside every city; it is then listed nowhere. */
-function cityCodeOf(point: Point): string {
-  return cityAt(point) ?? 'OUTSIDE';
+/** A supplier outside every city is listed nowhere. Near the border, its address's PIN code decides. */
+function cityCodeOf({ lat, lon, addressLine }: Pick<NewSupplier, 'lat' | 'lon' | 'addressLine'>): string {
+  return cityAt({ lat, lon, pincode: pincodeIn(addressLine ?? '') }) ?? OUTSIDE;
 }
 
 export async function insertSupplier(
@@ -34,7 +34,7 @@ export async function updateSupplier(
   edit: SupplierEdit,
 ): Promise<void> {
   const next = { ...before, ...edit };
-  const moved = next.lat !== before.lat || next.lon !== before.lon;
+  const moved = (['lat', 'lon', 'addressLine'] as const).some((part) => next[part] !== before[part]);
   await db
     .update(suppliers)
     .set({
@@ -43,6 +43,14 @@ export async function updateSupplier(
       ...(next.fssaiExpiresOn !== before.fssaiExpiresOn && { licenceNoticesSent: 0 }),
     })
     .where(eq(suppliers.id, before.id));
+}
+
+/** After the boundary has changed: puts every supplier in the city that now holds it. */
+export async function resettleSuppliers(db: Db): Promise<void> {
+  const { id, lat, lon, addressLine, cityCode } = suppliers;
+  const rows = await db.select({ id, lat, lon, addressLine, cityCode }).from(suppliers);
+  for (const row of rows.filter((each) => cityCodeOf(each) !== each.cityCode))
+    await db.update(suppliers).set({ cityCode: cityCodeOf(row) }).where(eq(id, row.id));
 }
 
 export async function setLicenceNoticesSent(db: Db, id: string, sent: number): Promise<void> {

@@ -13,7 +13,7 @@ const profile = [
   'id', 'name', 'phone', 'role', 'supplierId', 'isOwner', 'language', 'notifyOrders', 'notifyChat',
   'notifyBySms', 'deletionRequestedAt', 'createdAt',
 ] as const;
-const door = ['label', 'line', 'landmark', 'floor', 'hasLift', 'lat', 'lon'] as const;
+const door = ['label', 'line', 'landmark', 'pincode', 'floor', 'hasLift', 'lat', 'lon'] as const;
 
 /** Every foreign key to a user must be gone before this row can be. */
 export const accountTable = classify(users, {
