@@ -81,6 +81,8 @@ describe.each(engines)('places on %s', (engine) => {
     const shape = JSON.stringify({ type: 'Polygon', coordinates: rings, attribution: 'A survey' });
     await importBoundary(market().services.transact, fileOf(shape, 'area.geojson'));
     await expect.poll(() => cityAt(NOIDA), PATIENTLY).toBe(DELHI);
+    expect(cityAt({ lat: 28.58, lon: 77.33, pincode: '201301' })).toBe(DELHI);
+    expect((await find({ q: 'Noida' }))[0].served).toBeUndefined();
     expect(cityAt(CONNAUGHT_PLACE)).toBeNull();
     expect(await person.call(api.getServedArea)).toEqual({
       coordinates: [rings],
@@ -99,9 +101,11 @@ describeOnPostgres('the import commands', () => {
 
   test('reach a server that is running in another process', async () => {
     expect(cityAt(NOIDA)).toBeNull();
+    const shop = await market().shop(NOIDA);
     const shape = JSON.stringify({ type: 'Polygon', coordinates: [square(NOIDA, 0.1)] });
     const { stdout } = await run('import-boundary', fileOf(shape, 'area.geojson'));
     expect(stdout).toBe('Imported a boundary of 4 corners.\n');
+    expect(await shop.owner.call(api.getShop)).toMatchObject({ cityCode: DELHI });
     await expect.poll(() => cityAt(NOIDA), PATIENTLY).toBe(DELHI);
   });
 
