@@ -20,9 +20,9 @@ test('an address is pinned, checked, saved, edited and deleted', async ({
   await button(phone, /^Delivering to/).click();
   await button(phone, 'Add an address').click();
   for (const typed of ['110024', 'लाजपत नगर', 'lajpath nagr']) {
-    await field('Search area or PIN code').fill('999999');
+    await field('Area, PIN code or maps link').fill('999999');
     await expect(phone.getByText('No such place found')).toBeVisible();
-    await field('Search area or PIN code').fill(typed);
+    await field('Area, PIN code or maps link').fill(typed);
     await expect(button(phone, /^Lajpat Nagar/).first()).toBeVisible();
   }
   await button(phone, /^Lajpat Nagar/)

@@ -45,7 +45,7 @@ test('Acceptance 2: outside the served area, Home says "Not serving your area ye
 
   const searchPlace = async (typed: string, name: RegExp) => {
     await button(phone, 'Pick an address or search').click();
-    await phone.getByRole('textbox', { name: 'Search area or PIN code' }).fill(typed);
+    await phone.getByRole('textbox', { name: 'Area, PIN code or maps link' }).fill(typed);
     await button(phone, name).first().click();
   };
   await searchPlace('najafgarh', /^Najafgarh/);

@@ -25,7 +25,8 @@ const SAME_TOWN_KM = 10;
 /** The neighbouring postal regions; a code from any other that is placed here is misplaced. */
 const NEARBY_PINCODE = /^(12[1-4]|131|20[13]|245|250)/;
 /** Chosen by name, because many smaller places share theirs with one in Delhi. */
-const NEIGHBOURS = `Noida, Greater Noida, Ghaziabad, Gurugram, Faridabad, Bahadurgarh, Sonipat, Loni,
+const NEIGHBOURS =
+  `Noida, Greater Noida, Ghaziabad, Gurugram, Faridabad, Bahadurgarh, Sonipat, Loni,
   Kundli, Manesar, Sohna, Jhajjar, Baghpat, Dadri, Dasna, Muradnagar, Modinagar, Khekra, Kharkhauda,
   Sampla, Meerut, Hapur, Rohtak, Palwal, Panipat, Rewari, Bhiwadi, Bulandshahr`.split(/,\s+/);
 
@@ -115,7 +116,13 @@ function writeRows(file: string, list: Positioned[]): void {
   const rows = list
     .sort((a, b) => a.name.localeCompare(b.name, 'en'))
     .map(({ name, lat, lon, pincode, rough }) =>
-      JSON.stringify([name, round(lat), round(lon), ...(pincode ? [pincode] : []), ...(rough ? [1] : [])]),
+      JSON.stringify([
+        name,
+        round(lat),
+        round(lon),
+        ...(pincode ? [pincode] : []),
+        ...(rough ? [1] : []),
+      ]),
     );
   writeFileSync(`packages/core/data/${file}`, `[\n${rows.join(',\n')}\n]\n`);
 }

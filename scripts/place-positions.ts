@@ -36,7 +36,9 @@ function checkedCentre(samePin: PostOffice[], towns: Place[]): Point | undefined
 
 function isWide(pincode: string, centre: Point, offices: PostOffice[]): boolean {
   const others = offices.filter((office) => office.pincode !== pincode);
-  const gaps = new Set(others.flatMap((other) => (other.centre ? distanceKm(other.centre, centre) : [])));
+  const gaps = new Set(
+    others.flatMap((other) => (other.centre ? distanceKm(other.centre, centre) : [])),
+  );
   return ([...gaps].sort((a, b) => a - b)[1] ?? Infinity) > CROWDED_KM;
 }
 

@@ -1,6 +1,7 @@
 import {
   DAY,
   indianDay,
+  OUTSIDE,
   type DocumentKind,
   type Shop,
   type SupplierStatus,
@@ -11,9 +12,11 @@ import { formatDate } from './dates';
 
 const WARNING_DAYS = 30;
 
-export type Standing = SupplierStatus | 'expiring' | 'lapsed';
+export type Standing = SupplierStatus | 'expiring' | 'lapsed' | 'outside';
 
-export function standingOf({ status, licenceLapsed, fssaiExpiresOn }: Shop, now: number): Standing {
+export function standingOf(shop: Shop, now: number): Standing {
+  const { status, cityCode, licenceLapsed, fssaiExpiresOn } = shop;
+  if (cityCode === OUTSIDE && (status === 'draft' || status === 'approved')) return 'outside';
   if (status !== 'approved') return status;
   if (licenceLapsed) return 'lapsed';
   const warnUntil = indianDay(new Date(now + WARNING_DAYS * DAY));

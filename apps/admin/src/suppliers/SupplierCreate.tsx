@@ -24,8 +24,12 @@ function PinInputs(): ReactElement {
         options={places}
         filterOptions={(all) => all}
         getOptionKey={(place) => `${place.name}${place.lat}`}
-        getOptionLabel={(place) => [place.name, place.pincode].filter(Boolean).join(', ')}
-        onInputChange={(_, text) => setTyped(text.slice(0, limits.name))}
+        getOptionLabel={(place) =>
+          [...new Set([place.name, place.pincode, place.served === false && 'outside Delhi'])]
+            .filter(Boolean)
+            .join(', ')
+        }
+        onInputChange={(_, text) => setTyped(text.slice(0, limits.placeQuery))}
         onChange={(_, place) => place && pick(place)}
         renderInput={(input) => (
           <TextField

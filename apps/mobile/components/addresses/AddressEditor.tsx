@@ -1,10 +1,20 @@
 import { useStore } from '@tanstack/react-form';
-import { addressInput, field, limits, type Address, type Place, type Point } from '@water/core';
+import {
+  addressInput,
+  distanceKm,
+  field,
+  limits,
+  type Address,
+  type Place,
+  type Point,
+} from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { CONNAUGHT_PLACE } from '@/components/map/scene';
 import { Card, ChoiceGroup, Screen, StackHeader, useAppForm } from '@/components/ui';
 import { useAddressSaving } from '@/hooks/addresses/useAddressSaving';
+import { useSurroundings } from '@/hooks/addresses/usePlaces';
 import { useGoBack } from '@/hooks/screen/useGoBack';
 import { useLeaveGuard } from '@/hooks/screen/useLeaveGuard';
 import { useAppSelector } from '@/hooks/state/useStore';
@@ -15,7 +25,9 @@ import { PinPreview } from './PinPreview';
 const formSchema = addressInput.extend({
   floor: typed(parseNumber, field.floor),
   landmark: field.textUpTo(limits.line),
+  pincode: z.union([field.pincode, z.literal('').transform(() => null)]),
 });
+const SAME_DOOR_KM = 0.3;
 const COMMON_LABELS = ['home', 'work', 'parents'] as const;
 
 /** Two steps: the pin on a full-screen map, then the details. A saved address opens on the second. */
@@ -30,12 +42,15 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
     label: address?.label ?? t('browse.address.labels.home'),
     line: address?.line ?? '',
     landmark: address?.landmark ?? '',
+    pincode: address?.pincode ?? '',
     // A new address asks for its floor, unless one was already set to see prices.
     floor: String(address?.floor ?? (door.floor || '')),
     hasLift: (address ?? door).hasLift,
     lat: (address ?? place ?? position ?? CONNAUGHT_PLACE).lat,
     lon: (address ?? place ?? position ?? CONNAUGHT_PLACE).lon,
   }));
+  const [pin, setPin] = useState<Point>({ lat: defaultValues.lat, lon: defaultValues.lon });
+  const { nearBorder } = useSurroundings(pin);
   const suggestion = lineFor(area);
   const save = useAddressSaving(address);
   const goBack = useGoBack('/addresses');
@@ -45,6 +60,7 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
       // An area's name alone leads no driver to a door.
       onSubmit: formSchema.extend({
         line: addressInput.shape.line.refine((line) => line !== suggestion),
+        pincode: nearBorder ? field.pincode : formSchema.shape.pincode,
       }),
     },
     onSubmit: async ({ value }) => {
@@ -54,12 +70,13 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
     },
   });
   const allowLeaving = useLeaveGuard(useStore(form.store, (state) => !state.isDefaultValue));
-  const lat = useStore(form.store, (state) => state.values.lat);
-  const lon = useStore(form.store, (state) => state.values.lon);
 
-  const takePin = (pin: Point, named: Place | undefined): void => {
-    form.setFieldValue('lat', pin.lat);
-    form.setFieldValue('lon', pin.lon);
+  const takePin = (moved: Point, named: Place | undefined): void => {
+    // The PIN code was another door's.
+    if (distanceKm(pin, moved) > SAME_DOOR_KM) form.setFieldValue('pincode', '');
+    setPin(moved);
+    form.setFieldValue('lat', moved.lat);
+    form.setFieldValue('lon', moved.lon);
     // What the customer wrote is theirs; only a suggestion is replaced.
     if (form.getFieldValue('line') === suggestion) form.setFieldValue('line', lineFor(named));
     setArea(named);
@@ -67,7 +84,7 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
   };
   if (step !== 'details') {
     const keepPin = step === 'movingPin' ? () => setStep('details') : undefined;
-    return <PinPicker start={{ lat, lon }} onConfirm={takePin} onBack={keepPin} />;
+    return <PinPicker start={pin} onConfirm={takePin} onBack={keepPin} />;
   }
 
   const title = t(address ? 'browse.address.edit' : 'browse.address.add');
@@ -81,7 +98,7 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
         </form.AppForm>
       }
     >
-      <PinPreview pin={{ lat, lon }} onMove={() => setStep('movingPin')} />
+      <PinPreview pin={pin} onMove={() => setStep('movingPin')} />
       <Card>
         <form.AppField name="line">
           {(it) => (
@@ -96,6 +113,19 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
             />
           )}
         </form.AppField>
+        {nearBorder && (
+          <form.AppField name="pincode">
+            {(it) => (
+              <it.Text
+                label={t('browse.border.pincode')}
+                hint={t('browse.border.why')}
+                invalid={t('browse.border.badPincode')}
+                inputMode="numeric"
+                autoComplete="postal-code"
+              />
+            )}
+          </form.AppField>
+        )}
         <form.AppField name="floor">
           {(it) => (
             <it.Text

@@ -2,11 +2,11 @@ import type { Point } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow } from '@/components/ui';
-import { useNearestPlace } from '@/hooks/addresses/usePlaces';
+import { useSurroundings } from '@/hooks/addresses/usePlaces';
 
 export function PinPreview({ pin, onMove }: { pin: Point; onMove: () => void }): ReactElement {
   const { t } = useTranslation();
-  const nearest = useNearestPlace(pin);
+  const { nearest } = useSurroundings(pin);
   return (
     <Card>
       <ListRow

@@ -2,9 +2,10 @@ import { limits, type Place } from '@water/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { EmptyState, IconButton, ListRow, Skeleton, TextField } from '@/components/ui';
+import { EmptyState, IconButton, Skeleton, TextField } from '@/components/ui';
 import { color, space } from '@/constants/theme';
-import { placeKey, usePlaceSearch } from '@/hooks/addresses/usePlaces';
+import { usePlaceSearch } from '@/hooks/addresses/usePlaces';
+import { PlaceMatches } from './PlaceMatches';
 
 interface Props {
   onPick: (place: Place) => void;
@@ -37,10 +38,15 @@ export function PlaceSearch({ onPick, onTyping, children }: Props): ReactElement
       onPress={() => type('')}
     />
   );
+  const lack = /https?:\/\//.test(text) ? 'shortLink' : 'none';
   const nothing = searching ? (
     <Skeleton cards={1} />
   ) : (
-    <EmptyState icon="search" title={t('browse.place.none')} message={t('browse.place.noneHint')} />
+    <EmptyState
+      icon="search"
+      title={t(`browse.place.${lack}`)}
+      message={t(`browse.place.${lack}Hint`)}
+    />
   );
   return (
     <>
@@ -52,8 +58,8 @@ export function PlaceSearch({ onPick, onTyping, children }: Props): ReactElement
           placeholder={t('browse.place.search')}
           value={text}
           onChangeText={type}
-          onSubmitEditing={() => pick(places[0])}
-          maxLength={limits.name}
+          onSubmitEditing={() => pick(places.find(({ guess }) => !guess))}
+          maxLength={limits.placeQuery}
           autoCorrect={false}
           enterKeyHint="search"
           trailing={typing && clear}
@@ -62,15 +68,7 @@ export function PlaceSearch({ onPick, onTyping, children }: Props): ReactElement
       {typing ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.matches}>
           {places.length === 0 && nothing}
-          {places.map((place) => (
-            <ListRow
-              key={placeKey(place)}
-              icon="location-outline"
-              title={place.name}
-              subtitle={place.pincode === place.name ? undefined : (place.pincode ?? undefined)}
-              onPress={() => pick(place)}
-            />
-          ))}
+          <PlaceMatches places={places} onPick={pick} />
         </ScrollView>
       ) : (
         children

@@ -8,7 +8,7 @@ import { Column, Icon, Row, Tappable, Text } from '@/components/ui';
 import { BlueGround } from '@/components/ui/BlueGround';
 import { radius, size, space } from '@/constants/theme';
 import type { Doorstep } from '@/hooks/addresses/useDoorstep';
-import { useNearestPlace } from '@/hooks/addresses/usePlaces';
+import { useSurroundings } from '@/hooks/addresses/usePlaces';
 import { useUser } from '@/hooks/account/useUser';
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 function usePlaceName(doorstep: Doorstep | undefined): string {
   const { t } = useTranslation();
   const { address, placeName } = doorstep ?? {};
-  const nearest = useNearestPlace(address || placeName ? undefined : doorstep);
+  const { nearest } = useSurroundings(address || placeName ? undefined : doorstep);
   if (!doorstep) return t('browse.where.choose');
   if (address) return `${address.label} · ${address.line}`;
   if (placeName) return placeName;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Notice, PagedList } from '@/components/ui';
+import { Column, EmptyState, Notice, PagedList } from '@/components/ui';
 import type { Doorstep } from '@/hooks/addresses/useDoorstep';
 import type { SavedResults, SupplierSearch } from '@/hooks/browsing/useSupplierSearch';
 import { formatWhen } from '@/utils/dates';
 import { describeFloor } from '@/utils/orders';
+import { BorderQuestion } from './BorderQuestion';
 import { PriceBasis } from './PriceBasis';
 import { SupplierMap } from './SupplierMap';
 import { SupplierTile } from './SupplierTile';
@@ -31,11 +32,25 @@ export function SearchResults(props: Props): ReactElement {
     );
   }
   const basis = cards?.length ? <PriceBasis doorstep={doorstep} /> : undefined;
+  // An address saved without a PIN code goes by the outline, so is asked only if that shuts it out.
+  const settled = search.served && (doorstep.address ?? doorstep.pincode);
+  const asks = query.currentData?.pages[0]?.nearBorder && !settled && !doorstep.knownOutside;
   return (
     <PagedList
       query={query}
       fallback={cards}
-      header={saved ? <SavedNotice saved={saved} /> : basis}
+      header={
+        saved ? (
+          <SavedNotice saved={saved} />
+        ) : asks ? (
+          <Column>
+            <BorderQuestion doorstep={doorstep} />
+            {basis}
+          </Column>
+        ) : (
+          basis
+        )
+      }
       renderItem={(card) => <SupplierTile card={card} />}
       empty={<NobodyFound {...props} />}
     />

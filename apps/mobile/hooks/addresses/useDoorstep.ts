@@ -1,4 +1,4 @@
-import type { Address, Door, Point } from '@water/core';
+import { distanceKm, type Address, type Door, type Point } from '@water/core';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { hasLocationPermission, type PositionTrouble } from '@/services/location/position';
@@ -8,11 +8,17 @@ import { useAppDispatch, useAppSelector } from '@/hooks/state/useStore';
 
 /** Where suppliers are sought, and the floor that prices are worked out for. */
 export interface Doorstep extends Point, Door {
+  pincode?: string;
   /** Set for a saved address. */
   address?: Address;
   /** Set for a searched place. With neither, this is the phone's position. */
   placeName?: string;
+  /** The searched place is a town or PIN code outside Delhi. */
+  knownOutside?: boolean;
 }
+
+/** Two fixes of a phone that has not moved can be this far apart. */
+export const SAME_AREA_KM = 0.3;
 
 interface Whereabouts {
   doorstep: Doorstep | undefined;
@@ -22,19 +28,30 @@ interface Whereabouts {
 }
 
 export function useDoorstep(): Whereabouts {
-  const { place, position, door, picked, locating } = useAppSelector((state) => state.browsing);
+  const { place, position, door, border, picked, locating } = useAppSelector(
+    (state) => state.browsing,
+  );
   const { addresses, chosen, error } = useAddresses();
   const address = picked ? undefined : chosen;
   const waiting = !picked && !addresses && !error;
   const doorstep = useMemo((): Doorstep | undefined => {
     if (address) {
       const { lat, lon, floor, hasLift } = address;
-      return { lat, lon, floor, hasLift, address };
+      return { lat, lon, floor, hasLift, address, pincode: address.pincode ?? undefined };
     }
     const point = place ?? position;
     if (waiting || !point) return undefined;
-    return { lat: point.lat, lon: point.lon, ...door, placeName: place?.name };
-  }, [address, waiting, place, position, door]);
+    const given = border && distanceKm(border, point) < SAME_AREA_KM ? border.pincode : undefined;
+    const pincode = given ?? place?.pincode ?? undefined;
+    return {
+      lat: point.lat,
+      lon: point.lon,
+      pincode,
+      ...door,
+      placeName: place?.name,
+      knownOutside: place?.served === false,
+    };
+  }, [address, waiting, place, position, door, border]);
   const usesPosition = !address && !waiting && !place;
   const failed = usesPosition && (locating === 'denied' || locating === 'unavailable');
   return { doorstep, usesPosition, trouble: failed ? locating : undefined };

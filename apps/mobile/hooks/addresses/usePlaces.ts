@@ -7,45 +7,47 @@ import { observable } from '@/utils/observable';
 import { useObservable } from '@/hooks/state/useObservable';
 import { useSettled } from '@/hooks/state/useSettled';
 
-const FROM_EACH_SOURCE = 6;
+const MATCHES = 8;
 const bundled = observable<PlaceFinder | undefined>(undefined);
 
-/** The bundled places, loaded and indexed when first `needed`. */
-function useBundledPlaces(needed: boolean): PlaceFinder | undefined {
+/** The bundled places, loaded and indexed when first searched. */
+function useBundledPlaces(): PlaceFinder | undefined {
   const finder = useObservable(bundled);
   useEffect(() => {
-    if (!needed || finder) return;
+    if (finder) return;
     import('@water/core/places').then(
-      ({ placeFinder, bundledPlaces }) => bundled.set(bundled.get() ?? placeFinder(bundledPlaces)),
+      ({ placeFinder, knownPlaces }) => bundled.set(bundled.get() ?? placeFinder(knownPlaces)),
       // A browser that is offline cannot fetch them; the next use tries again.
       () => undefined,
     );
-  }, [needed, finder]);
+  }, [finder]);
   return finder;
 }
 
-/** Bundled matches at once, joined by those that only the server knows. */
+/** Bundled matches at once; then the server's, which also knows the operator's imports. */
 export function usePlaceSearch(typed: string): { places: Place[]; searching: boolean } {
   const text = typed.trim();
   const q = useSettled(text);
-  const finder = useBundledPlaces(true);
-  const server = useFindPlacesQuery(q ? { q, limit: FROM_EACH_SOURCE } : skipToken);
+  const finder = useBundledPlaces();
+  const server = useFindPlacesQuery(q ? { q, limit: MATCHES } : skipToken);
   const remote = q === text ? server.currentData?.items : undefined;
-  const places = useMemo(() => {
-    const found = [...(finder?.search(text, FROM_EACH_SOURCE) ?? []), ...(remote ?? [])];
-    return [...new Map(found.map((place) => [placeKey(place), place])).values()];
-  }, [finder, text, remote]);
+  const places = useMemo(
+    () => remote ?? finder?.search(text, MATCHES) ?? [],
+    [finder, text, remote],
+  );
   return { places, searching: q !== text || server.isFetching };
 }
 
-export function placeKey({ name, pincode }: Place): string {
-  return `${name} ${pincode}`;
+interface Surroundings {
+  /** The place that names the point. Only the server knows which side of the border to look on. */
+  nearest: Place | undefined;
+  nearBorder: boolean;
 }
 
-/** The place that names a point: the server's, or a bundled one when it cannot be reached. */
-export function useNearestPlace(point: Point | undefined): Place | undefined {
-  const server = useFindPlacesQuery(point ? { lat: point.lat, lon: point.lon } : skipToken);
-  const finder = useBundledPlaces(server.isError);
-  if (!point) return undefined;
-  return server.isError ? finder?.nearest(point) : server.currentData?.items[0];
+export function useSurroundings(spot: (Point & { pincode?: string }) | undefined): Surroundings {
+  const { currentData } = useFindPlacesQuery(
+    spot ? { lat: spot.lat, lon: spot.lon, pincode: spot.pincode } : skipToken,
+  );
+  const answer = spot && currentData;
+  return { nearest: answer?.items[0], nearBorder: answer?.nearBorder ?? false };
 }

@@ -14,7 +14,7 @@ import useLatestCallback from 'use-latest-callback';
 import { z } from 'zod';
 import { useSearchSuppliersInfiniteQuery, type SearchQuery } from '@/store/api/suppliers';
 import { isOutage } from '@/utils/failures';
-import type { Doorstep } from '@/hooks/addresses/useDoorstep';
+import { SAME_AREA_KM, type Doorstep } from '@/hooks/addresses/useDoorstep';
 import { useOnline } from '@/hooks/live/useOnline';
 import { useSavedCopy } from '@/hooks/state/useSavedCopy';
 
@@ -24,15 +24,16 @@ export interface Filters {
   sort: SupplierSort;
 }
 
-const doorSchema = field.point.extend({ floor: field.floor, hasLift: z.boolean() });
+const doorSchema = field.point.extend({
+  floor: field.floor,
+  hasLift: z.boolean(),
+  pincode: z.string().optional(),
+});
 export const savedResultsSchema = doorSchema.extend({
   at: z.number(),
   items: z.array(supplierCardSchema),
 });
 export type SavedResults = z.output<typeof savedResultsSchema>;
-
-/** Two fixes of a phone that has not moved can be this far apart. */
-const SAME_AREA_KM = 0.3;
 
 export interface SupplierSearch {
   query: SearchQuery;

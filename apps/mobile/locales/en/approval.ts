@@ -23,6 +23,11 @@ export const approval = {
       message:
         'It is valid until {{date}}. Send the renewed licence before then, or customers will stop seeing you.',
     },
+    outside: {
+      title: 'Your pin is outside Delhi',
+      message:
+        'Customers cannot find a shop there. If yours is in Delhi, move the pin onto it, and put its PIN code in the shop’s address.',
+    },
     lapsed: {
       title: 'Licence has lapsed',
       message:

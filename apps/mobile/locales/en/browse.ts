@@ -127,9 +127,22 @@ export const browse = {
     },
   },
   place: {
-    search: 'Search area or PIN code',
+    search: 'Area, PIN code or maps link',
     none: 'No such place found',
-    noneHint: 'Try a larger area nearby, or the PIN code.',
+    noneHint: 'We deliver in Delhi only. Try a larger area nearby, or the PIN code.',
+    shortLink: 'This link holds no position',
+    shortLinkHint:
+      'Open it, press and hold the spot, then paste the two numbers that show, like 28.5355, 77.2410.',
+    guesses: 'Not sure. Did you mean one of these?',
+    others: 'Other places',
+    unserved: 'Not served yet',
+  },
+  border: {
+    title: 'Near Delhi’s border',
+    why: 'This close to the border, your PIN code tells us whether you are in Delhi.',
+    askedNext: 'Near Delhi’s border, so we will ask for your PIN code.',
+    pincode: 'PIN code',
+    badPincode: 'Enter the 6 digits of your PIN code.',
   },
   supplier: {
     title: 'Supplier',
@@ -263,6 +276,10 @@ export const browse = {
   pin: {
     title: 'Put the pin on your door',
     hint: 'Move the map until the pin is on your building.',
+    noStreets:
+      'This map has no streets. For the exact spot, use your location or paste a maps link above.',
+    exact: 'The pin is at the position you gave.',
+    rough: 'The pin may not be on your door, so write the address in full.',
     set: 'Map pin',
     move: 'Move pin',
     confirm: 'Confirm pin',

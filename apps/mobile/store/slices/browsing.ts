@@ -4,12 +4,17 @@ import { z } from 'zod';
 import { findPosition, type PositionTrouble } from '@/services/location/position';
 import { addressChosen } from './chosen-address';
 
+const borderSpot = field.point.extend({ pincode: field.pincode });
+type BorderSpot = z.output<typeof borderSpot>;
+
 /** Where the customer looks for suppliers when it is not at their delivery address. */
 interface Browsing {
   /** A searched place; without one, the phone's position counts. */
   place: Place | null;
   position: Point | null;
   door: Door;
+  /** The PIN code that the customer gave for a spot near the border. */
+  border: BorderSpot | null;
   /** The place or position was picked over a saved address. */
   picked: boolean;
   locating: 'idle' | 'busy' | 'done' | PositionTrouble;
@@ -22,6 +27,7 @@ export const browsingSchema = z
     place: placeSchema.nullable(),
     position: field.point.nullable(),
     door: z.object({ floor: field.floor, hasLift: z.boolean() }),
+    border: borderSpot.nullable().default(null),
   })
   .transform((kept): Browsing => ({ ...kept, ...eachStart }));
 
@@ -29,6 +35,7 @@ const initialState: Browsing = {
   place: null,
   position: null,
   door: { floor: 0, hasLift: false },
+  border: null,
   ...eachStart,
 };
 
@@ -46,6 +53,9 @@ export const browsingSlice = createSlice({
       browsing.place = null;
       browsing.picked = true;
       browsing.locating = 'idle';
+    },
+    pincodeGiven(browsing, { payload }: PayloadAction<BorderSpot>) {
+      browsing.border = payload;
     },
     doorSet(browsing, { payload }: PayloadAction<Door>) {
       browsing.door = payload;
@@ -67,4 +77,4 @@ export const browsingSlice = createSlice({
       }),
 });
 
-export const { placePicked, positionPicked, doorSet } = browsingSlice.actions;
+export const { placePicked, positionPicked, pincodeGiven, doorSet } = browsingSlice.actions;

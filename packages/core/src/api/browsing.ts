@@ -90,14 +90,12 @@ export const browsingEndpoints = defineEndpoints({
       floor: field.queryNumber(field.floor).default(0),
       hasLift: field.queryFlag.default(false),
     }),
-    reply: field
-      .pageOf(supplierCardSchema)
-      .extend({
-        served: z.boolean(),
-        /** The point is so near the border that its PIN code decides which side it is on. */
-        nearBorder: z.boolean(),
-        platformFeePaise: z.int(),
-      }),
+    reply: field.pageOf(supplierCardSchema).extend({
+      served: z.boolean(),
+      /** The point is so near the border that its PIN code decides which side it is on. */
+      nearBorder: z.boolean(),
+      platformFeePaise: z.int(),
+    }),
   },
   getSupplier: {
     method: 'GET',

@@ -106,7 +106,9 @@ test.each([
   'https://maps.apple.com/?ll=28.5355,77.2410&q=Home',
   'https://www.openstreetmap.org/#map=17/28.5355/77.2410',
 ])('%s is that point', (query) => {
-  expect(sure(query)).toMatchObject([{ lat: expect.closeTo(28.5355, 5), lon: expect.closeTo(77.241, 5) }]);
+  expect(sure(query)).toMatchObject([
+    { lat: expect.closeTo(28.5355, 5), lon: expect.closeTo(77.241, 5) },
+  ]);
 });
 
 test('a link without a position finds nothing', () => {

@@ -44,7 +44,10 @@ function areaOf(pincode: string, members: Place[]): Place[] {
   const { lat, lon, name } = centre;
   const isWide = places.some((place) => !agree([place, centre]));
   const isRough = isWide || places.every((place) => place.guess);
-  return [{ name: pincode, lat, lon, pincode, near: name, ...(isRough && { guess: true }) }, ...places];
+  return [
+    { name: pincode, lat, lon, pincode, near: name, ...(isRough && { guess: true }) },
+    ...places,
+  ];
 }
 
 interface Part {
@@ -86,7 +89,7 @@ export function placeFinder(known: NamedPlace[]): PlaceFinder {
     .sort((a, b) => a.sound.length - b.sound.length);
   const byPincode = groupBy(places, ({ pincode }) => pincode ?? '');
   const mentionsIn = mentionReader(names);
-  const fuzzy = new Fuse(names, { keys: ['sound'], threshold: 0.25, ignoreLocation: true });
+  const fuzzy = new Fuse(names, { keys: ['sound'], threshold: 0.34, ignoreLocation: true });
 
   function beginningLike(words: string[]): Place[] {
     const spelling = words.join('');
@@ -114,7 +117,9 @@ export function placeFinder(known: NamedPlace[]): PlaceFinder {
   function search(query: string, limit = 8): Place[] {
     const point = pastedPoint(query);
     if (point)
-      return [{ ...point, name: `${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`, pincode: null }];
+      return [
+        { ...point, name: `${point.lat.toFixed(5)}, ${point.lon.toFixed(5)}`, pincode: null },
+      ];
     const text = query.replace(/https?:\/\/\S*/g, ' ');
     const pincode = pincodeIn(text);
     const area = pincode ? areaOf(pincode, byPincode.get(pincode) ?? []) : [];

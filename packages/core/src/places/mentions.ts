@@ -31,8 +31,13 @@ export function mentionReader(names: Name[]): (part: string[], text: string[]) =
   const byStem = groupBy(names, ({ stem }) => stem);
   const bySound = groupBy(names, ({ stemSound }) => stemSound);
 
-  function mentionAt(part: string[], text: string[], from: number, to: number): Mention | undefined {
-    const isCity = /^(new ?)?delhi$/.test(part.slice(from, to).join(" "));
+  function mentionAt(
+    part: string[],
+    text: string[],
+    from: number,
+    to: number,
+  ): Mention | undefined {
+    const isCity = /^(new ?)?delhi$/.test(part.slice(from, to).join(' '));
     if (isCity || (to - from === 1 && isDetail(part, from))) return;
     const stem = part.slice(from, to).join('');
     const sound = soundOf(stem);

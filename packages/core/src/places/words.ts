@@ -70,7 +70,8 @@ export function wordsOf(text: string): string[] {
   const words = plain.match(/\d+|\p{L}[\p{L}\p{M}]*/gu) ?? [];
   return words.map((word, at) => {
     // The I of "I.P. Estate" and "I Block" is a letter.
-    const isLetter = word.length === 1 && (at === 0 || /^(\p{L}|block)$/u.test(words[at + 1] ?? ''));
+    const isLetter =
+      word.length === 1 && (at === 0 || /^(\p{L}|block)$/u.test(words[at + 1] ?? ''));
     return isLetter ? word : (SPELLINGS.get(word) ?? word.replace(/^0+(?=\d)/, ''));
   });
 }

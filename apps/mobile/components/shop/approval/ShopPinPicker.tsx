@@ -1,10 +1,10 @@
 import type { Point } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LocateChip } from '@/components/addresses/LocateChip';
+import { PinMap } from '@/components/addresses/PinMap';
 import { PlaceSearch } from '@/components/addresses/PlaceSearch';
-import { AreaMap } from '@/components/map';
 import { Button, Screen, StackHeader, Text } from '@/components/ui';
+import { useStreetMap } from '@/hooks/addresses/useStreetMap';
 
 interface Props {
   start: Point;
@@ -16,22 +16,29 @@ interface Props {
 export function ShopPinPicker({ start, onPlaced, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const [point, setPoint] = useState(start);
+  const hasStreets = useStreetMap();
   return (
     <Screen
       scroll={false}
       header={<StackHeader title={t('approval.facts.pin')} onBack={onBack} />}
       footer={
         <>
-          <Text variant="small" color="muted" align="center">
-            {t('approval.area.moveHint')}
-          </Text>
+          {hasStreets && (
+            <Text variant="small" color="muted" align="center">
+              {t('approval.area.moveHint')}
+            </Text>
+          )}
           <Button label={t('approval.area.placed')} onPress={() => onPlaced(point)} />
         </>
       }
     >
       <PlaceSearch onPick={setPoint}>
-        <AreaMap fill label={t('approval.area.moveHint')} pin={{ point, onMove: setPoint }} />
-        <LocateChip onFound={setPoint} />
+        <PinMap
+          label={t('approval.facts.pin')}
+          point={point}
+          onMove={setPoint}
+          onLocated={setPoint}
+        />
       </PlaceSearch>
     </Screen>
   );

@@ -15,6 +15,7 @@ const LOOKS = {
   approved: { tone: 'success', icon: 'shield-checkmark' },
   expiring: { tone: 'warning', icon: 'alarm' },
   lapsed: { tone: 'danger', icon: 'eye-off' },
+  outside: { tone: 'danger', icon: 'map' },
   suspended: { tone: 'danger', icon: 'ban' },
 } as const;
 

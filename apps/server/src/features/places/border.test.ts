@@ -22,7 +22,11 @@ describe('at the border', () => {
       [JUST_OUTSIDE, '११० ०९६', true],
     ] as const) {
       const page = await person.call(api.searchSuppliers, { ...point, pincode });
-      expect(page).toMatchObject({ served, nearBorder: true, items: served ? [{ id: shop.id }] : [] });
+      expect(page).toMatchObject({
+        served,
+        nearBorder: true,
+        items: served ? [{ id: shop.id }] : [],
+      });
       await person.call(api.updateAddress, { id: address.id, ...point, pincode: pincode ?? null });
       const basket = {
         supplierId: shop.id,
@@ -30,7 +34,10 @@ describe('at the border', () => {
         items: [{ productId: shop.product.id, qty: 1 }],
       };
       if (served) await person.call(api.quoteOrder, basket);
-      else expect(await person.refusal(api.quoteOrder, basket)).toMatchObject({ code: 'out_of_range' });
+      else
+        expect(await person.refusal(api.quoteOrder, basket)).toMatchObject({
+          code: 'out_of_range',
+        });
     }
   });
 
@@ -54,7 +61,8 @@ describe('at the border', () => {
 
   test("a shop's side follows the PIN code in its address", async () => {
     const { owner } = await market().shop(JUST_INSIDE);
-    const cityWith = async (addressLine) => (await owner.call(api.updateShop, { addressLine })).cityCode;
+    const cityWith = async (addressLine) =>
+      (await owner.call(api.updateShop, { addressLine })).cityCode;
     expect(await cityWith('A-4, Sector 15, Noida 201301')).toBe(OUTSIDE);
     expect(await cityWith('A-4, New Ashok Nagar, Delhi-96')).toBe(DELHI);
   });

@@ -2,7 +2,14 @@ import { api, type Place } from '@water/core';
 import { signalsMissed } from '../../platform/bus';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { cityAt, geography, geographyImported, isNearBorder, loadGeography, type Spot } from './geography';
+import {
+  cityAt,
+  geography,
+  geographyImported,
+  isNearBorder,
+  loadGeography,
+  type Spot,
+} from './geography';
 
 /** The boundary in use has the last word, except where it cannot tell and the list can. */
 function withSide({ served, ...place }: Place): Place {

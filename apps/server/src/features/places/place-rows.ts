@@ -68,7 +68,10 @@ export function csvRows(anyText: string): PlaceRow[] {
 }
 
 const record = z.record(z.string(), z.unknown());
-const collection = z.object({ type: z.literal('FeatureCollection'), features: z.array(z.unknown()) });
+const collection = z.object({
+  type: z.literal('FeatureCollection'),
+  features: z.array(z.unknown()),
+});
 const feature = z.object({ type: z.literal('Feature') });
 const pointFeature = z.object({
   properties: record.nullish(),

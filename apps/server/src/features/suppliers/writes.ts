@@ -12,7 +12,11 @@ type NewSupplier = typeof suppliers.$inferInsert;
 export type SupplierEdit = Partial<NewSupplier>;
 
 /** A supplier outside every city is listed nowhere. Near the border, its address's PIN code decides. */
-function cityCodeOf({ lat, lon, addressLine }: Pick<NewSupplier, 'lat' | 'lon' | 'addressLine'>): string {
+function cityCodeOf({
+  lat,
+  lon,
+  addressLine,
+}: Pick<NewSupplier, 'lat' | 'lon' | 'addressLine'>): string {
   return cityAt({ lat, lon, pincode: pincodeIn(addressLine ?? '') }) ?? OUTSIDE;
 }
 
@@ -34,7 +38,9 @@ export async function updateSupplier(
   edit: SupplierEdit,
 ): Promise<void> {
   const next = { ...before, ...edit };
-  const moved = (['lat', 'lon', 'addressLine'] as const).some((part) => next[part] !== before[part]);
+  const moved = (['lat', 'lon', 'addressLine'] as const).some(
+    (part) => next[part] !== before[part],
+  );
   await db
     .update(suppliers)
     .set({
@@ -50,7 +56,10 @@ export async function resettleSuppliers(db: Db): Promise<void> {
   const { id, lat, lon, addressLine, cityCode } = suppliers;
   const rows = await db.select({ id, lat, lon, addressLine, cityCode }).from(suppliers);
   for (const row of rows.filter((each) => cityCodeOf(each) !== each.cityCode))
-    await db.update(suppliers).set({ cityCode: cityCodeOf(row) }).where(eq(id, row.id));
+    await db
+      .update(suppliers)
+      .set({ cityCode: cityCodeOf(row) })
+      .where(eq(id, row.id));
 }
 
 export async function setLicenceNoticesSent(db: Db, id: string, sent: number): Promise<void> {
