@@ -18,6 +18,7 @@ function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactE
     ['Orders open for 3 hours', data.orders.stalled, filtered('orders', { concern: 'stalled' })],
     ['Open refunds', data.orders.refund, filtered('orders', { concern: 'refund' })],
     ['Unconfirmed payment claims', data.orders.claim, filtered('orders', { concern: 'claim' })],
+    ['Delivered, no cash recorded', data.orders.unpaid, filtered('orders', { concern: 'unpaid' })],
     ['Deletion requests', data.deletions, filtered('deletions', { status: 'pending' })],
   ];
   return (

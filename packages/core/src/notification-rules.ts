@@ -36,6 +36,7 @@ const progress = { ...ofOrder, unseen: 'until_order_moves' } as const;
 const forTheRecord = { ...ofOrder, urgency: 'news', unseen: 'never' } as const;
 const notComing = { ...ofOrder, look: 'bad', smsTo: ['customer'] } as const;
 const cancelled = { ...notComing, smsTo: ['customer', 'supplier_staff'] } as const;
+const ofMoney = { ...ofOrder, look: 'money', says: ['amount'] } as const;
 const ofStanding = {
   urgency: 'update',
   unseen: 'until_read',
@@ -65,9 +66,14 @@ const rules = {
 
   payment_claimed: { ...ofOrder, look: 'money', urgency: 'alarm', says: ['amount'], smsTo: ['supplier_staff'] },
   payment_confirmed: { ...progress, look: 'money', says: ['amount'] },
-  refund_due: { ...ofOrder, look: 'money' },
-  refund_sent: { ...ofOrder, look: 'money' },
-  refund_received: { ...forTheRecord, look: 'money' },
+  payment_claim_dismissed: { ...ofMoney, look: 'bad' },
+  cash_with_former_driver: { ...ofMoney, look: 'warning' },
+  cash_taken_twice: { ...ofMoney, look: 'warning' },
+  refund_declined: { ...ofMoney, look: 'bad' },
+  refund_due: ofMoney,
+  refund_upi_id_given: ofMoney,
+  refund_sent: ofMoney,
+  refund_received: { ...forTheRecord, look: 'money', says: ['amount'] },
 
   chat_message: { ...ofOrder, look: 'chat', says: [], mutedBy: 'notifyChat', opens: { customer: chat, supplier_staff: chat, driver: chat } },
 

@@ -17,3 +17,5 @@ export function isOpenRefundStatus(status: RefundStatus): boolean {
 }
 
 export const openRefundStatuses = refundStatuses.filter(isOpenRefundStatus);
+
+export const refundCauses = ['undelivered', 'paid_twice'] as const;

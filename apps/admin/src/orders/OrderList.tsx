@@ -24,6 +24,7 @@ const concerns: { id: OrderConcern; name: string }[] = [
   { id: 'stalled', name: 'Open for 3 hours' },
   { id: 'refund', name: 'Open refund' },
   { id: 'claim', name: 'Unconfirmed claim' },
+  { id: 'unpaid', name: 'No cash recorded' },
 ];
 
 const filters = [

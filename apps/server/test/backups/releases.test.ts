@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
-import { api } from '@water/core';
+import { api, hasOpenClaim, refundStatuses } from '@water/core';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { dumpDatabase } from '../../src/modes/standin-routes';
@@ -8,6 +8,8 @@ import { openPostgres } from '../../src/platform/database/postgres';
 import { createLog } from '../../src/platform/log';
 import { signIn } from '../support/client';
 import { describeOnPostgres, emptyDatabase, TestServer } from '../support/server';
+
+type Row = Record<string, unknown>;
 
 const folder = new URL('releases/', import.meta.url);
 
@@ -35,6 +37,24 @@ describeOnPostgres('a database saved by a release', () => {
         );
       }
 
+      const count = (rows: Row[], fits: (row: Row) => boolean) => rows.filter(fits).length;
+      const entries = (kind: string) => count(after.money_entries, (row) => row.kind === kind);
+      const paidBy = (method: string) =>
+        count(
+          after.orders,
+          (row) => row.payment_method === method && row.payment_status === 'paid',
+        );
+      const expected = {
+        cash_taken: paidBy('cash'),
+        upi_received: paidBy('upi'),
+        refund_sent: count(after.refunds, ({ status }) => /sent|received/.test(String(status))),
+      };
+      for (const [kind, number] of Object.entries(expected)) {
+        expect(number, kind).toBeGreaterThan(0);
+        expect(entries(kind), kind).toBe(number);
+      }
+      expect(after.invoices).toHaveLength(count(after.orders, (row) => row.status === 'delivered'));
+
       const market = await TestServer.start({ databaseUrl });
       onTestFinished(() => market.close());
       const [customer, driver] = [
@@ -45,6 +65,11 @@ describeOnPostgres('a database saved by a release', () => {
       expect((await driver.call(api.enterCode, { id, code, entryId: randomUUID() })).status).toBe(
         'delivered',
       );
+      const { items } = await customer.call(api.listOrders, { limit: 100 });
+      expect(new Set(items.flatMap(({ refund }) => refund?.status ?? []))).toEqual(
+        new Set(refundStatuses),
+      );
+      expect(items.filter(hasOpenClaim)).toHaveLength(1);
     },
   );
 });

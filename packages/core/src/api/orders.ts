@@ -3,7 +3,7 @@ import { limits } from '../limits';
 import { closeCauses, orderStatuses, parties } from '../order-states';
 import { type ChargeField, chargeFields, mergeLines, productKinds } from '../pricing';
 import { cleanPasted } from '../text';
-import { refundStatuses } from '../refund-states';
+import { refundCauses, refundStatuses } from '../refund-states';
 import { addressSnapshotSchema } from './accounts';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
@@ -65,9 +65,13 @@ export type Quote = z.output<typeof quoteSchema>;
 
 export const refundSchema = z.object({
   status: z.enum(refundStatuses),
+  cause: z.enum(refundCauses).default('undelivered'),
   amountPaise: z.int(),
+  /** Where the customer wants it or, once sent, where it went. */
   upiId: z.string().nullable(),
   utr: z.string().nullable(),
+  /** Why an admin declined it. */
+  reason: z.string().nullable().default(null),
 });
 
 export const orderSchema = billSchema.extend({
@@ -92,6 +96,8 @@ export const orderSchema = billSchema.extend({
   paymentClaimedAt: field.instant.nullable(),
   /** An admin found no such payment. Copies that phones kept from version 0.1.0 lack it. */
   claimDismissed: z.boolean().default(false),
+  dismissalReason: z.string().nullable().default(null),
+  /** The latest. An order has one open refund at a time. */
   refund: refundSchema.nullable(),
 
   /** Only for the order's customer, and only while it is open. */
@@ -127,6 +133,11 @@ export type Order = z.output<typeof orderSchema>;
 /** The customer says that they paid, and neither the supplier nor an admin has answered. */
 export function hasOpenClaim(order: Order): boolean {
   return order.paymentClaimedAt !== null && order.paymentStatus !== 'paid' && !order.claimDismissed;
+}
+
+/** The water was delivered, and nobody has recorded its cash. */
+export function isUnpaidDelivery({ status, paymentStatus, totalPaise }: Order): boolean {
+  return status === 'delivered' && paymentStatus === 'pending' && totalPaise > 0;
 }
 
 export const invoiceSchema = orderSchema
@@ -182,13 +193,20 @@ export const reorderSchema = z.object({
   /** The saved address that the order went to, if it still exists. */
   previousAddressId: field.id.nullable(),
   /** At today's prices. `qty` is below `previousQty` where stock is short. */
-  items: z.array(orderItemSchema.extend({ previousQty: z.int(), previousUnitPricePaise: z.int(), inStock: z.int() })),
+  items: z.array(
+    orderItemSchema.extend({
+      previousQty: z.int(),
+      previousUnitPricePaise: z.int(),
+      inStock: z.int(),
+    }),
+  ),
   skipped: z.array(orderItemSchema.extend({ reason: z.enum(['inactive', 'out_of_stock']) })),
 });
 export type Reorder = z.output<typeof reorderSchema>;
 
 /**
- * `money`: closed orders with a claim to confirm or a refund to finish.
+ * `money`: closed orders with a claim to confirm, a refund to finish or, for the supplier and its
+ * driver, cash that nobody has recorded.
  * `alerts`: orders, open or closed, with a lock that the supplier has yet to see.
  */
 export const orderViews = ['open', 'closed', 'money', 'alerts'] as const;

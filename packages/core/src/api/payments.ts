@@ -1,10 +1,36 @@
 import { z } from 'zod';
+import { parties } from '../order-states';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
-import { orderAction } from './orders';
+import { orderAction, orderRead } from './orders';
 
 export const utr = field.digits(12);
+/** Left out, a UTR given earlier stands; null clears it. */
 const withUtr = { ...orderAction, body: z.object({ utr: utr.nullish() }) };
+
+export const moneyKinds = ['cash_taken', 'upi_received', 'refund_sent'] as const;
+
+export const moneyEntrySchema = z.object({
+  id: field.id,
+  kind: z.enum(moneyKinds),
+  /** Negative where it reverses an earlier entry. */
+  amountPaise: z.int(),
+  /** Who took or sent the money. The person is null if unknown or erased. */
+  party: z.enum(parties),
+  personId: field.id.nullable(),
+  personName: z.string().nullable(),
+  at: field.instant,
+});
+export type MoneyEntry = z.output<typeof moneyEntrySchema>;
+
+export const cashInput = z.object({
+  /** Made on the phone for each entry. A repeat adds nothing. */
+  entryId: field.id.nullish(),
+  /** When a phone saved it, if it had to wait for signal. */
+  takenAt: field.instantInput.nullish(),
+  /** For staff: the driver who holds the cash. Without it, the shop does. */
+  driverId: field.id.nullish(),
+});
 
 export const paymentEndpoints = defineEndpoints({
   claimPayment: {
@@ -20,7 +46,14 @@ export const paymentEndpoints = defineEndpoints({
   collectCash: {
     ...orderAction,
     path: '/orders/:id/cash-collected',
-    summary: 'Driver: the cash is in hand; safe to repeat',
+    summary: 'Staff, or a driver who had the order: the cash is in hand; safe to repeat',
+    body: cashInput,
+  },
+  listOrderMoney: {
+    ...orderRead,
+    path: '/orders/:id/money',
+    summary: 'Supplier or admin: who took or sent what, oldest first',
+    reply: field.pageOf(moneyEntrySchema),
   },
   setRefundUpiId: {
     ...orderAction,
@@ -30,9 +63,10 @@ export const paymentEndpoints = defineEndpoints({
     body: z.object({ upiId: field.upiId }),
   },
   markRefundSent: {
-    ...withUtr,
+    ...orderAction,
     path: '/orders/:id/refund/sent',
-    summary: 'Supplier: the refund is sent',
+    summary: "Supplier: the refund is sent, to `upiId` or else to the customer's current id",
+    body: withUtr.body.extend({ upiId: field.upiId.nullish() }),
   },
   markRefundReceived: {
     ...orderAction,

@@ -1,9 +1,50 @@
-import { openRefundStatuses, refundStatuses } from '@water/core';
+import { moneyKinds, openRefundStatuses, parties, refundCauses, refundStatuses } from '@water/core';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { isOneOf, moment } from '../../platform/database/columns';
+import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { isOneOf, moment, primaryId, sequence } from '../../platform/database/columns';
+import { users } from '../accounts/tables';
 import { orders } from '../orders/tables';
+import { suppliers } from '../suppliers/tables';
 
+/**
+ * Money that has moved. Balances are sums, and a mistake is mended by a negative entry: a trigger
+ * refuses to delete a row, or to change more than what erasure removes.
+ */
+export const moneyEntries = pgTable(
+  'money_entries',
+  {
+    id: primaryId(),
+    sequence: sequence(),
+    supplierId: uuid()
+      .notNull()
+      .references(() => suppliers.id),
+    orderId: uuid().references(() => orders.id),
+    kind: text({ enum: moneyKinds }).notNull(),
+    amountPaise: integer().notNull(),
+    /** Who took or sent the money. */
+    party: text({ enum: parties }).notNull(),
+    personId: uuid().references(() => users.id),
+    /** Where a refund went, and the bank's reference for it. */
+    upiId: text(),
+    utr: text(),
+    /** The sender's id for the request, by which a repeat adds nothing. */
+    entryId: uuid(),
+    happenedAt: moment().notNull(),
+    recordedAt: moment().notNull(),
+  },
+  (table) => [
+    index().on(table.orderId),
+    index().on(table.supplierId, table.happenedAt),
+    index()
+      .on(table.personId, table.happenedAt)
+      .where(sql`${table.personId} is not null`),
+    uniqueIndex()
+      .on(table.supplierId, table.entryId)
+      .where(sql`${table.entryId} is not null`),
+  ],
+);
+
+/** Where each order's latest refund stands. The money that earlier ones moved is in the entries. */
 export const refunds = pgTable(
   'refunds',
   {
@@ -11,9 +52,12 @@ export const refunds = pgTable(
       .primaryKey()
       .references(() => orders.id),
     status: text({ enum: refundStatuses }).notNull(),
+    cause: text({ enum: refundCauses }).notNull().default('undelivered'),
     amountPaise: integer().notNull(),
     upiId: text(),
     utr: text(),
+    /** Why an admin declined it. */
+    reason: text(),
     createdAt: moment().notNull(),
   },
   (table) => [

@@ -5,6 +5,7 @@ import type { Tx } from '../../platform/services';
 import { broadcast } from '../../platform/sockets/broadcast';
 import { users } from '../accounts/tables';
 import { addToTimeline, changeOrder, tell } from '../orders/changes';
+import { noteFormerDriver } from '../orders/former-drivers';
 import { wrongState } from './moves';
 import type { OrderRow } from '../orders/tables';
 
@@ -27,6 +28,7 @@ export async function assignDriver(tx: Tx, order: OrderRow, driverId: string): P
     const data = { orderId: order.id };
     broadcast(tx, [`user:${order.driverId}`], { event: 'order:changed', data });
   }
+  await noteFormerDriver(tx, order);
   const assigned = await changeOrder(tx, order, { driverId });
   await addToTimeline(tx, assigned, 'driver_assigned', 'supplier');
   await tell(tx, assigned, 'order_assigned', ['driver']);

@@ -7,6 +7,7 @@ import { openRefund } from '../money/refunds';
 import type { OrderChanges } from '../orders/changes';
 import { goodsAreWithSupplier } from '../orders/goods';
 import { nextInvoiceNumber } from '../orders/invoice-numbers';
+import { issueInvoice } from '../orders/invoices';
 import type { Holder, OrderRow } from '../orders/tables';
 import { bookDelivery } from '../statements/book';
 import { queueRecount } from '../track-record/track-record';
@@ -77,6 +78,7 @@ export const effects: Record<OrderMove, Effects> = {
   deliver: {
     async before(tx, order) {
       await bookDelivery(tx, order);
+      await issueInvoice(tx, order.id);
       return { invoiceNumber: await nextInvoiceNumber(tx, order.supplierId) };
     },
     notice: 'order_delivered',

@@ -5,6 +5,7 @@ import { only } from '../../platform/database/rows';
 import type { Tx } from '../../platform/services';
 import { isOpenRefund, refunds } from '../money/tables';
 import { addToTimeline, changeOrder, tell } from '../orders/changes';
+import { noteFormerDriver } from '../orders/former-drivers';
 import { applyDeadline } from './deadlines';
 import { moveOrder } from './moves';
 import { hasStatus, type Holder, openOrdersOf, type OrderRow, orders } from '../orders/tables';
@@ -43,6 +44,7 @@ export async function closeOpenOrders(tx: Tx, holder: Holder, id: string): Promi
 /** Hands a driver's open orders back to the supplier. Call it after locking the driver's row. */
 export async function releaseDriver(tx: Tx, driverId: string): Promise<void> {
   for (const order of await lockOpenOrders(tx, openOrdersOf('driver', driverId))) {
+    await noteFormerDriver(tx, order);
     await changeOrder(tx, order, { driverId: null });
     await addToTimeline(tx, order, 'driver_removed', 'system');
     await tell(tx, order, 'order_needs_driver', ['supplier']);

@@ -6,7 +6,13 @@ import type { Principal } from '../../platform/principal';
 import type { Scope } from '../../platform/services';
 import { ordersAwaitingRefund } from '../money/tables';
 import type { Viewer } from '../orders/access';
-import { hasUnsettledClaim, isOpenOrder, openOrdersOf, orders } from '../orders/tables';
+import {
+  hasUnsettledClaim,
+  isOpenOrder,
+  isUnpaidDelivery,
+  openOrdersOf,
+  orders,
+} from '../orders/tables';
 import { type OrderReply, presentOrder, selectOrders } from './view';
 
 const value = sql.placeholder;
@@ -16,9 +22,10 @@ const ofMySupplier = eq(orders.supplierId, mySupplier);
 const views: Record<Exclude<OrderView, 'open'>, SQL> = {
   closed: not(isOpenOrder),
   alerts: sql`${orders.lockAlert}`,
-  // Starting from the two short lists of unfinished business avoids reading the whole history.
+  // Starting from the short lists of unfinished business avoids reading the whole history.
   money: sql`${orders.id} = any(array(${ordersAwaitingRefund}
-    union all select ${orders.id} from ${orders} where ${hasUnsettledClaim(orders)}))`,
+    union all select ${orders.id} from ${orders} where ${hasUnsettledClaim(orders)}
+    union all select ${orders.id} from ${orders} where ${ofMySupplier} and ${isUnpaidDelivery(orders)}))`,
 };
 
 const lists: Record<Role, [party: Viewer, open: SQL, all?: SQL]> = {

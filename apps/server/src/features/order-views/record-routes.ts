@@ -1,10 +1,10 @@
 import { api } from '@water/core';
 import { eq } from 'drizzle-orm';
-import { only } from '../../platform/database/rows';
 import { route } from '../../platform/http/route';
-import { settings } from '../settings/tables';
-import { suppliers } from '../suppliers/tables';
+import { entriesOf } from '../money/entries';
 import { admit, loadOrder } from '../orders/access';
+import { invoiceHeading } from '../orders/invoices';
+import { maskPhones } from '../suppliers/mask';
 import { listOrders } from './history';
 import { orderEvents, orders } from '../orders/tables';
 import { presentOrder, selectOrders, viewOrder } from './view';
@@ -25,20 +25,23 @@ export const recordRoutes = [
     return { items, nextCursor: null };
   }),
 
+  route(api.listOrderMoney, async (call) => {
+    const { order } = await loadOrder(call, call.user, call.params.id, ['supplier', 'admin']);
+    return { items: await entriesOf(call.db, order.id), nextCursor: null };
+  }),
+
   route(api.getInvoice, async (call) => {
     const [row] = await selectOrders(call.db).where(eq(orders.id, call.params.id));
     const { order, party } = admit(row?.order, call.user, ['customer', 'supplier', 'admin']);
-    const letterhead = await call.db
-      .select({ supplierAddress: suppliers.addressLine, operatorName: settings.operatorName })
-      .from(suppliers)
-      .crossJoin(settings)
-      .where(eq(suppliers.id, order.supplierId));
+    const heading = await invoiceHeading(call.db, order.id);
     return {
       ...presentOrder(call, order, party),
-      ...only(letterhead),
-      orderId: order.id,
+      ...heading,
+      supplierAddress: maskPhones(heading.supplierAddress, null),
+      // A refund after delivery leaves the invoice as it was issued.
+      refund: order.invoiceNumber ? null : order.refund,
       orderNumber: order.number,
-      customerName: order.customerName ?? ERASED_NAME,
+      customerName: heading.customerName ?? ERASED_NAME,
       customerErased: order.customerId === null,
       fssaiNumber: order.fssaiNumber,
     };

@@ -5,13 +5,14 @@ import type { z } from 'zod';
 import type { Db } from '../../platform/database/database';
 import { packed, packedOrNull } from '../../platform/database/packed';
 import { prepared } from '../../platform/database/prepared';
+import { only } from '../../platform/database/rows';
 import type { Principal } from '../../platform/principal';
 import type { Scope } from '../../platform/services';
 import { users } from '../accounts/tables';
 import { revealCode } from '../orders/code';
 import { refunds } from '../money/tables';
 import { ratings } from '../ratings/tables';
-import { admit, maySeeAddress, type Viewer } from '../orders/access';
+import { admit, maySeeAddress, partyOf, type Viewer } from '../orders/access';
 import { orders } from '../orders/tables';
 
 export type OrderReply = z.input<typeof orderSchema>;
@@ -26,9 +27,11 @@ const selectedOrder = packed({
   driverName: sql<string | null>`${drivers.name}`,
   refund: packedOrNull({
     status: refunds.status,
+    cause: refunds.cause,
     amountPaise: refunds.amountPaise,
     upiId: refunds.upiId,
     utr: refunds.utr,
+    reason: refunds.reason,
   }),
   rating: packedOrNull({
     stars: ratings.stars,
@@ -90,6 +93,7 @@ export function presentOrder(
     paymentStatus: order.paymentStatus,
     paymentClaimedAt: order.paymentClaimedAt,
     claimDismissed: order.claimRuling === 'dismissed',
+    dismissalReason: seesAccounts ? order.dismissalReason : null,
     payeeUpiId: seesAccounts ? order.payeeUpiId : null,
     upiRef: seesAccounts ? order.upiRef : null,
     refund: seesAccounts ? order.refund : null,
@@ -122,4 +126,13 @@ export async function viewOrder(scope: Scope, user: Principal, id: string): Prom
   const [row] = await selectOne(scope.db).execute({ id });
   const { order, party } = admit(row?.order, user);
   return presentOrder(scope, order, party);
+}
+
+/** For a driver who may have lost the order, and with it all sight of its customer. */
+export async function viewAsDriver(scope: Scope, user: Principal, id: string): Promise<OrderReply> {
+  const { order } = only(await selectOne(scope.db).execute({ id }));
+  const shown = presentOrder(scope, order, 'driver');
+  if (partyOf(order, user) === 'driver') return shown;
+  const nobody = { customerId: null, customerName: null, driverId: null, driverName: null };
+  return { ...shown, ...nobody, addressSnapshot: null, cancelReason: null };
 }

@@ -18,7 +18,7 @@ export interface Admitted<Row = OrderRow> {
 }
 
 /** What the user is to the order, or null for a stranger. */
-function partyOf(order: OrderPeople, user: Caller): Viewer | null {
+export function partyOf(order: OrderPeople, user: Caller): Viewer | null {
   if (user.role === 'admin') return 'admin';
   if (order.customerId === user.id) return 'customer';
   if (order.supplierId !== user.supplierId) return null;
@@ -53,6 +53,12 @@ export async function loadOrder(
   return admit(order, user, allowed);
 }
 
+/** For a caller that decides itself who may act. */
+export async function lockAnyOrder(tx: Tx, id: string): Promise<OrderRow> {
+  const [order] = await selectAndLock(tx.db).execute({ id });
+  return found(order, 'order');
+}
+
 /** As `loadOrder`, and nobody else changes the order until the transaction ends. */
 export async function lockOrder(
   tx: Tx,
@@ -60,8 +66,7 @@ export async function lockOrder(
   id: string,
   allowed?: readonly Party[],
 ): Promise<Admitted> {
-  const [order] = await selectAndLock(tx.db).execute({ id });
-  return admit(order, user, allowed);
+  return admit(await lockAnyOrder(tx, id), user, allowed);
 }
 
 export function maySeeAddress(

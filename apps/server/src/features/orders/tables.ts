@@ -47,6 +47,13 @@ function sumOfCharges(order: Record<ChargeField, PgColumn>): SQL {
   return sql.join(terms, sql` `);
 }
 
+/** The water was delivered, and nobody has recorded its cash. */
+export function isUnpaidDelivery(
+  order: Record<'invoiceNumber' | 'paymentStatus' | 'totalPaise', PgColumn>,
+): SQL {
+  return sql`(${order.invoiceNumber} is not null and ${order.paymentStatus} = 'pending' and ${order.totalPaise} > 0)`;
+}
+
 const holders = ['customer', 'supplier', 'driver'] as const;
 export type Holder = (typeof holders)[number];
 
@@ -89,6 +96,7 @@ export const orders = pgTable(
     paymentClaimedAt: moment(),
     /** An admin's ruling on a claim that the supplier never confirmed. */
     claimRuling: text({ enum: ['upheld', 'dismissed'] }),
+    dismissalReason: text(),
 
     /** The code is derived from this and the secret named by `codeKeyId`. Null once closed. */
     codeNonce: text(),
@@ -135,6 +143,9 @@ export const orders = pgTable(
       .on(table.reasonBy)
       .where(sql`${table.reasonBy} is not null`),
     index('orders_unsettled_claim_index').on(table.number).where(hasUnsettledClaim(table)),
+    index('orders_unpaid_delivery_index')
+      .on(table.supplierId, table.number)
+      .where(isUnpaidDelivery(table)),
     uniqueIndex(ONE_PAYMENT_PER_UTR)
       .on(table.upiRef)
       .where(sql`${table.upiRef} is not null and ${table.paymentStatus} = 'paid'`),
@@ -177,6 +188,32 @@ export const orderEvents = pgTable(
   },
   (table) => [primaryKey({ columns: [table.orderId, table.sequence] })],
 );
+
+/** Drivers from whom an order was taken. Their phones may still hold its cash or its code. */
+export const formerDrivers = pgTable(
+  'former_drivers',
+  {
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+    driverId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The order was out for delivery while they had it. */
+    wasOut: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.orderId, table.driverId] }), index().on(table.driverId)],
+);
+
+/** What an invoice says beyond its order, as it stood at delivery. */
+export const invoices = pgTable('invoices', {
+  orderId: uuid()
+    .primaryKey()
+    .references(() => orders.id),
+  customerName: text(),
+  supplierAddress: text(),
+  operatorName: text().notNull(),
+});
 
 export const retryKeys = pgTable(
   'retry_keys',

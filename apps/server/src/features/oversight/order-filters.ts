@@ -3,7 +3,7 @@ import type { OrderConcern } from '@water/core/admin';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import { invalidInput } from '../../platform/refusal';
 import { users } from '../accounts/tables';
-import { hasUnsettledClaim, isOpenOrder, orders } from '../orders/tables';
+import { hasUnsettledClaim, isOpenOrder, isUnpaidDelivery, orders } from '../orders/tables';
 import { ordersAwaitingRefund } from '../money/tables';
 
 /** Each starts from a short partial index, never from the whole history. */
@@ -12,6 +12,7 @@ export const concernFilters: Record<OrderConcern, SQL> = {
   stalled: sql`${isOpenOrder} and ${orders.stalled}`,
   refund: sql`${orders.id} = any(array(${ordersAwaitingRefund}))`,
   claim: hasUnsettledClaim(orders),
+  unpaid: isUnpaidDelivery(orders),
 };
 
 export function numberOrPhoneFilter(typed: string): SQL {

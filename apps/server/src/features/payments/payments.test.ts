@@ -96,6 +96,8 @@ describe.each(engines)('payments on %s', (engine) => {
     );
     expect((await person.call(api.markRefundReceived, { id })).refund).toEqual({
       status: 'received',
+      cause: 'undelivered',
+      reason: null,
       amountPaise: 45_00,
       upiId: 'asha@okbank',
       utr: '800000000001',

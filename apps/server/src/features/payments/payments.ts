@@ -2,23 +2,27 @@ import { isAbandoned, type Party } from '@water/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { violates } from '../../platform/database/errors';
 import { Refusal } from '../../platform/refusal';
+import { markRepeat } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
 import { addToTimeline, changeOrder, type OrderChanges, tell } from '../orders/changes';
-import { wrongState } from '../order-moves/moves';
 import { ONE_PAYMENT_PER_UTR, type OrderRow, orders } from '../orders/tables';
 import { queueRecount } from '../track-record/track-record';
+import { addEntry, type Handler } from '../money/entries';
 import { openRefund } from '../money/refunds';
+
+/** Undefined keeps the UTR that the order has, and null clears it. */
+type GivenUtr = string | null | undefined;
 
 const utrUsed = (): Refusal =>
   new Refusal('utr_used', 'This UTR has already paid for another order', { field: 'utr' });
 
-function requireMethod(order: OrderRow, method: OrderRow['paymentMethod']): void {
+export function requireMethod(order: OrderRow, method: OrderRow['paymentMethod']): void {
   if (order.paymentMethod !== method)
     throw new Refusal('invalid_state', `This order is paid by ${order.paymentMethod}`);
 }
 
-/** The one place where an order becomes paid. */
-async function markPaid(
+/** The one place where an order becomes paid. Its caller adds the entry that says to whom. */
+export async function markPaid(
   tx: Tx,
   order: OrderRow,
   by: Party,
@@ -39,7 +43,7 @@ async function markPaid(
 }
 
 /** Only a confirmed UTR is taken, so a false claim cannot use up someone else's. */
-export async function claimPayment(tx: Tx, order: OrderRow, utr: string | null): Promise<void> {
+export async function claimPayment(tx: Tx, order: OrderRow, utr: GivenUtr): Promise<void> {
   requireMethod(order, 'upi');
   if (order.paymentStatus === 'paid') return;
   if (order.claimRuling)
@@ -48,7 +52,7 @@ export async function claimPayment(tx: Tx, order: OrderRow, utr: string | null):
   if (utr && (await tx.db.$count(orders, and(eq(orders.upiRef, utr), isPaid))) > 0) throw utrUsed();
 
   await changeOrder(tx, order, {
-    upiRef: utr ?? order.upiRef,
+    upiRef: utr,
     paymentClaimedAt: order.paymentClaimedAt ?? tx.now,
   });
   // A repeat may correct the UTR, and alerts nobody again.
@@ -57,23 +61,41 @@ export async function claimPayment(tx: Tx, order: OrderRow, utr: string | null):
   await tell(tx, order, 'payment_claimed', ['supplier']);
 }
 
-export async function confirmPayment(tx: Tx, order: OrderRow, utr: string | null): Promise<void> {
+async function receiveByUpi(
+  tx: Tx,
+  order: OrderRow,
+  by: Handler,
+  changes: OrderChanges,
+): Promise<void> {
+  const { id: orderId, supplierId, totalPaise: amountPaise } = order;
+  await addEntry(tx, { kind: 'upi_received', orderId, supplierId, amountPaise, ...by });
+  await markPaid(tx, order, by.party, changes);
+}
+
+export async function confirmPayment(
+  tx: Tx,
+  order: OrderRow,
+  utr: GivenUtr,
+  personId: string,
+): Promise<void> {
   requireMethod(order, 'upi');
+  if (order.paymentStatus === 'paid') return;
   // A UTR leads to the payer's bank account, so an erased customer's order takes none.
-  const upiRef = order.customerId && (utr ?? order.upiRef);
-  if (order.paymentStatus !== 'paid') await markPaid(tx, order, 'supplier', { upiRef });
+  const upiRef = order.customerId && utr;
+  await receiveByUpi(tx, order, { party: 'supplier', personId }, { upiRef });
 }
 
-export async function collectCash(tx: Tx, order: OrderRow): Promise<void> {
-  requireMethod(order, 'cash');
-  if (!order.startedAt) throw wrongState(order, 'collect cash for');
-  if (order.paymentStatus !== 'paid') await markPaid(tx, order, 'driver');
-}
-
-export async function settleClaim(tx: Tx, order: OrderRow, upheld: boolean): Promise<void> {
+export async function settleClaim(
+  tx: Tx,
+  order: OrderRow,
+  { upheld, reason }: { upheld: boolean; reason: string },
+): Promise<void> {
+  const claimRuling = upheld ? 'upheld' : 'dismissed';
+  if (order.claimRuling === claimRuling) return markRepeat(tx);
   if (!order.paymentClaimedAt || order.paymentStatus !== 'failed' || order.claimRuling)
     throw new Refusal('invalid_state', 'This order has no payment claim waiting for an admin');
-  if (upheld) return markPaid(tx, order, 'admin', { claimRuling: 'upheld' });
-  await changeOrder(tx, order, { claimRuling: 'dismissed' });
+  if (upheld) return receiveByUpi(tx, order, { party: 'admin' }, { claimRuling });
+  await changeOrder(tx, order, { claimRuling, dismissalReason: order.customerId && reason });
   await addToTimeline(tx, order, 'payment_claim_dismissed', 'admin');
+  await tell(tx, order, 'payment_claim_dismissed', ['customer']);
 }

@@ -1,4 +1,4 @@
--- {"orderId":"77e0acbb-9276-498f-b6d3-5a0654357c75","code":"5030","customerPhone":"+919729919287","driverPhone":"+919693914651"}
+-- {"orderId":"1182dc70-1b22-426d-931b-c2fdfd7ddd2b","code":"3923","customerPhone":"+919514298315","driverPhone":"+919829783323"}
 SET statement_timeout = 0;
 SET lock_timeout = 0;
 SET idle_in_transaction_session_timeout = 0;
@@ -482,197 +482,371 @@ CREATE TABLE public.users (
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
 INSERT INTO drizzle.__drizzle_migrations VALUES
 	(1, 'ab080161e11dc6a1a49beb6cdd17d35971e1b1bfd992ef728978bb401e3326b4', 1799220116407),
-	(2, 'b660caf19483a921329c01eff1fe3281ea7ea515100330b40a7da4048b75f0d1', 1799225425336);
+	(2, 'b660caf19483a921329c01eff1fe3281ea7ea515100330b40a7da4048b75f0d1', 1799225425336),
+	(3, 'd21260f40a7cf2adc946cbe5ce8619c9dcc3712a1247e5acd7a81930ea405d93', 1799291865340),
+	(4, '3eae7dd371e2f8776f258cfa685a4dead6d2de8bf773d32761210adea0b2f3e9', 1799293974537);
 INSERT INTO public.addresses VALUES
-	('d8d37bff-4e26-4496-901e-c43bd680aa44', 1, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL),
-	('85e8a7e0-f424-41a5-90d3-239b22002532', 2, '1cdadd4f-785b-43ba-82b2-2d4e0bb459d6', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL);
+	('0bb60b75-892d-4bbd-95e4-f24c46af7911', 1, 'c302c1f2-f1ec-4af1-a26b-5e591b1800a6', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL),
+	('8da75e80-e234-40ff-a6ae-f351ee282aff', 2, '1279a6f2-8c36-482e-826a-719a71d672d5', 'Home', '12 Barakhamba Road', 28.6315, 77.2167, 0, false, NULL);
 INSERT INTO public.audit_log VALUES
-	('5c0b55f0-9cbe-4f1a-b098-aeecc1789f90', 1, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/suppliers', 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-06 09:11:07.911+00'),
-	('d464ae62-77e3-445e-8871-097a85fc85cc', 2, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/suppliers', '5bcdf545-b72e-481c-92c8-69931dd60f3c', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-06 09:11:07.895+00'),
-	('ab1540a4-695b-48f0-9c54-1bec5341354f', 3, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/suppliers/:id/approve', 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', NULL, '{"checks": ["licence"]}', '2027-01-06 09:11:08.408+00'),
-	('2c136117-ca83-433a-93b0-4836752d58bf', 4, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/suppliers/:id/approve', '5bcdf545-b72e-481c-92c8-69931dd60f3c', NULL, '{"checks": ["licence"]}', '2027-01-06 09:11:08.448+00'),
-	('4104d5b9-4d74-4ef7-884e-dfc0fc591af8', 5, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/invitations', 'e55f424b-74ca-42be-af07-bdd78846e781', NULL, '{}', '2027-01-06 09:11:09.076+00'),
-	('d3ab52e4-42ff-43be-988e-0d43d14c19ed', 6, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/coupons', 'C100002', NULL, '{"code": "C100002", "kind": "flat", "value": 100, "active": true, "validTo": "2099-01-01T00:00:00Z", "isPublic": false, "validFrom": "2020-01-01T00:00:00Z", "perUserLimit": 1, "minOrderPaise": 0, "maxDiscountPaise": 100}', '2027-01-06 09:11:09.141+00'),
-	('ed2a3b09-8f99-483d-ad15-2020a6151a03', 7, 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 'POST /admin/invitations', '6a89dd08-ba44-41c3-aae4-008d232b3c0f', NULL, '{}', '2027-01-06 09:11:09.187+00');
+	('5b93eaef-2e23-4557-add8-51a495777420', 1, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/suppliers', '9a0443a9-5307-4c86-86bc-04cc14d867f9', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-10 15:59:56.899+00'),
+	('7c38e199-e45a-43d9-ad85-70138b44ea21', 2, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/suppliers', '134acd45-6db6-4204-b840-ede6ab95556b', NULL, '{"lat": 28.6405, "lon": 77.2167, "name": "Yamuna Water", "serviceRadiusKm": 5}', '2027-01-10 15:59:56.916+00'),
+	('5f3a6ffe-3e1f-40dc-becb-962aaaf8791a', 3, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/suppliers/:id/approve', '9a0443a9-5307-4c86-86bc-04cc14d867f9', NULL, '{"checks": ["licence"]}', '2027-01-10 15:59:57.343+00'),
+	('f59f489f-2033-45a4-955b-4c55e12de101', 4, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/suppliers/:id/approve', '134acd45-6db6-4204-b840-ede6ab95556b', NULL, '{"checks": ["licence"]}', '2027-01-10 15:59:57.383+00'),
+	('f17f7d0c-c6f3-46ec-b925-a567eb55971e', 5, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/invitations', '7738aea8-a24e-4ccc-8565-0f1a4391979a', NULL, '{}', '2027-01-10 15:59:57.802+00'),
+	('8a7b9bfc-0be2-43c5-a42d-bd36a93b88c4', 6, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/coupons', 'C100002', NULL, '{"code": "C100002", "kind": "flat", "value": 100, "active": true, "validTo": "2099-01-01T00:00:00Z", "isPublic": false, "validFrom": "2020-01-01T00:00:00Z", "perUserLimit": 1, "minOrderPaise": 0, "maxDiscountPaise": 100}', '2027-01-10 15:59:57.836+00'),
+	('2ed4dcb4-1443-4f22-802c-cd1e0fd8d9ed', 7, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/invitations', '07e6b257-85f1-4824-b760-b58e6624be18', NULL, '{}', '2027-01-10 15:59:57.894+00'),
+	('2ea03f21-fc32-4d25-8769-51285ad274e2', 8, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/orders/:id/refund', '330413f0-1096-4a30-9931-ac1fda371fc2', 'Checked with both', '{"status": "declined"}', '2027-01-10 15:59:58.748+00'),
+	('38117281-09d9-409f-9087-019fb931b78a', 9, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/orders/:id/refund', '08810ffd-8472-4fbc-bbca-30fb27550e59', 'Checked with both', '{"status": "sent"}', '2027-01-10 15:59:58.86+00'),
+	('0f91fa2f-80ee-4f3f-96e7-571caa2d7028', 10, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/orders/:id/refund', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', 'Checked with both', '{"status": "received"}', '2027-01-10 15:59:58.913+00'),
+	('f3577f92-8648-4983-b2de-c535cce58586', 11, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/orders/:id/claim', '1f024b74-4891-4666-9704-ba239dd0fe00', 'Checked with both', '{"upheld": true}', '2027-01-10 15:59:58.953+00'),
+	('45ae2769-5b5e-4fd8-964c-a1aa8a5a65fe', 12, '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 'POST /admin/orders/:id/claim', '1f223b2c-9027-4008-85a3-f21b85ea8a5d', 'Checked with both', '{"upheld": false}', '2027-01-10 15:59:58.986+00');
 INSERT INTO public.code_entries VALUES
-	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 'b9ed6f01-255d-4fdc-bf15-3783a8ffd533', 1, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'delivered', 1, 5, NULL, '2027-01-06 09:11:08.82+00'),
-	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 'a43586f9-68ba-44f9-8c5e-6c8829c76fa4', 2, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'delivered', 1, 5, NULL, '2027-01-06 09:11:09.446+00');
+	('ead2dd88-1c30-4863-bcd0-746cdf70118b', 'ae563a25-7bf7-42b9-8c7e-074408f9805e', 1, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'delivered', 1, 5, NULL, '2027-01-10 15:59:57.695+00'),
+	('cb1da62e-fc7a-41e4-a06f-ea7953edce05', '81ec3d59-da59-49f0-a4be-0e202284f309', 2, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'delivered', 1, 5, NULL, '2027-01-10 15:59:58.202+00'),
+	('9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 'd325bd85-9921-4fa2-a808-0cb3b55dd3aa', 3, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'delivered', 1, 5, NULL, '2027-01-10 15:59:58.312+00'),
+	('3e53fc89-c128-4e92-8d7a-69494dc27f8b', 'ffe868b9-43f0-4ccf-a0d5-1f48ef1e1063', 4, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'delivered', 1, 5, NULL, '2027-01-10 15:59:58.405+00'),
+	('7b680917-06d1-44be-9ead-965fcd57bbc0', 'b420c2bc-17a8-46cf-888e-bfd327345d68', 5, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'delivered', 1, 5, NULL, '2027-01-10 15:59:58.495+00');
 INSERT INTO public.coupon_uses VALUES
-	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 'C100002', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc');
+	('cb1da62e-fc7a-41e4-a06f-ea7953edce05', 'C100002', '1279a6f2-8c36-482e-826a-719a71d672d5');
 INSERT INTO public.coupons VALUES
 	('C100002', NULL, 'flat', 100, 100, 0, '2020-01-01 00:00:00+00', '2099-01-01 00:00:00+00', 1, true, false);
 INSERT INTO public.daily_sales VALUES
-	('5bcdf545-b72e-481c-92c8-69931dd60f3c', '2027-01-06', 2, 8900, 1000, 100);
+	('134acd45-6db6-4204-b840-ede6ab95556b', '2027-01-10', 5, 22400, 2500, 100);
 INSERT INTO public.deletion_requests VALUES
-	('559c668c-7610-428d-8306-9c80492de386', 1, '79b7c2d1-6755-4365-b2a6-2fae71f5fd69', 'YE88-BRYE-HQX5-WYBF', 'customer', 'pending', '2027-01-06 09:11:09.204+00', NULL, NULL, NULL, '[]', NULL);
+	('6ea96f2a-bde5-4367-93a0-f044f0a97906', 1, '018bed64-86b9-46b3-90d4-d9ffab98d399', 'QK0C-XD7N-4RWC-W4S4', 'customer', 'pending', '2027-01-10 15:59:57.921+00', NULL, NULL, NULL, '[]', NULL);
 INSERT INTO public.driver_pings VALUES
-	('77e0acbb-9276-498f-b6d3-5a0654357c75', '87c94eac-1807-409d-95ed-61ef1e5770eb', 28.6315, 77.2167, NULL, '2027-01-06 09:11:09.532+00');
+	('1182dc70-1b22-426d-931b-c2fdfd7ddd2b', '71245ed1-419e-43c9-880a-2fceb0424e7f', 28.6315, 77.2167, NULL, '2027-01-10 15:59:59.045+00');
 INSERT INTO public.invitations VALUES
-	('51f9da36-3292-41f8-b5d8-88aa1d4edae3', 9, '+919802566777', 'driver', false, '5bcdf545-b72e-481c-92c8-69931dd60f3c', '2027-01-13 09:11:09.175+00'),
-	('6a89dd08-ba44-41c3-aae4-008d232b3c0f', 10, '+919465405237', 'admin', false, NULL, '2027-01-13 09:11:09.187+00');
+	('f73b7c3d-cd62-4010-8171-605718073d73', 9, '+919374719911', 'driver', false, '134acd45-6db6-4204-b840-ede6ab95556b', '2027-01-17 15:59:57.872+00'),
+	('07e6b257-85f1-4824-b760-b58e6624be18', 10, '+919561974824', 'admin', false, NULL, '2027-01-17 15:59:57.894+00');
 INSERT INTO public.invoice_counters VALUES
-	('5bcdf545-b72e-481c-92c8-69931dd60f3c', 2026, 2);
+	('134acd45-6db6-4204-b840-ede6ab95556b', 2026, 5);
 INSERT INTO public.messages VALUES
-	('b69fb949-c3bd-4f78-a48d-d6aeee2a4be6', 1, '77e0acbb-9276-498f-b6d3-5a0654357c75', '87c94eac-1807-409d-95ed-61ef1e5770eb', 'driver', NULL, 'गेट पर हूँ', '2027-01-06 09:11:09.512+00');
+	('ac8700fa-7f99-4d7b-8cb2-1eacf05798eb', 1, '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', '71245ed1-419e-43c9-880a-2fceb0424e7f', 'driver', NULL, 'गेट पर हूँ', '2027-01-10 15:59:59.038+00');
 INSERT INTO public.notifications VALUES
-	('b583c9ca-c05e-4e8c-abfe-3e71ef269dfa', 1, 'c127e971-f708-46cf-9fe6-00d29039b487', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-06 09:11:08.408+00', NULL),
-	('79eac3f1-603b-432b-b80f-3ea654e10c26', 2, '967d308f-4b41-405c-a57e-335c10890403', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-06 09:11:08.448+00', NULL),
-	('53345110-62f3-4eae-aee1-fceae1d33b1a', 3, '967d308f-4b41-405c-a57e-335c10890403', 'order_placed', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, '2027-01-06 09:11:13.717+00', '2027-01-06 09:11:08.717+00', NULL),
-	('e6804f35-644f-461c-95e2-9d2af6d17b35', 4, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_placed', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, '2027-01-06 09:11:13.717+00', '2027-01-06 09:11:08.717+00', NULL),
-	('b9c6026a-0c17-45e0-ac8b-acbd00a814d7', 5, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_accepted', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.752+00', NULL),
-	('9cc32e02-4431-46d8-a864-c37852f62f2d', 6, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_assigned', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.781+00', NULL),
-	('796fdeb1-32ac-4f01-bd48-c5104af6f4fc', 7, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_out_for_delivery', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.805+00', NULL),
-	('10484212-2426-4212-8572-7bb6833e550d', 8, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_delivered', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.82+00', NULL),
-	('ae4d9265-c0f1-419d-a680-a52e30d0a15a', 9, '967d308f-4b41-405c-a57e-335c10890403', 'order_delivered', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.82+00', NULL),
-	('337f5d62-0aae-48ad-a6ac-7acd538c4613', 10, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_delivered', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.82+00', NULL),
-	('2e278fdd-f04e-4773-82b3-be84465a02cb', 11, '967d308f-4b41-405c-a57e-335c10890403', 'review_received', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.897+00', NULL),
-	('2608718a-1ab8-49b3-bb1a-6b4968dcdc94', 12, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'review_received', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, true, NULL, '2027-01-06 09:11:08.897+00', NULL),
-	('1d46c076-ed14-4532-8932-2dd1550962ca', 13, '967d308f-4b41-405c-a57e-335c10890403', 'order_placed', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, '2027-01-06 09:11:13.941+00', '2027-01-06 09:11:08.941+00', NULL),
-	('52546b75-9b14-43bb-875a-c189beb0f455', 14, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_placed', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, '2027-01-06 09:11:13.941+00', '2027-01-06 09:11:08.941+00', NULL),
-	('e775defc-f63e-4938-a20a-267832f5d678', 15, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_accepted', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:08.953+00', NULL),
-	('a8dd8478-9d5e-4596-8cab-fa002ddbbea3', 16, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_assigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:08.975+00', NULL),
-	('d4c84ab3-28bd-40df-998d-4000633c7a54', 17, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_out_for_delivery', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:08.984+00', NULL),
-	('fb35e442-7aa2-4db3-95a4-f5e3042a7309', 18, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_unassigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09+00', NULL),
-	('13cd9a29-0c57-40ed-9163-73ba0a353ca3', 19, 'db930bcc-5f4f-4113-b773-dd55e639d561', 'order_assigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09+00', NULL),
-	('bbbfb2f3-12b7-4f14-a27a-c6cb85870eda', 20, 'db930bcc-5f4f-4113-b773-dd55e639d561', 'order_unassigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.015+00', NULL),
-	('22baee60-3154-40f4-a25b-c1e232a8c66d', 21, '6f2df22d-f1e4-4911-bfb7-5b6db7d5d0fb', 'order_assigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.015+00', NULL),
-	('87436261-4a9a-49d8-ad87-694234bf9f84', 22, '967d308f-4b41-405c-a57e-335c10890403', 'order_needs_driver', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.026+00', NULL),
-	('a19c23b7-ac15-422a-b811-0698677d9c95', 23, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_needs_driver', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.026+00', NULL),
-	('325bada1-b84c-453f-a5b9-2ec64ed94bd7', 24, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_assigned', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.056+00', NULL),
-	('7fb2c270-5e23-428b-b69a-d6a1f3c2120e', 25, '967d308f-4b41-405c-a57e-335c10890403', 'order_placed', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, '2027-01-06 09:11:14.259+00', '2027-01-06 09:11:09.259+00', NULL),
-	('1ec53d43-b209-41f7-b6aa-c4b0c62b1e5a', 26, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_placed', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, '2027-01-06 09:11:14.259+00', '2027-01-06 09:11:09.259+00', NULL),
-	('91405ebc-a83c-40fc-ba96-b98fd5d6b37e', 27, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'payment_confirmed', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.278+00', NULL),
-	('2bd9cf65-9dda-40f1-8985-7980291f799d', 28, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_accepted', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.304+00', NULL),
-	('209d1a3b-cdb1-4eb1-893d-69acbafca3c9', 29, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_assigned', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.323+00', NULL),
-	('040ffa3b-0221-4373-8324-5d189899c2d8', 30, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_failed', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.342+00', NULL),
-	('0f677aa2-098c-417b-bcb8-de20977b4e1e', 31, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_failed', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.342+00', NULL),
-	('bc8615ee-6257-45bd-8408-901472958852', 32, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'refund_due', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.342+00', NULL),
-	('12e99821-43f5-4cc5-8c97-35f6d650e21e', 33, '967d308f-4b41-405c-a57e-335c10890403', 'refund_due', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.342+00', NULL),
-	('632aa0fe-2835-415d-9fb8-b7c3c578ea86', 34, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'refund_due', 'c132026c-df60-4124-a5de-f0af3e855278', 100003, true, NULL, '2027-01-06 09:11:09.342+00', NULL),
-	('7ec33014-8f51-4507-8045-f6780ddedb05', 35, '967d308f-4b41-405c-a57e-335c10890403', 'order_placed', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, '2027-01-06 09:11:14.382+00', '2027-01-06 09:11:09.382+00', NULL),
-	('838390c3-c4c4-4352-9661-53b412087c44', 36, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_placed', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, '2027-01-06 09:11:14.382+00', '2027-01-06 09:11:09.382+00', NULL),
-	('71364f49-7689-441c-a5ad-eb9c9fe68119', 37, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_accepted', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.402+00', NULL),
-	('4952f7df-18d3-4b72-a501-10f09d8852d7', 38, '87c94eac-1807-409d-95ed-61ef1e5770eb', 'order_assigned', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.416+00', NULL),
-	('64a81348-411a-416a-b810-d41a2cf20c40', 39, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_out_for_delivery', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.434+00', NULL),
-	('dfe9f0bd-afe3-426a-829a-8e9017a7376c', 40, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'order_delivered', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.446+00', NULL),
-	('59266fbe-7bc5-4cf6-8ae6-41f084ded172', 41, '967d308f-4b41-405c-a57e-335c10890403', 'order_delivered', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.446+00', NULL),
-	('21899dc6-098d-48a8-aabc-a26a66e84e97', 42, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'order_delivered', '6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, true, NULL, '2027-01-06 09:11:09.446+00', NULL),
-	('fe30159d-4303-452e-8197-ac999f5a503f', 43, 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'chat_message', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.512+00', NULL),
-	('4654b542-877c-422d-9925-2a9a4d55b039', 44, '967d308f-4b41-405c-a57e-335c10890403', 'chat_message', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.512+00', NULL),
-	('f7964bc2-639a-4824-aceb-cad1ce703e73', 45, 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 'chat_message', '77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, true, NULL, '2027-01-06 09:11:09.512+00', NULL);
+	('703cacd6-5efb-4a48-8714-33b874b0e490', 1, '3fb78b1f-629c-48a5-bd83-b71bd6ce79a8', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-10 15:59:57.343+00', NULL),
+	('0436a667-94c8-41a4-9299-f8761d66aac2', 2, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'supplier_approved', NULL, NULL, true, NULL, '2027-01-10 15:59:57.383+00', NULL),
+	('f8eafa07-175c-4edd-9df3-6bdf1b3308b7', 3, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', 'ead2dd88-1c30-4863-bcd0-746cdf70118b', 100001, true, '2027-01-10 16:00:02.61+00', '2027-01-10 15:59:57.61+00', NULL),
+	('5c98b63b-445b-4458-99a1-aaeaf68b8242', 4, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', 'ead2dd88-1c30-4863-bcd0-746cdf70118b', 100001, true, '2027-01-10 16:00:02.61+00', '2027-01-10 15:59:57.61+00', NULL),
+	('8dbb8a4c-ed38-454d-925f-b26aa1af735c', 5, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_accepted', 'ead2dd88-1c30-4863-bcd0-746cdf70118b', 100001, true, NULL, '2027-01-10 15:59:57.633+00', NULL),
+	('cbb2005b-25e6-4e6a-8bf5-1d0482df4223', 6, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', 'ead2dd88-1c30-4863-bcd0-746cdf70118b', 100001, true, NULL, '2027-01-10 15:59:57.664+00', NULL),
+	('7d787cb0-52ba-417d-8f7b-2b201e16cb07', 7, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_out_for_delivery', 'ead2dd88-1c30-4863-bcd0-746cdf70118b', 100001, true, NULL, '2027-01-10 15:59:57.683+00', NULL),
+	('5ddd0202-7b4b-4274-baeb-b2f978b9198f', 8, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_delivered', 'ead2dd88-1c30-4863-bcd0-746cdf70118b', 100001, true, NULL, '2027-01-10 15:59:57.695+00', NULL),
+	('cd54acba-d334-40b1-b1b7-fa15ca948a72', 9, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_delivered', 'ead2dd88-1c30-4863-bcd0-746cdf70118b', 100001, true, NULL, '2027-01-10 15:59:57.695+00', NULL),
+	('513dc515-95c2-44ec-8bfd-192758a155b4', 10, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_delivered', 'ead2dd88-1c30-4863-bcd0-746cdf70118b', 100001, true, NULL, '2027-01-10 15:59:57.695+00', NULL),
+	('4dd12fe7-4980-4821-b8f0-9790d721238e', 11, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'review_received', 'ead2dd88-1c30-4863-bcd0-746cdf70118b', 100001, true, NULL, '2027-01-10 15:59:57.735+00', NULL),
+	('14297c4b-780c-42b5-a6bf-db883b038e54', 12, '8c5da598-319a-4439-b10f-0f383a42d93d', 'review_received', 'ead2dd88-1c30-4863-bcd0-746cdf70118b', 100001, true, NULL, '2027-01-10 15:59:57.735+00', NULL),
+	('8d911f17-0acd-41dc-8134-1cb13487da7e', 13, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, '2027-01-10 16:00:02.748+00', '2027-01-10 15:59:57.748+00', NULL),
+	('f84063e9-bd7d-4cbe-b292-9608ef366925', 14, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, '2027-01-10 16:00:02.748+00', '2027-01-10 15:59:57.748+00', NULL),
+	('4f5d506c-6798-477e-8604-87924fb71a81', 15, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_accepted', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:57.755+00', NULL),
+	('45152624-7648-4b70-b521-478a60889b32', 16, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:57.761+00', NULL),
+	('c54ccbcc-e9e6-48e3-aa27-af843928bf14', 17, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_out_for_delivery', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:57.767+00', NULL),
+	('359c5d51-a69b-4eff-89e7-748019832965', 18, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_unassigned', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:57.774+00', NULL),
+	('a3e1a46c-3cc4-4382-bca8-1dc65cd21004', 19, '54cd4878-9245-49fb-82b7-8e77fbf16fcf', 'order_assigned', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:57.774+00', NULL),
+	('e4a4ade4-d59d-485c-9970-96f1452fd7d1', 20, '54cd4878-9245-49fb-82b7-8e77fbf16fcf', 'order_unassigned', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:57.78+00', NULL),
+	('dbc299f9-7c8f-44fa-99c6-15803ff8bbe4', 21, '7058b3d8-fb35-4791-b7ec-b3e9047d0600', 'order_assigned', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:57.78+00', NULL),
+	('a8374bae-e0ce-4036-bbcf-13f7a25285c6', 22, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_needs_driver', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:57.786+00', NULL),
+	('57bb1ba8-493a-4df1-a72d-7995b098c33e', 23, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_needs_driver', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:57.786+00', NULL),
+	('68ad7b51-ca35-46b0-9217-f7be9568fd8a', 24, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:57.795+00', NULL),
+	('6719ee1d-c5a6-4385-933a-e4254ac9ce43', 25, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 100003, true, '2027-01-10 16:00:02.992+00', '2027-01-10 15:59:57.992+00', NULL),
+	('1741343a-2495-43f1-b28d-aded0b3a8510', 26, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 100003, true, '2027-01-10 16:00:02.992+00', '2027-01-10 15:59:57.992+00', NULL),
+	('aabbc39b-f507-4f06-aaa1-0769830f4b9b', 27, '1279a6f2-8c36-482e-826a-719a71d672d5', 'payment_confirmed', '9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 100003, true, NULL, '2027-01-10 15:59:58.008+00', NULL),
+	('4a417ffc-b8a3-40e4-88c5-0dbc54e18503', 28, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_accepted', '9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 100003, true, NULL, '2027-01-10 15:59:58.04+00', NULL),
+	('e06d0eb8-c72e-48b7-af59-42c0334ee8a8', 29, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', '9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 100003, true, NULL, '2027-01-10 15:59:58.05+00', NULL),
+	('ad05df48-fc03-462e-9a01-a856f460cf4d', 30, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_failed', '9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 100003, true, NULL, '2027-01-10 15:59:58.08+00', NULL),
+	('e06d7e76-a8c6-42be-94ce-96d905a487d6', 31, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_failed', '9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 100003, true, NULL, '2027-01-10 15:59:58.08+00', NULL),
+	('c1d615a1-dd86-4220-9a6a-fd22f1a341dc', 32, '1279a6f2-8c36-482e-826a-719a71d672d5', 'refund_due', '9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 100003, true, NULL, '2027-01-10 15:59:58.08+00', NULL),
+	('6b12d7b3-b6ed-41aa-a5b4-a7a8aae2974e', 33, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'refund_due', '9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 100003, true, NULL, '2027-01-10 15:59:58.08+00', NULL),
+	('ef4153de-0b5d-48b0-9b0b-11782dbdfbce', 34, '8c5da598-319a-4439-b10f-0f383a42d93d', 'refund_due', '9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 100003, true, NULL, '2027-01-10 15:59:58.08+00', NULL),
+	('9c4db7f2-b6e7-45e1-9e47-a3ca8938fbfe', 35, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', 'cb1da62e-fc7a-41e4-a06f-ea7953edce05', 100004, true, '2027-01-10 16:00:03.127+00', '2027-01-10 15:59:58.127+00', NULL),
+	('bf02cefe-137d-47cf-a979-7dc30229fbef', 36, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', 'cb1da62e-fc7a-41e4-a06f-ea7953edce05', 100004, true, '2027-01-10 16:00:03.127+00', '2027-01-10 15:59:58.127+00', NULL),
+	('7e0edc9d-abe0-4576-b54f-9b703d945c46', 37, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_accepted', 'cb1da62e-fc7a-41e4-a06f-ea7953edce05', 100004, true, NULL, '2027-01-10 15:59:58.141+00', NULL),
+	('30b09107-d811-46d8-8763-2c477c8b68ed', 38, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', 'cb1da62e-fc7a-41e4-a06f-ea7953edce05', 100004, true, NULL, '2027-01-10 15:59:58.165+00', NULL),
+	('ad60be5b-47d4-4432-aff4-3278c70df251', 39, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_out_for_delivery', 'cb1da62e-fc7a-41e4-a06f-ea7953edce05', 100004, true, NULL, '2027-01-10 15:59:58.181+00', NULL),
+	('9f2ce501-53d7-43d5-ba9d-7c995cc06a64', 40, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_delivered', 'cb1da62e-fc7a-41e4-a06f-ea7953edce05', 100004, true, NULL, '2027-01-10 15:59:58.202+00', NULL),
+	('ad7f6b6e-d347-4164-a1bf-da21396b09e8', 41, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_delivered', 'cb1da62e-fc7a-41e4-a06f-ea7953edce05', 100004, true, NULL, '2027-01-10 15:59:58.202+00', NULL),
+	('4980b386-1047-4ee7-9dde-a8216978ec02', 42, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_delivered', 'cb1da62e-fc7a-41e4-a06f-ea7953edce05', 100004, true, NULL, '2027-01-10 15:59:58.202+00', NULL),
+	('e51b4e2b-f237-40f0-907d-3ccc2ba698db', 43, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 100005, true, '2027-01-10 16:00:03.253+00', '2027-01-10 15:59:58.253+00', NULL),
+	('52eba9d5-64d5-4710-8dcc-0ba56ee5e968', 44, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 100005, true, '2027-01-10 16:00:03.253+00', '2027-01-10 15:59:58.253+00', NULL),
+	('f676feb4-eeba-48cf-a7ed-76e3f5ace6e0', 45, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_accepted', '9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 100005, true, NULL, '2027-01-10 15:59:58.272+00', NULL),
+	('07157329-b6e1-4b71-a6f6-3b64abf7cc6c', 46, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', '9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 100005, true, NULL, '2027-01-10 15:59:58.287+00', NULL),
+	('10559b5b-5f91-4a17-9d86-f55c3540a519', 47, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_out_for_delivery', '9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 100005, true, NULL, '2027-01-10 15:59:58.301+00', NULL),
+	('0c2e6213-9ed0-43a8-9fe3-422b7c78cfc7', 48, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_delivered', '9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 100005, true, NULL, '2027-01-10 15:59:58.312+00', NULL),
+	('f0166cb2-8cce-4388-af2f-5f4a263fca92', 49, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_delivered', '9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 100005, true, NULL, '2027-01-10 15:59:58.312+00', NULL),
+	('a8e44122-fbed-49e4-b312-a97b27080847', 50, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_delivered', '9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 100005, true, NULL, '2027-01-10 15:59:58.312+00', NULL),
+	('922f1eb7-67e7-4d40-b6cb-4a667e905f36', 51, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '3e53fc89-c128-4e92-8d7a-69494dc27f8b', 100006, true, '2027-01-10 16:00:03.344+00', '2027-01-10 15:59:58.344+00', NULL),
+	('4227e180-addb-445e-9786-b0340b57c526', 52, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '3e53fc89-c128-4e92-8d7a-69494dc27f8b', 100006, true, '2027-01-10 16:00:03.344+00', '2027-01-10 15:59:58.344+00', NULL),
+	('e115d9f8-2d0c-4e50-b570-f33f3b053ee0', 53, '1279a6f2-8c36-482e-826a-719a71d672d5', 'payment_confirmed', '3e53fc89-c128-4e92-8d7a-69494dc27f8b', 100006, true, NULL, '2027-01-10 15:59:58.359+00', NULL),
+	('2d4b9662-36d9-4945-ad03-aebd68afddbf', 54, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_accepted', '3e53fc89-c128-4e92-8d7a-69494dc27f8b', 100006, true, NULL, '2027-01-10 15:59:58.371+00', NULL),
+	('a47a44ee-8c22-4811-a506-4a6a45fe2f46', 55, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', '3e53fc89-c128-4e92-8d7a-69494dc27f8b', 100006, true, NULL, '2027-01-10 15:59:58.389+00', NULL),
+	('0ec70e41-2732-4be8-bca7-962741067880', 56, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_out_for_delivery', '3e53fc89-c128-4e92-8d7a-69494dc27f8b', 100006, true, NULL, '2027-01-10 15:59:58.394+00', NULL),
+	('8668afab-a631-40c5-a61d-4a8ce919b202', 57, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_delivered', '3e53fc89-c128-4e92-8d7a-69494dc27f8b', 100006, true, NULL, '2027-01-10 15:59:58.405+00', NULL),
+	('6d8439d8-343b-4284-93ed-bbfb05cf91c6', 58, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_delivered', '3e53fc89-c128-4e92-8d7a-69494dc27f8b', 100006, true, NULL, '2027-01-10 15:59:58.405+00', NULL),
+	('8d6e7a6c-e084-496d-84a9-6f998e045ebe', 59, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_delivered', '3e53fc89-c128-4e92-8d7a-69494dc27f8b', 100006, true, NULL, '2027-01-10 15:59:58.405+00', NULL),
+	('1926d86c-ec9c-40cc-93f5-a71e8e59638a', 60, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '7b680917-06d1-44be-9ead-965fcd57bbc0', 100007, true, '2027-01-10 16:00:03.45+00', '2027-01-10 15:59:58.45+00', NULL),
+	('56a4a9e9-8192-4515-a4e2-31eec8d193bd', 61, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '7b680917-06d1-44be-9ead-965fcd57bbc0', 100007, true, '2027-01-10 16:00:03.45+00', '2027-01-10 15:59:58.45+00', NULL),
+	('f7f30dee-58dd-4778-88ca-18c515dfdc52', 62, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_accepted', '7b680917-06d1-44be-9ead-965fcd57bbc0', 100007, true, NULL, '2027-01-10 15:59:58.475+00', NULL),
+	('d54429b0-b3b4-4f06-a379-55fa1a59227b', 63, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', '7b680917-06d1-44be-9ead-965fcd57bbc0', 100007, true, NULL, '2027-01-10 15:59:58.482+00', NULL),
+	('97cd1b9c-159b-4236-9e00-ac9f006ada74', 64, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_out_for_delivery', '7b680917-06d1-44be-9ead-965fcd57bbc0', 100007, true, NULL, '2027-01-10 15:59:58.487+00', NULL),
+	('8c108189-23ea-4cef-b609-a4f47ad5f847', 65, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_delivered', '7b680917-06d1-44be-9ead-965fcd57bbc0', 100007, true, NULL, '2027-01-10 15:59:58.495+00', NULL),
+	('3660a851-9ae3-441e-9a0a-7d491cbf653b', 66, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_delivered', '7b680917-06d1-44be-9ead-965fcd57bbc0', 100007, true, NULL, '2027-01-10 15:59:58.495+00', NULL),
+	('eaaea7d6-ac6e-46ba-980f-6eaa5162a5e1', 67, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_delivered', '7b680917-06d1-44be-9ead-965fcd57bbc0', 100007, true, NULL, '2027-01-10 15:59:58.495+00', NULL),
+	('2f724488-7b1e-4cf7-a089-3cdb7a163bba', 68, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 100008, true, '2027-01-10 16:00:03.522+00', '2027-01-10 15:59:58.522+00', NULL),
+	('c1d431e6-b4ae-48bd-9d7e-a1e5721ee6e1', 69, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 100008, true, '2027-01-10 16:00:03.522+00', '2027-01-10 15:59:58.522+00', NULL),
+	('954c821b-dc93-4158-bffd-f7caabbc66f6', 70, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_accepted', '17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 100008, true, NULL, '2027-01-10 15:59:58.529+00', NULL),
+	('05a24155-2661-4cfe-ae70-219a8f591676', 71, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', '17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 100008, true, NULL, '2027-01-10 15:59:58.54+00', NULL),
+	('0c79be63-035e-4c04-8bc3-72ee5216f31d', 72, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_out_for_delivery', '17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 100008, true, NULL, '2027-01-10 15:59:58.546+00', NULL),
+	('f4568033-8436-404b-be84-f1c2d05a56d8', 73, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_failed', '17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 100008, true, NULL, '2027-01-10 15:59:58.572+00', NULL),
+	('c35b4b2b-af13-4eb5-892b-925f04cba917', 74, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_failed', '17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 100008, true, NULL, '2027-01-10 15:59:58.572+00', NULL),
+	('a489630c-7466-41a2-8865-e0dd376d7cce', 75, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '330413f0-1096-4a30-9931-ac1fda371fc2', 100009, true, '2027-01-10 16:00:03.623+00', '2027-01-10 15:59:58.623+00', NULL),
+	('c19c78fe-2366-4c3b-85c5-f59ac2ff52ee', 76, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '330413f0-1096-4a30-9931-ac1fda371fc2', 100009, true, '2027-01-10 16:00:03.623+00', '2027-01-10 15:59:58.623+00', NULL),
+	('c4b3dab4-d65b-4d44-8d58-945fb01f08aa', 77, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_accepted', '330413f0-1096-4a30-9931-ac1fda371fc2', 100009, true, NULL, '2027-01-10 15:59:58.647+00', NULL),
+	('aeb8770c-3fac-4c37-8648-96354c4e5b63', 78, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', '330413f0-1096-4a30-9931-ac1fda371fc2', 100009, true, NULL, '2027-01-10 15:59:58.663+00', NULL),
+	('4ba45472-2d98-495f-9b39-bcb6461cd539', 79, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_out_for_delivery', '330413f0-1096-4a30-9931-ac1fda371fc2', 100009, true, NULL, '2027-01-10 15:59:58.687+00', NULL),
+	('af2689cf-f0ac-4e78-b359-891f22a16cf9', 80, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_failed', '330413f0-1096-4a30-9931-ac1fda371fc2', 100009, true, NULL, '2027-01-10 15:59:58.712+00', NULL),
+	('4096b6ea-f985-476e-9afa-a74bfa784ef9', 81, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_failed', '330413f0-1096-4a30-9931-ac1fda371fc2', 100009, true, NULL, '2027-01-10 15:59:58.712+00', NULL),
+	('8d5c6138-f4b6-4111-830a-9e93a7496b17', 82, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '08810ffd-8472-4fbc-bbca-30fb27550e59', 100010, true, '2027-01-10 16:00:03.779+00', '2027-01-10 15:59:58.779+00', NULL),
+	('a5e279c7-4c4d-4a4b-8f38-995c8b06490e', 83, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '08810ffd-8472-4fbc-bbca-30fb27550e59', 100010, true, '2027-01-10 16:00:03.779+00', '2027-01-10 15:59:58.779+00', NULL),
+	('e9a7dc14-6567-4cf3-b928-8e88d6145c26', 84, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_accepted', '08810ffd-8472-4fbc-bbca-30fb27550e59', 100010, true, NULL, '2027-01-10 15:59:58.788+00', NULL),
+	('eb928279-8934-4f9b-a668-6840c57bd583', 85, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', '08810ffd-8472-4fbc-bbca-30fb27550e59', 100010, true, NULL, '2027-01-10 15:59:58.799+00', NULL),
+	('0fee781c-a7c0-45dd-9a0d-2925b2c24937', 86, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_out_for_delivery', '08810ffd-8472-4fbc-bbca-30fb27550e59', 100010, true, NULL, '2027-01-10 15:59:58.809+00', NULL),
+	('028d437a-c564-45bc-9ce7-a7a3375fc8b6', 87, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_failed', '08810ffd-8472-4fbc-bbca-30fb27550e59', 100010, true, NULL, '2027-01-10 15:59:58.84+00', NULL),
+	('77adc26a-7011-4204-a6ba-5d31dcce8ca2', 88, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_failed', '08810ffd-8472-4fbc-bbca-30fb27550e59', 100010, true, NULL, '2027-01-10 15:59:58.84+00', NULL),
+	('0959be19-0bb0-4171-adfb-e6ac7004f1d5', 89, '1279a6f2-8c36-482e-826a-719a71d672d5', 'refund_sent', '08810ffd-8472-4fbc-bbca-30fb27550e59', 100010, true, NULL, '2027-01-10 15:59:58.86+00', NULL),
+	('5ffc9883-5070-4aea-b3e9-071719c0dda2', 90, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'refund_sent', '08810ffd-8472-4fbc-bbca-30fb27550e59', 100010, true, NULL, '2027-01-10 15:59:58.86+00', NULL),
+	('b4ed8df0-ddbe-4538-b9b1-d597f1471028', 91, '8c5da598-319a-4439-b10f-0f383a42d93d', 'refund_sent', '08810ffd-8472-4fbc-bbca-30fb27550e59', 100010, true, NULL, '2027-01-10 15:59:58.86+00', NULL),
+	('4024115b-59e1-4cfb-afb4-6cdb49b0b6f2', 92, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', 100011, true, '2027-01-10 16:00:03.872+00', '2027-01-10 15:59:58.872+00', NULL),
+	('3481d546-1f64-441b-8943-9caa507e0583', 93, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', 100011, true, '2027-01-10 16:00:03.872+00', '2027-01-10 15:59:58.872+00', NULL),
+	('ca4cbb7c-2468-4695-a880-105cc2ea80d8', 94, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_accepted', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', 100011, true, NULL, '2027-01-10 15:59:58.877+00', NULL),
+	('1107fdca-9dd2-4a23-92d5-88846e8a4fa8', 95, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_assigned', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', 100011, true, NULL, '2027-01-10 15:59:58.883+00', NULL),
+	('a06c8385-2d2f-43e2-8fc2-ff2a45376699', 96, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_out_for_delivery', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', 100011, true, NULL, '2027-01-10 15:59:58.888+00', NULL),
+	('e9c39229-a96f-4daf-af7e-38f19f777b4e', 97, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_failed', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', 100011, true, NULL, '2027-01-10 15:59:58.899+00', NULL),
+	('c18be755-ec99-4a34-85cf-a0e551294070', 98, '71245ed1-419e-43c9-880a-2fceb0424e7f', 'order_failed', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', 100011, true, NULL, '2027-01-10 15:59:58.899+00', NULL),
+	('07398f8b-ad8e-4a8f-a1bf-ada5161ecdf2', 99, '1279a6f2-8c36-482e-826a-719a71d672d5', 'refund_received', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', 100011, true, NULL, '2027-01-10 15:59:58.913+00', NULL),
+	('56cce011-5439-471e-a741-ba897de9dab4', 100, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'refund_received', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', 100011, true, NULL, '2027-01-10 15:59:58.913+00', NULL);
+INSERT INTO public.notifications VALUES
+	('534f4623-77e4-47ea-951a-cbedbba58996', 101, '8c5da598-319a-4439-b10f-0f383a42d93d', 'refund_received', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', 100011, true, NULL, '2027-01-10 15:59:58.913+00', NULL),
+	('b88b1b57-1851-4d99-b413-f444b41ee337', 102, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '1f024b74-4891-4666-9704-ba239dd0fe00', 100012, true, '2027-01-10 16:00:03.924+00', '2027-01-10 15:59:58.924+00', NULL),
+	('d5736b26-6bd0-4739-8b20-5fc00a300613', 103, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '1f024b74-4891-4666-9704-ba239dd0fe00', 100012, true, '2027-01-10 16:00:03.924+00', '2027-01-10 15:59:58.924+00', NULL),
+	('4677fe47-57be-44b8-8ac6-309393e92642', 104, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'payment_claimed', '1f024b74-4891-4666-9704-ba239dd0fe00', 100012, true, '2027-01-10 16:00:03.931+00', '2027-01-10 15:59:58.931+00', NULL),
+	('421df4b3-fe0d-40fb-bff1-c900b5010b5d', 105, '8c5da598-319a-4439-b10f-0f383a42d93d', 'payment_claimed', '1f024b74-4891-4666-9704-ba239dd0fe00', 100012, true, '2027-01-10 16:00:03.931+00', '2027-01-10 15:59:58.931+00', NULL),
+	('af61f113-d643-47a8-91d4-a8618dc28a03', 106, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_rejected', '1f024b74-4891-4666-9704-ba239dd0fe00', 100012, true, NULL, '2027-01-10 15:59:58.941+00', NULL),
+	('cbee55fb-1835-4351-b645-d8562be4ccda', 107, '1279a6f2-8c36-482e-826a-719a71d672d5', 'payment_confirmed', '1f024b74-4891-4666-9704-ba239dd0fe00', 100012, true, NULL, '2027-01-10 15:59:58.953+00', NULL),
+	('262ae2b6-3965-4306-bffd-d12ed9292ace', 108, '1279a6f2-8c36-482e-826a-719a71d672d5', 'refund_due', '1f024b74-4891-4666-9704-ba239dd0fe00', 100012, true, NULL, '2027-01-10 15:59:58.953+00', NULL),
+	('1874c2d8-528e-47a7-843a-b741e1b6ed22', 109, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'refund_due', '1f024b74-4891-4666-9704-ba239dd0fe00', 100012, true, NULL, '2027-01-10 15:59:58.953+00', NULL),
+	('d02e0a4c-d325-4381-93ac-ab28f7694bf5', 110, '8c5da598-319a-4439-b10f-0f383a42d93d', 'refund_due', '1f024b74-4891-4666-9704-ba239dd0fe00', 100012, true, NULL, '2027-01-10 15:59:58.953+00', NULL),
+	('065fe708-9950-4075-83b9-3d8084576b2d', 111, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '1f223b2c-9027-4008-85a3-f21b85ea8a5d', 100013, true, '2027-01-10 16:00:03.969+00', '2027-01-10 15:59:58.969+00', NULL),
+	('ad470a69-71f9-452f-86a3-841fdc314c5a', 112, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '1f223b2c-9027-4008-85a3-f21b85ea8a5d', 100013, true, '2027-01-10 16:00:03.969+00', '2027-01-10 15:59:58.969+00', NULL),
+	('cf3b827f-3a66-40a2-87b3-1aeb67e8ec51', 113, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'payment_claimed', '1f223b2c-9027-4008-85a3-f21b85ea8a5d', 100013, true, '2027-01-10 16:00:03.975+00', '2027-01-10 15:59:58.975+00', NULL),
+	('aeb99445-fde1-4ab7-8f19-84d377198e75', 114, '8c5da598-319a-4439-b10f-0f383a42d93d', 'payment_claimed', '1f223b2c-9027-4008-85a3-f21b85ea8a5d', 100013, true, '2027-01-10 16:00:03.975+00', '2027-01-10 15:59:58.975+00', NULL),
+	('e4c20153-a5a3-414f-828a-8432e352ecf4', 115, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_rejected', '1f223b2c-9027-4008-85a3-f21b85ea8a5d', 100013, true, NULL, '2027-01-10 15:59:58.981+00', NULL),
+	('87bab61d-d175-4e99-a300-40e1df2d2c7f', 116, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'order_placed', '8cab3c73-90e3-4fe3-be26-d3fc35e2b0c5', 100014, true, '2027-01-10 16:00:03.994+00', '2027-01-10 15:59:58.994+00', NULL),
+	('e1332395-07be-464d-b871-f60110ebbd0d', 117, '8c5da598-319a-4439-b10f-0f383a42d93d', 'order_placed', '8cab3c73-90e3-4fe3-be26-d3fc35e2b0c5', 100014, true, '2027-01-10 16:00:03.994+00', '2027-01-10 15:59:58.994+00', NULL),
+	('49483d7d-6986-4e5a-9f70-9a2444802ed2', 118, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'payment_claimed', '8cab3c73-90e3-4fe3-be26-d3fc35e2b0c5', 100014, true, '2027-01-10 16:00:03.999+00', '2027-01-10 15:59:58.999+00', NULL),
+	('e2fc629c-6e44-40fd-a83b-322dbde99406', 119, '8c5da598-319a-4439-b10f-0f383a42d93d', 'payment_claimed', '8cab3c73-90e3-4fe3-be26-d3fc35e2b0c5', 100014, true, '2027-01-10 16:00:03.999+00', '2027-01-10 15:59:58.999+00', NULL),
+	('7c0012fd-42b8-4dc7-9c28-cd989e5c5e71', 120, '1279a6f2-8c36-482e-826a-719a71d672d5', 'order_rejected', '8cab3c73-90e3-4fe3-be26-d3fc35e2b0c5', 100014, true, NULL, '2027-01-10 15:59:59.005+00', NULL),
+	('9633a7cc-b626-473e-bf3b-4c19646b8a63', 121, '1279a6f2-8c36-482e-826a-719a71d672d5', 'chat_message', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:59.038+00', NULL),
+	('8ad0635d-9e76-43ab-b03e-bb0c66b2c74a', 122, '79cbc375-c7fd-4731-a5b5-f655f6997808', 'chat_message', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:59.038+00', NULL),
+	('24e71603-5414-4b7d-80dc-c27f8e564601', 123, '8c5da598-319a-4439-b10f-0f383a42d93d', 'chat_message', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, true, NULL, '2027-01-10 15:59:59.038+00', NULL);
 INSERT INTO public.order_events VALUES
-	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 1, 'placed', 'customer', '2027-01-06 09:11:08.717+00'),
-	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 2, 'accepted', 'supplier', '2027-01-06 09:11:08.752+00'),
-	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 3, 'driver_assigned', 'supplier', '2027-01-06 09:11:08.781+00'),
-	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 4, 'out_for_delivery', 'driver', '2027-01-06 09:11:08.805+00'),
-	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 5, 'delivered', 'driver', '2027-01-06 09:11:08.82+00'),
-	('77e0acbb-9276-498f-b6d3-5a0654357c75', 6, 'placed', 'customer', '2027-01-06 09:11:08.941+00'),
-	('77e0acbb-9276-498f-b6d3-5a0654357c75', 7, 'accepted', 'supplier', '2027-01-06 09:11:08.953+00'),
-	('77e0acbb-9276-498f-b6d3-5a0654357c75', 8, 'driver_assigned', 'supplier', '2027-01-06 09:11:08.975+00'),
-	('77e0acbb-9276-498f-b6d3-5a0654357c75', 9, 'out_for_delivery', 'driver', '2027-01-06 09:11:08.984+00'),
-	('77e0acbb-9276-498f-b6d3-5a0654357c75', 10, 'driver_assigned', 'supplier', '2027-01-06 09:11:09+00'),
-	('77e0acbb-9276-498f-b6d3-5a0654357c75', 11, 'driver_assigned', 'supplier', '2027-01-06 09:11:09.015+00'),
-	('77e0acbb-9276-498f-b6d3-5a0654357c75', 12, 'driver_removed', 'system', '2027-01-06 09:11:09.026+00'),
-	('77e0acbb-9276-498f-b6d3-5a0654357c75', 13, 'driver_assigned', 'supplier', '2027-01-06 09:11:09.056+00'),
-	('c132026c-df60-4124-a5de-f0af3e855278', 14, 'placed', 'customer', '2027-01-06 09:11:09.259+00'),
-	('c132026c-df60-4124-a5de-f0af3e855278', 15, 'payment_confirmed', 'supplier', '2027-01-06 09:11:09.278+00'),
-	('c132026c-df60-4124-a5de-f0af3e855278', 16, 'accepted', 'supplier', '2027-01-06 09:11:09.304+00'),
-	('c132026c-df60-4124-a5de-f0af3e855278', 17, 'driver_assigned', 'supplier', '2027-01-06 09:11:09.323+00'),
-	('c132026c-df60-4124-a5de-f0af3e855278', 18, 'failed', 'supplier', '2027-01-06 09:11:09.342+00'),
-	('c132026c-df60-4124-a5de-f0af3e855278', 19, 'refund_due', 'system', '2027-01-06 09:11:09.342+00'),
-	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 20, 'placed', 'customer', '2027-01-06 09:11:09.382+00'),
-	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 21, 'accepted', 'supplier', '2027-01-06 09:11:09.402+00'),
-	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 22, 'driver_assigned', 'supplier', '2027-01-06 09:11:09.416+00'),
-	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 23, 'out_for_delivery', 'driver', '2027-01-06 09:11:09.434+00'),
-	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 24, 'delivered', 'driver', '2027-01-06 09:11:09.446+00');
+	('ead2dd88-1c30-4863-bcd0-746cdf70118b', 1, 'placed', 'customer', '2027-01-10 15:59:57.61+00'),
+	('ead2dd88-1c30-4863-bcd0-746cdf70118b', 2, 'accepted', 'supplier', '2027-01-10 15:59:57.633+00'),
+	('ead2dd88-1c30-4863-bcd0-746cdf70118b', 3, 'driver_assigned', 'supplier', '2027-01-10 15:59:57.664+00'),
+	('ead2dd88-1c30-4863-bcd0-746cdf70118b', 4, 'out_for_delivery', 'driver', '2027-01-10 15:59:57.683+00'),
+	('ead2dd88-1c30-4863-bcd0-746cdf70118b', 5, 'delivered', 'driver', '2027-01-10 15:59:57.695+00'),
+	('1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 6, 'placed', 'customer', '2027-01-10 15:59:57.748+00'),
+	('1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 7, 'accepted', 'supplier', '2027-01-10 15:59:57.755+00'),
+	('1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 8, 'driver_assigned', 'supplier', '2027-01-10 15:59:57.761+00'),
+	('1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 9, 'out_for_delivery', 'driver', '2027-01-10 15:59:57.767+00'),
+	('1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 10, 'driver_assigned', 'supplier', '2027-01-10 15:59:57.774+00'),
+	('1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 11, 'driver_assigned', 'supplier', '2027-01-10 15:59:57.78+00'),
+	('1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 12, 'driver_removed', 'system', '2027-01-10 15:59:57.786+00'),
+	('1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 13, 'driver_assigned', 'supplier', '2027-01-10 15:59:57.795+00'),
+	('9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 14, 'placed', 'customer', '2027-01-10 15:59:57.992+00'),
+	('9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 15, 'payment_confirmed', 'supplier', '2027-01-10 15:59:58.008+00'),
+	('9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 16, 'accepted', 'supplier', '2027-01-10 15:59:58.04+00'),
+	('9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 17, 'driver_assigned', 'supplier', '2027-01-10 15:59:58.05+00'),
+	('9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 18, 'failed', 'supplier', '2027-01-10 15:59:58.08+00'),
+	('9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 19, 'refund_due', 'system', '2027-01-10 15:59:58.08+00'),
+	('cb1da62e-fc7a-41e4-a06f-ea7953edce05', 20, 'placed', 'customer', '2027-01-10 15:59:58.127+00'),
+	('cb1da62e-fc7a-41e4-a06f-ea7953edce05', 21, 'accepted', 'supplier', '2027-01-10 15:59:58.141+00'),
+	('cb1da62e-fc7a-41e4-a06f-ea7953edce05', 22, 'driver_assigned', 'supplier', '2027-01-10 15:59:58.165+00'),
+	('cb1da62e-fc7a-41e4-a06f-ea7953edce05', 23, 'out_for_delivery', 'driver', '2027-01-10 15:59:58.181+00'),
+	('cb1da62e-fc7a-41e4-a06f-ea7953edce05', 24, 'delivered', 'driver', '2027-01-10 15:59:58.202+00'),
+	('9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 25, 'placed', 'customer', '2027-01-10 15:59:58.253+00'),
+	('9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 26, 'accepted', 'supplier', '2027-01-10 15:59:58.272+00'),
+	('9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 27, 'driver_assigned', 'supplier', '2027-01-10 15:59:58.287+00'),
+	('9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 28, 'out_for_delivery', 'driver', '2027-01-10 15:59:58.301+00'),
+	('9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 29, 'delivered', 'driver', '2027-01-10 15:59:58.312+00'),
+	('3e53fc89-c128-4e92-8d7a-69494dc27f8b', 30, 'placed', 'customer', '2027-01-10 15:59:58.344+00'),
+	('3e53fc89-c128-4e92-8d7a-69494dc27f8b', 31, 'payment_confirmed', 'supplier', '2027-01-10 15:59:58.359+00'),
+	('3e53fc89-c128-4e92-8d7a-69494dc27f8b', 32, 'accepted', 'supplier', '2027-01-10 15:59:58.371+00'),
+	('3e53fc89-c128-4e92-8d7a-69494dc27f8b', 33, 'driver_assigned', 'supplier', '2027-01-10 15:59:58.389+00'),
+	('3e53fc89-c128-4e92-8d7a-69494dc27f8b', 34, 'out_for_delivery', 'driver', '2027-01-10 15:59:58.394+00'),
+	('3e53fc89-c128-4e92-8d7a-69494dc27f8b', 35, 'delivered', 'driver', '2027-01-10 15:59:58.405+00'),
+	('7b680917-06d1-44be-9ead-965fcd57bbc0', 36, 'placed', 'customer', '2027-01-10 15:59:58.45+00'),
+	('7b680917-06d1-44be-9ead-965fcd57bbc0', 37, 'accepted', 'supplier', '2027-01-10 15:59:58.475+00'),
+	('7b680917-06d1-44be-9ead-965fcd57bbc0', 38, 'driver_assigned', 'supplier', '2027-01-10 15:59:58.482+00'),
+	('7b680917-06d1-44be-9ead-965fcd57bbc0', 39, 'out_for_delivery', 'driver', '2027-01-10 15:59:58.487+00'),
+	('7b680917-06d1-44be-9ead-965fcd57bbc0', 40, 'delivered', 'driver', '2027-01-10 15:59:58.495+00'),
+	('7b680917-06d1-44be-9ead-965fcd57bbc0', 41, 'cash_collected', 'driver', '2027-01-10 15:59:58.509+00'),
+	('17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 42, 'placed', 'customer', '2027-01-10 15:59:58.522+00'),
+	('17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 43, 'accepted', 'supplier', '2027-01-10 15:59:58.529+00'),
+	('17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 44, 'driver_assigned', 'supplier', '2027-01-10 15:59:58.54+00'),
+	('17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 45, 'out_for_delivery', 'driver', '2027-01-10 15:59:58.546+00'),
+	('17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 46, 'cash_collected', 'driver', '2027-01-10 15:59:58.563+00'),
+	('17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 47, 'failed', 'supplier', '2027-01-10 15:59:58.572+00'),
+	('17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 48, 'refund_review', 'system', '2027-01-10 15:59:58.572+00'),
+	('330413f0-1096-4a30-9931-ac1fda371fc2', 49, 'placed', 'customer', '2027-01-10 15:59:58.623+00'),
+	('330413f0-1096-4a30-9931-ac1fda371fc2', 50, 'accepted', 'supplier', '2027-01-10 15:59:58.647+00'),
+	('330413f0-1096-4a30-9931-ac1fda371fc2', 51, 'driver_assigned', 'supplier', '2027-01-10 15:59:58.663+00'),
+	('330413f0-1096-4a30-9931-ac1fda371fc2', 52, 'out_for_delivery', 'driver', '2027-01-10 15:59:58.687+00'),
+	('330413f0-1096-4a30-9931-ac1fda371fc2', 53, 'cash_collected', 'driver', '2027-01-10 15:59:58.702+00'),
+	('330413f0-1096-4a30-9931-ac1fda371fc2', 54, 'failed', 'supplier', '2027-01-10 15:59:58.712+00'),
+	('330413f0-1096-4a30-9931-ac1fda371fc2', 55, 'refund_review', 'system', '2027-01-10 15:59:58.712+00'),
+	('330413f0-1096-4a30-9931-ac1fda371fc2', 56, 'refund_declined', 'admin', '2027-01-10 15:59:58.748+00'),
+	('08810ffd-8472-4fbc-bbca-30fb27550e59', 57, 'placed', 'customer', '2027-01-10 15:59:58.779+00'),
+	('08810ffd-8472-4fbc-bbca-30fb27550e59', 58, 'accepted', 'supplier', '2027-01-10 15:59:58.788+00'),
+	('08810ffd-8472-4fbc-bbca-30fb27550e59', 59, 'driver_assigned', 'supplier', '2027-01-10 15:59:58.799+00'),
+	('08810ffd-8472-4fbc-bbca-30fb27550e59', 60, 'out_for_delivery', 'driver', '2027-01-10 15:59:58.809+00'),
+	('08810ffd-8472-4fbc-bbca-30fb27550e59', 61, 'cash_collected', 'driver', '2027-01-10 15:59:58.833+00'),
+	('08810ffd-8472-4fbc-bbca-30fb27550e59', 62, 'failed', 'supplier', '2027-01-10 15:59:58.84+00'),
+	('08810ffd-8472-4fbc-bbca-30fb27550e59', 63, 'refund_review', 'system', '2027-01-10 15:59:58.84+00'),
+	('08810ffd-8472-4fbc-bbca-30fb27550e59', 64, 'refund_sent', 'admin', '2027-01-10 15:59:58.86+00'),
+	('7bc0412c-1a59-4f22-b0c2-63b80eabf273', 65, 'placed', 'customer', '2027-01-10 15:59:58.872+00'),
+	('7bc0412c-1a59-4f22-b0c2-63b80eabf273', 66, 'accepted', 'supplier', '2027-01-10 15:59:58.877+00'),
+	('7bc0412c-1a59-4f22-b0c2-63b80eabf273', 67, 'driver_assigned', 'supplier', '2027-01-10 15:59:58.883+00'),
+	('7bc0412c-1a59-4f22-b0c2-63b80eabf273', 68, 'out_for_delivery', 'driver', '2027-01-10 15:59:58.888+00'),
+	('7bc0412c-1a59-4f22-b0c2-63b80eabf273', 69, 'cash_collected', 'driver', '2027-01-10 15:59:58.895+00'),
+	('7bc0412c-1a59-4f22-b0c2-63b80eabf273', 70, 'failed', 'supplier', '2027-01-10 15:59:58.899+00'),
+	('7bc0412c-1a59-4f22-b0c2-63b80eabf273', 71, 'refund_review', 'system', '2027-01-10 15:59:58.899+00'),
+	('7bc0412c-1a59-4f22-b0c2-63b80eabf273', 72, 'refund_received', 'admin', '2027-01-10 15:59:58.913+00'),
+	('1f024b74-4891-4666-9704-ba239dd0fe00', 73, 'placed', 'customer', '2027-01-10 15:59:58.924+00'),
+	('1f024b74-4891-4666-9704-ba239dd0fe00', 74, 'payment_claimed', 'customer', '2027-01-10 15:59:58.931+00'),
+	('1f024b74-4891-4666-9704-ba239dd0fe00', 75, 'rejected', 'supplier', '2027-01-10 15:59:58.941+00'),
+	('1f024b74-4891-4666-9704-ba239dd0fe00', 76, 'payment_confirmed', 'admin', '2027-01-10 15:59:58.953+00'),
+	('1f024b74-4891-4666-9704-ba239dd0fe00', 77, 'refund_due', 'system', '2027-01-10 15:59:58.953+00'),
+	('1f223b2c-9027-4008-85a3-f21b85ea8a5d', 78, 'placed', 'customer', '2027-01-10 15:59:58.969+00'),
+	('1f223b2c-9027-4008-85a3-f21b85ea8a5d', 79, 'payment_claimed', 'customer', '2027-01-10 15:59:58.975+00'),
+	('1f223b2c-9027-4008-85a3-f21b85ea8a5d', 80, 'rejected', 'supplier', '2027-01-10 15:59:58.981+00'),
+	('1f223b2c-9027-4008-85a3-f21b85ea8a5d', 81, 'payment_claim_dismissed', 'admin', '2027-01-10 15:59:58.986+00'),
+	('8cab3c73-90e3-4fe3-be26-d3fc35e2b0c5', 82, 'placed', 'customer', '2027-01-10 15:59:58.994+00'),
+	('8cab3c73-90e3-4fe3-be26-d3fc35e2b0c5', 83, 'payment_claimed', 'customer', '2027-01-10 15:59:58.999+00'),
+	('8cab3c73-90e3-4fe3-be26-d3fc35e2b0c5', 84, 'rejected', 'supplier', '2027-01-10 15:59:59.005+00');
 INSERT INTO public.orders VALUES
-	('7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 100001, 'delivered', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5bcdf545-b72e-481c-92c8-69931dd60f3c', '87c94eac-1807-409d-95ed-61ef1e5770eb', 'd8d37bff-4e26-4496-901e-c43bd680aa44', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "24f7e130-27eb-4cdf-bec3-be6e8017f6d4", "unitPricePaise": 4000}]', 'Yamuna Water', '14603921350438', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 09:11:08.717+00', NULL, '2027-01-06 09:11:08.752+00', '2027-01-06 09:11:08.805+00', '2027-01-06 09:11:08.82+00', false, NULL, NULL, NULL, NULL, 'FY2627-000001'),
-	('77e0acbb-9276-498f-b6d3-5a0654357c75', 100002, 'out_for_delivery', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5bcdf545-b72e-481c-92c8-69931dd60f3c', '87c94eac-1807-409d-95ed-61ef1e5770eb', 'd8d37bff-4e26-4496-901e-c43bd680aa44', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "24f7e130-27eb-4cdf-bec3-be6e8017f6d4", "unitPricePaise": 4000}]', 'Yamuna Water', '14603921350438', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, '6c11b558ef4ed834ac4dda29224abd81', 'c013aaa4', 'c4140f6f42d0dd43a60d4301a2bef9e82feaa6199a91f49bb41479fcc28847d8', 1, 0, false, false, '2027-01-06 09:11:08.941+00', '2027-01-06 12:11:08.941+00', '2027-01-06 09:11:08.953+00', '2027-01-06 09:11:08.984+00', NULL, false, NULL, NULL, NULL, NULL, NULL),
-	('c132026c-df60-4124-a5de-f0af3e855278', 100003, 'failed', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5bcdf545-b72e-481c-92c8-69931dd60f3c', '87c94eac-1807-409d-95ed-61ef1e5770eb', 'd8d37bff-4e26-4496-901e-c43bd680aa44', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "24f7e130-27eb-4cdf-bec3-be6e8017f6d4", "unitPricePaise": 4000}]', 'Yamuna Water', '14603921350438', 'yamuna@upi', 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'upi', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 09:11:09.259+00', NULL, '2027-01-06 09:11:09.304+00', NULL, '2027-01-06 09:11:09.342+00', false, NULL, 'गाड़ी खराब', '967d308f-4b41-405c-a57e-335c10890403', NULL, NULL),
-	('6b25b819-2f56-42e0-ad84-cd4d55a634af', 100004, 'delivered', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5bcdf545-b72e-481c-92c8-69931dd60f3c', '87c94eac-1807-409d-95ed-61ef1e5770eb', 'd8d37bff-4e26-4496-901e-c43bd680aa44', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "24f7e130-27eb-4cdf-bec3-be6e8017f6d4", "unitPricePaise": 4000}]', 'Yamuna Water', '14603921350438', NULL, 0, 1000, 4000, 0, 500, 100, 4400, 'C100002', 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-06 09:11:09.382+00', NULL, '2027-01-06 09:11:09.402+00', '2027-01-06 09:11:09.434+00', '2027-01-06 09:11:09.446+00', false, NULL, NULL, NULL, NULL, 'FY2627-000002');
-INSERT INTO public.outgoing_sms VALUES
-	('de92956f-d88c-4d0e-90c3-1322b44d2c00', '+919608391904', 'deletion_requested', 'en', '{"date": "13/01/2027", "receipt": "YE88-BRYE-HQX5-WYBF"}', 0, '2027-01-06 09:11:09.204+00', '2027-01-07 09:11:09.204+00');
+	('ead2dd88-1c30-4863-bcd0-746cdf70118b', 100001, 'delivered', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', '71245ed1-419e-43c9-880a-2fceb0424e7f', '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:57.61+00', NULL, '2027-01-10 15:59:57.633+00', '2027-01-10 15:59:57.683+00', '2027-01-10 15:59:57.695+00', false, NULL, NULL, NULL, NULL, 'FY2627-000001'),
+	('1182dc70-1b22-426d-931b-c2fdfd7ddd2b', 100002, 'out_for_delivery', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', '71245ed1-419e-43c9-880a-2fceb0424e7f', '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, '663ceccfd5f4b433eeffe7af24727e9b', 'c013aaa4', '27bc22a7ee98fdde41833f305eda8ff6f63f5a3d23c3159923df1befb8325870', 1, 0, false, false, '2027-01-10 15:59:57.748+00', '2027-01-10 18:59:57.748+00', '2027-01-10 15:59:57.755+00', '2027-01-10 15:59:57.767+00', NULL, false, NULL, NULL, NULL, NULL, NULL),
+	('9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 100003, 'failed', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', '71245ed1-419e-43c9-880a-2fceb0424e7f', '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', 'yamuna@upi', 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'upi', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:57.992+00', NULL, '2027-01-10 15:59:58.04+00', NULL, '2027-01-10 15:59:58.08+00', false, NULL, 'गाड़ी खराब', '79cbc375-c7fd-4731-a5b5-f655f6997808', NULL, NULL),
+	('cb1da62e-fc7a-41e4-a06f-ea7953edce05', 100004, 'delivered', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', '71245ed1-419e-43c9-880a-2fceb0424e7f', '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', NULL, 0, 1000, 4000, 0, 500, 100, 4400, 'C100002', 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:58.127+00', NULL, '2027-01-10 15:59:58.141+00', '2027-01-10 15:59:58.181+00', '2027-01-10 15:59:58.202+00', false, NULL, NULL, NULL, NULL, 'FY2627-000002'),
+	('9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', 100005, 'delivered', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', '71245ed1-419e-43c9-880a-2fceb0424e7f', '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'pending', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:58.253+00', NULL, '2027-01-10 15:59:58.272+00', '2027-01-10 15:59:58.301+00', '2027-01-10 15:59:58.312+00', false, NULL, NULL, NULL, NULL, 'FY2627-000003'),
+	('3e53fc89-c128-4e92-8d7a-69494dc27f8b', 100006, 'delivered', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', '71245ed1-419e-43c9-880a-2fceb0424e7f', '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', 'yamuna@upi', 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'upi', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:58.344+00', NULL, '2027-01-10 15:59:58.371+00', '2027-01-10 15:59:58.394+00', '2027-01-10 15:59:58.405+00', false, NULL, NULL, NULL, NULL, 'FY2627-000004'),
+	('7b680917-06d1-44be-9ead-965fcd57bbc0', 100007, 'delivered', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', '71245ed1-419e-43c9-880a-2fceb0424e7f', '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:58.45+00', NULL, '2027-01-10 15:59:58.475+00', '2027-01-10 15:59:58.487+00', '2027-01-10 15:59:58.495+00', false, NULL, NULL, NULL, NULL, 'FY2627-000005'),
+	('17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 100008, 'failed', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', '71245ed1-419e-43c9-880a-2fceb0424e7f', '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:58.522+00', NULL, '2027-01-10 15:59:58.529+00', '2027-01-10 15:59:58.546+00', '2027-01-10 15:59:58.572+00', false, NULL, 'Checked with both', '79cbc375-c7fd-4731-a5b5-f655f6997808', false, NULL),
+	('330413f0-1096-4a30-9931-ac1fda371fc2', 100009, 'failed', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', '71245ed1-419e-43c9-880a-2fceb0424e7f', '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:58.623+00', NULL, '2027-01-10 15:59:58.647+00', '2027-01-10 15:59:58.687+00', '2027-01-10 15:59:58.712+00', false, NULL, 'Checked with both', '79cbc375-c7fd-4731-a5b5-f655f6997808', false, NULL),
+	('08810ffd-8472-4fbc-bbca-30fb27550e59', 100010, 'failed', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', '71245ed1-419e-43c9-880a-2fceb0424e7f', '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:58.779+00', NULL, '2027-01-10 15:59:58.788+00', '2027-01-10 15:59:58.809+00', '2027-01-10 15:59:58.84+00', false, NULL, 'Checked with both', '79cbc375-c7fd-4731-a5b5-f655f6997808', false, NULL),
+	('7bc0412c-1a59-4f22-b0c2-63b80eabf273', 100011, 'failed', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', '71245ed1-419e-43c9-880a-2fceb0424e7f', '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', NULL, 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'cash', 'paid', NULL, NULL, NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:58.872+00', NULL, '2027-01-10 15:59:58.877+00', '2027-01-10 15:59:58.888+00', '2027-01-10 15:59:58.899+00', false, NULL, 'Checked with both', '79cbc375-c7fd-4731-a5b5-f655f6997808', false, NULL),
+	('1f024b74-4891-4666-9704-ba239dd0fe00', 100012, 'rejected', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', NULL, '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', 'yamuna@upi', 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'upi', 'paid', '700000000000', '2027-01-10 15:59:58.931+00', 'upheld', NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:58.924+00', NULL, NULL, NULL, '2027-01-10 15:59:58.941+00', false, NULL, 'No cans', '79cbc375-c7fd-4731-a5b5-f655f6997808', NULL, NULL),
+	('1f223b2c-9027-4008-85a3-f21b85ea8a5d', 100013, 'rejected', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', NULL, '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', 'yamuna@upi', 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'upi', 'failed', '700000000001', '2027-01-10 15:59:58.975+00', 'dismissed', NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:58.969+00', NULL, NULL, NULL, '2027-01-10 15:59:58.981+00', false, NULL, 'No cans', '79cbc375-c7fd-4731-a5b5-f655f6997808', NULL, NULL),
+	('8cab3c73-90e3-4fe3-be26-d3fc35e2b0c5', 100014, 'rejected', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', NULL, '8da75e80-e234-40ff-a6ae-f351ee282aff', '{"lat": 28.6315, "lon": 77.2167, "line": "12 Barakhamba Road", "floor": 0, "label": "Home", "hasLift": false, "landmark": null}', '[{"qty": 1, "kind": "can20l", "brand": "Bisleri", "sizeMl": 20000, "productId": "fe76efc1-de7e-4c2e-883d-c4d78a86f8af", "unitPricePaise": 4000}]', 'Yamuna Water', '13215585188974', 'yamuna@upi', 0, 1000, 4000, 0, 500, 0, 4500, NULL, 'upi', 'failed', '700000000002', '2027-01-10 15:59:58.999+00', NULL, NULL, NULL, NULL, 1, 0, false, false, '2027-01-10 15:59:58.994+00', NULL, NULL, NULL, '2027-01-10 15:59:59.005+00', false, NULL, 'No cans', '79cbc375-c7fd-4731-a5b5-f655f6997808', NULL, NULL);
 INSERT INTO public.products VALUES
-	('64396591-39bc-488e-b615-b88d7284e24c', 2, 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', 'Bisleri', 'can20l', 20000, 4000, 100, true),
-	('24f7e130-27eb-4cdf-bec3-be6e8017f6d4', 1, '5bcdf545-b72e-481c-92c8-69931dd60f3c', 'Bisleri', 'can20l', 20000, 4000, 97, true);
+	('9ea00525-d025-4124-b529-90d2e69f7412', 1, '9a0443a9-5307-4c86-86bc-04cc14d867f9', 'Bisleri', 'can20l', 20000, 4000, 100, true),
+	('fe76efc1-de7e-4c2e-883d-c4d78a86f8af', 2, '134acd45-6db6-4204-b840-ede6ab95556b', 'Bisleri', 'can20l', 20000, 4000, 90, true);
 INSERT INTO public.ratings VALUES
-	('cb6baaf4-df99-4763-b046-11375829436d', 1, '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5bcdf545-b72e-481c-92c8-69931dd60f3c', 4, 'Good', false, NULL, NULL, NULL, 'visible', NULL, '2027-01-06 09:11:08.897+00');
+	('35dccc6e-00da-4d0c-8c08-6751273d721b', 1, 'ead2dd88-1c30-4863-bcd0-746cdf70118b', '1279a6f2-8c36-482e-826a-719a71d672d5', '134acd45-6db6-4204-b840-ede6ab95556b', 4, 'Good', false, NULL, NULL, NULL, 'visible', NULL, '2027-01-10 15:59:57.735+00');
 INSERT INTO public.refunds VALUES
-	('c132026c-df60-4124-a5de-f0af3e855278', 'due', 4500, NULL, NULL, '2027-01-06 09:11:09.342+00');
+	('9b03709d-3f92-4476-8e94-f3b9bba3d9f4', 'due', 4500, NULL, NULL, '2027-01-10 15:59:58.08+00'),
+	('17cac4ec-20ae-4f44-ba10-c46f47bb9c04', 'review', 4500, 'asha@okbank', NULL, '2027-01-10 15:59:58.572+00'),
+	('330413f0-1096-4a30-9931-ac1fda371fc2', 'declined', 4500, 'asha@okbank', NULL, '2027-01-10 15:59:58.712+00'),
+	('08810ffd-8472-4fbc-bbca-30fb27550e59', 'sent', 4500, 'asha@okbank', NULL, '2027-01-10 15:59:58.84+00'),
+	('7bc0412c-1a59-4f22-b0c2-63b80eabf273', 'received', 4500, 'asha@okbank', NULL, '2027-01-10 15:59:58.899+00'),
+	('1f024b74-4891-4666-9704-ba239dd0fe00', 'due', 4500, NULL, NULL, '2027-01-10 15:59:58.953+00');
 INSERT INTO public.retry_keys VALUES
-	('ebffb80d-b832-4033-a56f-a7b463bbc1bc', '5e5f81f0-dee4-4be3-9067-9a54cafd42e2', 'iLtHzCKQtdp9jeQQJgt4--8Kn-E3a2qFrfCGgVyejj0', '7fcf97cc-ff8e-4e27-a3dc-f8619deaaae3', '2027-01-06 09:11:08.717+00'),
-	('ebffb80d-b832-4033-a56f-a7b463bbc1bc', 'cab25794-f646-4aca-919a-a90ce5a37140', 'iLtHzCKQtdp9jeQQJgt4--8Kn-E3a2qFrfCGgVyejj0', '77e0acbb-9276-498f-b6d3-5a0654357c75', '2027-01-06 09:11:08.941+00'),
-	('ebffb80d-b832-4033-a56f-a7b463bbc1bc', '9d8cbdc9-b16d-4591-9b5b-37b155506016', 'Lpy041k-VuTuAq4ejJNT8C2-eq-rwSgqGaTVGR5QKq0', 'c132026c-df60-4124-a5de-f0af3e855278', '2027-01-06 09:11:09.259+00'),
-	('ebffb80d-b832-4033-a56f-a7b463bbc1bc', '1aeea0b5-d962-4ecf-947e-d200faf3275f', '0zd7wYEb5FwKsfCL6Gu10V46JZHne7Rpz7xY-nckhJw', '6b25b819-2f56-42e0-ad84-cd4d55a634af', '2027-01-06 09:11:09.382+00');
+	('1279a6f2-8c36-482e-826a-719a71d672d5', 'c49aec16-8e5f-493e-8a53-bcb1cf76c1ff', 'Pr5SesaeqYH5HvpP7J-fjT5WfyrYpxuN0Zf4ftO9Lts', 'ead2dd88-1c30-4863-bcd0-746cdf70118b', '2027-01-10 15:59:57.61+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', '989d7fae-fc87-4a9c-8a97-5daed016af99', 'Pr5SesaeqYH5HvpP7J-fjT5WfyrYpxuN0Zf4ftO9Lts', '1182dc70-1b22-426d-931b-c2fdfd7ddd2b', '2027-01-10 15:59:57.748+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', '134e3cb2-a1ef-4e83-b82e-d5fe879e69eb', 'pwOslniiesal-OypMFJrvYYJes9dqN8wmsGA3IVTg18', '9b03709d-3f92-4476-8e94-f3b9bba3d9f4', '2027-01-10 15:59:57.992+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', '196544ea-205a-4184-a7a5-d858b9549d18', 'BRDCm_8_CyYH6cLU9OooOAuJTHS6OdMzsh4Qy41G7SU', 'cb1da62e-fc7a-41e4-a06f-ea7953edce05', '2027-01-10 15:59:58.127+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', 'cf498142-7f8e-49d5-9172-775ab7bbd11c', 'Pr5SesaeqYH5HvpP7J-fjT5WfyrYpxuN0Zf4ftO9Lts', '9ff16e85-f721-4e9b-a0ae-f6d1152dd8f1', '2027-01-10 15:59:58.253+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', '23f26993-0ed9-4a53-a8a2-296c637a4316', 'pwOslniiesal-OypMFJrvYYJes9dqN8wmsGA3IVTg18', '3e53fc89-c128-4e92-8d7a-69494dc27f8b', '2027-01-10 15:59:58.344+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', '9e788c61-f460-46f1-8e55-94708b5ef07d', 'Pr5SesaeqYH5HvpP7J-fjT5WfyrYpxuN0Zf4ftO9Lts', '7b680917-06d1-44be-9ead-965fcd57bbc0', '2027-01-10 15:59:58.45+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', 'dc11eb80-a246-4707-8c00-83eb35980ef8', 'Pr5SesaeqYH5HvpP7J-fjT5WfyrYpxuN0Zf4ftO9Lts', '17cac4ec-20ae-4f44-ba10-c46f47bb9c04', '2027-01-10 15:59:58.522+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', 'b7696f4a-6796-42af-86ad-2fd4260e8952', 'Pr5SesaeqYH5HvpP7J-fjT5WfyrYpxuN0Zf4ftO9Lts', '330413f0-1096-4a30-9931-ac1fda371fc2', '2027-01-10 15:59:58.623+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', '5c0f565f-2c3e-49d3-8895-6ea1670f07fe', 'Pr5SesaeqYH5HvpP7J-fjT5WfyrYpxuN0Zf4ftO9Lts', '08810ffd-8472-4fbc-bbca-30fb27550e59', '2027-01-10 15:59:58.779+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', '70bc45c4-9bf3-4692-8f26-47a420d53334', 'Pr5SesaeqYH5HvpP7J-fjT5WfyrYpxuN0Zf4ftO9Lts', '7bc0412c-1a59-4f22-b0c2-63b80eabf273', '2027-01-10 15:59:58.872+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', '2d97ac48-0f1a-4a77-825b-dd6d59bb8329', 'pwOslniiesal-OypMFJrvYYJes9dqN8wmsGA3IVTg18', '1f024b74-4891-4666-9704-ba239dd0fe00', '2027-01-10 15:59:58.924+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', 'e60fe3f3-5917-4619-9a5b-788c9a617880', 'pwOslniiesal-OypMFJrvYYJes9dqN8wmsGA3IVTg18', '1f223b2c-9027-4008-85a3-f21b85ea8a5d', '2027-01-10 15:59:58.969+00'),
+	('1279a6f2-8c36-482e-826a-719a71d672d5', '2c5739b0-5f72-4746-a7da-17b0bf9409c2', 'pwOslniiesal-OypMFJrvYYJes9dqN8wmsGA3IVTg18', '8cab3c73-90e3-4fe3-be26-d3fc35e2b0c5', '2027-01-10 15:59:58.994+00');
 INSERT INTO public.review_reports VALUES
-	('cb6baaf4-df99-4763-b046-11375829436d', '967d308f-4b41-405c-a57e-335c10890403', 'Not ours', '2027-01-06 09:11:09.473+00');
+	('35dccc6e-00da-4d0c-8c08-6751273d721b', '79cbc375-c7fd-4731-a5b5-f655f6997808', 'Not ours', '2027-01-10 15:59:59.01+00');
 INSERT INTO public.sessions VALUES
-	('1e246265-203b-4297-be7b-ef62951d3ec0', 'c654ceb0-3384-4967-96c1-a58a2bbfc817', 0, '2027-04-06 09:11:07.687+00'),
-	('ad7f51d7-07d6-4350-9bad-f6802b09a326', 'c127e971-f708-46cf-9fe6-00d29039b487', 0, '2027-04-06 09:11:07.776+00'),
-	('f7d87072-dd45-4bc9-9458-15a536ec0470', '967d308f-4b41-405c-a57e-335c10890403', 0, '2027-04-06 09:11:07.762+00'),
-	('2fe05205-f37c-4e6d-9785-e95c189af80c', '1cdadd4f-785b-43ba-82b2-2d4e0bb459d6', 0, '2027-04-06 09:11:07.791+00'),
-	('bb1f7031-8f47-49b7-a520-87b2ae6d855f', 'ebffb80d-b832-4033-a56f-a7b463bbc1bc', 0, '2027-04-06 09:11:07.803+00'),
-	('6516f79a-3ba4-412a-8fd5-67e5d08f62db', '387c6798-ed29-4296-a3b6-bc4f030acefd', 0, '2027-04-06 09:11:08.287+00'),
-	('6cfd2c36-5e65-48f1-ba71-98df17ea573a', '87c94eac-1807-409d-95ed-61ef1e5770eb', 0, '2027-04-06 09:11:08.306+00'),
-	('5c98bb53-79f5-4f81-bcd1-bae47036a2c7', 'b7452163-2ae0-47f7-b61b-5cc2b27b21d6', 0, '2027-04-06 09:11:08.525+00'),
-	('bf42f293-eb9f-45bb-b6b1-0eac78c8c29a', 'db930bcc-5f4f-4113-b773-dd55e639d561', 0, '2027-04-06 09:11:08.531+00'),
-	('53dfb0f8-8543-4496-a514-5113123a5e9b', '6f2df22d-f1e4-4911-bfb7-5b6db7d5d0fb', 0, '2027-04-06 09:11:08.54+00'),
-	('78a4f5ed-0b89-439e-810d-64638ded343c', '79b7c2d1-6755-4365-b2a6-2fae71f5fd69', 0, '2027-04-06 09:11:08.545+00'),
-	('2dcd6764-e2e6-45d9-af0f-e45a5b19b45b', 'bd1cdd79-756d-4514-a3c6-d7ea8d611f70', 0, '2027-04-06 09:11:08.554+00');
+	('1d3913e5-f512-419e-8758-d8e7ed87a39b', '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 0, '2027-04-10 15:59:56.68+00'),
+	('160803a3-a09c-4bf8-8632-2d7e7c4102e1', '79cbc375-c7fd-4731-a5b5-f655f6997808', 0, '2027-04-10 15:59:56.76+00'),
+	('d9dea77c-d95b-4cf1-8bec-224510357899', '3fb78b1f-629c-48a5-bd83-b71bd6ce79a8', 0, '2027-04-10 15:59:56.763+00'),
+	('8585d631-f049-45ab-81ec-70de804ec9eb', '1279a6f2-8c36-482e-826a-719a71d672d5', 0, '2027-04-10 15:59:56.781+00'),
+	('54c72f5a-77be-48c4-b8cc-a2f55aae1738', 'c302c1f2-f1ec-4af1-a26b-5e591b1800a6', 0, '2027-04-10 15:59:56.783+00'),
+	('a5d16001-3ee9-43f4-af4c-292ecc8edfa5', '8cead306-9f74-410a-9ced-390ecbae99f3', 0, '2027-04-10 15:59:57.226+00'),
+	('b09e986f-ee5f-4782-9116-5fb89a608bfd', '71245ed1-419e-43c9-880a-2fceb0424e7f', 0, '2027-04-10 15:59:57.24+00'),
+	('4a76f6de-0eb4-4fda-b64b-84ede9cb4bd6', '8c5da598-319a-4439-b10f-0f383a42d93d', 0, '2027-04-10 15:59:57.438+00'),
+	('1248eda1-97ab-4a28-bd02-a6fdce903a88', '54cd4878-9245-49fb-82b7-8e77fbf16fcf', 0, '2027-04-10 15:59:57.442+00'),
+	('d42852cd-9235-449f-908c-1f865e78d5a5', '7058b3d8-fb35-4791-b7ec-b3e9047d0600', 0, '2027-04-10 15:59:57.452+00'),
+	('1191343c-d711-4b8d-9737-049369a3a576', '4020ef8a-c7d8-4792-a6e5-8d5d95ae709e', 0, '2027-04-10 15:59:57.454+00'),
+	('40778b36-3595-4d8d-bf50-bc5983cf5ae9', '018bed64-86b9-46b3-90d4-d9ffab98d399', 0, '2027-04-10 15:59:57.461+00'),
+	('363af9d7-95f0-474b-bdc0-9ce09dcbd005', '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', 0, '2027-04-10 15:59:58.225+00');
 INSERT INTO public.settings VALUES
 	(true, 'standin', 500, '{DEL}', '', '');
 INSERT INTO public.sms_codes VALUES
-	('fec6e712-5afb-4a88-bf25-02d81894aa93', '+919000000000', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:07.638+00'),
-	('fe6968d5-3ecf-49e6-88a7-ca09362948d2', '+919997380166', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:07.726+00'),
-	('83dd725f-744e-42f8-90d5-9d375faa20e9', '+919249829644', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:07.742+00'),
-	('8ed8f69b-5e59-4207-b8bf-d01a290a4458', '+919802566777', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:07.751+00'),
-	('b2f70478-17e8-4fb8-b424-d52f10bb3475', '+919729919287', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:07.746+00'),
-	('abd3e4d4-dc70-496e-b128-be0395755bf5', '+919242654682', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.275+00'),
-	('3a342b97-d538-4264-9e8f-ecab203fe4ed', '+919693914651', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.277+00'),
-	('6ccaf41f-2c13-4964-a761-00caa06b0a8f', '+919874996085', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.497+00'),
-	('a9044c36-5738-4eb8-914c-aa8ad3f11cd5', '+919848585015', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.498+00'),
-	('5c7fd5ad-b079-4518-86a9-66452d1c3f86', '+919622115662', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.5+00'),
-	('3a5988d6-55da-4c58-a65e-2e6e4e0dea91', '+919608391904', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.501+00'),
-	('bab6aee0-feb4-4ee5-8117-a6990076e283', '+919259436306', 'sign_in', 'en', NULL, '{}', '2027-01-06 09:11:08.5+00'),
-	('359fcd86-d257-4073-afcf-cf701b249798', '+919608391904', 'deletion', 'en', NULL, '{}', '2027-01-06 09:11:09.127+00');
+	('7c600ccf-c839-40e4-a248-5bebfad2f97c', '+919000000000', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:56.587+00'),
+	('a809dc95-e67e-4f82-bdab-2361b61abc30', '+919717225599', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:56.714+00'),
+	('3ffd955c-97bf-42a6-b974-367ca89908db', '+919617969827', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:56.727+00'),
+	('37866cbb-3c83-40b4-9443-3c9fb8c8d1d1', '+919374719911', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:56.737+00'),
+	('d1d00c54-c5f2-4335-af4b-9bbc3f916247', '+919514298315', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:56.732+00'),
+	('64b34ddd-7f57-4337-b51b-24423ac4e896', '+919996924995', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:57.216+00'),
+	('3e03bd7d-7d8a-406d-a918-9d37dc3d8b26', '+919829783323', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:57.231+00'),
+	('7533b714-4387-43fe-9e8d-dddf167d16cf', '+919970047659', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:57.422+00'),
+	('f98eff5b-ff65-467c-80d8-514f228abccf', '+919289343299', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:57.425+00'),
+	('508235d6-64f5-4745-a04e-e73cac0d962c', '+919884724389', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:57.427+00'),
+	('d0599e80-417c-49b0-b113-592fce50adcc', '+919194958244', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:57.427+00'),
+	('930f2b0b-6784-4654-92c3-6dc6bd321e2b', '+919496439175', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:57.428+00'),
+	('7d2f5f53-a046-4b50-a4a7-6e9ce5e7094f', '+919496439175', 'deletion', 'en', NULL, '{}', '2027-01-10 15:59:57.823+00'),
+	('374b7fff-f8fa-421c-94df-39d36f8f2f57', '+919000000000', 'sign_in', 'en', NULL, '{}', '2027-01-10 15:59:58.218+00');
 INSERT INTO public.supplier_documents VALUES
-	('5bcdf545-b72e-481c-92c8-69931dd60f3c', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-06 09:11:08.207+00'),
-	('bfb916b9-6928-48a8-bf1c-b34528fdebf1', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-06 09:11:08.199+00');
+	('9a0443a9-5307-4c86-86bc-04cc14d867f9', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-10 15:59:57.136+00'),
+	('134acd45-6db6-4204-b840-ede6ab95556b', 'licence', 'current', 'image/png', '\x89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c4890000000d4944415478da63fccfc0500f000485018084a98c210000000049454e44ae426082', '2027-01-10 15:59:57.154+00');
 INSERT INTO public.supplier_events VALUES
-	('4e685430-c55e-485c-84ed-b9b45ababc01', 1, '5bcdf545-b72e-481c-92c8-69931dd60f3c', 'created', 'c654ceb0-3384-4967-96c1-a58a2bbfc817', NULL, '2027-01-06 09:11:07.895+00'),
-	('4250c201-9f5f-4630-a670-8b5c7aff9b02', 2, 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', 'created', 'c654ceb0-3384-4967-96c1-a58a2bbfc817', NULL, '2027-01-06 09:11:07.911+00'),
-	('9b5db76c-2d71-4b48-a466-586b0e612fa4', 3, 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', 'submitted', 'c127e971-f708-46cf-9fe6-00d29039b487', NULL, '2027-01-06 09:11:08.371+00'),
-	('6583c588-c839-4bda-9529-cacbde44fa2f', 4, '5bcdf545-b72e-481c-92c8-69931dd60f3c', 'submitted', '967d308f-4b41-405c-a57e-335c10890403', NULL, '2027-01-06 09:11:08.382+00'),
-	('768756b6-0b68-4b06-82f1-8ca23ad81b8b', 5, 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', 'approved', 'c654ceb0-3384-4967-96c1-a58a2bbfc817', NULL, '2027-01-06 09:11:08.408+00'),
-	('12ca24fd-5344-4f95-95f7-db4388688808', 6, '5bcdf545-b72e-481c-92c8-69931dd60f3c', 'approved', 'c654ceb0-3384-4967-96c1-a58a2bbfc817', NULL, '2027-01-06 09:11:08.448+00');
+	('c1081bfc-6013-46c4-ba5f-661a97710db3', 1, '9a0443a9-5307-4c86-86bc-04cc14d867f9', 'created', '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', NULL, '2027-01-10 15:59:56.899+00'),
+	('c38c2ea2-cf17-4367-ba16-2a8f8aac665d', 2, '134acd45-6db6-4204-b840-ede6ab95556b', 'created', '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', NULL, '2027-01-10 15:59:56.916+00'),
+	('2695b11f-a4c6-419c-9e1c-d4c156f9f63f', 3, '9a0443a9-5307-4c86-86bc-04cc14d867f9', 'submitted', '3fb78b1f-629c-48a5-bd83-b71bd6ce79a8', NULL, '2027-01-10 15:59:57.281+00'),
+	('12f4418d-94ab-4193-bde4-924716dd74c9', 4, '9a0443a9-5307-4c86-86bc-04cc14d867f9', 'approved', '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', NULL, '2027-01-10 15:59:57.343+00'),
+	('23c52bd1-a4d6-4f69-9890-e50ef7120953', 5, '134acd45-6db6-4204-b840-ede6ab95556b', 'submitted', '79cbc375-c7fd-4731-a5b5-f655f6997808', NULL, '2027-01-10 15:59:57.348+00'),
+	('1d9a5842-cd1c-4220-8b7c-6b7466ef44b2', 6, '134acd45-6db6-4204-b840-ede6ab95556b', 'approved', '5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', NULL, '2027-01-10 15:59:57.383+00');
 INSERT INTO public.suppliers VALUES
-	('5bcdf545-b72e-481c-92c8-69931dd60f3c', 1, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,1,0}', '{"licence": "2027-01-06T09:11:08.448Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919860672966', '14603921350438', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-06 09:11:07.895+00'),
-	('bfb916b9-6928-48a8-bf1c-b34528fdebf1', 2, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,0,0}', '{"licence": "2027-01-06T09:11:08.408Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919258257405', '11236500252427', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-06 09:11:07.911+00');
+	('9a0443a9-5307-4c86-86bc-04cc14d867f9', 1, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,0,0}', '{"licence": "2027-01-10T15:59:57.343Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919787103424', '16322781594571', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-10 15:59:56.899+00'),
+	('134acd45-6db6-4204-b840-ede6ab95556b', 2, 28.6405, 77.2167, 5, 1000, 1, true, 'approved', 'DEL', NULL, DEFAULT, DEFAULT, DEFAULT, 4000, NULL, '{[0,10080)}', '''=bisliri'' ''=ymun'' ''bisleri'' ''yamuna'' ''~amuna'' ''~biliri'' ''~bisiri'' ''~bislii'' ''~bislir'' ''~bisliri'' ''~bislri'' ''~bsliri'' ''~isliri'' ''~yamna'' ''~yamua'' ''~yamun'' ''~yamuna'' ''~yauna'' ''~ymuna''', '[[0,1440],[1440,2880],[2880,4320],[4320,5760],[5760,7200],[7200,8640],[8640,10080]]', '["Bisleri"]', 'Yamuna Water', '{0,0,0,1,0}', '{"licence": "2027-01-10T15:59:57.383Z"}', '{"mon":[{"open":"00:00","close":"00:00"}],"tue":[{"open":"00:00","close":"00:00"}],"wed":[{"open":"00:00","close":"00:00"}],"thu":[{"open":"00:00","close":"00:00"}],"fri":[{"open":"00:00","close":"00:00"}],"sat":[{"open":"00:00","close":"00:00"}],"sun":[{"open":"00:00","close":"00:00"}]}', NULL, '4 Panchkuian Road', '+919632314634', '13215585188974', NULL, 'yamuna@upi', NULL, NULL, 2, 0, DEFAULT, '2027-01-10 15:59:56.916+00');
 INSERT INTO public.track_records VALUES
-	('5bcdf545-b72e-481c-92c8-69931dd60f3c', 0, 0, NULL, '2027-01-06 09:11:09.446+00');
+	('134acd45-6db6-4204-b840-ede6ab95556b', 0, 0, NULL, '2027-01-10 15:59:59.005+00');
 INSERT INTO public.users VALUES
-	('c654ceb0-3384-4967-96c1-a58a2bbfc817', '+919000000000', '', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:07.531+00'),
-	('ebffb80d-b832-4033-a56f-a7b463bbc1bc', '+919729919287', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:07.803+00'),
-	('1cdadd4f-785b-43ba-82b2-2d4e0bb459d6', '+919802566777', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:07.791+00'),
-	('c127e971-f708-46cf-9fe6-00d29039b487', '+919249829644', 'Mohan Gupta', 'supplier_staff', 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', true, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:07.776+00'),
-	('967d308f-4b41-405c-a57e-335c10890403', '+919997380166', 'Mohan Gupta', 'supplier_staff', '5bcdf545-b72e-481c-92c8-69931dd60f3c', true, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:07.762+00'),
-	('387c6798-ed29-4296-a3b6-bc4f030acefd', '+919242654682', 'Ravi Kumar', 'driver', 'bfb916b9-6928-48a8-bf1c-b34528fdebf1', false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.287+00'),
-	('87c94eac-1807-409d-95ed-61ef1e5770eb', '+919693914651', 'Ravi Kumar', 'driver', '5bcdf545-b72e-481c-92c8-69931dd60f3c', false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.306+00'),
-	('b7452163-2ae0-47f7-b61b-5cc2b27b21d6', '+919874996085', 'Sunita Rao', 'supplier_staff', '5bcdf545-b72e-481c-92c8-69931dd60f3c', false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.525+00'),
-	('db930bcc-5f4f-4113-b773-dd55e639d561', '+919848585015', 'Ravi Kumar', 'driver', '5bcdf545-b72e-481c-92c8-69931dd60f3c', false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.531+00'),
-	('6f2df22d-f1e4-4911-bfb7-5b6db7d5d0fb', '+919622115662', 'Ravi Kumar', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.54+00'),
-	('bd1cdd79-756d-4514-a3c6-d7ea8d611f70', '+919259436306', 'Asha Verma', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-06 09:11:08.554+00'),
-	('79b7c2d1-6755-4365-b2a6-2fae71f5fd69', '+919608391904', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, '2027-01-06 09:11:09.204+00', '2027-01-06 09:11:08.545+00');
-SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 2, true);
+	('1279a6f2-8c36-482e-826a-719a71d672d5', '+919514298315', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-10 15:59:56.781+00'),
+	('c302c1f2-f1ec-4af1-a26b-5e591b1800a6', '+919374719911', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-10 15:59:56.783+00'),
+	('3fb78b1f-629c-48a5-bd83-b71bd6ce79a8', '+919617969827', 'Mohan Gupta', 'supplier_staff', '9a0443a9-5307-4c86-86bc-04cc14d867f9', true, NULL, 'en', true, true, true, NULL, '2027-01-10 15:59:56.763+00'),
+	('79cbc375-c7fd-4731-a5b5-f655f6997808', '+919717225599', 'Mohan Gupta', 'supplier_staff', '134acd45-6db6-4204-b840-ede6ab95556b', true, NULL, 'en', true, true, true, NULL, '2027-01-10 15:59:56.76+00'),
+	('8cead306-9f74-410a-9ced-390ecbae99f3', '+919996924995', 'Ravi Kumar', 'driver', '9a0443a9-5307-4c86-86bc-04cc14d867f9', false, NULL, 'en', true, true, true, NULL, '2027-01-10 15:59:57.226+00'),
+	('71245ed1-419e-43c9-880a-2fceb0424e7f', '+919829783323', 'Ravi Kumar', 'driver', '134acd45-6db6-4204-b840-ede6ab95556b', false, NULL, 'en', true, true, true, NULL, '2027-01-10 15:59:57.24+00'),
+	('8c5da598-319a-4439-b10f-0f383a42d93d', '+919970047659', 'Sunita Rao', 'supplier_staff', '134acd45-6db6-4204-b840-ede6ab95556b', false, NULL, 'en', true, true, true, NULL, '2027-01-10 15:59:57.438+00'),
+	('54cd4878-9245-49fb-82b7-8e77fbf16fcf', '+919289343299', 'Ravi Kumar', 'driver', '134acd45-6db6-4204-b840-ede6ab95556b', false, NULL, 'en', true, true, true, NULL, '2027-01-10 15:59:57.442+00'),
+	('7058b3d8-fb35-4791-b7ec-b3e9047d0600', '+919884724389', 'Ravi Kumar', 'customer', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-10 15:59:57.452+00'),
+	('4020ef8a-c7d8-4792-a6e5-8d5d95ae709e', '+919194958244', 'Asha Verma', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-10 15:59:57.454+00'),
+	('018bed64-86b9-46b3-90d4-d9ffab98d399', '+919496439175', 'Asha Verma', 'customer', NULL, false, NULL, 'en', true, true, true, '2027-01-10 15:59:57.921+00', '2027-01-10 15:59:57.461+00'),
+	('5b149f5b-cfab-4296-b9e2-fc2bacef2eb8', '+919000000000', '', 'admin', NULL, false, NULL, 'en', true, true, true, NULL, '2027-01-10 15:59:56.488+00');
+SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 4, true);
 SELECT pg_catalog.setval('public.addresses_sequence_seq', 2, true);
-SELECT pg_catalog.setval('public.audit_log_sequence_seq', 7, true);
-SELECT pg_catalog.setval('public.code_entries_sequence_seq', 2, true);
+SELECT pg_catalog.setval('public.audit_log_sequence_seq', 12, true);
+SELECT pg_catalog.setval('public.code_entries_sequence_seq', 5, true);
 SELECT pg_catalog.setval('public.deletion_requests_sequence_seq', 1, true);
 SELECT pg_catalog.setval('public.invitations_sequence_seq', 10, true);
 SELECT pg_catalog.setval('public.messages_sequence_seq', 1, true);
-SELECT pg_catalog.setval('public.notifications_sequence_seq', 45, true);
-SELECT pg_catalog.setval('public.order_events_sequence_seq', 24, true);
-SELECT pg_catalog.setval('public.orders_number_seq', 100004, true);
+SELECT pg_catalog.setval('public.notifications_sequence_seq', 123, true);
+SELECT pg_catalog.setval('public.order_events_sequence_seq', 84, true);
+SELECT pg_catalog.setval('public.orders_number_seq', 100014, true);
 SELECT pg_catalog.setval('public.products_sequence_seq', 2, true);
 SELECT pg_catalog.setval('public.ratings_sequence_seq', 1, true);
 SELECT pg_catalog.setval('public.supplier_events_sequence_seq', 6, true);
@@ -786,8 +960,9 @@ CREATE INDEX orders_driver_id_number_index ON public.orders USING btree (driver_
 CREATE INDEX orders_due_at_index ON public.orders USING btree (due_at) WHERE (due_at IS NOT NULL);
 CREATE INDEX orders_lock_alert_index ON public.orders USING btree (supplier_id, number) WHERE lock_alert;
 CREATE UNIQUE INDEX orders_number_index ON public.orders USING btree (number);
-CREATE INDEX orders_open_by_customer_index ON public.orders USING btree (customer_id, number) WHERE (status = ANY (ARRAY['placed'::text, 'accepted'::text, 'out_for_delivery'::text]));
-CREATE INDEX orders_open_index ON public.orders USING btree (supplier_id, number) WHERE (status = ANY (ARRAY['placed'::text, 'accepted'::text, 'out_for_delivery'::text]));
+CREATE INDEX orders_open_of_customer_index ON public.orders USING btree (customer_id, number) WHERE ((closed_at IS NULL) AND (customer_id IS NOT NULL));
+CREATE INDEX orders_open_of_driver_index ON public.orders USING btree (driver_id, number) WHERE ((closed_at IS NULL) AND (driver_id IS NOT NULL));
+CREATE INDEX orders_open_of_supplier_index ON public.orders USING btree (supplier_id, number) WHERE ((closed_at IS NULL) AND (supplier_id IS NOT NULL));
 CREATE INDEX orders_reason_by_index ON public.orders USING btree (reason_by) WHERE (reason_by IS NOT NULL);
 CREATE INDEX orders_supplier_id_closed_at_index ON public.orders USING btree (supplier_id, closed_at) WHERE (closed_at IS NOT NULL);
 CREATE UNIQUE INDEX orders_supplier_id_invoice_number_index ON public.orders USING btree (supplier_id, invoice_number) WHERE (invoice_number IS NOT NULL);
@@ -813,8 +988,9 @@ CREATE INDEX sms_codes_sent_at_index ON public.sms_codes USING btree (sent_at);
 CREATE INDEX sms_counters_expires_at_index ON public.sms_counters USING btree (expires_at);
 CREATE INDEX supplier_events_actor_id_index ON public.supplier_events USING btree (actor_id);
 CREATE INDEX supplier_events_supplier_id_sequence_index ON public.supplier_events USING btree (supplier_id, sequence);
-CREATE INDEX suppliers_area_index ON public.suppliers USING gist (area) WHERE (status = 'approved'::text);
 CREATE INDEX suppliers_best_index ON public.suppliers USING gist (rating_score, area) WHERE (status = 'approved'::text);
+CREATE INDEX suppliers_bottle_price_index ON public.suppliers USING gist (COALESCE(bottle_price_paise, 1000000000), area) WHERE (status = 'approved'::text);
+CREATE INDEX suppliers_can_price_index ON public.suppliers USING gist (COALESCE(can_price_paise, 1000000000), area) WHERE (status = 'approved'::text);
 CREATE INDEX suppliers_fssai_number_index ON public.suppliers USING btree (fssai_number);
 CREATE INDEX suppliers_licence_notice_on_index ON public.suppliers USING btree (licence_notice_on) WHERE (status = 'approved'::text);
 CREATE INDEX suppliers_name_index ON public.suppliers USING gin (name public.gin_trgm_ops);

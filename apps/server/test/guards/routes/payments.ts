@@ -17,7 +17,11 @@ async function aRefundToSend(world: World) {
 }
 
 export const paymentRows = {
-  collectCash: { who: ['driver'], input: onOrder() },
+  collectCash: {
+    who: ['driver', ...ourStaff, 'replacedDriver', 'removedDriver'],
+    input: onOrder(),
+  },
+  listOrderMoney: { who: [...ourStaff, 'admin'], input: onOrder() },
   claimPayment: {
     who: ['customer'],
     input: onOrder({ utr: '123456789012' }),

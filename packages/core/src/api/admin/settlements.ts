@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { refundStatuses } from '../../refund-states';
 import { defineEndpoints } from '../endpoint';
 import * as field from '../fields';
 import { orderAction } from '../orders';
@@ -18,6 +19,8 @@ export const settlementEndpoints = defineEndpoints({
     summary: 'Decide a refund under review, or record how an open one ended',
     body: z.object({
       status: z.enum(['declined', 'due', 'sent', 'received']),
+      /** The status that the admin saw. If it has changed since, nothing is done. */
+      from: z.enum(refundStatuses).nullish(),
       reason: field.reason,
     }),
   },

@@ -1,6 +1,7 @@
 import { accountTable, contactTables } from './account';
 import type { ClassedTable } from './classify';
 import { marketTables } from './market';
+import { moneyTables } from './money';
 import { orderTables } from './orders';
 import { wordTables } from './words';
 
@@ -12,6 +13,7 @@ export const inventory: ClassedTable[] = [
   ...contactTables,
   ...marketTables,
   ...orderTables,
+  ...moneyTables,
   ...wordTables,
   accountTable,
 ];

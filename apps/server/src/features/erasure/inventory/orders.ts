@@ -25,18 +25,33 @@ const orderRows = classify(orders, {
   // prettier-ignore
   personal: [
     'customerId', 'driverId', 'addressId', 'addressSnapshot', 'payeeUpiId', 'upiRef',
-    'cancelReason', 'reasonBy',
+    'cancelReason', 'reasonBy', 'dismissalReason',
   ],
   kept: [...seller],
   holdings: [
     {
       kind: 'orders',
       whose: isThem(orders.customerId),
-      erase: ['customerId', 'addressId', 'addressSnapshot', 'upiRef', 'cancelReason', 'reasonBy'],
+      erase: [
+        'customerId',
+        'addressId',
+        'addressSnapshot',
+        'upiRef',
+        'cancelReason',
+        'reasonBy',
+        'dismissalReason',
+      ],
       last: true,
       download: {
         section: 'invoices',
-        columns: [...invoice, ...seller, 'upiRef', 'addressSnapshot', 'cancelReason'],
+        columns: [
+          ...invoice,
+          ...seller,
+          'upiRef',
+          'addressSnapshot',
+          'cancelReason',
+          'dismissalReason',
+        ],
       },
     },
     {
@@ -52,16 +67,16 @@ const orderRows = classify(orders, {
 });
 
 const refundRows = classify(refunds, {
-  plain: ['orderId', 'status', 'amountPaise', 'createdAt'],
-  personal: ['upiId', 'utr'],
+  plain: ['orderId', 'status', 'cause', 'amountPaise', 'createdAt'],
+  personal: ['upiId', 'utr', 'reason'],
   holdings: [
     {
       kind: 'records',
       whose: isTheirOrder(refunds.orderId),
-      erase: ['upiId', 'utr'],
+      erase: ['upiId', 'utr', 'reason'],
       download: {
         section: 'refunds',
-        columns: ['orderId', 'status', 'amountPaise', 'upiId', 'utr', 'createdAt'],
+        columns: ['orderId', 'status', 'amountPaise', 'upiId', 'utr', 'reason', 'createdAt'],
       },
     },
   ],
