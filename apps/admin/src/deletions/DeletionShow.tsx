@@ -32,11 +32,19 @@ const triggers: Record<ErasureTrigger, string> = {
   replay: 'Again, after a restore',
 };
 
-function EraseNow({ id, openOrders, openRefunds, soleOwner }: DeletionRecord): ReactElement {
+function EraseNow({
+  id,
+  openOrders,
+  openRefunds,
+  openClaims,
+  soleOwner,
+}: DeletionRecord): ReactElement {
   const consequences = [
     'This cannot be undone, and the person can no longer withdraw.',
     openOrders > 0 && 'Open orders are closed first; a driver’s go back to the supplier.',
     openRefunds > 0 && 'Open refunds keep their amount and order number, for you to settle.',
+    openClaims > 0 &&
+      'Settle their payment claims first: the UTR goes, and nobody can then repay them.',
     soleOwner && 'Their supplier is suspended.',
   ];
   return (
@@ -53,13 +61,19 @@ function EraseNow({ id, openOrders, openRefunds, soleOwner }: DeletionRecord): R
 function StillOpen({ open, soleOwner }: DeletionRecord): ReactElement {
   return (
     <Panel title="Waits on">
-      {open.length === 0 && <Typography variant="body2">No order or refund is open.</Typography>}
+      {open.length === 0 && (
+        <Typography variant="body2">No order, refund or payment claim is open.</Typography>
+      )}
       <Facts
-        rows={open.map(({ orderId, number, status, refundStatus }) => [
+        rows={open.map(({ orderId, number, status, refundStatus, waitsFor }) => [
           <Link key={orderId} to={`/orders/${orderId}/show`}>
             Order {number}
           </Link>,
-          inWords(refundStatus ? `refund_${refundStatus}` : status),
+          inWords(
+            { order: status, refund: `refund_${refundStatus}`, claim: 'unsettled_payment_claim' }[
+              waitsFor
+            ],
+          ),
         ])}
       />
       {soleOwner && (

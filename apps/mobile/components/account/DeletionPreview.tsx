@@ -66,13 +66,15 @@ function StillOpen({ open }: Pick<Preview, 'open'>): ReactElement {
         <Text variant="small" color="muted">
           {t('account.deletion.openHint')}
         </Text>
-        {open.map(({ orderId, number, status, refundStatus }) => (
+        {open.map(({ orderId, number, status, waitsFor }) => (
           <ListRow
             key={orderId}
-            icon={refundStatus ? 'cash' : 'receipt'}
+            icon={waitsFor === 'order' ? 'receipt' : 'cash'}
             title={t('account.deletion.order', { number })}
             subtitle={
-              refundStatus ? t('account.deletion.refundOpen') : t(`orders.status.${status}`)
+              waitsFor === 'order'
+                ? t(`orders.status.${status}`)
+                : t(`account.deletion.waitsFor.${waitsFor}`)
             }
             onPress={() => router.push(orderHref(role, orderId))}
           />
@@ -87,7 +89,7 @@ function WhatStays({ counts, open, soleOwner }: Preview): ReactElement {
   const { role } = useUser();
   const countOf = (wanted: DataKind): number =>
     counts.find(({ kind }) => kind === wanted)?.count ?? 0;
-  const refunds = open.filter(({ refundStatus }) => refundStatus).length;
+  const refunds = open.filter(({ waitsFor }) => waitsFor === 'refund').length;
   const works = role !== 'customer' || countOf('deliveries') > 0;
   const buys = role === 'customer' || countOf('orders') > 0;
   return (

@@ -65,7 +65,7 @@ export const account: typeof english = {
     openTitle: 'अभी खुले हैं',
     openHint: 'आख़िरी तारीख़ तक इनका इंतज़ार किया जाएगा।',
     order: 'ऑर्डर #{{number}}',
-    refundOpen: 'रिफ़ंड पूरा नहीं हुआ',
+    waitsFor: { refund: 'रिफ़ंड पूरा नहीं हुआ', claim: 'UPI भुगतान की पुष्टि अभी बाकी है' },
     goesTitle: 'क्या मिटेगा',
     goes: {
       account: 'आपका नाम, नंबर और सेटिंग',

@@ -17,6 +17,9 @@ export const MY_DATA_FILE = 'my-data.json';
 /** Days from a request to each step. Backups last a week, so day 23 leaves them clean by day 30. */
 export const deletionDays = { due: 7, nearDeadline: 20, deadline: 23, backups: 7 } as const;
 
+/** Stands where erasure took a name, a number or a whole reason out of a record that stays. */
+export const ERASED_MARK = '[erased]';
+
 export const deletionStatuses = ['pending', 'completed', 'withdrawn'] as const;
 
 /** What erasure removes, grouped as a person would think of it. */
@@ -63,7 +66,7 @@ export const receiptSchema = z.object({
   receipt: z.string(),
   status: z.enum(deletionStatuses),
   requestedAt: field.instant,
-  /** Erasure runs from this moment, once no order or refund is open. */
+  /** Erasure runs from this moment, once nothing holds it back. */
   dueAt: field.instant,
   /** Erasure runs at this moment whatever is open. */
   deadlineAt: field.instant,
@@ -110,14 +113,19 @@ export function deletionSteps(
   ];
 }
 
+/** What can hold erasure back until its last date. */
+export const erasureHolds = ['order', 'refund', 'claim'] as const;
+export type ErasureHold = (typeof erasureHolds)[number];
+
 export const deletionPreviewSchema = z.object({
   /** Only the kinds of which something is held. */
   counts: dataCountsSchema,
-  /** The oldest of the orders and refunds that hold erasure back. */
+  /** The oldest of the orders that hold erasure back. */
   open: z.array(
     z.object({
       orderId: field.id,
       number: z.int(),
+      waitsFor: z.enum(erasureHolds),
       status: z.enum(orderStatuses),
       refundStatus: z.enum(refundStatuses).nullable(),
     }),

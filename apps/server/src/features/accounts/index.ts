@@ -1,10 +1,13 @@
 import { api } from '@water/core';
 import { eq } from 'drizzle-orm';
+import { only } from '../../platform/database/rows';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
 import { addressRoutes } from './addresses';
+import { rememberName } from './past';
 import { users } from './tables';
+import { lockUser } from './users';
 
 export const accounts: Feature = {
   routes: [
@@ -13,15 +16,19 @@ export const accounts: Feature = {
       return found(me, 'user');
     }),
 
-    route(api.updateMe, async ({ db, user, body }) => {
-      // Naming the id keeps the statement valid when the body changes nothing.
-      const [me] = await db
-        .update(users)
-        .set({ ...body, id: user.id })
-        .where(eq(users.id, user.id))
-        .returning();
-      return found(me, 'user');
-    }),
+    route(api.updateMe, ({ transact, user, body }) =>
+      transact(async (tx) => {
+        const before = await lockUser(tx, user.id);
+        const renamed = body.name !== undefined && body.name !== before.name;
+        if (renamed) await rememberName(tx, before);
+        const rows = await tx.db
+          .update(users)
+          .set({ ...body, namedAt: renamed ? tx.now : before.namedAt })
+          .where(eq(users.id, user.id))
+          .returning();
+        return only(rows);
+      }),
+    ),
 
     ...addressRoutes,
   ],

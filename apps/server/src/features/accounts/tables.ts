@@ -7,11 +7,13 @@ import {
   index,
   integer,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { moment, primaryId, sequence } from '../../platform/database/columns';
+import { mentionsIndex } from '../../platform/database/free-text';
 import { suppliers } from '../suppliers/tables';
 
 /** Erasure deletes the row, so foreign keys stop any write that races it. */
@@ -21,6 +23,8 @@ export const users = pgTable(
     id: primaryId(),
     phone: text().notNull().unique(),
     name: text().notNull().default(''),
+    /** When they took this name. Null if they have had it from the start. */
+    namedAt: moment(),
     role: text({ enum: roles }).notNull().default('customer'),
     supplierId: uuid().references(() => suppliers.id),
     isOwner: boolean().notNull().default(false),
@@ -46,6 +50,35 @@ export const users = pgTable(
   ],
 );
 
+/** Kept so that erasure can find them in what others wrote at the time. */
+export const formerNames = pgTable(
+  'former_names',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    name: text().notNull(),
+    since: moment().notNull(),
+    until: moment().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** The suppliers whose teams a user has left, and when they last did. */
+export const formerTeams = pgTable(
+  'former_teams',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    supplierId: uuid()
+      .notNull()
+      .references(() => suppliers.id),
+    leftAt: moment().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.supplierId] })],
+);
+
 export const addresses = pgTable(
   'addresses',
   {
@@ -66,7 +99,11 @@ export const addresses = pgTable(
   },
   (table) => [
     index().on(table.userId, table.sequence),
-    uniqueIndex('addresses_one_default_index').on(table.userId).where(sql`${table.isDefault}`),
+    uniqueIndex('addresses_one_default_index')
+      .on(table.userId)
+      .where(sql`${table.isDefault}`),
+    mentionsIndex('address_line', table.line),
+    mentionsIndex('address_landmark', table.landmark),
   ],
 );
 export type AddressRow = typeof addresses.$inferSelect;

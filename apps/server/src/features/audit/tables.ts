@@ -1,5 +1,6 @@
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId, sequence } from '../../platform/database/columns';
+import { mentionsIndex } from '../../platform/database/free-text';
 import { users } from '../accounts/tables';
 
 export const auditLog = pgTable(
@@ -22,5 +23,7 @@ export const auditLog = pgTable(
     index().on(table.sequence),
     index().on(table.adminId, table.sequence),
     index().on(table.target),
+    mentionsIndex('audit_note', table.note),
+    mentionsIndex('audit_details', table.details),
   ],
 );

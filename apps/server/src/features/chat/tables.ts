@@ -1,6 +1,7 @@
 import { chatParties } from '@water/core';
 import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId, sequence } from '../../platform/database/columns';
+import { mentionsIndex } from '../../platform/database/free-text';
 import { users } from '../accounts/tables';
 import { orders } from '../orders/tables';
 
@@ -22,6 +23,7 @@ export const messages = pgTable(
   },
   (table) => [
     index().on(table.orderId, table.sequence),
+    mentionsIndex('message', table.text),
     uniqueIndex().on(table.senderId, table.orderId, table.clientId),
   ],
 );

@@ -1,5 +1,5 @@
-import { type DataCounts, type DataKind, dataKinds } from '@water/core';
-import { and, getTableColumns, isNotNull, or, type SQL, sql } from 'drizzle-orm';
+import { type DataCounts, type DataKind, dataKinds, ERASED_MARK } from '@water/core';
+import { and, getTableColumns, isNotNull, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../../platform/database/database';
 import { only } from '../../platform/database/rows';
@@ -29,9 +29,16 @@ export function holdingsOf(subject: Subject): Held[] {
 }
 
 /** The rows in which something is left to erase. */
-function filled({ table, rows, erase }: Held): SQL | undefined {
+function filled({ table, rows, erase, leavesMark }: Held): SQL | undefined {
   if (erase === 'rows') return rows;
-  return and(rows, or(...erase.map((name) => isNotNull(columnOf(table, name)))));
+  const hasValue = (name: string): SQL =>
+    name === leavesMark ? ne(columnOf(table, name), ERASED_MARK) : isNotNull(columnOf(table, name));
+  return and(rows, or(...erase.map(hasValue)));
+}
+
+function erasedValue({ table, leavesMark }: Held, name: string): SQL {
+  if (name !== leavesMark) return sql`default`;
+  return sql`case when ${columnOf(table, name)} is not null then ${ERASED_MARK} end`;
 }
 
 export function sumByKind(counts: { kind: DataKind; count: number }[]): DataCounts {
@@ -60,7 +67,9 @@ export async function eraseHoldings(db: Db, subject: Subject): Promise<DataCount
     const statement =
       erase === 'rows'
         ? db.delete(table)
-        : db.update(table).set(Object.fromEntries(erase.map((name) => [name, sql`default`])));
+        : db
+            .update(table)
+            .set(Object.fromEntries(erase.map((name) => [name, erasedValue(held, name)])));
     const { rows } = await db.execute<{ count: number }>(
       sql`with erased as (${statement.getSQL()} where ${filled(held)} returning 1)
         select count(*)::int as count from erased`,

@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { redactor } from './redact';
+import { commonNames, ordinaryTexts, surnames } from '../../../test/support/names';
+import { nameKey } from './name-key';
+import { nameStriker, numberStriker } from './redact';
+
+const redactor =
+  ({ name, phone }: { name: string; phone: string }) =>
+  (text: string) =>
+    nameStriker(name)(numberStriker(phone)(text));
 
 const strike = redactor({ name: 'Asha Verma', phone: '+919876543210' });
 
@@ -15,10 +22,14 @@ test.each([
   expect(strike(text)).toBe(struck);
 });
 
-test.each(['Asha Gupta', 'Natasha Verma', 'Verma Stores', '9876543211', '98765 and 43210'])(
-  'leaves %j alone',
-  (text) => expect(strike(text)).toBe(text),
-);
+test.each([
+  'Asha Gupta',
+  'Natasha Verma',
+  'Verma Stores',
+  'Ask Asha, Verma is out',
+  '9876543211',
+  '98765 and 43210',
+])('leaves %j alone', (text) => expect(strike(text)).toBe(text));
 
 test.each(['Ram', 'the', '', '🙂', '.*'])('the name %j strikes out nothing', (name) => {
   const text = 'Ram & Sons lost the licence 🙂';
@@ -42,4 +53,32 @@ test('any number is found with any separators and digits', () => {
       },
     ),
   );
+});
+
+test.each([
+  ['Sunita', 'सुनीता ने कहा, and SUNITA paid', '[erased] ने कहा, and [erased] paid'],
+  ['Karan', 'karan ko call karna', '[erased] ko call karna'],
+  ['K. Lakshmi', 'for K. Laxmi and K Lakshmi', 'for [erased] and [erased]'],
+  ['राजेंद्र सिंह', 'Rajendra Singh came', '[erased] came'],
+])('the name %j is struck from %j', (name, text, struck) => {
+  expect(nameStriker(name)(text)).toBe(struck);
+});
+
+test('200 common names, in both scripts, alone or with a surname, change no ordinary word', () => {
+  expect(new Set(commonNames.map(([latin]) => latin)).size).toBeGreaterThanOrEqual(200);
+  const body = ordinaryTexts.join('\n');
+  const damaging = commonNames
+    .flatMap((spellings, place) =>
+      spellings.flatMap((name, script) => [
+        name,
+        `${name} ${surnames[place % surnames.length][script]}`,
+      ]),
+    )
+    .filter((name) => nameStriker(name)(body) !== body);
+  expect(damaging).toEqual([]);
+});
+
+test('nine in ten common names are known again in the other script', () => {
+  const known = commonNames.filter(([latin, hindi]) => nameKey(latin) === nameKey(hindi));
+  expect(known.length / commonNames.length).toBeGreaterThan(0.9);
 });

@@ -1,8 +1,8 @@
-import type { DeletionPreview } from '@water/core';
+import { type DeletionPreview, type ErasureHold, erasureHolds } from '@water/core';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { users } from '../accounts/tables';
-import { openOrdersOf, orders } from '../orders/tables';
+import { hasUnsettledClaim, openOrdersOf, orders } from '../orders/tables';
 import { isOpenRefund, refunds } from '../money/tables';
 import { countHoldings } from './holdings';
 import { readSubject, soleSupplierId } from './subject';
@@ -16,11 +16,27 @@ const openOrders = sql`select ${orders.id} from ${orders}
     or ${openOrdersOf('supplier', soleSupplierId)}`;
 const openRefunds = sql`select ${orders.id} from ${refunds} join ${orders} on ${orders.id} = ${refunds.orderId}
   where ${isOpenRefund} and (${theirMoney})`;
+const openClaims = sql`select ${orders.id} from ${orders}
+  where ${hasUnsettledClaim(orders)} and (${theirMoney})`;
+
+const holds: Record<ErasureHold, SQL> = {
+  order: openOrders,
+  refund: openRefunds,
+  claim: openClaims,
+};
+const everyHold = sql.join(
+  erasureHolds.map((hold) => sql`select id, ${hold}::text as hold from (${holds[hold]}) ids (id)`),
+  sql` union all `,
+);
 
 const countOf = (ids: SQL): SQL<number> => sql`(select count(*)::int from (${ids}) ids)`;
 
-export const waitingCounts = { openOrders: countOf(openOrders), openRefunds: countOf(openRefunds) };
-export const hasNothingOpen = sql`(not exists (${openOrders}) and not exists (${openRefunds}))`;
+export const waitingCounts = {
+  openOrders: countOf(openOrders),
+  openRefunds: countOf(openRefunds),
+  openClaims: countOf(openClaims),
+};
+export const hasNothingOpen = sql`(not exists (${everyHold}))`;
 
 /** What erasure would remove of a user's, and what it would wait for. */
 export async function previewErasure(db: Db, userId: string): Promise<DeletionPreview> {
@@ -29,14 +45,16 @@ export async function previewErasure(db: Db, userId: string): Promise<DeletionPr
     .select({
       orderId: orders.id,
       number: orders.number,
+      waitsFor: sql<ErasureHold>`held.hold`,
       status: orders.status,
       refundStatus: refunds.status,
     })
     .from(orders)
     .leftJoin(refunds, eq(refunds.orderId, orders.id))
-    .where(
-      sql`${orders.id} in (select waiting.id from ${users}, lateral (${openOrders} union ${openRefunds}) waiting
-        where ${users.id} = ${userId})`,
+    .innerJoin(
+      sql`(select waiting.id, min(waiting.hold) as hold from ${users}, lateral (${everyHold}) waiting
+        where ${users.id} = ${userId} group by waiting.id) held`,
+      sql`held.id = ${orders.id}`,
     )
     .orderBy(orders.number)
     .limit(MOST_SHOWN);

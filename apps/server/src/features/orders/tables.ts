@@ -27,6 +27,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { isOneOf, moment, primaryId, sequence } from '../../platform/database/columns';
+import { mentionsIndex } from '../../platform/database/free-text';
 import { users } from '../accounts/tables';
 import { suppliers } from '../suppliers/tables';
 
@@ -142,6 +143,7 @@ export const orders = pgTable(
     index()
       .on(table.reasonBy)
       .where(sql`${table.reasonBy} is not null`),
+    mentionsIndex('cancel_reason', table.cancelReason),
     index('orders_unsettled_claim_index').on(table.number).where(hasUnsettledClaim(table)),
     index('orders_unpaid_delivery_index')
       .on(table.supplierId, table.number)

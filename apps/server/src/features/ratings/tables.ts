@@ -11,6 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { moment, primaryId, sequence } from '../../platform/database/columns';
+import { mentionsIndex } from '../../platform/database/free-text';
 import { users } from '../accounts/tables';
 import { orders } from '../orders/tables';
 import { suppliers } from '../suppliers/tables';
@@ -43,6 +44,9 @@ export const ratings = pgTable(
     index().on(table.supplierId, table.stars, table.sequence),
     index().on(table.sequence),
     index().on(table.customerId),
+    mentionsIndex('review', table.text),
+    mentionsIndex('review_reply', table.reply),
+    mentionsIndex('moderation_reason', table.moderationReason),
     index()
       .on(table.repliedBy)
       .where(sql`${table.repliedBy} is not null`),
@@ -71,5 +75,6 @@ export const reviewReports = pgTable(
   (table) => [
     primaryKey({ columns: [table.ratingId, table.reporterId] }),
     index().on(table.reporterId),
+    mentionsIndex('review_report', table.reason),
   ],
 );

@@ -20,6 +20,7 @@ import {
   text,
 } from 'drizzle-orm/pg-core';
 import { isOneOf, moment, primaryId, sequence } from '../../platform/database/columns';
+import { mentionsIndex } from '../../platform/database/free-text';
 import { box, cube, multirange, onSphere, orDearest, tsvector } from './columns';
 
 /** A degree is 111.2 km, so dividing by less leaves the box a margin around the circle. */
@@ -111,6 +112,7 @@ export const suppliers = pgTable(
           .where(approved),
       ),
       index('suppliers_terms_index').using('gin', table.searchTerms).with({ fastupdate: false }),
+      mentionsIndex('empties_terms', table.emptiesTerms),
       index().on(table.licenceNoticeOn).where(approved),
       index().on(table.sequence),
       index().on(table.status, table.sequence),

@@ -8,6 +8,7 @@ import {
   joinAudience,
 } from '../../platform/sockets/broadcast';
 import { workAudience } from '../../platform/sockets/hub';
+import { rememberTeam } from '../accounts/past';
 import { users } from '../accounts/tables';
 import { lockUser, type UserRow } from '../accounts/users';
 import { openBusinessOf, releaseDriver } from '../order-moves/system-moves';
@@ -40,6 +41,7 @@ export async function setStanding(tx: Tx, user: UserRow, standing: Standing): Pr
       cause: 'sole_owner',
     });
   }
+  if (user.supplierId !== standing.supplierId) await rememberTeam(tx, user);
   const rows = await tx.db.update(users).set(standing).where(eq(users.id, user.id)).returning();
   announceAccountChange(tx, `user:${user.id}`);
   const work = workAudience({ id: user.id, ...standing });

@@ -1,6 +1,7 @@
 import { documentKinds, documentStages, supplierEventKinds } from '@water/core';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, moment, primaryId, sequence } from '../../platform/database/columns';
+import { mentionsIndex } from '../../platform/database/free-text';
 import { users } from '../accounts/tables';
 import { suppliers } from '../suppliers/tables';
 
@@ -32,5 +33,9 @@ export const supplierEvents = pgTable(
     reason: text(),
     at: moment().notNull(),
   },
-  (table) => [index().on(table.supplierId, table.sequence), index().on(table.actorId)],
+  (table) => [
+    index().on(table.supplierId, table.sequence),
+    index().on(table.actorId),
+    mentionsIndex('supplier_event', table.reason),
+  ],
 );

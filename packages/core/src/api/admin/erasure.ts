@@ -15,6 +15,7 @@ export const queuedDeletionSchema = deletionSchema.extend({
   phone: z.string().nullable(),
   openOrders: z.int(),
   openRefunds: z.int(),
+  openClaims: z.int(),
   nearDeadline: z.boolean(),
   /** Erasure has been tried and has failed. It is tried again every few minutes. */
   failing: z.boolean(),

@@ -1,5 +1,5 @@
 import { jobRetries } from '../../../platform/tables';
-import { addresses, users } from '../../accounts/tables';
+import { addresses, formerNames, formerTeams, users } from '../../accounts/tables';
 import { sessions, smsCodes, smsCounters } from '../../auth/tables';
 import { notifications } from '../../notifications/tables';
 import { outgoingSms } from '../../sms/tables';
@@ -18,7 +18,7 @@ const door = ['label', 'line', 'landmark', 'pincode', 'floor', 'hasLift', 'lat',
 /** Every foreign key to a user must be gone before this row can be. */
 export const accountTable = classify(users, {
   plain: [],
-  personal: [...profile, 'pushToken'],
+  personal: [...profile, 'namedAt', 'pushToken'],
   holdings: [
     {
       kind: 'account',
@@ -40,6 +40,31 @@ export const contactTables = [
         whose: isThem(addresses.userId),
         erase: 'rows',
         download: { section: 'addresses', columns: [...door] },
+      },
+    ],
+    freeText: [{ column: 'line' }, { column: 'landmark' }],
+  }),
+  classify(formerNames, {
+    plain: ['since', 'until'],
+    personal: ['userId', 'name'],
+    holdings: [
+      {
+        kind: 'account',
+        whose: isThem(formerNames.userId),
+        erase: 'rows',
+        download: { section: 'formerNames', columns: ['name', 'since', 'until'] },
+      },
+    ],
+  }),
+  classify(formerTeams, {
+    plain: ['supplierId', 'leftAt'],
+    personal: ['userId'],
+    holdings: [
+      {
+        kind: 'records',
+        whose: isThem(formerTeams.userId),
+        erase: 'rows',
+        download: { section: 'formerTeams', columns: ['supplierId', 'leftAt'] },
       },
     ],
   }),

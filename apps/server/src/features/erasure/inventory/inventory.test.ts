@@ -46,3 +46,12 @@ test('every link to a user is personal, and leads an index so that erasure scans
     ),
   ).toEqual(all);
 });
+
+test('every column of free text has a mentionsIndex, so that erasure reads no table for a number', async () => {
+  const indexed = await ask(sql`select tablename || '.' ||
+    substring(indexdef from 'numbers_in\\(+(\\w+)') as name
+    from pg_indexes where indexname like '%mentions_index'`);
+  const declared = named(({ freeText = [] }) => freeText.map(({ column }) => column));
+  // The settings are one row.
+  expect(declared.filter((name) => !name.startsWith('settings.')).sort()).toEqual(indexed);
+});

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { products } from '../../catalogue/tables';
 import { coupons } from '../../coupons/tables';
 import { invoiceCounters } from '../../orders/tables';
@@ -9,7 +9,7 @@ import { suppliers } from '../../suppliers/tables';
 import { trackRecords } from '../../track-record/tables';
 import { supplierDocuments, supplierEvents } from '../../vetting/tables';
 import { classify } from './classify';
-import { isTheirPhone, isTheirSoleSupplier, isThem } from './links';
+import { concerning, isTheirPhone, isTheirSoleSupplier, isThem } from './links';
 
 const shops = classify(suppliers, {
   // prettier-ignore
@@ -33,12 +33,7 @@ const shops = classify(suppliers, {
     },
     { kind: 'records', whose: isTheirPhone(suppliers.carePhone), erase: ['carePhone'] },
   ],
-  mentions: [
-    {
-      column: 'emptiesTerms',
-      within: ({ supplierId }) => (supplierId ? eq(suppliers.id, supplierId) : null),
-    },
-  ],
+  freeText: [{ column: 'emptiesTerms', about: concerning(suppliers.id, 'workplace') }],
 });
 
 const papers = classify(supplierDocuments, {
@@ -58,10 +53,26 @@ const approvalSteps = classify(supplierEvents, {
   plain: ['id', 'sequence', 'supplierId', 'kind', 'at'],
   personal: ['actorId', 'reason'],
   holdings: [
-    { kind: 'records', whose: isThem(supplierEvents.actorId), erase: ['actorId', 'reason'] },
-    { kind: 'notes', whose: isTheirSoleSupplier(supplierEvents.supplierId), erase: ['reason'] },
+    {
+      kind: 'records',
+      whose: isThem(supplierEvents.actorId),
+      erase: ['actorId', 'reason'],
+      leavesMark: 'reason',
+    },
+    {
+      kind: 'notes',
+      whose: isTheirSoleSupplier(supplierEvents.supplierId),
+      erase: ['reason'],
+      leavesMark: 'reason',
+    },
   ],
-  mentions: [{ column: 'reason', within: () => undefined }],
+  freeText: [
+    {
+      column: 'reason',
+      writtenAt: supplierEvents.at,
+      about: concerning(supplierEvents.supplierId, 'supplier'),
+    },
+  ],
 });
 
 export const marketTables = [
@@ -71,8 +82,8 @@ export const marketTables = [
   classify(settings, {
     plain: ['id', 'mode', 'platformFeePaise', 'servedCities', 'operatorName', 'grievanceContact'],
     // A customer who shares the grievance officer's name must not strike it out.
-    mentions: [
-      { column: 'grievanceContact', within: ({ role }) => (role === 'admin' ? undefined : null) },
+    freeText: [
+      { column: 'grievanceContact', about: ({ role }) => (role === 'admin' ? sql`true` : null) },
     ],
   }),
   classify(products, {

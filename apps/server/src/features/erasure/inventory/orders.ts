@@ -5,7 +5,7 @@ import { orderEvents, orders, retryKeys } from '../../orders/tables';
 import { refunds } from '../../money/tables';
 import { driverPings } from '../../tracking/tables';
 import { classify } from './classify';
-import { isTheirOrder, isTheirSoleSupplier, isThem, workedOn } from './links';
+import { concerning, isTheirOrder, isTheirSoleSupplier, isThem } from './links';
 
 /** What an invoice shows, with or without its customer. */
 // prettier-ignore
@@ -44,14 +44,7 @@ const orderRows = classify(orders, {
       last: true,
       download: {
         section: 'invoices',
-        columns: [
-          ...invoice,
-          ...seller,
-          'upiRef',
-          'addressSnapshot',
-          'cancelReason',
-          'dismissalReason',
-        ],
+        columns: [...invoice, ...seller, 'upiRef', 'addressSnapshot'],
       },
     },
     {
@@ -60,10 +53,18 @@ const orderRows = classify(orders, {
       erase: ['driverId'],
       download: { section: 'deliveries', columns: ['number', 'status', 'startedAt', 'closedAt'] },
     },
-    { kind: 'notes', whose: isThem(orders.reasonBy), erase: ['cancelReason', 'reasonBy'] },
+    {
+      kind: 'notes',
+      whose: isThem(orders.reasonBy),
+      erase: ['cancelReason', 'reasonBy'],
+      leavesMark: 'cancelReason',
+      download: { section: 'reasons', columns: ['number', 'cancelReason', 'closedAt'] },
+    },
     { kind: 'records', whose: isTheirSoleSupplier(orders.supplierId), erase: ['payeeUpiId'] },
   ],
-  mentions: [{ column: 'cancelReason', within: workedOn }],
+  freeText: [
+    { column: 'cancelReason', writtenAt: orders.closedAt, about: concerning(orders.id, 'order') },
+  ],
 });
 
 const refundRows = classify(refunds, {
@@ -76,7 +77,7 @@ const refundRows = classify(refunds, {
       erase: ['upiId', 'utr', 'reason'],
       download: {
         section: 'refunds',
-        columns: ['orderId', 'status', 'amountPaise', 'upiId', 'utr', 'reason', 'createdAt'],
+        columns: ['orderId', 'status', 'amountPaise', 'upiId', 'utr', 'createdAt'],
       },
     },
   ],

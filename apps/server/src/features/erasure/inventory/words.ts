@@ -1,10 +1,10 @@
-import { and, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, ne, sql } from 'drizzle-orm';
 import { auditLog } from '../../audit/tables';
 import { messages } from '../../chat/tables';
 import { orders } from '../../orders/tables';
 import { ratings, reviewReports } from '../../ratings/tables';
 import { classify } from './classify';
-import { isOrderWorkedOn, isTheirOrder, isTheirReview, isThem } from './links';
+import { concerning, isAmong, isTheirOrder, isTheirReview, isThem } from './links';
 
 const chat = classify(messages, {
   plain: ['id', 'sequence', 'orderId', 'party', 'at'],
@@ -23,12 +23,13 @@ const chat = classify(messages, {
       erase: 'rows',
     },
   ],
-  mentions: [
+  freeText: [
     {
       column: 'text',
+      writtenAt: messages.at,
       // What a customer wrote about a driver or a shop is the customer's own.
-      within: (subject) =>
-        and(ne(messages.party, 'customer'), isOrderWorkedOn(messages.orderId, subject)),
+      about: (subject) =>
+        and(ne(messages.party, 'customer'), concerning(messages.orderId, 'order')(subject)),
     },
   ],
 });
@@ -45,7 +46,13 @@ const reports = classify(reviewReports, {
     },
     { kind: 'notes', whose: isTheirReview(reviewReports.ratingId), erase: 'rows' },
   ],
-  mentions: [{ column: 'reason', within: () => undefined }],
+  freeText: [
+    {
+      column: 'reason',
+      writtenAt: reviewReports.at,
+      about: concerning(reviewReports.ratingId, 'review'),
+    },
+  ],
 });
 
 const reviews = classify(ratings, {
@@ -71,38 +78,56 @@ const reviews = classify(ratings, {
       whose: ({ id }) => sql`(${ratings.id}::text, ${ratings.moderationReason}) in (
         select ${auditLog.target}, ${auditLog.note} from ${auditLog} where ${auditLog.adminId} = ${id})`,
       erase: ['moderationReason'],
+      leavesMark: 'moderationReason',
     },
   ],
-  mentions: [
-    { column: 'moderationReason', within: () => isNotNull(ratings.moderationReason) },
-    { column: 'reply', within: (subject) => isOrderWorkedOn(ratings.orderId, subject) },
+  freeText: [
+    { column: 'text' },
+    { column: 'reply', writtenAt: ratings.repliedAt, about: concerning(ratings.id, 'review') },
+    {
+      column: 'moderationReason',
+      writtenAt: sql`(select max(${auditLog.at}) from ${auditLog}
+        where ${auditLog.target} = ${ratings.id}::text and ${auditLog.note} is not null)`,
+      about: concerning(ratings.id, 'review'),
+    },
   ],
 });
 
 const audit = classify(auditLog, {
-  plain: ['id', 'sequence', 'action', 'at'],
-  personal: ['adminId', 'target', 'note', 'details'],
+  plain: ['id', 'sequence', 'action', 'details', 'at'],
+  personal: ['adminId', 'target', 'note'],
   holdings: [
     {
       kind: 'notes',
-      whose: ({ id, soleSupplierId }) => sql`${auditLog.target} in (
+      whose: ({ id, soleSupplierId }) =>
+        isAmong(
+          auditLog.target,
+          sql`
         select ${orders.id}::text from ${orders} where ${orders.customerId} = ${id}
         union all select ${ratings.id}::text from ${ratings} where ${ratings.customerId} = ${id}
-        union all select ${soleSupplierId}::text)`,
+        union all select ${soleSupplierId}::text`,
+        ),
       erase: ['note'],
+      leavesMark: 'note',
     },
-    { kind: 'notes', whose: isThem(auditLog.target), erase: ['target', 'note', 'details'] },
+    { kind: 'notes', whose: isThem(auditLog.target), erase: ['target', 'note'] },
     {
       kind: 'records',
       whose: isThem(auditLog.adminId),
       erase: ['adminId', 'note'],
+      leavesMark: 'note',
       last: true,
       download: { section: 'adminActions', columns: ['action', 'at'] },
     },
   ],
-  mentions: [
-    { column: 'note', within: () => undefined },
-    { column: 'details', within: () => undefined },
+  freeText: [
+    {
+      column: 'note',
+      writtenAt: auditLog.at,
+      about: concerning(auditLog.target, 'supplier', 'order', 'review'),
+    },
+    // Mostly the product's own codes, in which no name is looked for.
+    { column: 'details', writtenAt: auditLog.at },
   ],
 });
 

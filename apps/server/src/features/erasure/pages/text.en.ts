@@ -10,7 +10,7 @@ export const en = {
   whenTitle: 'When it happens',
   when: [
     'Today: you confirm with an SMS code and get a receipt. You can place no new order, and you can withdraw until your data is erased.',
-    `Day ${due}: your data is erased, if no order or refund of yours is open. An admin may do it sooner, and cannot refuse it.`,
+    `Day ${due}: your data is erased, if no order, refund or unconfirmed payment of yours is open. An admin may do it sooner, and cannot refuse it.`,
     `Day ${deadline} at the latest: it is erased whatever is open. Open orders are closed first.`,
     `Day ${deadline + backups}: the last backup that held it is gone.`,
   ],
