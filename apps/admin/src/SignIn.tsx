@@ -2,6 +2,7 @@ import { Alert, Button, Card, Stack, TextField, Typography } from '@mui/material
 import { api } from '@water/core';
 import { type ReactElement, useState } from 'react';
 import { useLogin } from 'react-admin';
+import { deviceToken } from './server/device-token';
 import { request } from './server/request';
 import { useReply } from './server/use-reply';
 import { headerGradient } from './theme';
@@ -21,7 +22,7 @@ export function SignIn(): ReactElement {
     setBusy(true);
     step.catch((error: Error) => setProblem(error.message)).finally(() => setBusy(false));
   }
-  const sendCode = (to: string): Promise<unknown> => request(api.requestSmsCode, { phone: to });
+  const sendCode = (to: string): Promise<unknown> => request(api.requestSmsCode, { phone: to, deviceToken: deviceToken.read() });
 
   return (
     <Stack

@@ -1,6 +1,7 @@
 import { api, SECOND, type Reply } from '@water/core';
 import { dismissDialogs } from '@/services/feedback/dialogs';
 import { request } from '@/services/network/http';
+import { deviceToken } from '@/services/account/device-token';
 import { currentLanguage, pickedLanguage, showLanguage } from '@/services/account/language';
 import { runCleanUps, type SignOutReason } from '@/services/account/sign-out';
 import { toast } from '@/services/feedback/toast';
@@ -31,8 +32,8 @@ export function restoreSession(): AppThunk<Promise<void>> {
 
 export function signIn(reply: Reply<typeof api.verifySmsCode>): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const { user: account, ...tokens } = reply;
-    await keepTokens(tokens);
+    const { user: account, deviceToken: known, ...tokens } = reply;
+    await Promise.all([keepTokens(tokens), deviceToken.keep(known)]);
     const picked = await pickedLanguage.read();
     const language = picked ?? (account.name ? account.language : currentLanguage());
     const user =

@@ -43,6 +43,7 @@ function describeDetail(failure: Failure): string | undefined {
   if (code === 'invalid_input' && has(refusals.fields, field)) {
     return t('refusals.checkField', { field: t(`refusals.fields.${field}`) });
   }
+  if (code === 'sms_code_wrong' && attemptsLeft === 0) return t('refusals.lastTry');
   if (attemptsLeft) return t('refusals.triesLeft', { count: attemptsLeft });
   if (minOrderPaise) return t('refusals.minimumOrder', { amount: formatPaise(minOrderPaise) });
   if (code === 'out_of_stock' && inStock) return t('refusals.stockLeft', { number: inStock });

@@ -56,6 +56,7 @@ export type RefusalCause =
   | 'not_locked'
   | 'code_unavailable'
   | 'no_refund_upi_id'
+  | 'last_code_good'
   | 'chat_closed'
   | 'rating_closed'
   | 'already_replied'

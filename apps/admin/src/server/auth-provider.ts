@@ -1,10 +1,12 @@
 import { api } from '@water/core';
 import type { AuthProvider, HttpError } from 'react-admin';
+import { deviceToken } from './device-token';
 import { request, savedTokens } from './request';
 
 export const authProvider: AuthProvider = {
   async login(entry: { phone: string; code: string }) {
-    const { user, ...tokens } = await request(api.verifySmsCode, entry);
+    const { user, deviceToken: known, ...tokens } = await request(api.verifySmsCode, { ...entry, deviceToken: deviceToken.read() });
+    deviceToken.keep(known);
     savedTokens.keep(tokens);
     if (user.role === 'admin') return;
     try {

@@ -1,6 +1,8 @@
-import { durations, SECOND, type SmsCodePurpose } from '@water/core';
+import { SECOND, type SmsCodePurpose } from '@water/core';
 import { useState } from 'react';
 import { haptics } from '@/services/feedback/haptics';
+import { toast } from '@/services/feedback/toast';
+import { deviceToken } from '@/services/account/device-token';
 import { currentLanguage } from '@/services/account/language';
 import { useRequestSmsCodeMutation } from '@/store/api/account';
 import { asFailure, describeFailure, isRetryable } from '@/utils/failures';
@@ -16,12 +18,10 @@ export interface SmsCode {
   problem: string | undefined;
 }
 
-/** Asking again too soon, as after a lost reply, is refused only while the last code still works. */
+/** Asking again too soon, as after a lost reply, sends nothing. The last code may still be entered. */
 function secondsUntilResend(error: unknown): number | undefined {
-  const { code, limit, retryAfterSeconds = Infinity } = asFailure(error);
-  const tooSoon =
-    code === 'rate_limited' && limit === 1 && retryAfterSeconds * SECOND <= durations.smsResend;
-  return tooSoon ? retryAfterSeconds : undefined;
+  const { cause, retryAfterSeconds } = asFailure(error);
+  return cause === 'last_code_good' ? retryAfterSeconds : undefined;
 }
 
 /** Asks for an SMS code and holds what is typed of it. */
@@ -31,10 +31,11 @@ export function useSmsCode(purpose?: SmsCodePurpose): SmsCode {
   const [failure, setFailure] = useState<unknown>();
   return {
     async request(phone) {
-      const { data, error } = await requestCode({ phone, purpose, language: currentLanguage() });
+      const { data, error } = await requestCode({ phone, purpose, language: currentLanguage(), deviceToken: await deviceToken.read() });
       const wait = data?.resendAfterSeconds ?? secondsUntilResend(error);
       setFailure(wait === undefined ? error : undefined);
       if (wait === undefined) return undefined;
+      if (error) toast.info(describeFailure(error));
       setDigits('');
       return Date.now() + wait * SECOND;
     },

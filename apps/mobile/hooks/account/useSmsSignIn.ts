@@ -1,3 +1,4 @@
+import { deviceToken } from '@/services/account/device-token';
 import { useVerifySmsCodeMutation } from '@/store/api/account';
 import { signIn } from '@/store/session-flow';
 import { codeSent } from '@/store/slices/session';
@@ -24,7 +25,7 @@ export function useSmsSignIn(): SmsSignIn {
       return resendAt !== undefined;
     },
     async verify(phone, code) {
-      const { data, error } = await verifyCode({ phone, code });
+      const { data, error } = await verifyCode({ phone, code, deviceToken: await deviceToken.read() });
       sms.settle(error);
       if (data) await dispatch(signIn(data));
     },

@@ -117,6 +117,7 @@ export async function request<E extends Endpoint>(
   const call = buildRequest(endpoint, input);
   for (;;) {
     try {
+      if (endpoint.heedsSignIn) return await send<Reply<E>>(call, await accessToken());
       return await (endpoint.access === 'public' ? send : sendSignedIn)<Reply<E>>(call);
     } catch (error) {
       if (background || asFailure(error).code !== 'timeout' || !(await askToRetry())) throw error;

@@ -4,6 +4,7 @@ import { Refusal } from '../platform/refusal';
 import { SetupError } from '../platform/setup-error';
 import { demoCommand } from './demo';
 import { importBoundaryCommand, importPlacesCommand } from './geography';
+import { liftLimitsCommand } from './lift-limits';
 import { makeAdminCommand } from './make-admin';
 import { migrateCommand } from './migrate';
 import { replayErasuresCommand } from './replay-erasures';
@@ -19,6 +20,7 @@ const program = new Command('water-marketplace')
   .addCommand(replayErasuresCommand)
   .addCommand(importBoundaryCommand)
   .addCommand(importPlacesCommand)
+  .addCommand(liftLimitsCommand)
   .addCommand(makeAdminCommand);
 
 try {

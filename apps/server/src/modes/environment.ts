@@ -27,6 +27,10 @@ function file<Content>(read: (bytes: Buffer) => Content): z.ZodType<Content, str
   });
 }
 
+export function isLoopback(host: string): boolean {
+  return /^(?:127\.|::1$|localhost$)/.test(host);
+}
+
 export const databaseEnvironment = z.object({
   DATABASE_URL: needed.pipe(
     z.url({ protocol: /^postgres(?:ql)?$/, error: 'must be a postgres:// address' }),
@@ -66,6 +70,7 @@ export const serveEnvironment = databaseEnvironment
     REQUESTS_PER_MINUTE: count(1, 100_000_000).default(600),
     SMS_CODES_PER_IP_HOUR: count(1, 100_000_000).default(60),
     SMS_CODES_PER_DAY: count(1, 100_000_000).default(20_000),
+    ORDER_SMS_PER_DAY: count(1, 100_000_000).default(20_000),
     MAP_TILE_URL: webAddress.optional(),
   })
   // `when` runs these beside the other checks, so that one start names every problem.
@@ -76,7 +81,7 @@ export const serveEnvironment = databaseEnvironment
   })
   .refine(
     (env) =>
-      /^(?:127\.|::1$|localhost$)/.test(env.HOST) ||
+      isLoopback(env.HOST) ||
       env.TLS_KEY_FILE ||
       env.TRUSTED_PROXIES.length > 0,
     {

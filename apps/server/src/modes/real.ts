@@ -4,7 +4,7 @@ import { systemClock } from '../platform/clock';
 import { openPostgres } from '../platform/database/postgres';
 import type { Logger } from '../platform/log';
 import { buildServer, type Server } from '../server';
-import type { ServeEnvironment } from './environment';
+import { isLoopback, type ServeEnvironment } from './environment';
 
 export function buildRealServer(env: ServeEnvironment, log: Logger): Promise<Server> {
   return buildServer({
@@ -17,10 +17,15 @@ export function buildRealServer(env: ServeEnvironment, log: Logger): Promise<Ser
         requestsPerMinute: env.REQUESTS_PER_MINUTE,
         smsCodesPerIpHour: env.SMS_CODES_PER_IP_HOUR,
         smsCodesPerDay: env.SMS_CODES_PER_DAY,
+        orderSmsPerDay: env.ORDER_SMS_PER_DAY,
         smsCodesForPhone: true,
       },
       mapTileUrl: env.MAP_TILE_URL ?? null,
-      trustedProxies: env.TRUSTED_PROXIES,
+      // Plain HTTP on loopback reaches the public only through a proxy on this machine.
+      trustedProxies:
+        isLoopback(env.HOST) && !env.TLS_KEY_FILE
+          ? ['loopback', ...env.TRUSTED_PROXIES]
+          : env.TRUSTED_PROXIES,
       tls:
         env.TLS_KEY_FILE && env.TLS_CERT_FILE
           ? { key: env.TLS_KEY_FILE, cert: env.TLS_CERT_FILE }
@@ -36,7 +41,7 @@ export function buildRealServer(env: ServeEnvironment, log: Logger): Promise<Ser
       templates: env.SMS_TEMPLATES_FILE,
       timeoutMs: env.SMS_TIMEOUT_SECONDS * SECOND,
       retries: env.SMS_RETRIES,
-    }),
+    }, log),
     log,
   });
 }

@@ -14,6 +14,7 @@ export function trialConfig(mode: 'demo' | 'standin'): Config {
       requestsPerMinute: null,
       smsCodesPerIpHour: null,
       smsCodesPerDay: null,
+      orderSmsPerDay: null,
       smsCodesForPhone: mode === 'standin',
     },
     mapTileUrl: null,

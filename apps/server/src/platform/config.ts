@@ -8,6 +8,7 @@ export interface RateLimits {
   requestsPerMinute: number | null;
   smsCodesPerIpHour: number | null;
   smsCodesPerDay: number | null;
+  orderSmsPerDay: number | null;
   /** The demo's shared accounts are signed in to far more often than a person's. */
   smsCodesForPhone: boolean;
 }

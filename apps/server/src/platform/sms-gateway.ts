@@ -13,6 +13,7 @@ export const smsTemplateNames = [
   'order_rejected',
   'order_expired',
   'order_failed',
+  'orders_summary',
   'deletion_requested',
   'deletion_completed',
 ] as const;
@@ -29,6 +30,6 @@ export interface Sms {
 }
 
 export interface SmsGateway {
-  /** Resolves once the gateway has taken the message. */
+  /** Rejects only if the message surely did not go, so that sending it again makes no twin. */
   send(sms: Sms): Promise<void>;
 }

@@ -102,9 +102,9 @@ export class Person extends Client {
 export async function signIn(url: string, phone: string): Promise<Person> {
   const visitor = new Client(url);
   await visitor.call(api.requestSmsCode, { phone });
-  const { user, ...tokens } = await visitor.call(api.verifySmsCode, {
+  const { user, accessToken, refreshToken } = await visitor.call(api.verifySmsCode, {
     phone,
     code: FIXED_SMS_CODE,
   });
-  return new Person(url, tokens, user);
+  return new Person(url, { accessToken, refreshToken }, user);
 }

@@ -12,16 +12,21 @@ export type SmsCodePurpose = (typeof smsCodePurposes)[number];
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.output<typeof tokensSchema>;
 
+/** Given at sign-in and kept through sign-out. A device that shows it has SMS limits of its own. */
+const deviceToken = z.string().max(100).nullish();
+
 export const authEndpoints = defineEndpoints({
   requestSmsCode: {
     method: 'POST',
     path: '/auth/otp/request',
     summary: 'Send an SMS code; the reply is the same whether or not the number has an account',
     access: 'public',
+    heedsSignIn: true,
     body: z.object({
       phone: field.phone,
       purpose: z.enum(smsCodePurposes).default('sign_in'),
       language: z.enum(languages).default('en'),
+      deviceToken,
     }),
     reply: z.object({ resendAfterSeconds: z.int(), expiresInSeconds: z.int() }),
   },
@@ -30,8 +35,8 @@ export const authEndpoints = defineEndpoints({
     path: '/auth/otp/verify',
     summary: 'Sign in, making the account if it is new',
     access: 'public',
-    body: z.object({ phone: field.phone, code: smsCode }),
-    reply: tokensSchema.extend({ user: userSchema }),
+    body: z.object({ phone: field.phone, code: smsCode, deviceToken }),
+    reply: tokensSchema.extend({ user: userSchema, deviceToken: z.string() }),
   },
   refreshTokens: {
     method: 'POST',

@@ -8,6 +8,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: Access;
+  /** A public route that also heeds a good access token, and ignores a bad one. */
+  heedsSignIn?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -28,10 +28,13 @@ const backlogSchema = z.object({
 });
 export type Backlog = z.output<typeof backlogSchema>;
 
+const allowanceSchema = z.object({ sent: z.int(), allowance: z.int().nullable() });
+
 /** What an operator should watch, in `/health` and on the back office's first screen. */
 export const vitalsSchema = z.object({
   /** The worst lag of any job, the failing rows of all, and the jobs that have either. */
   timedWork: backlogSchema.omit({ job: true }).extend({ behind: z.array(backlogSchema) }),
+  smsToday: z.object({ codes: allowanceSchema, orders: allowanceSchema }),
 });
 export type Vitals = z.output<typeof vitalsSchema>;
 

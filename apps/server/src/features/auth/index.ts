@@ -3,14 +3,15 @@ import { expireRows } from '../../platform/database/expiry';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { findOrCreateUser } from '../accounts/users';
+import { rememberDevice } from './devices';
 import { endSession, refreshSession, startSession } from './sessions';
 import { sendSmsCode, spendSmsCode } from './sms-codes';
-import { sessions, smsCodes, smsCounters } from './tables';
+import { sessions, smsCodes } from './tables';
 
 export const auth: Feature = {
   routes: [
-    route(api.requestSmsCode, async ({ services, body, ip }) => {
-      await sendSmsCode(services, body, ip);
+    route(api.requestSmsCode, async ({ services, body, user, ip }) => {
+      await sendSmsCode(services, { ...body, userId: user?.id }, ip);
       return {
         resendAfterSeconds: durations.smsResend / SECOND,
         expiresInSeconds: durations.smsCode / SECOND,
@@ -20,7 +21,8 @@ export const auth: Feature = {
     route(api.verifySmsCode, ({ transact, body }) =>
       spendSmsCode(transact, { ...body, purpose: 'sign_in' }, async (tx, language) => {
         const user = await findOrCreateUser(tx, body.phone, language);
-        return { ...(await startSession(tx, user.id)), user };
+        const deviceToken = await rememberDevice(tx, user.id, body.deviceToken);
+        return { ...(await startSession(tx, user.id)), user, deviceToken };
       }),
     ),
 
@@ -34,6 +36,5 @@ export const auth: Feature = {
   jobs: [
     expireRows('delete idle sign-ins', sessions.expiresAt),
     expireRows('delete old SMS codes', smsCodes.sentAt, DAY),
-    expireRows('delete old SMS counters', smsCounters.expiresAt),
   ],
 };

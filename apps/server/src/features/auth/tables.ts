@@ -1,5 +1,5 @@
 import { languages, smsCodePurposes } from '@water/core';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
 
@@ -18,6 +18,8 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
 
+export const askers = { strangers: 'strangers', accountHolder: 'account_holder' } as const;
+
 /** Kept for a day after sending, because the limits for a phone count these rows. */
 export const smsCodes = pgTable(
   'sms_codes',
@@ -26,6 +28,8 @@ export const smsCodes = pgTable(
     phone: text().notNull(),
     purpose: text({ enum: smsCodePurposes }).notNull(),
     language: text({ enum: languages }).notNull(),
+    /** Whose limits it counts against: a known device's id, or else one of `askers`. */
+    asker: text().notNull().default(askers.strangers),
     /** Null once the code has been used. */
     codeHash: text(),
     wrongEntries: moment().array().notNull().default([]),
@@ -34,9 +38,16 @@ export const smsCodes = pgTable(
   (table) => [index().on(table.phone), index().on(table.sentAt)],
 );
 
-/** Codes sent in one window, overall or for one keyed hash of an IP address. */
-export const smsCounters = pgTable(
-  'sms_counters',
-  { key: text().primaryKey(), sent: integer().notNull(), expiresAt: moment().notNull() },
-  (table) => [index().on(table.expiresAt)],
+/** A device that has signed in to an account. It stays through sign-out. */
+export const knownDevices = pgTable(
+  'known_devices',
+  {
+    id: primaryId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    tokenHash: text().notNull(),
+    signedInAt: moment().notNull(),
+  },
+  (table) => [uniqueIndex().on(table.userId, table.tokenHash)],
 );

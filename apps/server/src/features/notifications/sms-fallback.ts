@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { eachDueRow } from '../../platform/due-rows';
 import { onFrame } from '../../platform/sockets/frames';
 import { users } from '../accounts/tables';
-import { queueSms } from '../sms/outbox';
+import { queueOrderSms } from '../sms/order-sms';
 import { notifications } from './tables';
 
 const VALID_MINUTES = 60;
@@ -31,7 +31,7 @@ export const smsUntakenNotifications = eachDueRow({
       .where(and(eq(notifications.id, id), eq(users.id, notifications.userId)))
       .returning({ phone: users.phone, language: users.language });
     if (!recipient || !goesBySms(kind)) return;
-    await queueSms(tx, {
+    await queueOrderSms(tx, {
       ...recipient,
       template: kind,
       values: { order: String(orderNumber) },

@@ -1,8 +1,9 @@
 import { expireRows } from '../../platform/database/expiry';
 import type { Feature } from '../../platform/feature';
+import { sendOrderSms } from './order-sms';
 import { sendQueuedSms } from './outbox';
-import { outgoingSms } from './tables';
+import { outgoingSms, smsCounters } from './tables';
 
 export const sms: Feature = {
-  jobs: [sendQueuedSms, expireRows('drop stale SMS', outgoingSms.expiresAt)],
+  jobs: [sendQueuedSms, sendOrderSms, expireRows('drop stale SMS', outgoingSms.expiresAt), expireRows('delete old SMS counters', smsCounters.expiresAt)],
 };

@@ -1,4 +1,7 @@
+import http from 'node:http';
+import https from 'node:https';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Logger } from '../../platform/log';
 import type { Sms, SmsGateway } from '../../platform/sms-gateway';
 import { composeSms, type TemplateOverrides } from './templates';
 
@@ -46,17 +49,28 @@ function requestFor(sms: Sms, { url, username, password, sender, templates }: Ka
   return request;
 }
 
-export function kannelGateway(settings: KannelSettings): SmsGateway {
+/** Kannel's status, or null if the request left and no answer came. Rejects if it never left. */
+function ask(url: URL, timeoutMs: number): Promise<number | null> {
+  const { get } = url.protocol === 'https:' ? https : http;
+  return new Promise((resolve, reject) => {
+    let left = false;
+    // A connection of its own: on one kept alive, a close by Kannel would look like a lost answer.
+    get(url, { agent: false, signal: AbortSignal.timeout(timeoutMs) }, (response) =>
+      resolve(response.resume().statusCode ?? null),
+    )
+      .on('finish', () => (left = true))
+      .on('error', (error) => (left ? resolve(null) : reject(error)));
+  });
+}
+
+export function kannelGateway(settings: KannelSettings, log: Logger): SmsGateway {
   async function submit(request: URL, retries: number): Promise<void> {
     try {
-      const response = await fetch(request, {
-        signal: AbortSignal.timeout(settings.timeoutMs),
-        redirect: 'error',
-      });
-      await response.body?.cancel();
-      if (!response.ok) throw new KannelError(response.status);
+      const status = await ask(request, settings.timeoutMs);
+      if (status === null) log.warn('Kannel did not answer, so an SMS may not have gone');
+      else if (status >= 300) throw new KannelError(status);
     } catch (error) {
-      // A 4xx means that the request or Kannel's set-up is wrong, and asking again changes neither.
+      // Below 500 the request or Kannel's set-up is wrong, and asking again changes neither.
       if (retries === 0 || (error instanceof KannelError && error.status < 500)) throw error;
       await sleep(RETRY_PAUSE_MS);
       return submit(request, retries - 1);

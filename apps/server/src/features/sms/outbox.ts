@@ -12,6 +12,10 @@ export async function queueSms(tx: Tx, { validMinutes, ...sms }: Sms): Promise<v
     .values({ ...sms, dueAt: tx.now, expiresAt: after(tx.now, validMinutes * MINUTE) });
 }
 
+export function minutesUntil(moment: Date, now: Date): number {
+  return Math.ceil((moment.getTime() - now.getTime()) / MINUTE);
+}
+
 export const sendQueuedSms = eachDueRowUnlocked({
   name: 'send queued SMS',
   every: SECOND,
@@ -20,7 +24,7 @@ export const sendQueuedSms = eachDueRowUnlocked({
   dueAt: outgoingSms.dueAt,
   atOnce: 10,
   async work({ db, clock, sms }, { id, phone, template, language, values, expiresAt }) {
-    const validMinutes = Math.ceil((expiresAt.getTime() - clock.now().getTime()) / MINUTE);
+    const validMinutes = minutesUntil(expiresAt, clock.now());
     if (validMinutes > 0) await sms.send({ phone, template, language, values, validMinutes });
     await db.delete(outgoingSms).where(eq(outgoingSms.id, id));
   },

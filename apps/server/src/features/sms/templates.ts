@@ -48,6 +48,10 @@ const builtIn: Record<SmsTemplateName, Record<Language, string>> = {
     en: 'Water Marketplace: order {order} will not be delivered. Open the app to see why.',
     hi: 'वॉटर मार्केटप्लेस: ऑर्डर {order} नहीं पहुँचेगा। वजह ऐप में देखें।',
   },
+  orders_summary: {
+    en: 'Water Marketplace: news on {count} orders, the latest being {orders}. Open the app now.',
+    hi: 'वॉटर मार्केटप्लेस: {count} ऑर्डरों पर नई सूचना है। ताज़ा: {orders}। अभी ऐप खोलें।',
+  },
   deletion_requested: {
     en: 'Water Marketplace: your data will be erased from {date}. Until then you can withdraw in the app. Receipt: {receipt}',
     hi: 'वॉटर मार्केटप्लेस: आपका डेटा {date} से मिटाया जाएगा। तब तक ऐप में अनुरोध वापस ले सकते हैं। रसीद: {receipt}',

@@ -66,8 +66,12 @@ export function mountRoute(
 
   // Before the body is read, so that a stranger's upload costs nothing.
   async function admit(request: FastifyRequest): Promise<void> {
-    if (access === 'public') return;
+    if (access === 'public' && !endpoint.heedsSignIn) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+    if (access === 'public') {
+      if (token) request.user = await guards.authenticator.byAccessToken(token).catch(() => undefined);
+      return;
+    }
     request.user = await guards.authenticator.byAccessToken(token);
     if (!hasAccess(request.user, access))
       throw new Refusal('forbidden', `This needs the ${access} role`);

@@ -2,6 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import { MINUTE, SECOND } from '@water/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
+import { networkOf } from './network';
 
 function tooMany(what: string, { max, ttl }: { max: number; ttl: number }): Refusal {
   return new Refusal('rate_limited', `At most ${max} ${what} a minute`, {
@@ -16,7 +17,7 @@ export async function limitRequests(app: FastifyInstance, max: number): Promise<
     timeWindow: MINUTE,
     cache: 50_000,
     // Many phones share one address, so an address counts only where nobody is signed in.
-    keyGenerator: (request) => request.user?.id ?? request.ip,
+    keyGenerator: (request) => request.user?.id ?? networkOf(request.ip),
     addHeadersOnExceeding: {
       'x-ratelimit-limit': false,
       'x-ratelimit-remaining': false,

@@ -16,7 +16,9 @@ type Parsed<E, Key extends string> =
   E extends Record<Key, z.ZodType> ? z.output<E[Key]> : undefined;
 
 type Caller<E extends Endpoint> = E['access'] extends 'public'
-  ? undefined
+  ? E extends { heedsSignIn: true }
+    ? Principal | undefined
+    : undefined
   : E['access'] extends 'staff' | 'owner' | 'driver'
     ? Member
     : Principal;

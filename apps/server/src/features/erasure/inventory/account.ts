@@ -1,8 +1,8 @@
 import { jobRetries } from '../../../platform/tables';
 import { addresses, formerNames, formerTeams, users } from '../../accounts/tables';
-import { sessions, smsCodes, smsCounters } from '../../auth/tables';
+import { knownDevices, sessions, smsCodes } from '../../auth/tables';
 import { notifications } from '../../notifications/tables';
-import { outgoingSms } from '../../sms/tables';
+import { orderSms, outgoingSms, smsCounters } from '../../sms/tables';
 import { invitations } from '../../team/tables';
 import { deletionRequests } from '../tables';
 import { classify } from './classify';
@@ -73,8 +73,13 @@ export const contactTables = [
     personal: ['id', 'userId'],
     holdings: [{ kind: 'signIns', whose: isThem(sessions.userId), erase: 'rows' }],
   }),
+  classify(knownDevices, {
+    plain: ['id', 'signedInAt'],
+    personal: ['userId', 'tokenHash'],
+    holdings: [{ kind: 'records', whose: isThem(knownDevices.userId), erase: 'rows' }],
+  }),
   classify(smsCodes, {
-    plain: ['id', 'purpose', 'language', 'wrongEntries', 'sentAt'],
+    plain: ['id', 'purpose', 'language', 'asker', 'wrongEntries', 'sentAt'],
     personal: ['phone', 'codeHash'],
     holdings: [{ kind: 'records', whose: isTheirPhone(smsCodes.phone), erase: 'rows' }],
   }),
@@ -105,6 +110,11 @@ export const contactTables = [
     holdings: [
       { kind: 'records', whose: isTheirPhone(outgoingSms.phone), erase: 'rows', last: true },
     ],
+  }),
+  classify(orderSms, {
+    plain: ['id', 'language', 'nextAt'],
+    personal: ['phone', 'waiting'],
+    holdings: [{ kind: 'records', whose: isTheirPhone(orderSms.phone), erase: 'rows', last: true }],
   }),
   classify(invitations, {
     plain: ['id', 'sequence', 'role', 'isOwner', 'supplierId', 'expiresAt'],
