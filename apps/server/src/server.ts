@@ -7,10 +7,12 @@ import { Bus } from './platform/bus';
 import type { Clock } from './platform/clock';
 import type { Config } from './platform/config';
 import type { Database } from './platform/database/database';
+import { Turns } from './platform/database/turns';
 import { createHttpApp } from './platform/http/app';
 import { mountRoute } from './platform/http/mount';
 import { describeApi } from './platform/http/openapi';
 import type { Route } from './platform/http/route';
+import { Transfers } from './platform/http/transfers';
 import { serveWebBuilds } from './platform/http/web';
 import { Keyring } from './platform/keys';
 import type { Logger } from './platform/log';
@@ -46,8 +48,8 @@ export async function buildServer({
   log,
   extraRoutes,
 }: ServerParts): Promise<Server> {
-  await claimDatabase(database, config.mode);
   const keys = new Keyring(config.secrets);
+  await claimDatabase(database, config.mode, keys);
   const transact = transactOn(database, clock, keys);
   const services: Services = {
     config,
@@ -78,8 +80,8 @@ export async function buildServer({
     services,
     authenticator,
   );
-  for (const route of routes)
-    mountRoute(app, route, services, { authenticator, audit: recordAdminAction });
+  const guards = { authenticator, audit: recordAdminAction, turns: new Turns(), transfers: new Transfers() };
+  for (const route of routes) mountRoute(app, route, services, guards);
   let description: object | undefined;
   app.get(
     '/openapi.json',

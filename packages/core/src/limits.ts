@@ -29,4 +29,7 @@ export const limits = {
   maxRadiusKm: 25,
   openOrders: 10,
   sockets: 10,
+  transfers: 2,
+  cancellationsAnHour: 5,
+  unconfirmedClaims: 3,
 } as const;

@@ -64,6 +64,9 @@ export type RefusalCause =
   | 'open_refunds'
   | 'sole_owner'
   | 'invitation_expired'
+  | 'transfers'
+  | 'cancellations'
+  | 'unconfirmed_claims'
   | 'addresses'
   | 'products'
   | 'sockets';

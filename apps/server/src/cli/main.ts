@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { Refusal } from '../platform/refusal';
 import { SetupError } from '../platform/setup-error';
 import { demoCommand } from './demo';
+import { forgetSecretCommand } from './forget-secret';
 import { importBoundaryCommand, importPlacesCommand } from './geography';
 import { liftLimitsCommand } from './lift-limits';
 import { makeAdminCommand } from './make-admin';
@@ -20,6 +21,7 @@ const program = new Command('water-marketplace')
   .addCommand(replayErasuresCommand)
   .addCommand(importBoundaryCommand)
   .addCommand(importPlacesCommand)
+  .addCommand(forgetSecretCommand)
   .addCommand(liftLimitsCommand)
   .addCommand(makeAdminCommand);
 

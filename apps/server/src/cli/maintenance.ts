@@ -42,7 +42,7 @@ export async function maintain(
   const log = createLog('info', process.stdout);
   const database = demo
     ? await openDemo(demo === true ? DEFAULT_DEMO_FOLDER : demo)
-    : openPostgres(readEnvironment(databaseEnvironment).DATABASE_URL, log);
+    : openPostgres(readEnvironment(databaseEnvironment).DATABASE_URL, log, { patient: true });
   try {
     await prepareDatabase(database, 'real');
     // Maintenance signs and opens nothing, so it needs no real secret.

@@ -31,7 +31,7 @@ export function buildRealServer(env: ServeEnvironment, log: Logger): Promise<Ser
           ? { key: env.TLS_KEY_FILE, cert: env.TLS_CERT_FILE }
           : null,
     },
-    database: openPostgres(env.DATABASE_URL, log, env.DATABASE_POOL_SIZE),
+    database: openPostgres(env.DATABASE_URL, log, { poolSize: env.DATABASE_POOL_SIZE }),
     clock: systemClock,
     sms: kannelGateway({
       url: env.KANNEL_URL,

@@ -1,6 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 import { readBacklogs } from './backlog';
+import { droppedLogLines } from './log-output';
 import type { Services } from './services';
 
 /** Measures `app`, and returns a second app that serves `/metrics`, for a port that the public cannot reach. */
@@ -20,6 +21,17 @@ export function measure(app: FastifyInstance, services: Services): FastifyInstan
       registers: [],
       collect() {
         this.set(app.websocketServer.clients.size);
+      },
+    }),
+  );
+  register.registerMetric(
+    new Counter({
+      name: 'log_lines_dropped_total',
+      help: 'Lines lost to a full disk or a stalled reader',
+      registers: [],
+      collect() {
+        this.reset();
+        this.inc(droppedLogLines());
       },
     }),
   );

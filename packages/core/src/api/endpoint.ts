@@ -17,6 +17,8 @@ export interface Endpoint {
   retryKey?: true;
   /** The request's body is a photo's bytes. */
   upload?: true;
+  /** The reply is built in memory and may be large, so it counts with the user's uploads. */
+  bulky?: true;
   /** Absent where the reply is a file and not JSON. */
   reply?: z.ZodType;
 }

@@ -148,6 +148,7 @@ export const erasureEndpoints = defineEndpoints({
   downloadMyData: {
     method: 'GET',
     path: '/me/data',
+    bulky: true,
     summary: 'My data and invoices, as a readable JSON file',
     access: 'signed_in',
   },

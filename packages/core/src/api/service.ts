@@ -34,6 +34,8 @@ const allowanceSchema = z.object({ sent: z.int(), allowance: z.int().nullable() 
 export const vitalsSchema = z.object({
   /** The worst lag of any job, the failing rows of all, and the jobs that have either. */
   timedWork: backlogSchema.omit({ job: true }).extend({ behind: z.array(backlogSchema) }),
+  /** By the process that answered, since it started. */
+  droppedLogLines: z.int(),
   smsToday: z.object({ codes: allowanceSchema, orders: allowanceSchema }),
 });
 export type Vitals = z.output<typeof vitalsSchema>;
@@ -42,7 +44,7 @@ export const serviceEndpoints = defineEndpoints({
   getHealth: {
     method: 'GET',
     path: '/health',
-    summary: 'Readiness: 200 when the database answers',
+    summary: 'Readiness: 200 when this process can take orders',
     access: 'public',
     reply: vitalsSchema.extend({ status: z.literal('ready'), deletionsNearDeadline: z.int() }),
   },

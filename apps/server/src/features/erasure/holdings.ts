@@ -7,7 +7,7 @@ import { inventory } from './inventory';
 import type { Holding } from './inventory/classify';
 import type { Subject } from './subject';
 
-interface Held extends Holding {
+export interface Held extends Holding {
   table: PgTable;
   rows: SQL | undefined;
 }

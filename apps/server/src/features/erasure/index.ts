@@ -20,7 +20,7 @@ export const erasure: Feature = {
     route(api.downloadMyData, async (call) => ({
       contentType: 'application/json; charset=utf-8',
       fileName: MY_DATA_FILE,
-      content: await writeDownload(call, call.user.id),
+      content: await call.services.transact((tx) => writeDownload(tx, call.user.id)),
     })),
 
     route(api.requestDeletion, async ({ db, transact, user, body }) => {

@@ -5,6 +5,7 @@ import { route } from '../../platform/http/route';
 import { jobRetries } from '../../platform/tables';
 import { countDeletionsNearDeadline } from '../erasure/queue';
 import { readSettings } from '../settings/settings';
+import { requireReady } from './readiness';
 import { readVitals } from './vitals';
 
 /** Raise it in the release that stops answering an older app's calls. */
@@ -14,11 +15,14 @@ export const service: Feature = {
   routes: [
     route(api.getLiveness, () => ({ status: 'alive' as const })),
 
-    route(api.getHealth, async (call) => ({
-      status: 'ready' as const,
-      deletionsNearDeadline: await countDeletionsNearDeadline(call),
-      ...(await readVitals(call.services)),
-    })),
+    route(api.getHealth, async (call) => {
+      await requireReady(call.services);
+      return {
+        status: 'ready' as const,
+        deletionsNearDeadline: await countDeletionsNearDeadline(call),
+        ...(await readVitals(call.services)),
+      };
+    }),
 
     route(api.getServiceInfo, async ({ db, services: { config } }) => ({
       ...(await readSettings(db)),

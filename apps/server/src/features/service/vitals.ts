@@ -1,5 +1,6 @@
 import type { Vitals } from '@water/core';
 import { readBacklogs } from '../../platform/backlog';
+import { droppedLogLines } from '../../platform/log-output';
 import { scopeOf, type Services } from '../../platform/services';
 import { sentToday } from '../sms/counters';
 
@@ -8,6 +9,7 @@ export async function readVitals(services: Services): Promise<Vitals> {
   const { smsCodesPerDay, orderSmsPerDay } = services.config.rateLimits;
   const scope = scopeOf(services);
   return {
+    droppedLogLines: droppedLogLines(),
     smsToday: {
       codes: { sent: await sentToday(scope, 'codes'), allowance: smsCodesPerDay },
       orders: { sent: await sentToday(scope, 'orders'), allowance: orderSmsPerDay },

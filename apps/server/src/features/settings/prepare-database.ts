@@ -1,6 +1,8 @@
 import type { Mode } from '../../platform/config';
 import type { Database } from '../../platform/database/database';
+import type { Keyring } from '../../platform/keys';
 import { SetupError } from '../../platform/setup-error';
+import { adoptSecret } from './secret';
 import { readSettings } from './settings';
 import { settings } from './tables';
 
@@ -17,12 +19,19 @@ export async function prepareDatabase(database: Database, mode: Mode): Promise<M
   return (await readSettings(database.db)).mode;
 }
 
-/** Holds a database to the mode that first opened it: a fixed SMS code must never open a real one. */
-export async function claimDatabase(database: Database, mode: Mode): Promise<void> {
+async function objectionTo(database: Database, mode: Mode, keys: Keyring): Promise<string | undefined> {
   const marked = await prepareDatabase(database, mode);
-  if (marked === mode) return;
+  if (marked !== mode)
+    return `This database was made for ${purposes[marked]} and cannot be used for ${purposes[mode]}. Give an empty database instead.`;
+  if (mode === 'real' && !(await adoptSecret(database.db, keys)))
+    return 'SECRET is not the one that this database is in use with. Give that one as SECRET or, to rotate it, in PREVIOUS_SECRETS. If it is lost, run `water-marketplace forget-secret`.';
+  return undefined;
+}
+
+/** Holds a database to its secret and to the mode that first opened it: a fixed SMS code must never open a real one. */
+export async function claimDatabase(database: Database, mode: Mode, keys: Keyring): Promise<void> {
+  const objection = await objectionTo(database, mode, keys);
+  if (!objection) return;
   await database.close();
-  throw new SetupError(
-    `This database was made for ${purposes[marked]} and cannot be used for ${purposes[mode]}. Give an empty database instead.`,
-  );
+  throw new SetupError(objection);
 }

@@ -9,6 +9,8 @@ export const settings = pgTable(
   {
     id: boolean().primaryKey().default(true),
     mode: text({ enum: modes }).notNull(),
+    /** Names the secret that a real server last started with. */
+    secretId: text(),
     platformFeePaise: integer().notNull().default(5_00),
     servedCities: text().array().notNull().default([DELHI]),
     operatorName: text().notNull().default(''),

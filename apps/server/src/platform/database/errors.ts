@@ -22,12 +22,27 @@ export function isLostReference(error: unknown): boolean {
   return driverError(error).code === '23503';
 }
 
-/** The database cannot be reached, or is starting or stopping. */
+export function isLockTimeout(error: unknown): boolean {
+  return driverError(error).code === '55P03';
+}
+
+/** The work was given up for another's sake, and may well succeed if it is sent again. */
+export function isContention(error: unknown): boolean {
+  const tookTooLong = ['57014', '25P03'].includes(driverError(error).code ?? '');
+  return tookTooLong || isLockTimeout(error) || isDeadlock(error);
+}
+
+export function isReadOnly(error: unknown): boolean {
+  return driverError(error).code === '25006';
+}
+
+/** The database cannot be reached, is starting or stopping, is out of disk or takes no writes. */
 export function isOutage(error: unknown): boolean {
   const { code = '', message = '' } = driverError(error);
   // pg gives its own connection errors a message and no code.
   return (
-    /^(?:08|57P|53300|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
+    isReadOnly(error) ||
+    /^(?:08|57P|53100|53300|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
     /^Connection terminated|when trying to connect|not queryable/.test(message)
   );
 }

@@ -5,20 +5,36 @@ import type { Logger } from '../log';
 import { paths } from '../paths';
 import { SetupError } from '../setup-error';
 import { type Database, type Db, drizzleOptions, notifyStatements, type Outcome } from './database';
-import { isDeadlock } from './errors';
+import { isDeadlock, isReadOnly } from './errors';
 import { pipelineReads, sharingWrites } from './pipelined';
 import { PostgresListener } from './postgres-listener';
 
 const MIGRATION_LOCK = 7_200_001;
 const DEADLOCK_RETRIES = 4;
 
-export function openPostgres(url: string, log: Logger, poolSize = 10): Database {
+/**
+ * A wait for a lock must outlast `deadlock_timeout`, 1 s, or no deadlock would be found and retried.
+ * The last one frees the locks of a process that has frozen or lost its network.
+ */
+const SERVING_TIMEOUTS = `set lock_timeout = '2s'; set statement_timeout = '30s';
+  set idle_in_transaction_session_timeout = '5s'`;
+
+interface PoolOptions {
+  poolSize?: number;
+  /** For an operator's command, which may rightly wait and work for long. */
+  patient?: boolean;
+}
+
+export function openPostgres(url: string, log: Logger, { poolSize = 10, patient }: PoolOptions = {}): Database {
   const connection: ClientConfig = {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
   };
-  const pool = new Pool({ ...connection, max: poolSize, pipeline: true, idleTimeoutMillis: 0 });
+  const pool = new Pool({ ...connection, max: poolSize, pipeline: true, idleTimeoutMillis: 0,
+    // As statements, because a pooler refuses them as start-up parameters.
+    onConnect: patient ? undefined : (client) => client.query(SERVING_TIMEOUTS),
+ });
   const reportLoss = (err: Error): void => log.warn({ err }, 'a database connection was lost');
   // The pool listens to idle connections only; unheard, an error on a busy one would end the process.
   pool.on('connect', (client) => client.on('error', reportLoss));
@@ -50,7 +66,8 @@ export function openPostgres(url: string, log: Logger, poolSize = 10): Database 
         () => false,
         () => true,
       );
-      client.release(broken);
+      // After a failover, a new connection may reach the new primary.
+      client.release(broken || isReadOnly(error));
       if (retries > 0 && isDeadlock(error)) return transaction(work, retries - 1);
       throw error;
     }
@@ -67,6 +84,8 @@ export function openPostgres(url: string, log: Logger, poolSize = 10): Database 
       try {
         await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
         await migrate(drizzle(client), { migrationsFolder: paths.migrations });
+      } catch (error) {
+        throw isReadOnly(error) ? new SetupError('The database is read-only. Point DATABASE_URL at the primary.') : error;
       } finally {
         await client.end();
       }

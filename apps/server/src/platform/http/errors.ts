@@ -1,5 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isDeadlock, isLostReference, isOutage } from '../database/errors';
+import { isContention, isLostReference, isOutage, isReadOnly } from '../database/errors';
 import type { Logger } from '../log';
 import { invalidInput, Refusal } from '../refusal';
 
@@ -9,7 +9,8 @@ export function toRefusal(error: unknown, log: Pick<Logger, 'error'>): Refusal {
   if (isLostReference(error))
     return new Refusal('not_found', 'Something that this request needs has just been removed');
   log.error({ err: error }, 'a request failed');
-  return isOutage(error) || isDeadlock(error)
+  if (isReadOnly(error)) return new Refusal('unavailable', 'The database is read-only');
+  return isOutage(error) || isContention(error)
     ? new Refusal('unavailable', 'The service is briefly unavailable. Try again')
     : new Refusal('internal', 'Something went wrong on our side');
 }

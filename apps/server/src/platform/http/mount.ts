@@ -2,11 +2,13 @@ import { type Endpoint, limits } from '@water/core';
 import fastJson, { type AnySchema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import type { Turns } from '../database/turns';
 import { type Authenticator, hasAccess, type Principal } from '../principal';
 import { invalidInput, Refusal } from '../refusal';
 import type { Services, Transact, Tx } from '../services';
 import { parseInput } from '../validation';
 import type { FileReply, Route } from './route';
+import type { Transfers } from './transfers';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -25,6 +27,8 @@ export interface AdminAction {
 export interface Guards {
   authenticator: Authenticator;
   audit(tx: Tx, action: AdminAction): Promise<void>;
+  turns: Turns;
+  transfers: Transfers;
 }
 
 const retryKeySchema = z
@@ -62,10 +66,11 @@ export function mountRoute(
   guards: Guards,
 ): void {
   const { access, method } = endpoint;
+  const isTransfer = endpoint.upload ?? endpoint.bulky;
   const serialize = endpoint.reply && serializerFor(endpoint.reply);
 
   // Before the body is read, so that a stranger's upload costs nothing.
-  async function admit(request: FastifyRequest): Promise<void> {
+  async function admit(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     if (access === 'public' && !endpoint.heedsSignIn) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
     if (access === 'public') {
@@ -75,12 +80,16 @@ export function mountRoute(
     request.user = await guards.authenticator.byAccessToken(token);
     if (!hasAccess(request.user, access))
       throw new Refusal('forbidden', `This needs the ${access} role`);
+    if (isTransfer) guards.transfers.admit(request.user.id, request, reply);
   }
 
   function transactAs(user: Principal | undefined, params: unknown, body: unknown): Transact {
-    if (user?.role !== 'admin') return services.transact;
+    if (!user) return services.transact;
+    const subject = (params as { id?: string } | undefined)?.id ?? user.id;
+    const inTurn: Transact = (work) => guards.turns.take(subject, () => services.transact(work));
+    if (user.role !== 'admin') return inTurn;
     return (work) =>
-      services.transact(async (tx) => {
+      inTurn(async (tx) => {
         const result = await work(tx);
         await guards.audit(tx, { admin: user, endpoint, params, body, result });
         return result;
@@ -116,7 +125,9 @@ export function mountRoute(
         transact,
         services,
       };
-      const answer = await handle(call as never);
+      const answering = handle(call as never);
+      if (isTransfer) guards.transfers.keepUntil(request, Promise.resolve(answering));
+      const answer = await answering;
       reply.header('cache-control', 'no-store');
       if (!serialize) return sendFile(reply, answer as FileReply);
       return reply.type('application/json; charset=utf-8').send(Buffer.from(serialize(answer)));
