@@ -33,7 +33,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ advanceTimers: true });
   network.answer = () => ok({});
   await AsyncStorage.clear();
-  await store.dispatch(signIn({ ...tokens, user }));
+  await store.dispatch(signIn({ ...tokens, user, deviceToken: 'known' }));
 });
 
 test('tokens go to the keychain of this device alone, and a delivery code to no cache', async () => {

@@ -6,6 +6,7 @@ import { only } from '../../platform/database/rows';
 import type { Tx } from '../../platform/services';
 import { couponUses } from '../coupons/tables';
 import { usesBy } from '../coupons/uses';
+import { recentCancellationsOf, unconfirmedClaimsOf } from '../orders/conduct';
 import { isAvailable } from '../suppliers/reach';
 import { suppliers } from '../suppliers/tables';
 import { openOrdersOf, orderEvents, type OrderRow, orders, retryKeys } from '../orders/tables';
@@ -41,9 +42,11 @@ export interface RetryKey {
 
 interface Inserted {
   order: OrderRow;
-  /** These two leave the new order out, and count all that committed before the statement began. */
+  /** These four leave the new order out, and count all that committed before the statement began. */
   openOrders: number;
   couponUses: number;
+  unconfirmedClaims: number;
+  cancellations: number[];
   /** Read under a lock that a suspension waits for, and that waits for a suspension. */
   available: boolean;
 }
@@ -80,6 +83,8 @@ const insertAll = prepared((db) => {
       order: packed(getTableColumns(orders)),
       openOrders: sql<number>`(select count(*)::int from ${orders} where ${theirOpenOrders})`,
       couponUses: usesBy(userId, couponCode),
+      unconfirmedClaims: unconfirmedClaimsOf(userId),
+      cancellations: recentCancellationsOf(userId, placedAt),
       available: sql<boolean>`(select ${isAvailable(value('today'))} from ${suppliers}
         where ${eq(suppliers.id, supplierId)} for key share)`,
     });

@@ -5,6 +5,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { requireUseLeft } from '../coupons/eligibility';
 import { issueCode } from '../orders/code';
+import { requireFewCancellations, requireFewClaims } from '../orders/conduct';
 import { nextDeadline } from '../orders/deadline';
 import type { OrderRow } from '../orders/tables';
 import { type BasketFacts, readBasket } from './basket';
@@ -49,7 +50,7 @@ export async function makeOrder(
   const { paymentMethod } = body;
   const start = { status: 'placed', paymentStatus: 'pending', stalled: false } as const;
   const deadline = nextDeadline({ ...start, paymentMethod, placedAt: tx.now });
-  const { openOrders, couponUses, available, order } = await insertOrder(
+  const { openOrders, couponUses, unconfirmedClaims, cancellations, available, order } = await insertOrder(
     tx,
     {
       ...quote,
@@ -70,6 +71,8 @@ export async function makeOrder(
   );
   // The first query may have waited for the lock with an older view of these. The insert's is current.
   if (!available) throw supplierUnavailable();
+  requireFewCancellations(cancellations, tx.now);
+  if (paymentMethod === 'upi') requireFewClaims(unconfirmedClaims);
   if (facts.coupon) requireUseLeft(facts.coupon, couponUses);
   if (openOrders >= limits.openOrders)
     throw new Refusal('limit_reached', `At most ${limits.openOrders} orders can be open at once`, {

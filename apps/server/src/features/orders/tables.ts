@@ -55,6 +55,13 @@ export function isUnpaidDelivery(
   return sql`(${order.invoiceNumber} is not null and ${order.paymentStatus} = 'pending' and ${order.totalPaise} > 0)`;
 }
 
+/** The customer says "I have paid", and neither the supplier nor an admin has answered, open or closed. */
+export function hasUnconfirmedClaim(
+  order: Record<'paymentClaimedAt' | 'paymentStatus' | 'claimRuling', PgColumn>,
+): SQL {
+  return sql`(${order.paymentClaimedAt} is not null and ${order.paymentStatus} <> 'paid' and ${order.claimRuling} is null)`;
+}
+
 const holders = ['customer', 'supplier', 'driver'] as const;
 export type Holder = (typeof holders)[number];
 
@@ -148,6 +155,10 @@ export const orders = pgTable(
     index('orders_unpaid_delivery_index')
       .on(table.supplierId, table.number)
       .where(isUnpaidDelivery(table)),
+    index('orders_unconfirmed_claims_index').on(table.customerId).where(hasUnconfirmedClaim(table)),
+    index('orders_cancellations_index')
+      .on(table.customerId, table.closedAt)
+      .where(sql`${table.status} = 'cancelled'`),
     uniqueIndex(ONE_PAYMENT_PER_UTR)
       .on(table.upiRef)
       .where(sql`${table.upiRef} is not null and ${table.paymentStatus} = 'paid'`),

@@ -5,6 +5,7 @@ import { Refusal } from '../../platform/refusal';
 import { markRepeat } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
 import { addToTimeline, changeOrder, type OrderChanges, tell } from '../orders/changes';
+import { requireRoomForClaim } from '../orders/conduct';
 import { ONE_PAYMENT_PER_UTR, type OrderRow, orders } from '../orders/tables';
 import { queueRecount } from '../track-record/track-record';
 import { addEntry, type Handler } from '../money/entries';
@@ -50,6 +51,7 @@ export async function claimPayment(tx: Tx, order: OrderRow, utr: GivenUtr): Prom
     throw new Refusal('invalid_state', 'An admin has already dismissed this claim');
   const isPaid = sql`${orders.paymentStatus} = 'paid'`;
   if (utr && (await tx.db.$count(orders, and(eq(orders.upiRef, utr), isPaid))) > 0) throw utrUsed();
+  if (!order.paymentClaimedAt) await requireRoomForClaim(tx, order);
 
   await changeOrder(tx, order, {
     upiRef: utr,
