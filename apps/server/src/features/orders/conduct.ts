@@ -3,7 +3,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
-import { hasUnconfirmedClaim, type OrderRow, orders } from './tables';
+import { hasUnconfirmedClaim, isCancelled, type OrderRow, orders } from './tables';
 
 export function unconfirmedClaimsOf(customerId: SQLWrapper | string): SQL<number> {
   return sql`(select count(*)::int from ${orders}
@@ -36,7 +36,7 @@ export async function requireRoomForClaim({ db }: Tx, { customerId }: OrderRow):
  */
 export function recentCancellationsOf(customerId: SQLWrapper, now: SQLWrapper): SQL<number[]> {
   return sql`to_json(array(select round(extract(epoch from ${orders.closedAt}) * 1000) from ${orders}
-    where ${orders.customerId} = ${customerId} and ${orders.status} = 'cancelled'
+    where ${orders.customerId} = ${customerId} and ${isCancelled(orders)}
       and ${orders.closedAt} > ${now}::timestamptz - interval '2 hours'
     order by ${orders.closedAt} desc))`;
 }

@@ -62,6 +62,11 @@ export function hasUnconfirmedClaim(
   return sql`(${order.paymentClaimedAt} is not null and ${order.paymentStatus} <> 'paid' and ${order.claimRuling} is null)`;
 }
 
+/** Worded, like `hasStatus`, so that it fits its own index and not the index of statuses. */
+export function isCancelled(order: Record<'status', PgColumn>): SQL {
+  return sql`${order.status} is not distinct from 'cancelled'`;
+}
+
 const holders = ['customer', 'supplier', 'driver'] as const;
 export type Holder = (typeof holders)[number];
 
@@ -158,7 +163,7 @@ export const orders = pgTable(
     index('orders_unconfirmed_claims_index').on(table.customerId).where(hasUnconfirmedClaim(table)),
     index('orders_cancellations_index')
       .on(table.customerId, table.closedAt)
-      .where(sql`${table.status} = 'cancelled'`),
+      .where(isCancelled(table)),
     uniqueIndex(ONE_PAYMENT_PER_UTR)
       .on(table.upiRef)
       .where(sql`${table.upiRef} is not null and ${table.paymentStatus} = 'paid'`),
