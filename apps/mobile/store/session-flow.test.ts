@@ -5,6 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import { z } from 'zod';
 import { dismissDialogs, openDialogs } from '@/services/feedback/dialogs';
 import { pushGateway } from '@/services/notifications/push-gateway';
+import { deviceToken } from '@/services/account/device-token';
 import { secureStore } from '@/services/storage/secure-store';
 import { readForUser, writeForUser } from '@/services/storage/user-storage';
 import { store } from '.';
@@ -33,7 +34,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ advanceTimers: true });
   network.answer = () => ok({});
   await AsyncStorage.clear();
-  await store.dispatch(signIn({ ...tokens, user, deviceToken: 'known' }));
+  await store.dispatch(signIn({ ...tokens, user, deviceToken: 'secret-device' }));
 });
 
 test('tokens go to the keychain of this device alone, and a delivery code to no cache', async () => {
@@ -75,6 +76,7 @@ test.each([
   expect(await plainStorage()).not.toContain('cached order');
   expect(await SecureStore.getItemAsync('tokens')).toBeNull();
   expect(await SecureStore.getItemAsync('user')).toBeNull();
+  expect(await deviceToken.read()).toBe('secret-device');
   expect(await readForUser(user.id, 'queue.pings', z.array(z.string()))).toEqual(queue);
 });
 

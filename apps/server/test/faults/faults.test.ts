@@ -1,91 +1,17 @@
-import { randomUUID } from 'node:crypto';
-import {
-  api,
-  DAY,
-  type Endpoint,
-  type Input,
-  MINUTE,
-  type OrderStatus,
-  type Reply,
-} from '@water/core';
+import { api, DAY, limits, MINUTE, type OrderStatus } from '@water/core';
 import { adminApi } from '@water/core/admin';
-import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import type { Person } from '../support/client';
-import { Market, type TestCustomer, type TestShop } from '../support/market';
+import { Market, type TestCustomer } from '../support/market';
 import { findPostgres, startPostgres } from '../support/postgres';
+import { connect, failWritesTo, fullFaults } from '../support/sabotage';
 import { Fleet } from './fleet';
+import { playOrder, playSignUp } from './play';
 
 const plan =
-  process.env.FAULTS === 'full'
-    ? { orders: 2000, kills: 20, restarts: 3 }
-    : { orders: 120, kills: 3, restarts: 1 };
+  fullFaults
+    ? { orders: 2000, kills: 20, restarts: 3, stalls: 4 }
+    : { orders: 120, kills: 3, restarts: 1, stalls: 1 };
 const STOCK = 100_000;
-const endings = [
-  'delivered',
-  'delivered',
-  'cancelled',
-  'delivered',
-  'rejected',
-  'delivered',
-  'failed',
-] as const;
-
-/** Takes one order to its end. Returns what the servers acknowledged. */
-async function playOrder(
-  fleet: Fleet,
-  serial: number,
-  { person, address }: TestCustomer,
-  shop: TestShop,
-): Promise<[string, OrderStatus]> {
-  const must = async <E extends Endpoint>(
-    caller: Person,
-    endpoint: E,
-    input: Input<E>,
-  ): Promise<Reply<E>> => {
-    const outcome = await fleet.insist(caller, endpoint, input);
-    if (!outcome.ok) throw new Error(`${endpoint.path}: ${JSON.stringify(outcome.refused)}`);
-    return outcome.reply;
-  };
-  // If the reply to a move was lost, the resend finds the order already moved.
-  const move = async <E extends Endpoint>(caller: Person, endpoint: E, input: Input<E>) => {
-    const outcome = await fleet.insist(caller, endpoint, input);
-    if (!outcome.ok) expect(outcome.refused.code).toBe('invalid_state');
-  };
-
-  const basket = {
-    supplierId: shop.id,
-    addressId: address.id,
-    items: [{ productId: shop.product.id, qty: 1 + (serial % 3) }],
-    couponCode: serial % 2 ? 'FAULT' : null,
-  };
-  const { totalPaise } = await must(person, api.quoteOrder, basket);
-  const { id, deliveryCode } = await must(person, api.placeOrder, {
-    ...basket,
-    paymentMethod: 'cash',
-    expectedTotalPaise: totalPaise,
-    retryKey: randomUUID(),
-  });
-  const ending = endings[serial % endings.length];
-  if (ending === 'cancelled') await move(person, api.cancelOrder, { id });
-  else if (ending === 'rejected') await move(shop.owner, api.rejectOrder, { id, reason: 'No van' });
-  else {
-    await move(shop.owner, api.acceptOrder, { id });
-    await move(shop.owner, api.assignDriver, { id, driverId: shop.driver.id });
-    await move(shop.driver, api.startDelivery, { id });
-    if (ending === 'failed')
-      await move(shop.owner, api.failOrder, {
-        id,
-        reason: 'Nobody home',
-        goodsReturned: serial % 4 < 2,
-      });
-    else {
-      await must(shop.driver, api.enterCode, { id, code: deliveryCode!, entryId: randomUUID() });
-      await must(person, api.rateOrder, { id, stars: 1 + (serial % 5) });
-    }
-  }
-  return [id, ending];
-}
 
 const mismatches = {
   stock: `select p.id from products p where in_stock <> ${STOCK} - (select coalesce(sum((items->0->>'qty')::int), 0) from orders o
@@ -102,7 +28,7 @@ const mismatches = {
 };
 
 test.skipIf(!findPostgres())(
-  `${plan.orders} orders survive ${plan.kills} killed processes and ${plan.restarts} database crashes`,
+  `${plan.orders} orders survive ${plan.kills} kills, ${plan.restarts} database crashes, a held row, a failing row, a frozen process and an unread log`,
   async () => {
     const cluster = await startPostgres({ fsync: true });
     const databaseUrl = await cluster.createDatabase();
@@ -128,7 +54,42 @@ test.skipIf(!findPostgres())(
       ...validity,
     });
 
-    const acknowledged = new Map<string, OrderStatus>();
+    const unlucky = await market.customer();
+    const [held, failing, behindIt] = [
+      await market.order(unlucky, shops[0]),
+      await market.order(unlucky, shops[0]),
+      await market.order(unlucky, shops[0]),
+    ];
+    const saboteur = await connect(databaseUrl);
+    const makeDue = (id: string, hours: number) =>
+      saboteur.query(`update orders set due_at = now() - interval '${hours} hours',
+        placed_at = now() - interval '${hours} hours 15 minutes' where id = '${id}'`);
+    await saboteur.query('begin; lock orders');
+    await makeDue(failing.id, 2);
+    await makeDue(behindIt.id, 1);
+    await failWritesTo((text) => saboteur.query(text), failing.id);
+    await saboteur.query('commit');
+
+    const acknowledged = new Map<string, OrderStatus>([
+      [held.id, 'placed'],
+      [failing.id, 'placed'],
+      [behindIt.id, 'expired'],
+    ]);
+    const othersGoOn = () => {
+      const enough = acknowledged.size + 2 * customers.length;
+      return vi.waitUntil(() => acknowledged.size >= enough, MINUTE);
+    };
+    const stall = async (index: number) => {
+      const holder = await connect(databaseUrl);
+      await holder.query(`begin; select from orders where id = '${held.id}' for update`);
+      const taps = fleet.processes.flatMap(({ url }) =>
+        Array.from({ length: 10 }, () => shops[0].owner.at(url).refusal(api.acceptOrder, { id: held.id })),
+      );
+      const [refusals] = await Promise.all([Promise.all(taps), othersGoOn()]);
+      expect(new Set(refusals.map(({ code }) => code))).toEqual(new Set(['unavailable']));
+      await holder.query('rollback');
+      await fleet.freeze(index, othersGoOn);
+    };
     const faults = plan.kills + plan.restarts;
     let [begun, faultsDone] = [0, 0];
     const wreck = async () => {
@@ -137,27 +98,34 @@ test.skipIf(!findPostgres())(
           () => acknowledged.size > (faultsDone * plan.orders) / faults,
           2 * MINUTE,
         );
+        const stallEvery = Math.ceil(faults / plan.stalls);
+        if (faultsDone % stallEvery === 0) await stall((faultsDone / stallEvery) % 2);
         const databasesTurn = ((faultsDone + 1) * plan.restarts) % faults < plan.restarts;
         await (databasesTurn ? cluster.restart('immediate') : fleet.crash(faultsDone % 2));
       }
     };
     const shopAway = async (customer: TestCustomer) => {
-      while (begun < plan.orders || (faultsDone < faults && begun < 10 * plan.orders)) {
+      let cancelled = 0;
+      while (begun < plan.orders || (faultsDone < faults && begun < 20 * plan.orders)) {
         const serial = begun++;
-        acknowledged.set(
-          ...(await playOrder(fleet, serial, customer, shops[(serial % 11) % shops.length])),
-        );
+        const shop = shops[(serial % 11) % shops.length];
+        const [id, ending] = await playOrder(fleet, serial, customer, shop);
+        acknowledged.set(id, ending);
+        if (ending === 'cancelled' && ++cancelled % limits.cancellationsAnHour === 0)
+          customer = await playSignUp(fleet, customer);
       }
     };
     await Promise.all([wreck(), ...customers.map(shopAway)]);
 
-    const database = new pg.Client(databaseUrl);
-    await database.connect();
+    const { timedWork } = await market.visitor.call(api.getHealth);
+    expect(timedWork.behind).toContainEqual(
+      expect.objectContaining({ job: 'apply order deadlines', failingRows: 1 }),
+    );
+    const database = await connect(databaseUrl);
     const { rows: stored } = await database.query('select id, status from orders');
     const found = [];
     for (const [kind, query] of Object.entries(mismatches))
       if ((await database.query(query)).rowCount) found.push(kind);
-    await database.end();
     console.log(`${acknowledged.size} orders, ${fleet.resent} requests resent`);
     expect(fleet.resent).toBeGreaterThan(0);
     expect(new Map(stored.map(({ id, status }) => [id, status]))).toEqual(acknowledged);

@@ -21,6 +21,8 @@ export interface ServerProcess {
   pid: number;
   /** Every line that it has printed. */
   lines: string[];
+  /** Stops reading its standard output, as a hung log shipper would. */
+  stallLog(): void;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
@@ -35,6 +37,7 @@ export async function startProcess(
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const exited = once(child, 'close');
+  child.once('exit', () => child.stdout.resume());
   const lines: string[] = [];
   const url = await new Promise<string>((resolve, reject) => {
     for (const input of [child.stdout, child.stderr]) {
@@ -50,8 +53,10 @@ export async function startProcess(
     url,
     pid: child.pid as number,
     lines,
+    stallLog: () => void child.stdout.pause(),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
+      child.kill('SIGCONT');
       await exited;
     },
   };

@@ -1,0 +1,52 @@
+import { api, durations, MINUTE, SECOND } from '@water/core';
+import { TRIAL_ADMIN_PHONE } from '../apps/server/src/modes/trial-config';
+import type { Market } from '../apps/server/test/support/market';
+import { expect, newPhone, test } from './support';
+import { button } from './support/screen';
+import { signInToApp, signInToOffice } from './support/sign-in';
+
+test.use({ smsLimits: true });
+
+async function useUpCodes(market: Market, phone: string): Promise<void> {
+  while ((await market.visitor.attempt(api.requestSmsCode, { phone })).ok)
+    await market.advance(durations.smsResend + SECOND);
+  await market.advance(MINUTE);
+  expect((await market.visitor.refusal(api.requestSmsCode, { phone })).limit).toBe(5);
+}
+
+for (const [where, phone, signIn] of [
+  ['the app', newPhone(), signInToApp],
+  ['the back office', TRIAL_ADMIN_PHONE, signInToOffice],
+] as const)
+  test(`${where} signs in again in a new tab, though a stranger has used up the number's codes`, async ({
+    market,
+    page,
+  }) => {
+    await signIn(page, phone);
+    await useUpCodes(market, phone);
+    await signIn(await page.context().newPage(), phone);
+  });
+
+test('the app never says that a code was sent, or can be tried again, when it is not so', async ({
+  market,
+  page,
+}) => {
+  const phone = newPhone();
+  await page.goto('/app/sign-in');
+  await page.getByRole('textbox').fill(phone.slice(-10));
+  await button(page, 'Send code').click();
+  await button(page, 'Change number').click();
+  await button(page, 'Send code').click();
+  await expect(page.getByText('No new SMS was sent')).toBeVisible();
+  await page.screenshot({ path: '/tmp/serving-a.png' });
+
+  for (let wrong = 0; wrong < 4; wrong++)
+    await market.visitor.refusal(api.verifySmsCode, { phone, code: '000000' });
+  await page.getByLabel('SMS code').fill('000000');
+  await expect(page.getByText('that was its last try')).toBeVisible();
+  await page.screenshot({ path: '/tmp/serving-b.png' });
+  await button(page, 'Change number').click();
+  await button(page, 'Send code').click();
+  await expect(page.getByText(/Wait \d+ seconds?/)).toBeVisible();
+  await expect(page).toHaveURL(/sign-in/);
+});
