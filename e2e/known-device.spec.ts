@@ -38,13 +38,11 @@ test('the app never says that a code was sent, or can be tried again, when it is
   await button(page, 'Change number').click();
   await button(page, 'Send code').click();
   await expect(page.getByText('No new SMS was sent')).toBeVisible();
-  await page.screenshot({ path: '/tmp/serving-a.png' });
 
   for (let wrong = 0; wrong < 4; wrong++)
     await market.visitor.refusal(api.verifySmsCode, { phone, code: '000000' });
   await page.getByLabel('SMS code').fill('000000');
   await expect(page.getByText('that was its last try')).toBeVisible();
-  await page.screenshot({ path: '/tmp/serving-b.png' });
   await button(page, 'Change number').click();
   await button(page, 'Send code').click();
   await expect(page.getByText(/Wait \d+ seconds?/)).toBeVisible();

@@ -22,7 +22,8 @@ export function SignIn(): ReactElement {
     setBusy(true);
     step.catch((error: Error) => setProblem(error.message)).finally(() => setBusy(false));
   }
-  const sendCode = (to: string): Promise<unknown> => request(api.requestSmsCode, { phone: to, deviceToken: deviceToken.read() });
+  const sendCode = (to: string): Promise<unknown> =>
+    request(api.requestSmsCode, { phone: to, deviceToken: deviceToken.read() });
 
   return (
     <Stack

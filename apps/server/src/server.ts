@@ -57,6 +57,7 @@ export async function buildServer({
     keys,
     db: database.db,
     transact,
+    turns: new Turns(),
     bus: new Bus(log),
     sockets: new SocketHub(),
     sms,
@@ -80,7 +81,7 @@ export async function buildServer({
     services,
     authenticator,
   );
-  const guards = { authenticator, audit: recordAdminAction, turns: new Turns(), transfers: new Transfers() };
+  const guards = { authenticator, audit: recordAdminAction, transfers: new Transfers() };
   for (const route of routes) mountRoute(app, route, services, guards);
   let description: object | undefined;
   app.get(

@@ -5,7 +5,11 @@ import { request, savedTokens } from './request';
 
 export const authProvider: AuthProvider = {
   async login(entry: { phone: string; code: string }) {
-    const { user, deviceToken: known, ...tokens } = await request(api.verifySmsCode, { ...entry, deviceToken: deviceToken.read() });
+    const {
+      user,
+      deviceToken: known,
+      ...tokens
+    } = await request(api.verifySmsCode, { ...entry, deviceToken: deviceToken.read() });
     deviceToken.keep(known);
     savedTokens.keep(tokens);
     if (user.role === 'admin') return;

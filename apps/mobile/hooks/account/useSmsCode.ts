@@ -31,7 +31,12 @@ export function useSmsCode(purpose?: SmsCodePurpose): SmsCode {
   const [failure, setFailure] = useState<unknown>();
   return {
     async request(phone) {
-      const { data, error } = await requestCode({ phone, purpose, language: currentLanguage(), deviceToken: await deviceToken.read() });
+      const { data, error } = await requestCode({
+        phone,
+        purpose,
+        language: currentLanguage(),
+        deviceToken: await deviceToken.read(),
+      });
       const wait = data?.resendAfterSeconds ?? secondsUntilResend(error);
       setFailure(wait === undefined ? error : undefined);
       if (wait === undefined) return undefined;

@@ -25,7 +25,11 @@ export function useSmsSignIn(): SmsSignIn {
       return resendAt !== undefined;
     },
     async verify(phone, code) {
-      const { data, error } = await verifyCode({ phone, code, deviceToken: await deviceToken.read() });
+      const { data, error } = await verifyCode({
+        phone,
+        code,
+        deviceToken: await deviceToken.read(),
+      });
       sms.settle(error);
       if (data) await dispatch(signIn(data));
     },

@@ -75,8 +75,10 @@ export const refusals = {
     sole_owner: 'A business cannot be left without an owner.',
     invitation_expired: 'This invitation has expired. Ask for a new one.',
     transfers: 'Another upload or download is under way. Try again in a moment.',
-    cancellations: 'Five of your orders were cancelled or left unpaid within an hour. You can order again an hour after the last.',
-    unconfirmed_claims: 'Three of your UPI payments are not confirmed yet. Pay by cash until they are settled.',
+    cancellations:
+      'Five of your orders were cancelled or left unpaid within an hour. You can order again an hour after the last.',
+    unconfirmed_claims:
+      'Three of your UPI payments are not confirmed yet. Pay by cash until they are settled.',
     addresses: 'Your address book is full. Delete an address first.',
     products: 'Your catalogue is full. Delete a product first.',
     sockets: 'The app is open in too many places.',

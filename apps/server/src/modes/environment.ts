@@ -79,18 +79,12 @@ export const serveEnvironment = databaseEnvironment
     error: 'and TLS_CERT_FILE must be set together',
     when: () => true,
   })
-  .refine(
-    (env) =>
-      isLoopback(env.HOST) ||
-      env.TLS_KEY_FILE ||
-      env.TRUSTED_PROXIES.length > 0,
-    {
-      path: ['HOST'],
-      error:
-        'would serve plain HTTP to the network: set TLS_KEY_FILE and TLS_CERT_FILE, or TRUSTED_PROXIES for an HTTPS proxy',
-      when: () => true,
-    },
-  );
+  .refine((env) => isLoopback(env.HOST) || env.TLS_KEY_FILE || env.TRUSTED_PROXIES.length > 0, {
+    path: ['HOST'],
+    error:
+      'would serve plain HTTP to the network: set TLS_KEY_FILE and TLS_CERT_FILE, or TRUSTED_PROXIES for an HTTPS proxy',
+    when: () => true,
+  });
 export type ServeEnvironment = z.output<typeof serveEnvironment>;
 
 export function readEnvironment<Schema extends z.ZodType>(schema: Schema): z.output<Schema> {

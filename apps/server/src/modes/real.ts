@@ -33,15 +33,18 @@ export function buildRealServer(env: ServeEnvironment, log: Logger): Promise<Ser
     },
     database: openPostgres(env.DATABASE_URL, log, { poolSize: env.DATABASE_POOL_SIZE }),
     clock: systemClock,
-    sms: kannelGateway({
-      url: env.KANNEL_URL,
-      username: env.KANNEL_USERNAME,
-      password: env.KANNEL_PASSWORD,
-      sender: env.SMS_SENDER,
-      templates: env.SMS_TEMPLATES_FILE,
-      timeoutMs: env.SMS_TIMEOUT_SECONDS * SECOND,
-      retries: env.SMS_RETRIES,
-    }, log),
+    sms: kannelGateway(
+      {
+        url: env.KANNEL_URL,
+        username: env.KANNEL_USERNAME,
+        password: env.KANNEL_PASSWORD,
+        sender: env.SMS_SENDER,
+        templates: env.SMS_TEMPLATES_FILE,
+        timeoutMs: env.SMS_TIMEOUT_SECONDS * SECOND,
+        retries: env.SMS_RETRIES,
+      },
+      log,
+    ),
     log,
   });
 }

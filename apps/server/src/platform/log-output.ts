@@ -13,7 +13,9 @@ export function droppedLogLines(): number {
 }
 
 /** Standard output, which loses lines sooner than hold up or end the process. */
-export function lossyOutput(): DestinationStream & { flush(done?: (error?: Error | null) => void): void } {
+export function lossyOutput(): DestinationStream & {
+  flush(done?: (error?: Error | null) => void): void;
+} {
   const { stdout } = process;
   let [batch, lines] = ['', 0];
 

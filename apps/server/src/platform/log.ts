@@ -20,10 +20,7 @@ function describeError(error: unknown): object {
 }
 
 /** Logs hold ids only. Give every line a fixed message: pino would otherwise use the error's. */
-export function createLog(
-  level: string,
-  destination: DestinationStream = lossyOutput(),
-): Logger {
+export function createLog(level: string, destination: DestinationStream = lossyOutput()): Logger {
   return pino(
     { level, base: { pid: process.pid }, serializers: { err: describeError } },
     destination,

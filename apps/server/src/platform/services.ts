@@ -2,6 +2,7 @@ import { type Bus, packSignals, type Signal, type Topic } from './bus';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Database, Db } from './database/database';
+import type { Turns } from './database/turns';
 import type { Keyring } from './keys';
 import type { Logger } from './log';
 import type { SmsGateway } from './sms-gateway';
@@ -30,6 +31,7 @@ export interface Services {
   keys: Keyring;
   db: Db;
   transact: Transact;
+  turns: Turns;
   bus: Bus;
   sockets: SocketHub;
   sms: SmsGateway;
@@ -39,6 +41,11 @@ export interface Services {
 
 export function scopeOf({ db, clock, keys }: Services): Scope {
   return { db, now: clock.now(), keys };
+}
+
+/** `transact` for a caller's request about `subject`: see `Turns`. */
+export function transactInTurn({ turns, transact }: Services, subject: string): Transact {
+  return (work) => turns.take(subject, () => transact(work));
 }
 
 export function transactOn(database: Database, clock: Clock, keys: Keyring): Transact {

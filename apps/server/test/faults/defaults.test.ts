@@ -20,7 +20,11 @@ describeOnPostgres('serve, with its default limits', () => {
     const METRICS_PORT = String(await getPort());
     metricsUrl = `http://127.0.0.1:${METRICS_PORT}/metrics`;
     [server, other] = await Promise.all([
-      startProcess(['serve'], { ...env, METRICS_PORT, ...(!fullFaults && { SMS_TIMEOUT_SECONDS: '1' }) }),
+      startProcess(['serve'], {
+        ...env,
+        METRICS_PORT,
+        ...(!fullFaults && { SMS_TIMEOUT_SECONDS: '1' }),
+      }),
       startProcess(['serve'], env),
     ]);
     visitor = new Client(server.url);
@@ -43,7 +47,10 @@ describeOnPostgres('serve, with its default limits', () => {
     // The cap counts by the clock's hour, which must not turn during the test.
     await vi.waitUntil(() => Date.now() % 3_600_000 < 3_580_000, 30 * SECOND);
     const before = await codesSent();
-    const hosts = Array.from({ length: fullFaults ? 300 : 65 }, (_, host) => `2001:db8:0:1::${host + 1}`);
+    const hosts = Array.from(
+      { length: fullFaults ? 300 : 65 },
+      (_, host) => `2001:db8:0:1::${host + 1}`,
+    );
     const statuses = await Promise.all(hosts.map(askFrom));
     expect(statuses.filter((status) => status === 200)).toHaveLength(60);
     expect(new Set(statuses)).toEqual(new Set([200, 429]));
@@ -57,12 +64,15 @@ describeOnPostgres('serve, with its default limits', () => {
     await visitor.call(api.requestSmsCode, { phone });
     const codes = gateway.codesFor(phone);
     expect(codes).toHaveLength(1);
-    expect((await visitor.call(api.verifySmsCode, { phone, code: codes[0] })).user.phone).toBe(phone);
+    expect((await visitor.call(api.verifySmsCode, { phone, code: codes[0] })).user.phone).toBe(
+      phone,
+    );
   });
 
   test('asks that fail while the gateway is down count against nobody', async () => {
     const database = await connect(env.DATABASE_URL);
-    const counted = async () => (await database.query('select coalesce(sum(sent), 0) from sms_counters')).rows;
+    const counted = async () =>
+      (await database.query('select coalesce(sum(sent), 0) from sms_counters')).rows;
     const before = await counted();
     gateway.mood = 'down';
     expect(await Promise.all(Array(3).fill('203.0.113.9').map(askFrom))).toEqual([503, 503, 503]);
@@ -120,12 +130,18 @@ describeOnPostgres('serve, with its default limits', () => {
   test('a read-only database is not ready, and is again once it takes writes', async () => {
     const database = await connect(env.DATABASE_URL);
     const setReadOnly = (value: string) =>
-      database.query(`alter database ${database.database} set default_transaction_read_only = ${value}`);
+      database.query(
+        `alter database ${database.database} set default_transaction_read_only = ${value}`,
+      );
     await setReadOnly('on');
     await database.query(`select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and pid <> pg_backend_pid()`);
     await vi.waitFor(
-      async () => expect(await visitor.refusal(api.getHealth)).toMatchObject({ status: 503, message: 'The database is read-only' }),
+      async () =>
+        expect(await visitor.refusal(api.getHealth)).toMatchObject({
+          status: 503,
+          message: 'The database is read-only',
+        }),
       20 * SECOND,
     );
     if (fullFaults) expect((await runCommand(['serve'], env)).output).toContain('is read-only');
@@ -133,11 +149,14 @@ describeOnPostgres('serve, with its default limits', () => {
     await vi.waitFor(() => visitor.call(api.getHealth), 20 * SECOND);
   });
 
-  test.runIf(fullFaults)('a lost secret can be forgotten, and those who hold it stop being ready', async () => {
-    expect(await runCommand(['forget-secret'], env)).toMatchObject({ code: 0 });
-    const renewed = await startProcess(['serve'], { ...env, SECRET: `${env.SECRET}x` });
-    onTestFinished(() => renewed.stop());
-    expect((await new Client(renewed.url).call(api.getHealth)).status).toBe('ready');
-    expect((await visitor.refusal(api.getHealth)).message).toContain('SECRET');
-  });
+  test.runIf(fullFaults)(
+    'a lost secret can be forgotten, and those who hold it stop being ready',
+    async () => {
+      expect(await runCommand(['forget-secret'], env)).toMatchObject({ code: 0 });
+      const renewed = await startProcess(['serve'], { ...env, SECRET: `${env.SECRET}x` });
+      onTestFinished(() => renewed.stop());
+      expect((await new Client(renewed.url).call(api.getHealth)).status).toBe('ready');
+      expect((await visitor.refusal(api.getHealth)).message).toContain('SECRET');
+    },
+  );
 });

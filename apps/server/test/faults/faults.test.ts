@@ -7,10 +7,9 @@ import { connect, failWritesTo, fullFaults } from '../support/sabotage';
 import { Fleet } from './fleet';
 import { playOrder, playSignUp } from './play';
 
-const plan =
-  fullFaults
-    ? { orders: 2000, kills: 20, restarts: 3, stalls: 4 }
-    : { orders: 120, kills: 3, restarts: 1, stalls: 1 };
+const plan = fullFaults
+  ? { orders: 2000, kills: 20, restarts: 3, stalls: 4 }
+  : { orders: 120, kills: 3, restarts: 1, stalls: 1 };
 const STOCK = 100_000;
 
 const mismatches = {
@@ -83,7 +82,9 @@ test.skipIf(!findPostgres())(
       const holder = await connect(databaseUrl);
       await holder.query(`begin; select from orders where id = '${held.id}' for update`);
       const taps = fleet.processes.flatMap(({ url }) =>
-        Array.from({ length: 10 }, () => shops[0].owner.at(url).refusal(api.acceptOrder, { id: held.id })),
+        Array.from({ length: 10 }, () =>
+          shops[0].owner.at(url).refusal(api.acceptOrder, { id: held.id }),
+        ),
       );
       const [refusals] = await Promise.all([Promise.all(taps), othersGoOn()]);
       expect(new Set(refusals.map(({ code }) => code))).toEqual(new Set(['unavailable']));

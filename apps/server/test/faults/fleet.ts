@@ -54,7 +54,11 @@ export class Fleet {
   }
 
   /** Undefined if the process is dead or frozen. What a frozen one was sent, it does on waking. */
-  private attempt<E extends Endpoint>(person: Person, endpoint: E, input: Input<E>): Promise<Attempt<E> | void> {
+  private attempt<E extends Endpoint>(
+    person: Person,
+    endpoint: E,
+    input: Input<E>,
+  ): Promise<Attempt<E> | void> {
     const live = this.processes.filter((each) => each !== this.frozen);
     const target = live[this.turn++ % live.length];
     return new Promise((resolve, reject) => {

@@ -85,7 +85,14 @@ export async function playSignUp(fleet: Fleet, neighbour: TestCustomer): Promise
   const person = new Person(neighbour.person.url, verified.reply, verified.reply.user);
   await fleet.insist(person, api.updateMe, { name: 'Asha Verma' });
   const { label, line, lat, lon, floor, hasLift } = neighbour.address;
-  const saved = await fleet.insist(person, api.createAddress, { label, line, lat, lon, floor, hasLift });
+  const saved = await fleet.insist(person, api.createAddress, {
+    label,
+    line,
+    lat,
+    lon,
+    floor,
+    hasLift,
+  });
   if (!saved.ok) throw new Error(JSON.stringify(saved.refused));
   return { person, address: saved.reply };
 }

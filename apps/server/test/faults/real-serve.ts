@@ -48,7 +48,11 @@ export class Gateway {
   async signIn(url: string, phone: string, deviceToken?: string) {
     const visitor = new Client(url);
     await visitor.call(api.requestSmsCode, { phone, deviceToken });
-    return visitor.call(api.verifySmsCode, { phone, code: this.codesFor(phone).at(-1)!, deviceToken });
+    return visitor.call(api.verifySmsCode, {
+      phone,
+      code: this.codesFor(phone).at(-1)!,
+      deviceToken,
+    });
   }
 
   stop(): void {

@@ -78,7 +78,10 @@ export class TestServer extends Market {
       if (line.startsWith('{"level":50') && !sms.down) console.error(line);
     };
     const log = createLog('info', { write });
-    const database = databaseUrl ? openPostgres(databaseUrl, log) : await openBlankPglite();
+    // Races are staged by holding locks, for however long a busy machine takes. `test/faults` has the timeouts.
+    const database = databaseUrl
+      ? openPostgres(databaseUrl, log, { patient: true })
+      : await openBlankPglite();
     const server = await buildStandin({ database, config, sms, log });
     return new TestServer(
       await server.app.listen({ host: '127.0.0.1', port: 0 }),

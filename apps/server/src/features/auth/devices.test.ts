@@ -86,7 +86,10 @@ describe('a known device', () => {
     const { user, ...tokens } = await signIn(phone);
     const person = new Person(market().url, tokens, user);
     if (showed) await pester(phone);
-    await (showed ? person : market().visitor).call(api.requestSmsCode, { phone, purpose: 'deletion' });
+    await (showed ? person : market().visitor).call(api.requestSmsCode, {
+      phone,
+      purpose: 'deletion',
+    });
     expect((await person.call(api.requestDeletion, { code: lastCode() })).status).toBe('pending');
   });
 

@@ -38,7 +38,8 @@ export async function rememberDevice(
   userId: string,
   held: string | null | undefined,
 ): Promise<string> {
-  const token = held && TOKEN_SHAPE.test(held) ? held : randomBytes(TOKEN_BYTES).toString('base64url');
+  const token =
+    held && TOKEN_SHAPE.test(held) ? held : randomBytes(TOKEN_BYTES).toString('base64url');
   const signedInAt = tx.now;
   await tx.db
     .insert(knownDevices)

@@ -1,5 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { durations, type Language, MINUTE, SMS_CODE_DIGITS, type SmsCodePurpose } from '@water/core';
+import {
+  durations,
+  type Language,
+  MINUTE,
+  SMS_CODE_DIGITS,
+  type SmsCodePurpose,
+} from '@water/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { Refusal } from '../../platform/refusal';
@@ -7,7 +13,14 @@ import { scopeOf, type Services, type Transact, type Tx } from '../../platform/s
 import { users } from '../accounts/tables';
 import { countOne, dailyCounter, uncountOne } from '../sms/counters';
 import { findKnownDevice } from './devices';
-import { admitStranger, checkMayGuess, checkMaySend, isGood, type SentCode, triesLeft } from './sms-limits';
+import {
+  admitStranger,
+  checkMayGuess,
+  checkMaySend,
+  isGood,
+  type SentCode,
+  triesLeft,
+} from './sms-limits';
 import { askers, smsCodes } from './tables';
 
 /** A number, and whatever the caller has to show that it is theirs. */
@@ -27,13 +40,16 @@ async function askerOf(db: Db, { phone, purpose, deviceToken, userId }: Asking):
   const deviceId = await findKnownDevice(db, phone, deviceToken);
   if (purpose === 'sign_in') return deviceId ?? askers.strangers;
   const holdsNumber =
-    deviceId || (userId && (await db.$count(users, and(eq(users.id, userId), eq(users.phone, phone)))));
+    deviceId ||
+    (userId && (await db.$count(users, and(eq(users.id, userId), eq(users.phone, phone)))));
   return holdsNumber ? askers.accountHolder : askers.strangers;
 }
 
 /** An asker's codes for a number, newest first. The lock makes its limits hold across processes. */
 async function lockHistory(tx: Tx, phone: string, asker: string): Promise<SentCode[]> {
-  await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`${phone} ${asker}`}, 0))`);
+  await tx.db.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${`${phone} ${asker}`}, 0))`,
+  );
   return tx.db
     .select()
     .from(smsCodes)
@@ -104,7 +120,10 @@ async function lockHistoryToSpend(tx: Tx, asking: Asking, asker: string): Promis
   const { phone, purpose } = asking;
   const own = await lockHistory(tx, phone, asker);
   const hasGoodCode = (history: SentCode[]): boolean =>
-    isGood(history.find((code) => code.purpose === purpose), tx.now);
+    isGood(
+      history.find((code) => code.purpose === purpose),
+      tx.now,
+    );
   if (asker !== askers.accountHolder || hasGoodCode(own)) return own;
   const shared = await lockHistory(tx, phone, askers.strangers);
   return hasGoodCode(shared) ? shared : own;

@@ -1,4 +1,12 @@
-import { after, DAY, durations, HOUR, type RefusalDetails, SECOND, type SmsCodePurpose } from '@water/core';
+import {
+  after,
+  DAY,
+  durations,
+  HOUR,
+  type RefusalDetails,
+  SECOND,
+  type SmsCodePurpose,
+} from '@water/core';
 import { eq } from 'drizzle-orm';
 import type { RateLimits } from '../../platform/config';
 import type { Db } from '../../platform/database/database';
@@ -12,7 +20,13 @@ const WRONG_ENTRIES_FOR_A_CODE = 5;
 
 export type SentCode = typeof smsCodes.$inferSelect;
 
-function tooOften(message: string, limit: number, until: Date, now: Date, details?: RefusalDetails): Refusal {
+function tooOften(
+  message: string,
+  limit: number,
+  until: Date,
+  now: Date,
+  details?: RefusalDetails,
+): Refusal {
   return new Refusal('rate_limited', message, {
     ...details,
     limit,
@@ -37,7 +51,10 @@ export function triesLeft({ wrongEntries }: SentCode): number {
   return WRONG_ENTRIES_FOR_A_CODE - wrongEntries.length;
 }
 
-export function isGood(code: SentCode | undefined, now: Date): code is SentCode & { codeHash: string } {
+export function isGood(
+  code: SentCode | undefined,
+  now: Date,
+): code is SentCode & { codeHash: string } {
   return !!code?.codeHash && triesLeft(code) > 0 && now < after(code.sentAt, durations.smsCode);
 }
 

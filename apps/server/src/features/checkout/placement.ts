@@ -50,25 +50,26 @@ export async function makeOrder(
   const { paymentMethod } = body;
   const start = { status: 'placed', paymentStatus: 'pending', stalled: false } as const;
   const deadline = nextDeadline({ ...start, paymentMethod, placedAt: tx.now });
-  const { openOrders, couponUses, unconfirmedClaims, cancellations, available, order } = await insertOrder(
-    tx,
-    {
-      ...quote,
-      ...issueCode(tx.keys, id),
-      id,
-      customerId,
-      supplierId: body.supplierId,
-      addressId: body.addressId,
-      addressSnapshot: address,
-      supplierName: supplier.name,
-      fssaiNumber: supplier.fssaiNumber,
-      payeeUpiId: paymentMethod === 'upi' ? supplier.upiId : null,
-      paymentMethod,
-      placedAt: tx.now,
-      dueAt: deadline && deadline.at,
-    },
-    retryKey,
-  );
+  const { openOrders, couponUses, unconfirmedClaims, cancellations, available, order } =
+    await insertOrder(
+      tx,
+      {
+        ...quote,
+        ...issueCode(tx.keys, id),
+        id,
+        customerId,
+        supplierId: body.supplierId,
+        addressId: body.addressId,
+        addressSnapshot: address,
+        supplierName: supplier.name,
+        fssaiNumber: supplier.fssaiNumber,
+        payeeUpiId: paymentMethod === 'upi' ? supplier.upiId : null,
+        paymentMethod,
+        placedAt: tx.now,
+        dueAt: deadline && deadline.at,
+      },
+      retryKey,
+    );
   // The first query may have waited for the lock with an older view of these. The insert's is current.
   if (!available) throw supplierUnavailable();
   requireFewCancellations(cancellations, tx.now);

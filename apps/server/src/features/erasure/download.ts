@@ -20,7 +20,7 @@ async function* readPages(db: Db, { table, rows }: Held, names: string[]): Async
   await db.execute(sql`declare held no scroll cursor for
     select ${sql.join(fields, sql`, `)} from ${table} where ${rows ?? sql`true`}
     ${moment ? sql`order by ${moment[1]}` : sql``}`);
-  for (let full = true; full; ) {
+  for (let full = true; full;) {
     const page = (await db.execute<Row>(sql.raw(`fetch ${PAGE} from held`))).rows;
     for (const row of page)
       for (const [name, column] of columns)

@@ -28,8 +28,10 @@ export const erasure: Feature = {
       const pending = await findPending(db, user.id);
       if (pending) return pending;
       const { phone } = await readSubject(db, user.id);
-      return spendSmsCode(transact, { ...body, phone, purpose: 'deletion', userId: user.id }, (tx) =>
-        openRequest(tx, user.id),
+      return spendSmsCode(
+        transact,
+        { ...body, phone, purpose: 'deletion', userId: user.id },
+        (tx) => openRequest(tx, user.id),
       );
     }),
 

@@ -27,7 +27,7 @@ async function connect(databaseUrl: string | undefined) {
 async function holdErasures(databaseUrl: string | undefined) {
   const gate = await connect(databaseUrl);
   await gate.query(`
-    create or replace function wait_at_gate() returns trigger language plpgsql
+    create or replace function wait_at_gate() returns trigger language plpgsql set lock_timeout = 0
       as 'begin perform pg_advisory_xact_lock(1); return null; end';
     create or replace trigger gate before delete on users execute function wait_at_gate();
     select pg_advisory_lock(1)`);

@@ -23,7 +23,9 @@ export function requireFewClaims(unconfirmed: number): void {
 /** Orders placed before the limit was reached must not be a way round it. */
 export async function requireRoomForClaim({ db }: Tx, { customerId }: OrderRow): Promise<void> {
   if (!customerId) return;
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`claims of ${customerId}`}, 0))`);
+  await db.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${`claims of ${customerId}`}, 0))`,
+  );
   const { rows } = await db.execute<{ claims: number }>(
     sql`select ${unconfirmedClaimsOf(customerId)} as claims`,
   );

@@ -19,7 +19,11 @@ export async function prepareDatabase(database: Database, mode: Mode): Promise<M
   return (await readSettings(database.db)).mode;
 }
 
-async function objectionTo(database: Database, mode: Mode, keys: Keyring): Promise<string | undefined> {
+async function objectionTo(
+  database: Database,
+  mode: Mode,
+  keys: Keyring,
+): Promise<string | undefined> {
   const marked = await prepareDatabase(database, mode);
   if (marked !== mode)
     return `This database was made for ${purposes[marked]} and cannot be used for ${purposes[mode]}. Give an empty database instead.`;

@@ -11,7 +11,9 @@ export async function adoptSecret(db: Db, keys: Keyring): Promise<boolean> {
   const adopted = await db
     .update(settings)
     .set({ secretId: keys.current.id })
-    .where(sql`${settings.secretId} is null or ${settings.secretId} in ${keys.all.map(({ id }) => id)}`)
+    .where(
+      sql`${settings.secretId} is null or ${settings.secretId} in ${keys.all.map(({ id }) => id)}`,
+    )
     .returning({ id: settings.id });
   return adopted.length > 0;
 }

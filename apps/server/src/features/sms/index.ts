@@ -5,5 +5,10 @@ import { sendQueuedSms } from './outbox';
 import { outgoingSms, smsCounters } from './tables';
 
 export const sms: Feature = {
-  jobs: [sendQueuedSms, sendOrderSms, expireRows('drop stale SMS', outgoingSms.expiresAt), expireRows('delete old SMS counters', smsCounters.expiresAt)],
+  jobs: [
+    sendQueuedSms,
+    sendOrderSms,
+    expireRows('drop stale SMS', outgoingSms.expiresAt),
+    expireRows('delete old SMS counters', smsCounters.expiresAt),
+  ],
 };

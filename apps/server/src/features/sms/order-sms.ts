@@ -33,7 +33,9 @@ function sumUp(waiting: WaitingSms[]): WaitingSms | undefined {
   return {
     template: 'orders_summary',
     values: { count: String(orders.length), orders: orders.slice(-ORDERS_NAMED).join(', ') },
-    expiresAt: new Date(Math.max(...waiting.map((each) => Date.parse(each.expiresAt)))).toISOString(),
+    expiresAt: new Date(
+      Math.max(...waiting.map((each) => Date.parse(each.expiresAt))),
+    ).toISOString(),
   };
 }
 

@@ -39,7 +39,10 @@ async function gatewayAnswering(statuses: (number | null)[], templates = {}) {
   };
   return {
     requests,
-    ...kannelGateway({ ...settings, templates: templateOverrides.parse(templates) }, createLog('silent')),
+    ...kannelGateway(
+      { ...settings, templates: templateOverrides.parse(templates) },
+      createLog('silent'),
+    ),
   };
 }
 

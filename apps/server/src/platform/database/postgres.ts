@@ -25,16 +25,24 @@ interface PoolOptions {
   patient?: boolean;
 }
 
-export function openPostgres(url: string, log: Logger, { poolSize = 10, patient }: PoolOptions = {}): Database {
+export function openPostgres(
+  url: string,
+  log: Logger,
+  { poolSize = 10, patient }: PoolOptions = {},
+): Database {
   const connection: ClientConfig = {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
   };
-  const pool = new Pool({ ...connection, max: poolSize, pipeline: true, idleTimeoutMillis: 0,
+  const pool = new Pool({
+    ...connection,
+    max: poolSize,
+    pipeline: true,
+    idleTimeoutMillis: 0,
     // As statements, because a pooler refuses them as start-up parameters.
     onConnect: patient ? undefined : (client) => client.query(SERVING_TIMEOUTS),
- });
+  });
   const reportLoss = (err: Error): void => log.warn({ err }, 'a database connection was lost');
   // The pool listens to idle connections only; unheard, an error on a busy one would end the process.
   pool.on('connect', (client) => client.on('error', reportLoss));
@@ -85,7 +93,9 @@ export function openPostgres(url: string, log: Logger, { poolSize = 10, patient 
         await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
         await migrate(drizzle(client), { migrationsFolder: paths.migrations });
       } catch (error) {
-        throw isReadOnly(error) ? new SetupError('The database is read-only. Point DATABASE_URL at the primary.') : error;
+        throw isReadOnly(error)
+          ? new SetupError('The database is read-only. Point DATABASE_URL at the primary.')
+          : error;
       } finally {
         await client.end();
       }

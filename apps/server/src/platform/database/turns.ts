@@ -1,6 +1,6 @@
 import { isLockTimeout } from './errors';
 
-const AT_ONCE = 2;
+const AT_ONCE = 3;
 
 interface Line {
   running: number;
@@ -9,7 +9,7 @@ interface Line {
 
 /**
  * Transactions about one thing would wait for one lock, each on a connection of its own. Here all but
- * two wait without one, and are refused together if that lock turns out to be stuck.
+ * three wait without one, and are refused together if that lock turns out to be stuck.
  */
 export class Turns {
   private readonly lines = new Map<string, Line>();

@@ -2,10 +2,9 @@ import { type Endpoint, limits } from '@water/core';
 import fastJson, { type AnySchema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Turns } from '../database/turns';
 import { type Authenticator, hasAccess, type Principal } from '../principal';
 import { invalidInput, Refusal } from '../refusal';
-import type { Services, Transact, Tx } from '../services';
+import { type Services, type Transact, transactInTurn, type Tx } from '../services';
 import { parseInput } from '../validation';
 import type { FileReply, Route } from './route';
 import type { Transfers } from './transfers';
@@ -27,7 +26,6 @@ export interface AdminAction {
 export interface Guards {
   authenticator: Authenticator;
   audit(tx: Tx, action: AdminAction): Promise<void>;
-  turns: Turns;
   transfers: Transfers;
 }
 
@@ -74,7 +72,8 @@ export function mountRoute(
     if (access === 'public' && !endpoint.heedsSignIn) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
     if (access === 'public') {
-      if (token) request.user = await guards.authenticator.byAccessToken(token).catch(() => undefined);
+      if (token)
+        request.user = await guards.authenticator.byAccessToken(token).catch(() => undefined);
       return;
     }
     request.user = await guards.authenticator.byAccessToken(token);
@@ -86,7 +85,7 @@ export function mountRoute(
   function transactAs(user: Principal | undefined, params: unknown, body: unknown): Transact {
     if (!user) return services.transact;
     const subject = (params as { id?: string } | undefined)?.id ?? user.id;
-    const inTurn: Transact = (work) => guards.turns.take(subject, () => services.transact(work));
+    const inTurn = transactInTurn(services, subject);
     if (user.role !== 'admin') return inTurn;
     return (work) =>
       inTurn(async (tx) => {

@@ -16,11 +16,15 @@ export class Transfers {
     if (reply.raw.destroyed) throw invalidInput('request', 'was given up by its sender');
     const count = this.inHand.get(userId) ?? 0;
     if (count >= limits.transfers)
-      throw new Refusal('rate_limited', `At most ${limits.transfers} uploads or downloads at once`, {
-        cause: 'transfers',
-        limit: limits.transfers,
-        retryAfterSeconds: 5,
-      });
+      throw new Refusal(
+        'rate_limited',
+        `At most ${limits.transfers} uploads or downloads at once`,
+        {
+          cause: 'transfers',
+          limit: limits.transfers,
+          retryAfterSeconds: 5,
+        },
+      );
     this.inHand.set(userId, count + 1);
     request.raw.socket.setTimeout(STALLED_AFTER);
     reply.raw.once('close', async () => {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { toRefusal } from '../http/errors';
 import type { Authenticator, Principal } from '../principal';
 import { invalidInput } from '../refusal';
-import type { Services } from '../services';
+import { type Services, transactInTurn } from '../services';
 import { parseInput } from '../validation';
 import type { Frame } from './hub';
 
@@ -61,7 +61,9 @@ export function frameAnswerer(
       const handler = handlers.find(({ event }) => event === name);
       if (!handler) throw invalidInput('event', 'is not one that this server takes');
       const { sessionId } = opening.user as Principal;
-      await handler.handle(data as never, await authenticator.bySession(sessionId), services);
+      const user = await authenticator.bySession(sessionId);
+      const transact = transactInTurn(services, user.id);
+      await handler.handle(data as never, user, { ...services, transact });
       return acks;
     } catch (error) {
       return [{ event: 'error', data: { ...toRefusal(error, services.log).body, ref } }];

@@ -80,7 +80,15 @@ export const marketTables = [
   papers,
   approvalSteps,
   classify(settings, {
-    plain: ['id', 'mode', 'secretId', 'platformFeePaise', 'servedCities', 'operatorName', 'grievanceContact'],
+    plain: [
+      'id',
+      'mode',
+      'secretId',
+      'platformFeePaise',
+      'servedCities',
+      'operatorName',
+      'grievanceContact',
+    ],
     // A customer who shares the grievance officer's name must not strike it out.
     freeText: [
       { column: 'grievanceContact', about: ({ role }) => (role === 'admin' ? sql`true` : null) },
