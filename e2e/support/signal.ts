@@ -29,7 +29,7 @@ export async function signalOf(page: Page) {
 /** The server carries out the next such call, and the phone never hears of it. */
 export async function loseNextReply(page: Page, { method, path }: Endpoint): Promise<void> {
   let lost = false;
-  await page.route(`**${path}`, async (route) => {
+  await page.route(`**${path.replace(/:\w+/g, '*')}`, async (route) => {
     if (lost || route.request().method() !== method) return route.fallback();
     lost = true;
     await route.fetch();

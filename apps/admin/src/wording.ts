@@ -3,7 +3,6 @@ import { defaultI18nProvider, type I18nProvider } from 'react-admin';
 const ours: Partial<Record<string, string>> = {
   'ra.auth.logout': 'Sign out',
   'ra.notification.created': 'Created',
-  'ra.notification.updated': 'Saved',
   'ra.message.invalid_form': 'Nothing was saved. Check the marked fields',
 };
 

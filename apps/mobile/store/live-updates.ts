@@ -22,7 +22,7 @@ export function followServer(): AppThunk<() => void> {
         refetch(['Orders', orderTag(orderId), 'Team']),
       ),
       onSocketEvent('account:changed', () =>
-        refetch(['Me', 'Invitations', 'Shop', 'Team', 'Deletion']),
+        refetch(['Me', 'Invitations', 'Shop', 'Team', 'Products', 'Deletion']),
       ),
       onSocketEvent('notification', () => refetch(['Notifications'])),
       // Events are not replayed. Even the first connection opens after the screen's first fetch.

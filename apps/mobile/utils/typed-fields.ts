@@ -47,15 +47,3 @@ export const typedDate = (rule: z.ZodType<string>): z.ZodType<string, string> =>
 export function rupeesText(paise: number): string {
   return (paise / 100).toFixed(paise % 100 ? 2 : 0);
 }
-
-/** Only what differs, so that saving a form never undoes a colleague's edit to another field. */
-export function changedFields<Fields extends object>(
-  before: Fields,
-  after: Fields,
-): Partial<Fields> {
-  return Object.fromEntries(
-    Object.entries(after).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as keyof Fields]),
-    ),
-  ) as Partial<Fields>;
-}

@@ -30,6 +30,8 @@ export const account: ScreenGroup = async (market) => {
     { name: 'SMS code, wrong', path: '/verify', steps: enterWrongCode, shows: 'auth.codeSentTo' },
     { name: 'name', as: await signIn(market.url, newPhone()), path: '/name', shows: 'auth.nameQuestion' },
     { name: 'invitation', as: invited, path: '/', shows: 'auth.invitation.accept' },
+    { name: 'invitation, declining', as: invited, path: '/', steps: ({ tap }) => tap('auth.invitation.decline'), shows: 'auth.invitation.declineTitle' },
+    { name: 'profile, with an invitation', as: invited, path: '/profile', steps: ({ tap }) => tap('common.close'), shows: 'auth.invitation.title' },
     { name: 'admin', as: await market.admin(), path: '/back-office', shows: 'auth.adminTitle' },
     { name: 'bad link', as, path: '/no-such-screen', shows: 'common.badLink' },
     { name: 'profile', as, path: '/profile', shows: 'account.addresses' },

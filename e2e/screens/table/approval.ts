@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { api, DAY, indianDay } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import type { Finder, ScreenGroup } from '../screen';
@@ -18,10 +19,16 @@ export const approval: ScreenGroup = async (market) => {
   const staff = await market.member(changing.owner, 'supplier_staff');
   const path = '/shop/approval';
   const addReport = ({ page }: Finder) => page.getByRole('switch').click();
+  const clash = async ({ page, tap }: Finder) => {
+    await page.getByRole('textbox').nth(1).fill('Shop 14, Gali No. 3, Karol Bagh');
+    await pending.owner.call(api.updateShop, { addressLine: `Plot ${randomInt(1e6)}, Patel Nagar` });
+    await tap('common.save');
+  };
   return [
     { name: 'orders, not submitted', as, path: '/shop/orders', shows: 'approval.standing.draft.title' },
     { name: 'draft', as, path, shows: 'approval.submit', loads: true },
     { name: 'details', as, path: `${path}/details`, shows: 'approval.details.phone', loads: true },
+    { name: 'details, changed meanwhile', as: pending.owner, path: `${path}/details`, steps: clash, shows: 'common.conflict.mine' },
     { name: 'area', as, path: `${path}/area`, shows: 'approval.area.move' },
     { name: 'area, pin', as, path: `${path}/area`, steps: ({ tap }) => tap('approval.area.move'), shows: 'approval.area.placed' },
     { name: 'licence', as, path: `${path}/licence`, shows: 'approval.photo.camera' },

@@ -89,15 +89,15 @@ export function startEditing<Fields extends object>(
   shown: object = opened,
 ): SaveEdits<Fields> {
   const [seen, untouched] = [valuesOf(opened), valuesOf(shown)];
-  // Saves that failed may have been applied all the same, with only their reply lost.
-  const inDoubt: FieldValues[] = [];
+  // Earlier saves of this form. One that failed may have been applied, with only its reply lost.
+  const earlier: FieldValues[] = [];
   const wasSent = (path: string, value: unknown): boolean =>
-    inDoubt.some((sent) => path in sent && isSame(sent[path], value));
+    earlier.some((sent) => path in sent && isSame(sent[path], value));
 
   return async (typed, { send, ask }) => {
     const values = valuesOf(typed);
     const changed = only(values, (path, value) => !isSame(value, untouched[path]));
-    const lastSent = Object.assign({}, ...inDoubt) as FieldValues;
+    const lastSent = Object.assign({}, ...earlier) as FieldValues;
     const takenBack = only(lastSent, (path) => !(path in changed));
     const mine = { ...changed, ...pick(seen, takenBack) };
     const was = { ...pick(seen, changed), ...takenBack };
@@ -106,10 +106,13 @@ export function startEditing<Fields extends object>(
       const fields = fieldsOf<Fields>(mine, opened);
       const edit = { ...fields, was: { ...pick(seen, valuesOf(fields)), ...was } };
       const outcome = await send(edit).catch((failure: unknown) => {
-        inDoubt.push(changed);
+        earlier.push(changed);
         throw failure;
       });
-      if ('saved' in outcome) return outcome.saved;
+      if ('saved' in outcome) {
+        earlier.push(changed);
+        return outcome.saved;
+      }
       const theirs = only(outcome.conflicts, (path, value) => !wasSent(path, value));
       const isContested = Object.keys(theirs).length > 0;
       const keep = isContested ? await ask({ theirs, mine: pick(mine, theirs) }) : 'mine';

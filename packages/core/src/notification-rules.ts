@@ -42,6 +42,13 @@ const ofStanding = {
   unseen: 'until_read',
   opens: { supplier_staff: '/shop/approval' },
 } as const;
+const ofReview = {
+  ...ofOrder,
+  look: 'review',
+  urgency: 'news',
+  says: ['stars'],
+  opens: { supplier_staff: '/shop/reviews' },
+} as const;
 
 /** Every kind of notification. Its sentence is among the app's `notifications` texts. */
 // prettier-ignore
@@ -77,6 +84,9 @@ const rules = {
 
   chat_message: { ...ofOrder, look: 'chat', says: [], mutedBy: 'notifyChat', opens: { customer: chat, supplier_staff: chat, driver: chat } },
 
+  team_removed: { ...ofStanding, look: 'warning', opens: {} },
+  team_left: { ...ofStanding, look: 'warning', opens: { supplier_staff: '/shop/team' } },
+
   supplier_approved: { ...ofStanding, look: 'good' },
   supplier_rejected: { ...ofStanding, look: 'bad' },
   supplier_suspended: { ...ofStanding, look: 'bad' },
@@ -86,7 +96,8 @@ const rules = {
   licence_expires_in_7_days: { ...ofStanding, look: 'warning' },
   licence_lapsed: { ...ofStanding, look: 'bad' },
 
-  review_received: { ...ofOrder, look: 'review', urgency: 'news', says: ['stars'], opens: { supplier_staff: '/shop/reviews' } },
+  review_received: ofReview,
+  review_edited: ofReview,
   review_replied: { ...ofOrder, look: 'review', urgency: 'news', says: [] },
 } as const satisfies Record<string, NotificationRule>;
 

@@ -60,6 +60,7 @@ export type RefusalCause =
   | 'chat_closed'
   | 'rating_closed'
   | 'already_replied'
+  | 'product_deleted'
   | 'open_orders'
   | 'open_refunds'
   | 'sole_owner'

@@ -8,17 +8,20 @@ import {
   startOfIndianDay,
   toIndianDate,
 } from '@water/core';
-import type { Coupon } from '@water/core/admin';
+import { adminApi, type Coupon } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { BooleanInput, Create, RadioButtonGroupInput, required, TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
-import { EditPage, InputRow, PageForm } from '../parts/Forms';
+import { EditPage } from '../parts/EditPage';
+import { InputRow, PageForm } from '../parts/Forms';
 import { CountInput, IndianDateInput, notBefore, RupeesInput } from '../parts/inputs';
+import { request } from '../server/request';
 
 /** Amounts and dates as the admin types them. */
 type Typed = Record<'amount' | 'cap' | 'minimum' | 'firstDay' | 'lastDay', string>;
 
 const dayOf = (at: string): string => toIndianDate(indianDay(new Date(at)));
+const paiseOf = (typed: string): number => parseRupees(typed) ?? 0;
 const startOf = (typed: string): Date => startOfIndianDay(parseIndianDate(typed) ?? '');
 
 function toTyped(coupon: Coupon): Typed {
@@ -32,13 +35,13 @@ function toTyped(coupon: Coupon): Typed {
   };
 }
 
-function fromTyped({ amount, cap, minimum, firstDay, lastDay, ...coupon }: Coupon & Typed): object {
+function fromTyped({ amount, cap, minimum, firstDay, lastDay, ...coupon }: Coupon & Typed): Coupon {
   const isFlat = coupon.kind === 'flat';
   return {
     ...coupon,
-    value: isFlat ? parseRupees(amount) : coupon.value,
-    maxDiscountPaise: parseRupees(isFlat ? amount : cap),
-    minOrderPaise: parseRupees(minimum),
+    value: isFlat ? paiseOf(amount) : coupon.value,
+    maxDiscountPaise: paiseOf(isFlat ? amount : cap),
+    minOrderPaise: paiseOf(minimum),
     validFrom: startOf(firstDay).toISOString(),
     validTo: after(startOf(lastDay), DAY - 1).toISOString(),
   };
@@ -60,18 +63,10 @@ function DiscountInputs(): ReactElement {
   );
 }
 
-function CouponForm({ coupon }: { coupon?: Coupon }): ReactElement {
-  const fresh = {
-    kind: 'percent',
-    minimum: '0',
-    firstDay: dayOf(new Date().toISOString()),
-    perUserLimit: 1,
-    active: true,
-    isPublic: false,
-  };
+function CouponInputs({ isNew }: { isNew?: boolean }): ReactElement {
   return (
-    <PageForm defaultValues={coupon ? toTyped(coupon) : fresh}>
-      <TextInput source="code" readOnly={Boolean(coupon)} validate={required()} />
+    <>
+      <TextInput source="code" readOnly={!isNew} validate={required()} />
       <RadioButtonGroupInput source="kind" label="Discount" choices={kinds} />
       <InputRow>
         <DiscountInputs />
@@ -85,23 +80,37 @@ function CouponForm({ coupon }: { coupon?: Coupon }): ReactElement {
       <BooleanInput source="isPublic" label="Seasonal discount: offer it to everyone at checkout" />
       <TextInput source="title" label="Name shown at checkout" />
       <BooleanInput source="active" />
-    </PageForm>
+    </>
   );
 }
 
 export function CouponCreate(): ReactElement {
+  const fresh = {
+    kind: 'percent',
+    minimum: '0',
+    firstDay: dayOf(new Date().toISOString()),
+    perUserLimit: 1,
+    active: true,
+    isPublic: false,
+  };
   return (
     <Create redirect="list" transform={fromTyped}>
-      <CouponForm />
+      <PageForm defaultValues={fresh}>
+        <CouponInputs isNew />
+      </PageForm>
     </Create>
   );
 }
 
 export function CouponEdit(): ReactElement {
   return (
-    <EditPage<Coupon & { id: string }>
-      transform={fromTyped}
-      form={(coupon) => <CouponForm coupon={coupon} />}
-    />
+    <EditPage<Coupon & { id: string }, Typed, Coupon>
+      leaveTo="/coupons"
+      toTyped={toTyped}
+      fromTyped={fromTyped}
+      send={(edit, { code }) => request(adminApi.updateCoupon, { ...edit, code })}
+    >
+      <CouponInputs />
+    </EditPage>
   );
 }

@@ -1,11 +1,13 @@
 import { DELHI, formatPaise, limits, parseRupees, type Reply } from '@water/core';
-import type { adminApi } from '@water/core/admin';
+import { adminApi } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { CheckboxGroupInput, TextInput } from 'react-admin';
-import { EditPage, PageForm } from '../parts/Forms';
+import { EditPage } from '../parts/EditPage';
 import { RupeesInput } from '../parts/inputs';
+import { request } from '../server/request';
 
-type Settings = Reply<typeof adminApi.getSettings> & { id: string };
+type Fields = Reply<typeof adminApi.getSettings>;
+type Settings = Fields & { id: string };
 
 /** react-admin turns an emptied input into null. */
 function fromTyped({
@@ -13,18 +15,24 @@ function fromTyped({
   servedCities,
   operatorName,
   grievanceContact,
-}: Partial<Settings> & { fee: string }): object {
+}: Partial<Settings> & { fee: string }): Fields {
   return {
-    platformFeePaise: parseRupees(fee),
+    platformFeePaise: parseRupees(fee) ?? 0,
     servedCities: servedCities ?? [],
     operatorName: operatorName ?? '',
     grievanceContact: grievanceContact ?? '',
   };
 }
 
-function SettingsForm({ settings }: { settings: Settings }): ReactElement {
+export function SettingsEdit(): ReactElement {
   return (
-    <PageForm defaultValues={{ fee: formatPaise(settings.platformFeePaise) }}>
+    <EditPage<Settings, { fee: string }, Fields>
+      id="current"
+      title="Settings"
+      toTyped={({ platformFeePaise }) => ({ fee: formatPaise(platformFeePaise) })}
+      fromTyped={fromTyped}
+      send={(edit) => request(adminApi.updateSettings, edit)}
+    >
       <RupeesInput
         source="fee"
         mostPaise={limits.platformFeePaise}
@@ -46,18 +54,6 @@ function SettingsForm({ settings }: { settings: Settings }): ReactElement {
         multiline
         helperText="The officer's name, with a phone number or email address."
       />
-    </PageForm>
-  );
-}
-
-export function SettingsEdit(): ReactElement {
-  return (
-    <EditPage<Settings>
-      id="current"
-      title="Settings"
-      redirect={false}
-      transform={fromTyped}
-      form={(settings) => <SettingsForm settings={settings} />}
-    />
+    </EditPage>
   );
 }

@@ -7,10 +7,11 @@ import {
   DialogContentText,
   DialogTitle,
 } from '@mui/material';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import {
   Form,
+  type HttpError,
   required,
   SaveButton,
   TextInput,
@@ -18,6 +19,8 @@ import {
   useNotify,
   useRefresh,
 } from 'react-admin';
+
+const EARLIER_TRY = 'Your earlier try may have done it: cancel to see.';
 
 interface ActionProps<Values> {
   label: string;
@@ -57,6 +60,8 @@ export function Action<Values extends object>({
   // Held from the click on, so a refresh behind the dialog cannot change what is agreed to.
   const [asked, setAsked] = useState<{ run: typeof run }>();
   const [refusal, setRefusal] = useState<string>();
+  const sending = useRef(false);
+  const unanswered = useRef(false);
   const notify = useNotify();
   const refresh = useRefresh();
   const signOutIfEnded = useLogoutIfAccessDenied();
@@ -65,17 +70,25 @@ export function Action<Values extends object>({
   function close(): void {
     setAsked(undefined);
     setRefusal(undefined);
+    unanswered.current = false;
     refresh();
   }
 
   async function submit(values: object): Promise<void> {
+    if (sending.current) return;
+    sending.current = true;
     try {
       await asked?.run(values as Values);
       notify(done, { type: 'success' });
       close();
     } catch (error) {
-      setRefusal((error as Error).message);
+      const { message, status } = error as HttpError;
+      const mayBeOwnDoing = unanswered.current && (status === 404 || status === 409);
+      setRefusal(mayBeOwnDoing ? `${message}. ${EARLIER_TRY}` : message);
+      unanswered.current ||= status === 0 || status >= 500;
       await signOutIfEnded(error);
+    } finally {
+      sending.current = false;
     }
   }
 

@@ -3,7 +3,7 @@ import { adminApi } from '@water/core/admin';
 import type { DataProvider, GetListParams, GetListResult, RaRecord } from 'react-admin';
 import { request } from './request';
 
-type Operation = 'list' | 'one' | 'create' | 'update';
+type Operation = 'list' | 'one' | 'create';
 
 const resources: Record<string, Partial<Record<Operation, Endpoint>>> = {
   suppliers: {
@@ -19,7 +19,6 @@ const resources: Record<string, Partial<Record<Operation, Endpoint>>> = {
     list: adminApi.listCoupons,
     one: adminApi.getCoupon,
     create: adminApi.createCoupon,
-    update: adminApi.updateCoupon,
   },
   statements: { list: adminApi.listStatements },
   invoices: { list: adminApi.listStatementInvoices },
@@ -27,7 +26,7 @@ const resources: Record<string, Partial<Record<Operation, Endpoint>>> = {
   admins: { list: adminApi.listAdmins },
   invitations: { list: adminApi.listAdminInvitations },
   audit: { list: adminApi.listAudit },
-  settings: { one: adminApi.getSettings, update: adminApi.updateSettings },
+  settings: { one: adminApi.getSettings },
 };
 
 function call<Reply>(resource: string, operation: Operation, input: object): Promise<Reply> {
@@ -86,9 +85,7 @@ export const dataProvider: DataProvider = {
     ),
   }),
   create: async (resource, { data }) => ({ data: withId(await call(resource, 'create', data)) }),
-  update: async (resource, { id, data }) => ({
-    data: withId(await call(resource, 'update', { ...data, ...keyOf(resource, id) })),
-  }),
+  update: unsupported,
   getManyReference: (resource, { target, id, ...params }) =>
     getList(resource, { ...params, filter: { ...params.filter, [target]: id } }),
   updateMany: unsupported,

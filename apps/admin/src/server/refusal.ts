@@ -4,6 +4,10 @@ import { inWords } from '../parts/format';
 
 export const UNREACHABLE = 'The server cannot be reached';
 
+/** react-admin shows `errors` beside the inputs that they name. */
+type Details = Pick<RefusalBody, 'conflicts'> & { errors?: Record<string, string> };
+export type Refused = Omit<HttpError, 'body'> & { body?: Details | null };
+
 const fieldNames: Partial<Record<string, string>> = {
   q: 'The search',
   receipt: 'The search',
@@ -24,10 +28,6 @@ export async function refusalOf(response: Response): Promise<HttpError> {
   const body = (await response.json().catch(() => ({}))) as Partial<RefusalBody>;
   if (body.field === 'id') return new HttpError('This link is incomplete', 404);
   const message = reword(body);
-  // react-admin shows `errors` beside the inputs that they name.
-  return new HttpError(
-    message,
-    response.status,
-    body.field && { errors: { [body.field]: message } },
-  );
+  const errors = body.field ? { [body.field]: message } : undefined;
+  return new HttpError(message, response.status, { errors, conflicts: body.conflicts });
 }

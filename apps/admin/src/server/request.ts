@@ -35,7 +35,8 @@ async function send<E extends Endpoint>(
     body: JSON.stringify(data),
     signal: AbortSignal.timeout(TIMEOUT),
   }).catch(() => {
-    throw new HttpError(UNREACHABLE, 0);
+    const doubt = method === 'GET' ? '' : '. This may have been done: it is safe to try again';
+    throw new HttpError(UNREACHABLE + doubt, 0);
   });
   if (!response.ok) throw await refusalOf(response);
   return response;

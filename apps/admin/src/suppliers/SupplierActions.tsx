@@ -62,7 +62,7 @@ function Approval({
 }
 
 export function SupplierActions({ file }: { file: SupplierFile }): ReactElement {
-  const { id, status } = file;
+  const { id, status, revision } = file;
   return (
     <>
       {!file.owner && (
@@ -92,7 +92,7 @@ export function SupplierActions({ file }: { file: SupplierFile }): ReactElement 
             look="danger"
             explanation="The owner reads your reason, and can correct it and submit again."
             done="Rejected"
-            run={(values) => request(adminApi.rejectSupplier, { id, ...values })}
+            run={(values) => request(adminApi.rejectSupplier, { id, revision, ...values })}
           />
           <Approval file={file} label="Approve" done="Approved" />
         </>
@@ -104,7 +104,7 @@ export function SupplierActions({ file }: { file: SupplierFile }): ReactElement 
             look="danger"
             explanation="The approved values stay live. The owner reads your reason."
             done="Changes refused"
-            run={(values) => request(adminApi.rejectChanges, { id, ...values })}
+            run={(values) => request(adminApi.rejectChanges, { id, revision, ...values })}
           />
           <Approval file={file} label="Approve the changes" done="Changes approved" changes />
         </>

@@ -6,6 +6,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { type Area, AreaMap } from '../parts/AreaMap';
 import { InputRow, PageForm } from '../parts/Forms';
 import { PhoneInput } from '../parts/inputs';
+import { newDraftId } from '../server/draft-id';
 import { useReply } from '../server/use-reply';
 
 function PinInputs(): ReactElement {
@@ -58,8 +59,9 @@ function PinInputs(): ReactElement {
 }
 
 export function SupplierCreate(): ReactElement {
+  const [draftId] = useState(newDraftId);
   return (
-    <Create redirect="show">
+    <Create redirect="show" transform={(typed: object) => ({ ...typed, draftId })}>
       <PageForm saveLabel="Create and invite the owner">
         <TextInput source="name" label="Business name" validate={required()} />
         <PhoneInput

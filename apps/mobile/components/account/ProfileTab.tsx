@@ -24,6 +24,7 @@ import { confirm } from '@/services/feedback/dialogs';
 import { openPublicPage } from '@/services/account/public-pages';
 import { signOut } from '@/store/session-flow';
 import { LeaveTeamButton } from './LeaveTeamButton';
+import { OpenInvitations } from './OpenInvitations';
 
 function DataRows({ deletionPending }: { deletionPending: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -99,6 +100,7 @@ export function ProfileTab(): ReactElement {
           />
         </Notice>
       ) : null}
+      <OpenInvitations />
       <Card gap="sm">
         {role === 'customer' && (
           <>

@@ -13,7 +13,7 @@ import { Text } from './Text';
 import { TextField } from './TextField';
 import { TopLayer } from './TopLayer';
 
-/** Draws what `confirm` and `askReason` ask. Mounted once, at the root. */
+/** Draws what `confirm`, `choose` and `askReason` ask. Mounted once, at the root. */
 export function DialogHost(): ReactElement | null {
   const [dialog] = useObservable(openDialogs);
   return dialog ? <Dialog key={dialog.id} dialog={dialog} /> : null;
@@ -62,11 +62,22 @@ function Dialog({ dialog }: { dialog: OpenDialog }): ReactElement {
               />
             )}
             <Column gap="xs">
-              <Button
-                variant={dialog.destructive ? 'danger' : 'main'}
-                label={dialog.confirmLabel}
-                onPress={submit}
-              />
+              {'choices' in dialog ? (
+                Object.entries(dialog.choices).map(([choice, label], index) => (
+                  <Button
+                    key={choice}
+                    variant={index === 0 ? 'main' : 'outline'}
+                    label={label}
+                    onPress={() => dialog.answer(choice)}
+                  />
+                ))
+              ) : (
+                <Button
+                  variant={dialog.destructive ? 'danger' : 'main'}
+                  label={dialog.confirmLabel}
+                  onPress={submit}
+                />
+              )}
               <Button
                 variant="plain"
                 label={dialog.cancelLabel ?? t('common.notNow')}

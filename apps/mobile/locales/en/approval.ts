@@ -150,7 +150,7 @@ export const approval = {
     },
     camera: 'Take photo',
     library: 'From gallery',
-    resend: 'Send the photo again',
+    unsent: 'It is sent when you tap Save.',
     notShown: 'The photo could not be loaded.',
     refused:
       'The camera is not allowed. Allow it in your phone’s settings, or choose a photo from the gallery.',

@@ -35,6 +35,9 @@ export const auth = {
     consequence: 'An account has one role, so this replaces your current one.',
     expires: 'Open until {{date}}',
     accept: 'Accept invitation',
+    declineTitle: 'Decline this invitation?',
+    declineMessage: 'To join later, you will need a new one.',
+    declineConfirm: 'Decline invitation',
     decline: 'Decline',
   },
 };

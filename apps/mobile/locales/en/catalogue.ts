@@ -28,6 +28,8 @@ export const catalogue = {
     title: 'The stock changed while you were editing',
     message:
       'An order or a colleague took it from {{before}} to {{now}}. Nothing is saved yet, and all that you typed is kept.',
+    unsure: 'Your last save got no answer, and may have gone through. The stock is now {{now}}.',
+    keep: 'Keep {{number}}',
     adjusted: 'Save {{number}}, allowing for that',
     asTyped: 'Save {{number}}, as I typed',
   },

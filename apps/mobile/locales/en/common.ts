@@ -26,6 +26,12 @@ export const common = {
   reasonNeeded: 'Give a reason.',
   discardTitle: 'Leave without saving?',
   discard: 'Discard changes',
+  conflict: {
+    title: 'This changed while you were editing',
+    line: '{{label}}\nSaved now: {{theirs}}\nYours: {{mine}}',
+    theirs: 'Keep that, save the rest',
+    mine: 'Replace it with mine',
+  },
   keepEditing: 'Keep editing',
   offline: 'Offline',
   offlineHint: 'Reconnecting…',

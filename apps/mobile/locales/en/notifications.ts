@@ -26,6 +26,8 @@ export const notifications = {
   refund_sent: 'The refund for order #{{number}} was sent',
   refund_received: 'The refund for order #{{number}} was received',
   chat_message: 'New message on order #{{number}}',
+  team_removed: 'You were removed from the team. Your account is now a customer’s',
+  team_left: 'Someone has left your team',
   supplier_approved: 'Your business is approved',
   supplier_rejected: 'Your application was not approved',
   supplier_suspended: 'Your business is suspended',
@@ -35,5 +37,6 @@ export const notifications = {
   licence_expires_in_7_days: 'Your FSSAI licence expires within 7 days',
   licence_lapsed: 'Your FSSAI licence has lapsed, so customers cannot see you',
   review_received: 'Order #{{number}} has a new rating',
+  review_edited: 'The rating of order #{{number}} was changed',
   review_replied: 'The supplier replied to your review',
 };

@@ -69,6 +69,7 @@ export const refusals = {
     last_code_good: 'No new SMS was sent. Use the code from a moment ago.',
     chat_closed: 'This chat is now read-only.',
     rating_closed: 'This rating can no longer be changed.',
+    product_deleted: 'A product in this order has been deleted.',
     already_replied: 'You have already replied to this review.',
     open_orders: 'Wait until your open orders are finished.',
     open_refunds: 'Wait until your refund is finished.',

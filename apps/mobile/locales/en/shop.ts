@@ -42,6 +42,7 @@ export const shop = {
     title: 'Not enough {{product}}',
     message:
       'The order needs {{needed}}, and your catalogue shows {{inStock}}. Correct the stock, or reject the order.',
+    deleted: '{{product}} was deleted from your catalogue, so this order cannot be accepted.',
     restock: 'Correct the stock',
   },
   reject: {

@@ -37,6 +37,9 @@ export const auth: typeof english = {
     consequence: 'एक खाते की एक ही भूमिका होती है, इसलिए आपकी मौजूदा भूमिका बदल जाएगी।',
     expires: '{{date}} तक मान्य',
     accept: 'न्योता स्वीकार करें',
+    declineTitle: 'यह न्योता मना करें?',
+    declineMessage: 'बाद में जुड़ने के लिए नया न्योता चाहिए होगा।',
+    declineConfirm: 'न्योता मना करें',
     decline: 'मना करें',
   },
 };

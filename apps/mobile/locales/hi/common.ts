@@ -28,6 +28,12 @@ export const common: typeof english = {
   reasonNeeded: 'कारण लिखें।',
   discardTitle: 'बिना सेव किए जाएँ?',
   discard: 'बदलाव छोड़ दें',
+  conflict: {
+    title: 'आपके बदलते समय इसमें बदलाव हो गया',
+    line: '{{label}}\nअभी सेव है: {{theirs}}\nआपका: {{mine}}',
+    theirs: 'वही रहने दें, बाकी सेव करें',
+    mine: 'उसकी जगह मेरा सेव करें',
+  },
   keepEditing: 'बदलाव जारी रखें',
   offline: 'ऑफ़लाइन',
   offlineHint: 'फिर से जुड़ रहे हैं…',

@@ -28,6 +28,8 @@ export const notifications: typeof english = {
   refund_sent: 'ऑर्डर #{{number}} का रिफ़ंड भेजा गया',
   refund_received: 'ऑर्डर #{{number}} का रिफ़ंड मिल गया',
   chat_message: 'ऑर्डर #{{number}} पर नया संदेश',
+  team_removed: 'आपको टीम से हटा दिया गया। आपका खाता अब ग्राहक का है',
+  team_left: 'किसी ने आपकी टीम छोड़ दी',
   supplier_approved: 'आपका कारोबार मंज़ूर हो गया',
   supplier_rejected: 'आपका आवेदन मंज़ूर नहीं हुआ',
   supplier_suspended: 'आपका कारोबार निलंबित है',
@@ -37,5 +39,6 @@ export const notifications: typeof english = {
   licence_expires_in_7_days: 'आपका FSSAI लाइसेंस 7 दिन में खत्म होगा',
   licence_lapsed: 'आपका FSSAI लाइसेंस खत्म हो गया, इसलिए ग्राहक आपको नहीं देख सकते',
   review_received: 'ऑर्डर #{{number}} पर नई रेटिंग मिली',
+  review_edited: 'ऑर्डर #{{number}} की रेटिंग बदली गई',
   review_replied: 'सप्लायर ने आपके रिव्यू का जवाब दिया',
 };

@@ -70,6 +70,7 @@ export const refusals: typeof english = {
     last_code_good: 'नया SMS नहीं भेजा गया। अभी-अभी आया कोड डालें।',
     chat_closed: 'यह चैट अब सिर्फ़ पढ़ी जा सकती है।',
     rating_closed: 'यह रेटिंग अब बदली नहीं जा सकती।',
+    product_deleted: 'इस ऑर्डर का एक प्रोडक्ट हटाया जा चुका है।',
     already_replied: 'आप इस रिव्यू का जवाब दे चुके हैं।',
     open_orders: 'अपने चालू ऑर्डर पूरे होने तक रुकें।',
     open_refunds: 'अपना रिफ़ंड पूरा होने तक रुकें।',

@@ -43,6 +43,7 @@ export const shop: typeof english = {
   short: {
     title: '{{product}} का स्टॉक कम है',
     message: 'ऑर्डर में {{needed}} चाहिए, और आपके कैटलॉग में {{inStock}} हैं। स्टॉक ठीक करें या ऑर्डर मना करें।',
+    deleted: '{{product}} आपके कैटलॉग से हटाया जा चुका है, इसलिए यह ऑर्डर स्वीकार नहीं हो सकता।',
     restock: 'स्टॉक ठीक करें',
   },
   reject: {

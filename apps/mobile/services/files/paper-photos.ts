@@ -18,10 +18,12 @@ const JPEG_QUALITY = 0.7;
 
 export type PhotoOrigin = 'camera' | 'library';
 export type PhotoProblem = 'refused' | 'unreadable';
+/** `uri` holds the same bytes, for showing it before it is sent. */
+export type Photo = Upload & { uri: string };
 export type Paper = Shop['documents'][number];
 
 /** Encoding afresh also turns HEIC into JPEG and drops the position that a camera records. */
-async function shrink({ uri, width, height }: ImagePickerAsset): Promise<Upload> {
+async function shrink({ uri, width, height }: ImagePickerAsset): Promise<Photo> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LONGEST_SIDE) {
     context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
@@ -36,11 +38,11 @@ async function shrink({ uri, width, height }: ImagePickerAsset): Promise<Upload>
   context.release();
   discardTemporaryFile(saved.uri);
   const bytes = Uint8Array.from(atob(saved.base64 ?? ''), (character) => character.charCodeAt(0));
-  return { bytes, contentType: 'image/jpeg' };
+  return { bytes, contentType: 'image/jpeg', uri: `data:image/jpeg;base64,${saved.base64}` };
 }
 
 /** A photo ready to send, of which the app keeps no file; null if the user backs out. */
-export async function pickPhoto(origin: PhotoOrigin): Promise<Upload | PhotoProblem | null> {
+export async function pickPhoto(origin: PhotoOrigin): Promise<Photo | PhotoProblem | null> {
   try {
     // The system's gallery picker needs no permission.
     if (origin === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'refused';

@@ -1,5 +1,5 @@
 import { api } from '@water/core';
-import { call, serverApi } from './server';
+import { call, removal, serverApi } from './server';
 
 export const accountApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
@@ -7,7 +7,11 @@ export const accountApi = serverApi.injectEndpoints({
     requestSmsCode: build.mutation(call(api.requestSmsCode, { inline: true })),
     verifySmsCode: build.mutation(call(api.verifySmsCode, { inline: true })),
     getMe: build.query({ ...call(api.getMe, { background: true }), providesTags: ['Me'] }),
-    updateMe: build.mutation(call(api.updateMe)),
+    updateMe: build.mutation({
+      ...call(api.updateMe),
+      // It may have been saved, with only the reply lost.
+      invalidatesTags: (_user, error) => (error ? ['Me'] : []),
+    }),
     listMyInvitations: build.query({
       ...call(api.listMyInvitations, { background: true }),
       providesTags: ['Invitations'],
@@ -17,10 +21,10 @@ export const accountApi = serverApi.injectEndpoints({
       invalidatesTags: ['Invitations'],
     }),
     declineInvitation: build.mutation({
-      ...call(api.declineInvitation, { inline: true }),
+      ...removal(api.declineInvitation, { inline: true }),
       invalidatesTags: ['Invitations'],
     }),
-    leaveTeam: build.mutation({ ...call(api.leaveTeam), invalidatesTags: ['Me'] }),
+    leaveTeam: build.mutation({ ...removal(api.leaveTeam), invalidatesTags: ['Me'] }),
   }),
 });
 

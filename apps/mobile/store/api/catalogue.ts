@@ -1,5 +1,5 @@
 import { api } from '@water/core';
-import { call, paged, serverApi } from './server';
+import { call, paged, removal, serverApi } from './server';
 
 export const {
   useListProductsInfiniteQuery,
@@ -14,9 +14,9 @@ export const {
     getProduct: build.query({ ...call(api.getProduct), keepUnusedDataFor: 0 }),
     createProduct: build.mutation({ ...call(api.createProduct), invalidatesTags: ['Products'] }),
     updateProduct: build.mutation({
-      ...call(api.updateProduct, { inline: ['stock_changed'] }),
+      ...call(api.updateProduct, { inline: ['stock_changed', 'edit_conflict'] }),
       invalidatesTags: ['Products'],
     }),
-    deleteProduct: build.mutation({ ...call(api.deleteProduct), invalidatesTags: ['Products'] }),
+    deleteProduct: build.mutation({ ...removal(api.deleteProduct), invalidatesTags: ['Products'] }),
   }),
 });

@@ -1,5 +1,5 @@
 import { api, type Deletion } from '@water/core';
-import { call, serverApi } from './server';
+import { call, removal, serverApi } from './server';
 
 const readPending = call(api.getDeletion);
 const changesRequest = { invalidatesTags: ['Deletion', 'Me', 'Quote'] } as const;
@@ -28,7 +28,7 @@ export const {
       ...call(api.requestDeletion, { inline: true }),
       ...changesRequest,
     }),
-    withdrawDeletion: build.mutation({ ...call(api.withdrawDeletion), ...changesRequest }),
+    withdrawDeletion: build.mutation({ ...removal(api.withdrawDeletion), ...changesRequest }),
     // A mutation, so that the reply is not cached.
     fetchMyData: build.mutation(call(api.downloadMyData)),
   }),

@@ -66,6 +66,25 @@ export function call<E extends Endpoint>(
   };
 }
 
+/** Like `call`, for a DELETE. What is gone already, by an earlier try or another's hand, counts as removed. */
+export function removal<E extends Endpoint>(
+  endpoint: E,
+  { inline = [] }: Pick<CallOptions, 'inline'> = {},
+): {
+  queryFn: (
+    input: Argument<E>,
+    context: BaseQueryApi,
+  ) => Promise<{ data: true } | { error: Failure }>;
+} {
+  const { queryFn } = call(endpoint, { inline: inline === true || [...inline, 'not_found'] });
+  return {
+    async queryFn(input, context) {
+      const outcome = await queryFn(input, context);
+      return 'error' in outcome && outcome.error.code !== 'not_found' ? outcome : { data: true };
+    },
+  };
+}
+
 interface PagedCall<E extends Endpoint> {
   infiniteQueryOptions: {
     initialPageParam: string;

@@ -37,9 +37,12 @@ export const {
   useReplyToReviewMutation,
 } = serverApi.injectEndpoints({
   endpoints: (build) => ({
-    updateShop: build.mutation({ ...call(api.updateShop), ...changesShop }),
+    updateShop: build.mutation({
+      ...call(api.updateShop, { inline: ['edit_conflict'] }),
+      ...changesShop,
+    }),
     uploadDocument: build.mutation({
-      ...call(api.uploadDocument, { inline: true }),
+      ...call(api.uploadDocument),
       ...changesShop,
     }),
     submitShop: build.mutation({ ...call(api.submitShop), ...changesShop }),

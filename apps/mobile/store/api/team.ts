@@ -1,6 +1,6 @@
 import { api } from '@water/core';
 import { everyPage } from './every-page';
-import { call, serverApi } from './server';
+import { call, removal, serverApi } from './server';
 
 export const {
   useListTeamQuery,
@@ -19,9 +19,12 @@ export const {
       ...call(api.inviteMember, { inline: true }),
       invalidatesTags: ['Team'],
     }),
-    revokeInvitation: build.mutation({ ...call(api.revokeInvitation), invalidatesTags: ['Team'] }),
+    revokeInvitation: build.mutation({
+      ...removal(api.revokeInvitation),
+      invalidatesTags: ['Team'],
+    }),
     removeMember: build.mutation({
-      ...call(api.removeMember),
+      ...removal(api.removeMember),
       invalidatesTags: ['Team', 'Orders'],
     }),
   }),

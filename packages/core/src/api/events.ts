@@ -40,7 +40,7 @@ export const serverEvents = {
   'order:status': z.object({ orderId: field.id, status: z.enum(orderStatuses) }),
   /** Something other than the status changed: driver, payment, refund or the code's tries. */
   'order:changed': z.object({ orderId: field.id }),
-  /** My role, invitations, deletion request or supplier changed. */
+  /** My role, invitations, deletion request or supplier changed, or my supplier's team or catalogue. */
   'account:changed': field.done,
   notification: notificationSchema,
   'chat:message': messageSchema,

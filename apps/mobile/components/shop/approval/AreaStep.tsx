@@ -16,7 +16,7 @@ const schema = vettedFields
 export function AreaStep({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
   const [moving, setMoving] = useState(false);
-  const form = useStepForm(schema, {
+  const form = useStepForm(shop, schema, {
     lat: shop.lat,
     lon: shop.lon,
     serviceRadiusKm: String(shop.serviceRadiusKm),

@@ -12,7 +12,7 @@ const schema = shopSettings
 
 export function DetailsStep({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
-  const form = useStepForm(schema, {
+  const form = useStepForm(shop, schema, {
     name: shop.name,
     addressLine: shop.addressLine ?? '',
     carePhone: formatPhone(shop.carePhone ?? ''),

@@ -1,9 +1,10 @@
 import { useStore } from '@tanstack/react-form';
 import { indianDay, labReportSchema, toIndianDate, type Shop } from '@water/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Card } from '@/components/ui';
+import type { Photo } from '@/services/files/paper-photos';
 import { typedDate, typedNumber } from '@/utils/typed-fields';
 import { PaperPhoto } from './PaperPhoto';
 import { StepScreen } from './StepScreen';
@@ -33,18 +34,24 @@ const schema = typed
 export function LabStep({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
   const report = shop.labReport;
-  const form = useStepForm(schema, {
-    hasReport: report !== null,
-    lab: report?.lab ?? '',
-    testedOn: toIndianDate(report?.testedOn ?? ''),
-    tds: String(report?.tds ?? ''),
-    ph: String(report?.ph ?? ''),
-  });
+  const [photo, setPhoto] = useState<Photo>();
+  const form = useStepForm(
+    shop,
+    schema,
+    {
+      hasReport: report !== null,
+      lab: report?.lab ?? '',
+      testedOn: toIndianDate(report?.testedOn ?? ''),
+      tds: String(report?.tds ?? ''),
+      ph: String(report?.ph ?? ''),
+    },
+    photo && { kind: 'lab_report', upload: photo },
+  );
   const hasReport = useStore(form.store, ({ values }) => values.hasReport);
   return (
     <StepScreen step="lab" shop={shop} form={form}>
       <Card>
-        <form.AppField name="hasReport">
+        <form.AppField name="hasReport" listeners={{ onChange: () => setPhoto(undefined) }}>
           {(input) => (
             <input.Toggle title={t('approval.lab.has')} subtitle={t('approval.lab.why')} />
           )}
@@ -85,7 +92,12 @@ export function LabStep({ shop }: { shop: Shop }): ReactElement {
               )}
             </form.AppField>
           </Card>
-          <PaperPhoto kind="lab_report" documents={shop.documents} />
+          <PaperPhoto
+            kind="lab_report"
+            documents={shop.documents}
+            taken={photo}
+            onTake={setPhoto}
+          />
         </>
       )}
     </StepScreen>

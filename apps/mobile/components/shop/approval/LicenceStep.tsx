@@ -1,7 +1,8 @@
 import { field, indianDay, toIndianDate, vettedFields, type Shop } from '@water/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui';
+import type { Photo } from '@/services/files/paper-photos';
 import { orBlank, typedDate } from '@/utils/typed-fields';
 import { PaperPhoto } from './PaperPhoto';
 import { StepScreen } from './StepScreen';
@@ -15,10 +16,16 @@ const schema = vettedFields.pick({ fssaiNumber: true }).extend({
 
 export function LicenceStep({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
-  const form = useStepForm(schema, {
-    fssaiNumber: shop.fssaiNumber ?? '',
-    fssaiExpiresOn: toIndianDate(shop.fssaiExpiresOn ?? ''),
-  });
+  const [photo, setPhoto] = useState<Photo>();
+  const form = useStepForm(
+    shop,
+    schema,
+    {
+      fssaiNumber: shop.fssaiNumber ?? '',
+      fssaiExpiresOn: toIndianDate(shop.fssaiExpiresOn ?? ''),
+    },
+    photo && { kind: 'licence', upload: photo },
+  );
   return (
     <StepScreen step="licence" shop={shop} form={form}>
       <Card>
@@ -43,7 +50,7 @@ export function LicenceStep({ shop }: { shop: Shop }): ReactElement {
           )}
         </form.AppField>
       </Card>
-      <PaperPhoto kind="licence" documents={shop.documents} />
+      <PaperPhoto kind="licence" documents={shop.documents} taken={photo} onTake={setPhoto} />
     </StepScreen>
   );
 }

@@ -1,4 +1,5 @@
-import type { DocumentKind, Upload } from '@water/core';
+import type { DocumentKind } from '@water/core';
+import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
@@ -7,12 +8,11 @@ import { color, radius, size, space } from '@/constants/theme';
 import {
   pickPhoto,
   type Paper,
+  type Photo,
   type PhotoOrigin,
   type PhotoProblem,
 } from '@/services/files/paper-photos';
-import { useUploadDocumentMutation } from '@/store/api/shop';
 import { formatWhen } from '@/utils/dates';
-import { describeFailure, isRetryable } from '@/utils/failures';
 import { PaperImage } from './PaperImage';
 
 const ORIGINS = [
@@ -20,32 +20,28 @@ const ORIGINS = [
   { origin: 'library', icon: 'images', variant: 'soft' },
 ] as const;
 
-/** Shows a paper's newest photo, and sends a new one as soon as it is taken. */
-export function PaperPhoto({
-  kind,
-  documents,
-}: {
+interface Props {
   kind: DocumentKind;
   documents: Paper[];
-}): ReactElement {
+  /** A new photo, which its form sends on Save. */
+  taken?: Photo;
+  onTake: (photo: Photo) => void;
+}
+
+/** Shows a paper's newest photo, and takes another. */
+export function PaperPhoto({ kind, documents, taken, onTake }: Props): ReactElement {
   const { t } = useTranslation();
-  const [send, { error, isLoading }] = useUploadDocumentMutation();
   const [working, setWorking] = useState<PhotoOrigin>();
   const [problem, setProblem] = useState<PhotoProblem>();
-  const [taken, setTaken] = useState<Upload>();
   const papers = documents.filter((paper) => paper.kind === kind);
   const paper = papers.find(({ stage }) => stage === 'requested') ?? papers[0];
-  const unsent = isRetryable(error) && taken;
 
   const choose = async (origin: PhotoOrigin): Promise<void> => {
     setProblem(undefined);
     setWorking(origin);
     const photo = await pickPhoto(origin);
     if (typeof photo === 'string') setProblem(photo);
-    else if (photo) {
-      setTaken(photo);
-      await send({ kind, upload: photo });
-    }
+    else if (photo) onTake(photo);
     setWorking(undefined);
   };
 
@@ -61,9 +57,18 @@ export function PaperPhoto({
         align="center"
         justify="center"
         gap="sm"
-        style={[styles.frame, paper ? styles.filled : styles.empty]}
+        style={[styles.frame, taken || paper ? styles.filled : styles.empty]}
       >
-        {paper ? (
+        {taken ? (
+          <Image
+            testID="paper-image"
+            accessibilityLabel={t(`approval.photo.of.${kind}`)}
+            source={taken.uri}
+            cachePolicy="none"
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        ) : paper ? (
           <PaperImage key={paper.stage + paper.uploadedAt} kind={kind} stage={paper.stage} />
         ) : (
           <>
@@ -74,7 +79,12 @@ export function PaperPhoto({
           </>
         )}
       </Column>
-      {paper && (
+      {taken && (
+        <Text variant="small" color="brand">
+          {t('approval.photo.unsent')}
+        </Text>
+      )}
+      {paper && !taken && (
         <Text variant="small" color="muted">
           {t(`approval.photo.stage.${paper.stage}`, { when: formatWhen(paper.uploadedAt) })}
         </Text>
@@ -91,18 +101,6 @@ export function PaperPhoto({
           )}
         </Notice>
       )}
-      {error ? (
-        <Notice tone="danger" message={describeFailure(error)}>
-          {unsent && (
-            <Button
-              compact
-              variant="outline"
-              label={t('approval.photo.resend')}
-              onPress={() => send({ kind, upload: unsent })}
-            />
-          )}
-        </Notice>
-      ) : null}
       <Row align="fill">
         {ORIGINS.map(({ origin, ...look }) => (
           <Button
@@ -112,7 +110,7 @@ export function PaperPhoto({
             compact
             label={t(`approval.photo.${origin}`)}
             busy={working === origin}
-            disabled={isLoading || working !== undefined}
+            disabled={working !== undefined}
             onPress={() => choose(origin)}
           />
         ))}

@@ -10,7 +10,7 @@ import { confirm } from '@/services/feedback/dialogs';
 import { toast } from '@/services/feedback/toast';
 import { useDeleteProductMutation } from '@/store/api/catalogue';
 import { productName } from '@/utils/orders';
-import { productDraft, productForm } from '@/utils/product-form';
+import { productDraft, productForm, typedStock } from '@/utils/product-form';
 import { StockClashNotice } from './StockClashNotice';
 
 const CATALOGUE = '/shop/catalogue';
@@ -49,7 +49,7 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
   const { t } = useTranslation();
   const goBack = useGoBack(CATALOGUE);
   const [defaultValues] = useState(() => productDraft(product));
-  const { save, clash } = useProductSave(product);
+  const { save, clash, acceptStock } = useProductSave(product);
   const form = useAppForm({
     defaultValues,
     canSubmitWhenInvalid: true,
@@ -61,12 +61,14 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
     },
   });
   const kind = useStore(form.store, ({ values }) => values.kind);
+  const stock = useStore(form.store, ({ values }) => typedStock.safeParse(values.inStock).data);
   const allowLeaving = useLeaveGuard(useStore(form.store, (state) => !state.isDefaultValue));
   function leave(): void {
     allowLeaving();
     goBack();
   }
   function saveWithStock(inStock: number): Promise<void> {
+    acceptStock();
     form.setFieldValue('inStock', String(inStock));
     return form.handleSubmit();
   }
@@ -83,8 +85,8 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
         }
         footer={
           <>
-            {clash && <StockClashNotice clash={clash} onChoose={saveWithStock} />}
-            <form.Submit label={t('common.save')} />
+            {clash && <StockClashNotice clash={clash} typed={stock} onChoose={saveWithStock} />}
+            <form.Submit label={t('common.save')} disabled={clash !== undefined} />
           </>
         }
       >

@@ -1,7 +1,7 @@
 import { formatPaise, type Order } from '@water/core';
 import { router } from 'expo-router';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { askReason, confirm } from '@/services/feedback/dialogs';
 import { useAcceptOrderMutation, useRejectOrderMutation } from '@/store/api/shop-orders';
@@ -17,20 +17,27 @@ export interface OrderButtonProps {
   inList?: boolean;
 }
 
+/** `deleted` names a product that the order holds and the catalogue no longer does. */
+function askToReject(order: Order, deleted?: string): Promise<string | null> {
+  const consequence =
+    order.paymentStatus === 'paid'
+      ? t('shop.reject.paidMessage', { amount: formatPaise(order.totalPaise) })
+      : t('shop.reject.message');
+  return askReason({
+    title: t('shop.reject.title', { number: order.number }),
+    message: deleted
+      ? `${t('shop.short.deleted', { product: deleted })} ${consequence}`
+      : consequence,
+    suggestions: COMMON_REASONS.map((name) => t(`shop.reject.reasons.${name}`)),
+    confirmLabel: t('shop.reject.confirm'),
+    destructive: true,
+  });
+}
+
 export function RejectButton({ order, inList }: OrderButtonProps): ReactElement {
-  const { t } = useTranslation();
   const [reject, { isLoading }] = useRejectOrderMutation();
   const ask = async (): Promise<void> => {
-    const reason = await askReason({
-      title: t('shop.reject.title', { number: order.number }),
-      message:
-        order.paymentStatus === 'paid'
-          ? t('shop.reject.paidMessage', { amount: formatPaise(order.totalPaise) })
-          : t('shop.reject.message'),
-      suggestions: COMMON_REASONS.map((name) => t(`shop.reject.reasons.${name}`)),
-      confirmLabel: t('shop.reject.confirm'),
-      destructive: true,
-    });
+    const reason = await askToReject(order);
     if (reason) await reject({ id: order.id, reason });
   };
   return (
@@ -46,15 +53,19 @@ export function RejectButton({ order, inList }: OrderButtonProps): ReactElement 
 
 /** Accepting leads straight on to choosing the driver, or to the product that is short. */
 export function AcceptButton({ order, inList }: OrderButtonProps): ReactElement {
-  const { t } = useTranslation();
   const [accept, { isLoading }] = useAcceptOrderMutation();
+  const [reject] = useRejectOrderMutation();
   const open = useOrderSheet();
   const send = async (): Promise<void> => {
     const { data: accepted, error } = await accept({ id: order.id });
     if (accepted) return open({ sheet: 'driver', order: accepted });
-    const { productId, inStock } = asFailure(error);
+    const { productId, inStock, cause } = asFailure(error);
     const short = order.items.find((item) => item.productId === productId);
     if (!short) return;
+    if (cause === 'product_deleted') {
+      const reason = await askToReject(order, productName(short));
+      return void (reason && (await reject({ id: order.id, reason })));
+    }
     const restock = await confirm({
       title: t('shop.short.title', { product: productName(short) }),
       message: t('shop.short.message', { needed: short.qty, inStock }),

@@ -1,9 +1,8 @@
 import { weekdays, type Hours, type Span, type Weekday } from '@water/core';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components/ui';
 import { formatWeekday } from '@/utils/dates';
-import { describeSpan } from '@/utils/opening-hours';
+import { describeDay } from '@/utils/shop-fields';
 import { DaySheet } from './DaySheet';
 
 interface Props {
@@ -12,7 +11,6 @@ interface Props {
 }
 
 export function HoursEditor({ hours, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
   const [editing, setEditing] = useState<Weekday>();
   const close = (): void => setEditing(undefined);
   const apply = (spans: Span[], toEveryDay: boolean): void => {
@@ -26,7 +24,7 @@ export function HoursEditor({ hours, onChange }: Props): ReactElement {
         <ListRow
           key={day}
           title={formatWeekday(day)}
-          subtitle={hours[day].map(describeSpan).join(', ') || t('business.hours.closed')}
+          subtitle={describeDay(hours[day])}
           onPress={() => setEditing(day)}
         />
       ))}

@@ -15,7 +15,7 @@ import {
   useAppForm,
 } from '@/components/ui';
 import { useShopSave } from '@/hooks/shop/useShopSave';
-import { changedFields, orBlank, rupeesText, typedRupees } from '@/utils/typed-fields';
+import { orBlank, rupeesText, typedRupees } from '@/utils/typed-fields';
 import { HoursEditor } from './HoursEditor';
 
 const rules = shopSettings.shape;
@@ -60,10 +60,10 @@ export function SettingsForm({ shop }: { shop: Shop }): ReactElement {
   const form = useAppForm({
     defaultValues,
     validators: { onSubmit: schema },
-    onSubmit: ({ value }): Promise<void> =>
-      save(changedFields(schema.parse(defaultValues), schema.parse(value))),
+    onSubmit: ({ value }): Promise<void> => save(schema.parse(value)),
   });
   const save = useShopSave(
+    shop,
     useStore(form.store, (state) => !state.isDefaultValue),
     '/shop/business',
   );

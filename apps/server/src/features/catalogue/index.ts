@@ -1,10 +1,23 @@
 import { catalogueEndpoints as api, type Product } from '@water/core';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import type { Member } from '../../platform/principal';
+import type { Transact, Tx } from '../../platform/services';
+import { announceAccountChange } from '../../platform/sockets/broadcast';
 import { createProduct, deleteProduct, listProducts, readProduct, updateProduct } from './products';
 
 function forEditing(product: Product): Product & { expectedInStock: number } {
   return { ...product, expectedInStock: product.inStock };
+}
+
+function changeCatalogue(
+  { transact, user }: { transact: Transact; user: Member },
+  change: (tx: Tx, supplierId: string) => Promise<Product>,
+): Promise<ReturnType<typeof forEditing>> {
+  return transact(async (tx) => {
+    announceAccountChange(tx, `supplier:${user.supplierId}`);
+    return forEditing(await change(tx, user.supplierId));
+  });
 }
 
 export const catalogue: Feature = {
@@ -16,14 +29,16 @@ export const catalogue: Feature = {
     route(api.getProduct, ({ db, user, params }) =>
       readProduct(db, user.supplierId, params.id).then(forEditing),
     ),
-    route(api.createProduct, ({ transact, user, body }) =>
-      transact((tx) => createProduct(tx, user.supplierId, body)).then(forEditing),
+    route(api.createProduct, (call) =>
+      changeCatalogue(call, (tx, supplierId) => createProduct(tx, supplierId, call.body)),
     ),
-    route(api.updateProduct, ({ transact, user, params, body }) =>
-      transact((tx) => updateProduct(tx, user.supplierId, params.id, body)).then(forEditing),
+    route(api.updateProduct, (call) =>
+      changeCatalogue(call, (tx, supplierId) =>
+        updateProduct(tx, supplierId, call.params.id, call.body),
+      ),
     ),
-    route(api.deleteProduct, ({ transact, user, params }) =>
-      transact(({ db }) => deleteProduct(db, user.supplierId, params.id)).then(forEditing),
+    route(api.deleteProduct, (call) =>
+      changeCatalogue(call, ({ db }, supplierId) => deleteProduct(db, supplierId, call.params.id)),
     ),
   ],
 };

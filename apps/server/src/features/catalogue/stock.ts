@@ -47,7 +47,16 @@ async function moveStock(
     const product = locked.find(({ id }) => id === productId);
     const inStock = product?.inStock ?? 0;
     if (inStock + sign * qty < 0) {
-      throw new Refusal('out_of_stock', `Only ${inStock} in stock`, { productId, inStock });
+      const details = {
+        productId,
+        inStock,
+        cause: product ? undefined : ('product_deleted' as const),
+      };
+      throw new Refusal(
+        'out_of_stock',
+        product ? `Only ${inStock} in stock` : 'This product was deleted',
+        details,
+      );
     }
     return product ? [{ ...product, amount: sign * qty }] : [];
   });

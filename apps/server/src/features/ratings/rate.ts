@@ -12,11 +12,23 @@ import { type RatingRow, ratings } from './tables';
 
 type Verdict = Pick<RatingRow, 'stars' | 'text'>;
 
+type RatedOrder = { id: string; number: number };
+
 const editableUntil = ({ createdAt }: RatingRow): Date => after(createdAt, durations.editRating);
 
+function tellSupplier(
+  tx: Tx,
+  kind: 'review_received' | 'review_edited',
+  order: RatedOrder,
+  { id, supplierId, customerId, stars }: RatingRow,
+): Promise<void> {
+  const about = { order, subjectId: id, fromUserId: customerId, facts: { stars } };
+  return notify(tx, { staffOf: supplierId }, kind, about);
+}
+
 /** An edit leaves an admin's ruling in force: hidden text stays hidden, and void stars uncounted. */
-async function editRating(tx: Tx, orderId: string, verdict: Verdict): Promise<RatingRow> {
-  const ofOrder = eq(ratings.orderId, orderId);
+async function editRating(tx: Tx, order: RatedOrder, verdict: Verdict): Promise<RatingRow> {
+  const ofOrder = eq(ratings.orderId, order.id);
   const before = only(await tx.db.select().from(ratings).where(ofOrder).for('no key update'));
   if (tx.now > editableUntil(before)) {
     throw new Refusal('invalid_state', 'A rating can be edited for 7 days', {
@@ -27,6 +39,7 @@ async function editRating(tx: Tx, orderId: string, verdict: Verdict): Promise<Ra
   // The supplier answered other words, so its reply is withdrawn and it may give another.
   const edit = { ...verdict, edited: true, reply: null, repliedBy: null, repliedAt: null };
   const edited = only(await tx.db.update(ratings).set(edit).where(ofOrder).returning());
+  if (edited.moderation !== 'void') await tellSupplier(tx, 'review_edited', order, edited);
   await moveStars(tx.db, before, edited);
   return edited;
 }
@@ -54,15 +67,10 @@ export async function rateOrder(
     .onConflictDoNothing({ target: ratings.orderId })
     .returning();
   if (created) {
-    await notify(tx, { staffOf: order.supplierId }, 'review_received', {
-      order,
-      subjectId: created.id,
-      fromUserId: customerId,
-      facts: { stars },
-    });
+    await tellSupplier(tx, 'review_received', order, created);
     await moveStars(tx.db, undefined, created);
   }
-  const rating = created ?? (await editRating(tx, orderId, { stars, text }));
+  const rating = created ?? (await editRating(tx, order, { stars, text }));
   broadcast(tx, [`user:${customerId}`], { event: 'order:changed', data: { orderId } });
   return { ...rating, editableUntil: editableUntil(rating) };
 }

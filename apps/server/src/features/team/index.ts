@@ -8,11 +8,12 @@ import { route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
 import { users } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
+import { notify } from '../notifications/notify';
 import { openOrdersOf, orders } from '../orders/tables';
 import { adminRoutes } from './admin-routes';
 import { listInvitations, readInvitation, takeInvitation } from './invitations';
 import { invite } from './invite';
-import { acceptInvitation, removeRole } from './membership';
+import { acceptInvitation, removeRole, tellOfLeaving } from './membership';
 import { invitations } from './tables';
 
 function sentTo(userId: string): SQL {
@@ -28,7 +29,7 @@ export const team: Feature = {
     ),
 
     route(api.declineInvitation, async (call) => {
-      await takeInvitation(call, call.params.id, sentTo(call.user.id));
+      await call.transact((tx) => takeInvitation(tx, call.params.id, sentTo(call.user.id)));
       return {};
     }),
 
@@ -54,6 +55,9 @@ export const team: Feature = {
       transact(async (tx) => {
         const member = await lockUser(tx, params.id);
         await removeRole(tx, found(member.supplierId === user.supplierId ? member : null, 'user'));
+        await notify(tx, { userId: member.id }, 'team_removed', {
+          fromSupplierId: user.supplierId,
+        });
         return {};
       }),
     ),
@@ -62,6 +66,7 @@ export const team: Feature = {
       transact(async (tx) => {
         const member = await lockUser(tx, user.id);
         await removeRole(tx, found(member.supplierId ? member : null, 'supplier'));
+        await tellOfLeaving(tx, member);
         return {};
       }),
     ),
@@ -77,7 +82,8 @@ export const team: Feature = {
     ),
 
     route(api.revokeInvitation, async (call) => {
-      await takeInvitation(call, call.params.id, eq(invitations.supplierId, call.user.supplierId));
+      const ours = eq(invitations.supplierId, call.user.supplierId);
+      await call.transact((tx) => takeInvitation(tx, call.params.id, ours));
       return {};
     }),
 

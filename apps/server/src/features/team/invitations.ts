@@ -3,7 +3,9 @@ import type { api } from '@water/core';
 import { and, desc, eq, getTableColumns, gt, lt, type SQL } from 'drizzle-orm';
 import { sequenceBelow, toPage } from '../../platform/database/paging';
 import { found } from '../../platform/refusal';
-import type { Scope } from '../../platform/services';
+import type { Scope, Tx } from '../../platform/services';
+import { announceAccountChange } from '../../platform/sockets/broadcast';
+import { users } from '../accounts/tables';
 import { suppliers } from '../suppliers/tables';
 import { invitations } from './tables';
 
@@ -32,15 +34,27 @@ export async function readInvitation(
   return found(items[0], 'invitation');
 }
 
+/** Has the invitee's app and the supplier's show their invitations afresh. */
+export async function announceInvitation(
+  tx: Tx,
+  { phone, supplierId }: { phone: string; supplierId: string | null },
+): Promise<void> {
+  const [invitee] = await tx.db.select({ id: users.id }).from(users).where(eq(users.phone, phone));
+  if (invitee) announceAccountChange(tx, `user:${invitee.id}`);
+  if (supplierId) announceAccountChange(tx, `supplier:${supplierId}`);
+}
+
 /** Deletes and returns the invitation, if it is among `which`. */
 export async function takeInvitation(
-  { db }: Scope,
+  tx: Tx,
   id: string,
   which: SQL,
 ): Promise<typeof invitations.$inferSelect> {
-  const [invitation] = await db
+  const [row] = await tx.db
     .delete(invitations)
     .where(and(eq(invitations.id, id), which))
     .returning();
-  return found(invitation, 'invitation');
+  const invitation = found(row, 'invitation');
+  await announceInvitation(tx, invitation);
+  return invitation;
 }

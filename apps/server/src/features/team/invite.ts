@@ -4,8 +4,8 @@ import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import { markRepeat } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
-import { announceAccountChange } from '../../platform/sockets/broadcast';
 import { users } from '../accounts/tables';
+import { announceInvitation } from './invitations';
 import { invitations } from './tables';
 
 export interface Offer {
@@ -41,6 +41,6 @@ export async function invite(
     .values({ phone, supplierId, ...terms })
     .onConflictDoUpdate({ target: [invitations.phone, invitations.supplierId], set: terms })
     .returning({ id: invitations.id });
-  if (invitee) announceAccountChange(tx, `user:${invitee.id}`);
+  await announceInvitation(tx, { phone, supplierId });
   return only(rows).id;
 }

@@ -11,6 +11,7 @@ import { workAudience } from '../../platform/sockets/hub';
 import { rememberTeam } from '../accounts/past';
 import { users } from '../accounts/tables';
 import { lockUser, type UserRow } from '../accounts/users';
+import { notify } from '../notifications/notify';
 import { openBusinessOf, releaseDriver } from '../order-moves/system-moves';
 import { takeInvitation } from './invitations';
 import { invitations } from './tables';
@@ -67,6 +68,11 @@ async function refuseIfBusy(tx: Tx, user: UserRow): Promise<void> {
   }
 }
 
+/** `member` is the row as it was before they left. */
+export async function tellOfLeaving(tx: Tx, { id, supplierId }: UserRow): Promise<void> {
+  if (supplierId) await notify(tx, { staffOf: supplierId }, 'team_left', { fromUserId: id });
+}
+
 export async function acceptInvitation(
   tx: Tx,
   userId: string,
@@ -84,7 +90,9 @@ export async function acceptInvitation(
     });
   }
   await refuseIfBusy(tx, user);
-  return setStanding(tx, user, { role, supplierId, isOwner });
+  const joined = await setStanding(tx, user, { role, supplierId, isOwner });
+  if (supplierId !== user.supplierId) await tellOfLeaving(tx, user);
+  return joined;
 }
 
 /** Makes a member or an admin a customer again. */

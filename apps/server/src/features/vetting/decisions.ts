@@ -9,12 +9,15 @@ import { type Actor, recordStep } from './history';
 import { discardRequest, requireRequest } from './owner-edits';
 import { lockSupplier, requireStatus, saveSupplier } from './supplier-row';
 
-interface Approval extends Actor {
-  checks: TrustCheck[];
+interface Decision extends Actor {
   revision?: number;
 }
 
-function requireUnchanged(supplier: SupplierRow, { revision }: Approval): void {
+interface Approval extends Decision {
+  checks: TrustCheck[];
+}
+
+function requireUnchanged(supplier: SupplierRow, { revision }: Decision): void {
   if (revision === undefined || revision === supplier.revision) return;
   throw new Refusal('invalid_state', 'The supplier has made edits since you opened its file', {
     field: 'revision',
@@ -41,9 +44,10 @@ export async function approveSupplier(tx: Tx, id: string, approval: Approval): P
   await notify(tx, { staffOf: id }, 'supplier_approved');
 }
 
-export async function rejectSupplier(tx: Tx, id: string, actor: Actor): Promise<void> {
+export async function rejectSupplier(tx: Tx, id: string, actor: Decision): Promise<void> {
   const supplier = await lockSupplier(tx, id);
   requireStatus(supplier, 'pending');
+  requireUnchanged(supplier, actor);
   await saveSupplier(tx, supplier, { status: 'rejected', waitingSince: null });
   await recordStep(tx, id, 'rejected', actor);
   await notify(tx, { staffOf: id }, 'supplier_rejected');
@@ -73,7 +77,10 @@ export async function approveChanges(tx: Tx, id: string, approval: Approval): Pr
   await notify(tx, { staffOf: id }, 'changes_approved');
 }
 
-export async function rejectChanges(tx: Tx, id: string, actor: Actor): Promise<void> {
+export async function rejectChanges(tx: Tx, id: string, actor: Decision): Promise<void> {
+  const supplier = await lockSupplier(tx, id);
+  requireRequest(supplier);
+  requireUnchanged(supplier, actor);
   await discardRequest(tx, id);
   await recordStep(tx, id, 'changes_rejected', actor);
   await notify(tx, { staffOf: id }, 'changes_rejected');

@@ -46,10 +46,11 @@ const decision = {
   params: field.idParam,
   reply: supplierFileSchema,
 } as const;
+/** The revision that the admin looked at. If the owner has edited since, the decision is refused. */
+const revision = field.wholeNumber(0, 1_000_000).optional();
 const approval = z.object({
   checks: z.array(z.enum(trustChecks)).max(trustChecks.length),
-  /** The revision that the admin looked at. If the owner has edited since, the approval is refused. */
-  revision: field.wholeNumber(0, 1_000_000).optional(),
+  revision,
   reason: field.optionalText(limits.line),
 });
 const withReason = z.object({ reason: field.reason });
@@ -115,7 +116,7 @@ export const vettingEndpoints = defineEndpoints({
     ...decision,
     path: '/admin/suppliers/:id/reject',
     summary: 'Reject a pending supplier',
-    body: withReason,
+    body: withReason.extend({ revision }),
   },
   suspendSupplier: {
     ...decision,
@@ -133,6 +134,6 @@ export const vettingEndpoints = defineEndpoints({
     ...decision,
     path: '/admin/suppliers/:id/changes/reject',
     summary: 'Refuse the requested changes',
-    body: withReason,
+    body: withReason.extend({ revision }),
   },
 });
