@@ -24,7 +24,9 @@ export function followServer(): AppThunk<() => void> {
       onSocketEvent('account:changed', () =>
         refetch(['Me', 'Invitations', 'Shop', 'Team', 'Products', 'Deletion']),
       ),
-      onSocketEvent('notification', () => refetch(['Notifications'])),
+      onSocketEvent('notification', ({ kind }) =>
+        refetch(kind.startsWith('review_') ? ['Notifications', 'Reviews'] : ['Notifications']),
+      ),
       // Events are not replayed. Even the first connection opens after the screen's first fetch.
       socketConnected.subscribe(() => {
         if (!socketConnected.get()) return;

@@ -12,13 +12,17 @@ export default function Reviews(): ReactElement {
   const { t } = useTranslation();
   const [stars, setStars] = useState<number>();
   const [answering, setAnswering] = useState<Review>();
+  const reviews = useListShopReviewsInfiniteQuery({ stars }, FRESH);
+  // Its author may edit it while the reply is being typed.
+  const latest = (review: Review): Review =>
+    reviews.data?.pages.flatMap(({ items }) => items).find(({ id }) => id === review.id) ?? review;
   return (
     <Screen
       scroll={false}
       header={<StackHeader title={t('business.reviews.title')} backTo="/shop/business" />}
     >
       <ReviewList
-        query={useListShopReviewsInfiniteQuery({ stars }, FRESH)}
+        query={reviews}
         starCounts={useGetShopQuery(undefined, FRESH).data?.starCounts}
         stars={stars}
         onStars={setStars}
@@ -36,7 +40,9 @@ export default function Reviews(): ReactElement {
           )
         }
       />
-      {answering && <ReplySheet review={answering} onClose={() => setAnswering(undefined)} />}
+      {answering && (
+        <ReplySheet review={latest(answering)} onClose={() => setAnswering(undefined)} />
+      )}
     </Screen>
   );
 }
