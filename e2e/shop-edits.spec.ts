@@ -1,5 +1,6 @@
 import { api } from '@water/core';
 import { adminApi } from '@water/core/admin';
+import { requestDeletion } from '../apps/server/test/support/deletion';
 import { stockOf } from '../apps/server/test/support/orders';
 import { CONNECTION_ERRORS, expect, expectAccessible, type Page, test } from './support';
 import { photograph } from './support/photos';
@@ -165,4 +166,57 @@ test('lists follow what others delete, and an order for a deleted product can be
   await button(theirs, 'Decline invitation').click();
   await expect(row(theirs, 'You have an invitation')).toBeHidden();
   await expect(phone.getByRole('heading', { name: 'Invited' })).toBeHidden();
+});
+
+test('a reply’s sheet follows an edit to its review, and shows a reply whose answer was lost', async ({
+  market,
+  openApp,
+  guard,
+}) => {
+  guard.allow(CONNECTION_ERRORS);
+  const [shop, customer] = [await market.shop(), await market.customer()];
+  const { id } = await market.order(customer, shop, 'delivered');
+  await customer.person.call(api.rateOrder, { id, stars: 5, text: 'Sweet water' });
+  const phone = await openApp(shop.owner, { path: '/shop/reviews' });
+  const sheet = phone.getByRole('dialog');
+  await button(phone, 'Reply').click();
+  await customer.person.call(api.rateOrder, { id, stars: 1, text: 'The seal was broken' });
+  await expect(sheet).toContainText('The seal was broken');
+  await sheet.getByRole('textbox').fill('We are sorry');
+  await loseNextReply(phone, api.replyToReview);
+  await sheet.getByRole('button', { name: 'Post' }).click();
+  await expect(sheet).toContainText(/already.*We are sorry/);
+});
+
+test('account screens show what the server did when its answer is lost', async ({
+  market,
+  openApp,
+  guard,
+}) => {
+  guard.allow(CONNECTION_ERRORS);
+  const { driver } = await market.shop();
+  await requestDeletion(driver);
+  const phone = await openApp(driver, { path: '/account/notifications' });
+  await loseNextReply(phone, api.updateMe);
+  await Promise.all([
+    phone.waitForEvent('requestfailed'),
+    phone.getByRole('switch').first().click(),
+  ]);
+  await expect(phone.getByTestId('toast')).toBeVisible();
+  await expect(phone.getByRole('switch').first()).not.toBeChecked();
+
+  await phone.goto('/app/account/deletion');
+  await loseNextReply(phone, api.withdrawDeletion);
+  await row(phone, /keep my account/i).click();
+  await expect(phone.getByTestId('receipt')).toBeHidden();
+
+  await phone.goto('/app/driver/profile');
+  await loseNextReply(phone, api.leaveTeam);
+  await row(phone, /^Leave/).dblclick();
+  await phone
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Leave/ })
+    .click();
+  await expect(tab(phone, 'Home')).toBeVisible();
+  await expect(phone.getByRole('dialog')).toBeHidden();
 });

@@ -39,13 +39,16 @@ export function ReplySheet({
           />
         )}
       </form.AppField>
-      {code === 'invalid_state' && !cause ? (
+      {review.reply ? (
+        // A colleague's, or this one after all, if only the server's answer was lost.
+        <Notice title={t('refusals.causes.already_replied')} message={review.reply} />
+      ) : code === 'invalid_state' && !cause ? (
         <Notice tone="danger" message={t('business.reviews.closed')} />
       ) : (
         <FailureNotice error={error} />
       )}
       <form.AppForm>
-        <form.Submit label={t('business.reviews.post')} />
+        <form.Submit label={t('business.reviews.post')} disabled={review.reply !== null} />
       </form.AppForm>
     </Sheet>
   );

@@ -105,8 +105,6 @@ export async function replyToReview(
     .where(and(eq(ratings.id, id), eq(ratings.supplierId, staff.supplierId), isCounted))
     .for('no key update', { of: ratings });
   const { rating, order, ...parties } = found(row, 'review');
-  if (rating.repliedBy === staff.id && rating.reply === text)
-    return publicReview({ rating, ...parties });
   if (rating.repliedAt) {
     throw new Refusal('invalid_state', 'This review has its reply', { cause: 'already_replied' });
   }
