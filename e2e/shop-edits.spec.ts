@@ -207,12 +207,12 @@ test('account screens show what the server did when its answer is lost', async (
 
   await phone.goto('/app/account/deletion');
   await loseNextReply(phone, api.withdrawDeletion);
-  await row(phone, /keep my account/i).click();
+  await button(phone, 'Withdraw request').click();
   await expect(phone.getByTestId('receipt')).toBeHidden();
 
   await phone.goto('/app/driver/profile');
   await loseNextReply(phone, api.leaveTeam);
-  await row(phone, /^Leave/).dblclick();
+  await button(phone, 'Leave this supplier').dblclick();
   await phone
     .getByRole('dialog')
     .getByRole('button', { name: /^Leave/ })
