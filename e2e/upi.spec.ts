@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { api, MINUTE } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { expect, expectAccessible, test } from './support';
@@ -117,4 +118,28 @@ test('an order paid and then rejected is refunded', async ({ market, openApp }) 
   await button(phone, 'Yes, it is there').click();
   await expect(shown(phone, 'refund-status')).toHaveText(/₹45 refund received/);
   await expect(supplier.getByText('Refund of ₹45 received').last()).toBeVisible();
+});
+
+test('the QR code leads and can be saved, until an admin ticks that the link works', async ({ market, openApp, openOffice }) => {
+  const [shop, customer] = [await market.shop(), await market.customer()];
+  const { id, number } = await market.order(customer, shop, 'placed', { paymentMethod: 'upi' });
+  const phone = await openApp(customer.person, { path: `/order/${id}/pay` });
+  const warning = phone.getByText('UPI apps often refuse this way');
+  await expect(warning).toBeVisible();
+  const saving = phone.waitForEvent('download');
+  await button(phone, 'Save or share the QR code').click();
+  const saved = await saving;
+  expect(saved.suggestedFilename()).toBe(`pay-order-${number}.png`);
+  await saved.saveAs('/tmp/phone/qr.png');
+  const png = await readFile(await saved.path());
+  expect([png.toString('latin1', 1, 4), png.readUInt32BE(16)]).toEqual(['PNG', 720]);
+
+  const office = await openOffice();
+  await office.goto(`/office/#/suppliers/${shop.id}/show`);
+  await button(office, 'UPI link works').click();
+  await office.getByRole('dialog').getByRole('button', { name: 'UPI link works' }).click();
+  await expect(office.getByText('The link first')).toBeVisible();
+  await phone.reload();
+  await expect(button(phone, 'Open a UPI app')).toBeVisible();
+  await expect(warning).toHaveCount(0);
 });

@@ -17,6 +17,7 @@ const reasons = {
     NSCameraUsageDescription: 'Suppliers photograph their licence and lab report for approval.',
     NSPhotoLibraryUsageDescription:
       'Suppliers choose photos of their licence and lab report for approval.',
+    NSPhotoLibraryAddUsageDescription: 'A saved QR code lets you pay from your UPI app.',
     NSMicrophoneUsageDescription: 'The microphone hears your voice search, for up to 8 seconds.',
     NSSpeechRecognitionUsageDescription: 'What you say is turned into text to search for water.',
   },
@@ -25,6 +26,7 @@ const reasons = {
       'आपकी लोकेशन से पास के सप्लायर मिलते हैं। डिलीवरी के दौरान ड्राइवर की लोकेशन साझा होती है।',
     NSCameraUsageDescription: 'सप्लायर मंज़ूरी के लिए अपने लाइसेंस और लैब रिपोर्ट की फ़ोटो लेते हैं।',
     NSPhotoLibraryUsageDescription: 'सप्लायर मंज़ूरी के लिए अपने लाइसेंस और लैब रिपोर्ट की फ़ोटो चुनते हैं।',
+    NSPhotoLibraryAddUsageDescription: 'सेव किए QR कोड से आप अपने UPI ऐप में भुगतान कर सकते हैं।',
     NSMicrophoneUsageDescription: 'बोलकर खोजने के लिए माइक 8 सेकंड तक आपकी आवाज़ सुनता है।',
     NSSpeechRecognitionUsageDescription: 'पानी खोजने के लिए आपकी बात को टेक्स्ट में बदला जाता है।',
   },

@@ -1,5 +1,5 @@
 import { Alert, Box, Card, CardActionArea, Stack, Typography } from '@mui/material';
-import { api, MINUTE, type Reply } from '@water/core';
+import { MINUTE, type Reply } from '@water/core';
 import { adminApi, MOST_COUNTED } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { Link, LinkBase, Title } from 'react-admin';
@@ -10,7 +10,7 @@ import { useReply } from './server/use-reply';
 import { color } from './theme';
 
 function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactElement {
-  const service = useReply(api.getServiceInfo).data;
+  const settings = useReply(adminApi.getSettings).data;
   const queues: [label: string, count: number, to: string][] = [
     ['Suppliers to review', data.approvals, filtered('suppliers', { waiting: true })],
     ['Reported reviews', data.reportedReviews, filtered('reviews', { reported: true })],
@@ -34,7 +34,10 @@ function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactE
         </Alert>
       )}
       <Vitals />
-      {service && !(service.operatorName && service.grievanceContact) && (
+      {settings && !settings.terms && !settings.termsInHindi && (
+<Alert severity="warning">Sign-in links to terms of use, and there are none. <Link to="/settings">Add your terms.</Link></Alert>
+)}
+{settings && !(settings.operatorName && settings.grievanceContact) && (
         <Alert severity="warning">
           Customers cannot yet see who runs this marketplace.{' '}
           <Link to="/settings">Add your name and grievance contact.</Link>

@@ -19,7 +19,7 @@ const infoPlist = () => plist.parse(read(`${IOS}/Info.plist`));
 let prebuild: SpawnSyncReturns<string>;
 
 beforeAll(() => {
-  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'constants', 'plugins']) {
     cpSync(path.join(APP, name), path.join(copy, name), { recursive: true });
   }
   symlinkSync(path.join(APP, '../../node_modules'), path.join(copy, 'node_modules'), 'junction');
@@ -140,6 +140,7 @@ describe('the iOS project', () => {
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
       'NSSpeechRecognitionUsageDescription',
     ]);
@@ -154,7 +155,7 @@ describe('the iOS project', () => {
   test('runs in the background for location alone, sees UPI apps and skips backups', () => {
     expect(infoPlist()).toMatchObject({
       UIBackgroundModes: ['location'],
-      LSApplicationQueriesSchemes: ['upi'],
+      LSApplicationQueriesSchemes: ['upi', 'tez', 'phonepe', 'paytmmp'],
       RCTAsyncStorageExcludeFromBackup: true,
       CFBundleVersion: '7',
     });

@@ -1,4 +1,5 @@
 import { withAndroidManifest, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
+import upiApps from '../constants/upi-apps.json';
 
 const SCHEME = 'upi';
 
@@ -20,7 +21,7 @@ const withAndroidQuery: ConfigPlugin = (config) =>
 
 const withIosQuery: ConfigPlugin = (config) =>
   withInfoPlist(config, (mod) => {
-    mod.modResults.LSApplicationQueriesSchemes = [SCHEME];
+    mod.modResults.LSApplicationQueriesSchemes = [SCHEME, ...upiApps.map(({ link }) => new URL(link).protocol.slice(0, -1))];
     return mod;
   });
 

@@ -92,6 +92,7 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
     { name: 'audit log', link: at('audit'), shows: 'Max discount: ₹20', loads: true },
     { name: 'settings', link: at('settings'), shows: 'Platform fee', loads: true },
     { name: 'sign-in', link: at('login'), shows: 'Sign in to the back office' },
+    { name: 'terms', link: publicPages.terms, shows: 'Terms of use' },
     { name: 'privacy', link: publicPages.privacy, shows: 'Your choices' },
     { name: 'privacy, Hindi', link: `${publicPages.privacy}?lang=hi`, shows: 'UPI' },
     { name: 'delete my data', link: publicPages.deletion, shows: 'What stays' },

@@ -13,6 +13,7 @@ export const limits = {
   chatMessage: 1000,
   /** Room for a pasted maps link. */
   placeQuery: 1000,
+  terms: 10_000,
   orderLines: 30,
   quantity: 20,
   addresses: 30,

@@ -15,12 +15,16 @@ function fromTyped({
   servedCities,
   operatorName,
   grievanceContact,
+  terms,
+  termsInHindi,
 }: Partial<Settings> & { fee: string }): Fields {
   return {
     platformFeePaise: parseRupees(fee) ?? 0,
     servedCities: servedCities ?? [],
     operatorName: operatorName ?? '',
     grievanceContact: grievanceContact ?? '',
+    terms: terms ?? '',
+    termsInHindi: termsInHindi ?? '',
   };
 }
 
@@ -54,6 +58,8 @@ export function SettingsEdit(): ReactElement {
         multiline
         helperText="The officer's name, with a phone number or email address."
       />
+      <TextInput source="terms" label="Terms of use" multiline maxRows={12} helperText="Linked at sign-in. Each line is a paragraph. The stores ask that they forbid abuse in chats and reviews." />
+      <TextInput source="termsInHindi" label="Terms of use in Hindi" multiline maxRows={12} helperText="Without them, Hindi readers get the English." />
     </EditPage>
   );
 }

@@ -76,6 +76,18 @@ export function SupplierActions({ file }: { file: SupplierFile }): ReactElement 
           <PhoneInput source="ownerPhone" label="Owner's mobile number" />
         </Action>
       )}
+      {status === 'approved' && file.upiId && (
+        <Action
+          label={file.upiLinkWorks ? 'UPI link fails' : 'UPI link works'}
+          explanation={
+            file.upiLinkWorks
+              ? 'Customers will be shown the QR code first again.'
+              : `UPI apps refuse payment links to personal ids and small merchants. Tick this only once "Open a UPI app" has paid ${file.upiId} from a phone. Customers are then offered the link before the QR code.`
+          }
+          done="Saved"
+          run={() => request(adminApi.setUpiLink, { id, revision: file.revision, works: !file.upiLinkWorks })}
+        />
+      )}
       {status === 'approved' && (
         <ReasonedAction
           label="Suspend"

@@ -1,8 +1,9 @@
 import { formatPaise, type Order } from '@water/core';
 import * as Clipboard from 'expo-clipboard';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import QRCode from 'react-native-qrcode-svg';
+import type Svg from 'react-native-svg';
 import { TimeLeft } from '@/components/my-order/TimeLeft';
 import {
   Button,
@@ -15,10 +16,16 @@ import {
   Text,
   TitleRow,
 } from '@/components/ui';
-import { size } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { useUpiApp } from '@/hooks/checkout/useUpiApp';
 import { toast } from '@/services/feedback/toast';
+import { handOverQrImage } from '@/services/payment/qr-image';
 import { paymentLink, type PayableOrder } from '@/services/payment/upi';
+import { useGetSupplierQuery } from '@/store/api/suppliers';
+import { UpiAppSheet } from './UpiAppSheet';
+
+/** UPI apps pay no more than this from a picture of a QR code. */
+const MOST_FROM_IMAGE_PAISE = 2_000_00;
 
 interface Props {
   header: ReactElement;
@@ -33,10 +40,21 @@ export function PayByUpi({ header, order, onMaybePaid }: Props): ReactElement {
   const copyId = async (): Promise<void> => {
     if (await Clipboard.setStringAsync(order.payeeUpiId)) toast.success(t('checkout.pay.copied'));
   };
+  const linkLeads = useGetSupplierQuery({ id: order.supplierId }).data?.upiLinkWorks ?? false;
+  const drawing = useRef<Svg>(null);
+  const saveQr = async (): Promise<void> => {
+    if (!drawing.current) return;
+    await handOverQrImage(drawing.current, `pay-order-${order.number}.png`).catch(() =>
+      toast.error(t('checkout.pay.notSaved')),
+    );
+  };
+  const byLink = { icon: 'open-outline', label: t('checkout.pay.openApp'), onPress: upiApp.open } as const;
+  const byImage = { icon: 'qr-code-outline', label: t('checkout.pay.saveQr'), onPress: saveQr } as const;
+  const [first, second] = linkLeads ? [byLink, byImage] : [byImage, byLink];
   const footer = (
     <>
       {upiApp.missing && <Notice tone="warning" message={t('checkout.pay.noApp')} />}
-      <Button icon="open-outline" label={t('checkout.pay.openApp')} onPress={upiApp.open} />
+      <Button {...first} />
       <Button variant="outline" label={t('checkout.pay.claim')} onPress={onMaybePaid} />
     </>
   );
@@ -50,11 +68,16 @@ export function PayByUpi({ header, order, onMaybePaid }: Props): ReactElement {
         {order.deadlineAt ? <TimeLeft order={order} deadlineAt={order.deadlineAt} /> : null}
       </SummaryCard>
       <Card>
-        <Text variant="small" color="muted" align="center">
-          {t('checkout.pay.fallback')}
-        </Text>
+        {order.totalPaise > MOST_FROM_IMAGE_PAISE ? (
+          <Text variant="small">{t('checkout.pay.tooMuchForImage', { most: formatPaise(MOST_FROM_IMAGE_PAISE) })}</Text>
+        ) : (
+          <Column gap="xs">
+            <Text variant="small">{t('checkout.pay.stepSave')}</Text>
+            <Text variant="small">{t('checkout.pay.stepScan')}</Text>
+          </Column>
+        )}
         <Column accessible role="img" aria-label={t('checkout.pay.qr')} align="center">
-          <QRCode value={paymentLink(order)} size={size.qr} />
+          <QRCode value={paymentLink(order)} size={size.qr} quietZone={space.xl} getRef={(svg: Svg | null) => void (drawing.current = svg)} />
         </Column>
         <Divider />
         <TitleRow
@@ -75,7 +98,12 @@ export function PayByUpi({ header, order, onMaybePaid }: Props): ReactElement {
             {order.payeeUpiId}
           </Text>
         </TitleRow>
+        <Button variant="soft" {...second} />
+        {!linkLeads && (
+          <Text variant="small" color="muted" align="center">{t('checkout.pay.linkMayFail')}</Text>
+        )}
       </Card>
+      <UpiAppSheet {...upiApp} />
     </Screen>
   );
 }

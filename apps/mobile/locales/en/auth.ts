@@ -6,6 +6,8 @@ export const auth = {
   phoneHint: 'We will send a 6-digit code by SMS.',
   phoneInvalid: 'Enter a 10-digit Indian mobile number.',
   sendCode: 'Send code',
+  terms: 'Terms of use',
+  acceptTerms: 'Signing in accepts the terms of use',
   privacy: 'How we use your data',
   demoTitle: 'Try the demo',
   demoHint:

@@ -8,6 +8,8 @@ export const auth: typeof english = {
   phoneHint: 'हम SMS से 6 अंकों का कोड भेजेंगे।',
   phoneInvalid: '10 अंकों का भारतीय मोबाइल नंबर लिखें।',
   sendCode: 'कोड भेजें',
+  terms: 'इस्तेमाल की शर्तें',
+  acceptTerms: 'साइन इन करने पर इस्तेमाल की शर्तें लागू होंगी',
   privacy: 'हम आपका डेटा कैसे इस्तेमाल करते हैं',
   demoTitle: 'डेमो आज़माएँ',
   demoHint:

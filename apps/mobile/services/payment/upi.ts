@@ -1,5 +1,7 @@
 import { upiLink, type Order } from '@water/core';
 import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
+import upiApps from '@/constants/upi-apps.json';
 
 export type PayableOrder = Pick<Order, 'id' | 'number' | 'supplierName' | 'totalPaise'> & {
   payeeUpiId: string;
@@ -15,9 +17,19 @@ export function paymentLink(order: PayableOrder): string {
   });
 }
 
+export type UpiApp = (typeof upiApps)[number];
+
+/** Android asks which app to open. iOS picks one by itself, so there the customer must be asked. */
+export async function appsToChooseFrom(): Promise<UpiApp[]> {
+  if (Platform.OS !== 'ios') return [];
+  const installed = await Promise.all(upiApps.map(({ link }) => Linking.canOpenURL(link)));
+  return upiApps.filter((_, index) => installed[index]);
+}
+
 /** False if no app took the link. */
-export function openUpiApp(order: PayableOrder): Promise<boolean> {
-  return Linking.openURL(paymentLink(order)).then(
+export function openUpiApp(order: PayableOrder, app?: UpiApp): Promise<boolean> {
+  const link = paymentLink(order);
+  return Linking.openURL(app ? link.replace(/^[^?]+/, app.link) : link).then(
     () => true,
     () => false,
   );

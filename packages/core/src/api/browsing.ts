@@ -65,6 +65,8 @@ export const supplierPageSchema = listing.extend({
   labReport: labReportSchema.nullable(),
   checkDates: z.array(z.object({ check: z.enum(trustChecks), checkedAt: field.instant })),
   acceptsUpi: z.boolean(),
+  /** An admin has seen UPI apps take a payment link to its id. Most refuse one to a small shop. */
+  upiLinkWorks: z.boolean(),
   /** How many ratings gave 1 to 5 stars, in that order. */
   starCounts: z.array(z.int()),
   trackRecord: z

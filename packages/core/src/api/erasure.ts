@@ -8,6 +8,7 @@ import * as field from './fields';
 
 export const publicPages = {
   privacy: '/privacy',
+  terms: '/terms',
   deletion: '/delete-my-data',
   receipt: '/delete-my-data/receipt',
 } as const;

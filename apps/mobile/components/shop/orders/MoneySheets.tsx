@@ -13,6 +13,7 @@ import {
   useAppForm,
 } from '@/components/ui';
 import { useConfirmPaymentMutation, useMarkRefundSentMutation } from '@/store/api/shop-orders';
+import { customerOf } from '@/utils/shop-orders';
 import { orBlank } from '@/utils/typed-fields';
 import type { OrderSheetProps } from './sheet-props';
 
@@ -55,6 +56,12 @@ function UtrForm({ known, label, send, onDone }: UtrFormProps): ReactElement {
   );
 }
 
+/** Several orders may be for the same amount. */
+function WhoseOrder({ order }: Pick<OrderSheetProps, 'order'>): ReactElement {
+  const { t } = useTranslation();
+  return <Text variant="strong">{t('orders.number', { number: order.number })} · {customerOf(order)}</Text>;
+}
+
 export function CreditSheet({ order, onClose, onDone }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const [confirm] = useConfirmPaymentMutation();
@@ -64,6 +71,7 @@ export function CreditSheet({ order, onClose, onDone }: OrderSheetProps): ReactE
       title={t('shop.credit.title', { amount: formatPaise(order.totalPaise) })}
       onClose={onClose}
     >
+      <WhoseOrder order={order} />
       <Text color="muted">
         {t('shop.credit.message', { upiId: order.payeeUpiId ?? order.supplierName })}
       </Text>
@@ -86,6 +94,7 @@ export function RefundSheet({ order, onClose, onDone }: OrderSheetProps): ReactE
   const amount = formatPaise(order.refund?.amountPaise ?? order.totalPaise);
   return (
     <Sheet open title={t('shop.refund.title', { amount })} onClose={onClose}>
+      <WhoseOrder order={order} />
       <Text color="muted">{t('shop.refund.message')}</Text>
       <ListRow
         icon="phone-portrait"

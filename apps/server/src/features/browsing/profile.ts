@@ -24,6 +24,7 @@ const publicColumns = {
   fssaiExpiresOn: suppliers.fssaiExpiresOn,
   labReport: suppliers.labReport,
   upiId: suppliers.upiId,
+  upiLinkWorks: suppliers.upiLinkWorks,
   checks: suppliers.checks,
   starCounts: suppliers.starCounts,
 };

@@ -15,6 +15,8 @@ export const settings = pgTable(
     servedCities: text().array().notNull().default([DELHI]),
     operatorName: text().notNull().default(''),
     grievanceContact: text().notNull().default(''),
+    terms: text().notNull().default(''),
+    termsInHindi: text().notNull().default(''),
   },
   (table) => [check('settings_one_row', sql`${table.id}`)],
 );

@@ -89,6 +89,8 @@ export const suppliers = pgTable(
     fssaiNumber: text(),
     labReport: jsonb().$type<LabReport>(),
     upiId: text(),
+    /** An admin has seen UPI apps take a payment link to this id. */
+    upiLinkWorks: boolean().notNull().default(false),
 
     /** Empty, not null, when only a photo waits. */
     requestedChanges: jsonb().$type<VettedChanges>(),

@@ -45,6 +45,7 @@ export async function updateSupplier(
     .update(suppliers)
     .set({
       ...edit,
+      ...(next.upiId !== before.upiId && { upiLinkWorks: false }),
       ...(moved && { cityCode: cityCodeOf(next) }),
       ...(next.fssaiExpiresOn !== before.fssaiExpiresOn && { licenceNoticesSent: 0 }),
     })

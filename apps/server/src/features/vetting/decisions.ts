@@ -1,5 +1,6 @@
 import type { TrustCheck } from '@water/core';
 import { Refusal } from '../../platform/refusal';
+import { markRepeat } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
 import { notify } from '../notifications/notify';
 import type { SupplierRow } from '../suppliers/tables';
@@ -51,6 +52,18 @@ export async function rejectSupplier(tx: Tx, id: string, actor: Decision): Promi
   await saveSupplier(tx, supplier, { status: 'rejected', waitingSince: null });
   await recordStep(tx, id, 'rejected', actor);
   await notify(tx, { staffOf: id }, 'supplier_rejected');
+}
+
+export async function setUpiLink(
+  tx: Tx,
+  id: string,
+  finding: Decision & { works: boolean },
+): Promise<void> {
+  const supplier = await lockSupplier(tx, id);
+  if (supplier.upiLinkWorks === finding.works) return markRepeat(tx);
+  requireUnchanged(supplier, finding);
+  if (finding.works && !supplier.upiId) throw new Refusal('invalid_state', 'The supplier has no UPI id');
+  await saveSupplier(tx, supplier, { upiLinkWorks: finding.works });
 }
 
 /** A badge on something that changed is lost unless it is ticked again; the others keep their dates. */

@@ -1,24 +1,13 @@
 import type { DocumentKind } from '@water/core';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
-import { fileTypeFromBuffer } from 'file-type';
 import type { Db } from '../../platform/database/database';
 import type { FileReply } from '../../platform/http/route';
-import { found, Refusal } from '../../platform/refusal';
+import { found } from '../../platform/refusal';
 import type { SupplierRow } from '../suppliers/tables';
 import { supplierDocuments } from './tables';
 
 type DocumentRow = typeof supplierDocuments.$inferSelect;
 export type Paper = Pick<DocumentRow, 'kind' | 'stage' | 'uploadedAt'>;
-export type Photo = Pick<DocumentRow, 'contentType' | 'content'>;
-
-const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
-
-/** Goes by the bytes, whatever type they were sent as. */
-export async function checkPhoto(content: Uint8Array): Promise<Photo> {
-  const type = await fileTypeFromBuffer(content).catch(() => undefined);
-  if (type && PHOTO_TYPES.includes(type.mime)) return { contentType: type.mime, content };
-  throw new Refusal('unsupported_type', 'The photo must be a JPEG, PNG or WebP image');
-}
 
 function documentsAt(
   supplierId: string,

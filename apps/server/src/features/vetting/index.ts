@@ -2,11 +2,12 @@ import { shopEndpoints as shop } from '@water/core';
 import { vettingEndpoints as admin } from '@water/core/admin';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { checkPhoto } from '../../platform/photos/check';
 import type { Member, Principal } from '../../platform/principal';
 import type { Transact, Tx } from '../../platform/services';
-import { approveChanges, approveSupplier, rejectChanges, rejectSupplier } from './decisions';
+import { approveChanges, approveSupplier, rejectChanges, rejectSupplier, setUpiLink } from './decisions';
 import { listSuppliers } from './directory';
-import { checkPhoto, readPhoto } from './documents';
+import { readPhoto } from './documents';
 import { createSupplier, inviteOwner } from './enrolment';
 import { type Actor, listHistory } from './history';
 import { licenceNoticeJob } from './licence-notices';
@@ -66,6 +67,7 @@ export const vetting: Feature = {
     route(admin.approveSupplier, (call) => decide(call, approveSupplier)),
     route(admin.rejectSupplier, (call) => decide(call, rejectSupplier)),
     route(admin.suspendSupplier, (call) => decide(call, suspendSupplier)),
+    route(admin.setUpiLink, (call) => decide(call, setUpiLink)),
     route(admin.approveChanges, (call) => decide(call, approveChanges)),
     route(admin.rejectChanges, (call) => decide(call, rejectChanges)),
   ],

@@ -8,6 +8,7 @@ import {
   wasApproved,
 } from '@water/core';
 import type { z } from 'zod';
+import type { Photo } from '../../platform/photos/check';
 import type { Member } from '../../platform/principal';
 import { invalidInput, Refusal } from '../../platform/refusal';
 import { changesOf } from '../../platform/repeats';
@@ -19,7 +20,6 @@ import {
   dropUnusedLabPhoto,
   isStored,
   listPapers,
-  type Photo,
   requestedKinds,
   storePhoto,
 } from './documents';

@@ -50,6 +50,7 @@ export const vettingRows = {
   },
   approveSupplier: { who: ['admin'], input: ticked, ready: anApplication },
   rejectSupplier: { who: ['admin'], input: onSupplier(reason), ready: anApplication },
+  setUpiLink: { who: ['admin'], input: onSupplier({ works: true }) },
   approveChanges: { who: ['admin'], input: ticked, ready: aRequestedChange },
   rejectChanges: { who: ['admin'], input: onSupplier(reason), ready: aRequestedChange },
   suspendSupplier: { who: ['admin'], input: onSupplier(reason), spoils: true },

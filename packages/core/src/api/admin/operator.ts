@@ -17,6 +17,8 @@ export const settingsSchema = z.object({
   servedCities: z.array(city).max(1),
   operatorName: field.textUpTo(limits.name),
   grievanceContact: field.textUpTo(limits.line),
+  terms: field.textUpTo(limits.terms),
+  termsInHindi: field.textUpTo(limits.terms),
 });
 
 const settings = { path: '/admin/settings', access: 'admin', reply: settingsSchema } as const;

@@ -124,6 +124,13 @@ export const vettingEndpoints = defineEndpoints({
     summary: 'Hide a supplier and reject its placed orders',
     body: withReason,
   },
+  setUpiLink: {
+    ...decision,
+    method: 'PUT',
+    path: '/admin/suppliers/:id/upi-link',
+    summary: "Say whether UPI apps take a payment link to the supplier's id",
+    body: approval.pick({ revision: true }).extend({ works: z.boolean() }),
+  },
   approveChanges: {
     ...decision,
     path: '/admin/suppliers/:id/changes/approve',

@@ -17,7 +17,7 @@ const shops = classify(suppliers, {
     'id', 'sequence', 'serviceRadiusKm', 'floorRatePaise', 'freeFloors', 'isOpen', 'status',
     'cityCode', 'fssaiExpiresOn', 'ratingScore', 'canPricePaise', 'bottlePricePaise', 'openMinutes',
     'openRanges', 'brands', 'starCounts', 'hours', 'emptiesTerms', 'revision', 'licenceNoticesSent',
-    'licenceNoticeOn', 'createdAt',
+    'licenceNoticeOn', 'upiLinkWorks', 'createdAt',
   ],
   personal: ['carePhone', 'upiId', 'labReport', 'checks', 'requestedChanges', 'waitingSince'],
   kept: ['name', 'searchTerms', 'fssaiNumber', 'addressLine', 'lat', 'lon', 'position', 'area'],
@@ -80,19 +80,16 @@ export const marketTables = [
   papers,
   approvalSteps,
   classify(settings, {
+    // prettier-ignore
     plain: [
-      'id',
-      'mode',
-      'secretId',
-      'platformFeePaise',
-      'servedCities',
-      'operatorName',
-      'grievanceContact',
+      'id', 'mode', 'secretId', 'platformFeePaise', 'servedCities', 'operatorName',
+      'grievanceContact', 'terms', 'termsInHindi',
     ],
     // A customer who shares the grievance officer's name must not strike it out.
-    freeText: [
-      { column: 'grievanceContact', about: ({ role }) => (role === 'admin' ? sql`true` : null) },
-    ],
+    freeText: (['grievanceContact', 'terms', 'termsInHindi'] as const).map((column) => ({
+      column,
+      about: ({ role }) => (role === 'admin' ? sql`true` : null),
+    })),
   }),
   classify(products, {
     // prettier-ignore

@@ -23,6 +23,7 @@ import { openRequest, readByReceipt, withdrawRequest } from '../requests';
 import * as views from './deletion';
 import { link, type Page, renderPage, texts } from './layout';
 import { privacyPage } from './privacy';
+import { termsPage } from './terms';
 
 const typed = z.string().catch('');
 const formSchema = z.object({
@@ -76,6 +77,11 @@ export async function mountPages(site: FastifyInstance, services: Services): Pro
   site.get(publicPages.privacy, async (_, reply) => {
     const operator = await readSettings(db);
     return send(reply, (lang) => privacyPage(lang, operator));
+  });
+
+  site.get(publicPages.terms, async (_, reply) => {
+    const operator = await readSettings(db);
+    return send(reply, (lang) => termsPage(lang, operator));
   });
 
   site.get(publicPages.deletion, (_, reply) => send(reply, views.introPage));

@@ -81,6 +81,7 @@ export function renderPage(lang: Language, { title, lead, path, query, body }: P
         </header>
         <main>${body}</main>
         <footer>
+          <a href="${link(publicPages.terms, lang)}">${text.termsTitle}</a>
           <a href="${link(publicPages.privacy, lang)}">${text.privacyTitle}</a>
           <a href="${link(publicPages.deletion, lang)}">${text.deletionTitle}</a>
         </footer>

@@ -77,6 +77,8 @@ export const en = {
     last_admin: 'You are the last admin. Invite another, and ask again once they have accepted.',
     other: 'That did not work, and nothing was changed. Try again in a few minutes.',
   },
+  termsTitle: 'Terms of use',
+  noTerms: 'The operator of this marketplace has not published its terms yet.',
   privacyTitle: 'How we use your data',
   privacyLead: 'What we hold, who sees it, and how to take it back.',
   privacy: {
