@@ -24,7 +24,10 @@ async function watchDevice(page: Page) {
   return (name: string) => () => page.evaluate(`counts.${name}`);
 }
 
-test('a new order chimes, says who and what, and is seen once opened', async ({ market, openApp }) => {
+test('a new order chimes, says who and what, and is seen once opened', async ({
+  market,
+  openApp,
+}) => {
   const [shop, customer] = [await market.shop(), await market.customer()];
   const counter = await openApp(shop.owner);
   const count = await watchDevice(counter);

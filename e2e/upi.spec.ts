@@ -120,7 +120,11 @@ test('an order paid and then rejected is refunded', async ({ market, openApp }) 
   await expect(supplier.getByText('Refund of ₹45 received').last()).toBeVisible();
 });
 
-test('the QR code leads and can be saved, until an admin ticks that the link works', async ({ market, openApp, openOffice }) => {
+test('the QR code leads and can be saved, until an admin ticks that the link works', async ({
+  market,
+  openApp,
+  openOffice,
+}) => {
   const [shop, customer] = [await market.shop(), await market.customer()];
   const { id, number } = await market.order(customer, shop, 'placed', { paymentMethod: 'upi' });
   const phone = await openApp(customer.person, { path: `/order/${id}/pay` });
@@ -130,7 +134,6 @@ test('the QR code leads and can be saved, until an admin ticks that the link wor
   await button(phone, 'Save or share the QR code').click();
   const saved = await saving;
   expect(saved.suggestedFilename()).toBe(`pay-order-${number}.png`);
-  await saved.saveAs('/tmp/phone/qr.png');
   const png = await readFile(await saved.path());
   expect([png.toString('latin1', 1, 4), png.readUInt32BE(16)]).toEqual(['PNG', 720]);
 

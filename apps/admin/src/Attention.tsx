@@ -35,9 +35,12 @@ function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactE
       )}
       <Vitals />
       {settings && !settings.terms && !settings.termsInHindi && (
-<Alert severity="warning">Sign-in links to terms of use, and there are none. <Link to="/settings">Add your terms.</Link></Alert>
-)}
-{settings && !(settings.operatorName && settings.grievanceContact) && (
+        <Alert severity="warning">
+          Sign-in links to terms of use, and there are none.{' '}
+          <Link to="/settings">Add your terms.</Link>
+        </Alert>
+      )}
+      {settings && !(settings.operatorName && settings.grievanceContact) && (
         <Alert severity="warning">
           Customers cannot yet see who runs this marketplace.{' '}
           <Link to="/settings">Add your name and grievance contact.</Link>

@@ -21,7 +21,10 @@ const withAndroidQuery: ConfigPlugin = (config) =>
 
 const withIosQuery: ConfigPlugin = (config) =>
   withInfoPlist(config, (mod) => {
-    mod.modResults.LSApplicationQueriesSchemes = [SCHEME, ...upiApps.map(({ link }) => new URL(link).protocol.slice(0, -1))];
+    mod.modResults.LSApplicationQueriesSchemes = [
+      SCHEME,
+      ...upiApps.map(({ link }) => new URL(link).protocol.slice(0, -1)),
+    ];
     return mod;
   });
 

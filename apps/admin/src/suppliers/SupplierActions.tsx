@@ -85,7 +85,9 @@ export function SupplierActions({ file }: { file: SupplierFile }): ReactElement 
               : `UPI apps refuse payment links to personal ids and small merchants. Tick this only once "Open a UPI app" has paid ${file.upiId} from a phone. Customers are then offered the link before the QR code.`
           }
           done="Saved"
-          run={() => request(adminApi.setUpiLink, { id, revision: file.revision, works: !file.upiLinkWorks })}
+          run={() =>
+            request(adminApi.setUpiLink, { id, revision: file.revision, works: !file.upiLinkWorks })
+          }
         />
       )}
       {status === 'approved' && (

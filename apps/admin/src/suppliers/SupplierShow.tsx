@@ -44,7 +44,8 @@ function Details({ file }: { file: SupplierFile }): ReactElement {
       <Facts
         rows={{
           ...vettedFacts(file),
-          'UPI payers get': file.upiId && (file.upiLinkWorks ? 'The link first' : 'The QR code first'),
+          'UPI payers get':
+            file.upiId && (file.upiLinkWorks ? 'The link first' : 'The QR code first'),
           Address: file.addressLine,
           'Care number': file.carePhone && formatPhone(file.carePhone),
           Owner: owner

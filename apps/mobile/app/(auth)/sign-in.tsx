@@ -52,7 +52,13 @@ export default function SignIn(): ReactElement {
           <form.Submit label={t('auth.sendCode')} />
         </form.AppForm>
       </Card>
-      <Button compact variant="plain" icon="document-text-outline" label={t('auth.acceptTerms')} onPress={() => openPublicPage('terms')} />
+      <Button
+        compact
+        variant="plain"
+        icon="document-text-outline"
+        label={t('auth.acceptTerms')}
+        onPress={() => openPublicPage('terms')}
+      />
       <DemoAccounts />
       <Button
         compact

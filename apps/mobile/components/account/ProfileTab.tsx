@@ -37,7 +37,11 @@ function DataRows({ deletionPending }: { deletionPending: boolean }): ReactEleme
         onPress={() => openPublicPage('privacy')}
       />
       <Divider />
-      <ListRow icon="document-text" title={t('auth.terms')} onPress={() => openPublicPage('terms')} />
+      <ListRow
+        icon="document-text"
+        title={t('auth.terms')}
+        onPress={() => openPublicPage('terms')}
+      />
       <Divider />
       <ListRow icon="download" title={t('account.download')} disabled={busy} onPress={download} />
       <Divider />

@@ -48,8 +48,16 @@ export function PayByUpi({ header, order, onMaybePaid }: Props): ReactElement {
       toast.error(t('checkout.pay.notSaved')),
     );
   };
-  const byLink = { icon: 'open-outline', label: t('checkout.pay.openApp'), onPress: upiApp.open } as const;
-  const byImage = { icon: 'qr-code-outline', label: t('checkout.pay.saveQr'), onPress: saveQr } as const;
+  const byLink = {
+    icon: 'open-outline',
+    label: t('checkout.pay.openApp'),
+    onPress: upiApp.open,
+  } as const;
+  const byImage = {
+    icon: 'qr-code-outline',
+    label: t('checkout.pay.saveQr'),
+    onPress: saveQr,
+  } as const;
   const [first, second] = linkLeads ? [byLink, byImage] : [byImage, byLink];
   const footer = (
     <>
@@ -69,7 +77,9 @@ export function PayByUpi({ header, order, onMaybePaid }: Props): ReactElement {
       </SummaryCard>
       <Card>
         {order.totalPaise > MOST_FROM_IMAGE_PAISE ? (
-          <Text variant="small">{t('checkout.pay.tooMuchForImage', { most: formatPaise(MOST_FROM_IMAGE_PAISE) })}</Text>
+          <Text variant="small">
+            {t('checkout.pay.tooMuchForImage', { most: formatPaise(MOST_FROM_IMAGE_PAISE) })}
+          </Text>
         ) : (
           <Column gap="xs">
             <Text variant="small">{t('checkout.pay.stepSave')}</Text>
@@ -77,7 +87,12 @@ export function PayByUpi({ header, order, onMaybePaid }: Props): ReactElement {
           </Column>
         )}
         <Column accessible role="img" aria-label={t('checkout.pay.qr')} align="center">
-          <QRCode value={paymentLink(order)} size={size.qr} quietZone={space.xl} getRef={(svg: Svg | null) => void (drawing.current = svg)} />
+          <QRCode
+            value={paymentLink(order)}
+            size={size.qr + 2 * space.xl}
+            quietZone={space.xl}
+            getRef={(svg: Svg | null) => void (drawing.current = svg)}
+          />
         </Column>
         <Divider />
         <TitleRow
@@ -100,7 +115,9 @@ export function PayByUpi({ header, order, onMaybePaid }: Props): ReactElement {
         </TitleRow>
         <Button variant="soft" {...second} />
         {!linkLeads && (
-          <Text variant="small" color="muted" align="center">{t('checkout.pay.linkMayFail')}</Text>
+          <Text variant="small" color="muted" align="center">
+            {t('checkout.pay.linkMayFail')}
+          </Text>
         )}
       </Card>
       <UpiAppSheet {...upiApp} />

@@ -1,7 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { appsToChooseFrom, openUpiApp, type PayableOrder, type UpiApp } from '@/services/payment/upi';
+import {
+  appsToChooseFrom,
+  openUpiApp,
+  type PayableOrder,
+  type UpiApp,
+} from '@/services/payment/upi';
 
 interface UpiHandOff {
   /** Opens a UPI app, or else fills `choices`. */

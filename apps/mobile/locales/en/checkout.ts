@@ -140,7 +140,8 @@ export const checkout = {
     notSaved: 'The QR code was not saved. Take a screenshot of it.',
     stepSave: '1. Save this QR code, or share it to your UPI app.',
     stepScan: '2. In your UPI app, tap Scan and pick it from your photos.',
-    tooMuchForImage: 'A saved QR code pays up to {{most}} only. Scan this from another phone, or copy the UPI id.',
+    tooMuchForImage:
+      'A saved QR code pays up to {{most}} only. Scan this from another phone, or copy the UPI id.',
     qr: 'QR code for this payment',
     payeeId: 'Supplier’s UPI id',
     copy: 'Copy',

@@ -59,7 +59,11 @@ function UtrForm({ known, label, send, onDone }: UtrFormProps): ReactElement {
 /** Several orders may be for the same amount. */
 function WhoseOrder({ order }: Pick<OrderSheetProps, 'order'>): ReactElement {
   const { t } = useTranslation();
-  return <Text variant="strong">{t('orders.number', { number: order.number })} · {customerOf(order)}</Text>;
+  return (
+    <Text variant="strong">
+      {t('orders.number', { number: order.number })} · {customerOf(order)}
+    </Text>
+  );
 }
 
 export function CreditSheet({ order, onClose, onDone }: OrderSheetProps): ReactElement {

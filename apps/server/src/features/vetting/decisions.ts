@@ -62,7 +62,8 @@ export async function setUpiLink(
   const supplier = await lockSupplier(tx, id);
   if (supplier.upiLinkWorks === finding.works) return markRepeat(tx);
   requireUnchanged(supplier, finding);
-  if (finding.works && !supplier.upiId) throw new Refusal('invalid_state', 'The supplier has no UPI id');
+  if (finding.works && !supplier.upiId)
+    throw new Refusal('invalid_state', 'The supplier has no UPI id');
   await saveSupplier(tx, supplier, { upiLinkWorks: finding.works });
 }
 

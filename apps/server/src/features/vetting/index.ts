@@ -5,7 +5,13 @@ import { route } from '../../platform/http/route';
 import { checkPhoto } from '../../platform/photos/check';
 import type { Member, Principal } from '../../platform/principal';
 import type { Transact, Tx } from '../../platform/services';
-import { approveChanges, approveSupplier, rejectChanges, rejectSupplier, setUpiLink } from './decisions';
+import {
+  approveChanges,
+  approveSupplier,
+  rejectChanges,
+  rejectSupplier,
+  setUpiLink,
+} from './decisions';
 import { listSuppliers } from './directory';
 import { readPhoto } from './documents';
 import { createSupplier, inviteOwner } from './enrolment';

@@ -83,7 +83,7 @@ const PNG_NOTES = ['eXIf', 'iTXt', 'tEXt', 'zTXt'];
 export function plainPng(image: Buffer): Buffer {
   const copy = new Copy(image);
   copy.keep(0, 8);
-  for (let at = 8, type = ''; at + 8 <= image.length && type !== 'IEND'; ) {
+  for (let at = 8, type = ''; at + 8 <= image.length && type !== 'IEND';) {
     type = image.toString('latin1', at + 4, at + 8);
     const end = at + 12 + image.readUInt32BE(at);
     if (!PNG_NOTES.includes(type)) copy.keep(at, end);
@@ -99,7 +99,7 @@ const WEBP_NOTE_FLAGS = { at: 20, bits: 0b1100 };
 export function plainWebp(image: Buffer): Buffer {
   const copy = new Copy(image);
   copy.keep(0, 12);
-  for (let at = 12; at + 8 <= image.length; ) {
+  for (let at = 12; at + 8 <= image.length;) {
     const size = image.readUInt32LE(at + 4);
     const end = at + 8 + size + (size % 2);
     if (!WEBP_NOTES.includes(image.toString('latin1', at, at + 4))) copy.keep(at, end);

@@ -11,8 +11,14 @@ const join = (...parts: (Buffer | string)[]) => Buffer.concat(parts.map((it) => 
 const number = (value: number, bytes: number) => hex(value.toString(16).padStart(bytes * 2, '0'));
 
 // Chromium encoded these two, from 16 by 8 pixels.
-const jpeg = Buffer.from('/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDACgcHiMeGSgjISMtKygwPGRBPDc3PHtYXUlkkYCZlo+AjIqgtObDoKrarYqMyP/L2u71////m8H////6/+b9//j/2wBDASstLTw1PHZBQXb4pYyl+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj/wAARCAAIABADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAT/xAAZEAEAAgMAAAAAAAAAAAAAAAAAAQIDM3H/xAAVAQEBAAAAAAAAAAAAAAAAAAADBP/EABgRAAIDAAAAAAAAAAAAAAAAAAABAgQx/9oADAMBAAIRAxEAPwCVDk2W7ICgW2sR/9k=', 'base64');
-const webpPicture = Buffer.from('VlA4IDAAAADQAQCdASoQAAgABUB8JagCdAELX5DmAAD+nZvarwcmP66Hlh/+ZnkwtHv951tmAAA=', 'base64');
+const jpeg = Buffer.from(
+  '/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDACgcHiMeGSgjISMtKygwPGRBPDc3PHtYXUlkkYCZlo+AjIqgtObDoKrarYqMyP/L2u71////m8H////6/+b9//j/2wBDASstLTw1PHZBQXb4pYyl+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj4+Pj/wAARCAAIABADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAT/xAAZEAEAAgMAAAAAAAAAAAAAAAAAAQIDM3H/xAAVAQEBAAAAAAAAAAAAAAAAAAADBP/EABgRAAIDAAAAAAAAAAAAAAAAAAABAgQx/9oADAMBAAIRAxEAPwCVDk2W7ICgW2sR/9k=',
+  'base64',
+);
+const webpPicture = Buffer.from(
+  'VlA4IDAAAADQAQCdASoQAAgABUB8JagCdAELX5DmAAD+nZvarwcmP66Hlh/+ZnkwtHv951tmAAA=',
+  'base64',
+);
 const png = Buffer.from(photo.bytes);
 
 /** Little-endian Exif: turned a quarter, and taken at a latitude of 28° 37' 53". */
@@ -37,13 +43,24 @@ const cases = [
   {
     type: 'JPEG',
     strip: plainJpeg,
-    sent: join(jpeg.subarray(0, 2), segment(join('Exif\0\0', exif)), segment(join('http://ns.adobe.com/xap/1.0/\0', xmp)), jpeg.subarray(2), 'a video from +28.6315+077.2167'),
+    sent: join(
+      jpeg.subarray(0, 2),
+      segment(join('Exif\0\0', exif)),
+      segment(join('http://ns.adobe.com/xap/1.0/\0', xmp)),
+      jpeg.subarray(2),
+      'a video from +28.6315+077.2167',
+    ),
     kept: join(jpeg.subarray(0, 2), segment(join('Exif\0\0', onlyTurned)), jpeg.subarray(2)),
   },
   {
     type: 'PNG',
     strip: plainPng,
-    sent: join(png.subarray(0, 33), pngChunk(join('eXIf', exif)), pngChunk(join('iTXt', 'XML:com.adobe.xmp\0\0\0\0\0', xmp)), png.subarray(33)),
+    sent: join(
+      png.subarray(0, 33),
+      pngChunk(join('eXIf', exif)),
+      pngChunk(join('iTXt', 'XML:com.adobe.xmp\0\0\0\0\0', xmp)),
+      png.subarray(33),
+    ),
     kept: png,
   },
   {
