@@ -25,10 +25,7 @@ export function packedOrNull<Given extends Fields>(
 ): SQL<SelectResultFields<Given> | null> {
   const names = Object.keys(fields);
   const cells = Object.values(fields).map(cellOf);
-  // V8 keeps a wide object quick to copy and to read only if it was made in one piece.
-  const blank: Record<string, unknown> = JSON.parse(
-    JSON.stringify(Object.fromEntries(names.map((name) => [name, null]))),
-  );
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
   function unpack(values: unknown[]): SelectResultFields<Given> | null {
     if (values[0] === null) return null;
     const row = { ...blank };

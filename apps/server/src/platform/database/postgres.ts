@@ -6,7 +6,7 @@ import { paths } from '../paths';
 import { SetupError } from '../setup-error';
 import { type Database, type Db, drizzleOptions, notifyStatements, type Outcome } from './database';
 import { isDeadlock, isReadOnly } from './errors';
-import { pipelineReads, sharingWrites } from './pipelined';
+import { pipelineReads } from './pipelined';
 import { PostgresListener } from './postgres-listener';
 
 const MIGRATION_LOCK = 7_200_001;
@@ -59,10 +59,10 @@ export function openPostgres(
     const client = await pool.connect();
     let db = drizzles.get(client);
     if (!db)
-      drizzles.set(client, (db = drizzle({ client: sharingWrites(client), ...drizzleOptions })));
+      drizzles.set(client, (db = drizzle({ client, ...drizzleOptions })));
     try {
-      // `begin` travels with the first statement. Only a lost connection fails it, and that fails the rest.
-      sharingWrites(client)
+      // The first statement does not wait for `begin`. Only a lost connection fails it, and that fails the rest.
+      client
         .query('begin')
         .catch(() => undefined);
       const { result, payloads } = await work(db);
