@@ -1,20 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { type api, formatPaise, limits, type Quote } from '@water/core';
-import type { z } from 'zod';
+import { formatPaise, type Quote } from '@water/core';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
-import { requireUseLeft } from '../coupons/eligibility';
+import { reserveCoupon } from '../coupons/uses';
+import { announceStatus, tell } from '../orders/changes';
 import { issueCode } from '../orders/code';
-import { requireFewCancellations, requireFewClaims } from '../orders/conduct';
-import { nextDeadline } from '../orders/deadline';
+import { insertOrder, type RetryKey } from '../orders/insert-order';
 import type { OrderRow } from '../orders/tables';
 import { type BasketFacts, readBasket } from './basket';
-import { announceStatus, tell } from '../orders/changes';
-import { insertOrder, type RetryKey } from './insert-order';
+import { type OrderRequest, requireWithinLimits } from './limits';
 import { checkAndPrice } from './quote';
-import { supplierUnavailable } from './reach';
-
-type OrderRequest = z.output<typeof api.placeOrder.body>;
 
 function requireMayOrder({ role, deletionRequestedAt }: BasketFacts['customer']): void {
   if (role !== 'customer') throw new Refusal('forbidden', 'This needs the customer role');
@@ -33,7 +28,7 @@ function requireAgreed(quote: Quote, body: OrderRequest): void {
 
 /**
  * Checks, prices and writes a new order, and tells the supplier. It needs no HTTP call. A key that
- * has made an order before fails on `ONE_ORDER_PER_KEY`, and any failure must undo the transaction.
+ * has made an order before fails on `ONE_ORDER_PER_KEY`.
  */
 export async function makeOrder(
   tx: Tx,
@@ -45,42 +40,28 @@ export async function makeOrder(
   requireMayOrder(facts.customer);
   const { quote, address, supplier } = checkAndPrice(facts, body, tx.now);
   requireAgreed(quote, body);
+  await requireWithinLimits(tx, customerId, body, facts.coupon);
 
   const id = randomUUID();
   const { paymentMethod } = body;
-  const start = { status: 'placed', paymentStatus: 'pending', stalled: false } as const;
-  const deadline = nextDeadline({ ...start, paymentMethod, placedAt: tx.now });
-  const { openOrders, couponUses, unconfirmedClaims, cancellations, available, order } =
-    await insertOrder(
-      tx,
-      {
-        ...quote,
-        ...issueCode(tx.keys, id),
-        id,
-        customerId,
-        supplierId: body.supplierId,
-        addressId: body.addressId,
-        addressSnapshot: address,
-        supplierName: supplier.name,
-        fssaiNumber: supplier.fssaiNumber,
-        payeeUpiId: paymentMethod === 'upi' ? supplier.upiId : null,
-        paymentMethod,
-        placedAt: tx.now,
-        dueAt: deadline && deadline.at,
-      },
-      retryKey,
-    );
-  // The first query may have waited for the lock with an older view of these. The insert's is current.
-  if (!available) throw supplierUnavailable();
-  requireFewCancellations(cancellations, tx.now);
-  if (paymentMethod === 'upi') requireFewClaims(unconfirmedClaims);
-  if (facts.coupon) requireUseLeft(facts.coupon, couponUses);
-  if (openOrders >= limits.openOrders)
-    throw new Refusal('limit_reached', `At most ${limits.openOrders} orders can be open at once`, {
-      cause: 'open_orders',
-      limit: limits.openOrders,
-    });
-
+  const order = await insertOrder(
+    tx,
+    {
+      ...quote,
+      ...issueCode(tx.keys, id),
+      id,
+      customerId,
+      supplierId: body.supplierId,
+      addressId: body.addressId,
+      addressSnapshot: address,
+      supplierName: supplier.name,
+      fssaiNumber: supplier.fssaiNumber,
+      payeeUpiId: paymentMethod === 'upi' ? supplier.upiId : null,
+      paymentMethod,
+    },
+    retryKey,
+  );
+  if (quote.couponCode) await reserveCoupon(tx, id, customerId, quote.couponCode);
   announceStatus(tx, order);
   await tell(tx, order, 'order_placed', ['supplier']);
   return { order, customerName: facts.customer.name };

@@ -9,6 +9,15 @@ export function usesBy(userId: SQLWrapper, code: SQLWrapper): SQL<number> {
   return sql<number>`(select count(*)::int from ${couponUses} where ${theirs})`;
 }
 
+export async function reserveCoupon(
+  tx: Tx,
+  orderId: string,
+  userId: string,
+  couponCode: string,
+): Promise<void> {
+  await tx.db.insert(couponUses).values({ orderId, userId, couponCode });
+}
+
 const deleteUse = prepared((db) =>
   db.delete(couponUses).where(eq(couponUses.orderId, sql.placeholder('orderId'))),
 );

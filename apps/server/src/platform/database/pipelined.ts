@@ -20,7 +20,9 @@ export function pipelineReads(pool: Pool): Pool {
   const reads = new DataLoader<Read, QueryResult>(
     async (batch) => {
       const client = await pool.connect();
-      const results = batch.map((read) => client.query(...read).then(takeRows, (error: Error) => error));
+      const results = batch.map((read) =>
+        client.query(...read).then(takeRows, (error: Error) => error),
+      );
       return Promise.all(results).finally(() => client.release());
     },
     { cache: false, maxBatchSize: READS_TOGETHER, batchScheduleFn: (run) => setImmediate(run) },

@@ -58,13 +58,10 @@ export function openPostgres(
   ): Promise<Result> {
     const client = await pool.connect();
     let db = drizzles.get(client);
-    if (!db)
-      drizzles.set(client, (db = drizzle({ client, ...drizzleOptions })));
+    if (!db) drizzles.set(client, (db = drizzle({ client, ...drizzleOptions })));
     try {
       // The first statement does not wait for `begin`. Only a lost connection fails it, and that fails the rest.
-      client
-        .query('begin')
-        .catch(() => undefined);
+      client.query('begin').catch(() => undefined);
       const { result, payloads } = await work(db);
       await client.query(`${notifyStatements(payloads)}commit`);
       client.release();
