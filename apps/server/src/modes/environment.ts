@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { field, SMS_CODE_DIGITS } from '@water/core';
 import { z } from 'zod';
 import { templateOverrides } from '../features/sms/templates';
 import { SetupError } from '../platform/setup-error';
@@ -15,6 +16,18 @@ const secret = needed.refine(
   (text) => text.length >= 32 && new Set(text).size >= 10,
   'is weak: use at least 32 random characters, such as the output of `openssl rand -hex 32`',
 );
+
+const reviewCode = field
+  .digits(SMS_CODE_DIGITS)
+  .refine(
+    (code) => new Set(code).size > 3 && !'01234567890 09876543210'.includes(code),
+    'has a code that is easy to guess: use 6 random digits',
+  );
+const reviewNumber = z
+  .string()
+  .regex(/^[^:]+:[^:]+$/, 'must be a number and its code, as NUMBER:CODE')
+  .transform((text) => text.split(':') as [string, string])
+  .pipe(z.tuple([field.phone, reviewCode]));
 
 function file<Content>(read: (bytes: Buffer) => Content): z.ZodType<Content, string> {
   return z.string().transform((path, context) => {
@@ -52,6 +65,7 @@ export const serveEnvironment = databaseEnvironment
       .default({}),
     SMS_TIMEOUT_SECONDS: count(1, 60).default(4),
     SMS_RETRIES: count(0, 5).default(2),
+    REVIEW_NUMBERS: list.pipe(z.array(reviewNumber)).default([]),
 
     HOST: z.string().default('127.0.0.1'),
     PORT: count(0, 65535).default(4000),

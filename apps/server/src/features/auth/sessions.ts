@@ -11,6 +11,9 @@ import { users } from '../accounts/tables';
 import { sessions } from './tables';
 import { issueTokens, readToken, signInAgain } from './tokens';
 
+/** A sign-in by a review code stops working if its account is later made an admin. */
+const notReviewerAsAdmin = sql`not (${sessions.byReviewCode} and ${users.role} = 'admin')`;
+
 const selectPrincipals = prepared((db) =>
   db
     .select({
@@ -23,7 +26,7 @@ const selectPrincipals = prepared((db) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(sql`${sessions.id} = any(${given('ids', 'uuid[]')})`),
+    .where(and(sql`${sessions.id} = any(${given('ids', 'uuid[]')})`, notReviewerAsAdmin)),
 );
 
 /** Asks the database every time, so that sign-out, removal and erasure hold from the next request. */
@@ -44,10 +47,10 @@ export function createAuthenticator({ db, keys, clock }: Services): Authenticato
   };
 }
 
-export async function startSession(tx: Tx, userId: string): Promise<Tokens> {
+export async function startSession(tx: Tx, userId: string, byReviewCode: boolean): Promise<Tokens> {
   const rows = await tx.db
     .insert(sessions)
-    .values({ userId, expiresAt: after(tx.now, durations.idleSignIn) })
+    .values({ userId, byReviewCode, expiresAt: after(tx.now, durations.idleSignIn) })
     .returning({ id: sessions.id });
   return issueTokens(tx, { userId, sessionId: only(rows).id, generation: 1 });
 }

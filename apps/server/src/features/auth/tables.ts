@@ -1,5 +1,5 @@
 import { languages, smsCodePurposes } from '@water/core';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
 
@@ -13,6 +13,7 @@ export const sessions = pgTable(
       .references(() => users.id),
     /** The newest refresh token that has been used. It and its successor are both good. */
     usedGeneration: integer().notNull().default(0),
+    byReviewCode: boolean().notNull().default(false),
     expiresAt: moment().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.expiresAt)],

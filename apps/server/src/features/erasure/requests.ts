@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { DAY, indianDay, MINUTE, RECEIPT_ALPHABET, RECEIPT_LENGTH, receiptCode } from '@water/core';
+import { DAY, MINUTE, RECEIPT_ALPHABET, RECEIPT_LENGTH, receiptCode } from '@water/core';
 import { eq, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { only } from '../../platform/database/rows';
@@ -50,7 +50,9 @@ export async function textReceipt(
   receipt: string,
   date: Date,
 ): Promise<void> {
-  const values = { receipt, date: indianDay(date).split('-').reverse().join('/') };
+  // The month is named, since an SMS's values lose their separators: 17Jan2027.
+  const day = date.toLocaleDateString('en-GB', { dateStyle: 'medium', timeZone: 'Asia/Kolkata' });
+  const values = { receipt, date: day };
   await queueSms(tx, { phone, language, template, values, validMinutes: DAY / MINUTE });
 }
 

@@ -37,7 +37,7 @@ describe.each(engines)('order SMS on %s', (engine) => {
     await tell(phone, 6, 'order_cancelled');
     await market().advance(2 * MINUTE);
     expect(sentTo(phone).slice(1)).toMatchObject([
-      { template: 'orders_summary', values: { count: '4', orders: '3, 4, 5' } },
+      { template: 'orders_summary', values: { count: '4', order: '5' } },
       { template: 'order_cancelled', values: { order: '6' } },
     ]);
     await market().advance(2 * MINUTE);
@@ -57,7 +57,7 @@ describe.each(engines)('order SMS on %s', (engine) => {
     await market().advance(3 * MINUTE);
     market().sms.down = false;
     await market().advance(3 * MINUTE);
-    expect(sentTo(phone)).toMatchObject([{ values: { orders: '2, 3' } }]);
+    expect(sentTo(phone)).toMatchObject([{ values: { count: '2', order: '3' } }]);
     expect((await market().visitor.call(api.getHealth)).smsToday.orders.sent).toBe(1);
   });
 

@@ -8,8 +8,6 @@ import { minutesUntil } from './outbox';
 import { orderSms, type WaitingSms } from './tables';
 
 const PAUSE = 2 * MINUTE;
-/** A carrier's template takes 30 characters for each value. */
-const ORDERS_NAMED = 3;
 
 type Recipient = typeof orderSms.$inferSelect;
 
@@ -32,7 +30,7 @@ function sumUp(waiting: WaitingSms[]): WaitingSms | undefined {
   if (orders.length <= 1) return waiting.at(-1);
   return {
     template: 'orders_summary',
-    values: { count: String(orders.length), orders: orders.slice(-ORDERS_NAMED).join(', ') },
+    values: { count: String(orders.length), order: String(orders.at(-1)) },
     expiresAt: new Date(
       Math.max(...waiting.map((each) => Date.parse(each.expiresAt))),
     ).toISOString(),

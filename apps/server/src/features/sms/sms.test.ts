@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { HOUR, MINUTE } from '@water/core';
+import { HOUR, MINUTE, receiptCode } from '@water/core';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { engines, useServer } from '../../../test/support/server';
 import { createLog } from '../../platform/log';
 import type { Sms } from '../../platform/sms-gateway';
 import { kannelGateway } from './kannel';
 import { queueSms } from './outbox';
-import { templateOverrides } from './templates';
+import { composeSms, templateOverrides } from './templates';
 
 const sms: Sms = {
   phone: '+919876543210',
@@ -87,4 +87,11 @@ describe.each(engines)('the outbox on %s', (engine) => {
     expect(market().sms.sent).toHaveLength(sent);
     expect((await market().dump()).outgoing_sms).toEqual([]);
   });
+});
+
+test("values fit DLT's typed variables, and a receipt still reads back", () => {
+  const values = { date: '17 Jan 2027', receipt: '7K2M-9QX4-ABCD-0123' };
+  const { text } = composeSms({ ...sms, template: 'deletion_completed', language: 'en', values }, {});
+  expect(text).toMatch(/ on 17Jan2027, .* Receipt: 7K2M9QX4ABCD0123$/);
+  expect(receiptCode.parse(text.split(' ').at(-1))).toBe(values.receipt);
 });

@@ -49,8 +49,8 @@ const builtIn: Record<SmsTemplateName, Record<Language, string>> = {
     hi: 'वॉटर मार्केटप्लेस: ऑर्डर {order} नहीं पहुँचेगा। वजह ऐप में देखें।',
   },
   orders_summary: {
-    en: 'Water Marketplace: news on {count} orders, the latest being {orders}. Open the app now.',
-    hi: 'वॉटर मार्केटप्लेस: {count} ऑर्डरों पर नई सूचना है। ताज़ा: {orders}। अभी ऐप खोलें।',
+    en: 'Water Marketplace: news on {count} orders, the latest being {order}. Open the app now.',
+    hi: 'वॉटर मार्केटप्लेस: {count} ऑर्डरों पर नई सूचना है। ताज़ा: {order}। अभी ऐप खोलें।',
   },
   deletion_requested: {
     en: 'Water Marketplace: your data will be erased from {date}. Until then you can withdraw in the app. Receipt: {receipt}',
@@ -63,6 +63,7 @@ const builtIn: Record<SmsTemplateName, Record<Language, string>> = {
 };
 
 const SLOT = /\{(\w+)\}/g;
+const SLOT_LENGTH = 30;
 const slotsOf = (text: string): string[] => text.match(SLOT) ?? [];
 
 /** The operator's own wording, each with the Kannel `meta-data` that carries its DLT ids. */
@@ -87,6 +88,11 @@ export const templateOverrides = z
   });
 export type TemplateOverrides = z.output<typeof templateOverrides>;
 
+/** Each slot is registered on DLT as numeric or alphanumeric, and carriers drop a value that is neither. */
+function fitToSlot(value = ''): string {
+  return value.replace(/[^\p{L}\p{M}\p{N}]/gu, '').slice(0, SLOT_LENGTH);
+}
+
 export function composeSms(
   { template, language, values }: Sms,
   overrides: TemplateOverrides,
@@ -94,5 +100,5 @@ export function composeSms(
   // Carriers drop unregistered wording, so registered English is better than our own Hindi.
   const wording = overrides[template]?.[language] ??
     overrides[template]?.en ?? { text: builtIn[template][language] };
-  return { ...wording, text: wording.text.replace(SLOT, (_, name: string) => values[name] ?? '') };
+  return { ...wording, text: wording.text.replace(SLOT, (_, name: string) => fitToSlot(values[name])) };
 }

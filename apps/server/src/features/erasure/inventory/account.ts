@@ -69,7 +69,7 @@ export const contactTables = [
     ],
   }),
   classify(sessions, {
-    plain: ['usedGeneration', 'expiresAt'],
+    plain: ['usedGeneration', 'byReviewCode', 'expiresAt'],
     personal: ['id', 'userId'],
     holdings: [{ kind: 'signIns', whose: isThem(sessions.userId), erase: 'rows' }],
   }),

@@ -1,0 +1,1 @@
+ALTER TABLE "sessions" ADD COLUMN "by_review_code" boolean DEFAULT false NOT NULL;
