@@ -138,6 +138,7 @@ test('a tap opens the order, also when it starts the app, and sign-out clears th
   expect(jest.mocked(router.navigate).mock.calls).toEqual(Array(2).fill([`/shop/order/${ORDER}`]));
   expect(phone.clearLastNotificationResponse).toHaveBeenCalled();
 
+  phone.dismissAllNotificationsAsync.mockClear();
   await runCleanUps('voluntary', 'anita');
   expect(phone.dismissAllNotificationsAsync).toHaveBeenCalled();
 });

@@ -4,7 +4,7 @@ import sound from '@/assets/chime.wav';
 let player: AudioPlayer | undefined;
 
 export async function chime(): Promise<void> {
-  // A shop's phone is often on silent. Voice search changes the mode, so it is set each time.
+  // A shop's phone is often on silent.
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
   player ??= createAudioPlayer(sound);
   await player.seekTo(0);

@@ -21,7 +21,7 @@ export interface Tray {
   raise(notice: TrayNotice): Promise<boolean>;
   /** Has the system raise it again every minute or two, even if the app is put to sleep. */
   remind(notice: TrayNotice): Promise<void>;
-  /** Those of one notice, or else all. */
+  /** Takes away one notice's reminders, or with no key empties the tray. */
   stopReminders(key?: string): Promise<void>;
   /** Also gives the tap that started the app. */
   onTap(handler: (href: string) => void): () => void;

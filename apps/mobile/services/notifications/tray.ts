@@ -89,11 +89,16 @@ export const tray: Tray = {
   },
 
   async stopReminders(key) {
-    if (!key) return Notifications.cancelAllScheduledNotificationsAsync();
     await Promise.all(
-      REMINDER_SECONDS.map((seconds) =>
-        Notifications.cancelScheduledNotificationAsync(reminderId(key, seconds)),
-      ),
+      key
+        ? REMINDER_SECONDS.flatMap((seconds) => [
+            Notifications.cancelScheduledNotificationAsync(reminderId(key, seconds)),
+            Notifications.dismissNotificationAsync(reminderId(key, seconds)),
+          ])
+        : [
+            Notifications.cancelAllScheduledNotificationsAsync(),
+            Notifications.dismissAllNotificationsAsync(),
+          ],
     );
   },
 
@@ -111,4 +116,4 @@ export const tray: Tray = {
 };
 
 // They name people, and lead to screens that the next user of this phone cannot open.
-onSignOut(() => Promise.all([tray.stopReminders(), Notifications.dismissAllNotificationsAsync()]));
+onSignOut(() => tray.stopReminders());

@@ -22,7 +22,11 @@ export const auth: Feature = {
       spendSmsCode(transact, { ...body, purpose: 'sign_in' }, async (tx, language) => {
         const user = await findOrCreateUser(tx, body.phone, language);
         const deviceToken = await rememberDevice(tx, user.id, body.deviceToken);
-        return { ...(await startSession(tx, user.id, services.config.reviewCodes.has(body.phone))), user, deviceToken };
+        return {
+          ...(await startSession(tx, user.id, services.config.reviewCodes.has(body.phone))),
+          user,
+          deviceToken,
+        };
       }),
     ),
 

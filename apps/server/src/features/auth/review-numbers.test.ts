@@ -19,7 +19,9 @@ async function signInForReview(phone: string) {
 }
 
 test('a review number signs in with its own code and gets no SMS, and no other number does', async () => {
-  expect(await (await signInForReview(reviewer)).call(api.getMe)).toMatchObject({ role: 'customer' });
+  expect(await (await signInForReview(reviewer)).call(api.getMe)).toMatchObject({
+    role: 'customer',
+  });
   expect(market().sms.sent.filter(({ phone }) => phone === reviewer)).toEqual([]);
   await expect(signInForReview(newPhone())).rejects.toThrow('sms_code_wrong');
 });

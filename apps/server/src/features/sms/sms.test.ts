@@ -91,7 +91,10 @@ describe.each(engines)('the outbox on %s', (engine) => {
 
 test("values fit DLT's typed variables, and a receipt still reads back", () => {
   const values = { date: '17 Jan 2027', receipt: '7K2M-9QX4-ABCD-0123' };
-  const { text } = composeSms({ ...sms, template: 'deletion_completed', language: 'en', values }, {});
+  const { text } = composeSms(
+    { ...sms, template: 'deletion_completed', language: 'en', values },
+    {},
+  );
   expect(text).toMatch(/ on 17Jan2027, .* Receipt: 7K2M9QX4ABCD0123$/);
   expect(receiptCode.parse(text.split(' ').at(-1))).toBe(values.receipt);
 });

@@ -100,5 +100,8 @@ export function composeSms(
   // Carriers drop unregistered wording, so registered English is better than our own Hindi.
   const wording = overrides[template]?.[language] ??
     overrides[template]?.en ?? { text: builtIn[template][language] };
-  return { ...wording, text: wording.text.replace(SLOT, (_, name: string) => fitToSlot(values[name])) };
+  return {
+    ...wording,
+    text: wording.text.replace(SLOT, (_, name: string) => fitToSlot(values[name])),
+  };
 }
