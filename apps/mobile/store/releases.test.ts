@@ -8,8 +8,8 @@ import { savedResultsSchema } from '@/hooks/browsing/useSupplierSearch';
 import { keepTokens } from '@/services/account/tokens';
 import { openDialogs } from '@/services/feedback/dialogs';
 import { openPingQueue } from '@/services/location/ping-queue';
-import { openCashQueue, waitingCash } from '@/services/outbox/cash-queue';
-import { codeAnswers, openCodeQueue } from '@/services/outbox/code-queue';
+import { codeAnswers } from '@/services/outbox/notices';
+import { openOutbox, outbox } from '@/services/outbox/outbox';
 import { readCode } from '@/services/storage/code-vault';
 import { store } from '.';
 import { restoreSession } from './session-flow';
@@ -46,9 +46,16 @@ describe.each(readdirSync(folder))('what the app saved in %s', (file) => {
   test("opens whole on a driver's phone, and what waited is sent", async () => {
     const userId = await startOn(phones.driver);
     const [task] = store.getState().tasks.open!;
+    await Promise.all([openPingQueue(userId), openOutbox(userId)]);
+    expect(outbox.get()).toMatchObject([
+      { kind: 'code', orderId: task!.id, code: expect.stringMatching(/^\d{4}$/) },
+      { kind: 'cash', orderId: task!.id, amountPaise: 55_00 },
+    ]);
+    expect(codeAnswers.get()).toMatchObject([{ outcome: 'wrong', attemptsLeft: 4 }]);
+
     network.answer = () => ok(task);
-    await Promise.all([openPingQueue(userId), openCashQueue(userId), openCodeQueue(userId)]);
-    expect(waitingCash.get()).toMatchObject([{ id: task!.id }]);
+    await openOutbox(userId);
+    expect(outbox.get()).toEqual([]);
     expect(codeAnswers.get()).toMatchObject([{ orderId: task!.id, outcome: 'delivered' }]);
   });
 });

@@ -7,6 +7,8 @@ import { formatWhen } from './dates';
 /** Why a call failed: the server's refusal, or no answer at all. */
 export interface Failure extends RefusalDetails {
   code: RefusalCode | 'offline' | 'timeout';
+  /** The call went out, and whether it took effect could not be learnt. */
+  unconfirmed?: boolean;
 }
 
 const CODES = [...Object.keys(refusalStatuses), 'offline', 'timeout'];
@@ -38,6 +40,7 @@ const has = <T extends object>(table: T, key: string | undefined): key is keyof 
 function describeDetail(failure: Failure): string | undefined {
   const { code, cause, attemptsLeft, minOrderPaise, inStock, nextOpenAt, limit } = failure;
   const field = failure.field?.split('.').pop();
+  if (failure.unconfirmed) return t('refusals.unconfirmed');
   if (cause && cause in refusals.causes) return t(`refusals.causes.${cause}`);
   if (field === 'items' && limit) return t('refusals.tooManyProducts', { limit });
   if (code === 'invalid_input' && has(refusals.fields, field)) {

@@ -22,7 +22,7 @@ export function needOf(order: Order): Need | undefined {
 export interface Workload {
   toDo: Order[];
   underWay: Order[];
-  /** Closed, with money that waits on the customer or an admin. */
+  /** Closed, with money that waits on the customer, a driver or an admin. */
   settling: Order[];
 }
 

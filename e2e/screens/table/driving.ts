@@ -25,6 +25,7 @@ export const driving: ScreenGroup = async (market) => {
     { name: 'done', as, path: '/driver/done', shows: 'orders.status.failed', loads: true },
     { name: 'done, empty', as: idle, path: '/driver/done', shows: 'live.task.noneDoneTitle' },
     { name: 'order, to start', as, path: pathOf(accepted), shows: 'live.task.start' },
+    { name: 'tasks, cash not recorded', as, path: '/driver/tasks', shows: 'live.task.unrecorded_one' },
     { name: 'order, on its way', as, path: pathOf(moving), shows: 'live.task.enterCode', loads: true },
     { name: 'order, taking cash', as, path: pathOf(moving), steps: ({ tap }) => tap('live.task.cashCollected'), shows: 'live.task.cashYes' },
     { name: 'order, failed', as, path: pathOf(failed), shows: 'live.task.doNotDeliver' },

@@ -37,6 +37,8 @@ export const selling: ScreenGroup = async (market) => {
     { name: 'order, to fail', as, path: pathOf(moving), steps: ({ tap }) => tap('shop.fail.button'), shows: 'shop.fail.goods' },
     { name: 'order, locked', as, path: pathOf(locked), shows: 'shop.attempts.outcome.locked' },
     { name: 'order, to refund', as, path: pathOf(refunded), steps: ({ tap }) => tap('shop.refund.button'), shows: 'shop.refund.confirm' },
+    { name: 'order, to record cash', as, path: pathOf(delivered), steps: ({ tap }) => tap('shop.cash.button'), shows: 'shop.cash.confirm' },
+    { name: 'order, money', as, path: pathOf(refunded), shows: 'shop.money.title' },
     { name: 'order, delivered', as, path: pathOf(delivered), shows: 'shop.attempts.outcome.delivered' },
     { name: 'catalogue', as, path: '/shop/catalogue', shows: 'catalogue.soldOut', loads: true },
     { name: 'catalogue, empty', as: bare, path: '/shop/catalogue', shows: 'catalogue.empty' },

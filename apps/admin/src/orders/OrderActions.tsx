@@ -66,7 +66,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
         <Action<Answered>
           label="Settle the claim"
           look="main"
-          explanation="The customer says that they paid, and the supplier has not confirmed it."
+          explanation="The customer says that they paid, and the supplier has not confirmed it. If you dismiss it, the customer reads your reason."
           done="Claim settled"
           run={({ answer, reason }) =>
             request(adminApi.settleClaim, { id, reason, upheld: answer === 'yes' })
@@ -83,10 +83,10 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
         <Action<Answered<RefundStep>>
           label="Settle the refund"
           look="main"
-          explanation="Money moves between supplier and customer. This records where it stands."
+          explanation="Money moves between supplier and customer. This records where it stands. If nothing is owed, both read your reason."
           done="Refund recorded"
           run={({ answer, reason }) =>
-            request(adminApi.settleRefund, { id, reason, status: answer })
+            request(adminApi.settleRefund, { id, reason, status: answer, from: refund })
           }
         >
           <Question

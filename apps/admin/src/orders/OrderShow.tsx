@@ -56,6 +56,21 @@ function chargeRows(bill: Bill): string[][] {
   });
 }
 
+function MoneyEntries({ id }: { id: string }): ReactElement | null {
+  const entries = useReply(api.listOrderMoney, { id }).data?.items;
+  if (!entries?.length) return null;
+  return (
+    <Panel title="Money">
+      <Facts
+        rows={entries.map(({ at, kind, amountPaise, personName, party }) => [
+          formatMoment(at),
+          `${inWords(kind)} · ${formatPaise(amountPaise)} · ${personName ?? party}`,
+        ])}
+      />
+    </Panel>
+  );
+}
+
 function InvoicePanel({ id }: { id: string }): ReactElement | null {
   const invoice = useReply(api.getInvoice, { id }).data;
   if (!invoice) return null;
@@ -96,10 +111,11 @@ function OrderPage({ order }: { order: Order }): ReactElement {
             Payment: `${inWords(order.paymentMethod)}, ${order.paymentStatus}`,
             'Paid to': order.payeeUpiId,
             'Payment claimed': formatMoment(order.paymentClaimedAt),
+            'Claim dismissed because': order.dismissalReason,
             UTR: order.upiRef,
             Refund:
               refund &&
-              [formatPaise(refund.amountPaise), refund.status, refund.upiId, refund.utr]
+              [formatPaise(refund.amountPaise), refund.status, inWords(refund.cause), refund.upiId, refund.utr, refund.reason]
                 .filter(Boolean)
                 .join(' · '),
             'Why it closed': order.cancelReason ?? (order.closeCause && inWords(order.closeCause)),
@@ -107,6 +123,7 @@ function OrderPage({ order }: { order: Order }): ReactElement {
           }}
         />
       </Panel>
+      <MoneyEntries id={id} />
       <InvoicePanel id={id} />
       <Panel title="Timeline">
         <Loaded error={error}>

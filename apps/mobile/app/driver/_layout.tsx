@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
-import { useCashQueue } from '@/hooks/driving/useCashQueue';
-import { useCodeQueue } from '@/hooks/driving/useCodeQueue';
 import { useLocationSharing } from '@/hooks/driving/useLocationSharing';
+import { useClosedTasks } from '@/hooks/driving/useTasks';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
 export default function DriverLayout(): ReactElement {
-  useCodeQueue();
-  useCashQueue();
+  useClosedTasks();
   useLocationSharing();
   return <ScreenStack />;
 }

@@ -18,8 +18,7 @@ import {
 import { useDataDownload } from '@/hooks/account/useDataDownload';
 import { useAppDispatch } from '@/hooks/state/useStore';
 import { useUser } from '@/hooks/account/useUser';
-import { waitingCash } from '@/services/outbox/cash-queue';
-import { waitingCodes } from '@/services/outbox/code-queue';
+import { holds, outbox } from '@/services/outbox/outbox';
 import { confirm } from '@/services/feedback/dialogs';
 import { openPublicPage } from '@/services/account/public-pages';
 import { signOut } from '@/store/session-flow';
@@ -62,8 +61,9 @@ export function ProfileTab(): ReactElement {
   const { name, phone, role, supplierId, isOwner, deletionRequestedAt } = useUser();
   const leave = async (): Promise<void> => {
     const losses = [
-      waitingCodes.get().length > 0 && t('account.signOutLosesCode'),
-      waitingCash.get().length > 0 && t('account.signOutLosesCash'),
+      holds(outbox.get(), 'start') && t('account.signOutLosesStart'),
+      holds(outbox.get(), 'code') && t('account.signOutLosesCode'),
+      holds(outbox.get(), 'cash') && t('account.signOutLosesCash'),
     ];
     const sure = await confirm({
       title: t('account.signOutTitle'),

@@ -3,11 +3,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
-import { noteCash } from '@/services/outbox/cash-queue';
+import { post } from '@/services/outbox/outbox';
 import { confirm } from '@/services/feedback/dialogs';
 import { haptics } from '@/services/feedback/haptics';
 import { toast } from '@/services/feedback/toast';
-import { useStartDeliveryMutation } from '@/store/api/driver';
 import { codeHref } from '@/utils/code-entry';
 import { homeHref } from '@/utils/routes';
 
@@ -17,16 +16,14 @@ interface Props {
   inList?: boolean;
 }
 
-export function StartButton({ order: { id }, inList }: Props): ReactElement {
+export function StartButton({ order, inList }: Props): ReactElement {
   const { t } = useTranslation();
-  const [start, { isLoading }] = useStartDeliveryMutation();
   return (
     <Button
       label={t('live.task.start')}
       icon="bicycle"
       variant={inList ? 'outline' : 'main'}
-      busy={isLoading}
-      onPress={() => start({ id })}
+      onPress={() => post(order, { kind: 'start' }).catch(() => toast.error(t('live.task.notStored')))}
     />
   );
 }
@@ -49,7 +46,8 @@ export function CashButton({ order, main }: { order: Order; main?: boolean }): R
     const title = t('live.task.cashQuestion', { amount: formatPaise(order.totalPaise) });
     if (!(await confirm({ title, confirmLabel: t('live.task.cashYes') }))) return;
     haptics.success();
-    await noteCash(order).catch(() => toast.error(t('live.task.cashNotSaved')));
+    const cash = { kind: 'cash', amountPaise: order.totalPaise } as const;
+    await post(order, cash).catch(() => toast.error(t('live.task.notStored')));
   };
   return (
     <Button

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Column, EmptyState, useCardList } from '@/components/ui';
+import { OutboxNotices } from './OutboxNotices';
 import { SharingNotice } from './SharingNotice';
 import { TaskCard } from './TaskCard';
+import { UnrecordedCash } from './UnrecordedCash';
 import { UnseenAnswers } from './UnseenAnswers';
 
 export function TaskList({
@@ -24,7 +26,9 @@ export function TaskList({
       initialNumToRender={4}
       ListHeaderComponent={
         <Column>
+          <OutboxNotices />
           <UnseenAnswers />
+          <UnrecordedCash />
           <SharingNotice />
         </Column>
       }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row } from '@/components/ui';
 import { useObservable } from '@/hooks/state/useObservable';
-import { codeAnswers, markAnswerSeen } from '@/services/outbox/code-queue';
+import { codeAnswers, markAnswerSeen } from '@/services/outbox/notices';
 import { codeHref, describeAnswer } from '@/utils/code-entry';
 
 /** Answers that came while the phone was in a pocket. Each stays until the driver has seen it. */

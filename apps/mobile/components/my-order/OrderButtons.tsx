@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components/ui';
 import { useOnline } from '@/hooks/live/useOnline';
+import { usePayable } from '@/hooks/my-orders/usePayable';
 import { confirm } from '@/services/feedback/dialogs';
 import { useCancelOrderMutation } from '@/store/api/my-orders';
 import { ReorderButton } from './ReorderButton';
@@ -11,6 +12,7 @@ import { ReorderButton } from './ReorderButton';
 export function OrderButtons({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const payable = usePayable(order);
   const [cancelOrder, { isLoading }] = useCancelOrderMutation();
   const { id, status } = order;
 
@@ -27,7 +29,7 @@ export function OrderButtons({ order }: { order: Order }): ReactElement {
 
   return (
     <>
-      {stageOf(order) === 'unpaid' && (
+      {payable && stageOf(order) === 'unpaid' && (
         <Button
           label={t('checkout.pay.title', { total: formatPaise(order.totalPaise) })}
           onPress={() => router.push(`/order/${id}/pay`)}

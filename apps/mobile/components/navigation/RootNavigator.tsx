@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { InvitationPrompt } from '@/components/auth/InvitationPrompt';
+import { Outbox } from '@/components/driver/Outbox';
 import { AlertBars } from '@/components/shop/orders/AlertBars';
 import { ScreenBanner } from '@/components/ui';
 import { DialogHost } from '@/components/ui/DialogHost';
@@ -58,6 +59,7 @@ export function RootNavigator(): ReactElement | null {
       </ScreenStack>
       {user && <LiveSession key={user.id} />}
       {groups.shop && <OrderAlarm />}
+      {user && <Outbox key={`outbox ${user.id}`} />}
       {role && <InvitationPrompt />}
       <DialogHost />
       <ToastHost />

@@ -6,6 +6,7 @@ import { TimeLeft } from '@/components/my-order/TimeLeft';
 import { Button, Card, Notice, Screen, SummaryCard, useAppForm } from '@/components/ui';
 import { useGoBack } from '@/hooks/screen/useGoBack';
 import { useOnline } from '@/hooks/live/useOnline';
+import { usePayable } from '@/hooks/my-orders/usePayable';
 import { useClaimPaymentMutation } from '@/store/api/my-orders';
 import { asFailure, describeFailure } from '@/utils/failures';
 import { orBlank } from '@/utils/typed-fields';
@@ -23,7 +24,7 @@ export function ClaimForm({ header, order, onNotPaid }: Props): ReactElement {
   const online = useOnline();
   const goBack = useGoBack(`/order/${order.id}`);
   const [claim, { error }] = useClaimPaymentMutation();
-  const payable = order.status === 'placed';
+  const payable = usePayable(order);
   const form = useAppForm({
     defaultValues: { utr: order.upiRef ?? '' },
     validators: { onSubmit: claimSchema },
@@ -47,9 +48,9 @@ export function ClaimForm({ header, order, onNotPaid }: Props): ReactElement {
         title={t('checkout.claim.title', { total: formatPaise(order.totalPaise) })}
         subtitle={t('checkout.claim.explain', { supplier: order.supplierName })}
       >
-        {order.deadlineAt ? <TimeLeft order={order} deadlineAt={order.deadlineAt} /> : null}
+        {payable && order.deadlineAt ? <TimeLeft order={order} deadlineAt={order.deadlineAt} /> : null}
       </SummaryCard>
-      {!payable && <Notice tone="warning" message={t('checkout.claim.late')} />}
+      {!payable && <Notice tone="warning" message={t(order.closedAt ? 'checkout.claim.late' : 'checkout.claim.timeUp')} />}
       <Card>
         <form.AppField name="utr">
           {(field) => (

@@ -2,7 +2,7 @@ import { awaitsUpi, type Order } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '@/components/ui';
+import { Button, Notice, Text } from '@/components/ui';
 
 type Stage = 'claimed' | 'claimedLate' | 'missed' | 'dismissed';
 
@@ -23,6 +23,9 @@ export function PaymentNotice({ order }: { order: Order }): ReactElement | null 
       title={t(`checkout.payment.${stage}.title`)}
       message={t(`checkout.payment.${stage}.message`)}
     >
+      {stage === 'dismissed' && order.dismissalReason ? (
+<Text variant="small">{t('checkout.refund.reason', { reason: order.dismissalReason })}</Text>
+) : null}
       <Button
         compact
         variant="outline"

@@ -44,11 +44,19 @@ function RefundIdForm({ id, refund }: Props): ReactElement {
   );
 }
 
+type Message = `${Refund['status']}.message` | 'sentOtherwise' | 'paidTwice';
+
+function messageOf({ status, upiId, cause }: Refund): `checkout.refund.${Message}` {
+  if (status === 'sent' && !upiId) return 'checkout.refund.sentOtherwise';
+  if (status === 'review' && cause === 'paid_twice') return 'checkout.refund.paidTwice';
+  return `checkout.refund.${status}.message`;
+}
+
 export function RefundCard({ id, refund }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const [markReceived, { isLoading }] = useMarkRefundReceivedMutation();
-  const { status, upiId, utr } = refund;
+  const { status, upiId, utr, reason } = refund;
   const received = async (): Promise<void> => {
     const sure = await confirm({
       title: t('checkout.refund.sureTitle'),
@@ -60,11 +68,8 @@ export function RefundCard({ id, refund }: Props): ReactElement {
   return (
     <Card testID="refund">
       <RefundPill refund={refund} />
-      <Text variant="small">
-        {status === 'sent' && !upiId
-          ? t('checkout.refund.sentOtherwise')
-          : t(`checkout.refund.${status}.message`, { upiId })}
-      </Text>
+      <Text variant="small">{t(messageOf(refund), { upiId })}</Text>
+      {reason ? <Text variant="small">{t('checkout.refund.reason', { reason })}</Text> : null}
       {utr ? (
         <Text variant="label" selectable>
           {t('checkout.refund.utr', { utr })}

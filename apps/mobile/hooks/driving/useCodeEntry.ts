@@ -1,7 +1,8 @@
 import type { Order } from '@water/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { enterCode, markAnswerSeen } from '@/services/outbox/code-queue';
+import { markAnswerSeen } from '@/services/outbox/notices';
+import { post } from '@/services/outbox/outbox';
 import { online } from '@/services/network/connection';
 import { toast } from '@/services/feedback/toast';
 import { triesLeft, type CodeAnswer } from '@/utils/code-entry';
@@ -33,8 +34,7 @@ export function useCodeEntry(known: Order): CodeEntry {
 
   const submit = async (code: string): Promise<void> => {
     setStep(online.get() ? 'checking' : 'idle');
-    const { id: orderId, number: orderNumber, codeVersion } = order;
-    await enterCode({ orderId, orderNumber, codeVersion, code }).catch(() =>
+    await post(order, { kind: 'code', code, codeVersion: order.codeVersion }).catch(() =>
       toast.error(t('live.code.notSaved')),
     );
     setStep((now) => (now === 'checking' ? 'idle' : now));

@@ -3,6 +3,8 @@ import { AppState } from 'react-native';
 import { openPingQueue, sendQueuedPings } from '@/services/location/ping-queue';
 import { restartSharing, shareLocationFor, sharing } from '@/services/location/sharing';
 import { socketConnected } from '@/services/network/socket';
+import { holds, outbox } from '@/services/outbox/outbox';
+import { useObservable } from '@/hooks/state/useObservable';
 import { useTasks } from './useTasks';
 import { useUser } from '@/hooks/account/useUser';
 
@@ -15,8 +17,10 @@ function retryOnReturn(state: string): void {
 /** Shares the driver's location while any of their orders is out for delivery, and only then. */
 export function useLocationSharing(): void {
   const { id: userId } = useUser();
+  const waiting = useObservable(outbox);
+  // The server would refuse pings that came ahead of their Start.
   const out = (useTasks().currentData ?? [])
-    .flatMap(({ id, status }) => (status === 'out_for_delivery' ? id : []))
+    .flatMap(({ id, status }) => (status === 'out_for_delivery' && !holds(waiting, 'start', id) ? id : []))
     .join();
 
   useEffect(() => {

@@ -7,6 +7,7 @@ export const account = {
   downloadFailed: 'The file could not be saved. Free some space and try again.',
   signOutTitle: 'Sign out?',
   signOutMessage: 'What is saved on this phone is cleared. Your account stays.',
+  signOutLosesStart: 'A delivery that you started has not been sent, and will be lost.',
   signOutLosesCode: 'A delivery code on this phone is not confirmed yet. Signing out loses it.',
   signOutLosesCash: 'Cash that you collected is not recorded yet. Sign out once you have signal.',
   leaveTeam: {

@@ -158,6 +158,7 @@ export const checkout = {
     explain: '{{supplier}} will check its account and confirm.',
     late: 'This order is closed, so do not pay now. If you already did, tell the supplier to get your money back.',
     utr: 'UTR (optional)',
+    timeUp: 'The time to pay is over, so do not pay now. If you already did, tell the supplier.',
     utrHint: 'The 12-digit reference in your UPI app. It helps the supplier find your payment.',
     utrInvalid: 'Enter all 12 digits, or leave it empty.',
     send: 'Yes, tell the supplier',
@@ -208,6 +209,8 @@ export const checkout = {
       label: '{{amount}} refund received',
       message: 'This refund is complete.',
     },
+    paidTwice: 'Cash was recorded twice for this order. Our team is checking whether you paid twice.',
+    reason: 'Reason: {{reason}}',
     sentOtherwise:
       'Our team has recorded it as sent. If it does not arrive, see Help in your profile.',
     upiId: 'Your UPI id',

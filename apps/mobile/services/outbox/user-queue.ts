@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { observable, type Observable } from '@/utils/observable';
 import { onSignOut } from '@/services/account/sign-out';
-import { readForUser, writeForUser } from '@/services/storage/user-storage';
+import { readForUser, tellOfLoss, writeForUser } from '@/services/storage/user-storage';
 
 interface UserQueue<Item> {
   items: Observable<Item[]>;
@@ -21,8 +21,14 @@ export function userQueue<Item>(name: string, schema: z.ZodType<Item>): UserQueu
   });
 
   async function load(userId: string): Promise<void> {
-    const kept = await readForUser(userId, name, schema.array()).catch(() => undefined);
-    if (owner?.id === userId) items.set(kept ?? []);
+    // Item by item, so that one which cannot be read costs none of the others.
+    const listSchema = schema.nullable().catch(null).array();
+    const stored = (await readForUser(userId, name, listSchema).catch(tellOfLoss)) ?? [];
+    if (owner?.id !== userId) return;
+    items.set(stored.filter((item) => item !== null));
+    if (items.get().length === stored.length) return;
+    tellOfLoss();
+    await writeForUser(userId, name, items.get()).catch(() => undefined);
   }
 
   return {

@@ -1,5 +1,4 @@
 import { api } from '@water/core';
-import { changesOrder } from './orders';
 import { call, serverApi } from './server';
 
 export const driverApi = serverApi.injectEndpoints({
@@ -8,12 +7,7 @@ export const driverApi = serverApi.injectEndpoints({
       ...call(api.listOrders, { background: true }),
       providesTags: ['Orders'],
     }),
-    startDelivery: build.mutation({ ...call(api.startDelivery), ...changesOrder }),
-    collectCash: build.mutation({
-      ...call(api.collectCash, { background: true }),
-      ...changesOrder,
-    }),
   }),
 });
 
-export const { useListTasksQuery, useStartDeliveryMutation } = driverApi;
+export const { useListTasksQuery } = driverApi;

@@ -1,5 +1,5 @@
-import { api } from '@water/core';
-import { changesOrder } from './orders';
+import { api, field, hasOpenClaim, isOpenStatus } from '@water/core';
+import { actsOnOrder } from './order-action';
 import { call, orderTag, serverApi } from './server';
 
 export const {
@@ -21,14 +21,27 @@ export const {
       ...call(api.getInvoice),
       providesTags: (_invoice, _error, { id }) => [orderTag(id)],
     }),
-    cancelOrder: build.mutation({ ...call(api.cancelOrder), ...changesOrder }),
-    reissueCode: build.mutation({ ...call(api.reissueCode), ...changesOrder }),
-    claimPayment: build.mutation({
-      ...call(api.claimPayment, { inline: ['utr_used'] }),
-      ...changesOrder,
-    }),
-    setRefundUpiId: build.mutation({ ...call(api.setRefundUpiId), ...changesOrder }),
-    markRefundReceived: build.mutation({ ...call(api.markRefundReceived), ...changesOrder }),
+    cancelOrder: build.mutation(actsOnOrder(api.cancelOrder, ({ status }) => status === 'cancelled')),
+    reissueCode: build.mutation(
+      actsOnOrder(api.reissueCode, (order) => isOpenStatus(order.status) && !order.codeLocked),
+    ),
+    claimPayment: build.mutation(
+      actsOnOrder(
+        api.claimPayment,
+        (order, { utr }) =>
+          order.paymentStatus === 'paid' || (hasOpenClaim(order) && order.upiRef === utr),
+        { inline: ['utr_used'] },
+      ),
+    ),
+    setRefundUpiId: build.mutation(
+      actsOnOrder(
+        api.setRefundUpiId,
+        ({ refund }, { upiId }) => refund?.upiId === field.upiId.parse(upiId),
+      ),
+    ),
+    markRefundReceived: build.mutation(
+      actsOnOrder(api.markRefundReceived, ({ refund }) => refund?.status === 'received'),
+    ),
     rateOrder: build.mutation({
       ...call(api.rateOrder),
       invalidatesTags: (_rating, _error, { id }) => [

@@ -37,7 +37,7 @@ export function orderTag(id: string): { type: 'Order'; id: string } {
   return { type: 'Order', id };
 }
 
-interface CallOptions {
+export interface CallOptions {
   /** The caller shows these failures (or all) itself, so they raise no toast. */
   inline?: true | Failure['code'][];
   /** The user did not ask for this call: no toast, and no question after a timeout. */
@@ -51,11 +51,12 @@ type Outcome<E extends Endpoint> = Promise<{ data: Reply<E> } | { error: Failure
 export function call<E extends Endpoint>(
   endpoint: E,
   { inline = [], background }: CallOptions = {},
+  send = (input: Argument<E>): Promise<Reply<E>> => request<E>(endpoint, input, { background }),
 ): { queryFn: (input: Argument<E>, context: BaseQueryApi) => Outcome<E> } {
   return {
     async queryFn(input, { type }) {
       try {
-        return { data: await request<E>(endpoint, input, { background }) };
+        return { data: await send(input) };
       } catch (thrown) {
         const error = asFailure(thrown);
         const shownElsewhere = type === 'query' || inline === true || inline.includes(error.code);

@@ -1,9 +1,17 @@
-import { api } from '@water/core';
+import { api, field, isUnderWay, type Order } from '@water/core';
 import { everyPage } from './every-page';
-import { changesOrder } from './orders';
+import { actsOnOrder } from './order-action';
 import { call, orderTag, serverApi } from './server';
 
+const isPaid = ({ paymentStatus }: Order): boolean => paymentStatus === 'paid';
+const closedFor = (order: Order, { reason }: { reason: string }): boolean =>
+  order.cancelReason === field.reason.parse(reason);
+// A sheet would cover a toast.
+const fromSheet = { inline: true } as const;
+
 export const {
+  useListOrderMoneyQuery,
+  useRecordCashMutation,
   useListAllOrdersQuery,
   useListCodeAttemptsQuery,
   useAcceptOrderMutation,
@@ -20,22 +28,31 @@ export const {
       ...everyPage(api.listCodeAttempts),
       providesTags: (_attempts, _error, input) => (input ? [orderTag(input.id)] : []),
     }),
-    acceptOrder: build.mutation({
-      ...call(api.acceptOrder, { inline: ['out_of_stock'] }),
-      ...changesOrder,
+    listOrderMoney: build.query({
+      ...call(api.listOrderMoney),
+      providesTags: (_entries, _error, { id }) => [orderTag(id)],
     }),
-    rejectOrder: build.mutation({ ...call(api.rejectOrder), ...changesOrder }),
-    acknowledgeLock: build.mutation({ ...call(api.acknowledgeLock), ...changesOrder }),
-    // These are sent from a sheet, which would cover a toast.
-    assignDriver: build.mutation({ ...call(api.assignDriver, { inline: true }), ...changesOrder }),
-    failOrder: build.mutation({ ...call(api.failOrder, { inline: true }), ...changesOrder }),
-    confirmPayment: build.mutation({
-      ...call(api.confirmPayment, { inline: true }),
-      ...changesOrder,
-    }),
-    markRefundSent: build.mutation({
-      ...call(api.markRefundSent, { inline: true }),
-      ...changesOrder,
-    }),
+    acceptOrder: build.mutation(
+      actsOnOrder(api.acceptOrder, isUnderWay, { inline: ['out_of_stock'] }),
+    ),
+    rejectOrder: build.mutation(actsOnOrder(api.rejectOrder, closedFor)),
+    acknowledgeLock: build.mutation(actsOnOrder(api.acknowledgeLock, (order) => !order.lockAlert)),
+    assignDriver: build.mutation(
+      actsOnOrder(
+        api.assignDriver,
+        (order, { driverId }) => isUnderWay(order) && order.driverId === driverId,
+        fromSheet,
+      ),
+    ),
+    failOrder: build.mutation(actsOnOrder(api.failOrder, closedFor, fromSheet)),
+    confirmPayment: build.mutation(actsOnOrder(api.confirmPayment, isPaid, fromSheet)),
+    recordCash: build.mutation(actsOnOrder(api.collectCash, isPaid, fromSheet)),
+    markRefundSent: build.mutation(
+      actsOnOrder(
+        api.markRefundSent,
+        ({ refund }) => refund?.status === 'sent' || refund?.status === 'received',
+        fromSheet,
+      ),
+    ),
   }),
 });

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
+  ChoiceGroup,
   FailureNotice,
   IconButton,
   ListRow,
@@ -13,20 +14,21 @@ import {
   useAppForm,
 } from '@/components/ui';
 import { useConfirmPaymentMutation, useMarkRefundSentMutation } from '@/store/api/shop-orders';
-import { customerOf } from '@/utils/shop-orders';
 import { orBlank } from '@/utils/typed-fields';
 import type { OrderSheetProps } from './sheet-props';
+import { WhoseOrder } from './WhoseOrder';
 
 const schema = z.object({ utr: orBlank(utrField) });
 
 interface UtrFormProps {
   known?: string | null;
   label: string;
+  disabled?: boolean;
   send: (utr: string | null) => Promise<{ error?: unknown }>;
   onDone: () => void;
 }
 
-function UtrForm({ known, label, send, onDone }: UtrFormProps): ReactElement {
+function UtrForm({ known, label, disabled, send, onDone }: UtrFormProps): ReactElement {
   const { t } = useTranslation();
   const [error, setError] = useState<unknown>();
   const form = useAppForm({
@@ -51,24 +53,15 @@ function UtrForm({ known, label, send, onDone }: UtrFormProps): ReactElement {
         )}
       </form.AppField>
       <FailureNotice error={error} />
-      <form.Submit label={label} />
+      <form.Submit label={label} disabled={disabled} />
     </form.AppForm>
-  );
-}
-
-/** Several orders may be for the same amount. */
-function WhoseOrder({ order }: Pick<OrderSheetProps, 'order'>): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Text variant="strong">
-      {t('orders.number', { number: order.number })} · {customerOf(order)}
-    </Text>
   );
 }
 
 export function CreditSheet({ order, onClose, onDone }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [confirm] = useConfirmPaymentMutation();
+  const [confirm, { isUninitialized }] = useConfirmPaymentMutation();
+  const overtaken = order.paymentStatus === 'paid' && isUninitialized;
   return (
     <Sheet
       open
@@ -79,6 +72,7 @@ export function CreditSheet({ order, onClose, onDone }: OrderSheetProps): ReactE
       <Text color="muted">
         {t('shop.credit.message', { upiId: order.payeeUpiId ?? order.supplierName })}
       </Text>
+      {overtaken && <Notice tone="success" message={t('shop.credit.already')} />}
       {!isOpenStatus(order.status) && <Notice tone="warning" message={t('shop.credit.late')} />}
       <UtrForm
         known={order.upiRef}
@@ -90,33 +84,68 @@ export function CreditSheet({ order, onClose, onDone }: OrderSheetProps): ReactE
   );
 }
 
-export function RefundSheet({ order, onClose, onDone }: OrderSheetProps): ReactElement {
+function RefundForm({ order, onDone }: Omit<OrderSheetProps, 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const [markSent] = useMarkRefundSentMutation();
-  const [copied, setCopied] = useState(false);
+  const [copied, setCopied] = useState<string>();
+  const [chosen, choose] = useState<string>();
   const upiId = order.refund?.upiId ?? '';
-  const amount = formatPaise(order.refund?.amountPaise ?? order.totalPaise);
+  // The money may already have gone to an id that this sheet showed earlier.
+  const [shown, setShown] = useState([upiId]);
+  if (!shown.includes(upiId)) setShown([...shown, upiId]);
+  const paidTo = shown.length > 1 ? chosen : upiId;
   return (
-    <Sheet open title={t('shop.refund.title', { amount })} onClose={onClose}>
-      <WhoseOrder order={order} />
+    <>
       <Text color="muted">{t('shop.refund.message')}</Text>
       <ListRow
         icon="phone-portrait"
         title={upiId}
-        subtitle={copied ? t('shop.refund.copied') : undefined}
+        subtitle={copied === upiId ? t('shop.refund.copied') : undefined}
         trailing={
           <IconButton
-            icon={copied ? 'checkmark' : 'copy-outline'}
+            icon={copied === upiId ? 'checkmark' : 'copy-outline'}
             label={t('shop.refund.copy')}
-            onPress={async () => setCopied(await setStringAsync(upiId))}
+            onPress={async () => (await setStringAsync(upiId)) && setCopied(upiId)}
           />
         }
       />
+      {shown.length > 1 && (
+        <>
+          <Notice tone="warning" message={t('shop.refund.idChanged')} />
+          <ChoiceGroup
+            label={t('shop.refund.idChanged')}
+            options={shown.map((value) => ({ value, label: value }))}
+            value={chosen}
+            onChange={choose}
+          />
+        </>
+      )}
       <UtrForm
         label={t('shop.refund.confirm')}
-        send={(utr) => markSent({ id: order.id, utr })}
+        disabled={!paidTo}
+        send={(utr) => markSent({ id: order.id, utr, upiId: paidTo })}
         onDone={onDone}
       />
+    </>
+  );
+}
+
+export function RefundSheet({ order, onClose, onDone }: OrderSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { status = 'due', amountPaise = 0 } = order.refund ?? {};
+  const amount = formatPaise(amountPaise);
+  return (
+    <Sheet open title={t('shop.refund.title', { amount })} onClose={onClose}>
+      <WhoseOrder order={order} />
+      {status === 'due' ? (
+        <RefundForm order={order} onDone={onDone} />
+      ) : (
+        <Notice
+          tone="warning"
+          title={t(`shop.refund.status.${status}`, { amount })}
+          message={t('shop.refund.doNotSend')}
+        />
+      )}
     </Sheet>
   );
 }

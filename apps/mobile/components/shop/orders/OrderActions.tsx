@@ -1,4 +1,4 @@
-import { awaitsUpi, hasOpenClaim, mayAct, type Order } from '@water/core';
+import { awaitsUpi, hasOpenClaim, isUnpaidDelivery, mayAct, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components/ui';
@@ -25,6 +25,7 @@ function SheetButton({
       variant: needOf(order) === 'fail' ? 'danger' : 'dangerOutline',
     },
     credit: { label: t('shop.credit.button'), variant: unprompted ? 'outline' : lead },
+    cash: { label: t('shop.cash.button'), variant: isUnpaidDelivery(order) ? lead : 'outline' },
     refund: { label: t('shop.refund.button'), variant: lead },
   } as const;
   return <Button grow compact={inList} {...looks[sheet]} onPress={() => open({ sheet, order })} />;
@@ -37,6 +38,7 @@ export function sheetsFor(order: Order, inList?: boolean): OrderSheetName[] {
     return inList && !order.stalled ? ['driver'] : ['fail', 'driver'];
   }
   if (awaitsUpi(order)) return ['credit'];
+  if (order.startedAt && order.paymentStatus === 'pending' && order.totalPaise > 0) return ['cash'];
   return needOf(order) === 'refund' ? ['refund'] : [];
 }
 

@@ -13,6 +13,7 @@ import { Card, ListRow, Row, Section, SummaryCard, Text } from '@/components/ui'
 import { describeItems } from '@/utils/orders';
 import { customerOf } from '@/utils/shop-orders';
 import { CodeAttempts } from './CodeAttempts';
+import { MoneyTrail } from './MoneyTrail';
 import { OrderNotices } from './OrderNotices';
 import { TimeLeft } from './TimeLeft';
 
@@ -53,6 +54,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
           <ListRow icon="cube" title={goodsReturned ? t('shop.fail.back') : t('shop.fail.gone')} />
         )}
       </Card>
+      {order.paymentStatus === 'paid' && <MoneyTrail orderId={id} />}
       <LiveDeliveryMap order={order} />
       <Section title={t('shop.items')}>
         <OrderBill order={order} />

@@ -1,4 +1,4 @@
-import { awaitsUpi, formatPaise, hasOpenClaim, type Order } from '@water/core';
+import { awaitsUpi, formatPaise, hasOpenClaim, isUnpaidDelivery, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Text } from '@/components/ui';
@@ -70,8 +70,9 @@ function RefundNotice({ refund }: { refund: NonNullable<Order['refund']> }): Rea
       tone={due ? 'warning' : 'info'}
       icon="return-down-back"
       title={t(`shop.refund.status.${refund.status}`, { amount: formatPaise(refund.amountPaise) })}
-      message={refund.upiId ?? (due ? t('shop.refund.noUpiId') : undefined)}
+      message={refund.reason ?? refund.upiId ?? (due ? t('shop.refund.noUpiId') : undefined)}
     >
+      {refund.cause === 'paid_twice' && <Text variant="small">{t('shop.refund.paidTwice')}</Text>}
       <Utr utr={refund.utr} />
     </Notice>
   );
@@ -87,6 +88,9 @@ export function OrderNotices({ order }: Props): ReactElement {
         <Notice tone="warning" title={t('shop.stalled')} message={t('shop.stalledHint')} />
       )}
       {awaitsUpi(order) && <CreditNotice order={order} />}
+      {isUnpaidDelivery(order) && (
+        <Notice tone="warning" icon="cash" title={t('shop.cash.none')} message={t('shop.cash.noneHint')} />
+      )}
       {order.refund && <RefundNotice refund={order.refund} />}
     </>
   );

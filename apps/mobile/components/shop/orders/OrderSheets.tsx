@@ -3,11 +3,12 @@ import { createContext, use, useState, type ReactElement, type ReactNode } from 
 import { haptics } from '@/services/feedback/haptics';
 import { useGetOrderQuery } from '@/store/api/orders';
 import { useAcknowledgeLockMutation } from '@/store/api/shop-orders';
+import { CashSheet } from './CashSheet';
 import { DriverSheet } from './DriverSheet';
 import { FailSheet } from './FailSheet';
 import { CreditSheet, RefundSheet } from './MoneySheets';
 
-const SHEETS = { driver: DriverSheet, fail: FailSheet, credit: CreditSheet, refund: RefundSheet };
+const SHEETS = { driver: DriverSheet, fail: FailSheet, credit: CreditSheet, cash: CashSheet, refund: RefundSheet };
 
 export type OrderSheetName = keyof typeof SHEETS;
 

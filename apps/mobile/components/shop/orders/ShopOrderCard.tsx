@@ -1,4 +1,4 @@
-import { formatPaise, hasOpenClaim, isOpenStatus, isUnderWay, type Order } from '@water/core';
+import { formatPaise, hasOpenClaim, isOpenStatus, isUnpaidDelivery, isUnderWay, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +57,7 @@ export const ShopOrderCard = memo(function ShopOrderCard({
     need === 'lock' ? (
       <Button compact variant="danger" label={t('shop.lock.review')} onPress={open} />
     ) : (
-      need && <OrderActions order={order} inList />
+      (need || (withActions && isUnpaidDelivery(order))) && <OrderActions order={order} inList />
     );
   return (
     <OrderSlip

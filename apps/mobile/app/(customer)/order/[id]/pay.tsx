@@ -1,4 +1,4 @@
-import { awaitsUpi, mayAct } from '@water/core';
+import { awaitsUpi } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { headlineOf } from '@/components/my-order/headline';
@@ -7,11 +7,13 @@ import { PayByUpi } from '@/components/payment/PayByUpi';
 import { EmptyState, Loaded, Screen, StackHeader } from '@/components/ui';
 import { useGoBack } from '@/hooks/screen/useGoBack';
 import { useMyOrder } from '@/hooks/my-orders/useMyOrder';
+import { usePayable } from '@/hooks/my-orders/usePayable';
 
 export default function PayScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useMyOrder();
   const order = query.currentData;
+  const payable = usePayable(order);
   const backTo = `/order/${query.id}`;
   const goBack = useGoBack(backTo);
   const [step, setStep] = useState<'pay' | 'claim'>(order?.paymentClaimedAt ? 'claim' : 'pay');
@@ -25,7 +27,7 @@ export default function PayScreen(): ReactElement {
 
   if (order && awaitsUpi(order)) {
     const { payeeUpiId } = order;
-    return step === 'pay' && mayAct('customer', 'pay', order) && payeeUpiId ? (
+    return step === 'pay' && payable && payeeUpiId ? (
       <PayByUpi
         header={header}
         order={{ ...order, payeeUpiId }}
