@@ -41,7 +41,10 @@ for (const fate of ['replaced', 'removed']) {
   });
 }
 
-test('a whole delivery made with no signal is sent in order', async ({ market, openWithSignal }) => {
+test('a whole delivery made with no signal is sent in order', async ({
+  market,
+  openWithSignal,
+}) => {
   const [shop, customer] = [await market.shop(), await market.customer()];
   const { id, deliveryCode } = await market.order(customer, shop, 'accepted');
   const [driver, signal] = await openWithSignal(shop.driver, `/driver/order/${id}`);

@@ -98,7 +98,9 @@ for (const [role, table] of Object.entries(actions)) {
       guard.allow(CONNECTION_ERRORS);
       const cast = { market, shop: await market.shop(), customer: await market.customer() };
       const { shop, customer } = cast;
-      const person = { customer: customer.person, supplier: shop.owner, driver: shop.driver }[role]!;
+      const person = { customer: customer.person, supplier: shop.owner, driver: shop.driver }[
+        role
+      ]!;
       const page = await openApp(person);
       await page.addInitScript(noteFailures, FAILURE.source);
       const flying = new Set<unknown>();
@@ -113,7 +115,9 @@ for (const [role, table] of Object.entries(actions)) {
           await page.goto(`/app${paths[role as keyof typeof paths]}/${id}${at}`);
           flying.clear();
           await prepare?.(page, order);
-          const sent = page.waitForRequest((request) => request.method() !== 'GET' && request.url().includes(id));
+          const sent = page.waitForRequest(
+            (request) => request.method() !== 'GET' && request.url().includes(id),
+          );
           if (mishap.includes('lost')) {
             await loseNextReply(page, endpoint);
             await button(page, sends).dblclick();
@@ -135,7 +139,9 @@ for (const [role, table] of Object.entries(actions)) {
             .toBe(false);
           await expect.poll(() => flying.size).toBe(0);
 
-          const kinds = (await shop.owner.call(api.getOrderTimeline, { id })).items.map(({ kind }) => kind);
+          const kinds = (await shop.owner.call(api.getOrderTimeline, { id })).items.map(
+            ({ kind }) => kind,
+          );
           expect.soft(kinds, endpoint.path).toEqual([...new Set(kinds)]);
           expect.soft(await page.evaluate('[...failuresSeen]'), endpoint.path).toEqual([]);
         });

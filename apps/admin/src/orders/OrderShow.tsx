@@ -115,7 +115,14 @@ function OrderPage({ order }: { order: Order }): ReactElement {
             UTR: order.upiRef,
             Refund:
               refund &&
-              [formatPaise(refund.amountPaise), refund.status, inWords(refund.cause), refund.upiId, refund.utr, refund.reason]
+              [
+                formatPaise(refund.amountPaise),
+                refund.status,
+                inWords(refund.cause),
+                refund.upiId,
+                refund.utr,
+                refund.reason,
+              ]
                 .filter(Boolean)
                 .join(' · '),
             'Why it closed': order.cancelReason ?? (order.closeCause && inWords(order.closeCause)),

@@ -23,7 +23,9 @@ export function StartButton({ order, inList }: Props): ReactElement {
       label={t('live.task.start')}
       icon="bicycle"
       variant={inList ? 'outline' : 'main'}
-      onPress={() => post(order, { kind: 'start' }).catch(() => toast.error(t('live.task.notStored')))}
+      onPress={() =>
+        post(order, { kind: 'start' }).catch(() => toast.error(t('live.task.notStored')))
+      }
     />
   );
 }

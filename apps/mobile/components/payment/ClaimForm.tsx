@@ -48,9 +48,16 @@ export function ClaimForm({ header, order, onNotPaid }: Props): ReactElement {
         title={t('checkout.claim.title', { total: formatPaise(order.totalPaise) })}
         subtitle={t('checkout.claim.explain', { supplier: order.supplierName })}
       >
-        {payable && order.deadlineAt ? <TimeLeft order={order} deadlineAt={order.deadlineAt} /> : null}
+        {payable && order.deadlineAt ? (
+          <TimeLeft order={order} deadlineAt={order.deadlineAt} />
+        ) : null}
       </SummaryCard>
-      {!payable && <Notice tone="warning" message={t(order.closedAt ? 'checkout.claim.late' : 'checkout.claim.timeUp')} />}
+      {!payable && (
+        <Notice
+          tone="warning"
+          message={t(order.closedAt ? 'checkout.claim.late' : 'checkout.claim.timeUp')}
+        />
+      )}
       <Card>
         <form.AppField name="utr">
           {(field) => (

@@ -24,8 +24,10 @@ export function PaymentNotice({ order }: { order: Order }): ReactElement | null 
       message={t(`checkout.payment.${stage}.message`)}
     >
       {stage === 'dismissed' && order.dismissalReason ? (
-<Text variant="small">{t('checkout.refund.reason', { reason: order.dismissalReason })}</Text>
-) : null}
+        <Text variant="small">
+          {t('checkout.refund.reason', { reason: order.dismissalReason })}
+        </Text>
+      ) : null}
       <Button
         compact
         variant="outline"

@@ -20,7 +20,9 @@ export function useLocationSharing(): void {
   const waiting = useObservable(outbox);
   // The server would refuse pings that came ahead of their Start.
   const out = (useTasks().currentData ?? [])
-    .flatMap(({ id, status }) => (status === 'out_for_delivery' && !holds(waiting, 'start', id) ? id : []))
+    .flatMap(({ id, status }) =>
+      status === 'out_for_delivery' && !holds(waiting, 'start', id) ? id : [],
+    )
     .join();
 
   useEffect(() => {

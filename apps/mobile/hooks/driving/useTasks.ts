@@ -32,7 +32,9 @@ export function useTasks(): Kept<Order[]> {
   const waiting = useObservable(outbox);
   const currentData = useMemo(
     () =>
-      open?.map((task) => withSavedStart(task, waiting)).sort((one, other) => isOut(other) - isOut(one) || one.number - other.number),
+      open
+        ?.map((task) => withSavedStart(task, waiting))
+        .sort((one, other) => isOut(other) - isOut(one) || one.number - other.number),
     [open, waiting],
   );
   return { ...query, currentData };

@@ -209,7 +209,8 @@ export const checkout = {
       label: '{{amount}} refund received',
       message: 'This refund is complete.',
     },
-    paidTwice: 'Cash was recorded twice for this order. Our team is checking whether you paid twice.',
+    paidTwice:
+      'Cash was recorded twice for this order. Our team is checking whether you paid twice.',
     reason: 'Reason: {{reason}}',
     sentOtherwise:
       'Our team has recorded it as sent. If it does not arrive, see Help in your profile.',

@@ -83,9 +83,12 @@ export const live = {
     backToTasks: 'Go to my tasks',
   },
   outbox: {
-    startRefused: 'Order #{{number}} was closed or given to another driver before your Start arrived',
-    cashRefused: 'Order #{{number}}: {{amount}} was not recorded. Hand it to your supplier and tell them',
-    cashWithYou: 'Order #{{number}} is no longer yours. Your supplier knows that you hold {{amount}}: hand it to them',
+    startRefused:
+      'Order #{{number}} was closed or given to another driver before your Start arrived',
+    cashRefused:
+      'Order #{{number}}: {{amount}} was not recorded. Hand it to your supplier and tell them',
+    cashWithYou:
+      'Order #{{number}} is no longer yours. Your supplier knows that you hold {{amount}}: hand it to them',
     theCash: 'the cash',
     lastTitle: 'From your last deliveries',
   },

@@ -131,7 +131,8 @@ export const shop = {
     copy: 'Copy the UPI id',
     copied: 'UPI id copied',
     confirm: 'I have sent it',
-    idChanged: 'The customer has just changed their UPI id. Pay only once, and choose the id that you paid.',
+    idChanged:
+      'The customer has just changed their UPI id. Pay only once, and choose the id that you paid.',
     doNotSend: 'Do not send it now.',
     paidTwice: 'Two drivers recorded cash for this order.',
     noUpiId: 'The customer has yet to say which UPI id to send it to.',

@@ -68,7 +68,10 @@ export async function post(order: Pick<Order, 'id' | 'number'>, detail: Detail):
     at: new Date(Date.now() + serverLead.get()).toISOString(),
   };
   try {
-    await actions.change((all) => [...all.filter((it) => !holds([it], action.kind, order.id)), action]);
+    await actions.change((all) => [
+      ...all.filter((it) => !holds([it], action.kind, order.id)),
+      action,
+    ]);
   } finally {
     await sendOutbox();
   }

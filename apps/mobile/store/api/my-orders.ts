@@ -21,7 +21,9 @@ export const {
       ...call(api.getInvoice),
       providesTags: (_invoice, _error, { id }) => [orderTag(id)],
     }),
-    cancelOrder: build.mutation(actsOnOrder(api.cancelOrder, ({ status }) => status === 'cancelled')),
+    cancelOrder: build.mutation(
+      actsOnOrder(api.cancelOrder, ({ status }) => status === 'cancelled'),
+    ),
     reissueCode: build.mutation(
       actsOnOrder(api.reissueCode, (order) => isOpenStatus(order.status) && !order.codeLocked),
     ),

@@ -1,4 +1,11 @@
-import { api, type Endpoint, type Input, type Order, type orderAction, type Reply } from '@water/core';
+import {
+  api,
+  type Endpoint,
+  type Input,
+  type Order,
+  type orderAction,
+  type Reply,
+} from '@water/core';
 import { online } from '@/services/network/connection';
 import { request } from '@/services/network/http';
 import { asFailure, isOutage, type Failure } from '@/utils/failures';

@@ -34,7 +34,12 @@ export function CashSheet({ order, onClose, onDone }: OrderSheetProps): ReactEle
             onChange={setHolder}
           />
           <FailureNotice error={error} />
-          <Button label={t('shop.cash.confirm')} disabled={!holder} busy={isLoading} onPress={save} />
+          <Button
+            label={t('shop.cash.confirm')}
+            disabled={!holder}
+            busy={isLoading}
+            onPress={save}
+          />
         </>
       )}
     </Sheet>

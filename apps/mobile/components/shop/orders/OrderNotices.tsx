@@ -89,7 +89,12 @@ export function OrderNotices({ order }: Props): ReactElement {
       )}
       {awaitsUpi(order) && <CreditNotice order={order} />}
       {isUnpaidDelivery(order) && (
-        <Notice tone="warning" icon="cash" title={t('shop.cash.none')} message={t('shop.cash.noneHint')} />
+        <Notice
+          tone="warning"
+          icon="cash"
+          title={t('shop.cash.none')}
+          message={t('shop.cash.noneHint')}
+        />
       )}
       {order.refund && <RefundNotice refund={order.refund} />}
     </>

@@ -8,7 +8,13 @@ import { DriverSheet } from './DriverSheet';
 import { FailSheet } from './FailSheet';
 import { CreditSheet, RefundSheet } from './MoneySheets';
 
-const SHEETS = { driver: DriverSheet, fail: FailSheet, credit: CreditSheet, cash: CashSheet, refund: RefundSheet };
+const SHEETS = {
+  driver: DriverSheet,
+  fail: FailSheet,
+  credit: CreditSheet,
+  cash: CashSheet,
+  refund: RefundSheet,
+};
 
 export type OrderSheetName = keyof typeof SHEETS;
 

@@ -1,4 +1,11 @@
-import { formatPaise, hasOpenClaim, isOpenStatus, isUnpaidDelivery, isUnderWay, type Order } from '@water/core';
+import {
+  formatPaise,
+  hasOpenClaim,
+  isOpenStatus,
+  isUnpaidDelivery,
+  isUnderWay,
+  type Order,
+} from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

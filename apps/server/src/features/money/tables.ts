@@ -2,6 +2,7 @@ import { moneyKinds, openRefundStatuses, parties, refundCauses, refundStatuses }
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { isOneOf, moment, primaryId, sequence } from '../../platform/database/columns';
+import { mentionsIndex } from '../../platform/database/free-text';
 import { users } from '../accounts/tables';
 import { orders } from '../orders/tables';
 import { suppliers } from '../suppliers/tables';
@@ -62,6 +63,7 @@ export const refunds = pgTable(
   },
   (table) => [
     index('refunds_open_index').on(table.orderId).where(isOneOf(table.status, openRefundStatuses)),
+    mentionsIndex('refund_reason', table.reason),
   ],
 );
 

@@ -37,7 +37,7 @@ export const recordRoutes = [
     return {
       ...presentOrder(call, order, party),
       ...heading,
-      supplierAddress: maskPhones(heading.supplierAddress, null),
+      supplierAddress: maskPhones(heading.supplierAddress),
       // A refund after delivery leaves the invoice as it was issued.
       refund: order.invoiceNumber ? null : order.refund,
       orderNumber: order.number,

@@ -156,6 +156,7 @@ export const orders = pgTable(
       .on(table.reasonBy)
       .where(sql`${table.reasonBy} is not null`),
     mentionsIndex('cancel_reason', table.cancelReason),
+    mentionsIndex('dismissal_reason', table.dismissalReason),
     index('orders_unsettled_claim_index').on(table.number).where(hasUnsettledClaim(table)),
     index('orders_unpaid_delivery_index')
       .on(table.supplierId, table.number)

@@ -64,6 +64,11 @@ const orderRows = classify(orders, {
   ],
   freeText: [
     { column: 'cancelReason', writtenAt: orders.closedAt, about: concerning(orders.id, 'order') },
+    {
+      column: 'dismissalReason',
+      writtenAt: orders.closedAt,
+      about: concerning(orders.id, 'order'),
+    },
   ],
 });
 
@@ -80,6 +85,9 @@ const refundRows = classify(refunds, {
         columns: ['orderId', 'status', 'amountPaise', 'upiId', 'utr', 'createdAt'],
       },
     },
+  ],
+  freeText: [
+    { column: 'reason', writtenAt: refunds.createdAt, about: concerning(refunds.orderId, 'order') },
   ],
 });
 

@@ -1,0 +1,2 @@
+CREATE INDEX "refund_reason_mentions_index" ON "refunds" USING gin (numbers_in("reason"::text)) WITH (fastupdate=false) WHERE numbers_in("refunds"."reason"::text) is not null;--> statement-breakpoint
+CREATE INDEX "dismissal_reason_mentions_index" ON "orders" USING gin (numbers_in("dismissal_reason"::text)) WITH (fastupdate=false) WHERE numbers_in("orders"."dismissal_reason"::text) is not null;
