@@ -7,6 +7,7 @@ export const layers = {
   /** Who and where, and how to reach them. */
   parties: [
     'settings',
+    'journal',
     'places',
     'suppliers',
     'accounts',
@@ -44,6 +45,7 @@ export const layers = {
   /** What looks across every feature. */
   overviews: [
     'erasure',
+    'restore',
     'oversight',
     'service',
   ],

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { features } from './features';
 import { recordAdminAction } from './features/audit/record';
 import { createAuthenticator } from './features/auth/sessions';
+import { JournalKeeper } from './features/restore/keeper';
 import { claimDatabase } from './features/settings/prepare-database';
 import { Bus } from './platform/bus';
 import type { Clock } from './platform/clock';
@@ -65,6 +66,11 @@ export async function buildServer({
     jobs: features.flatMap(({ jobs = [] }) => jobs),
   };
   await database.listen(services.bus);
+  const journal = await JournalKeeper.open(services).catch(async (error: unknown) => {
+    await database.close();
+    throw error;
+  });
+  if (journal) services.transact = journal.copyingAfter(transact);
   for (const feature of features) await feature.start?.(services);
 
   const sweep = new Sweep(services);
@@ -94,6 +100,7 @@ export async function buildServer({
   app.addHook('onListen', async () => sweep.start());
   app.addHook('onClose', async () => {
     await sweep.stop();
+    await journal?.close();
     await database.close();
   });
   return { app, services, sweep };

@@ -8,7 +8,6 @@ import { importBoundaryCommand, importPlacesCommand } from './geography';
 import { liftLimitsCommand } from './lift-limits';
 import { makeAdminCommand } from './make-admin';
 import { migrateCommand } from './migrate';
-import { replayErasuresCommand } from './replay-erasures';
 import { serveCommand } from './serve';
 import { standinCommand } from './standin';
 
@@ -18,7 +17,6 @@ const program = new Command('water-marketplace')
   .addCommand(serveCommand)
   .addCommand(standinCommand)
   .addCommand(migrateCommand)
-  .addCommand(replayErasuresCommand)
   .addCommand(importBoundaryCommand)
   .addCommand(importPlacesCommand)
   .addCommand(forgetSecretCommand)

@@ -1,4 +1,6 @@
 import { readFileSync } from 'node:fs';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { field, SMS_CODE_DIGITS } from '@water/core';
 import { z } from 'zod';
 import { templateOverrides } from '../features/sms/templates';
@@ -53,6 +55,9 @@ export const databaseEnvironment = z.object({
 export const serveEnvironment = databaseEnvironment
   .extend({
     DATABASE_POOL_SIZE: count(2, 200).default(10),
+    JOURNAL_FOLDER: z
+      .string()
+      .default(() => join(homedir(), '.local/state/water-marketplace/journal')),
     SECRET: secret,
     PREVIOUS_SECRETS: list.pipe(z.array(secret)).default([]),
 

@@ -21,6 +21,7 @@ export function buildRealServer(env: ServeEnvironment, log: Logger): Promise<Ser
         orderSmsPerDay: env.ORDER_SMS_PER_DAY,
         smsCodesForPhone: true,
       },
+      journalFolder: env.JOURNAL_FOLDER,
       mapTileUrl: env.MAP_TILE_URL ?? null,
       // Plain HTTP on loopback reaches the public only through a proxy on this machine.
       trustedProxies:

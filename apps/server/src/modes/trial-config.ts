@@ -18,6 +18,7 @@ export function trialConfig(mode: 'demo' | 'standin'): Config {
       orderSmsPerDay: null,
       smsCodesForPhone: mode === 'standin',
     },
+    journalFolder: null,
     mapTileUrl: null,
     trustedProxies: [],
     tls: null,

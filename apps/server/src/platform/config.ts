@@ -22,6 +22,8 @@ export interface Config {
   reviewCodes: ReadonlyMap<string, string>;
   demo: ServiceInfo['demo'];
   rateLimits: RateLimits;
+  /** Where this machine keeps what must outlive a restore. Null keeps nothing. */
+  journalFolder: string | null;
   mapTileUrl: string | null;
   /** Addresses or ranges of the proxies whose forwarding headers are believed. */
   trustedProxies: string[];

@@ -21,6 +21,7 @@ export default async function prepareSuite(project: TestProject): Promise<() => 
   project.provide('postgresUrl', cluster?.url);
   const folder = await mkdtemp(join(tmpdir(), 'water-pglite-'));
   if (TEST_ALL || !cluster) {
+    process.env.JOURNAL_FOLDER = join(folder, 'journal');
     await (await openPglite(join(folder, 'blank'))).close();
     project.provide('blankPglite', join(folder, 'blank'));
   }

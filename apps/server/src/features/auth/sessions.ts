@@ -8,7 +8,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Scope, Services, Transact, Tx } from '../../platform/services';
 import { closeSockets } from '../../platform/sockets/broadcast';
 import { users } from '../accounts/tables';
-import { sessions } from './tables';
+import { sessions, smsCodes } from './tables';
 import { issueTokens, readToken, signInAgain } from './tokens';
 
 /** A sign-in by a review code stops working if its account is later made an admin. */
@@ -53,6 +53,12 @@ export async function startSession(tx: Tx, userId: string, byReviewCode: boolean
     .values({ userId, byReviewCode, expiresAt: after(tx.now, durations.idleSignIn) })
     .returning({ id: sessions.id });
   return issueTokens(tx, { userId, sessionId: only(rows).id, generation: 1 });
+}
+
+/** Also voids every SMS code, which may have been used already. */
+export async function endEverySignIn({ db }: Tx): Promise<void> {
+  await db.delete(sessions);
+  await db.update(smsCodes).set({ codeHash: null });
 }
 
 export async function endSession(tx: Tx, sessionId: string): Promise<void> {

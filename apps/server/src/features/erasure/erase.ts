@@ -12,7 +12,7 @@ import { lockSupplier } from '../vetting/supplier-row';
 import { suspendOwnerless } from '../vetting/suspension';
 import { eraseHoldings, sumByKind } from './holdings';
 import { strikeMentions } from './mentions';
-import { textReceipt } from './requests';
+import { journalRequest, textReceipt } from './requests';
 import { readSubject, type Subject } from './subject';
 import { deletionRequests } from './tables';
 
@@ -70,7 +70,7 @@ async function refreshOthersLists(tx: Tx, customerId: string): Promise<void> {
   for (const order of newestWithEach) announceChange(tx, order);
 }
 
-/** Erases a seized user who has a pending request. `logErasures` must follow the commit. */
+/** Erases a seized user who has a pending request. */
 export async function erase(tx: Tx, user: UserRow, trigger: ErasureTrigger): Promise<void> {
   const subject = await readSubject(tx.db, user.id);
   await closeBusiness(tx, subject);
@@ -81,14 +81,14 @@ export async function erase(tx: Tx, user: UserRow, trigger: ErasureTrigger): Pro
     .set({
       status: 'completed',
       userId: null,
-      unloggedUserId: user.id,
       role: user.role,
       closedAt: tx.now,
       trigger,
     })
     .where(eq(deletionRequests.userId, user.id))
     .returning();
-  const { id, receipt } = only(completed);
+  const request = only(completed);
+  const { id, receipt } = request;
 
   const struck = await strikeMentions(tx.db, subject);
   const erased = await eraseHoldings(tx.db, subject);
@@ -96,7 +96,10 @@ export async function erase(tx: Tx, user: UserRow, trigger: ErasureTrigger): Pro
   await tx.db.update(deletionRequests).set({ counts }).where(eq(deletionRequests.id, id));
 
   // After a restore they have been told once already, and the number may be someone else's by now.
-  if (trigger !== 'replay') await textReceipt(tx, user, 'deletion_completed', receipt, tx.now);
+  if (trigger !== 'replay') {
+    await textReceipt(tx, user, 'deletion_completed', receipt, tx.now);
+    await journalRequest(tx, user.id, request);
+  }
   closeSockets(tx, `user:${user.id}`);
   if (user.supplierId) announceAccountChange(tx, `supplier:${user.supplierId}`);
 }

@@ -5,11 +5,10 @@ import { route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
 import { spendSmsCode } from '../auth/sms-codes';
 import { writeDownload } from './download';
-import { logWithdrawal } from './erasure-log';
 import { mountPages } from './pages';
 import { eraseNow, listDeletions, readRecord } from './queue';
 import { findPending, openRequest, readByReceipt, withdrawRequest } from './requests';
-import { eraseDueUsers, logUnloggedErasures } from './schedule';
+import { eraseDueUsers } from './schedule';
 import { readSubject } from './subject';
 import { previewErasure } from './waiting';
 
@@ -39,11 +38,9 @@ export const erasure: Feature = {
       found(await findPending(db, user.id), 'deletion request'),
     ),
 
-    route(api.withdrawDeletion, async ({ transact, user, services }) => {
-      const request = await transact((tx) => withdrawRequest(tx, user.id));
-      logWithdrawal(services.log, request.id);
-      return request;
-    }),
+    route(api.withdrawDeletion, ({ transact, user }) =>
+      transact((tx) => withdrawRequest(tx, user.id)),
+    ),
 
     route(api.checkReceipt, ({ db, params }) => readByReceipt(db, params.receipt)),
 
@@ -52,5 +49,5 @@ export const erasure: Feature = {
     route(adminApi.eraseNow, eraseNow),
   ],
   pages: mountPages,
-  jobs: [eraseDueUsers, logUnloggedErasures],
+  jobs: [eraseDueUsers],
 };

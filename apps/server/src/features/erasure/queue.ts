@@ -9,7 +9,6 @@ import { found, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/services';
 import { users } from '../accounts/tables';
 import { erase, seizeUser } from './erase';
-import { logErasures } from './erasure-log';
 import { findPending } from './requests';
 import { deletionRequests, ERASURE_JOB, isPending, queuePlace } from './tables';
 import { type DatedRequest, hasReached, withDates } from './timeline';
@@ -88,7 +87,6 @@ export async function eraseNow(call: Call<typeof adminApi.eraseNow>): Promise<De
       const pending = await findPending(tx.db, userId);
       if (user && pending?.id === params.id) await erase(tx, user, 'admin');
     });
-    await logErasures(services);
   }
   const record = await readRecord(call, params.id);
   if (record.status === 'withdrawn')

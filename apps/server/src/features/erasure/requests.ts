@@ -8,6 +8,7 @@ import type { Tx } from '../../platform/services';
 import { announceAccountChange } from '../../platform/sockets/broadcast';
 import { users } from '../accounts/tables';
 import { lockUser, type UserRow } from '../accounts/users';
+import { addToJournal } from '../journal/record';
 import { queueSms } from '../sms/outbox';
 import { refuseIfLastAdmin } from '../team/membership';
 import { deletionRequests, type RequestRow } from './tables';
@@ -35,12 +36,23 @@ function newReceipt(): string {
   return receiptCode.parse(letters.join(''));
 }
 
-export async function insertRequest(tx: Tx, { id, role }: UserRow): Promise<RequestRow> {
+export async function insertRequest(
+  tx: Tx,
+  userId: string,
+  request: Pick<RequestRow, 'receipt' | 'role' | 'requestedAt'> & { id?: string },
+): Promise<RequestRow> {
   const rows = await tx.db
     .insert(deletionRequests)
-    .values({ userId: id, role, receipt: newReceipt(), requestedAt: tx.now })
+    .values({ ...request, userId })
     .returning();
+  await markUser(tx, userId, request.requestedAt);
   return only(rows);
+}
+
+export function journalRequest(tx: Tx, userId: string, request: RequestRow): Promise<void> {
+  const { status, id, receipt, role } = request;
+  const requestedAt = request.requestedAt.toISOString();
+  return addToJournal(tx, userId, { kind: 'deletion', status, id, receipt, role, requestedAt });
 }
 
 export async function textReceipt(
@@ -67,19 +79,31 @@ export async function openRequest(tx: Tx, userId: string): Promise<DatedRequest>
   const pending = await findPending(tx.db, userId);
   if (pending) return pending;
   await refuseIfLastAdmin(tx, user);
-  const request = withDates(await insertRequest(tx, user));
-  await markUser(tx, userId, tx.now);
+  const request = withDates(
+    await insertRequest(tx, userId, {
+      role: user.role,
+      receipt: newReceipt(),
+      requestedAt: tx.now,
+    }),
+  );
+  await journalRequest(tx, userId, request);
   await textReceipt(tx, user, 'deletion_requested', request.receipt, request.dueAt);
   return request;
 }
 
-export async function withdrawRequest(tx: Tx, userId: string): Promise<DatedRequest> {
-  await lockUser(tx, userId);
+export async function closeAsWithdrawn(tx: Tx, userId: string): Promise<RequestRow> {
   const [request] = await tx.db
     .update(deletionRequests)
     .set({ status: 'withdrawn', userId: null, closedAt: tx.now })
     .where(eq(deletionRequests.userId, userId))
     .returning();
   await markUser(tx, userId, null);
-  return withDates(found(request, 'deletion request'));
+  return found(request, 'deletion request');
+}
+
+export async function withdrawRequest(tx: Tx, userId: string): Promise<DatedRequest> {
+  await lockUser(tx, userId);
+  const request = await closeAsWithdrawn(tx, userId);
+  await journalRequest(tx, userId, request);
+  return withDates(request);
 }

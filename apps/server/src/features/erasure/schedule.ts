@@ -4,7 +4,6 @@ import { eachDueRowUnlocked } from '../../platform/due-rows';
 import type { Services } from '../../platform/services';
 import { users } from '../accounts/tables';
 import { erase, seizeUser } from './erase';
-import { logErasures } from './erasure-log';
 import { deletionRequests, ERASURE_JOB, isPending, type RequestRow } from './tables';
 import { hasNothingOpen } from './waiting';
 
@@ -25,7 +24,6 @@ async function eraseIfStillDue(services: Services, { id, userId }: RequestRow): 
       .where(and(eq(deletionRequests.id, id), isPending, sql`${dueAt} <= ${tx.now.toISOString()}`));
     if (user && due) await erase(tx, user, due.nothingOpen ? 'schedule' : 'deadline');
   });
-  await logErasures(services);
 }
 
 export const eraseDueUsers = eachDueRowUnlocked({
@@ -36,15 +34,4 @@ export const eraseDueUsers = eachDueRowUnlocked({
   dueAt,
   where: (now) => and(isPending, sql`${deletionRequests.requestedAt} <= ${now} - ${days('due')}`),
   work: eraseIfStillDue,
-});
-
-/** Makes up for a crash between an erasure's commit and its line. */
-export const logUnloggedErasures = eachDueRowUnlocked({
-  name: 'log erasures',
-  every: 30 * SECOND,
-  table: deletionRequests,
-  id: deletionRequests.id,
-  dueAt: deletionRequests.closedAt,
-  where: () => sql`${deletionRequests.unloggedUserId} is not null`,
-  work: logErasures,
 });

@@ -26,8 +26,6 @@ export const deletionRequests = pgTable(
     closedAt: moment(),
     trigger: text({ enum: erasureTriggers }),
     counts: jsonb().$type<DataCounts>().notNull().default([]),
-    /** The erased user's id, for the moment between the commit and its line in the log. */
-    unloggedUserId: uuid(),
   },
   (table) => [
     index('deletion_requests_pending_index')
@@ -36,9 +34,6 @@ export const deletionRequests = pgTable(
     index('deletion_requests_receipt_start_index').on(table.receipt.op('text_pattern_ops')),
     index('deletion_requests_queue_index').on(queuePlace(table)),
     index('deletion_requests_status_index').on(table.status, queuePlace(table)),
-    index()
-      .on(table.unloggedUserId)
-      .where(sql`${table.unloggedUserId} is not null`),
     check(
       'deletion_requests_name_a_user_while_pending',
       sql`(${table.status} = 'pending') = (${table.userId} is not null)`,

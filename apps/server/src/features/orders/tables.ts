@@ -262,10 +262,14 @@ export const invoiceCounters = pgTable(
       .references(() => suppliers.id),
     /** The calendar year in which the financial year starts. */
     year: integer().notNull(),
+    series: integer().notNull().default(0),
     issued: integer().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.supplierId, table.year] })],
+  (table) => [primaryKey({ columns: [table.supplierId, table.year, table.series] })],
 );
+
+/** A row for each restore. Invoices are numbered in the highest series, or in series 0 before any. */
+export const invoiceSeries = pgTable('invoice_series', { number: integer().primaryKey() });
 
 /**
  * Checks the status of an order that is found by its id or its holder. A plain `=` would fit the index

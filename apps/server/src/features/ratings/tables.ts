@@ -50,9 +50,6 @@ export const ratings = pgTable(
     index()
       .on(table.repliedBy)
       .where(sql`${table.repliedBy} is not null`),
-    index('ratings_moderation_reasons_index')
-      .on(table.id)
-      .where(sql`${table.moderationReason} is not null`),
     check('ratings_one_to_five_stars', sql`${table.stars} between 1 and 5`),
   ],
 );

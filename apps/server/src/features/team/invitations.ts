@@ -58,3 +58,7 @@ export async function takeInvitation(
   await announceInvitation(tx, invitation);
   return invitation;
 }
+
+export async function dropAllInvitations({ db }: Scope): Promise<void> {
+  await db.delete(invitations);
+}

@@ -11,12 +11,15 @@ import { workAudience } from '../../platform/sockets/hub';
 import { rememberTeam } from '../accounts/past';
 import { users } from '../accounts/tables';
 import { lockUser, type UserRow } from '../accounts/users';
+import { addToJournal } from '../journal/record';
 import { notify } from '../notifications/notify';
 import { openBusinessOf, releaseDriver } from '../order-moves/system-moves';
 import { takeInvitation } from './invitations';
 import { invitations } from './tables';
 
 type Standing = Pick<UserRow, 'role' | 'supplierId' | 'isOwner'>;
+
+export const CUSTOMER: Standing = { role: 'customer', supplierId: null, isOwner: false };
 
 /** Locks every admin, so that two cannot each leave counting on the other. */
 export async function refuseIfLastAdmin(tx: Tx, user: Pick<UserRow, 'id' | 'role'>): Promise<void> {
@@ -42,8 +45,16 @@ export async function setStanding(tx: Tx, user: UserRow, standing: Standing): Pr
       cause: 'sole_owner',
     });
   }
+  await addToJournal(tx, user.id, { kind: 'standing', ...standing });
+  return applyStanding(tx, user, standing);
+}
+
+/** Changes a locked user's role with no questions asked. */
+export async function applyStanding(tx: Tx, user: UserRow, standing: Standing): Promise<UserRow> {
+  const staysDriver = standing.role === 'driver' && standing.supplierId === user.supplierId;
   if (user.supplierId !== standing.supplierId) await rememberTeam(tx, user);
   const rows = await tx.db.update(users).set(standing).where(eq(users.id, user.id)).returning();
+  if (user.role === 'driver' && !staysDriver) await releaseDriver(tx, user.id);
   announceAccountChange(tx, `user:${user.id}`);
   const work = workAudience({ id: user.id, ...standing });
   if (user.role !== 'customer') closeSockets(tx, `user:${user.id}`);
@@ -97,6 +108,5 @@ export async function acceptInvitation(
 
 /** Makes a member or an admin a customer again. */
 export async function removeRole(tx: Tx, user: UserRow): Promise<void> {
-  await setStanding(tx, user, { role: 'customer', supplierId: null, isOwner: false });
-  await releaseDriver(tx, user.id);
+  await setStanding(tx, user, CUSTOMER);
 }

@@ -1,6 +1,7 @@
 import { jobRetries } from '../../../platform/tables';
 import { addresses, formerNames, formerTeams, users } from '../../accounts/tables';
 import { knownDevices, sessions, smsCodes } from '../../auth/tables';
+import { journalEntries, journalIdentity, journalPulses } from '../../journal/tables';
 import { notifications } from '../../notifications/tables';
 import { orderSms, outgoingSms, smsCounters } from '../../sms/tables';
 import { invitations } from '../../team/tables';
@@ -134,7 +135,11 @@ export const contactTables = [
       'id', 'sequence', 'receipt', 'role', 'status', 'requestedAt', 'closedAt', 'trigger',
       'counts',
     ],
-    // Completing the request clears the first, and logging the erasure clears the second.
-    personal: ['userId', 'unloggedUserId'],
+    // Completing the request clears it.
+    personal: ['userId'],
   }),
+  // An entry names its user by a digest of their random id, which leads nowhere once they are erased.
+  classify(journalEntries, { plain: ['id', 'subject', 'fact', 'at'] }),
+  classify(journalPulses, { plain: ['runId', 'count'] }),
+  classify(journalIdentity, { plain: ['id'] }),
 ];

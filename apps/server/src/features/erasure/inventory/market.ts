@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { products } from '../../catalogue/tables';
 import { coupons } from '../../coupons/tables';
-import { invoiceCounters } from '../../orders/tables';
+import { invoiceCounters, invoiceSeries } from '../../orders/tables';
 import { importedGeography } from '../../places/tables';
 import { settings } from '../../settings/tables';
 import { dailySales } from '../../statements/tables';
@@ -112,5 +112,6 @@ export const marketTables = [
   classify(dailySales, {
     plain: ['supplierId', 'day', 'orders', 'salesPaise', 'feesPaise', 'discountsPaise'],
   }),
-  classify(invoiceCounters, { plain: ['supplierId', 'year', 'issued'] }),
+  classify(invoiceCounters, { plain: ['supplierId', 'year', 'series', 'issued'] }),
+  classify(invoiceSeries, { plain: ['number'] }),
 ];

@@ -4,6 +4,7 @@ import { codeEntries } from '../../delivery/tables';
 import { orderEvents, orders, retryKeys } from '../../orders/tables';
 import { refunds } from '../../money/tables';
 import { driverPings } from '../../tracking/tables';
+import { adminReason } from './admin-reasons';
 import { classify } from './classify';
 import { concerning, isTheirOrder, isTheirSoleSupplier, isThem } from './links';
 
@@ -14,6 +15,9 @@ const invoice = [
   'chargedFloors', 'floorRatePaise', 'couponCode', 'totalPaise', 'paymentMethod', 'paymentStatus',
 ] as const;
 const seller = ['supplierName', 'fssaiNumber'] as const;
+
+const dismissal = adminReason('dismissalReason', orders.dismissalReason, orders.id, 'order');
+const refusal = adminReason('reason', refunds.reason, refunds.orderId, 'order');
 
 const orderRows = classify(orders, {
   // prettier-ignore
@@ -61,14 +65,11 @@ const orderRows = classify(orders, {
       download: { section: 'reasons', columns: ['number', 'cancelReason', 'closedAt'] },
     },
     { kind: 'records', whose: isTheirSoleSupplier(orders.supplierId), erase: ['payeeUpiId'] },
+    dismissal.holding,
   ],
   freeText: [
     { column: 'cancelReason', writtenAt: orders.closedAt, about: concerning(orders.id, 'order') },
-    {
-      column: 'dismissalReason',
-      writtenAt: orders.closedAt,
-      about: concerning(orders.id, 'order'),
-    },
+    dismissal.freeText,
   ],
 });
 
@@ -85,10 +86,9 @@ const refundRows = classify(refunds, {
         columns: ['orderId', 'status', 'amountPaise', 'upiId', 'utr', 'createdAt'],
       },
     },
+    refusal.holding,
   ],
-  freeText: [
-    { column: 'reason', writtenAt: refunds.createdAt, about: concerning(refunds.orderId, 'order') },
-  ],
+  freeText: [refusal.freeText],
 });
 
 const pings = classify(driverPings, {

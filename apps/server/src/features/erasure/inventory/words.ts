@@ -3,6 +3,7 @@ import { auditLog } from '../../audit/tables';
 import { messages } from '../../chat/tables';
 import { orders } from '../../orders/tables';
 import { ratings, reviewReports } from '../../ratings/tables';
+import { adminReason } from './admin-reasons';
 import { classify } from './classify';
 import { concerning, isAmong, isTheirOrder, isTheirReview, isThem } from './links';
 
@@ -55,6 +56,8 @@ const reports = classify(reviewReports, {
   ],
 });
 
+const moderation = adminReason('moderationReason', ratings.moderationReason, ratings.id, 'review');
+
 const reviews = classify(ratings, {
   plain: ['id', 'sequence', 'orderId', 'supplierId', 'stars', 'edited', 'moderation', 'createdAt'],
   personal: ['customerId', 'text', 'reply', 'repliedBy', 'repliedAt', 'moderationReason'],
@@ -72,24 +75,12 @@ const reviews = classify(ratings, {
       erase: ['reply', 'repliedBy', 'repliedAt'],
       download: { section: 'reviewReplies', columns: ['reply', 'repliedAt'] },
     },
-    {
-      kind: 'notes',
-      // Only the audit log says which admin wrote a reason.
-      whose: ({ id }) => sql`(${ratings.id}::text, ${ratings.moderationReason}) in (
-        select ${auditLog.target}, ${auditLog.note} from ${auditLog} where ${auditLog.adminId} = ${id})`,
-      erase: ['moderationReason'],
-      leavesMark: 'moderationReason',
-    },
+    moderation.holding,
   ],
   freeText: [
     { column: 'text' },
     { column: 'reply', writtenAt: ratings.repliedAt, about: concerning(ratings.id, 'review') },
-    {
-      column: 'moderationReason',
-      writtenAt: sql`(select max(${auditLog.at}) from ${auditLog}
-        where ${auditLog.target} = ${ratings.id}::text and ${auditLog.note} is not null)`,
-      about: concerning(ratings.id, 'review'),
-    },
+    moderation.freeText,
   ],
 });
 

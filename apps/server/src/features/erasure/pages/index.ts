@@ -18,7 +18,6 @@ import { parseInput } from '../../../platform/validation';
 import { users } from '../../accounts/tables';
 import { sendSmsCode, spendSmsCode } from '../../auth/sms-codes';
 import { readSettings } from '../../settings/settings';
-import { logWithdrawal } from '../erasure-log';
 import { openRequest, readByReceipt, withdrawRequest } from '../requests';
 import * as views from './deletion';
 import { link, type Page, renderPage, texts } from './layout';
@@ -117,12 +116,11 @@ export async function mountPages(site: FastifyInstance, services: Services): Pro
     try {
       const code = parseInput(smsCode, form.code, 'code');
       // Only someone who has the code learns whether the number has an account.
-      const { id, receipt } = await spendSmsCode(
+      const { receipt } = await spendSmsCode(
         transact,
         { phone, code, purpose: 'deletion' },
         async (tx) => act(tx, await userIdOf(tx, phone)),
       );
-      if (form.withdraw) logWithdrawal(services.log, id);
       return reply.redirect(link(publicPages.receipt, languageOf(request), { receipt }), 303);
     } catch (error) {
       return refuse(reply, error, form.withdraw ? 'no_request' : 'no_account', (lang, problem) =>
