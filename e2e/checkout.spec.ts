@@ -250,7 +250,10 @@ test('Acceptance 10: reorder skips what is out of stock and says so', async ({
   await test.step('the oldest order is on a second page, and its rating closes after 7 days', async () => {
     await customer.person.call(api.rateOrder, { id, stars: 2, text: 'Late' });
     for (let more = 0; more < 20; more++) {
-      await customer.person.call(api.cancelOrder, { id: (await market.order(customer, shop)).id });
+      const { id } = await market.order(customer, shop);
+      // A customer may cancel only five orders in an hour.
+      if (more < 19) await shop.owner.call(api.rejectOrder, { id, reason: 'No van' });
+      else await customer.person.call(api.cancelOrder, { id });
     }
     await phone.goto('/app/history');
     await expect(phone.getByTestId('order-card').first()).toContainText('Cancelled');

@@ -45,7 +45,7 @@ async function knock(market: TestServer, customer: TestCustomer, shop: TestShop,
   });
   const quote = await person.attempt(api.quoteOrder, request);
   const placed = await person.attempt(api.placeOrder, request);
-  if (placed.ok) await person.call(api.cancelOrder, { id: placed.reply.id });
+  if (placed.ok) await shop.owner.call(api.rejectOrder, { id: placed.reply.id, reason: 'Test' });
   if (quote.ok) expect(quote.reply.totalPaise).toBe(card?.canTotalPaise);
   const again = await person.attempt(api.reorder, { id: past.id, addressId: address.id });
   return [!!card, ...[quote, placed, again].map((step) => step.ok || step.refused.code)];

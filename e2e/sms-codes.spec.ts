@@ -48,3 +48,22 @@ test('the app never says that a code was sent, or can be tried again, when it is
   await expect(page.getByText(/Wait \d+ seconds?/)).toBeVisible();
   await expect(page).toHaveURL(/sign-in/);
 });
+
+test("the dashboard shows timed work that is behind, and the day's SMS", async ({ page }) => {
+  const behind = { job: 'apply order deadlines', lagSeconds: 720, failingRows: 1 };
+  await page.route(`**${api.getHealth.path}`, async (route) => {
+    const health = await (await route.fetch()).json();
+    const codes = { ...health.smsToday.codes, allowance: 1 };
+    const [timedWork, smsToday] = [
+      { ...behind, behind: [behind] },
+      { ...health.smsToday, codes },
+    ];
+    await route.fulfill({ json: { ...health, timedWork, smsToday } });
+  });
+  await signInToOffice(page, TRIAL_ADMIN_PHONE);
+  await expect(
+    page.getByText('“apply order deadlines” is 12 min late, with 1 failing'),
+  ).toBeVisible();
+  await expect(page.getByRole('alert').filter({ hasText: '1 of 1 SMS today' })).toBeVisible();
+  await expect(page.getByText('Order alerts: 0.')).toBeVisible();
+});
