@@ -2,16 +2,11 @@ import { api, DAY } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { requestDeletion } from '../apps/server/test/support/deletion';
 import { newCoupon } from '../apps/server/test/support/orders';
-import { CONNECTION_ERRORS, expect, expectAccessible, NOIDA, test, type Page } from './support';
-import { CAN, fillCart, placeButton, placeOrder } from './support/customer';
+import { CONNECTION_ERRORS, expect, expectAccessible, NOIDA, test } from './support';
+import { applyCoupon, CAN, fillCart, placeButton, placeOrder } from './support/customer';
 import { button, shown } from './support/screen';
 
 const SEASONAL = 'SUMMERSPECIAL2027';
-
-async function applyCoupon(page: Page, code: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Coupon code' }).fill(code);
-  await button(page, 'Apply').click();
-}
 
 test('Acceptance 3, 4 and 5: checkout charges for floors, caps a percent coupon and refuses an expired one', async ({
   market,
@@ -94,6 +89,7 @@ test('checkout asks before clearing another supplier, explains each refusal, and
   const { person } = await market.customer({ label: 'Office', ...NOIDA });
   await person.call(api.createAddress, {
     label: 'Flat',
+    isDefault: true,
     line: '3 Janpath',
     lat: 28.63,
     lon: 77.22,
@@ -118,11 +114,11 @@ test('checkout asks before clearing another supplier, explains each refusal, and
   await expect(shown(phone, 'price-total')).toHaveText('₹85');
   await expect(phone.getByRole('radio', { name: /^UPI/ })).toHaveCount(0);
 
-  await button(phone, 'Change address').click();
+  await button(phone, /^Change address/).click();
   await phone.getByRole('radio', { name: /^Office/ }).click();
   await expect(problem).toContainText('does not deliver to this address');
   await expect(placeButton(phone)).toBeDisabled();
-  await button(phone, 'Change address').click();
+  await button(phone, /^Change address/).click();
   await phone.getByRole('radio', { name: /^Flat/ }).click();
   await expect(placeButton(phone)).toBeEnabled();
 

@@ -30,3 +30,8 @@ export async function readCode(page: Page): Promise<string> {
   await expect(shown(page, 'delivery-code')).toHaveText(/^\d{4}$/);
   return (await shown(page, 'delivery-code').textContent()) ?? '';
 }
+
+export async function applyCoupon(page: Page, code: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Coupon code' }).fill(code);
+  await button(page, 'Apply').click();
+}

@@ -41,6 +41,12 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
+/** Tell brands apart on drawn cans and bottles. Each keeps a contrast of 4.5 with white. */
+// prettier-ignore
+export const brandInks = [
+  '#0F766E', '#1D4ED8', '#7E22CE', '#BE185D', '#C2410C', '#3F6212', '#334155', '#0369A1',
+] as const;
+
 export const gradient = {
   header: [color.brand, color.brandDark],
   summary: ['#2E62AA', color.brandDark],
@@ -49,7 +55,7 @@ export const gradient = {
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
 export type Space = keyof typeof space;
 
-export const radius = { md: 12, card: 16, section: 24, header: 32, pill: 999 } as const;
+export const radius = { md: 12, card: 16, section: 24, pill: 999 } as const;
 
 export const size = {
   hairline: 1,

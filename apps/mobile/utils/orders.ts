@@ -28,3 +28,8 @@ export function describeFloor({ floor, hasLift }: Door): string {
 export function describeClosing({ closeCause, cancelReason }: Order): string | undefined {
   return closeCause ? t(`orders.closeCause.${closeCause}`) : (cancelReason ?? undefined);
 }
+
+/** The supplier refused the order, or never answered. */
+export function wasTurnedDown(status: Order['status']): boolean {
+  return status === 'rejected' || status === 'expired';
+}

@@ -23,7 +23,10 @@ export const ordering: ScreenGroup = async (market) => {
   const refunded = await leaveRefundOpen(market, customer, shop, LONG_REASON);
   const cancelled = await order('placed', 'upi');
   await as.call(api.cancelOrder, { id: cancelled.id });
-  const rated = await withReview(cast, false);
+  const refused = await order();
+  await shop.owner.call(api.rejectOrder, { id: refused.id, reason: 'No driver today' });
+  await market.shop({ name: 'Ganga Jal' });
+  const rated = await withReview(cast, true);
   const [accepted, moving] = [await order('accepted'), await underWay(cast)];
   const [wrong, locked] = [await withWrongCodes(cast, 2), await withWrongCodes(cast, 5)];
   const [renewed, spent] = [await withWrongCodes(cast, 5), await lockedForGood(cast)];
@@ -56,7 +59,7 @@ export const ordering: ScreenGroup = async (market) => {
     { name: 'cart', as, path: supplier, steps: fillCart, shows: 'checkout.cart.placeFor', loads: true },
     { name: 'cart, coupon', as, path: supplier, steps: useCoupon, shows: 'checkout.coupon.saved' },
     { name: 'cart, no address', as: newcomer, path: supplier, steps: fillCart, shows: 'checkout.address.none' },
-    { name: 'cart, addresses', as, path: supplier, steps: changeAddress, shows: 'checkout.address.add' },
+    { name: 'cart, addresses', as, path: supplier, steps: changeAddress, shows: 'checkout.address.another' },
     { name: 'cart, new price', as, path: supplier, steps: placeAtNewPrice, shows: 'checkout.priceChange.title' },
     { name: 'cart, no answer', as, path: supplier, steps: placeUnanswered, shows: 'checkout.unanswered.title' },
     { name: 'cart, reordered', as, path: '/history', steps: ({ tap }) => tap('checkout.reorder.action'), shows: 'checkout.reorder.changed' },
@@ -78,6 +81,7 @@ export const ordering: ScreenGroup = async (market) => {
     { name: 'order, cancelled', as, path: `/order/${cancelled.id}`, shows: 'checkout.payment.missed.title' },
     { name: 'order, delivered', as, path: `/order/${rated.id}`, shows: 'checkout.order.headline.delivered' },
     { name: 'order, refund due', as, path: `/order/${refunded.id}`, shows: 'checkout.refund.due.message' },
+    { name: 'order, turned down', as, path: `/order/${refused.id}`, shows: 'checkout.reorder.openNow' },
     { name: 'order, gone', as, path: `/order/${as.id}`, shows: 'common.notFound' },
     { name: 'rate', as, path: `/order/${delivered.id}/rate`, shows: 'checkout.rate.send', loads: true },
     { name: 'invoice', as, path: `/invoice/${delivered.id}`, shows: 'checkout.invoice.soldThrough', loads: true },

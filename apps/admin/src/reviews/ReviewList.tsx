@@ -27,10 +27,10 @@ function Moderation({
           run={() => request(adminApi.dismissReports, { id })}
         />
       )}
-      {moderation === 'visible' && (text || reply) && (
+      {moderation === 'visible' && (
         <ReasonedAction
           label="Hide text"
-          explanation="The words go out of sight. The stars still count."
+          explanation="The words and their author’s name go out of sight. The stars still count."
           done="Text hidden"
           run={(values) => request(adminApi.hideReview, { id, ...values })}
         />

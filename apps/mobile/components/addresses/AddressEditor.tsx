@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { CONNAUGHT_PLACE } from '@/components/map/scene';
 import { Card, ChoiceGroup, Screen, StackHeader, useAppForm } from '@/components/ui';
+import { useAddresses } from '@/hooks/addresses/useAddresses';
 import { useAddressSaving } from '@/hooks/addresses/useAddressSaving';
 import { useSurroundings } from '@/hooks/addresses/usePlaces';
 import { useGoBack } from '@/hooks/screen/useGoBack';
@@ -34,12 +35,13 @@ const COMMON_LABELS = ['home', 'work', 'parents'] as const;
 export function AddressEditor({ address }: { address: Address | undefined }): ReactElement {
   const { t } = useTranslation();
   const { place, position, door } = useAppSelector((state) => state.browsing);
+  const { addresses } = useAddresses();
   const [step, setStep] = useState<'firstPin' | 'details' | 'movingPin'>(
     address ? 'details' : 'firstPin',
   );
   const [area, setArea] = useState<Place>();
   const [defaultValues] = useState(() => ({
-    label: address?.label ?? t('browse.address.labels.home'),
+    label: address?.label ?? (addresses?.length ? '' : t('browse.address.labels.home')),
     line: address?.line ?? '',
     landmark: address?.landmark ?? '',
     pincode: address?.pincode ?? '',
@@ -79,6 +81,9 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
     form.setFieldValue('lon', moved.lon);
     // What the customer wrote is theirs; only a suggestion is replaced.
     if (form.getFieldValue('line') === suggestion) form.setFieldValue('line', lineFor(named));
+    if (form.getFieldValue('label') === (area?.name ?? '')) {
+      form.setFieldValue('label', named?.name ?? '');
+    }
     setArea(named);
     setStep('details');
   };

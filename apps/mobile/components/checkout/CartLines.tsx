@@ -1,8 +1,8 @@
-import { formatPaise, type Quote } from '@water/core';
+import { formatPaise, type Bill } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, ListRow, Row, Stepper, Text } from '@/components/ui';
+import { Column, ListRow, Row, Stepper, Text } from '@/components/ui';
 import { mostOrderable, useCart } from '@/hooks/checkout/useCart';
 import type { CartSupplier } from '@/store/slices/cart';
 import { productName } from '@/utils/orders';
@@ -10,24 +10,23 @@ import { productName } from '@/utils/orders';
 interface Props {
   supplier: CartSupplier;
   /** Its prices are newer than the cart's. */
-  quote: Quote | undefined;
+  bill: Bill | undefined;
   disabled: boolean;
 }
 
-export function CartLines({ supplier, quote, disabled }: Props): ReactElement {
+export function CartLines({ supplier, bill, disabled }: Props): ReactElement {
   const { t } = useTranslation();
   const { lines, setQuantity } = useCart();
   return (
-    <Card testID="cart-lines">
+    <Column gap="xs" testID="cart-lines">
       <ListRow
         icon="storefront"
         title={supplier.name}
         subtitle={t('checkout.cart.addMore')}
         onPress={() => router.push(`/supplier/${supplier.id}`)}
       />
-      <Divider />
       {lines.map((line) => {
-        const quoted = quote?.items.find(({ productId }) => productId === line.productId) ?? line;
+        const quoted = bill?.items.find(({ productId }) => productId === line.productId) ?? line;
         return (
           <Row key={line.productId} gap="md">
             <Column gap="none" grow>
@@ -48,6 +47,6 @@ export function CartLines({ supplier, quote, disabled }: Props): ReactElement {
           </Row>
         );
       })}
-    </Card>
+    </Column>
   );
 }

@@ -1,13 +1,13 @@
-import { formatPaise, type Offer, type Quote } from '@water/core';
+import { cleanPasted, formatPaise, type Offer, type Quote } from '@water/core';
 import { t as translate } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow, Text, TextField, TitleRow } from '@/components/ui';
 import { useOnline } from '@/hooks/live/useOnline';
 import type { Pricing } from '@/hooks/checkout/useQuote';
 import { useAppDispatch, useAppSelector } from '@/hooks/state/useStore';
 import { useListOffersQuery } from '@/store/api/checkout';
-import { couponSet } from '@/store/slices/cart';
+import { couponApplied, couponTyped } from '@/store/slices/cart';
 import { formatDate } from '@/utils/dates';
 import { describeFailure } from '@/utils/failures';
 
@@ -34,18 +34,15 @@ export function CouponCard({ quote, pricing }: { quote: Quote; pricing: Pricing 
   const dispatch = useAppDispatch();
   const online = useOnline();
   const asked = useAppSelector((state) => state.cart.couponCode);
-  const [typed, setTyped] = useState(asked ?? '');
+  const typed = useAppSelector((state) => asked ?? state.cart.typedCoupon);
   const offers = useListOffersQuery().data?.items ?? [];
 
-  const apply = (code: string): void => {
-    setTyped(code);
-    if (code.trim() === asked) pricing.refetch();
-    else dispatch(couponSet(code.trim() || null));
+  const apply = (text: string): void => {
+    const code = cleanPasted(text);
+    if (code === asked) pricing.refetch();
+    else if (code) dispatch(couponApplied(code));
   };
-  const edit = (text: string): void => {
-    setTyped(text);
-    if (asked) dispatch(couponSet(null));
-  };
+  const edit = (text: string): unknown => dispatch(couponTyped(text));
 
   if (asked && quote.couponCode && !pricing.couponRefusal) {
     return (
@@ -57,9 +54,9 @@ export function CouponCard({ quote, pricing }: { quote: Quote; pricing: Pricing 
           }
         >
           <Text variant="strong">{t('checkout.coupon.applied', { code: quote.couponCode })}</Text>
-          <Text variant="small" color="success">
+          {pricing.current && (<Text variant="small" color="success">
             {t('checkout.coupon.saved', { amount: formatPaise(quote.discountPaise) })}
-          </Text>
+          </Text>)}
         </TitleRow>
       </Card>
     );
@@ -82,7 +79,7 @@ export function CouponCard({ quote, pricing }: { quote: Quote; pricing: Pricing 
             variant="plain"
             label={t('checkout.coupon.apply')}
             busy={asked !== null && pricing.pending}
-            disabled={!online || !typed.trim()}
+            disabled={!online || !cleanPasted(typed)}
             onPress={() => apply(typed)}
           />
         }

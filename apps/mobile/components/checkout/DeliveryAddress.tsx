@@ -1,52 +1,31 @@
-import type { Address } from '@water/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddressChoice } from '@/components/addresses/AddressChoice';
-import { AddressBlock } from '@/components/orders';
-import { Button, Card, ErrorState, Section, Sheet, Skeleton, Text } from '@/components/ui';
+import { DeliverTo } from '@/components/addresses/DeliverTo';
+import { Button, Column, ErrorState, Notice, Sheet, Skeleton, Text } from '@/components/ui';
 import { useAddresses } from '@/hooks/addresses/useAddresses';
+import type { Doorstep } from '@/hooks/addresses/useDoorstep';
 
-export function DeliveryAddress({ address }: { address: Address | undefined }): ReactElement {
+export function DeliveryAddress({ doorstep }: { doorstep: Doorstep | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { addresses, choose, error, refetch } = useAddresses();
+  const { addresses, chosenIsGone, choose, error, refetch } = useAddresses();
   const [choosing, setChoosing] = useState(false);
   if (!addresses) {
     return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton cards={1} />;
   }
-
-  const addButton = (
-    <Button
-      variant={address ? 'soft' : 'solid'}
-      icon="add"
-      label={t('checkout.address.add')}
-      onPress={() => {
-        setChoosing(false);
-        router.push('/addresses/new');
-      }}
-    />
-  );
-  const changeButton = (
-    <Button
-      compact
-      variant="plain"
-      label={t('checkout.address.change')}
-      spokenLabel={t('checkout.address.changeSpoken')}
-      onPress={() => setChoosing(true)}
-    />
-  );
-
+  const address = doorstep?.address;
+  const change = (): void => (addresses.length > 0 ? setChoosing(true) : router.push('/place'));
   return (
-    <Section title={t('checkout.address.title')} action={address && changeButton}>
-      {address ? (
-        <Card>
-          <AddressBlock address={address} />
-        </Card>
-      ) : (
-        <Card>
-          <Text color="muted">{t('checkout.address.none')}</Text>
-          {addButton}
-        </Card>
+    <Column gap="sm">
+      {address && chosenIsGone && (<Notice tone="warning" message={t('checkout.address.gone')}>
+<Button compact variant="outline" label={t('checkout.reorder.deliverThere', { label: address.label })} onPress={() => choose(null)} />
+</Notice>)}
+      <DeliverTo doorstep={doorstep} onChange={change} />
+      {!address && (
+        <Text variant="small" color="muted">
+          {t('checkout.address.none')}
+        </Text>
       )}
       <Sheet open={choosing} title={t('checkout.address.title')} onClose={() => setChoosing(false)}>
         <AddressChoice
@@ -58,8 +37,16 @@ export function DeliveryAddress({ address }: { address: Address | undefined }): 
             setChoosing(false);
           }}
         />
-        {addButton}
+        <Button
+          variant="soft"
+          icon="add"
+          label={t('checkout.address.another')}
+          onPress={() => {
+            setChoosing(false);
+            router.push('/addresses/new');
+          }}
+        />
       </Sheet>
-    </Section>
+    </Column>
   );
 }

@@ -1,16 +1,15 @@
-import { billLines, formatPaise, type Order, type Quote } from '@water/core';
+import { billLines, formatPaise, type Quote } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui';
 
 interface Props {
   quote: Quote;
-  method: Order['paymentMethod'];
   outdated: boolean;
 }
 
 /** Beside the button, so that no charge is out of sight when the order is placed. */
-export function PriceRecap({ quote, method, outdated }: Props): ReactElement {
+export function PriceRecap({ quote, outdated }: Props): ReactElement {
   const { t } = useTranslation();
   const sum = billLines(quote)
     .filter(({ charge, paise }) => charge !== 'discount' || paise < 0)
@@ -20,7 +19,7 @@ export function PriceRecap({ quote, method, outdated }: Props): ReactElement {
     .join(' ');
   return (
     <Text variant="small" color="muted" align="center">
-      {outdated ? t('checkout.cart.pricing') : `${sum} · ${t(`checkout.methods.${method}.name`)}`}
+      {outdated ? t('checkout.cart.pricing') : sum}
     </Text>
   );
 }

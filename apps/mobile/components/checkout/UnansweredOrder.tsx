@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { useOnline } from '@/hooks/live/useOnline';
 import type { Placing } from '@/hooks/checkout/usePlaceOrder';
+import { useDoubtfulOrder } from '@/hooks/checkout/useUnansweredOrder';
 import { useAppDispatch } from '@/hooks/state/useStore';
-import { confirm } from '@/services/feedback/dialogs';
-import { cartEmptied, type Placement } from '@/store/slices/cart';
+import { placementWithdrawn, type Placement } from '@/store/slices/cart';
 
 interface Props {
   header: ReactElement;
@@ -19,15 +19,7 @@ export function UnansweredOrder({ header, placement, placing }: Props): ReactEle
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const online = useOnline();
-  const giveUp = async (): Promise<void> => {
-    const sure = await confirm({
-      title: t('checkout.unanswered.giveUpTitle'),
-      message: t('checkout.unanswered.giveUpMessage'),
-      confirmLabel: t('checkout.otherSupplier.clear'),
-      destructive: true,
-    });
-    if (sure) dispatch(cartEmptied());
-  };
+  const notPlaced = useDoubtfulOrder() === null;
   const footer = (
     <Button
       label={t('checkout.unanswered.resend')}
@@ -42,11 +34,11 @@ export function UnansweredOrder({ header, placement, placing }: Props): ReactEle
         icon="hourglass"
         tone="warning"
         title={t('checkout.unanswered.title')}
-        message={t('checkout.unanswered.message', {
+        message={t(notPlaced ? 'checkout.unanswered.notPlaced' : 'checkout.unanswered.message', {
           total: formatPaise(placement.expectedTotalPaise),
         })}
       >
-        <Button variant="plain" label={t('checkout.otherSupplier.clear')} onPress={giveUp} />
+        {notPlaced && (<Button variant="plain" label={t('checkout.unanswered.change')} onPress={() => dispatch(placementWithdrawn())} />)}
       </EmptyState>
     </Screen>
   );

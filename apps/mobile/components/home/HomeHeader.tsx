@@ -8,7 +8,7 @@ import { Column, Icon, Row, Tappable, Text } from '@/components/ui';
 import { BlueGround } from '@/components/ui/BlueGround';
 import { radius, size, space } from '@/constants/theme';
 import type { Doorstep } from '@/hooks/addresses/useDoorstep';
-import { useSurroundings } from '@/hooks/addresses/usePlaces';
+import { useDoorstepName } from '@/hooks/addresses/useDoorstepName';
 import { useUser } from '@/hooks/account/useUser';
 
 interface Props {
@@ -19,23 +19,13 @@ interface Props {
   children: ReactNode;
 }
 
-function usePlaceName(doorstep: Doorstep | undefined): string {
-  const { t } = useTranslation();
-  const { address, placeName } = doorstep ?? {};
-  const { nearest } = useSurroundings(address || placeName ? undefined : doorstep);
-  if (!doorstep) return t('browse.where.choose');
-  if (address) return `${address.label} · ${address.line}`;
-  if (placeName) return placeName;
-  return nearest ? t('browse.where.near', { place: nearest.name }) : t('browse.where.position');
-}
-
 export function HomeHeader({ doorstep, onChangePlace, action, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const firstName = givenName(useUser().name);
-  const place = usePlaceName(doorstep);
+  const place = useDoorstepName(doorstep);
   return (
-    <BlueGround kind="header" style={[styles.header, { paddingTop: top + space.md }]}>
+    <BlueGround kind="header" style={[styles.header, { paddingTop: top + space.sm }]}>
       <Row>
         <Column gap="none" grow>
           <Text variant="heading" aria-level={1} color="onBrand" numberOfLines={1}>
@@ -67,11 +57,11 @@ const TARGET_MARGIN = (size.touch - size.icon) / 2;
 
 const styles = StyleSheet.create({
   header: {
-    gap: space.md,
+    gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingBottom: space.lg,
-    borderBottomLeftRadius: radius.header,
-    borderBottomRightRadius: radius.header,
+    paddingBottom: space.md,
+    borderBottomLeftRadius: radius.section,
+    borderBottomRightRadius: radius.section,
   },
   place: {
     flexDirection: 'row',

@@ -21,7 +21,8 @@ interface Props {
 export function SearchResults(props: Props): ReactElement {
   const { doorstep, search, onMap } = props;
   const { query, cards, saved } = search;
-  if (onMap && cards?.length) {
+  // Saved results come as a list, which can say how old they are and which floor they price.
+  if (onMap && cards?.length && !saved) {
     const more = (): void => void query.fetchNextPage();
     return (
       <SupplierMap

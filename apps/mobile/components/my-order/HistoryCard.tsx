@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { OrderSlip, PaymentPill } from '@/components/orders';
 import { RefundPill } from '@/components/payment/RefundPill';
 import { Button, Row, Stars } from '@/components/ui';
-import { useOnline } from '@/hooks/live/useOnline';
 import { ReorderButton } from './ReorderButton';
 
 export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const online = useOnline();
   const { id, status, rating, refund } = order;
   const open = isOpenStatus(status);
   const unrated = mayAct('customer', 'rate', order) && !rating;
@@ -23,7 +21,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
         label={t(unrated ? 'checkout.history.rate' : 'checkout.history.details')}
         onPress={() => router.push(unrated ? `/order/${id}/rate` : `/order/${id}`)}
       />
-      <ReorderButton id={id} onCard />
+      <ReorderButton id={id} status={status} onCard />
     </Row>
   );
   return (
@@ -31,8 +29,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
       order={order}
       title={order.supplierName}
       actions={!open && actions}
-      // Offline, the order's own screen has the breakdown from the phone's copy.
-      onPress={() => router.push(open || !online ? `/order/${id}` : `/invoice/${id}`)}
+      onPress={() => router.push(open ? `/order/${id}` : `/invoice/${id}`)}
     >
       {open && awaitsUpi(order) && <PaymentPill order={order} />}
       {rating && <Stars value={rating.stars} />}

@@ -53,7 +53,7 @@ export function OrderButtons({ order }: { order: Order }): ReactElement {
             onPress={cancel}
           />
         )}
-        {!isOpenStatus(status) && <ReorderButton id={id} />}
+        {!isOpenStatus(status) && <ReorderButton id={id} status={status} />}
       </Row>
     </>
   );

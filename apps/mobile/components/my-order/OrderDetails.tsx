@@ -7,9 +7,12 @@ import { PaymentNotice } from '@/components/payment/PaymentNotice';
 import { RefundCard } from '@/components/payment/RefundCard';
 import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
 import { Card, ListRow, Notice, Section, Stars } from '@/components/ui';
+import { wasTurnedDown } from '@/utils/orders';
 import { CodeCard } from './CodeCard';
 import { LockedCode } from './LockedCode';
 import { OrderHeadline } from './OrderHeadline';
+import { OtherSuppliers } from './OtherSuppliers';
+import { ReplyToMe } from './ReplyToMe';
 
 export function OrderDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -32,8 +35,10 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
             trailing={rating ? <Stars value={rating.stars} size="md" /> : undefined}
             onPress={() => router.push(`/order/${id}/rate`)}
           />
+          {rating && <ReplyToMe orderId={id} />}
         </Card>
       )}
+      {wasTurnedDown(status) && <OtherSuppliers except={order.supplierId} />}
       <Card>
         <OrderSteps order={order} />
       </Card>

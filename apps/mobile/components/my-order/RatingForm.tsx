@@ -1,6 +1,6 @@
 import { useStore } from '@tanstack/react-form';
 import { limits, MINUTE, ratingInput, type Order } from '@water/core';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import {
@@ -22,6 +22,7 @@ import { toast } from '@/services/feedback/toast';
 import { useRateOrderMutation } from '@/store/api/my-orders';
 import { formatDate } from '@/utils/dates';
 import { describeItems } from '@/utils/orders';
+import { ReplyToMe } from './ReplyToMe';
 
 export function RatingForm({
   order,
@@ -38,9 +39,9 @@ export function RatingForm({
   const now = useNow(MINUTE);
   const closed = rating !== null && now > Date.parse(rating.editableUntil);
 
-  const savedText = rating?.text ?? '';
+  const [savedStars, savedText] = [rating?.stars ?? 0, rating?.text ?? ''];
   const form = useAppForm({
-    defaultValues: { stars: rating?.stars ?? 0, text: savedText } as z.input<typeof ratingInput>,
+    defaultValues: { stars: savedStars, text: savedText } as z.input<typeof ratingInput>,
     validators: { onSubmit: ratingInput },
     async onSubmit({ value }) {
       if (!(await rateOrder({ id, ...value })).data) return;
@@ -50,8 +51,14 @@ export function RatingForm({
     },
   });
   const allowLeaving = useLeaveGuard(
-    useStore(form.store, ({ values }) => values.text !== savedText),
+    useStore(form.store, ({ values }) => values.text !== savedText || values.stars !== savedStars),
   );
+  // Another device may rate meanwhile: its answers fill the fields that were not touched on this one.
+  const touched = useRef({ stars: false, text: false });
+  useEffect(() => {
+    if (!touched.current.stars) form.setFieldValue('stars', savedStars);
+    if (!touched.current.text) form.setFieldValue('text', savedText);
+  }, [form, savedStars, savedText]);
   const stars = useStore(form.store, ({ values }) => values.stars);
 
   const footer = !closed && (
@@ -88,12 +95,16 @@ export function RatingForm({
           <StarPicker
             label={t('checkout.rate.yours')}
             value={stars}
-            onChange={(chosen) => form.setFieldValue('stars', chosen)}
+            onChange={(chosen) => {
+touched.current.stars = true;
+form.setFieldValue('stars', chosen);
+}}
           />
           <form.AppField name="text">
             {(field) => (
               <field.Text
                 multiline
+onChange={() => (touched.current.text = true)}
                 label={t('checkout.rate.review')}
                 hint={t('checkout.rate.reviewHint', { limit: limits.review })}
               />
@@ -106,6 +117,7 @@ export function RatingForm({
           </Text>
         </Card>
       )}
+      {rating && <ReplyToMe orderId={id} />}
     </Screen>
   );
 }

@@ -1,19 +1,32 @@
+import type { Order } from '@water/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
-import { useOnline } from '@/hooks/live/useOnline';
 import { useReorder } from '@/hooks/checkout/useReorder';
+import { useOnline } from '@/hooks/live/useOnline';
+import { wasTurnedDown } from '@/utils/orders';
 
-/** For a row of buttons. `onCard` makes it quiet enough to repeat down a list. */
-export function ReorderButton({ id, onCard }: { id: string; onCard?: boolean }): ReactElement {
+interface Props extends Pick<Order, 'id' | 'status'> {
+  /** Makes it quiet enough to repeat down a list. */
+  onCard?: boolean;
+}
+
+const openHome = (): void =>
+  router.canDismiss() ? router.dismissTo('/home') : router.navigate('/home');
+
+/** For a row of buttons. An order that its supplier turned down leads to the others instead. */
+export function ReorderButton({ id, status, onCard }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const { reorder, busy } = useReorder(id);
+  const look = { grow: true, compact: onCard, variant: onCard ? 'soft' : 'main' } as const;
+  if (wasTurnedDown(status)) {
+    return <Button {...look} label={t('checkout.reorder.others')} onPress={openHome} />;
+  }
   return (
     <Button
-      grow
-      compact={onCard}
-      variant={onCard ? 'soft' : 'main'}
+      {...look}
       icon="repeat"
       label={t('checkout.reorder.action')}
       busy={busy}

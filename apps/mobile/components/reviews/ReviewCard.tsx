@@ -1,11 +1,10 @@
 import type { Review } from '@water/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card, Column, Row, Stars, Text } from '@/components/ui';
-import { color, radius, space } from '@/constants/theme';
 import { formatDate } from '@/utils/dates';
 import { ReportButton } from './ReportButton';
+import { SupplierReply } from './SupplierReply';
 
 interface Props {
   review: Review;
@@ -37,19 +36,8 @@ export function ReviewCard({ review, actions }: Props): ReactElement {
           {t('browse.reviews.hidden')}
         </Text>
       )}
-      {review.reply && review.repliedAt ? (
-        <Column gap="none" style={styles.reply}>
-          <Text variant="caption" color="brand">
-            {t('browse.reviews.reply', { date: formatDate(review.repliedAt) })}
-          </Text>
-          <Text variant="small">{review.reply}</Text>
-        </Column>
-      ) : null}
+      <SupplierReply review={review} />
       {actions}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  reply: { padding: space.md, borderRadius: radius.md, backgroundColor: color.brandTint },
-});

@@ -1,11 +1,11 @@
-import { formatPaise, priceBasket, type SupplierPage } from '@water/core';
-import { router } from 'expo-router';
+import { formatPaise, type SupplierPage } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row, Text } from '@/components/ui';
-import { useCart } from '@/hooks/checkout/useCart';
+import { openCart, useCart } from '@/hooks/checkout/useCart';
 import type { Doorstep } from '@/hooks/addresses/useDoorstep';
 import { describeFloor } from '@/utils/orders';
+import { workOutBill } from '@/utils/suppliers';
 
 interface Props {
   supplier: SupplierPage;
@@ -15,19 +15,9 @@ interface Props {
 /** What the cart will cost with every charge in, by the rule that prices checkout. */
 export function CartBar({ supplier, doorstep }: Props): ReactElement {
   const { t } = useTranslation();
-  const cart = useCart();
-  const lines = supplier.products.map((product) => ({
-    ...product,
-    qty: cart.quantityOf(product.id),
-  }));
+  const { lines, count } = useCart();
   const door = doorstep ?? { floor: 0, hasLift: false };
-  const { totalPaise } = priceBasket({
-    lines,
-    door,
-    terms: supplier,
-    platformFeePaise: supplier.platformFeePaise,
-  });
-  const count = lines.reduce((sum, { qty }) => sum + qty, 0);
+  const { totalPaise } = workOutBill(lines, supplier, door);
   return (
     <Row gap="md" testID="cart-bar">
       <Column gap="none" grow>
@@ -43,7 +33,7 @@ export function CartBar({ supplier, doorstep }: Props): ReactElement {
       <Button
         icon="cart"
         label={t('browse.supplier.toCart')}
-        onPress={() => router.dismissTo('/cart')}
+        onPress={openCart}
       />
     </Row>
   );

@@ -1,28 +1,33 @@
 import type { ProductKind } from '@water/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { color, radius, size } from '@/constants/theme';
+import Svg, { Path, Text } from 'react-native-svg';
+import { color, font, radius, size } from '@/constants/theme';
+import type { BrandMark } from '@/utils/brand-marks';
 
-const SHAPES = {
-  can20l: {
-    body: 'M21 9h6v4l7 4q3 2 3 5v18q0 4-4 4H15q-4 0-4-4V22q0-3 3-5l7-4z',
-    label: 'M11 26h26v9H11z',
-  },
-  bottle: {
-    body: 'M22 9h4v2l4 6q1 2 1 4v20q0 3-3 3h-8q-3 0-3-3V21q0-2 1-4l4-6z',
-    label: 'M17 24h14v9H17z',
-  },
+const BODIES = {
+  can20l: 'M20 7h8v4l10 4q4 2 4 6v22q0 4-4 4H10q-4 0-4-4V21q0-4 4-6l10-4z',
+  bottle: 'M21 7h6v3l6 7q2 2 2 5v22q0 3-3 3H16q-3 0-3-3V22q0-3 2-5l6-7z',
 };
-const CAP = 'M20 4h8v5h-8z';
+const CAP = 'M19 1h10v5H19z';
 
-export function ProductPicture({ kind }: { kind: ProductKind }): ReactElement {
+/** A drawn can or bottle in the brand's colour, with its letters: no logo is ours to use. */
+export function ProductPicture({ kind, mark }: { kind: ProductKind; mark: BrandMark }): ReactElement {
   return (
     <View aria-hidden style={styles.tile}>
       <Svg width={size.touch} height={size.touch} viewBox="0 0 48 48">
-        <Path d={SHAPES[kind].body} fill={color.brandLight} />
-        <Path d={SHAPES[kind].label} fill={color.onBrandMuted} fillOpacity={0.7} />
-        <Path d={CAP} fill={color.brandDark} />
+        <Path d={BODIES[kind]} fill={mark.ink} />
+        <Path d={CAP} fill={color.outline} />
+        <Text
+          x={24}
+          y={37}
+          textAnchor="middle"
+          fontFamily={font.heavy}
+          fontSize={kind === 'bottle' ? 13 : 18}
+          fill={color.onBrand}
+        >
+          {mark.letters}
+        </Text>
       </Svg>
     </View>
   );
@@ -35,6 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,
-    backgroundColor: color.brandTint,
+    backgroundColor: color.well,
   },
 });

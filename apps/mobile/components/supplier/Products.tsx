@@ -3,6 +3,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Divider, Row, Section, Stepper, Text } from '@/components/ui';
 import { mostOrderable, useCart } from '@/hooks/checkout/useCart';
+import { brandMarks, type BrandMark } from '@/utils/brand-marks';
 import { productName } from '@/utils/orders';
 import { ProductPicture } from './ProductPicture';
 
@@ -17,6 +18,7 @@ export function Products({ supplier }: { supplier: SupplierPage }): ReactElement
   const cart = useCart();
   const [shown, setShown] = useState(FIRST_SHOWN);
   const products = [...supplier.products].sort((one, other) => soldOut(one) - soldOut(other));
+  const markOf = brandMarks(products.map(({ brand }) => brand));
   return (
     <Section title={t('browse.supplier.products')}>
       <Card>
@@ -26,6 +28,7 @@ export function Products({ supplier }: { supplier: SupplierPage }): ReactElement
             {index > 0 && <Divider />}
             <ProductRow
               product={product}
+              mark={markOf(product.brand)}
               qty={cart.quantityOf(product.id)}
               onChange={(qty) => cart.setQuantity(supplier, product, qty)}
             />
@@ -46,17 +49,18 @@ export function Products({ supplier }: { supplier: SupplierPage }): ReactElement
 
 interface RowProps {
   product: Product;
+  mark: BrandMark;
   qty: number;
   onChange: (qty: number) => unknown;
 }
 
-function ProductRow({ product, qty, onChange }: RowProps): ReactElement {
+function ProductRow({ product, mark, qty, onChange }: RowProps): ReactElement {
   const { t } = useTranslation();
   const name = productName(product);
   const most = mostOrderable(product);
   return (
     <Row gap="md" testID="product">
-      <ProductPicture kind={product.kind} />
+      <ProductPicture kind={product.kind} mark={mark} />
       <Column gap="none" grow>
         <Text variant="strong">{name}</Text>
         <Row wrap justify="between">

@@ -1,6 +1,8 @@
 import type { SupplierPage } from '@water/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeliverTo } from '@/components/addresses/DeliverTo';
 import { Notice } from '@/components/ui';
 import type { Doorstep } from '@/hooks/addresses/useDoorstep';
 import { reaches } from '@/utils/suppliers';
@@ -23,13 +25,14 @@ export function SupplierDetails(props: Props): ReactElement {
   return (
     <>
       <SupplierSummary {...props} />
+      <DeliverTo doorstep={doorstep} onChange={() => router.push('/place')} />
       {doorstep && !reaches(supplier, doorstep) && (
         <Notice tone="warning" message={t('browse.supplier.tooFar')} />
       )}
       {!supplier.openNow && <Notice tone="warning" message={t('browse.supplier.closedHint')} />}
+      <Trust supplier={supplier} />
       <Products supplier={supplier} />
       <Charges {...props} />
-      <Trust supplier={supplier} />
       <LatestReviews supplier={supplier} />
       <WeekHours supplier={supplier} />
       <DeliveryArea {...props} />

@@ -1,7 +1,10 @@
 import { deliveryMinutes, distanceKm, type SupplierPage } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Pill, Row, SummaryCard, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Column, Pill, Row, Text } from '@/components/ui';
+import { BlueGround } from '@/components/ui/BlueGround';
+import { radius, space } from '@/constants/theme';
 import type { Doorstep } from '@/hooks/addresses/useDoorstep';
 import { describeOpening, formatDistance, formatMinutes, reaches } from '@/utils/suppliers';
 
@@ -12,16 +15,12 @@ interface Props {
 
 export function SupplierSummary({ supplier, doorstep }: Props): ReactElement {
   const { t } = useTranslation();
-  const { ratingAvg, ratingCount, checks, openNow } = supplier;
+  const { ratingAvg, ratingCount, openNow } = supplier;
+  const typicalMinutes = supplier.trackRecord?.typicalMinutes;
   const km = doorstep && distanceKm(doorstep, supplier);
   return (
-    <SummaryCard icon="water" title={supplier.name} subtitle={supplier.addressLine ?? undefined}>
-      <Row wrap>
-        <Pill tone={openNow ? 'success' : 'warning'} label={describeOpening(supplier)} />
-        {checks.includes('licence') && (
-          <Pill tone="info" icon="shield-checkmark" label={t('browse.supplier.licenceChecked')} />
-        )}
-      </Row>
+    <BlueGround kind="summary" style={styles.card}>
+      <Pill tone={openNow ? 'success' : 'warning'} label={describeOpening(supplier)} />
       <Row align="start">
         <Figure
           value={ratingCount ? `${ratingAvg.toFixed(1)} ★` : t('browse.new')}
@@ -31,10 +30,13 @@ export function SupplierSummary({ supplier, doorstep }: Props): ReactElement {
           <Figure value={formatDistance(km)} label={t('browse.supplier.away')} />
         )}
         {km !== undefined && doorstep && reaches(supplier, doorstep) && (
-          <Figure value={formatMinutes(deliveryMinutes(km))} label={t('browse.supplier.eta')} />
+          <Figure
+            value={formatMinutes(deliveryMinutes(km, typicalMinutes))}
+            label={t(typicalMinutes ? 'browse.supplier.etaFromRecord' : 'browse.supplier.eta')}
+          />
         )}
       </Row>
-    </SummaryCard>
+    </BlueGround>
   );
 }
 
@@ -50,3 +52,12 @@ function Figure({ value, label }: { value: string; label: string }): ReactElemen
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.section,
+  },
+});

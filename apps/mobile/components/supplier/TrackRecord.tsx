@@ -2,7 +2,7 @@ import { trackRecordRules, type SupplierPage } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Text } from '@/components/ui';
-import { formatMinutes } from '@/utils/suppliers';
+import { formatRate } from '@/utils/suppliers';
 import { Measure } from './Measure';
 
 export function TrackRecord({ trackRecord }: Pick<SupplierPage, 'trackRecord'>): ReactElement {
@@ -14,15 +14,9 @@ export function TrackRecord({ trackRecord }: Pick<SupplierPage, 'trackRecord'>):
       {trackRecord && (
         <Row align="fill">
           <Measure
-            value={asPercent(trackRecord.completionRate)}
+            value={formatRate(trackRecord.completionRate)}
             label={t('browse.trust.completed')}
           />
-          {trackRecord.typicalMinutes !== null && (
-            <Measure
-              value={formatMinutes(trackRecord.typicalMinutes)}
-              label={t('browse.trust.typical')}
-            />
-          )}
         </Row>
       )}
       <Text variant="small" color="muted">
@@ -30,11 +24,9 @@ export function TrackRecord({ trackRecord }: Pick<SupplierPage, 'trackRecord'>):
           ? t('browse.trust.recordBasis', { orders: trackRecord.orders, days })
           : t('browse.trust.noRecord', { orders: minOrders, days })}
       </Text>
+      <Text variant="small" color="muted">
+        {t(trackRecord?.typicalMinutes ? 'browse.trust.timeFromRecord' : 'browse.trust.timeFromDistance')}
+      </Text>
     </Card>
   );
-}
-
-/** 100% is kept for a supplier that missed none. */
-function asPercent(rate: number): string {
-  return `${rate < 1 ? Math.min(99, Math.round(rate * 100)) : 100}%`;
 }

@@ -1,83 +1,95 @@
-import { trustChecks, type LabReport, type SupplierPage } from '@water/core';
-import type { ReactElement } from 'react';
+import { trustChecks, type SupplierPage } from '@water/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Icon, Row, Section, Text } from '@/components/ui';
+import { Card, Column, Icon, type IconName, Row, Sheet, Text, TitleRow } from '@/components/ui';
 import { formatDate } from '@/utils/dates';
-import { Measure } from './Measure';
-import { TrackRecord } from './TrackRecord';
+import { formatRate } from '@/utils/suppliers';
+import { TrustDetails } from './TrustDetails';
 
-interface Props {
-  supplier: SupplierPage;
-}
-
-/** Only what an admin ticked is called checked; the rest is shown as the supplier's own word. */
-export function Trust({ supplier }: Props): ReactElement {
+/** Sits on top of the products, a line to a fact. A tap shows each in full. */
+export function Trust({ supplier }: { supplier: SupplierPage }): ReactElement {
   const { t } = useTranslation();
-  const { labReport, checks } = supplier;
+  const [open, setOpen] = useState(false);
+  const { checks, checkDates, fssaiNumber, labReport, trackRecord, acceptsUpi } = supplier;
+  const figures = {
+    licence: t('browse.trust.number', { fssaiNumber }),
+    lab_report: labReport && t('browse.trust.figures', { tds: labReport.tds, ph: labReport.ph }),
+    address: null,
+    upi: null,
+  };
+  const shown = trustChecks.filter((check) => check !== 'upi' || acceptsUpi);
+  const unchecked = shown.filter((check) => !checks.includes(check));
   return (
-    <Section title={t('browse.trust.title')}>
-      <Column>
-        <Checks supplier={supplier} />
-        {labReport && <LabFigures report={labReport} checked={checks.includes('lab_report')} />}
-        <TrackRecord trackRecord={supplier.trackRecord} />
-      </Column>
-    </Section>
-  );
-}
-
-function Checks({ supplier }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { checkDates, fssaiNumber, fssaiExpiresOn } = supplier;
-  return (
-    <Card testID="checks">
-      {trustChecks.map((check) => {
-        const checkedAt = checkDates.find((done) => done.check === check)?.checkedAt;
-        if (check === 'upi' && !supplier.acceptsUpi) return null;
-        return (
-          <Row key={check} gap="md" align="start">
-            <Icon
-              name={checkedAt ? 'shield-checkmark' : 'remove-circle-outline'}
-              size="lg"
-              color={checkedAt ? 'success' : 'outline'}
+    <>
+      <Card gap="xs" testID="trust" onPress={() => setOpen(true)}>
+        <Row>
+          <Text variant="strong" color="brand" grow>
+            {t('browse.trust.title')}
+          </Text>
+          <Icon name="chevron-forward" color="outline" />
+        </Row>
+        {checkDates
+          .filter(({ check }) => shown.includes(check))
+          .map(({ check, checkedAt }) => (
+            <Fact
+              key={check}
+              icon="shield-checkmark"
+              vouched
+              text={t(`browse.checks.${check}.title`)}
+              aside={formatDate(checkedAt)}
+              detail={figures[check]}
             />
-            <Column gap="none" grow>
-              <Text variant="strong">{t(`browse.checks.${check}.title`)}</Text>
-              {check === 'licence' && (
-                <Text variant="small" selectable>
-                  {fssaiExpiresOn
-                    ? t('browse.trust.validUntil', {
-                        fssaiNumber,
-                        date: formatDate(fssaiExpiresOn),
-                      })
-                    : t('browse.trust.number', { fssaiNumber })}
-                </Text>
-              )}
-              <Text variant="small" color={checkedAt ? 'success' : 'muted'}>
-                {checkedAt
-                  ? t('browse.trust.checkedOn', { date: formatDate(checkedAt) })
-                  : t('browse.trust.notChecked')}
-              </Text>
-            </Column>
-          </Row>
-        );
-      })}
-    </Card>
+          ))}
+        {trackRecord && (
+          <Fact
+            icon="bicycle"
+            text={t('browse.trust.delivered', {
+              rate: formatRate(trackRecord.completionRate),
+              orders: trackRecord.orders,
+            })}
+          />
+        )}
+        {unchecked.length > 0 && (
+          <Fact
+            icon="remove-circle-outline"
+            text={t('browse.trust.unchecked', {
+              checks: unchecked.map((check) => t(`browse.checks.${check}.badge`)).join(', '),
+            })}
+          />
+        )}
+      </Card>
+      <Sheet open={open} title={t('browse.trust.title')} onClose={() => setOpen(false)}>
+        <TrustDetails supplier={supplier} />
+      </Sheet>
+    </>
   );
 }
 
-function LabFigures({ report, checked }: { report: LabReport; checked: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const source = t('browse.trust.testedBy', { lab: report.lab, date: formatDate(report.testedOn) });
-  return (
-    <Card gap="sm">
-      <Text variant="strong">{t('browse.trust.lab')}</Text>
-      <Row align="fill">
-        <Measure value={String(report.tds)} label={t('browse.trust.tds')} />
-        <Measure value={String(report.ph)} label={t('browse.trust.ph')} />
-      </Row>
-      <Text variant="small" color="muted">
-        {checked ? source : `${source} ${t('browse.trust.ownWord')}`}
+interface FactProps {
+  icon: IconName;
+  /** An admin ticked it. */
+  vouched?: boolean;
+  text: string;
+  aside?: string;
+  detail?: string | null;
+}
+
+function Fact({ icon, vouched, text, aside, detail }: FactProps): ReactElement {
+  const quiet = (words: string | null | undefined): ReactElement | null =>
+    words ? (
+      <Text variant="caption" color="muted">
+        {words}
       </Text>
-    </Card>
+    ) : null;
+  return (
+    <Row align="start">
+      <Icon name={icon} color={vouched ? 'success' : 'muted'} />
+      <Column gap="none" grow>
+        <TitleRow aside={quiet(aside)}>
+          <Text variant={vouched ? 'label' : 'small'}>{text}</Text>
+        </TitleRow>
+        {quiet(detail)}
+      </Column>
+    </Row>
   );
 }

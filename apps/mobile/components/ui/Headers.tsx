@@ -18,14 +18,8 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
-/** Each kind's title, and its room under the status bar. */
-const KINDS = {
-  tab: { variant: 'title', clearance: space.lg, gap: 'sm' },
-  stack: { variant: 'heading', clearance: space.sm, gap: 'md' },
-} as const;
-
 interface FrameProps extends HeaderProps {
-  kind: keyof typeof KINDS;
+  kind: 'tab' | 'stack';
   /** Goes before the title. */
   lead?: ReactNode;
   children?: ReactNode;
@@ -33,13 +27,12 @@ interface FrameProps extends HeaderProps {
 
 function Frame({ kind, lead, title, subtitle, actions, children }: FrameProps): ReactElement {
   const { top } = useSafeAreaInsets();
-  const { variant, clearance, gap } = KINDS[kind];
   return (
-    <BlueGround kind="header" style={[styles[kind], { paddingTop: top + clearance }]}>
-      <Row gap={gap} style={styles.titleRow}>
+    <BlueGround kind="header" style={[styles[kind], { paddingTop: top + space.sm }]}>
+      <Row gap={lead ? 'md' : 'sm'} style={styles.titleRow}>
         {lead}
         <Column gap="none" grow>
-          <Text variant={variant} aria-level={1} color="onBrand" numberOfLines={2}>
+          <Text variant="heading" aria-level={1} color="onBrand" numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (
@@ -85,11 +78,11 @@ export function StackHeader({ backTo, onBack, ...header }: StackProps): ReactEle
 
 const styles = StyleSheet.create({
   tab: {
-    gap: space.md,
+    gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingBottom: space.xl,
-    borderBottomLeftRadius: radius.header,
-    borderBottomRightRadius: radius.header,
+    paddingBottom: space.md,
+    borderBottomLeftRadius: radius.section,
+    borderBottomRightRadius: radius.section,
   },
   // As tall with no buttons as with them, so that the header keeps still between tabs.
   titleRow: { minHeight: size.touch },

@@ -10,23 +10,28 @@ const addressesSchema = z.array(addressSchema);
 interface Addresses {
   /** Newest first; the saved copy while offline; undefined until either is known. */
   addresses: Address[] | undefined;
-  /** The newest, if none was chosen or the chosen one has been deleted. */
+  /** The default, if none was chosen or the chosen one has been deleted. */
   chosen: Address | undefined;
+  chosenIsGone: boolean;
   choose: (id: string | null) => void;
   error: unknown;
+  isFetching: boolean;
   refetch: () => unknown;
 }
 
 export function useAddresses(): Addresses {
   const dispatch = useAppDispatch();
-  const { data, error, refetch } = useListAddressesQuery();
+  const { data, error, isFetching, refetch } = useListAddressesQuery();
   const addresses = useSavedCopy('addresses', addressesSchema, data?.items);
   const chosenId = useAppSelector((state) => state.chosenAddress.id);
+  const picked = addresses?.find(({ id }) => id === chosenId);
   return {
     addresses,
-    chosen: addresses?.find(({ id }) => id === chosenId) ?? addresses?.[0],
+    chosen: picked ?? addresses?.find(({ isDefault }) => isDefault) ?? addresses?.[0],
+    chosenIsGone: chosenId !== null && addresses !== undefined && !picked,
     choose: (id) => void dispatch(addressChosen(id)),
     error,
+    isFetching,
     refetch,
   };
 }

@@ -6,7 +6,7 @@ import { locate } from '@/store/slices/browsing';
 import { useAddresses } from './useAddresses';
 import { useAppDispatch, useAppSelector } from '@/hooks/state/useStore';
 
-/** Where suppliers are sought, and the floor that prices are worked out for. */
+/** The one place that Home searches from, a supplier's page prices for and the cart orders to. */
 export interface Doorstep extends Point, Door {
   pincode?: string;
   /** Set for a saved address. */

@@ -40,7 +40,7 @@ export interface SupplierSearch {
   /** Whether text or a filter narrows the list. */
   narrowed: boolean;
   served: boolean;
-  /** The answer; failing that, the results before it, or offline those saved on the device. */
+  /** The answer to this very search, or offline the one saved on the device. Never another's. */
   cards: SupplierCard[] | undefined;
   /** Set when `cards` come from the device. */
   saved: SavedResults | undefined;
@@ -55,22 +55,22 @@ export function useSupplierSearch(
   const query = useSearchSuppliersInfiniteQuery(
     door ? { ...door, ...filters, q: q || undefined } : skipToken,
   );
-  const { currentData, data, error, fulfilledTimeStamp: at = 0 } = query;
+  const { currentData, error, fulfilledTimeStamp: at = 0 } = query;
   const narrowed = Boolean(q || filters.kind || filters.openNow);
+  const plain = !narrowed && filters.sort === 'distance';
   const firstPage = currentData?.pages[0];
 
   const fresh = useMemo(
-    () => (firstPage && door && !narrowed ? { ...door, at, items: firstPage.items } : undefined),
-    [narrowed, firstPage, door, at],
+    () => (firstPage && door && plain ? { ...door, at, items: firstPage.items } : undefined),
+    [plain, firstPage, door, at],
   );
   const copyName = doorstep?.address ? 'suppliersAtAddress' : 'suppliersElsewhere';
   const copy = useSavedCopy(copyName, savedResultsSchema, fresh);
   const cutOff = !useOnline() || (error !== undefined && isOutage(error));
-  const copyFits = copy && doorstep && distanceKm(copy, doorstep) < SAME_AREA_KM;
+  const copyFits = plain && copy && doorstep && distanceKm(copy, doorstep) < SAME_AREA_KM;
   const saved = !currentData && cutOff && copyFits && copy.items.length > 0 ? copy : undefined;
 
-  const answer = currentData ?? (error ? undefined : data);
-  const cards = useMemo(() => answer?.pages.flatMap((page) => page.items), [answer]);
+  const cards = useMemo(() => currentData?.pages.flatMap((page) => page.items), [currentData]);
 
   // The tab stays mounted, so shops would open and close unseen behind other screens.
   useFocusEffect(

@@ -1,4 +1,5 @@
 import { limits, type Product } from '@water/core';
+import { router } from 'expo-router';
 import { t } from 'i18next';
 import { confirm } from '@/services/feedback/dialogs';
 import { lineSet, type Cart, type CartSupplier } from '@/store/slices/cart';
@@ -19,8 +20,23 @@ export function mostOrderable({ inStock }: { inStock: number }): number {
   return Math.min(limits.quantity, inStock);
 }
 
+export function openCart(): void {
+  if (router.canDismiss()) router.dismissTo('/cart');
+  else router.navigate('/cart');
+}
+
 /** True if the cart is empty, is already this supplier's, or may be cleared. */
 export async function mayShopAt(supplier: CartSupplier, cart: Cart): Promise<boolean> {
+  if (cart.unanswered) {
+    const toCart = await confirm({
+      title: t('checkout.unanswered.title'),
+      message: t('checkout.unanswered.settleFirst'),
+      confirmLabel: t('browse.supplier.toCart'),
+      cancelLabel: t('common.notNow'),
+    });
+    if (toCart) openCart();
+    return false;
+  }
   if (!cart.supplier || cart.supplier.id === supplier.id) return true;
   return confirm({
     title: t('checkout.otherSupplier.title'),

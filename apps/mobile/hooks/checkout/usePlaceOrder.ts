@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { haptics } from '@/services/feedback/haptics';
 import { usePlaceOrderMutation } from '@/store/api/checkout';
-import { cartEmptied, placementRefused, placementSent, type Placement } from '@/store/slices/cart';
+import { cartOrdered, placementRefused, placementSent, type Placement } from '@/store/slices/cart';
 import { asFailure, isRetryable } from '@/utils/failures';
-import { useAppDispatch } from '@/hooks/state/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/state/useStore';
 
 type Terms = Omit<Placement, 'retryKey'>;
 
@@ -37,6 +37,7 @@ export function showPlaced(order: Order): void {
 /** The request stays in the cart, key and all, until the server answers: a resend is never a second order. */
 export function usePlaceOrder(): Placing {
   const dispatch = useAppDispatch();
+  const spareKey = useAppSelector((state) => state.cart.spareKey);
   const [placeOrder] = usePlaceOrderMutation(PLACEMENT);
   const [sending, setSending] = useState<Placing['sending']>(null);
   const [priceChange, setPriceChange] = useState<PriceChange>();
@@ -51,7 +52,7 @@ export function usePlaceOrder(): Placing {
     dispatch(placementSent(placement));
     const { data: order, error } = await placeOrder(placement);
     if (order) {
-      dispatch(cartEmptied());
+      dispatch(cartOrdered());
       showPlaced(order);
     } else if (!isRetryable(error)) {
       dispatch(placementRefused());
@@ -63,7 +64,7 @@ export function usePlaceOrder(): Placing {
   };
 
   return {
-    place: (terms) => send({ ...terms, retryKey: randomUUID() }, 'new'),
+    place: (terms) => send({ ...terms, retryKey: spareKey ?? randomUUID() }, 'new'),
     resend: (placement) => send(placement, 'again'),
     sending,
     priceChange,

@@ -5,7 +5,7 @@ import { useQuoteOrderQuery } from '@/store/api/checkout';
 import { asFailure, isOutage, type Failure } from '@/utils/failures';
 
 export interface Pricing {
-  /** Stays while the next one loads, so that the bill does not blink. */
+  /** Stays while the next one loads, so that the coupon and the ways to pay do not blink. */
   quote: Quote | undefined;
   /** The quote is for the cart as it is now. */
   current: boolean;
@@ -37,7 +37,7 @@ export function useQuote(basket: BasketInput | undefined): Pricing {
   const refused = error !== undefined && !isOutage(error);
   return {
     quote: refused || !basket ? undefined : (data ?? asked.data),
-    current: currentData !== undefined && !refused,
+    current: basket !== undefined && currentData !== undefined && !refused,
     pending: isFetching && currentData === undefined,
     failure: error ? asFailure(error) : undefined,
     couponRefusal,

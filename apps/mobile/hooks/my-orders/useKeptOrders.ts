@@ -14,6 +14,13 @@ export function useRecentOrders(): Order[] | undefined {
   return useSavedCopy('history', historySchema, useListMyOrdersQuery().data?.items);
 }
 
+/** The phone's copy of an order, read without asking the server. */
+export function useKeptOrder(id: string): Order | undefined {
+  const open = useAppSelector((state) => state.myOrders.open);
+  const recent = useSavedCopy('history', historySchema, undefined) ?? [];
+  return [...open, ...recent].find((order) => order.id === id);
+}
+
 /** Keeps on the phone what a customer needs with no signal: history, open orders and their codes. */
 export function useKeptOrders(): void {
   const dispatch = useAppDispatch();

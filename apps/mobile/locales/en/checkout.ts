@@ -22,13 +22,17 @@ export const checkout = {
     pricing: 'Working out the new total…',
   },
   address: {
+changeSpoken: 'Change address: {{place}}',
+none: 'To order here, add your house number and floor.',
+another: 'Add another address',
+gone: 'The address that you chose has been deleted, so this is your default.',
     title: 'Deliver to',
     change: 'Change',
-    changeSpoken: 'Change address',
     add: 'Add an address',
-    none: 'Tell us your address and floor to see the full price.',
   },
   coupon: {
+applyFirst: 'Apply coupon',
+notCounted: '{{code}} is not counted in this total yet.',
     label: 'Coupon code',
     apply: 'Apply',
     applied: '{{code}} applied',
@@ -41,9 +45,9 @@ export const checkout = {
     until: 'until {{date}}',
   },
   methods: {
+cashOnly: 'Cash on delivery only',
     cash: {
       name: 'Cash on delivery',
-      how: 'Pay the driver at your door',
     },
     upi: {
       name: 'UPI',
@@ -67,13 +71,13 @@ export const checkout = {
     confirm: 'Order for {{total}}',
   },
   unanswered: {
+notPlaced: 'Your {{total}} order has not reached us. Send it again, or change it first: you will get one order, never two.',
+change: 'Change the order',
+settleFirst: 'Your last order may have gone through. The cart stays as it is until we know, so that you do not order twice.',
     title: 'We did not hear back',
     message:
       'Your {{total}} order may or may not have gone through. Sending it again is safe: you will get one order, never two.',
     resend: 'Send again',
-    giveUpTitle: 'Clear the cart?',
-    giveUpMessage:
-      'This does not cancel the order. If it went through, you will find it under Orders.',
   },
   order: {
     title: 'Order',
@@ -246,6 +250,12 @@ export const checkout = {
     details: 'Details',
   },
   reorder: {
+others: 'Other suppliers',
+openNow: 'Others open near you',
+repriced: '{{item}} was {{from}} and is now {{to}}.',
+kept: 'Kept {{qty}} × {{item}}, already in your cart.',
+wentTo: 'That order went to {{label}}.',
+deliverThere: 'Deliver to {{label}}',
     action: 'Reorder',
     changed: 'Not quite the same as last time',
     skipped: {
@@ -256,6 +266,7 @@ export const checkout = {
     nothingLeft: 'Not available now: {{items}}.',
   },
   invoice: {
+fromCopy: 'From this phone’s copy. The seller’s address and licence number show when you are online.',
     title: 'Invoice',
     licence: 'FSSAI licence {{number}}',
     noNumber: 'Given only on delivery',

@@ -24,13 +24,17 @@ export const checkout: typeof english = {
     pricing: 'नया कुल जोड़ा जा रहा है…',
   },
   address: {
+changeSpoken: 'पता बदलें: {{place}}',
+none: 'यहाँ मँगाने के लिए अपना मकान नंबर और मंज़िल बताएँ।',
+another: 'दूसरा पता जोड़ें',
+gone: 'आपका चुना हुआ पता मिटा दिया गया है, इसलिए यह आपका मुख्य पता है।',
     title: 'डिलीवरी का पता',
     change: 'बदलें',
-    changeSpoken: 'पता बदलें',
     add: 'पता जोड़ें',
-    none: 'पूरी कीमत देखने के लिए अपना पता और मंज़िल बताएँ।',
   },
   coupon: {
+applyFirst: 'कूपन लगाएँ',
+notCounted: 'इस कुल में {{code}} अभी नहीं गिना गया है।',
     label: 'कूपन कोड',
     apply: 'लगाएँ',
     applied: '{{code}} लग गया',
@@ -43,9 +47,9 @@ export const checkout: typeof english = {
     until: '{{date}} तक',
   },
   methods: {
+cashOnly: 'सिर्फ़ डिलीवरी पर नकद',
     cash: {
       name: 'डिलीवरी पर नकद',
-      how: 'दरवाज़े पर ड्राइवर को दें',
     },
     upi: {
       name: 'UPI',
@@ -68,12 +72,13 @@ export const checkout: typeof english = {
     confirm: '{{total}} में ऑर्डर करें',
   },
   unanswered: {
+notPlaced: 'आपका {{total}} का ऑर्डर हम तक नहीं पहुँचा। दोबारा भेजें, या पहले बदल लें: ऑर्डर एक ही होगा, दो नहीं।',
+change: 'ऑर्डर बदलें',
+settleFirst: 'हो सकता है आपका पिछला ऑर्डर हो गया हो। पता चलने तक कार्ट ऐसा ही रहेगा, ताकि ऑर्डर दो बार न हो।',
     title: 'जवाब नहीं मिला',
     message:
       'पता नहीं चला कि आपका {{total}} का ऑर्डर हुआ या नहीं। दोबारा भेजना सुरक्षित है: ऑर्डर एक ही होगा, दो नहीं।',
     resend: 'दोबारा भेजें',
-    giveUpTitle: 'कार्ट खाली करें?',
-    giveUpMessage: 'इससे ऑर्डर रद्द नहीं होता। अगर ऑर्डर हो गया है, तो वह आपके ऑर्डरों में दिखेगा।',
   },
   order: {
     title: 'ऑर्डर',
@@ -240,6 +245,12 @@ export const checkout: typeof english = {
     details: 'ब्योरा',
   },
   reorder: {
+others: 'दूसरे सप्लायर',
+openNow: 'आपके पास ये खुले हैं',
+repriced: '{{item}} की कीमत {{from}} थी, अब {{to}} है।',
+kept: '{{qty}} × {{item}} पहले से कार्ट में था, उसे रहने दिया।',
+wentTo: 'वह ऑर्डर “{{label}}” पर गया था।',
+deliverThere: '“{{label}}” पर पहुँचाएँ',
     action: 'फिर मँगाएँ',
     changed: 'पिछली बार से कुछ अलग',
     skipped: {
@@ -250,6 +261,7 @@ export const checkout: typeof english = {
     nothingLeft: 'अभी उपलब्ध नहीं: {{items}}।',
   },
   invoice: {
+fromCopy: 'यह इस फ़ोन में सेव कॉपी से है। सप्लायर का पता और लाइसेंस नंबर इंटरनेट आने पर दिखेंगे।',
     title: 'बिल',
     licence: 'FSSAI लाइसेंस {{number}}',
     noNumber: 'डिलीवरी होने पर ही मिलता है',

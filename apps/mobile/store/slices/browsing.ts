@@ -7,7 +7,7 @@ import { addressChosen } from './chosen-address';
 const borderSpot = field.point.extend({ pincode: field.pincode });
 type BorderSpot = z.output<typeof borderSpot>;
 
-/** Where the customer looks for suppliers when it is not at their delivery address. */
+/** Where the water should go, while that is not a saved address. */
 interface Browsing {
   /** A searched place; without one, the phone's position counts. */
   place: Place | null;
@@ -20,23 +20,23 @@ interface Browsing {
   locating: 'idle' | 'busy' | 'done' | PositionTrouble;
 }
 
-const eachStart = { picked: false, locating: 'idle' } as const;
-
 export const browsingSchema = z
   .object({
     place: placeSchema.nullable(),
     position: field.point.nullable(),
     door: z.object({ floor: field.floor, hasLift: z.boolean() }),
     border: borderSpot.nullable().default(null),
+    picked: z.boolean().default(false),
   })
-  .transform((kept): Browsing => ({ ...kept, ...eachStart }));
+  .transform((kept): Browsing => ({ ...kept, locating: 'idle' }));
 
 const initialState: Browsing = {
   place: null,
   position: null,
   door: { floor: 0, hasLift: false },
   border: null,
-  ...eachStart,
+  picked: false,
+  locating: 'idle',
 };
 
 export const locate = createAsyncThunk('browsing/locate', () => findPosition());

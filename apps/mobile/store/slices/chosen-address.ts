@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 export const chosenAddressSchema = z.object({ id: z.string().nullable() });
 
-/** The saved address that home searches from and checkout delivers to. */
+/** The saved address that was picked on this phone. With none, the account's default counts. */
 export const chosenAddressSlice = createSlice({
   name: 'chosenAddress',
   initialState: { id: null } as z.output<typeof chosenAddressSchema>,

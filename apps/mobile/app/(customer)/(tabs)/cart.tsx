@@ -10,7 +10,7 @@ import { usePlaceOrder } from '@/hooks/checkout/usePlaceOrder';
 
 export default function CartTab(): ReactElement {
   const { t } = useTranslation();
-  const { supplier, count, unanswered } = useCart();
+  const { supplier, count, unanswered, refills } = useCart();
   const placing = usePlaceOrder();
   const header = (
     <TabHeader
@@ -36,7 +36,7 @@ export default function CartTab(): ReactElement {
   }
   return (
     <>
-      <Checkout key={supplier.id} header={header} supplier={supplier} placing={placing} />
+      <Checkout key={`${supplier.id} ${refills}`} header={header} supplier={supplier} placing={placing} />
       <PriceChangeSheet placing={placing} />
     </>
   );

@@ -4,19 +4,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddressCard } from '@/components/addresses/AddressCard';
 import { Button, EmptyState, Loaded, Notice, Screen, StackHeader } from '@/components/ui';
-import { useListAddressesQuery } from '@/store/api/addresses';
+import { useAddresses } from '@/hooks/addresses/useAddresses';
 
 export default function AddressBook(): ReactElement {
   const { t } = useTranslation();
-  const query = useListAddressesQuery();
-  const full = (query.currentData?.items.length ?? 0) >= limits.addresses;
+  const { addresses, ...query } = useAddresses();
+  const full = (addresses?.length ?? 0) >= limits.addresses;
   const footer = full ? (
     <Notice message={t('browse.address.full', { limit: limits.addresses })} />
   ) : (
     <Button
       icon="add"
       label={t('browse.address.add')}
-      onPress={() => router.push('/addresses/new')}
+      onPress={() => router.push('/addresses/new?forLater=1')}
     />
   );
   return (
@@ -25,8 +25,8 @@ export default function AddressBook(): ReactElement {
       footer={footer}
       onRefresh={query.refetch}
     >
-      <Loaded query={query}>
-        {({ items }) =>
+      <Loaded query={{ ...query, currentData: addresses }}>
+        {(items) =>
           items.length === 0 ? (
             <EmptyState
               icon="location"

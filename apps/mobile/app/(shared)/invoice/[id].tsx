@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InvoiceSheet } from '@/components/invoice/InvoiceSheet';
 import { ReorderButton } from '@/components/my-order/ReorderButton';
-import { Button, Loaded, Row, Screen, StackHeader } from '@/components/ui';
+import { Button, Loaded, Notice, Row, Screen, StackHeader } from '@/components/ui';
 import { useUser } from '@/hooks/account/useUser';
-import { useGetInvoiceQuery } from '@/store/api/my-orders';
+import { useInvoice } from '@/hooks/my-orders/useInvoice';
 import { homeHref, orderHref } from '@/utils/routes';
 
 export default function InvoiceScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { role } = useUser();
-  const query = useGetInvoiceQuery({ id }, { skip: role === 'driver' });
+  const query = useInvoice(id, { skip: role === 'driver' });
   if (role === 'driver') return <Redirect href={homeHref(role)} />;
   const invoice = query.currentData;
   const header = (
@@ -31,11 +31,12 @@ export default function InvoiceScreen(): ReactElement {
         label={t('checkout.history.details')}
         onPress={() => router.dismissTo(orderHref(role, id))}
       />
-      <ReorderButton id={id} />
+      <ReorderButton id={id} status={invoice.status} />
     </Row>
   );
   return (
     <Screen header={header} footer={footer} onRefresh={query.refetch}>
+      {query.fromCopy && <Notice icon="time" message={t('checkout.invoice.fromCopy')} />}
       <Loaded query={query}>{(loaded) => <InvoiceSheet invoice={loaded} />}</Loaded>
     </Screen>
   );

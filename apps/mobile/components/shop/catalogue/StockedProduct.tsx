@@ -4,15 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProductPicture } from '@/components/supplier/ProductPicture';
 import { Card, Column, Pill, Row, Text, TitleRow } from '@/components/ui';
+import { brandMarks } from '@/utils/brand-marks';
 import { productName } from '@/utils/orders';
 
 export function StockedProduct({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
-  const { id, kind, inStock, active } = product;
+  const { id, brand, kind, inStock, active } = product;
   return (
     <Card testID="product" onPress={() => router.push(`/shop/product/${id}`)}>
       <Row gap="md">
-        <ProductPicture kind={kind} />
+        <ProductPicture kind={kind} mark={brandMarks([brand])(brand)} />
         <Column gap="xs" grow>
           <TitleRow aside={<Text variant="price">{formatPaise(product.unitPricePaise)}</Text>}>
             <Text variant="strong" color={active ? 'ink' : 'muted'}>

@@ -22,7 +22,7 @@ export default function SupplierScreen(): ReactElement {
   const inCart = supplier?.products.some((product) => cart.quantityOf(product.id) > 0);
   return (
     <Screen
-      header={<StackHeader title={t('browse.supplier.title')} />}
+      header={<StackHeader title={supplier?.name ?? t('browse.supplier.title')} />}
       footer={supplier && inCart && <CartBar supplier={supplier} doorstep={doorstep} />}
       onRefresh={query.refetch}
     >

@@ -12,8 +12,16 @@ export default function ReviewsScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const [stars, setStars] = useState<number>();
-  const supplier = useGetSupplierQuery({ id }).currentData;
-  const query = useListReviewsInfiniteQuery({ id, stars });
+  // The histogram and the reviews are always fetched together, so that they agree.
+  const afresh = { refetchOnMountOrArgChange: true };
+  const page = useGetSupplierQuery({ id }, afresh);
+  const supplier = page.currentData;
+  const reviews = useListReviewsInfiniteQuery({ id, stars }, afresh);
+  const query = { ...reviews, refetch: () => Promise.all([page.refetch(), reviews.refetch()]) };
+  const filter = (wanted: number | undefined): void => {
+    setStars(wanted);
+    void page.refetch();
+  };
   const header = (
     <StackHeader
       title={t('browse.reviews.title')}
@@ -30,7 +38,7 @@ export default function ReviewsScreen(): ReactElement {
           query={query}
           starCounts={supplier?.starCounts}
           stars={stars}
-          onStars={setStars}
+          onStars={filter}
         />
       )}
     </Screen>
