@@ -10,7 +10,7 @@ import { Table } from '../parts/Table';
 import { request } from '../server/request';
 
 function Moderation({
-  review: { id, moderation, text, reply, reports },
+  review: { id, moderation, reports },
 }: {
   review: ModeratedReview;
 }): ReactElement {
