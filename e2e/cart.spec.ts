@@ -49,7 +49,7 @@ test('after a lost reply the cart cannot be edited into a second order', async (
     await signal.lose();
     await route.fetch();
     await route.abort('connectionreset');
-  });
+  }, { times: 1 });
   await placeButton(phone).click();
   await expect(phone.getByText('may or may not have gone through')).toBeVisible();
   await expect(button(phone, 'Change the order')).toHaveCount(0);

@@ -114,11 +114,11 @@ test('checkout asks before clearing another supplier, explains each refusal, and
   await expect(shown(phone, 'price-total')).toHaveText('₹85');
   await expect(phone.getByRole('radio', { name: /^UPI/ })).toHaveCount(0);
 
-  await button(phone, /^Change address/).click();
+  await shown(phone, 'deliver-to').click();
   await phone.getByRole('radio', { name: /^Office/ }).click();
   await expect(problem).toContainText('does not deliver to this address');
   await expect(placeButton(phone)).toBeDisabled();
-  await button(phone, /^Change address/).click();
+  await shown(phone, 'deliver-to').click();
   await phone.getByRole('radio', { name: /^Flat/ }).click();
   await expect(placeButton(phone)).toBeEnabled();
 

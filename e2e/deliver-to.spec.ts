@@ -66,7 +66,7 @@ test('the default follows the account, and a second device’s changes reach the
     landmark: 'Blue gate',
   });
 
-  await button(phone, /^Change address/).click();
+  await shown(phone, 'deliver-to').click();
   await phone.getByRole('radio', { name: /^Home/ }).click();
   await person.call(api.deleteAddress, home);
   await expect(phone.getByText('The address that you chose has been deleted')).toBeVisible();

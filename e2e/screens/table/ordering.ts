@@ -53,7 +53,7 @@ export const ordering: ScreenGroup = async (market) => {
     await finder.tap('checkout.cart.placeFor');
   };
   const placeUnanswered = (finder: Finder) => fillCart(finder).then(() => tapUnanswered(finder, 'checkout.cart.placeFor', api.placeOrder));
-  const changeAddress = (finder: Finder) => fillCart(finder).then(() => finder.tap('checkout.address.changeSpoken'));
+  const changeAddress = (finder: Finder) => fillCart(finder).then(() => finder.page.getByTestId('deliver-to').filter({ visible: true }).click());
   return [
     { name: 'cart, empty', as, path: '/cart', shows: 'checkout.cart.emptyTitle' },
     { name: 'cart', as, path: supplier, steps: fillCart, shows: 'checkout.cart.placeFor', loads: true },

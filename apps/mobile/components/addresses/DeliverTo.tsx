@@ -19,9 +19,6 @@ export function DeliverTo({ doorstep, onChange }: Props): ReactElement {
   const floor = doorstep && describeFloor(doorstep);
   return (
     <Tappable
-      aria-label={t('checkout.address.changeSpoken', {
-        place: [place, floor].filter(Boolean).join(', '),
-      })}
       testID="deliver-to"
       onPress={() => onChange()}
       style={styles.strip}

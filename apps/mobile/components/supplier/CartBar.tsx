@@ -2,8 +2,9 @@ import { formatPaise, type SupplierPage } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row, Text } from '@/components/ui';
-import { openCart, useCart } from '@/hooks/checkout/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 import type { Doorstep } from '@/hooks/addresses/useDoorstep';
+import { useOpenTab } from '@/hooks/screen/useOpenTab';
 import { describeFloor } from '@/utils/orders';
 import { workOutBill } from '@/utils/suppliers';
 
@@ -16,6 +17,7 @@ interface Props {
 export function CartBar({ supplier, doorstep }: Props): ReactElement {
   const { t } = useTranslation();
   const { lines, count } = useCart();
+  const openCart = useOpenTab('/cart');
   const door = doorstep ?? { floor: 0, hasLift: false };
   const { totalPaise } = workOutBill(lines, supplier, door);
   return (

@@ -36,7 +36,9 @@ function BoundToggle(props: Omit<ToggleRowProps, 'value' | 'onChange'>): ReactEl
 function Submit(props: Omit<ComponentProps<typeof Button>, 'onPress' | 'busy'>): ReactElement {
   const form = useFormContext();
   const busy = useStore(form.store, (state) => state.isSubmitting);
-  return <Button busy={busy} onPress={() => form.handleSubmit()} {...props} />;
+  // A second tap can come before the render that disables the button.
+  const submit = (): unknown => form.store.state.isSubmitting || form.handleSubmit();
+  return <Button busy={busy} onPress={submit} {...props} />;
 }
 
 export const { useAppForm } = createFormHook({

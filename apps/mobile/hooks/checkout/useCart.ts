@@ -1,6 +1,6 @@
 import { limits, type Product } from '@water/core';
-import { router } from 'expo-router';
 import { t } from 'i18next';
+import { useOpenTab } from '@/hooks/screen/useOpenTab';
 import { confirm } from '@/services/feedback/dialogs';
 import { lineSet, type Cart, type CartSupplier } from '@/store/slices/cart';
 import { useAppDispatch, useAppSelector } from '@/hooks/state/useStore';
@@ -20,13 +20,8 @@ export function mostOrderable({ inStock }: { inStock: number }): number {
   return Math.min(limits.quantity, inStock);
 }
 
-export function openCart(): void {
-  if (router.canDismiss()) router.dismissTo('/cart');
-  else router.navigate('/cart');
-}
-
 /** True if the cart is empty, is already this supplier's, or may be cleared. */
-export async function mayShopAt(supplier: CartSupplier, cart: Cart): Promise<boolean> {
+export async function mayShopAt(supplier: CartSupplier, cart: Cart, openCart: () => void): Promise<boolean> {
   if (cart.unanswered) {
     const toCart = await confirm({
       title: t('checkout.unanswered.title'),
@@ -49,6 +44,7 @@ export async function mayShopAt(supplier: CartSupplier, cart: Cart): Promise<boo
 
 export function useCart(): CartControls {
   const dispatch = useAppDispatch();
+  const openCart = useOpenTab('/cart');
   const cart = useAppSelector((state) => state.cart);
   return {
     ...cart,
@@ -57,7 +53,7 @@ export function useCart(): CartControls {
     quantityOf: (id) => cart.lines.find(({ productId }) => productId === id)?.qty ?? 0,
     async setQuantity({ id, name }, product, wanted) {
       const supplier = { id, name };
-      if (!(await mayShopAt(supplier, cart))) return;
+      if (!(await mayShopAt(supplier, cart, openCart))) return;
       const { id: productId, brand, kind, sizeMl, unitPricePaise, inStock } = product;
       const qty = Math.min(wanted, mostOrderable(product));
       const line = { productId, brand, kind, sizeMl, unitPricePaise, inStock, qty };

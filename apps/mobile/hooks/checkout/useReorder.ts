@@ -2,19 +2,21 @@ import { t } from 'i18next';
 import { useRef } from 'react';
 import { useStore } from 'react-redux';
 import { useDoorstep } from '@/hooks/addresses/useDoorstep';
+import { useOpenTab } from '@/hooks/screen/useOpenTab';
 import { toast } from '@/services/feedback/toast';
 import type { RootState } from '@/store';
 import { useReorderMutation } from '@/store/api/checkout';
 import { cartRefilled } from '@/store/slices/cart';
 import { asFailure, describeFailure } from '@/utils/failures';
 import { productName } from '@/utils/orders';
-import { mayShopAt, openCart } from './useCart';
+import { mayShopAt } from './useCart';
 
 /** Fills the cart with what can still be had of a past order, and opens it. The address stays. */
 export function useReorder(id: string): { reorder: () => Promise<void>; busy: boolean } {
   const store = useStore<RootState>();
   const addressId = useDoorstep().doorstep?.address?.id;
   const [ask, { isLoading }] = useReorderMutation();
+  const openCart = useOpenTab('/cart');
   const underWay = useRef(false);
 
   const refill = async (): Promise<void> => {
@@ -28,7 +30,7 @@ export function useReorder(id: string): { reorder: () => Promise<void>; busy: bo
       return toast.error(t('checkout.reorder.nothingLeft', { items }));
     }
     const supplier = { id: data.supplierId, name: data.supplierName };
-    if (!(await mayShopAt(supplier, store.getState().cart))) return;
+    if (!(await mayShopAt(supplier, store.getState().cart, openCart))) return;
     store.dispatch(cartRefilled(data));
     openCart();
   };

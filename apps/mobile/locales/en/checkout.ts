@@ -22,7 +22,6 @@ export const checkout = {
     pricing: 'Working out the new total…',
   },
   address: {
-changeSpoken: 'Change address: {{place}}',
 none: 'To order here, add your house number and floor.',
 another: 'Add another address',
 gone: 'The address that you chose has been deleted, so this is your default.',

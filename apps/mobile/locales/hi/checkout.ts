@@ -24,7 +24,6 @@ export const checkout: typeof english = {
     pricing: 'नया कुल जोड़ा जा रहा है…',
   },
   address: {
-changeSpoken: 'पता बदलें: {{place}}',
 none: 'यहाँ मँगाने के लिए अपना मकान नंबर और मंज़िल बताएँ।',
 another: 'दूसरा पता जोड़ें',
 gone: 'आपका चुना हुआ पता मिटा दिया गया है, इसलिए यह आपका मुख्य पता है।',

@@ -6,8 +6,7 @@ export const { useListReviewsInfiniteQuery, useGetMyReviewQuery, useReportReview
     listReviews: build.infiniteQuery({ ...paged(api.listReviews), providesTags: ['Reviews'] }),
     getMyReview: build.query({
       ...call(api.getMyReview),
-      // A reply comes only as a notification.
-      providesTags: (_review, _error, { id }) => [orderTag(id), 'Notifications'],
+      providesTags: (_review, _error, { id }) => [orderTag(id), 'Reviews'],
     }),
     reportReview: build.mutation(call(api.reportReview)),
   }),
