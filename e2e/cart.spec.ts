@@ -45,11 +45,15 @@ test('after a lost reply the cart cannot be edited into a second order', async (
   const [phone, signal] = await openWithSignal(person);
   await phone.getByTestId('supplier-card').click();
   await addCans(phone, 1);
-  await phone.route('**/orders', async (route) => {
-    await signal.lose();
-    await route.fetch();
-    await route.abort('connectionreset');
-  }, { times: 1 });
+  await phone.route(
+    '**/orders',
+    async (route) => {
+      await signal.lose();
+      await route.fetch();
+      await route.abort('connectionreset');
+    },
+    { times: 1 },
+  );
   await placeButton(phone).click();
   await expect(phone.getByText('may or may not have gone through')).toBeVisible();
   await expect(button(phone, 'Change the order')).toHaveCount(0);

@@ -15,7 +15,9 @@ test('a place picked on Home is where the supplier’s page and the cart deliver
   const { person } = await market.customer({ floor: 5 });
   const phone = await openApp(person, { path: '/place' });
   await phone.getByRole('textbox').fill('Patel Nagar');
-  await button(phone, /Patel Nagar/).first().click();
+  await button(phone, /Patel Nagar/)
+    .first()
+    .click();
   await expect(phone.getByTestId('can-total')).toHaveText('₹45');
   await cardOf(phone, shop.name).click();
   await expect(shown(phone, 'deliver-to')).toContainText(/Ground floor.*Patel Nagar/);
@@ -35,7 +37,10 @@ test('a place picked on Home is where the supplier’s page and the cart deliver
   await field(phone, 'Floor').fill('0');
   await tapTwice(button(phone, 'Save address'));
   const order = await person.call(api.getOrder, { id: await placeOrder(phone) });
-  expect(order).toMatchObject({ totalPaise: 45_00, addressSnapshot: { line: '7/12, Patel Nagar' } });
+  expect(order).toMatchObject({
+    totalPaise: 45_00,
+    addressSnapshot: { line: '7/12, Patel Nagar' },
+  });
   const { items } = await person.call(api.listAddresses);
   expect(items).toMatchObject([{ isDefault: false }, { label: 'Home', isDefault: true }]);
 });

@@ -22,7 +22,16 @@ export function followServer(): AppThunk<() => void> {
         refetch(['Orders', orderTag(orderId), 'Team']),
       ),
       onSocketEvent('account:changed', () =>
-        refetch(['Me', 'Addresses', 'Quote', 'Invitations', 'Shop', 'Team', 'Products', 'Deletion']),
+        refetch([
+          'Me',
+          'Addresses',
+          'Quote',
+          'Invitations',
+          'Shop',
+          'Team',
+          'Products',
+          'Deletion',
+        ]),
       ),
       onSocketEvent('notification', ({ kind }) =>
         refetch(kind.startsWith('review_') ? ['Notifications', 'Reviews'] : ['Notifications']),

@@ -1,4 +1,14 @@
-import { chargedFloors, distanceKm, priceBasket, type Bill, type Door, type OrderItem, type Point, type SupplierCard, type SupplierPage } from '@water/core';
+import {
+  chargedFloors,
+  distanceKm,
+  priceBasket,
+  type Bill,
+  type Door,
+  type OrderItem,
+  type Point,
+  type SupplierCard,
+  type SupplierPage,
+} from '@water/core';
 import { t } from 'i18next';
 import { formatWhen } from './dates';
 

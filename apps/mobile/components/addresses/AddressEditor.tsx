@@ -73,7 +73,9 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
   });
   const allowLeaving = useLeaveGuard(useStore(form.store, (state) => !state.isDefaultValue));
 
-  const takePin = (moved: Point, named: Place | undefined): void => {
+  const takePin = (moved: Point, nearest: Place | undefined): void => {
+    // The place that the customer picked keeps its name, though another may lie as near.
+    const named = place && distanceKm(place, moved) < SAME_DOOR_KM ? place : nearest;
     // The PIN code was another door's.
     if (distanceKm(pin, moved) > SAME_DOOR_KM) form.setFieldValue('pincode', '');
     setPin(moved);

@@ -18,11 +18,7 @@ export function DeliverTo({ doorstep, onChange }: Props): ReactElement {
   const place = useDoorstepName(doorstep);
   const floor = doorstep && describeFloor(doorstep);
   return (
-    <Tappable
-      testID="deliver-to"
-      onPress={() => onChange()}
-      style={styles.strip}
-    >
+    <Tappable testID="deliver-to" onPress={() => onChange()} style={styles.strip}>
       <Icon name="location" />
       <Column gap="none" grow>
         <Text variant="caption" color="muted">

@@ -36,7 +36,10 @@ export function CheckoutFooter({ checkout, placing }: Props): ReactElement {
   }
   return (
     <>
-      <CheckoutProblem problem={online ? problem : { code: 'offline' }} onRetry={checkout.refetch} />
+      <CheckoutProblem
+        problem={online ? problem : { code: 'offline' }}
+        onRetry={checkout.refetch}
+      />
       {quote && (
         <>
           <PaymentChoice acceptsUpi={acceptsUpi} method={paymentMethod} />

@@ -54,9 +54,11 @@ export function CouponCard({ quote, pricing }: { quote: Quote; pricing: Pricing 
           }
         >
           <Text variant="strong">{t('checkout.coupon.applied', { code: quote.couponCode })}</Text>
-          {pricing.current && (<Text variant="small" color="success">
-            {t('checkout.coupon.saved', { amount: formatPaise(quote.discountPaise) })}
-          </Text>)}
+          {pricing.current && (
+            <Text variant="small" color="success">
+              {t('checkout.coupon.saved', { amount: formatPaise(quote.discountPaise) })}
+            </Text>
+          )}
         </TitleRow>
       </Card>
     );

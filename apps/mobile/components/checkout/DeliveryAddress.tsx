@@ -18,9 +18,16 @@ export function DeliveryAddress({ doorstep }: { doorstep: Doorstep | undefined }
   const change = (): void => (addresses.length > 0 ? setChoosing(true) : router.push('/place'));
   return (
     <Column gap="sm">
-      {address && chosenIsGone && (<Notice tone="warning" message={t('checkout.address.gone')}>
-<Button compact variant="outline" label={t('checkout.reorder.deliverThere', { label: address.label })} onPress={() => choose(null)} />
-</Notice>)}
+      {address && chosenIsGone && (
+        <Notice tone="warning" message={t('checkout.address.gone')}>
+          <Button
+            compact
+            variant="outline"
+            label={t('checkout.reorder.deliverThere', { label: address.label })}
+            onPress={() => choose(null)}
+          />
+        </Notice>
+      )}
       <DeliverTo doorstep={doorstep} onChange={change} />
       {!address && (
         <Text variant="small" color="muted">

@@ -38,7 +38,13 @@ export function UnansweredOrder({ header, placement, placing }: Props): ReactEle
           total: formatPaise(placement.expectedTotalPaise),
         })}
       >
-        {notPlaced && (<Button variant="plain" label={t('checkout.unanswered.change')} onPress={() => dispatch(placementWithdrawn())} />)}
+        {notPlaced && (
+          <Button
+            variant="plain"
+            label={t('checkout.unanswered.change')}
+            onPress={() => dispatch(placementWithdrawn())}
+          />
+        )}
       </EmptyState>
     </Screen>
   );

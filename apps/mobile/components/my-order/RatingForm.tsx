@@ -96,15 +96,15 @@ export function RatingForm({
             label={t('checkout.rate.yours')}
             value={stars}
             onChange={(chosen) => {
-touched.current.stars = true;
-form.setFieldValue('stars', chosen);
-}}
+              touched.current.stars = true;
+              form.setFieldValue('stars', chosen);
+            }}
           />
           <form.AppField name="text">
             {(field) => (
               <field.Text
                 multiline
-onChange={() => (touched.current.text = true)}
+                onChange={() => (touched.current.text = true)}
                 label={t('checkout.rate.review')}
                 hint={t('checkout.rate.reviewHint', { limit: limits.review })}
               />

@@ -32,11 +32,7 @@ export function CartBar({ supplier, doorstep }: Props): ReactElement {
             : t('browse.supplier.pricedFor', { count, floor: describeFloor(door) })}
         </Text>
       </Column>
-      <Button
-        icon="cart"
-        label={t('browse.supplier.toCart')}
-        onPress={openCart}
-      />
+      <Button icon="cart" label={t('browse.supplier.toCart')} onPress={openCart} />
     </Row>
   );
 }

@@ -12,7 +12,10 @@ const SHOWN = 2;
 export function LatestReviews({ supplier }: { supplier: SupplierPage }): ReactElement {
   const { t } = useTranslation();
   const { id, ratingCount, starCounts } = supplier;
-  const { data } = useListReviewsInfiniteQuery({ id, limit: SHOWN }, { skip: ratingCount === 0, refetchOnMountOrArgChange: true });
+  const { data } = useListReviewsInfiniteQuery(
+    { id, limit: SHOWN },
+    { skip: ratingCount === 0, refetchOnMountOrArgChange: true },
+  );
   return (
     <Section title={t('browse.reviews.title')}>
       {ratingCount === 0 ? (

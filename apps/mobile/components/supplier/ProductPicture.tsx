@@ -12,7 +12,13 @@ const BODIES = {
 const CAP = 'M19 1h10v5H19z';
 
 /** A drawn can or bottle in the brand's colour, with its letters: no logo is ours to use. */
-export function ProductPicture({ kind, mark }: { kind: ProductKind; mark: BrandMark }): ReactElement {
+export function ProductPicture({
+  kind,
+  mark,
+}: {
+  kind: ProductKind;
+  mark: BrandMark;
+}): ReactElement {
   return (
     <View aria-hidden style={styles.tile}>
       <Svg width={size.touch} height={size.touch} viewBox="0 0 48 48">

@@ -25,7 +25,11 @@ export function TrackRecord({ trackRecord }: Pick<SupplierPage, 'trackRecord'>):
           : t('browse.trust.noRecord', { orders: minOrders, days })}
       </Text>
       <Text variant="small" color="muted">
-        {t(trackRecord?.typicalMinutes ? 'browse.trust.timeFromRecord' : 'browse.trust.timeFromDistance')}
+        {t(
+          trackRecord?.typicalMinutes
+            ? 'browse.trust.timeFromRecord'
+            : 'browse.trust.timeFromDistance',
+        )}
       </Text>
     </Card>
   );

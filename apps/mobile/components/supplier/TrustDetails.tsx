@@ -14,11 +14,11 @@ interface Props {
 export function TrustDetails({ supplier }: Props): ReactElement {
   const { labReport, checks } = supplier;
   return (
-      <Column>
-        <Checks supplier={supplier} />
-        {labReport && <LabFigures report={labReport} checked={checks.includes('lab_report')} />}
-        <TrackRecord trackRecord={supplier.trackRecord} />
-      </Column>
+    <Column>
+      <Checks supplier={supplier} />
+      {labReport && <LabFigures report={labReport} checked={checks.includes('lab_report')} />}
+      <TrackRecord trackRecord={supplier.trackRecord} />
+    </Column>
   );
 }
 

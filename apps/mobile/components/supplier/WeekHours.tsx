@@ -12,8 +12,10 @@ export function WeekHours({ supplier }: { supplier: SupplierPage }): ReactElemen
     <Section title={t('browse.supplier.hours')}>
       <Card gap="sm" testID="hours">
         {foldDays(supplier.hours).map((days) => {
- const [day] = days;
-          const look = days.some((it) => it === today) ? ({ variant: 'label', color: 'brand' } as const) : {};
+          const [day] = days;
+          const look = days.some((it) => it === today)
+            ? ({ variant: 'label', color: 'brand' } as const)
+            : {};
           return (
             <Row key={day} align="start" accessible>
               <Text variant="small" grow {...look}>

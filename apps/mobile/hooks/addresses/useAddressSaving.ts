@@ -4,13 +4,35 @@ import { useLocalSearchParams } from 'expo-router';
 import { t } from 'i18next';
 import { useState } from 'react';
 import type { z } from 'zod';
+import { useEditSave, type Described } from '@/hooks/screen/useEditSave';
 import { useAppDispatch } from '@/hooks/state/useStore';
 import { toast } from '@/services/feedback/toast';
 import { useCreateAddressMutation, useUpdateAddressMutation } from '@/store/api/addresses';
 import { addressChosen } from '@/store/slices/chosen-address';
-import { changedFields } from '@/utils/typed-fields';
+import { describeFloor } from '@/utils/orders';
 
 type Fields = z.output<typeof addressInput>;
+
+function describeAddress(address: Partial<Address>): Described {
+  const {
+    label = '',
+    line = '',
+    landmark,
+    pincode,
+    floor = 0,
+    hasLift = false,
+    lat,
+    lon,
+  } = address;
+  return {
+    [t('browse.address.label')]: label,
+    [t('browse.address.line')]: line,
+    [t('browse.address.landmark')]: landmark ?? '–',
+    [t('browse.border.pincode')]: pincode ?? '–',
+    [t('browse.door.floor')]: describeFloor({ floor, hasLift }),
+    [t('browse.pin.set')]: `${lat?.toFixed(5)}, ${lon?.toFixed(5)}`,
+  };
+}
 
 /**
  * Updates `address`, or without one saves a new one, which is then delivered to unless it was added
@@ -25,20 +47,13 @@ export function useAddressSaving(
   const [update] = useUpdateAddressMutation();
   // Saving again after a lost reply makes no second address.
   const [draftId] = useState(() => randomUUID());
-  const [opened] = useState(address);
-  // Once sent, a field is always sent: its first value may have arrived and since been typed back.
-  const [sent, setSent] = useState<Partial<Fields>>({});
-  const edit = (before: Address, fields: Fields): ReturnType<typeof update> => {
-    const changes = changedFields(addressInput.parse({ ...before, ...sent }), fields);
-    const all = { ...sent, ...changes };
-    setSent(all);
-    return update({ id: before.id, ...all });
-  };
-  return async (typed) => {
-    const fields = addressInput.parse(typed);
-    const { data } = await (opened ? edit(opened, fields) : create({ draftId, ...fields }));
+  const saveEdits = useEditSave<Fields, Partial<Address>>(address ?? {}, describeAddress);
+  return async (fields) => {
+    const data = address
+      ? await saveEdits(addressInput.parse(fields), (edit) => update({ id: address.id, ...edit }))
+      : (await create({ draftId, ...fields })).data;
     if (!data) return false;
-    if (!opened && (!forLater || data.isDefault)) dispatch(addressChosen(data.id));
+    if (!address && (!forLater || data.isDefault)) dispatch(addressChosen(data.id));
     toast.success(t('browse.address.savedToast'));
     return true;
   };

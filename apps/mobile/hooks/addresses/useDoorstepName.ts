@@ -11,4 +11,3 @@ export function useDoorstepName(doorstep: Doorstep | undefined): string {
   if (placeName) return placeName;
   return nearest ? t('browse.where.near', { place: nearest.name }) : t('browse.where.position');
 }
-

@@ -21,7 +21,11 @@ export function mostOrderable({ inStock }: { inStock: number }): number {
 }
 
 /** True if the cart is empty, is already this supplier's, or may be cleared. */
-export async function mayShopAt(supplier: CartSupplier, cart: Cart, openCart: () => void): Promise<boolean> {
+export async function mayShopAt(
+  supplier: CartSupplier,
+  cart: Cart,
+  openCart: () => void,
+): Promise<boolean> {
   if (cart.unanswered) {
     const toCart = await confirm({
       title: t('checkout.unanswered.title'),

@@ -29,7 +29,10 @@ export const { useCreateAddressMutation, useUpdateAddressMutation, useDeleteAddr
           );
         },
       }),
-      updateAddress: build.mutation({ ...call(api.updateAddress), ...changesAddress }),
+      updateAddress: build.mutation({
+        ...call(api.updateAddress, { inline: ['edit_conflict'] }),
+        ...changesAddress,
+      }),
       deleteAddress: build.mutation({
         ...call(api.deleteAddress, { inline: ['not_found'] }),
         ...changesAddress,

@@ -29,7 +29,9 @@ export const {
     }),
     listOffers: build.query({ ...call(api.listOffers), providesTags: ['Coupons', 'Orders'] }),
     placeOrder: build.mutation({
-      ...call(api.placeOrder, { inline: ['price_changed', 'retry_key_reused', 'offline', 'timeout'] }),
+      ...call(api.placeOrder, {
+        inline: ['price_changed', 'retry_key_reused', 'offline', 'timeout'],
+      }),
       ...changesOrder,
       invalidatesTags: (_order, refusal) => (refusal ? ['Quote', ...outdatedBy(refusal)] : []),
     }),
@@ -38,8 +40,8 @@ export const {
       providesTags: ['Orders'],
     }),
     reorder: build.mutation({
-...call(api.reorder, { inline: true }),
- invalidatesTags: (_reorder, refusal) => outdatedBy(refusal),
-}),
+      ...call(api.reorder, { inline: true }),
+      invalidatesTags: (_reorder, refusal) => outdatedBy(refusal),
+    }),
   }),
 });

@@ -11,7 +11,9 @@ const market = useServer();
 test('an edit of a field that has changed since is refused with its value, and changes nothing', async () => {
   const [admin, { owner, product }] = [await market().admin(), await market().shop()];
   const code = await newCoupon(market());
+  const { person: customer, address } = await market().customer();
   const cases = [
+    [customer, api.updateAddress, { id: address.id }, 'floor'],
     [admin, adminApi.updateSettings, {}, 'platformFeePaise'],
     [admin, adminApi.updateCoupon, { code }, 'minOrderPaise'],
     [owner, api.updateShop, {}, 'floorRatePaise'],

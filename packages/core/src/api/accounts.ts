@@ -99,7 +99,7 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Edit an address; orders keep their own copy',
     access: 'signed_in',
     params: field.idParam,
-    body: addressBody.partial(),
+    body: addressBody.extend({ was: field.was }).partial(),
     reply: addressSchema,
   },
   deleteAddress: {

@@ -36,7 +36,12 @@ export default function CartTab(): ReactElement {
   }
   return (
     <>
-      <Checkout key={`${supplier.id} ${refills}`} header={header} supplier={supplier} placing={placing} />
+      <Checkout
+        key={`${supplier.id} ${refills}`}
+        header={header}
+        supplier={supplier}
+        placing={placing}
+      />
       <PriceChangeSheet placing={placing} />
     </>
   );

@@ -3,6 +3,7 @@ import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
 import { sequenceBelow, toPage } from '../../platform/database/paging';
 import { route } from '../../platform/http/route';
 import { drafted, found, Refusal } from '../../platform/refusal';
+import { changesOf } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
 import { announceAccountChange } from '../../platform/sockets/broadcast';
 import { type AddressRow, addresses } from './tables';
@@ -66,12 +67,11 @@ export const addressRoutes = [
   route(api.updateAddress, ({ transact, user, params, body: { isDefault, ...fields } }) =>
     transact(async (tx) => {
       await beginChange(tx, user.id);
-      const [row] = await tx.db
-        .update(addresses)
-        .set({ ...fields, userId: user.id })
-        .where(ownedBy(user.id, params.id))
-        .returning();
-      const address = found(row, 'address');
+      const [row] = await tx.db.select().from(addresses).where(ownedBy(user.id, params.id));
+      const before = found(row, 'address');
+      const changes = changesOf(tx, before, fields);
+      if (changes) await tx.db.update(addresses).set(changes).where(eq(addresses.id, before.id));
+      const address = { ...before, ...changes };
       return isDefault ? makeDefault(tx, address) : address;
     }),
   ),

@@ -22,6 +22,7 @@ test('no phone but its care number reaches a customer in a supplier’s own word
     await person.call(api.searchSuppliers, CONNAUGHT_PLACE),
     await person.call(api.quoteOrder, await market().orderRequest(customer, shop)),
     await person.call(api.reorder, { id: order.id }),
+    await person.call(api.getInvoice, order),
     page,
     order,
   ];
