@@ -76,7 +76,7 @@ const actions: Record<'customer' | 'supplier' | 'driver', Action[]> = {
 };
 
 const paths = { customer: '/order', supplier: '/shop/order', driver: '/driver/order' };
-const FAILURE = /Try again|no longer|may have gone through|not recorded|before your/;
+const FAILURE = /Try again|can no longer|may have gone through|not recorded|before your/;
 
 /** A toast comes and goes, so each failure is noted as it appears. */
 function noteFailures(pattern: string): void {
