@@ -43,10 +43,16 @@ const listing = z.object({
 export const supplierCardSchema = listing.extend({
   distanceKm: z.number(),
   etaMinutes: z.int(),
-  /** The cheapest product in stock, of the kind asked for if any. */
+  /** Of the brands that the text matched, or else of all: the cheapest product, of the kind asked for. */
   startingPricePaise: z.int().nullable(),
-  /** What checkout charges for one of the cheapest cans in stock, at the floor asked for. */
+  /** What checkout charges for one of those brands' cheapest cans, at the floor asked for. */
   canTotalPaise: z.int().nullable(),
+  /** The product that the card prices, and what checkout charges for one at the floor asked for. */
+  product: productSchema
+    .pick({ brand: true, kind: true, sizeMl: true, unitPricePaise: true })
+    .extend({ totalPaise: z.int() })
+    .nullable()
+    .default(null),
   brands: z.array(z.string()),
 });
 export type SupplierCard = z.output<typeof supplierCardSchema>;

@@ -1,6 +1,7 @@
 import { browsingEndpoints as api } from '@water/core';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { upgradeListings } from '../catalogue/listing';
 import { readSupplierPage } from './page';
 import { searchSuppliers } from './search';
 
@@ -9,4 +10,5 @@ export const browsing: Feature = {
     route(api.searchSuppliers, searchSuppliers),
     route(api.getSupplier, (call) => readSupplierPage(call, call.params.id)),
   ],
+  start: upgradeListings,
 };

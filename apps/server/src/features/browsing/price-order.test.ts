@@ -16,6 +16,11 @@ const shops = fc.array(
   }),
   { minLength: 1, maxLength: 14, size: 'max' },
 );
+const offersOf = ({ canPricePaise, bottlePricePaise }) =>
+  [
+    ['Bisleri', 'can20l', 20_000, canPricePaise],
+    ['Bisleri', 'bottle', 1000, bottlePricePaise],
+  ].filter((offer) => offer[3] !== null);
 const asks = fc.record({
   kind: fc.constantFrom(undefined, undefined, 'can20l', 'bottle'),
   floor: fc.nat(6),
@@ -34,7 +39,7 @@ describe.each(engines)('sorting by price on %s', (engine) => {
         await db.delete(suppliers);
         await db
           .insert(suppliers)
-          .values(rows.map((row) => ({ ...CONNAUGHT_PLACE, ...same, status: 'approved', ...row })));
+          .values(rows.map((row) => ({ ...CONNAUGHT_PLACE, ...same, status: 'approved', ...row, cheapestOffers: offersOf(row) })));
         const search = (more: object) =>
           person.call(api.searchSuppliers, { ...CONNAUGHT_PLACE, ...ask, ...more });
 

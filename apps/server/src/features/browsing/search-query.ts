@@ -4,39 +4,17 @@ import { given, prepared } from '../../platform/database/prepared';
 import { settings } from '../settings/tables';
 import { onSphere, orDearest } from '../suppliers/columns';
 import { isApproved, isAvailable, isInRadius, isServed } from '../suppliers/reach';
-import { type SupplierRow, suppliers } from '../suppliers/tables';
-import { typicalMinutesOf } from '../track-record/track-record';
-
-/** Where a supplier stands in a list: by the sort's rank, then nearest first, then by id. */
-export type Standing = [rank: number, chord: number, id: string];
-
-/** An array, which is fewer bytes to send and parse than an object. */
-export type Match = [
-  ...Standing,
-  name: string,
-  lat: number,
-  lon: number,
-  floorRatePaise: number,
-  freeFloors: number,
-  canPricePaise: number | null,
-  bottlePricePaise: number | null,
-  starCounts: number[],
-  checks: SupplierRow['checks'],
-  brands: string[],
-  /** Null while open, since only the next opening needs them. */
-  openRanges: SupplierRow['openRanges'] | null,
-  typicalMinutes: number | null,
-];
+import { suppliers } from '../suppliers/tables';
+import { isOpenNow, matchColumns, type PackedMatch, packedMatch } from './search-row';
 
 const [lat, lon] = [given('lat', 'float8'), given('lon', 'float8')];
 const chord = sql`${suppliers.position} <-> (select ${onSphere(lat, lon)})`;
 const kind = given('kind', 'text');
-const isOpenNow = sql`(${suppliers.isOpen} and ${suppliers.openMinutes} @> ${given('minute', 'int')})`;
 
 const canPrice = orDearest(suppliers.canPricePaise);
 const floorCharge = sql`greatest(0, ${given('floorsClimbed', 'int')} - ${suppliers.freeFloors}) * ${suppliers.floorRatePaise}`;
 
-type Ranking = SupplierSort | 'bottlePrice';
+export type Ranking = SupplierSort | 'bottlePrice';
 
 /**
  * The lowest rank comes first. `<->` lets an index hand rows over already in that order. Prices leave
@@ -61,10 +39,6 @@ const anybodyMatches = sql`(${terms} is null
     where few.search_terms @@ ${terms})
   or (select count(*) > 0 from ${suppliers} as anybody where anybody.search_terms @@ ${terms}))`;
 
-const cardColumns = sql`name, lat, lon, floor_rate_paise, free_floors, can_price_paise, bottle_price_paise,
-  star_counts, checks, brands,
-  case when ${isOpenNow} then null when is_open then open_ranges else '[]' end as open_ranges`;
-
 const count = given('count', 'int');
 
 /**
@@ -81,7 +55,7 @@ function cheapestAtTheDoor(standing: SQL, candidates: SQL): SQL {
       union all select ${standing} ${candidates} and ${canPrice} > (select max(shelved) from cheapest)
         and ${canPrice} <= (select rank from cheapest order by rank offset ${count} - 1 limit 1)
       order by rank, chord, id limit ${count})
-    select rank, chord, best.id, ${cardColumns}
+    select rank, chord, best.id, ${matchColumns}
     from best, lateral (select * from ${suppliers} where id = best.id limit 1) as ${suppliers}`;
 }
 
@@ -104,7 +78,7 @@ function matchesBy(sort: Ranking): SQL {
   const top =
     sort === 'price'
       ? cheapestAtTheDoor(standing, candidates)
-      : sql`select ${standing}, ${cardColumns} ${candidates} order by rank fetch first ${count} rows with ties`;
+      : sql`select ${standing}, ${matchColumns} ${candidates} order by rank fetch first ${count} rows with ties`;
   return sql`
     select * from (${top}) as tied where ${anybodyMatches} order by rank, chord, id limit ${count}`;
 }
@@ -116,11 +90,7 @@ const searchBy = (sort: Ranking) =>
       .select({
         platformFeePaise: settings.platformFeePaise,
         served: isServed(sql.placeholder('cityCode')),
-        matches: sql<Match[] | null>`(
-          select json_agg(json_build_array(rank, chord, id, name, lat, lon, floor_rate_paise, free_floors,
-            can_price_paise, bottle_price_paise, star_counts, checks, brands, open_ranges,
-            ${typicalMinutesOf(sql`page.id`)}))
-          from (${matchesBy(sort)}) as page)`,
+        matches: sql<PackedMatch[] | null>`(select json_agg(${packedMatch}) from (${matchesBy(sort)}) as page)`,
       })
       .from(settings)
       .limit(1),

@@ -64,6 +64,7 @@ describe.each(engines)('search on %s', (engine) => {
       etaMinutes: 15,
       startingPricePaise: 20_00,
       canTotalPaise: 85_00,
+      product: { brand: 'Bisleri', kind: 'can20l', unitPricePaise: 40_00, totalPaise: 85_00 },
       brands: ['Aquafina', 'Bisleri'],
       checks: ['licence'],
       ratingCount: 0,
@@ -83,7 +84,7 @@ describe.each(engines)('search on %s', (engine) => {
       [SHARMA, GANGA],
     ],
     [
-      ['2 bisleri 20L cans jaldi bhejo', 'kindly rush bislery'],
+      ['2 bisleri 20L cans jaldi bhejo', 'kindly rush bislery', 'bisleri20l'],
       [SHARMA, GANGA],
     ],
     [['sharma', 'शर्मा', 'sharna', 'sha', 'sharma bisleri', 'aqu', 'aqua fina'], [SHARMA]],
@@ -96,9 +97,29 @@ describe.each(engines)('search on %s', (engine) => {
   });
 
   test('generic words never empty the list', async () => {
-    const texts = ['20 litre paani can', 'पानी की बोतल', 'water near me', '२० लीटर कैन', '500ml'];
+    const texts = ['20 litre paani can', 'पानी की बोतल', 'water can rate', 'paani wala', 'water near me', '२० लीटर कैन', '500ml'];
     for (const q of [...texts, 'watter', 'wat', 'pure drinking water', 'ठंडा पानी चाहिए', '%', '💧'])
       expect(await names({ q }), q).toHaveLength(5);
+  });
+
+  test('a shop named with everyday words is found by its name, but captures no search for water', async () => {
+    const spot = { lat: 28.76, lon: 77.18 };
+    const all = ['A-One Water', 'Paani Wala', 'Water Can'];
+    for (const name of all) await market().shop({ name, ...spot });
+    for (const q of ['paani wala', 'पानी वाला', 'paaniwala'])
+      expect(await names({ ...spot, q }), q).toEqual(['Paani Wala']);
+    for (const q of ['A-One Water', 'a one'])
+      expect(await names({ ...spot, q }), q).toEqual(['A-One Water']);
+    expect((await names({ ...spot, q: 'water can' })).sort()).toEqual(all);
+  });
+
+  test("a shop's full name prices its cheapest can, though a word of it begins a brand", async () => {
+    const spot = { lat: 28.6, lon: 77.05 };
+    const products = [{}, { brand: 'Aquafina', unitPricePaise: 90_00 }];
+    await market().shop({ name: 'Neel Aqua', ...spot, serviceRadiusKm: 1, products });
+    const brandFor = async (q) => (await search({ ...spot, q })).items[0].product.brand;
+    expect(await brandFor('neel aqua')).toBe('Bisleri');
+    expect(await brandFor('neel aquafina')).toBe('Aquafina');
   });
 
   test('any brand can be saved, and then found by typing it', async () => {

@@ -6,9 +6,11 @@ export const box = customType<{ data: string }>({ dataType: () => 'box' });
 export const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 export const multirange = customType<{ data: string }>({ dataType: () => 'int4multirange' });
 
+export const DEAREST = 1_000_000_000;
+
 /** A price to sort by, under which those with no such product come last. */
 export function orDearest(pricePaise: SQLWrapper): SQL {
-  return sql`coalesce(${pricePaise}, 1000000000)`;
+  return sql`coalesce(${pricePaise}, ${sql.raw(String(DEAREST))})`;
 }
 
 /** A point on the unit sphere: straight lines between such points sort as great circles do. */

@@ -9,6 +9,9 @@ export const fillerWords = new Set(
     delivered order buy get send bring find search show need want looking like would please pls kindly
     near nearby nearest around here home house door me my i we us a an the some any of for to at in
     on from with and or is who sells now today open urgent urgently asap
+    rate rates price prices pricing cost costs charge charges list how much what whats per online
+    available number contact daam dam bhav bhaav kimat keemat qeemat kitna kitne kitni kya
+    रेट दाम भाव कीमत क़ीमत प्राइस कितना कितने कितनी क्या ऑनलाइन
     one two three four five six ten twenty half
 
     paani pani panee kan kain botal botale botalen botlen peene pine pina wala wali wale vala vali
@@ -31,3 +34,11 @@ export const describingWords = wordsOf(`
   small fast quick local jal neer thanda saaf shudh sasta accha bada badi chota choti das bis
   जल नीर ठंडा साफ़ साफ शुद्ध सस्ता अच्छा बड़ा बड़ी छोटा छोटी
 `);
+
+/** The goods themselves. A supplier named with these alone must not capture everyone's search for them. */
+export const goodsWords = new Set(
+  wordsOf(`
+    water waters can cans bottle bottles jar jars drinking mineral packaged ro litre liter ltr l near me
+    paani pani botal ka ki पानी वाटर वॉटर कैन केन जार बोतल लीटर मिनरल आरओ का की
+  `),
+);

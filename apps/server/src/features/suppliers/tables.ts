@@ -2,6 +2,7 @@ import {
   everyDay,
   type Hours,
   type LabReport,
+  type ProductKind,
   ratingPrior,
   supplierStatuses,
   type TrustCheck,
@@ -31,6 +32,9 @@ const sumOverStars = (term: (stars: number) => string): string =>
   [1, 2, 3, 4, 5].map(term).join(' + ');
 const STARS_GIVEN = sumOverStars((stars) => `${stars} * star_counts[${stars}]`);
 const RATINGS = sumOverStars((stars) => `star_counts[${stars}]`);
+
+/** A product in stock, as an array since a search reads many. */
+export type Offer = [brand: string, kind: ProductKind, sizeMl: number, pricePaise: number];
 
 /** When each licence notice is due, in days from the licence's last day. */
 export const licenceNoticeDays = [-30, -7, 1] as const;
@@ -73,8 +77,15 @@ export const suppliers = pgTable(
     searchTerms: tsvector().notNull().default(''),
     openRanges: json().$type<[number, number][]>().notNull().default([]),
     brands: json().$type<string[]>().notNull().default([]),
+    /** Each brand's cheapest can and cheapest bottle, cheapest first; and the first of each kind. */
+    offers: json().$type<Offer[]>().notNull().default([]),
+    cheapestOffers: json().$type<Offer[]>().notNull().default([]),
+    /** The `LISTING_VERSION` that these were derived by. */
+    listingVersion: integer().notNull().default(0),
 
     name: text().notNull(),
+    /** A copy of the track record's, which spares a search a look-up for each card. */
+    typicalMinutes: integer(),
     /** How many ratings gave 1 to 5 stars. Count and average follow from it. */
     starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
     /** What an admin ticked, each with the ISO time of ticking. */

@@ -1,10 +1,10 @@
 import { OUTSIDE, pincodeIn } from '@water/core';
-import { eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { only } from '../../platform/database/rows';
 import type { Scope } from '../../platform/services';
 import { cityAt } from '../places/geography';
-import { type SupplierRow, suppliers } from './tables';
+import { type Offer, type SupplierRow, suppliers } from './tables';
 
 // Every write to the suppliers' table is here, with the columns that follow from it.
 
@@ -87,6 +87,18 @@ export async function setStarCounts(db: Db, ids: string[], starCounts: SQL): Pro
   await db.update(suppliers).set({ starCounts }).where(inArray(suppliers.id, ids));
 }
 
+/**
+ * Never waits for a row, since an order that is closing may hold it while it waits for the track record.
+ * Returns the suppliers that it had to pass over.
+ */
+export async function copyTypicalMinutes(db: Db, ids: string[], minutes: SQL): Promise<string[]> {
+  const isBehind = and(inArray(suppliers.id, ids), sql`${suppliers.typicalMinutes} is distinct from ${minutes}`);
+  const free = db.select({ id: suppliers.id }).from(suppliers).where(isBehind).for('no key update', { skipLocked: true });
+  await db.update(suppliers).set({ typicalMinutes: minutes }).where(inArray(suppliers.id, free));
+  const passed = await db.select({ id: suppliers.id }).from(suppliers).where(isBehind);
+  return passed.map(({ id }) => id);
+}
+
 /** What search keeps of a supplier's name, hours and products. */
 export interface Listing {
   id: string;
@@ -96,6 +108,9 @@ export interface Listing {
   terms: string[];
   ranges: SupplierRow['openRanges'];
   brands: string[];
+  offers: Offer[];
+  cheapest: Offer[];
+  version: number;
 }
 
 export async function saveListings(db: Db, listings: Listing[]): Promise<void> {
@@ -103,8 +118,10 @@ export async function saveListings(db: Db, listings: Listing[]): Promise<void> {
   await db.execute(sql`
     update ${suppliers} set can_price_paise = fresh.can, bottle_price_paise = fresh.bottle,
       open_minutes = fresh.minutes, search_terms = array_to_tsvector(fresh.terms),
-      open_ranges = fresh.ranges, brands = fresh.brands
+      open_ranges = fresh.ranges, brands = fresh.brands, offers = fresh.offers,
+      cheapest_offers = fresh.cheapest, listing_version = fresh.version
     from json_to_recordset(${JSON.stringify(listings)}::text::json) as fresh
-      (id uuid, can int, bottle int, minutes int4multirange, terms text[], ranges json, brands json)
+      (id uuid, can int, bottle int, minutes int4multirange, terms text[], ranges json, brands json,
+        offers json, cheapest json, version int)
     where ${suppliers.id} = fresh.id and ${inArray(suppliers.id, supplierIds)}`);
 }

@@ -4,6 +4,8 @@ import { prepared } from '../../platform/database/prepared';
 import { eachDueRow } from '../../platform/due-rows';
 import type { Scope } from '../../platform/services';
 import { orders } from '../orders/tables';
+import { suppliers } from '../suppliers/tables';
+import { copyTypicalMinutes } from '../suppliers/writes';
 import { trackRecords } from './tables';
 
 const markDue = prepared((db) =>
@@ -39,6 +41,12 @@ export async function recount({ db, now }: Scope, supplierIds: string[]): Promis
       from ${orders}
       where ${orders.supplierId} = ${trackRecords.supplierId} and ${orders.closedAt} > ${since} and ${counts})
     where ${inArray(trackRecords.supplierId, supplierIds)}`);
+  const behind = await copyTypicalMinutes(db, supplierIds, typicalMinutesOf(sql`${suppliers}.id`));
+  if (behind.length === 0) return;
+  await db
+    .update(trackRecords)
+    .set({ dueAt: after(now, SECOND) })
+    .where(inArray(trackRecords.supplierId, behind));
 }
 
 export const trackRecordJob = eachDueRow({
@@ -50,8 +58,8 @@ export const trackRecordJob = eachDueRow({
   work: (tx, { supplierId }) => recount(tx, [supplierId]),
 });
 
-/** The typical time that `shownTrackRecord` would give, for a query that lists suppliers. */
-export function typicalMinutesOf(supplierId: SQL): SQL {
+/** The typical time that `shownTrackRecord` would give. */
+function typicalMinutesOf(supplierId: SQL): SQL {
   return sql`(select record.typical_minutes from ${trackRecords} as record
     where record.supplier_id = ${supplierId} and record.orders >= ${sql.raw(String(trackRecordRules.minOrders))})`;
 }

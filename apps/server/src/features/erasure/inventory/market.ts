@@ -16,7 +16,8 @@ const shops = classify(suppliers, {
   plain: [
     'id', 'sequence', 'serviceRadiusKm', 'floorRatePaise', 'freeFloors', 'isOpen', 'status',
     'cityCode', 'fssaiExpiresOn', 'ratingScore', 'canPricePaise', 'bottlePricePaise', 'openMinutes',
-    'openRanges', 'brands', 'starCounts', 'hours', 'emptiesTerms', 'revision', 'licenceNoticesSent',
+    'openRanges', 'brands', 'offers', 'cheapestOffers', 'listingVersion', 'typicalMinutes',
+    'starCounts', 'hours', 'emptiesTerms', 'revision', 'licenceNoticesSent',
     'licenceNoticeOn', 'upiLinkWorks', 'createdAt',
   ],
   personal: ['carePhone', 'upiId', 'labReport', 'checks', 'requestedChanges', 'waitingSince'],
