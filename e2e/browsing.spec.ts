@@ -15,7 +15,7 @@ test('Acceptance 1: a new account in New Delhi sees the supplier 2 km away, with
 
   await expectListed(phone, ['Yamuna Water']);
   const card = cardOf(phone, 'Yamuna Water');
-  for (const text of ['2 km', '18 min', 'New', 'Open now', 'From ₹40', 'Verified: FSSAI']) {
+  for (const text of ['2 km', '18 min', 'New', 'Open now', 'Bisleri 20 L can', 'Verified: FSSAI']) {
     await expect(card.getByText(text, { exact: true })).toBeVisible();
   }
   await expectAccessible(phone);

@@ -134,7 +134,7 @@ test('a screen that crashes offers a way on', async ({ market, page, guard }) =>
     await openLink(page, { as, path: link });
     await expect(text('common.crashTitle')).toBeVisible();
     await tap('common.goHome');
-    await expect(text('browse.card.oneCan')).toBeVisible();
+    await expect(text('browse.card.atYourDoor')).toBeVisible();
   }
 });
 
@@ -171,7 +171,7 @@ test('whoever signs in next sees nothing of the first user', async ({ market, pa
     Cart: 'checkout.cart.emptyTitle',
     Orders: 'checkout.history.emptyTitle',
     Profile: 'account.addresses',
-    Home: 'browse.card.oneCan',
+    Home: 'browse.card.atYourDoor',
   };
   for (const [name, shows] of Object.entries(tabs)) {
     await tab(page, name).click();

@@ -6,6 +6,8 @@ import { startListening } from './steps';
 
 const NARELA = { lat: 28.85, lon: 77.09 };
 
+const BORDER = { lat: 28.585, lon: 77.322 };
+
 const search = (words: string) => (finder: Finder) =>
   finder.page.getByRole('searchbox').fill(words);
 
@@ -35,7 +37,7 @@ export const browsing: ScreenGroup = async (market) => {
     await tap('browse.address.save');
   };
   return [
-    { name: 'home', as, path: '/home', shows: 'browse.card.oneCan', loads: true },
+    { name: 'home', as, path: '/home', shows: 'browse.card.atYourDoor', loads: true },
     { name: 'home, map', as, path: '/home', steps: ({ tap }) => tap('browse.map.show'), shows: 'browse.greeting' },
     { name: 'home, ranking', as, path: '/home', steps: ({ tap }) => tap('browse.sort.distance.label'), shows: 'browse.sort.unsponsored' },
     { name: 'home, floor', as: newcomer, path: '/home', steps: ({ text }) => text('orders.groundFloor').click(), shows: 'browse.door.title' },
@@ -43,9 +45,12 @@ export const browsing: ScreenGroup = async (market) => {
     { name: 'home, listening', as, path: '/home', steps: startListening, shows: 'browse.voice.listening' },
     { name: 'home, no microphone', as, path: '/home', steps: ({ tap }) => tap('browse.voice.title'), shows: 'browse.voice.denied' },
     { name: 'home, outside Delhi', as: newcomer, at: NOIDA, path: '/home', shows: 'browse.nowhere.unserved.title' },
+    { name: 'home, at the border', as: newcomer, at: BORDER, path: '/home', shows: 'browse.border.title' },
     { name: 'home, nobody delivers', as: newcomer, at: NARELA, path: '/home', shows: 'browse.nowhere.nobody.title' },
     { name: 'home, location denied', as: newcomer, at: null, path: '/home', shows: 'browse.nowhere.denied.title' },
     { name: 'place', as, path: '/place', shows: 'browse.where.usePosition', loads: true },
+    { name: 'place, guesses', as, path: '/place', steps: findPlace('shastri nagar'), shows: 'browse.place.guesses' },
+    { name: 'place, outside Delhi', as, path: '/place', steps: findPlace('noida'), shows: 'browse.place.others' },
     { name: 'place, no match', as, path: '/place', steps: findPlace('999999'), shows: 'browse.place.none' },
     { name: 'supplier', as, path: supplier, shows: 'browse.trust.title', loads: true },
     { name: 'supplier, in the cart', as, path: supplier, steps: ({ tap }) => tap('browse.supplier.addSpoken'), shows: 'browse.supplier.toCart' },

@@ -30,6 +30,16 @@ export function groupNearby<T extends Point>(points: T[], km: number): [T, ...T[
   return groups;
 }
 
+/** The point, moved straight away from `centre` until it is `km` from it; north, if it is on it. */
+export function clearOf(centre: Point, point: Point, km: number): Point {
+  const apart = distanceKm(centre, point);
+  if (apart >= km) return point;
+  if (apart === 0) return { lat: centre.lat + km / EARTH_RADIUS_KM / RADIANS, lon: centre.lon };
+  const stretch = (axis: keyof Point): number =>
+    centre[axis] + ((point[axis] - centre[axis]) * km) / apart;
+  return { lat: stretch('lat'), lon: stretch('lon') };
+}
+
 /** Time on the road, for a driver who has set out. */
 export function driveMinutes(km: number): number {
   return Math.max(1, Math.ceil((km / DELIVERY_SPEED_KMH) * 60));

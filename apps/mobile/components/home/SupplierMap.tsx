@@ -1,4 +1,4 @@
-import { groupNearby, type SupplierCard } from '@water/core';
+import { clearOf, groupNearby, type SupplierCard } from '@water/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { Chip, Column } from '@/components/ui';
 import { size, space } from '@/constants/theme';
 import type { Doorstep } from '@/hooks/addresses/useDoorstep';
 import { useShortScreen } from '@/hooks/screen/useShortScreen';
+import { describeFloor } from '@/utils/orders';
 import { SupplierTile } from './SupplierTile';
 
 interface Props {
@@ -23,13 +24,24 @@ export function SupplierMap({ doorstep, cards, onMore }: Props): ReactElement {
   // On a short screen a whole card would leave the map no room.
   const brief = useShortScreen();
   const shown = cards.find(({ id }) => id === tappedId) ?? cards[0];
+  const pinKm = kmPerPoint * size.touch;
+  // A pin that would cover the door stands beside it, until zooming in makes room.
+  const pins = useMemo(
+    () =>
+      cards.map(({ id, name, lat, lon }) => ({
+        id,
+        name,
+        ...clearOf(doorstep, { lat, lon }, pinKm),
+      })),
+    [cards, doorstep, pinKm],
+  );
   const markers = useMemo(
     (): MapMarker[] => [
       { id: 'door', point: doorstep, kind: 'you', label: t('browse.map.door') },
       // Pins that would cover each other are one pin, and each tap on it shows its next supplier.
-      ...groupNearby(cards, kmPerPoint * size.touch).map((group): MapMarker => {
+      ...groupNearby(pins, pinKm).map((group): MapMarker => {
         const [leader] = group;
-        const place = group.findIndex((card) => card === shown) + 1;
+        const place = group.findIndex(({ id }) => id === shown?.id) + 1;
         const next = group[place] ?? leader;
         const tally = place ? `${place}/${group.length}` : String(group.length);
         const text = group.length > 1 ? tally : undefined;
@@ -44,7 +56,7 @@ export function SupplierMap({ doorstep, cards, onMore }: Props): ReactElement {
         };
       }),
     ],
-    [doorstep, cards, kmPerPoint, shown, t],
+    [doorstep, pins, pinKm, shown, t],
   );
   return (
     <Column gap="none" grow>
@@ -61,7 +73,9 @@ export function SupplierMap({ doorstep, cards, onMore }: Props): ReactElement {
           <Chip icon="add" label={t('common.showMore')} onPress={onMore} />
         </View>
       )}
-      <View style={styles.card}>{shown && <SupplierTile card={shown} brief={brief} />}</View>
+      <View style={styles.card}>
+        {shown && <SupplierTile card={shown} brief={brief} floor={describeFloor(doorstep)} />}
+      </View>
     </Column>
   );
 }

@@ -5,62 +5,88 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Divider, Icon, Pill, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { productName } from '@/utils/orders';
 import { describeOpening, formatDistance, formatMinutes } from '@/utils/suppliers';
+import { SupplierMark } from './SupplierMark';
 
 interface Props {
   card: SupplierCard;
-  /** Leaves out the badges and prices, where there is little room. */
+  /** Leaves out the badges and other brands, where there is little room. */
   brief?: boolean;
+  /** The floor that the price is for, where nothing else on the screen says. */
+  floor?: string;
 }
 
-export const SupplierTile = memo(function SupplierTile({ card, brief }: Props): ReactElement {
-  const { t } = useTranslation();
+export const SupplierTile = memo(function SupplierTile({
+  card,
+  brief,
+  floor,
+}: Props): ReactElement {
+  const opening = (
+    <Text variant="label" color={card.openNow ? 'success' : 'warning'}>
+      {describeOpening(card)}
+    </Text>
+  );
   return (
-    <Card gap="sm" testID="supplier-card" onPress={() => router.push(`/supplier/${card.id}`)}>
+    <Card gap="xs" testID="supplier-card" onPress={() => router.push(`/supplier/${card.id}`)}>
       <Row align="start" gap="md">
+        <SupplierMark name={card.name} />
         <Column gap="none" grow>
           <Text variant="price" numberOfLines={brief ? 1 : 2} testID="supplier-name">
             {card.name}
           </Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {card.brands.join(' · ') || t('browse.card.nothingInStock')}
-          </Text>
+          <Row wrap style={styles.wrapping}>
+            <Text variant="label">{formatDistance(card.distanceKm)}</Text>
+            <Text variant="label" color="muted">
+              {formatMinutes(card.etaMinutes)}
+            </Text>
+            {card.openNow && opening}
+          </Row>
         </Column>
         <Score card={card} />
       </Row>
-      <Row wrap gap="md" style={styles.wrapping}>
-        <Pill tone={card.openNow ? 'success' : 'warning'} label={describeOpening(card)} />
-        <Row gap="xs">
-          <Icon name="navigate-outline" size="sm" color="muted" />
-          <Text variant="label">{formatDistance(card.distanceKm)}</Text>
-        </Row>
-        <Row gap="xs">
-          <Icon name="time-outline" size="sm" color="muted" />
-          <Text variant="label">{formatMinutes(card.etaMinutes)}</Text>
-        </Row>
-      </Row>
+      {!card.openNow && opening}
       {!brief && card.checks.length > 0 && <Badges card={card} />}
-      {!brief && card.startingPricePaise !== null && (
-        <>
-          <Divider />
-          <Row justify="between" wrap style={styles.wrapping}>
-            <Text variant="small" color="muted">
-              {t('browse.card.from', { price: formatPaise(card.startingPricePaise) })}
-            </Text>
-            {card.canTotalPaise !== null && (
-              <Row>
-                <Text variant="small">{t('browse.card.oneCan')}</Text>
-                <Text variant="price" testID="can-total">
-                  {formatPaise(card.canTotalPaise)}
-                </Text>
-              </Row>
-            )}
-          </Row>
-        </>
-      )}
+      <Divider />
+      <Offer card={card} brief={brief} floor={floor} />
     </Card>
   );
 });
+
+/** The one price on the card, beside the product that it is for. */
+function Offer({ card: { product, brands }, brief, floor }: Props): ReactElement {
+  const { t } = useTranslation();
+  if (!product) {
+    return (
+      <Text variant="small" color="muted" numberOfLines={1}>
+        {brands.join(' · ') || t('browse.card.nothingInStock')}
+      </Text>
+    );
+  }
+  const others = brands.filter((brand) => brand.toLowerCase() !== product.brand.toLowerCase());
+  return (
+    <Row>
+      <Column gap="none" grow>
+        <Text variant="label" testID="priced-product">
+          {productName(product)}
+        </Text>
+        {!brief && others.length > 0 && (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {t('browse.card.also', { brands: others.join(', ') })}
+          </Text>
+        )}
+      </Column>
+      <Column gap="none" align="end">
+        <Text variant="price" testID="can-total">
+          {formatPaise(product.totalPaise)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {floor ?? t('browse.card.atYourDoor')}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
 
 function Score({ card: { ratingAvg, ratingCount } }: Props): ReactElement {
   const { t } = useTranslation();
@@ -96,4 +122,6 @@ function Badges({ card: { checks } }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ wrapping: { rowGap: space.xs } });
+const styles = StyleSheet.create({
+  wrapping: { rowGap: space.none },
+});

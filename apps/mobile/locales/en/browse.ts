@@ -51,11 +51,11 @@ export const browse = {
     },
     price: {
       label: 'Cheapest',
-      rule: 'By one can’s full price at your floor; suppliers with no can come last. With Bottles on, by the cheapest bottle.',
+      rule: 'By one can’s full price at your floor, of the brand you searched for if any; suppliers with no such can come last. With Bottles on, by the cheapest bottle.',
     },
     unsponsored: 'Nobody pays to be listed first',
     whoIsListed:
-      'You see approved suppliers with a valid licence whose area covers your door. Ties go to the nearer one. Searching narrows the list and never reorders it.',
+      'You see approved suppliers with a valid licence whose area covers your door. Ties go to the nearer one. Searching narrows the list.',
   },
   door: {
     pricesFor: 'Prices for',
@@ -67,8 +67,8 @@ export const browse = {
     apply: 'Show prices',
   },
   card: {
-    from: 'From {{price}}',
-    oneCan: '1 can at your door',
+    atYourDoor: 'at your door',
+    also: 'Also {{brands}}',
     nothingInStock: 'Nothing in stock right now',
     verified: 'Verified: {{checks}}',
   },

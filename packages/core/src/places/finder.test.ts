@@ -63,6 +63,7 @@ test.each([
   ['a typo', 'karlo bagh'],
   ['part of another name', 'New Moti Bagh'],
   ['a road to a place', 'Najafgarh Road'],
+  ['an outskirt', 'Okhla Extension'],
   ['an unknown sector', 'Rohini Sector 37'],
   ['a name that two places bear', 'Shastri Nagar'],
   ['a name in another town', 'Model Town, Ludhiana'],

@@ -43,7 +43,7 @@ function areaOf(pincode: string, members: Place[]): Place[] {
   if (!centre || isOutside(centre)) return places;
   const { lat, lon, name } = centre;
   const isWide = places.some((place) => !agree([place, centre]));
-  const isRough = isWide || places.every((place) => place.guess);
+  const isRough = isWide || places.filter((place) => place.guess).length * 2 >= places.length;
   return [
     { name: pincode, lat, lon, pincode, near: name, ...(isRough && { guess: true }) },
     ...places,

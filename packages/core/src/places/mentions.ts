@@ -15,6 +15,8 @@ export interface Mention {
 const MOST_WORDS = 6;
 /** Shorter sounds are shared by unrelated names: "Bawana" and "Bhawan". */
 const TELLING_SOUND = 5;
+/** "Okhla Extension" and "Rohini North" can lie kilometres from the place itself. */
+const OUTSKIRT = /^(extension|north|south|east|west)$/;
 const DEVANAGARI = /[\u0900-\u097f]/;
 
 /** The number after "sector" or "phase" anywhere in the text, or else the one right after the name. */
@@ -57,11 +59,12 @@ export function mentionReader(names: Name[]): (part: string[], text: string[]) =
     const nearAt = part.indexOf('near', to);
     const rest = part.slice(to, nearAt < 0 ? undefined : nearAt);
     const ends = rest.every((_, at) => isDetail(part, to + at));
+    const isOutskirt = rest.some((word, at) => OUTSKIRT.test(word) && rest[at + 1] !== 'delhi');
     const isOutside = best.every(({ place }) => place.served === false);
     return {
       places: best.map(({ place }) => place),
       siblings: named.map(({ place }) => place),
-      clear: isOutside ? ends : starts && ends && !lostSector,
+      clear: isOutside ? ends : starts && ends && !lostSector && !isOutskirt,
     };
   }
 

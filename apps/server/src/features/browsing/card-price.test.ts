@@ -16,7 +16,10 @@ const product = fc
     unitPricePaise: fc.constantFrom(20_00, 35_00, 40_00, 75_00),
     inStock: fc.constantFrom(0, 5, 5, 5),
   })
-  .map(({ bottleMl, ...rest }) => ({ ...rest, ...(bottleMl && { kind: 'bottle', sizeMl: bottleMl }) }));
+  .map(({ bottleMl, ...rest }) => ({
+    ...rest,
+    ...(bottleMl && { kind: 'bottle', sizeMl: bottleMl }),
+  }));
 const shop = fc.record({
   name: fc.constantFrom(...NAMES),
   lat: fc.nat(3).map((step) => CONNAUGHT_PLACE.lat + step / 1000),
@@ -53,7 +56,10 @@ describe.each(engines)("a card's price on %s", (engine) => {
     for (const wanted of fc.sample(shop, { numRuns: 10, seed: 16 })) {
       const { id } = await market().shop(wanted);
       const { products } = await customer.person.call(api.getSupplier, { id });
-      shelves.set(id, products.filter(({ inStock }) => inStock > 0));
+      shelves.set(
+        id,
+        products.filter(({ inStock }) => inStock > 0),
+      );
     }
   });
 
@@ -61,7 +67,11 @@ describe.each(engines)("a card's price on %s", (engine) => {
     const cards = [];
     let cursor;
     do {
-      const page = await customer.person.call(api.searchSuppliers, { ...CONNAUGHT_PLACE, ...ask, cursor });
+      const page = await customer.person.call(api.searchSuppliers, {
+        ...CONNAUGHT_PLACE,
+        ...ask,
+        cursor,
+      });
       cards.push(...page.items);
       cursor = page.nextCursor;
     } while (cursor);
@@ -75,14 +85,24 @@ describe.each(engines)("a card's price on %s", (engine) => {
     await fc.assert(
       fc.asyncProperty(fc.record({ ...asks, q }), async (ask) => {
         const { person, address } = customer;
-        await person.call(api.updateAddress, { id: address.id, floor: ask.floor, hasLift: ask.hasLift });
+        await person.call(api.updateAddress, {
+          id: address.id,
+          floor: ask.floor,
+          hasLift: ask.hasLift,
+        });
         for (const { id, product } of await allPages({ ...ask, limit: 20 })) {
           expect(product === null).toBe(shelves.get(id).length === 0);
           if (!product) continue;
           const { totalPaise, ...named } = product;
-          const sold = shelves.get(id).find((one) => Object.keys(named).every((key) => one[key] === named[key]));
+          const sold = shelves
+            .get(id)
+            .find((one) => Object.keys(named).every((key) => one[key] === named[key]));
           const items = [{ productId: sold.id, qty: 1 }];
-          const quote = await person.call(api.quoteOrder, { supplierId: id, addressId: address.id, items });
+          const quote = await person.call(api.quoteOrder, {
+            supplierId: id,
+            addressId: address.id,
+            items,
+          });
           expect(totalPaise).toBe(quote.totalPaise);
           expect(product.kind).toBe(ask.kind ?? product.kind);
           compared++;
@@ -101,7 +121,8 @@ describe.each(engines)("a card's price on %s", (engine) => {
             .get(id)
             .filter((one) => one.kind === kind && one.brand === (brand ?? one.brand))
             .sort((a, b) => a.unitPricePaise - b.unitPricePaise)[0];
-        const wanted = (id) => (ask.kind ? cheapest(id, ask.kind) : (cheapest(id, 'can20l') ?? cheapest(id, 'bottle')));
+        const wanted = (id) =>
+          ask.kind ? cheapest(id, ask.kind) : (cheapest(id, 'can20l') ?? cheapest(id, 'bottle'));
         const cards = await allPages({ ...ask, q });
         const sellers = [...shelves.keys()].filter((id) => wanted(id) || !(brand ?? ask.kind));
         expect(cards.map(({ id }) => id).sort()).toEqual(sellers.sort());
@@ -110,7 +131,9 @@ describe.each(engines)("a card's price on %s", (engine) => {
           expect(product).toMatchObject({ kind, unitPricePaise, ...(brand && { brand }) });
           expect(brands).toContain(product.brand);
         }
-        const ranks = cards.map(({ product }) => (product?.kind === (ask.kind ?? 'can20l') ? product.totalPaise : 1e9));
+        const ranks = cards.map(({ product }) =>
+          product?.kind === (ask.kind ?? 'can20l') ? product.totalPaise : 1e9,
+        );
         if (ask.sort === 'price') expect(ranks).toEqual([...ranks].sort((a, b) => a - b));
       }),
       { numRuns: 80 },

@@ -19,7 +19,12 @@ type Product = SupplierCard['product'];
 const OPEN: OpenState = { openNow: true, nextOpenAt: null };
 
 /** One of the offer, priced by the function that prices checkout. */
-export function priced(offer: Offer | undefined, terms: Match, { query }: Search, platformFeePaise: number): Product {
+export function priced(
+  offer: Offer | undefined,
+  terms: Match,
+  { query }: Search,
+  platformFeePaise: number,
+): Product {
   if (!offer) return null;
   const [brand, kind, sizeMl, unitPricePaise] = offer;
   const lines = [{ kind, qty: 1, unitPricePaise }];

@@ -39,7 +39,15 @@ describe.each(engines)('sorting by price on %s', (engine) => {
         await db.delete(suppliers);
         await db
           .insert(suppliers)
-          .values(rows.map((row) => ({ ...CONNAUGHT_PLACE, ...same, status: 'approved', ...row, cheapestOffers: offersOf(row) })));
+          .values(
+            rows.map((row) => ({
+              ...CONNAUGHT_PLACE,
+              ...same,
+              status: 'approved',
+              ...row,
+              cheapestOffers: offersOf(row),
+            })),
+          );
         const search = (more: object) =>
           person.call(api.searchSuppliers, { ...CONNAUGHT_PLACE, ...ask, ...more });
 

@@ -90,7 +90,9 @@ const searchBy = (sort: Ranking) =>
       .select({
         platformFeePaise: settings.platformFeePaise,
         served: isServed(sql.placeholder('cityCode')),
-        matches: sql<PackedMatch[] | null>`(select json_agg(${packedMatch}) from (${matchesBy(sort)}) as page)`,
+        matches: sql<
+          PackedMatch[] | null
+        >`(select json_agg(${packedMatch}) from (${matchesBy(sort)}) as page)`,
       })
       .from(settings)
       .limit(1),

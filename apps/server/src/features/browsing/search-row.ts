@@ -15,7 +15,9 @@ const columns = {
   checks: sql<SupplierRow['checks']>`checks`,
   brands: sql<string[]>`brands`,
   /** Only text can ask for any but the cheapest. */
-  offers: sql<Offer[]>`case when ${given('terms', 'tsquery')} is null then cheapest_offers else offers end`,
+  offers: sql<
+    Offer[]
+  >`case when ${given('terms', 'tsquery')} is null then cheapest_offers else offers end`,
   /** Null while open, since only the next opening needs them. */
   openRanges: sql<SupplierRow['openRanges'] | null>`
     case when ${isOpenNow} then null when is_open then open_ranges else '[]' end`,
@@ -43,7 +45,10 @@ export const matchColumns = sql.join(
   Object.entries(columns).map(([name, value]) => sql`${value} as ${sql.identifier(name)}`),
   sql`, `,
 );
-export const packedMatch = sql`json_build_array(${sql.join(names.map((name) => sql.identifier(name)), sql`, `)})`;
+export const packedMatch = sql`json_build_array(${sql.join(
+  names.map((name) => sql.identifier(name)),
+  sql`, `,
+)})`;
 
 export function unpackMatch(values: PackedMatch): Match {
   const match: Record<string, unknown> = {};

@@ -97,7 +97,15 @@ describe.each(engines)('search on %s', (engine) => {
   });
 
   test('generic words never empty the list', async () => {
-    const texts = ['20 litre paani can', 'पानी की बोतल', 'water can rate', 'paani wala', 'water near me', '२० लीटर कैन', '500ml'];
+    const texts = [
+      '20 litre paani can',
+      'पानी की बोतल',
+      'water can rate',
+      'paani wala',
+      'water near me',
+      '२० लीटर कैन',
+      '500ml',
+    ];
     for (const q of [...texts, 'watter', 'wat', 'pure drinking water', 'ठंडा पानी चाहिए', '%', '💧'])
       expect(await names({ q }), q).toHaveLength(5);
   });

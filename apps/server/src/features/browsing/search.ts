@@ -25,7 +25,9 @@ const cursorKey = z.tuple([z.int().min(0).max(1), z.number(), z.number(), field.
 const WIDENING = 8;
 
 const compare = (one: Standing, other: Standing): number =>
-  one.rank - other.rank || one.chord - other.chord || Number(one.id > other.id) - Number(one.id < other.id);
+  one.rank - other.rank ||
+  one.chord - other.chord ||
+  Number(one.id > other.id) - Number(one.id < other.id);
 
 /** The next suppliers in the database's order, which prices each by its cheapest brand. */
 async function readBatch(
@@ -64,7 +66,11 @@ function priceRank(match: Match, call: Call<Search>): number {
  * A page and one more, each supplier with just the offers that the text is after. The matched brand can
  * only drop a supplier or move it down, so reading stops once the database's order has passed the page.
  */
-async function findMatches(call: Call<Search>, reading: Reading | null, after?: Standing): Promise<Found> {
+async function findMatches(
+  call: Call<Search>,
+  reading: Reading | null,
+  after?: Standing,
+): Promise<Found> {
   const { sort, kind, limit } = call.query;
   const choose = offerChooser(reading, kind);
   const reranks = reading !== null && sort === 'price';

@@ -21,10 +21,18 @@ interface Stocked {
   pricePaise: number;
 }
 
-const offerOf = ({ brand, kind, sizeMl, pricePaise }: Stocked): Offer => [brand, kind, sizeMl, pricePaise];
+const offerOf = ({ brand, kind, sizeMl, pricePaise }: Stocked): Offer => [
+  brand,
+  kind,
+  sizeMl,
+  pricePaise,
+];
 
 /** `stocked` comes cheapest first. */
-function listingOf(supplier: Pick<SupplierRow, 'id' | 'name' | 'hours'>, stocked: Stocked[]): Listing {
+function listingOf(
+  supplier: Pick<SupplierRow, 'id' | 'name' | 'hours'>,
+  stocked: Stocked[],
+): Listing {
   const cheapest = (kind: ProductKind): Stocked | undefined =>
     stocked.find((product) => product.kind === kind);
   const [can, bottle] = [cheapest('can20l'), cheapest('bottle')];
@@ -70,7 +78,10 @@ export async function refreshListings(db: Db, supplierIds: string[]): Promise<vo
   const shelves = new Map(rows.map(({ id }): [string, Stocked[]] => [id, []]));
   for (const product of stocked.sort((a, b) => a.pricePaise - b.pricePaise))
     shelves.get(product.supplierId)?.push(maskBrand(product));
-  await saveListings(db, rows.map((row) => listingOf(row, shelves.get(row.id) ?? [])));
+  await saveListings(
+    db,
+    rows.map((row) => listingOf(row, shelves.get(row.id) ?? [])),
+  );
 }
 
 /** Derives again the listings that an earlier release wrote. */

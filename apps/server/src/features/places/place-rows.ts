@@ -72,7 +72,6 @@ const collection = z.object({
   type: z.literal('FeatureCollection'),
   features: z.array(z.unknown()),
 });
-const feature = z.object({ type: z.literal('Feature') });
 const pointFeature = z.object({
   properties: record.nullish(),
   geometry: z.object({
@@ -93,7 +92,7 @@ function featureRow(item: unknown, number: number): PlaceRow {
 /** A list of places, or a GeoJSON of points. */
 export function jsonRows(text: string): PlaceRow[] {
   const json = parseJson(text);
-  const isFeature = (item: unknown): boolean => feature.safeParse(item).success;
+  const isFeature = (item: unknown): boolean => 'geometry' in (record.safeParse(item).data ?? {});
   const list = collection.safeParse(json).data?.features ?? (isFeature(json) ? [json] : json);
   if (!Array.isArray(list))
     throw new ImportError('The JSON must be a list of places, or a FeatureCollection of points.');

@@ -27,7 +27,9 @@ function finderAmong(names: string[]) {
   return (text: string) =>
     readingsOf(text)
       .map((read) => read())
-      .map((reading) => shops.filter(({ terms }) => !reading || wordsFound(reading, terms) >= reading.needed))
+      .map((reading) =>
+        shops.filter(({ terms }) => !reading || wordsFound(reading, terms) >= reading.needed),
+      )
       .find((found) => found.length > 0)
       ?.map(({ name }) => name) ?? [];
 }

@@ -20,7 +20,10 @@ const AMOUNT = /^\d{1,5}(\p{L}[\p{L}\p{M}]*)?$/u;
 const genericWords = [...fillerWords, ...describingWords];
 /** Short words such as "and" sound like too many others to excuse them. */
 const genericSounds = new Set(
-  genericWords.filter((word) => word.length > 3).map(soundKey).filter((key) => key.length >= 3),
+  genericWords
+    .filter((word) => word.length > 3)
+    .map(soundKey)
+    .filter((key) => key.length >= 3),
 );
 
 function isFiller(word: string): boolean {
@@ -118,7 +121,11 @@ function beginsLike(word: string): Wanted[] {
   const asPrefix =
     key.length >= SOUND_PREFIX_LENGTH || keepsAll || (key !== '' && /[^a-z\d]/.test(word));
   // Few suppliers are named in Devanagari, so a Latin word looks for them only when forgiving.
-  return [term(word, true), term(`=${key}`, asPrefix), ...(isDevanagari(word) ? inOtherScript(word) : [])];
+  return [
+    term(word, true),
+    term(`=${key}`, asPrefix),
+    ...(isDevanagari(word) ? inOtherScript(word) : []),
+  ];
 }
 
 function resembles(word: string): Wanted[] {
@@ -150,7 +157,8 @@ function forgiving(words: string[]): Reading | null {
 export function readingsOf(text = ''): (() => Reading | null)[] {
   const all = wordsOf(text);
   const words = telling(all).slice(0, MOST_QUERY_WORDS);
-  if (words.length > 0) return [() => readingOf(words.map(beginsLike), '&'), () => forgiving(words)];
+  if (words.length > 0)
+    return [() => readingOf(words.map(beginsLike), '&'), () => forgiving(words)];
   const isGoods = all.every((word) => goodsWords.has(word) || AMOUNT.test(word));
   if (isGoods || all.length > LONGEST_OPENING) return [() => null];
   return [() => readingOf([[term(openingTerm(all), false)]], '&'), () => null];

@@ -11,7 +11,9 @@ const SAID: Record<string, string> = {
   m: 'म', y: 'य', r: 'र', l: 'लळ', v: 'व', s: 'शषस', h: 'ह', '': '़्ः',
 };
 const SOUND_OF = new Map(
-  Object.entries(SAID).flatMap(([sound, letters]) => [...letters].map((one) => [one, sound] as const)),
+  Object.entries(SAID).flatMap(([sound, letters]) =>
+    [...letters].map((one) => [one, sound] as const),
+  ),
 );
 
 /** Tried in order at each place in a Latin word. `a`, `i` and `u` are the three colours of vowel. */
@@ -31,7 +33,10 @@ const SPELLINGS: [RegExp, string[]][] = (
 ).map(([spelling, sounds]) => [new RegExp(spelling, 'y'), sounds.split('|')]);
 
 function keyOf(said: string): string {
-  const sounds = said.replace(/m(?=[bp])/g, 'n').replace(/y$/, 'i').replaceAll('y', '');
+  const sounds = said
+    .replace(/m(?=[bp])/g, 'n')
+    .replace(/y$/, 'i')
+    .replaceAll('y', '');
   const consonants = sounds.replace(/[aiu]/g, '').replace(/(.)\1+/g, '$1');
   const vowelAt = (end: RegExp): string => (end.test(sounds) ? '_' : '');
   return `${/[aiu]/.exec(sounds)?.[0] ?? 'a'}${vowelAt(/^[aiu]/)}${consonants}${vowelAt(/[aiu]$/)}`;
@@ -39,8 +44,10 @@ function keyOf(said: string): string {
 
 function latinKeys(word: string): string[] {
   let readings = [''];
-  for (let at = 0; at < word.length; ) {
-    const rule = SPELLINGS.find(([spelling]) => Object.assign(spelling, { lastIndex: at }).test(word));
+  for (let at = 0; at < word.length;) {
+    const rule = SPELLINGS.find(([spelling]) =>
+      Object.assign(spelling, { lastIndex: at }).test(word),
+    );
     const sounds = rule?.[1] ?? [word.charAt(at)];
     at = rule?.[0].lastIndex ?? at + 1;
     // Only the first vowel's colour counts, so later ones need not multiply the readings.
@@ -54,9 +61,14 @@ function latinKeys(word: string): string[] {
 
 function devanagariKeys(word: string): string[] {
   // A consonant with no sign after it carries an "a", except at the end of a word.
-  const spelt = word.replaceAll('ज्ञ', 'ग्य').replaceAll('ंह', 'ंघ').replace(/([क-ह]़?)(?=[अ-हंँ])/g, '$1ा');
+  const spelt = word
+    .replaceAll('ज्ञ', 'ग्य')
+    .replaceAll('ंह', 'ंघ')
+    .replace(/([क-ह]़?)(?=[अ-हंँ])/g, '$1ा');
   const flaps = [spelt, spelt.replace(/[डढ]़/g, 'र')];
-  const said = flaps.map((one) => [...one].map((letter) => SOUND_OF.get(letter) ?? letter).join(''));
+  const said = flaps.map((one) =>
+    [...one].map((letter) => SOUND_OF.get(letter) ?? letter).join(''),
+  );
   // After two joined consonants it is often kept: मित्र is Mitra, and फर्स्ट is First.
   return said.flatMap((one) => (/्[क-ह]$/.test(spelt) ? [one, `${one}a`] : one)).map(keyOf);
 }
@@ -65,6 +77,10 @@ export const isDevanagari = (word: string): boolean => /^[\u0900-\u0963]+$/.test
 
 /** Keys that a lower-case word shares with its spellings in the other script. Short words have none. */
 export function spokenKeys(word: string): string[] {
-  const keys = isDevanagari(word) ? devanagariKeys(word) : /^[a-z]+$/.test(word) ? latinKeys(word) : [];
+  const keys = isDevanagari(word)
+    ? devanagariKeys(word)
+    : /^[a-z]+$/.test(word)
+      ? latinKeys(word)
+      : [];
   return [...new Set(keys)].filter((key) => key.length > 2);
 }

@@ -92,8 +92,15 @@ export async function setStarCounts(db: Db, ids: string[], starCounts: SQL): Pro
  * Returns the suppliers that it had to pass over.
  */
 export async function copyTypicalMinutes(db: Db, ids: string[], minutes: SQL): Promise<string[]> {
-  const isBehind = and(inArray(suppliers.id, ids), sql`${suppliers.typicalMinutes} is distinct from ${minutes}`);
-  const free = db.select({ id: suppliers.id }).from(suppliers).where(isBehind).for('no key update', { skipLocked: true });
+  const isBehind = and(
+    inArray(suppliers.id, ids),
+    sql`${suppliers.typicalMinutes} is distinct from ${minutes}`,
+  );
+  const free = db
+    .select({ id: suppliers.id })
+    .from(suppliers)
+    .where(isBehind)
+    .for('no key update', { skipLocked: true });
   await db.update(suppliers).set({ typicalMinutes: minutes }).where(inArray(suppliers.id, free));
   const passed = await db.select({ id: suppliers.id }).from(suppliers).where(isBehind);
   return passed.map(({ id }) => id);
