@@ -46,6 +46,8 @@ export const account: ScreenGroup = async (market) => {
     { name: 'deletion, sole owner', as: cast.shop.owner, path: '/account/deletion', shows: 'account.deletion.ownerTitle' },
     { name: 'deletion, code', as: newcomer, path: '/account/deletion', steps: ({ tap }) => tap('account.deletion.sendCode'), shows: 'account.deletion.confirm' },
     { name: 'deletion, pending', as: leaver.person, path: '/account/deletion', shows: 'account.deletion.withdraw' },
+    { name: 'notification settings, staff', as: cast.shop.owner, path: '/account/notifications', shows: 'live.alerts.stayAwake' },
+    { name: 'inbox, staff', as: cast.shop.owner, path: '/inbox', shows: 'live.inbox.title' },
     { name: 'inbox', as, path: '/inbox', shows: 'live.inbox.title', loads: true },
     { name: 'inbox, empty', as: newcomer, path: '/inbox', shows: 'live.inbox.emptyTitle' },
     { name: 'chat', as, path: `/chat/${talked.id}`, shows: 'live.chat.titleFor', loads: true },
