@@ -83,12 +83,13 @@ const PNG_NOTES = ['eXIf', 'iTXt', 'tEXt', 'zTXt'];
 export function plainPng(image: Buffer): Buffer {
   const copy = new Copy(image);
   copy.keep(0, 8);
-  for (let at = 8, type = ''; at + 8 <= image.length && type !== 'IEND';) {
-    type = image.toString('latin1', at + 4, at + 8);
+  let at = 8;
+  while (at + 8 <= image.length) {
     const end = at + 12 + image.readUInt32BE(at);
-    if (!PNG_NOTES.includes(type)) copy.keep(at, end);
+    if (!PNG_NOTES.includes(image.toString('latin1', at + 4, at + 8))) copy.keep(at, end);
     at = end;
   }
+  copy.keep(at, image.length);
   return copy.done();
 }
 
