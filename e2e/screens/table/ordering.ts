@@ -67,7 +67,7 @@ export const ordering: ScreenGroup = async (market) => {
     { name: 'history', as, path: '/history', shows: 'checkout.reorder.action', loads: true },
     { name: 'history, empty', as: newcomer, path: '/history', shows: 'checkout.history.emptyTitle' },
     { name: 'order, unpaid', as, path: `/order/${unpaid.id}`, shows: 'checkout.order.headline.unpaid' },
-    { name: 'pay', as, path: `/order/${unpaid.id}/pay`, shows: 'checkout.pay.saveQr', loads: true },
+    { name: 'pay', as, path: `/order/${unpaid.id}/pay`, shows: 'checkout.pay.openApp', loads: true },
     { name: 'pay, claim', as, path: `/order/${unpaid.id}/pay`, steps: ({ tap }) => tap('checkout.pay.claim'), shows: 'checkout.claim.send' },
     { name: 'pay, confirmed', as, path: `/order/${delivered.id}/pay`, shows: 'checkout.pay.settled.upi' },
     { name: 'order, UPI pending', as, path: `/order/${claimed.id}`, shows: 'checkout.payment.claimed.title' },

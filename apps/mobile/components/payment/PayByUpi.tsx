@@ -58,7 +58,9 @@ export function PayByUpi({ header, order, onMaybePaid }: Props): ReactElement {
     label: t('checkout.pay.saveQr'),
     onPress: saveQr,
   } as const;
-  const [first, second] = linkLeads ? [byLink, byImage] : [byImage, byLink];
+  const byId = { icon: 'copy-outline', label: t('checkout.pay.copyId'), onPress: copyId } as const;
+  const tooMuch = order.totalPaise > MOST_FROM_IMAGE_PAISE;
+  const [first, second] = linkLeads ? [byLink, byImage] : [tooMuch ? byId : byImage, byLink];
   const footer = (
     <>
       {upiApp.missing && <Notice tone="warning" message={t('checkout.pay.noApp')} />}
@@ -76,7 +78,7 @@ export function PayByUpi({ header, order, onMaybePaid }: Props): ReactElement {
         {order.deadlineAt ? <TimeLeft order={order} deadlineAt={order.deadlineAt} /> : null}
       </SummaryCard>
       <Card>
-        {order.totalPaise > MOST_FROM_IMAGE_PAISE ? (
+        {tooMuch ? (
           <Text variant="small">
             {t('checkout.pay.tooMuchForImage', { most: formatPaise(MOST_FROM_IMAGE_PAISE) })}
           </Text>

@@ -141,6 +141,7 @@ export const checkout = {
     noApp: 'No UPI app opened. Scan the QR code, or copy the UPI id.',
     otherApp: 'Another UPI app',
     linkMayFail: 'UPI apps often refuse this way for small shops.',
+    copyId: 'Copy the UPI id',
     saveQr: 'Save or share the QR code',
     notSaved: 'The QR code was not saved. Take a screenshot of it.',
     stepSave: '1. Save this QR code, or share it to your UPI app.',

@@ -140,6 +140,7 @@ export const checkout: typeof english = {
     noApp: 'कोई UPI ऐप नहीं खुला। QR कोड स्कैन करें या UPI आईडी कॉपी करें।',
     otherApp: 'कोई और UPI ऐप',
     linkMayFail: 'छोटी दुकानों के लिए UPI ऐप अक्सर इस तरीक़े को मना कर देते हैं।',
+    copyId: 'UPI आईडी कॉपी करें',
     saveQr: 'QR कोड सेव या शेयर करें',
     notSaved: 'QR कोड सेव नहीं हुआ। इसका स्क्रीनशॉट ले लें।',
     stepSave: '1. यह QR कोड सेव करें, या अपने UPI ऐप में शेयर करें।',
