@@ -1,5 +1,6 @@
 export * from './api/accounts';
 export * from './api/auth';
+export * from './api/bill';
 export * from './api/browsing';
 export * from './api/catalogue';
 export * from './api/chat';

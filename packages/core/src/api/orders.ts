@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { closeCauses, orderStatuses, parties } from '../order-states';
-import { type ChargeField, chargeFields, mergeLines, productKinds } from '../pricing';
+import { mergeLines } from '../pricing';
 import { cleanPasted } from '../text';
 import { refundCauses, refundStatuses } from '../refund-states';
 import { addressSnapshotSchema } from './accounts';
+import { billSchema, orderItemSchema, quoteSchema } from './bill';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
 import { ratingSchema } from './ratings';
@@ -33,35 +34,6 @@ const basketInput = z.object({
 });
 
 export type BasketInput = z.output<typeof basketInput>;
-
-export const orderItemSchema = z.object({
-  productId: field.id,
-  brand: z.string(),
-  kind: z.enum(productKinds),
-  sizeMl: z.int(),
-  qty: z.int(),
-  unitPricePaise: z.int(),
-});
-export type OrderItem = z.output<typeof orderItemSchema>;
-
-type Amounts = Record<ChargeField, z.ZodInt>;
-
-/** The price with all that went into it, so that its arithmetic can be shown. */
-export const billSchema = z.object({
-  items: z.array(orderItemSchema),
-  ...(Object.fromEntries(chargeFields.map((name) => [name, z.int()])) as Amounts),
-  totalPaise: z.int(),
-  chargedFloors: z.int(),
-  floorRatePaise: z.int(),
-  couponCode: z.string().nullable(),
-});
-export type Bill = z.output<typeof billSchema>;
-
-export const quoteSchema = billSchema.extend({
-  acceptsUpi: z.boolean(),
-  emptiesTerms: z.string().nullable(),
-});
-export type Quote = z.output<typeof quoteSchema>;
 
 export const refundSchema = z.object({
   status: z.enum(refundStatuses),
