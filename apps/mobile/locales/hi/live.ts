@@ -70,8 +70,8 @@ export const live: typeof english = {
     cashSavedHint: 'फ़ोन में सेव है। सिग्नल आते ही अपने आप दर्ज हो जाएगा।',
     notStored: 'यह फ़ोन में सेव नहीं हुआ। सिग्नल आने तक ऐप खुला रखें।',
     startSaved: 'डिलीवरी शुरू होना इस फ़ोन में सेव है। सिग्नल आने पर ग्राहक को बता दिया जाएगा।',
-    unrecorded_one: '{{count}} डिलीवर हुए ऑर्डर का कैश दर्ज नहीं है',
-    unrecorded_other: '{{count}} डिलीवर हुए ऑर्डरों का कैश दर्ज नहीं है',
+    unrecorded_one: '{{count}} डिलीवर हुए ऑर्डर का नकद दर्ज नहीं है',
+    unrecorded_other: '{{count}} डिलीवर हुए ऑर्डरों का नकद दर्ज नहीं है',
     seeDone: 'पूरे हुए ऑर्डर देखें',
     notYours: 'यह ऑर्डर आपके पास नहीं है',
     notYoursHint:
@@ -85,7 +85,7 @@ export const live: typeof english = {
     cashRefused: 'ऑर्डर #{{number}}: {{amount}} दर्ज नहीं हुआ। इसे अपने सप्लायर को देकर बता दें',
     cashWithYou:
       'ऑर्डर #{{number}} अब आपके पास नहीं है। सप्लायर को पता है कि {{amount}} आपके पास हैं: उन्हें दे दें',
-    theCash: 'कैश',
+    theCash: 'नकद',
     lastTitle: 'आपकी पिछली डिलीवरी के बारे में',
   },
   sharing: {
