@@ -169,7 +169,7 @@ test('an approved supplier requests and withdraws changes, and renews a lapsed l
   await button(owner, 'Back').click();
   await expect(field(owner, 'Delivery radius')).toHaveValue('7.5');
   await button(owner, 'Move the pin').click();
-  await field(owner, 'Search').fill('Karol Bagh');
+  await field(owner, 'Area, PIN code').fill('Karol Bagh');
   await row(owner, 'Karol Bagh').first().click();
   await button(owner, 'The pin is on my shop').click();
   await expectAccessible(owner);
