@@ -27,10 +27,19 @@ export async function signalOf(page: Page) {
 }
 
 /** The server carries out the next such call, and the phone never hears of it. */
-export async function loseNextReply(page: Page, { method, path }: Endpoint): Promise<void> {
+export async function loseNextReply(
+  page: Page,
+  { method, path }: Endpoint,
+  inBody = '',
+): Promise<void> {
   let lost = false;
   await page.route(`**${path.replace(/:\w+/g, '*')}`, async (route) => {
-    if (lost || route.request().method() !== method) return route.fallback();
+    if (
+      lost ||
+      route.request().method() !== method ||
+      !(route.request().postData() ?? '').includes(inBody)
+    )
+      return route.fallback();
     lost = true;
     await route.fetch();
     await route.abort('connectionreset');
