@@ -22,6 +22,7 @@ export const SupplierTile = memo(function SupplierTile({
   brief,
   floor,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const opening = (
     <Text variant="label" color={card.openNow ? 'success' : 'warning'}>
       {describeOpening(card)}
@@ -48,7 +49,7 @@ export const SupplierTile = memo(function SupplierTile({
       {!card.openNow && opening}
       {!brief && card.checks.length > 0 && <Badges card={card} />}
       <Divider />
-      <Offer card={card} brief={brief} floor={floor} />
+      <Offer card={card} brief={brief} floor={floor ?? t('browse.card.atYourDoor')} />
     </Card>
   );
 });
@@ -81,7 +82,7 @@ function Offer({ card: { product, brands }, brief, floor }: Props): ReactElement
           {formatPaise(product.totalPaise)}
         </Text>
         <Text variant="caption" color="muted">
-          {floor ?? t('browse.card.atYourDoor')}
+          {floor}
         </Text>
       </Column>
     </Row>

@@ -14,7 +14,7 @@ const kind = given('kind', 'text');
 const canPrice = orDearest(suppliers.canPricePaise);
 const floorCharge = sql`greatest(0, ${given('floorsClimbed', 'int')} - ${suppliers.freeFloors}) * ${suppliers.floorRatePaise}`;
 
-export type Ranking = SupplierSort | 'bottlePrice';
+type Ranking = SupplierSort | 'bottlePrice';
 
 /**
  * The lowest rank comes first. `<->` lets an index hand rows over already in that order. Prices leave
