@@ -23,7 +23,7 @@ test('in the app: preview, download, ask, withdraw, ask again, and be forgotten 
   await expect(phone.getByRole('button', { name: `Order #${open.number}` })).toBeVisible();
   await expectAccessible(phone);
   const downloading = phone.waitForEvent('download');
-  await press(phone, 'Download my data');
+  await press(phone, 'Download as JSON');
   const mine = JSON.parse(await readFile(await (await downloading).path(), 'utf8'));
   expect(mine.invoices[0].invoiceNumber).toBe(delivered.invoiceNumber);
 
@@ -61,6 +61,19 @@ test('in the app: preview, download, ask, withdraw, ask again, and be forgotten 
   await expect.poll(stored).not.toMatch(new RegExp(`${customer.person.id}|Asha|Hailey|Token`));
 });
 
+test('the screen leads with my date, and my data comes as a page that I can read', async ({ market, openApp, page: reader }) => {
+  const customer = await market.customer({ line: '7 Hailey Lane' });
+  await market.order(customer, await market.shop(), 'delivered');
+  const phone = await openApp(customer.person, { path: '/account/deletion' });
+  await expect(phone.getByText(/^Ask today, and it is erased on \d/)).toBeVisible();
+  await expect(phone.getByText('You have nothing open that would delay it.')).toBeVisible();
+  const downloading = phone.waitForEvent('download');
+  await press(phone, 'Download my data');
+  await reader.setContent(await readFile(await (await downloading).path(), 'utf8'));
+  await expect(reader.getByRole('heading', { level: 2 })).toHaveText(['Your account', 'Saved addresses', 'Orders and invoices']);
+  await expectAccessible(reader);
+});
+
 test('on the public page, with scripts off: ask, withdraw, ask again and check the receipt', async ({
   market,
   newDevice,
@@ -68,17 +81,21 @@ test('on the public page, with scripts off: ask, withdraw, ask again and check t
 }) => {
   const person = await market.person();
   const page = await newDevice({ javaScriptEnabled: false });
-  const confirm = async (button: string) => {
+  const confirm = async (choice: string) => {
+    await page.getByRole('radio', { name: choice }).check();
     await page.getByLabel('Mobile number').fill(person.phone.slice(3));
     await press(page, 'Send me a code');
     await page.getByLabel('SMS code').fill(FIXED_SMS_CODE);
-    await press(page, button);
+    await page.keyboard.press('Enter');
   };
   await page.goto('/privacy');
   await page.getByRole('link', { name: 'Delete my data' }).first().click();
   await expect(page.getByRole('heading', { name: 'What stays' })).toBeVisible();
   await confirm('Delete my data');
   await expect(page.getByRole('status')).toHaveText('Scheduled');
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Enter the code' })).toBeVisible();
+  await page.goForward();
   await confirm('Withdraw my request');
   await expect(page.getByRole('status')).toHaveText('Withdrawn');
   await page.goto('/delete-my-data');

@@ -12,11 +12,12 @@ import { formatDate } from './dates';
 
 const WARNING_DAYS = 30;
 
-export type Standing = SupplierStatus | 'expiring' | 'lapsed' | 'outside';
+export type Standing = SupplierStatus | 'expiring' | 'lapsed' | 'ownerErased' | 'outside';
 
 export function standingOf(shop: Shop, now: number): Standing {
   const { status, cityCode, licenceLapsed, fssaiExpiresOn } = shop;
   if (cityCode === OUTSIDE && (status === 'draft' || status === 'approved')) return 'outside';
+  if (status === 'suspended' && shop.ownerErased) return 'ownerErased';
   if (status !== 'approved') return status;
   if (licenceLapsed) return 'lapsed';
   const warnUntil = indianDay(new Date(now + WARNING_DAYS * DAY));

@@ -1,5 +1,6 @@
 import type { Door, Order, OrderItem } from '@water/core';
 import { t } from 'i18next';
+import { describeReason } from './reasons';
 
 const ML_PER_LITRE = 1000;
 
@@ -26,7 +27,7 @@ export function describeFloor({ floor, hasLift }: Door): string {
 
 /** Why an order closed undelivered: the system's cause, or the reason that someone typed. */
 export function describeClosing({ closeCause, cancelReason }: Order): string | undefined {
-  return closeCause ? t(`orders.closeCause.${closeCause}`) : (cancelReason ?? undefined);
+  return closeCause ? t(`orders.closeCause.${closeCause}`) : cancelReason ? describeReason(cancelReason) : undefined;
 }
 
 /** The supplier refused the order, or never answered. */

@@ -2,7 +2,7 @@ import type { Reply } from '@water/core';
 import type { adminApi } from '@water/core/admin';
 import type { ReactElement, ReactNode } from 'react';
 import { ReferenceField, TextInput } from 'react-admin';
-import { formatMoment } from '../parts/format';
+import { formatMoment, formatReason } from '../parts/format';
 import { Table } from '../parts/Table';
 import { describeAction, describeDetails } from './audit-wording';
 
@@ -26,7 +26,7 @@ export function AuditList(): ReactElement {
         Admin: (row) => row.adminName ?? 'Deleted admin',
         Action: (row) => describeAction(row.action),
         On: describeTarget,
-        Reason: (row) => row.note,
+        Reason: (row) => formatReason(row.note),
         Details: (row) => describeDetails(row.details),
       }}
     />

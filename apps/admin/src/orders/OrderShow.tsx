@@ -10,7 +10,7 @@ import {
 } from '@water/core';
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
-import { formatMoment, inWords } from '../parts/format';
+import { formatMoment, formatReason, inWords } from '../parts/format';
 import { Loaded } from '../parts/Loaded';
 import { Facts, Panel, RecordPage, ShowRecord } from '../parts/Panel';
 import { useReply } from '../server/use-reply';
@@ -111,7 +111,7 @@ function OrderPage({ order }: { order: Order }): ReactElement {
             Payment: `${inWords(order.paymentMethod)}, ${order.paymentStatus}`,
             'Paid to': order.payeeUpiId,
             'Payment claimed': formatMoment(order.paymentClaimedAt),
-            'Claim dismissed because': order.dismissalReason,
+            'Claim dismissed because': formatReason(order.dismissalReason),
             UTR: order.upiRef,
             Refund:
               refund &&
@@ -121,11 +121,11 @@ function OrderPage({ order }: { order: Order }): ReactElement {
                 inWords(refund.cause),
                 refund.upiId,
                 refund.utr,
-                refund.reason,
+                formatReason(refund.reason),
               ]
                 .filter(Boolean)
                 .join(' · '),
-            'Why it closed': order.cancelReason ?? (order.closeCause && inWords(order.closeCause)),
+            'Why it closed': formatReason(order.cancelReason) ?? (order.closeCause && inWords(order.closeCause)),
             'Goods came back': order.goodsReturned !== null && (order.goodsReturned ? 'Yes' : 'No'),
           }}
         />

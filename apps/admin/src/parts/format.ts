@@ -1,4 +1,4 @@
-import { INDIA_TIME_ZONE } from '@water/core';
+import { ERASED_MARK, INDIA_TIME_ZONE } from '@water/core';
 
 const day = new Intl.DateTimeFormat('en-IN', { timeZone: INDIA_TIME_ZONE, dateStyle: 'medium' });
 const dayAndTime = new Intl.DateTimeFormat('en-IN', {
@@ -22,3 +22,7 @@ export function inWords(code: string): string {
 
 export const choicesOf = (codes: readonly string[]): { id: string; name: string }[] =>
   codes.map((id) => ({ id, name: inWords(id) }));
+
+export function formatReason(reason: string | null): string | null {
+  return reason === ERASED_MARK ? 'Erased with a person’s data' : reason;
+}

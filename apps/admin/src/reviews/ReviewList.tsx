@@ -3,7 +3,7 @@ import { adminApi, type ModeratedReview } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
 import { Action, ReasonedAction } from '../parts/Action';
-import { formatDay } from '../parts/format';
+import { formatDay, formatReason } from '../parts/format';
 import { onlyFilter, supplierFilter } from '../parts/inputs';
 import { Pill } from '../parts/Pill';
 import { Table } from '../parts/Table';
@@ -74,7 +74,7 @@ export function ReviewList(): ReactElement {
         Status: (row) => (
           <>
             <Pill status={row.moderation} />
-            {row.moderationReason}
+            {formatReason(row.moderationReason)}
           </>
         ),
         Actions: (row) => <Moderation review={row} />,

@@ -1,10 +1,11 @@
 import { type TrustCheck, trustChecks } from '@water/core';
 import { adminApi, type SupplierFile } from '@water/core/admin';
 import type { ReactElement } from 'react';
-import { CheckboxGroupInput, TextInput } from 'react-admin';
+import { CheckboxGroupInput, required, TextInput } from 'react-admin';
 import { Action, ReasonedAction } from '../parts/Action';
 import { PhoneInput } from '../parts/inputs';
 import { request } from '../server/request';
+import { nextStepAfterErasure } from './lost-owner';
 import { asRequested } from './vetted-facts';
 
 const checklist: Record<TrustCheck, string> = {
@@ -68,6 +69,7 @@ export function SupplierActions({ file }: { file: SupplierFile }): ReactElement 
       {!file.owner && (
         <Action<{ ownerPhone: string }>
           label="Invite an owner"
+          look={file.invitedOwnerPhone ? undefined : 'main'}
           explanation="This replaces any earlier invitation, and lasts 7 days."
           done="Invited"
           defaults={{ ownerPhone: file.invitedOwnerPhone ?? '' }}
@@ -89,6 +91,18 @@ export function SupplierActions({ file }: { file: SupplierFile }): ReactElement 
             request(adminApi.setUpiLink, { id, revision: file.revision, works: !file.upiLinkWorks })
           }
         />
+      )}
+      {file.owner && (
+        <Action<{ ownerPhone: string; reason: string }>
+          label="Change the owner"
+          explanation="For a sale, or an owner who has lost their number. Check who is asking: the present owner becomes a customer at once, and the new one has 7 days to accept. UPI payments go to the same id until the new owner changes it."
+          done="New owner invited"
+          defaults={{ ownerPhone: '', reason: '' }}
+          run={(values) => request(adminApi.handOverSupplier, { id, ...values })}
+        >
+          <PhoneInput source="ownerPhone" label="New owner's mobile number" />
+          <TextInput source="reason" helperText="The supplier reads it" validate={required()} multiline />
+        </Action>
       )}
       {status === 'approved' && (
         <ReasonedAction
@@ -123,7 +137,7 @@ export function SupplierActions({ file }: { file: SupplierFile }): ReactElement 
           <Approval file={file} label="Approve the changes" done="Changes approved" changes />
         </>
       )}
-      {status === 'suspended' && <Approval file={file} label="Reinstate" done="Reinstated" />}
+      {status === 'suspended' && !nextStepAfterErasure(file) && <Approval file={file} label="Reinstate" done="Reinstated" />}
     </>
   );
 }

@@ -4,11 +4,12 @@ import type { adminApi, SupplierFile } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
 import { AreaMap } from '../parts/AreaMap';
-import { formatDay, formatMoment, inWords } from '../parts/format';
+import { formatDay, formatMoment, formatReason, inWords } from '../parts/format';
 import { filtered } from '../parts/links';
 import { Facts, Panel, RecordPage, ShowRecord } from '../parts/Panel';
 import { Table } from '../parts/Table';
 import { useReply } from '../server/use-reply';
+import { nextStepAfterErasure } from './lost-owner';
 import { Papers } from './Papers';
 import { SupplierActions } from './SupplierActions';
 import { describeRating, SupplierPills } from './SupplierList';
@@ -36,6 +37,11 @@ function Details({ file }: { file: SupplierFile }): ReactElement {
   const { owner, invitedOwnerPhone: invited } = file;
   return (
     <Panel title="Details">
+      {file.ownerErased && (
+        <Alert severity="warning">
+          Its owner’s data was erased, with its care number, UPI id and papers, and its open orders were closed. {nextStepAfterErasure(file)}
+        </Alert>
+      )}
       {file.licenceSharedWith.map(({ id, name }) => (
         <Alert key={id} severity="warning">
           This licence number is already used by <Link to={`/suppliers/${id}/show`}>{name}</Link>.
@@ -58,7 +64,7 @@ function Details({ file }: { file: SupplierFile }): ReactElement {
           Checked: file.checkDates
             .map(({ check, checkedAt }) => `${inWords(check)} (${formatDay(checkedAt)})`)
             .join(', '),
-          'Last reason': file.statusReason,
+          'Last reason': formatReason(file.statusReason),
         }}
       />
       <Stack direction="row" sx={{ gap: 3, flexWrap: 'wrap' }}>
@@ -109,7 +115,7 @@ function SupplierPage({ file }: { file: SupplierFile }): ReactElement {
             When: (row) => formatMoment(row.at),
             Step: (row) => inWords(row.kind),
             By: (row) => row.actorName,
-            Reason: (row) => row.reason,
+            Reason: (row) => formatReason(row.reason),
           }}
         />
       </Panel>

@@ -1,4 +1,4 @@
-import { deletionDays, SMS_CODE_DIGITS } from '@water/core';
+import { DAY, deletionDays, MINUTE, SMS_CODE_DIGITS } from '@water/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SmsCodeCard, type SmsCodeCardProps } from '@/components/auth/SmsCodeCard';
@@ -6,7 +6,9 @@ import { Button, Notice, Screen, StackHeader, SummaryCard, Text } from '@/compon
 import { useOnline } from '@/hooks/live/useOnline';
 import { useSmsCode } from '@/hooks/account/useSmsCode';
 import { useUser } from '@/hooks/account/useUser';
-import { useRequestDeletionMutation } from '@/store/api/deletion';
+import { useNow } from '@/hooks/state/useNow';
+import { usePreviewDeletionQuery, useRequestDeletionMutation } from '@/store/api/deletion';
+import { formatDate } from '@/utils/dates';
 import { DeletionPreview } from './DeletionPreview';
 
 function CodeStep({ onBack, ...card }: SmsCodeCardProps & { onBack: () => void }): ReactElement {
@@ -30,6 +32,28 @@ function CodeStep({ onBack, ...card }: SmsCodeCardProps & { onBack: () => void }
       <SmsCodeCard {...card} />
       <Notice message={t('account.deletion.canWithdraw')} />
     </Screen>
+  );
+}
+
+/** The one date that applies to this user, and whatever of theirs would move it. */
+function ErasureDate(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow(MINUTE);
+  const open = usePreviewDeletionQuery().data?.open;
+  const dayOf = (days: number): string => formatDate(new Date(now + days * DAY).toISOString());
+  const delay = open?.length
+    ? t('account.deletion.delayed', { date: dayOf(deletionDays.deadline) })
+    : t('account.deletion.undelayed');
+  return (
+    <SummaryCard
+      icon="shield-checkmark"
+      title={t('account.deletion.promise', { date: dayOf(deletionDays.due) })}
+      subtitle={open && delay}
+    >
+      <Text variant="small" color="onBrandMuted">
+        {t('account.deletion.terms')}
+      </Text>
+    </SummaryCard>
   );
 }
 
@@ -75,15 +99,7 @@ export function DeletionOffer(): ReactElement {
         </>
       }
     >
-      <SummaryCard
-        icon="shield-checkmark"
-        title={t('account.deletion.promise', deletionDays)}
-        subtitle={t('account.deletion.canWithdraw')}
-      >
-        <Text variant="small" color="onBrandMuted">
-          {t('account.deletion.terms', deletionDays)}
-        </Text>
-      </SummaryCard>
+      <ErasureDate />
       <DeletionPreview />
     </Screen>
   );

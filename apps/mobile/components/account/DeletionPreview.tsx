@@ -1,9 +1,8 @@
-import type { DataKind, DeletionPreview as Preview } from '@water/core';
+import { type DataKind, deletionDays, type DeletionPreview as Preview } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   Card,
   Icon,
   type IconName,
@@ -14,10 +13,10 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { useDataDownload } from '@/hooks/account/useDataDownload';
 import { useUser } from '@/hooks/account/useUser';
 import { usePreviewDeletionQuery } from '@/store/api/deletion';
 import { orderHref } from '@/utils/routes';
+import { DownloadRows } from './DownloadRows';
 
 const ICONS: Record<DataKind, IconName> = {
   account: 'person',
@@ -109,6 +108,7 @@ function WhatStays({ counts, open, soleOwner }: Preview): ReactElement {
           <Line icon="cash" text={t('account.deletion.stays.refunds')} count={refunds} />
         )}
         {soleOwner && <Line icon="storefront" text={t('account.deletion.stays.business')} />}
+        <Line icon="server" text={t('account.deletion.stays.backups', deletionDays)} />
         {works && <Line icon="chatbubble" text={t('account.deletion.stays.words')} />}
       </Card>
     </Section>
@@ -119,7 +119,6 @@ function WhatStays({ counts, open, soleOwner }: Preview): ReactElement {
 export function DeletionPreview(): ReactElement {
   const { t } = useTranslation();
   const query = usePreviewDeletionQuery(undefined, { refetchOnMountOrArgChange: true });
-  const { download, busy } = useDataDownload();
   return (
     <Loaded query={query}>
       {(preview) => (
@@ -145,16 +144,8 @@ export function DeletionPreview(): ReactElement {
             </Card>
           </Section>
           <WhatStays {...preview} />
-          <Card>
-            <Text>{t('account.deletion.downloadHint')}</Text>
-            <Button
-              variant="soft"
-              icon="download"
-              label={t('account.download')}
-              busy={busy}
-              onPress={download}
-            />
-          </Card>
+          <Section title={t('account.deletion.copyTitle')}>
+<Card gap="sm"><DownloadRows /></Card></Section>
         </>
       )}
     </Loaded>

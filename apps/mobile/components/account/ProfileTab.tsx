@@ -15,19 +15,18 @@ import {
   Section,
   TabHeader,
 } from '@/components/ui';
-import { useDataDownload } from '@/hooks/account/useDataDownload';
 import { useAppDispatch } from '@/hooks/state/useStore';
 import { useUser } from '@/hooks/account/useUser';
 import { holds, outbox } from '@/services/outbox/outbox';
 import { confirm } from '@/services/feedback/dialogs';
 import { openPublicPage } from '@/services/account/public-pages';
 import { signOut } from '@/store/session-flow';
+import { DownloadRows } from './DownloadRows';
 import { LeaveTeamButton } from './LeaveTeamButton';
 import { OpenInvitations } from './OpenInvitations';
 
 function DataRows({ deletionPending }: { deletionPending: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { download, busy } = useDataDownload();
   return (
     <Card gap="sm">
       <ListRow
@@ -42,7 +41,7 @@ function DataRows({ deletionPending }: { deletionPending: boolean }): ReactEleme
         onPress={() => openPublicPage('terms')}
       />
       <Divider />
-      <ListRow icon="download" title={t('account.download')} disabled={busy} onPress={download} />
+      <DownloadRows />
       <Divider />
       <ListRow
         destructive

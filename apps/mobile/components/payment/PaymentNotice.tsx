@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Text } from '@/components/ui';
+import { describeReason } from '@/utils/reasons';
 
 type Stage = 'claimed' | 'claimedLate' | 'missed' | 'dismissed';
 
@@ -25,7 +26,7 @@ export function PaymentNotice({ order }: { order: Order }): ReactElement | null 
     >
       {stage === 'dismissed' && order.dismissalReason ? (
         <Text variant="small">
-          {t('checkout.refund.reason', { reason: order.dismissalReason })}
+          {t('checkout.refund.reason', { reason: describeReason(order.dismissalReason) })}
         </Text>
       ) : null}
       <Button

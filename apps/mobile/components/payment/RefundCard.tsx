@@ -5,6 +5,7 @@ import { Button, Card, Text, useAppForm } from '@/components/ui';
 import { useOnline } from '@/hooks/live/useOnline';
 import { confirm } from '@/services/feedback/dialogs';
 import { useMarkRefundReceivedMutation, useSetRefundUpiIdMutation } from '@/store/api/my-orders';
+import { describeReason } from '@/utils/reasons';
 import { RefundPill, type Refund } from './RefundPill';
 
 interface Props {
@@ -69,7 +70,7 @@ export function RefundCard({ id, refund }: Props): ReactElement {
     <Card testID="refund">
       <RefundPill refund={refund} />
       <Text variant="small">{t(messageOf(refund), { upiId })}</Text>
-      {reason ? <Text variant="small">{t('checkout.refund.reason', { reason })}</Text> : null}
+      {reason ? <Text variant="small">{t('checkout.refund.reason', { reason: describeReason(reason) })}</Text> : null}
       {utr ? (
         <Text variant="label" selectable>
           {t('checkout.refund.utr', { utr })}

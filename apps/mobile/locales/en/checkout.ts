@@ -196,7 +196,7 @@ export const checkout = {
   refund: {
     review: {
       label: '{{amount}} refund under review',
-      message: 'The goods did not return to the supplier, so our team decides on the refund.',
+      message: 'Our team is checking what happened to the order, and decides on the refund.',
     },
     declined: {
       label: '{{amount}} refund declined',

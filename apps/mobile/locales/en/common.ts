@@ -9,6 +9,7 @@ export const common = {
   delete: 'Delete',
   continue: 'Continue',
   notNow: 'Not now',
+  reasonErased: 'The reason was erased with someone’s data.',
   signOut: 'Sign out',
   showMore: 'Show more',
   loading: 'Loading',

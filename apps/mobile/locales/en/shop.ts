@@ -135,6 +135,7 @@ export const shop = {
       'The customer has just changed their UPI id. Pay only once, and choose the id that you paid.',
     doNotSend: 'Do not send it now.',
     paidTwice: 'Two drivers recorded cash for this order.',
+    customerErased: 'The customer’s account was deleted, so an admin settles this refund.',
     noUpiId: 'The customer has yet to say which UPI id to send it to.',
     status: {
       review: 'Refund of {{amount}}: an admin is deciding',

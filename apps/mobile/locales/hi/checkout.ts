@@ -194,7 +194,7 @@ export const checkout: typeof english = {
   refund: {
     review: {
       label: '{{amount}} के रिफ़ंड की जाँच जारी',
-      message: 'सामान सप्लायर के पास नहीं लौटा, इसलिए रिफ़ंड का फ़ैसला हमारी टीम करेगी।',
+      message: 'हमारी टीम देख रही है कि ऑर्डर का क्या हुआ, और रिफ़ंड का फ़ैसला करेगी।',
     },
     declined: {
       label: '{{amount}} का रिफ़ंड नामंज़ूर',

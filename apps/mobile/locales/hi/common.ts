@@ -11,6 +11,7 @@ export const common: typeof english = {
   delete: 'हटाएँ',
   continue: 'आगे बढ़ें',
   notNow: 'अभी नहीं',
+  reasonErased: 'यह कारण किसी के डेटा के साथ मिटा दिया गया।',
   signOut: 'साइन आउट',
   showMore: 'और दिखाएँ',
   loading: 'लोड हो रहा है',

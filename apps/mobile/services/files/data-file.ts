@@ -1,20 +1,23 @@
-import { MY_DATA_FILE } from '@water/core';
+import { type MyDataForm, myDataFiles } from '@water/core';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { onSignOut } from '@/services/account/sign-out';
 
-const dataFile = (): File => new File(Paths.cache, MY_DATA_FILE);
+const APPLE_TYPES: Record<MyDataForm, string> = { page: 'public.html', json: 'public.json' };
 
-/** Offers the user's data to the share sheet, from where it can be saved or sent. */
-export async function handOverDataFile(json: string): Promise<void> {
-  const file = dataFile();
+/** Offers the user's data to the share sheet, from where it can be saved, printed or sent. */
+export async function handOverDataFile(form: MyDataForm, text: string): Promise<void> {
+  const { name, type } = myDataFiles[form];
+  const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(json);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: type, UTI: APPLE_TYPES[form] });
 }
 
 // The receiving app may read the file after the sheet has closed, so it stays until sign-out.
 onSignOut(() => {
-  const file = dataFile();
-  if (file.exists) file.delete();
+  for (const { name } of Object.values(myDataFiles)) {
+    const file = new File(Paths.cache, name);
+    if (file.exists) file.delete();
+  }
 });

@@ -1,7 +1,8 @@
-import { MINUTE, MY_DATA_FILE } from '@water/core';
+import { MINUTE, type MyDataForm, myDataFiles } from '@water/core';
 
-export async function handOverDataFile(json: string): Promise<void> {
-  const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
-  Object.assign(document.createElement('a'), { href, download: MY_DATA_FILE }).click();
+export async function handOverDataFile(form: MyDataForm, text: string): Promise<void> {
+  const { name, type } = myDataFiles[form];
+  const href = URL.createObjectURL(new Blob([text], { type }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), MINUTE);
 }

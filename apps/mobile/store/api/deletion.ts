@@ -1,7 +1,8 @@
-import { api, type Deletion } from '@water/core';
+import { api, type Deletion, type MyDataForm } from '@water/core';
 import { call, removal, serverApi } from './server';
 
 const readPending = call(api.getDeletion);
+const downloads = { page: api.downloadMyDataPage, json: api.downloadMyData };
 const changesRequest = { invalidatesTags: ['Deletion', 'Me', 'Quote'] } as const;
 
 export const {
@@ -30,6 +31,8 @@ export const {
     }),
     withdrawDeletion: build.mutation({ ...removal(api.withdrawDeletion), ...changesRequest }),
     // A mutation, so that the reply is not cached.
-    fetchMyData: build.mutation(call(api.downloadMyData)),
+    fetchMyData: build.mutation({
+ queryFn: (form: MyDataForm, context) => call(downloads[form]).queryFn(undefined, context),
+ }),
   }),
 });

@@ -1,6 +1,6 @@
 import { createHmac, hkdfSync, timingSafeEqual } from 'node:crypto';
 
-export type KeyPurpose = 'token' | 'sms_code' | 'sms_counter' | 'delivery_code';
+export type KeyPurpose = 'token' | 'sms_code' | 'sms_counter' | 'delivery_code' | 'form_step';
 
 /** One server secret. Each purpose gets a key of its own from it. */
 export class Secret {

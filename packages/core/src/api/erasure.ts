@@ -13,7 +13,12 @@ export const publicPages = {
   receipt: '/delete-my-data/receipt',
 } as const;
 
-export const MY_DATA_FILE = 'my-data.json';
+/** The two forms of a user's download: one for people, and one for programs. */
+export const myDataFiles = {
+  page: { name: 'my-data.html', type: 'text/html' },
+  json: { name: 'my-data.json', type: 'application/json' },
+} as const;
+export type MyDataForm = keyof typeof myDataFiles;
 
 /** Days from a request to each step. Backups last a week, so day 23 leaves them clean by day 30. */
 export const deletionDays = { due: 7, nearDeadline: 20, deadline: 23, backups: 7 } as const;
@@ -150,7 +155,14 @@ export const erasureEndpoints = defineEndpoints({
     method: 'GET',
     path: '/me/data',
     bulky: true,
-    summary: 'My data and invoices, as a readable JSON file',
+    summary: 'My data and invoices, as a JSON file',
+    access: 'signed_in',
+  },
+  downloadMyDataPage: {
+    method: 'GET',
+    path: '/me/data/page',
+    bulky: true,
+    summary: 'My data as one HTML page in my language, to read or print',
     access: 'signed_in',
   },
   requestDeletion: {

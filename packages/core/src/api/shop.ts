@@ -26,6 +26,8 @@ export const supplierEventKinds = [
   'rejected',
   'suspended',
   'reinstated',
+  'owner_erased',
+  'handed_over',
   'changes_requested',
   'changes_approved',
   'changes_rejected',
@@ -84,6 +86,8 @@ export const shopSchema = supplierPageSchema.omit({ products: true }).extend({
   cityCode: z.string(),
   /** Why it was rejected or suspended, or its last requested change refused. */
   statusReason: z.string().nullable(),
+  /** Its owner's erasure took its papers, and it has not been through approval since. */
+  ownerErased: z.boolean().default(false),
   licenceLapsed: z.boolean(),
   upiId: z.string().nullable(),
   requestedChanges: vettedFields.partial().nullable(),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Loaded, Section, Timeline } from '@/components/ui';
 import { useListShopHistoryQuery } from '@/store/api/shop';
 import { formatWhen } from '@/utils/dates';
+import { describeReason } from '@/utils/reasons';
 
 const LOOKS = {
   created: { icon: 'add' },
@@ -10,6 +11,8 @@ const LOOKS = {
   approved: { icon: 'checkmark' },
   rejected: { icon: 'close', stopped: true },
   suspended: { icon: 'ban', stopped: true },
+  owner_erased: { icon: 'person-remove', stopped: true },
+  handed_over: { icon: 'swap-horizontal' },
   reinstated: { icon: 'refresh' },
   changes_requested: { icon: 'create' },
   changes_approved: { icon: 'checkmark' },
@@ -30,7 +33,7 @@ export function History(): ReactElement {
                 reached: true,
                 title: t(`approval.events.${kind}`),
                 when: [formatWhen(at), actorName].filter(Boolean).join(' · '),
-                note: reason,
+                note: reason && describeReason(reason),
               }))}
             />
           </Card>

@@ -7,6 +7,7 @@ import { useNow } from '@/hooks/state/useNow';
 import { useUser } from '@/hooks/account/useUser';
 import { standingOf, type Standing } from '@/utils/approval';
 import { formatDate } from '@/utils/dates';
+import { describeReason } from '@/utils/reasons';
 
 const LOOKS = {
   draft: { tone: 'warning', icon: 'document-text' },
@@ -16,6 +17,7 @@ const LOOKS = {
   expiring: { tone: 'warning', icon: 'alarm' },
   lapsed: { tone: 'danger', icon: 'eye-off' },
   outside: { tone: 'danger', icon: 'map' },
+  ownerErased: { tone: 'danger', icon: 'person-remove' },
   suspended: { tone: 'danger', icon: 'ban' },
 } as const;
 
@@ -68,7 +70,7 @@ export function StandingSummary({
   const { t } = useTranslation();
   const { isOwner } = useUser();
   const { standing, title, message } = useStanding(shop);
-  const barred = standing === 'rejected' || standing === 'suspended';
+  const barred = shop.status === 'rejected' || shop.status === 'suspended';
   const needsRenewal = standing === 'expiring' || standing === 'lapsed';
   return (
     <>
@@ -81,7 +83,7 @@ export function StandingSummary({
             onPress={() => router.push('/shop/approval/licence')}
           />
         )}
-        {standing === 'suspended' && (
+        {shop.status === 'suspended' && (
           <Button
             variant="soft"
             label={t('approval.contact')}
@@ -94,7 +96,7 @@ export function StandingSummary({
           testID="status-reason"
           tone={barred ? 'danger' : 'warning'}
           title={barred ? t('approval.reason') : t('approval.changesRefused')}
-          message={shop.statusReason}
+          message={describeReason(shop.statusReason)}
         />
       ) : null}
     </>

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Screen, StackHeader } from '@/components/ui';
 import type { ApprovalStep } from '@/utils/approval';
+import { describeReason } from '@/utils/reasons';
 
 export const APPROVAL = '/shop/approval';
 
@@ -26,7 +27,7 @@ export function StepScreen({ step, shop, form, children }: Props): ReactElement 
         footer={<form.Submit label={t('common.save')} />}
       >
         {shop.status === 'rejected' && shop.statusReason ? (
-          <Notice tone="warning" title={t('approval.reason')} message={shop.statusReason} />
+          <Notice tone="warning" title={t('approval.reason')} message={describeReason(shop.statusReason)} />
         ) : null}
         {wasApproved(shop) && (
           <Notice

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Text } from '@/components/ui';
 import { useAcknowledgeLockMutation } from '@/store/api/shop-orders';
+import { describeReason } from '@/utils/reasons';
 
 interface Props {
   order: Order;
@@ -62,15 +63,16 @@ function CreditNotice({ order }: Props): ReactElement | null {
   ) : null;
 }
 
-function RefundNotice({ refund }: { refund: NonNullable<Order['refund']> }): ReactElement {
+function RefundNotice({ order, refund }: Props & { refund: NonNullable<Order['refund']> }): ReactElement {
   const { t } = useTranslation();
   const due = refund.status === 'due';
+  const noUpiId = t(order.customerErased ? 'shop.refund.customerErased' : 'shop.refund.noUpiId');
   return (
     <Notice
       tone={due ? 'warning' : 'info'}
       icon="return-down-back"
       title={t(`shop.refund.status.${refund.status}`, { amount: formatPaise(refund.amountPaise) })}
-      message={refund.reason ?? refund.upiId ?? (due ? t('shop.refund.noUpiId') : undefined)}
+      message={refund.reason ? describeReason(refund.reason) : (refund.upiId ?? (due ? noUpiId : undefined))}
     >
       {refund.cause === 'paid_twice' && <Text variant="small">{t('shop.refund.paidTwice')}</Text>}
       <Utr utr={refund.utr} />
@@ -96,7 +98,7 @@ export function OrderNotices({ order }: Props): ReactElement {
           message={t('shop.cash.noneHint')}
         />
       )}
-      {order.refund && <RefundNotice refund={order.refund} />}
+      {order.refund && <RefundNotice order={order} refund={order.refund} />}
     </>
   );
 }

@@ -1,6 +1,8 @@
 import { Readable } from 'node:stream';
+import { type MyDataForm, myDataFiles } from '@water/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
+import type { FileReply } from '../../platform/http/route';
 import type { Tx } from '../../platform/services';
 import { columnOf, type Held, holdingsOf } from './holdings';
 import { readSubject } from './subject';
@@ -10,10 +12,10 @@ const ABOUT =
   'What other people wrote, and secrets such as sign-in tokens, are left out.';
 const PAGE = 200;
 
-type Row = Record<string, unknown>;
+export type Row = Record<string, unknown>;
 
 /** A holding's rows, oldest first, a page at a time. The cursor needs a transaction's `db`. */
-async function* readPages(db: Db, { table, rows }: Held, names: string[]): AsyncGenerator<Row[]> {
+export async function* readPages(db: Db, { table, rows }: Held, names: string[]): AsyncGenerator<Row[]> {
   const columns = names.map((name) => [name, columnOf(table, name)] as const);
   const moment = columns.find(([, column]) => column.dataType === 'date');
   const fields = columns.map(([name, column]) => sql`${column} as ${sql.identifier(name)}`);
@@ -32,7 +34,7 @@ async function* readPages(db: Db, { table, rows }: Held, names: string[]): Async
 }
 
 /** Everything that the inventory marks for download, as indented JSON. Empty sections are left out. */
-async function* writeJson({ db, now }: Tx, userId: string): AsyncGenerator<string> {
+export async function* writeJson({ db, now }: Tx, userId: string): AsyncGenerator<string> {
   yield `{\n  "about": ${JSON.stringify(ABOUT)},\n  "madeAt": ${JSON.stringify(now)}`;
   // Erasure ends with the account; a reader starts with it.
   for (const held of holdingsOf(await readSubject(db, userId)).reverse()) {
@@ -49,8 +51,10 @@ async function* writeJson({ db, now }: Tx, userId: string): AsyncGenerator<strin
 }
 
 /** Read whole before it is sent, so that a slow phone holds no connection. Only its bytes are kept. */
-export async function writeDownload(tx: Tx, userId: string): Promise<Readable> {
+export async function gather(form: MyDataForm, parts: AsyncIterable<string>): Promise<FileReply> {
   const chunks: Buffer[] = [];
-  for await (const text of writeJson(tx, userId)) chunks.push(Buffer.from(text));
-  return Readable.from(chunks, { objectMode: false });
+  for await (const text of parts) chunks.push(Buffer.from(text));
+  const { name, type } = myDataFiles[form];
+  const content = Readable.from(chunks, { objectMode: false });
+  return { contentType: `${type}; charset=utf-8`, fileName: name, content };
 }

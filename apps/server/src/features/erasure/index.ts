@@ -1,10 +1,11 @@
-import { api, MY_DATA_FILE } from '@water/core';
+import { api } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
 import { spendSmsCode } from '../auth/sms-codes';
-import { writeDownload } from './download';
+import { gather, writeJson } from './download';
+import { writePage } from './my-data/page';
 import { mountPages } from './pages';
 import { eraseNow, listDeletions, readRecord } from './queue';
 import { findPending, openRequest, readByReceipt, withdrawRequest } from './requests';
@@ -16,11 +17,9 @@ export const erasure: Feature = {
   routes: [
     route(api.previewDeletion, ({ db, user }) => previewErasure(db, user.id)),
 
-    route(api.downloadMyData, async (call) => ({
-      contentType: 'application/json; charset=utf-8',
-      fileName: MY_DATA_FILE,
-      content: await call.services.transact((tx) => writeDownload(tx, call.user.id)),
-    })),
+    route(api.downloadMyData, ({ services, user }) => services.transact((tx) => gather('json', writeJson(tx, user.id)))),
+
+    route(api.downloadMyDataPage, ({ services, user }) => services.transact((tx) => gather('page', writePage(tx, user.id)))),
 
     route(api.requestDeletion, async ({ db, transact, user, body }) => {
       // Looked for first, so that a resend after a lost reply is not refused for its spent code.

@@ -1,5 +1,5 @@
 import type { Page, supplierEventSchema, SupplierStatus } from '@water/core';
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Db } from '../../platform/database/database';
 import { sequenceBelow, toPage } from '../../platform/database/paging';
@@ -58,4 +58,14 @@ export async function readStatusReason(
     .orderBy(desc(supplierEvents.sequence))
     .limit(1);
   return step && (isBarred || step.kind === 'changes_rejected') ? step.reason : null;
+}
+
+export async function hasLostOwnerSinceApproval(db: Db, supplierId: string): Promise<boolean> {
+  const [last] = await db
+    .select({ kind: supplierEvents.kind })
+    .from(supplierEvents)
+    .where(and(eq(supplierEvents.supplierId, supplierId), inArray(supplierEvents.kind, ['owner_erased', 'submitted', 'reinstated'])))
+    .orderBy(desc(supplierEvents.sequence))
+    .limit(1);
+  return last?.kind === 'owner_erased';
 }

@@ -15,6 +15,7 @@ import {
 import { listSuppliers } from './directory';
 import { readPhoto } from './documents';
 import { createSupplier, inviteOwner } from './enrolment';
+import { handOver } from './handover';
 import { type Actor, listHistory } from './history';
 import { licenceNoticeJob } from './licence-notices';
 import { discardRequest, editShop, submitShop, uploadPaper } from './owner-edits';
@@ -70,6 +71,7 @@ export const vetting: Feature = {
     route(admin.inviteOwner, (call) =>
       decide(call, (tx, id, { ownerPhone }) => inviteOwner(tx, id, ownerPhone)),
     ),
+    route(admin.handOverSupplier, (call) => decide(call, handOver)),
     route(admin.approveSupplier, (call) => decide(call, approveSupplier)),
     route(admin.rejectSupplier, (call) => decide(call, rejectSupplier)),
     route(admin.suspendSupplier, (call) => decide(call, suspendSupplier)),

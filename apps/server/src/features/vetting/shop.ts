@@ -11,7 +11,7 @@ import { trackRecords } from '../track-record/tables';
 import { invitations } from '../team/tables';
 import { listPapers } from './documents';
 import { missingFrom } from './evidence';
-import { readStatusReason } from './history';
+import { hasLostOwnerSinceApproval, readStatusReason } from './history';
 
 export type ShopReply = z.input<typeof shopSchema>;
 export type SupplierFileReply = z.input<typeof supplierFileSchema>;
@@ -40,6 +40,7 @@ export async function readShop({ db, now }: Scope, id: string): Promise<Dossier>
     ...profileOf(shop, now),
     approved: shop.status === 'approved',
     statusReason: await readStatusReason(db, id, shop.status),
+    ownerErased: await hasLostOwnerSinceApproval(db, id),
     licenceLapsed: hasLapsed(shop.fssaiExpiresOn, now),
     hasRequestedChanges: shop.requestedChanges !== null,
     documents,

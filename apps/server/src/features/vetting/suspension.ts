@@ -31,9 +31,15 @@ export async function suspendSupplier(tx: Tx, id: string, actor: Actor): Promise
   await suspend(tx, supplier, actor);
 }
 
-/** For a supplier whose sole owner is erased, whatever its status. It also leaves the review queue. */
+/** For a supplier whose sole owner is erased. One that was never approved is a draft again. */
 export async function suspendOwnerless(tx: Tx, id: string): Promise<void> {
   const supplier = await lockAgainstOrders(tx, id);
-  await saveSupplier(tx, supplier, { requestedChanges: null, waitingSince: null });
-  if (supplier.status !== 'suspended') await suspend(tx, supplier, { actorId: null });
+  const { status } = supplier;
+  await recordStep(tx, id, 'owner_erased', { actorId: null });
+  await saveSupplier(tx, supplier, {
+    requestedChanges: null,
+    waitingSince: null,
+    status: status === 'approved' || status === 'suspended' ? status : 'draft',
+  });
+  if (status === 'approved') await suspend(tx, supplier, { actorId: null });
 }

@@ -5,6 +5,7 @@ import { everyone, type Rows, signedIn } from '../row';
 export const erasureRows = {
   previewDeletion: { who: signedIn },
   downloadMyData: { who: signedIn },
+  downloadMyDataPage: { who: signedIn },
   requestDeletion: {
     who: signedIn,
     input: () => ({ code: '000000' }),

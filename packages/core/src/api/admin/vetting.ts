@@ -90,6 +90,12 @@ export const vettingEndpoints = defineEndpoints({
     summary: 'Invite an owner to a supplier that has none',
     body: z.object({ ownerPhone: field.phone }),
   },
+  handOverSupplier: {
+    ...decision,
+    path: '/admin/suppliers/:id/hand-over',
+    summary: 'Make its owner a customer at once, and invite a new one',
+    body: z.object({ ownerPhone: field.phone, reason: field.reason }),
+  },
   getSupplierDocument: {
     method: 'GET',
     path: '/admin/suppliers/:id/documents/:kind',

@@ -1,4 +1,7 @@
 import {
+  after,
+  DAY,
+  deletionDays,
   deletionSteps,
   formatPhone,
   INDIA_TIME_ZONE,
@@ -8,6 +11,7 @@ import {
 } from '@water/core';
 import html, { type HtmlSafeString as Html } from 'escape-html-template-tag';
 import { bullets, card, link, type Page, texts } from './layout';
+import type { Problem, Step } from './steps';
 import type { PageText } from './text.en';
 
 export const formPaths = {
@@ -15,10 +19,8 @@ export const formPaths = {
   confirm: `${publicPages.deletion}/confirm`,
 };
 
-export type Problem = keyof PageText['problems'];
-
 /** What was typed, and why it was refused. */
-export interface Entry {
+interface Entry {
   typed?: string;
   problem?: Problem;
 }
@@ -36,12 +38,26 @@ function input(text: PageText, name: keyof typeof KEYPADS, { typed = '', problem
     ${problem ? html`<p id="problem" class="problem" role="alert">${text.problems[problem]}</p>` : ''}`;
 }
 
-function phoneForm(lang: Language, entry: Entry): Html {
+function hidden(fields: Record<string, string | undefined>): Html[] {
+  return Object.entries(fields).map(([name, value = '']) => html`<input type="hidden" name="${name}" value="${value}" />`);
+}
+
+function formatDay(lang: Language, day: Date): string {
+  return day.toLocaleDateString(`${lang}-IN`, { dateStyle: 'long', timeZone: INDIA_TIME_ZONE });
+}
+
+/** The choice comes first and has no default, so that Enter later does only what was chosen. */
+function phoneForm(lang: Language, { phone, problem, withdraw }: Partial<Step>): Html {
   const text = texts[lang];
+  const choice = (isWithdrawal: boolean): Html => html`<label class="choice">
+    <input type="radio" name="withdraw" value="${isWithdrawal ? 'yes' : ''}" required ${withdraw === isWithdrawal ? 'checked' : ''} />
+    ${isWithdrawal ? text.withdraw : text.confirm}
+  </label>`;
   return card(
     text.askTitle,
     html`<form method="post" action="${link(formPaths.code, lang)}">
-      ${input(text, 'phone', entry)}
+      <fieldset aria-label="${text.askTitle}">${choice(false)}${choice(true)}</fieldset>
+      ${input(text, 'phone', { typed: phone, problem })}
       <button class="main">${text.sendCode}</button>
     </form>`,
   );
@@ -63,15 +79,10 @@ function step(title: string, body: Html): Page {
   return { title, path: publicPages.deletion, body };
 }
 
-export function introPage(lang: Language): Page {
+export function introPage(lang: Language, now: Date): Page {
   const text = texts[lang];
   const cards = [
-    card(
-      text.whenTitle,
-      html`<ol>
-        ${text.when.map((line) => html`<li>${line}</li>`)}
-      </ol>`,
-    ),
+    card(text.erasedOn(formatDay(lang, after(now, deletionDays.due * DAY))), html`<p>${text.delays}</p><small>${text.terms}</small>`),
     card(text.goesTitle, bullets(Object.values(text.goes))),
     card(text.staysTitle, html`${bullets(text.stays)}<small>${text.downloadHint}</small>`),
     phoneForm(lang, {}),
@@ -80,22 +91,26 @@ export function introPage(lang: Language): Page {
   return { ...step(text.deletionTitle, html`${cards}`), lead: text.deletionLead };
 }
 
-export function phonePage(lang: Language, entry: Entry): Page {
-  return step(texts[lang].deletionTitle, phoneForm(lang, entry));
+/** Enter presses a form's first button, which is therefore the chosen action. */
+function confirmForm(lang: Language, { phone, code, withdraw }: Step, entry: Html, other: Html): Html {
+  const text = texts[lang];
+  return html`<form method="post" action="${link(formPaths.confirm, lang)}">
+    ${hidden({ phone, withdraw: withdraw ? 'yes' : '', ...(code && { code }) })} ${entry}
+    <button class="${withdraw ? 'main' : 'danger'}">${withdraw ? text.withdraw : text.confirm}</button>
+    ${other}
+  </form>`;
 }
 
-export function codePage(lang: Language, phone: string, problem?: Problem): Page {
+function codeForm(lang: Language, at: Step): Html {
   const text = texts[lang];
-  const form = html`<p>${text.codeSent(formatPhone(phone))}</p>
-    <form method="post" action="${link(formPaths.confirm, lang)}">
-      <input type="hidden" name="phone" value="${phone}" />
-      ${input(text, 'code', { problem })}
-      <button class="danger">${text.confirm}</button>
-      <button formaction="${link(formPaths.code, lang)}" formnovalidate>${text.resend}</button>
-      <p><small>${text.withdrawHint}</small></p>
-      <button name="withdraw" value="yes">${text.withdraw}</button>
-    </form>`;
-  return step(text.deletionTitle, card(text.codeTitle, form));
+  const resend = html`<button formaction="${link(formPaths.code, lang)}" formnovalidate>${text.resend}</button>`;
+  const form = confirmForm(lang, at, input(text, 'code', at), resend);
+  return card(text.codeTitle, html`<p>${text.codeSent(formatPhone(at.phone))}</p>${form}`);
+}
+
+export function stepPage(lang: Language, at: Step): Page {
+  const forms = { phone: phoneForm, code: codeForm };
+  return step(texts[lang].deletionTitle, forms[at.asks](lang, at));
 }
 
 export function unknownReceiptPage(lang: Language, entry: Entry): Page {
@@ -105,12 +120,8 @@ export function unknownReceiptPage(lang: Language, entry: Entry): Page {
 export function receiptPage(lang: Language, request: Receipt, now: Date): Page {
   const text = texts[lang];
   const { receipt, status } = request;
-  const dates = new Intl.DateTimeFormat(`${lang}-IN`, {
-    dateStyle: 'long',
-    timeZone: INDIA_TIME_ZONE,
-  });
   const steps = deletionSteps(request, now).map(({ step: name, at, done }) => {
-    const date = dates.format(new Date(at));
+    const date = formatDay(lang, new Date(at));
     return html`<li class="${done ? 'done' : ''}">
       <b>${text.steps[name]}</b><small>${done ? `${date} · ${text.done}` : date}</small>
     </li>`;
@@ -126,7 +137,7 @@ export function receiptPage(lang: Language, request: Receipt, now: Date): Page {
         ${steps}
       </ol>`,
     ),
-    status === 'pending' ? phoneForm(lang, {}) : '',
+    status === 'pending' ? phoneForm(lang, { withdraw: true }) : '',
   ];
   return {
     title: text.receiptTitle,

@@ -13,7 +13,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { toRefusal } from '../../../platform/http/errors';
 import { Refusal } from '../../../platform/refusal';
-import type { Services, Tx } from '../../../platform/services';
+import { scopeOf, type Services, type Tx } from '../../../platform/services';
 import { parseInput } from '../../../platform/validation';
 import { users } from '../../accounts/tables';
 import { sendSmsCode, spendSmsCode } from '../../auth/sms-codes';
@@ -23,6 +23,10 @@ import * as views from './deletion';
 import { link, type Page, renderPage, texts } from './layout';
 import { privacyPage } from './privacy';
 import { termsPage } from './terms';
+import { openStep, type Problem, sealStep, type Step } from './steps';
+
+/** Of a mistyped number, no more than this is shown again. */
+const LONGEST_ECHO = 40;
 
 const typed = z.string().catch('');
 const formSchema = z.object({
@@ -30,6 +34,7 @@ const formSchema = z.object({
   code: typed,
   withdraw: typed,
   receipt: typed,
+  step: typed,
   lang: typed,
 });
 
@@ -49,17 +54,11 @@ function send(reply: FastifyReply, page: (lang: Language) => Page): FastifyReply
     .send(renderPage(lang, page(lang)));
 }
 
-/** Shows a form again with the refusal in words. `missing` words a 404. */
-function refuse(
-  reply: FastifyReply,
-  error: unknown,
-  missing: views.Problem,
-  page: (lang: Language, problem: views.Problem) => Page,
-): FastifyReply {
+/** A refusal as the pages word it. `missing` words a 404. */
+function explain(reply: FastifyReply, error: unknown, missing: Problem): { status: number; problem: Problem } {
   const { status, body } = toRefusal(error, reply.log);
   const named = { not_found: missing, invalid_input: body.field }[body.code as string] ?? body.code;
-  const problem = named in texts.en.problems ? (named as views.Problem) : 'other';
-  return send(reply.status(status), (lang) => page(lang, problem));
+  return { status, problem: named in texts.en.problems ? (named as Problem) : 'other' };
 }
 
 async function userIdOf(tx: Tx, phone: string): Promise<string> {
@@ -83,49 +82,47 @@ export async function mountPages(site: FastifyInstance, services: Services): Pro
     return send(reply, (lang) => termsPage(lang, operator));
   });
 
-  site.get(publicPages.deletion, (_, reply) => send(reply, views.introPage));
-  for (const path of Object.values(views.formPaths))
-    site.get(path, (request, reply) =>
-      reply.redirect(link(publicPages.deletion, languageOf(request))),
-    );
+  site.get(publicPages.deletion, (request, reply) => {
+    const step = openStep(scopeOf(services), readForm(request.query).step);
+    if (!step) return send(reply, (lang) => views.introPage(lang, clock.now()));
+    return send(reply.status(step.status ?? 200), (lang) => views.stepPage(lang, step));
+  });
+
+  function goTo(reply: FastifyReply, step: Step): FastifyReply {
+    const query = { step: sealStep(scopeOf(services), step) };
+    return reply.redirect(link(publicPages.deletion, languageOf(reply.request), query), 303);
+  }
 
   site.post(views.formPaths.code, async (request, reply) => {
     const form = readForm(request.body);
+    const withdraw = form.withdraw !== '';
     try {
       const phone = parseInput(field.phone, form.phone, 'phone');
       const language = languageOf(request);
       await sendSmsCode(services, { phone, purpose: 'deletion', language }, request.ip);
-      return send(reply, (lang) => views.codePage(lang, phone));
+      return goTo(reply, { asks: 'code', phone, withdraw });
     } catch (error) {
+      const refused = explain(reply, error, 'other');
       // A number that must wait for another code may still enter the one it has.
-      const waiting = error instanceof Refusal && error.status === 429 && parsePhone(form.phone);
-      return refuse(reply, error, 'other', (lang, problem) =>
-        waiting
-          ? views.codePage(lang, waiting, problem)
-          : views.phonePage(lang, { typed: form.phone, problem }),
-      );
+      const waiting = refused.status === 429 && parsePhone(form.phone);
+      const phone = waiting || form.phone.slice(0, LONGEST_ECHO);
+      return goTo(reply, { asks: waiting ? 'code' : 'phone', phone, withdraw, ...refused });
     }
   });
 
   site.post(views.formPaths.confirm, async (request, reply) => {
     const form = readForm(request.body);
-    const phone = parsePhone(form.phone);
-    if (!phone)
-      return send(reply.status(400), (lang) => views.phonePage(lang, { problem: 'phone' }));
-    const act = form.withdraw ? withdrawRequest : openRequest;
+    const [phone, withdraw] = [parsePhone(form.phone), form.withdraw !== ''];
+    if (!phone) return goTo(reply, { asks: 'phone', phone: '', problem: 'phone', status: 400 });
+    const act = withdraw ? withdrawRequest : openRequest;
     try {
       const code = parseInput(smsCode, form.code, 'code');
       // Only someone who has the code learns whether the number has an account.
-      const { receipt } = await spendSmsCode(
-        transact,
-        { phone, code, purpose: 'deletion' },
-        async (tx) => act(tx, await userIdOf(tx, phone)),
-      );
+      const { receipt } = await spendSmsCode(transact, { phone, code, purpose: 'deletion' }, async (tx) => act(tx, await userIdOf(tx, phone)));
       return reply.redirect(link(publicPages.receipt, languageOf(request), { receipt }), 303);
     } catch (error) {
-      return refuse(reply, error, form.withdraw ? 'no_request' : 'no_account', (lang, problem) =>
-        views.codePage(lang, phone, problem),
-      );
+      const refused = explain(reply, error, withdraw ? 'no_request' : 'no_account');
+      return goTo(reply, { asks: 'code', phone, withdraw, ...refused });
     }
   });
 
@@ -137,9 +134,8 @@ export async function mountPages(site: FastifyInstance, services: Services): Pro
         views.receiptPage(lang, receiptSchema.parse(found), clock.now()),
       );
     } catch (error) {
-      return refuse(reply, error, 'receipt', (lang, problem) =>
-        views.unknownReceiptPage(lang, { typed: form.receipt, problem }),
-      );
+      const { status, problem } = explain(reply, error, 'receipt');
+      return send(reply.status(status), (lang) => views.unknownReceiptPage(lang, { typed: form.receipt, problem }));
     }
   });
 }

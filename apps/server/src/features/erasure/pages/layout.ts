@@ -6,7 +6,7 @@ import { hi } from './text.hi';
 export const texts: Record<Language, PageText> = { en, hi };
 
 /** The app's colours and shapes. No script, font or image is fetched. */
-const STYLE = safe(`<style>
+export const STYLE = safe(`<style>
 *{box-sizing:border-box}
 body{margin:0;background:#F9FAFB;color:#1F2937;font:17px/1.5 Mukta,system-ui,sans-serif}
 header{padding:8px 0 24px;border-radius:0 0 32px 32px;color:#fff;background:#173A68 linear-gradient(135deg,#1F4F8C,#173A68)}
@@ -21,6 +21,7 @@ small{display:block;font-size:15px;color:#5B6472}label{display:block;font-weight
 input,button,.button{display:block;width:100%;min-height:52px;margin-top:8px;padding:12px 16px;border:1px solid #868E9C;border-radius:16px;font:inherit}
 button,.button{margin-top:12px;border:0;background:#EAF1FB;color:#1F4F8C;font-weight:700;text-align:center;text-decoration:none;cursor:pointer}
 button:active,.button:active{opacity:.7}:focus-visible{outline:3px solid #3D73BD;outline-offset:2px}
+fieldset{margin:0 0 8px;padding:0;border:0}.choice{display:flex;gap:12px;align-items:center;min-height:44px;font-weight:400}.choice input{flex:none;width:24px;min-height:24px;margin:0;accent-color:#1F4F8C}
 .main{background:#FFD700}.danger{background:#B91C1C;color:#fff}
 .problem{padding:12px;border-radius:16px;background:#FEE7E7;color:#B91C1C}
 .receipt{font:700 22px ui-monospace,monospace;color:#1F4F8C}

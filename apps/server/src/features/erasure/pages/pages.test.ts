@@ -1,4 +1,4 @@
-import { api } from '@water/core';
+import { api, HOUR } from '@water/core';
 import { expect, test } from 'vitest';
 import { newPhone } from '../../../../test/support/market';
 import { useServer } from '../../../../test/support/server';
@@ -59,4 +59,19 @@ test('the language follows the link, and else the browser', async () => {
   const hindi = { 'accept-language': 'hi-IN,en;q=0.8' };
   expect((await visit('/privacy', undefined, hindi)).html).toContain('<html lang="hi">');
   expect((await visit('/privacy?lang=en', undefined, hindi)).html).toContain('<html lang="en">');
+});
+
+test('no form is answered with a page, and the link that follows hides the number and lasts an hour', async () => {
+  const { phone } = await market().person();
+  const links = [];
+  for (const [path, form] of [['code', { phone }], ['code', { phone: '12' }], ['confirm', { phone, code: '000000' }]] as const) {
+    const sending = { method: 'POST', body: new URLSearchParams(form), redirect: 'manual' } as const;
+    const { status, headers } = await fetch(`${market().url}/delete-my-data/${path}`, sending);
+    expect(status).toBe(303);
+    links.push(headers.get('location')!);
+  }
+  expect(links.join()).not.toContain(phone.slice(3));
+  expect((await visit(links[0])).html).toContain(phone);
+  await market().advance(HOUR);
+  expect((await visit(links[0])).html).not.toContain(phone);
 });
