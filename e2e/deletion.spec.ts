@@ -61,7 +61,11 @@ test('in the app: preview, download, ask, withdraw, ask again, and be forgotten 
   await expect.poll(stored).not.toMatch(new RegExp(`${customer.person.id}|Asha|Hailey|Token`));
 });
 
-test('the screen leads with my date, and my data comes as a page that I can read', async ({ market, openApp, page: reader }) => {
+test('the screen leads with my date, and my data comes as a page that I can read', async ({
+  market,
+  openApp,
+  page: reader,
+}) => {
   const customer = await market.customer({ line: '7 Hailey Lane' });
   await market.order(customer, await market.shop(), 'delivered');
   const phone = await openApp(customer.person, { path: '/account/deletion' });
@@ -70,7 +74,11 @@ test('the screen leads with my date, and my data comes as a page that I can read
   const downloading = phone.waitForEvent('download');
   await press(phone, 'Download my data');
   await reader.setContent(await readFile(await (await downloading).path(), 'utf8'));
-  await expect(reader.getByRole('heading', { level: 2 })).toHaveText(['Your account', 'Saved addresses', 'Orders and invoices']);
+  await expect(reader.getByRole('heading', { level: 2 })).toHaveText([
+    'Your account',
+    'Saved addresses',
+    'Orders and invoices',
+  ]);
   await expectAccessible(reader);
 });
 
@@ -87,6 +95,7 @@ test('on the public page, with scripts off: ask, withdraw, ask again and check t
     await press(page, 'Send me a code');
     await page.getByLabel('SMS code').fill(FIXED_SMS_CODE);
     await page.keyboard.press('Enter');
+    await page.waitForURL(/receipt/);
   };
   await page.goto('/privacy');
   await page.getByRole('link', { name: 'Delete my data' }).first().click();

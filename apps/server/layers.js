@@ -45,6 +45,7 @@ export const layers = {
   /** What looks across every feature. */
   overviews: [
     'erasure',
+    'phone-numbers',
     'restore',
     'oversight',
     'service',

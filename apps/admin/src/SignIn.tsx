@@ -3,6 +3,7 @@ import { api } from '@water/core';
 import { type ReactElement, useState } from 'react';
 import { useLogin } from 'react-admin';
 import { deviceToken } from './server/device-token';
+import type { Refused } from './server/refusal';
 import { request } from './server/request';
 import { useReply } from './server/use-reply';
 import { headerGradient } from './theme';
@@ -14,6 +15,8 @@ export function SignIn(): ReactElement {
   const [phone, setPhone] = useState('');
   /** Null until a code has been sent. */
   const [code, setCode] = useState<string | null>(null);
+  /** Null unless the account has long been unused. */
+  const [name, setName] = useState<string | null>(null);
   const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);
 
@@ -22,6 +25,11 @@ export function SignIn(): ReactElement {
     setBusy(true);
     step.catch((error: Error) => setProblem(error.message)).finally(() => setBusy(false));
   }
+  const enter = (code: string): Promise<unknown> =>
+    login({ phone, code, name: name ?? undefined }).catch((error: Refused) => {
+      if (name !== null || error.body?.code !== 'confirm_name') throw error;
+      setName('');
+    });
   const sendCode = (to: string): Promise<unknown> =>
     request(api.requestSmsCode, { phone: to, deviceToken: deviceToken.read() });
 
@@ -41,9 +49,7 @@ export function SignIn(): ReactElement {
           spacing={2}
           onSubmit={(event) => {
             event.preventDefault();
-            attempt(
-              code === null ? sendCode(phone).then(() => setCode('')) : login({ phone, code }),
-            );
+            attempt(code === null ? sendCode(phone).then(() => setCode('')) : enter(code));
           }}
         >
           <Typography variant="h5" component="h1">
@@ -75,6 +81,17 @@ export function SignIn(): ReactElement {
               onChange={({ target }) => setCode(target.value)}
             />
           )}
+          {name !== null && (
+            <TextField
+              label="First name on the account"
+              helperText="This number has not been used here for 90 days. If it is new to you, start fresh in the app. If the account has no name, ask the operator to run make-admin again."
+              autoComplete="given-name"
+              autoFocus
+              required
+              value={name}
+              onChange={({ target }) => setName(target.value)}
+            />
+          )}
           {problem && <Alert severity="error">{problem}</Alert>}
           <Button type="submit" variant="contained" loading={busy}>
             {code === null ? 'Send code' : 'Sign in'}
@@ -83,6 +100,7 @@ export function SignIn(): ReactElement {
             <Button
               onClick={() => {
                 setCode(null);
+                setName(null);
                 setProblem(undefined);
               }}
             >

@@ -27,7 +27,11 @@ export function describeFloor({ floor, hasLift }: Door): string {
 
 /** Why an order closed undelivered: the system's cause, or the reason that someone typed. */
 export function describeClosing({ closeCause, cancelReason }: Order): string | undefined {
-  return closeCause ? t(`orders.closeCause.${closeCause}`) : cancelReason ? describeReason(cancelReason) : undefined;
+  return closeCause
+    ? t(`orders.closeCause.${closeCause}`)
+    : cancelReason
+      ? describeReason(cancelReason)
+      : undefined;
 }
 
 /** The supplier refused the order, or never answered. */

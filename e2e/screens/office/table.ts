@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { api, DAY, HOUR, publicPages } from '@water/core';
 import { adminApi } from '@water/core/admin';
-import { requestDeletion } from '../../../apps/server/test/support/deletion';
+import { eraseAtOnce, requestDeletion } from '../../../apps/server/test/support/deletion';
 import { type Market, newPhone, NOIDA } from '../../../apps/server/test/support/market';
 import {
   arrangeCast,
@@ -17,6 +17,8 @@ export interface OfficePage {
   link: string;
   /** A text that proves this state is showing. */
   shows: string;
+  /** The name of a radio button to choose first. */
+  choose?: string;
   /** What to type in the first field. */
   type?: string;
   /** The name of a button to press first. */
@@ -61,6 +63,8 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
     code: 'MONSOON-2027', title: 'Monsoon saver', kind: 'flat', value: 20_00, maxDiscountPaise: 20_00, perUserLimit: 2,
     validFrom: new Date().toISOString(), validTo: new Date(Date.now() + 30 * DAY).toISOString(),
   });
+  const orphaned = await market.shop({ name: 'Ownerless Water' });
+  await eraseAtOnce(market, orphaned.owner);
   await market.advance(3 * HOUR);
   const supplier = at(`suppliers/${shop.id}/show`);
   const [order, claim] = [locked, claimed].map(({ id }) => at(`orders/${id}/show`));
@@ -72,6 +76,8 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
     { name: 'new supplier', link: at('suppliers/create'), shows: 'Then click the map' },
     { name: 'supplier, pending', link: at(`suppliers/${pending.id}/show`), shows: 'outside the served area' },
     { name: 'supplier, changes', link: supplier, shows: 'Requested changes', loads: true },
+    { name: 'supplier, owner erased', link: at(`suppliers/${orphaned.id}/show`), shows: 'Invite a new owner' },
+    { name: 'changing the owner', link: supplier, press: 'Change the owner', shows: 'Check who is asking' },
     { name: 'approving', link: supplier, press: 'Approve the changes', shows: 'Tick only' },
     { name: 'reviews', link: at('reviews'), shows: LONG_REASON, loads: true },
     { name: 'orders', link: at('orders'), shows: 'Payment claimed', loads: true },
@@ -97,8 +103,8 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
     { name: 'privacy, Hindi', link: `${publicPages.privacy}?lang=hi`, shows: 'UPI' },
     { name: 'delete my data', link: publicPages.deletion, shows: 'What stays' },
     { name: 'delete my data, Hindi', link: `${publicPages.deletion}?lang=hi`, shows: 'UPI' },
-    { name: 'delete my data, bad number', link: publicPages.deletion, type: '123', press: 'Send me a code', shows: '10-digit' },
-    { name: 'delete my data, code', link: publicPages.deletion, type: newPhone(), press: 'Send me a code', shows: 'Enter the code' },
+    { name: 'delete my data, bad number', link: publicPages.deletion, choose: 'Delete my data', type: '123', press: 'Send me a code', shows: '10-digit' },
+    { name: 'delete my data, code', link: publicPages.deletion, choose: 'Delete my data', type: newPhone(), press: 'Send me a code', shows: 'Enter the code' },
     { name: 'receipt', link: `${publicPages.receipt}?receipt=${receipt}`, shows: 'Scheduled' },
     { name: 'receipt, Hindi', link: `${publicPages.receipt}?receipt=${receipt}&lang=hi`, shows: receipt },
   ];
@@ -117,6 +123,7 @@ export async function openAfresh(page: Page, link: string): Promise<void> {
 
 export async function visit(page: Page, screen: OfficePage): Promise<void> {
   await openAfresh(page, screen.link);
+  if (screen.choose) await page.getByRole('radio', { name: screen.choose }).check();
   if (screen.type) await page.getByRole('textbox').first().fill(screen.type);
   if (screen.press) await page.getByRole('button', { name: screen.press }).click();
   await expectShowing(page, screen);

@@ -2,8 +2,9 @@ import { account } from './account';
 import { approval } from './approval';
 import { browsing } from './browsing';
 import { driving } from './driving';
+import { numbers } from './numbers';
 import { ordering } from './ordering';
 import { selling } from './selling';
 
 /** Every screen of the app, in each state worth seeing. */
-export const screenGroups = { selling, ordering, browsing, account, driving, approval };
+export const screenGroups = { selling, ordering, browsing, account, numbers, driving, approval };

@@ -17,6 +17,7 @@ export const refusalStatuses = {
 
   sms_code_wrong: 422,
   sms_code_expired: 422,
+  confirm_name: 409,
 
   supplier_unavailable: 409,
   supplier_closed: 409,
@@ -64,6 +65,7 @@ export type RefusalCause =
   | 'open_orders'
   | 'open_refunds'
   | 'sole_owner'
+  | 'number_taken'
   | 'invitation_expired'
   | 'transfers'
   | 'cancellations'

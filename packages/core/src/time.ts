@@ -12,6 +12,8 @@ export const durations = {
   smsCode: 5 * MINUTE,
   smsResend: 30 * SECOND,
   accessToken: 15 * MINUTE,
+  /** An Indian number can go to someone else after this long unused. */
+  numberReissue: 90 * DAY,
   idleSignIn: 90 * DAY,
   invitation: 7 * DAY,
   acceptOrder: 15 * MINUTE,

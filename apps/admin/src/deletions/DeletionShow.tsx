@@ -102,7 +102,7 @@ function DeletionPage({ record }: { record: DeletionRecord }): ReactElement {
         <Facts
           rows={{
             Name: record.name,
-            Phone: phone && formatPhone(phone),
+            Phone: phone === '' ? 'Given up to its new holder' : phone && formatPhone(phone),
             Role: inWords(record.role),
             Requested: formatMoment(record.requestedAt),
             'Runs by itself from': pending && formatMoment(record.dueAt),

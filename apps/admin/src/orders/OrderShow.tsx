@@ -125,7 +125,8 @@ function OrderPage({ order }: { order: Order }): ReactElement {
               ]
                 .filter(Boolean)
                 .join(' · '),
-            'Why it closed': formatReason(order.cancelReason) ?? (order.closeCause && inWords(order.closeCause)),
+            'Why it closed':
+              formatReason(order.cancelReason) ?? (order.closeCause && inWords(order.closeCause)),
             'Goods came back': order.goodsReturned !== null && (order.goodsReturned ? 'Yes' : 'No'),
           }}
         />

@@ -4,7 +4,7 @@ import { deviceToken } from './device-token';
 import { request, savedTokens } from './request';
 
 export const authProvider: AuthProvider = {
-  async login(entry: { phone: string; code: string }) {
+  async login(entry: { phone: string; code: string; name?: string }) {
     const {
       user,
       deviceToken: known,

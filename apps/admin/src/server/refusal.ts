@@ -5,7 +5,9 @@ import { inWords } from '../parts/format';
 export const UNREACHABLE = 'The server cannot be reached';
 
 /** react-admin shows `errors` beside the inputs that they name. */
-type Details = Pick<RefusalBody, 'conflicts'> & { errors?: Record<string, string> };
+type Details = Pick<Partial<RefusalBody>, 'code' | 'conflicts'> & {
+  errors?: Record<string, string>;
+};
 export type Refused = Omit<HttpError, 'body'> & { body?: Details | null };
 
 const fieldNames: Partial<Record<string, string>> = {
@@ -29,5 +31,9 @@ export async function refusalOf(response: Response): Promise<HttpError> {
   if (body.field === 'id') return new HttpError('This link is incomplete', 404);
   const message = reword(body);
   const errors = body.field ? { [body.field]: message } : undefined;
-  return new HttpError(message, response.status, { errors, conflicts: body.conflicts });
+  return new HttpError(message, response.status, {
+    errors,
+    code: body.code,
+    conflicts: body.conflicts,
+  });
 }

@@ -101,7 +101,12 @@ export function SupplierActions({ file }: { file: SupplierFile }): ReactElement 
           run={(values) => request(adminApi.handOverSupplier, { id, ...values })}
         >
           <PhoneInput source="ownerPhone" label="New owner's mobile number" />
-          <TextInput source="reason" helperText="The supplier reads it" validate={required()} multiline />
+          <TextInput
+            source="reason"
+            helperText="The supplier reads it"
+            validate={required()}
+            multiline
+          />
         </Action>
       )}
       {status === 'approved' && (
@@ -137,7 +142,9 @@ export function SupplierActions({ file }: { file: SupplierFile }): ReactElement 
           <Approval file={file} label="Approve the changes" done="Changes approved" changes />
         </>
       )}
-      {status === 'suspended' && !nextStepAfterErasure(file) && <Approval file={file} label="Reinstate" done="Reinstated" />}
+      {status === 'suspended' && !nextStepAfterErasure(file) && (
+        <Approval file={file} label="Reinstate" done="Reinstated" />
+      )}
     </>
   );
 }

@@ -39,7 +39,8 @@ function Details({ file }: { file: SupplierFile }): ReactElement {
     <Panel title="Details">
       {file.ownerErased && (
         <Alert severity="warning">
-          Its owner’s data was erased, with its care number, UPI id and papers, and its open orders were closed. {nextStepAfterErasure(file)}
+          Its owner’s data was erased, with its care number, UPI id and papers, and its open orders
+          were closed. {nextStepAfterErasure(file)}
         </Alert>
       )}
       {file.licenceSharedWith.map(({ id, name }) => (

@@ -145,7 +145,10 @@ export function DeletionPreview(): ReactElement {
           </Section>
           <WhatStays {...preview} />
           <Section title={t('account.deletion.copyTitle')}>
-<Card gap="sm"><DownloadRows /></Card></Section>
+            <Card gap="sm">
+              <DownloadRows />
+            </Card>
+          </Section>
         </>
       )}
     </Loaded>

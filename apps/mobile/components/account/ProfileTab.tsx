@@ -126,6 +126,12 @@ export function ProfileTab(): ReactElement {
         />
         <Divider />
         <ListRow
+          icon="call"
+          title={t('account.number.title')}
+          onPress={() => router.push('/account/number')}
+        />
+        <Divider />
+        <ListRow
           icon="help-circle"
           title={t('account.help.title')}
           onPress={() => router.push('/account/help')}

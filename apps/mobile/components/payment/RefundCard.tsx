@@ -70,7 +70,11 @@ export function RefundCard({ id, refund }: Props): ReactElement {
     <Card testID="refund">
       <RefundPill refund={refund} />
       <Text variant="small">{t(messageOf(refund), { upiId })}</Text>
-      {reason ? <Text variant="small">{t('checkout.refund.reason', { reason: describeReason(reason) })}</Text> : null}
+      {reason ? (
+        <Text variant="small">
+          {t('checkout.refund.reason', { reason: describeReason(reason) })}
+        </Text>
+      ) : null}
       {utr ? (
         <Text variant="label" selectable>
           {t('checkout.refund.utr', { utr })}

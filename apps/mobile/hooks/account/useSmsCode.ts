@@ -14,7 +14,7 @@ export interface SmsCode {
   digits: string;
   type: (digits: string) => void;
   /** Takes the error, if any, of the call that used the digits. */
-  settle: (error: unknown) => void;
+  settle: (error: unknown, digitsStillGood?: boolean) => void;
   problem: string | undefined;
 }
 
@@ -50,12 +50,12 @@ export function useSmsCode(purpose?: SmsCodePurpose): SmsCode {
       setDigits(typed);
       setFailure(undefined);
     },
-    settle(error) {
+    settle(error, digitsStillGood) {
       setFailure(error);
       if (!error) return;
       haptics.error();
       // Digits that the server never judged are kept for another try.
-      if (!isRetryable(error)) setDigits('');
+      if (!digitsStillGood && !isRetryable(error)) setDigits('');
     },
     problem: failure ? describeFailure(failure) : undefined,
   };

@@ -33,7 +33,11 @@ export const approval = {
       message:
         'It ended on {{date}}. Customers cannot see you until a renewed licence is approved.',
     },
-    ownerErased: { title: 'Suspended: its owner’s account was deleted', message: 'Its open orders were closed, and customers cannot see it. It can reopen once an admin has invited a new owner, who gives the care number and papers again.' },
+    ownerErased: {
+      title: 'Suspended: its owner’s account was deleted',
+      message:
+        'Its open orders were closed, and customers cannot see it. It can reopen once an admin has invited a new owner, who gives the care number and papers again.',
+    },
     suspended: {
       title: 'Suspended',
       message: 'Customers cannot see you or order. You can still finish the orders you accepted.',

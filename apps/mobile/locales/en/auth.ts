@@ -21,6 +21,18 @@ export const auth = {
   resendIn: 'New code in {{time}}',
   resent: 'A new code is on its way.',
   changeNumber: 'Change number',
+  unused: {
+    title: 'Is this your account?',
+    why: 'This number has not been used here for a long time, and numbers get reissued. To keep the account safe, tell us its name.',
+    name: 'First name on the account',
+    nameHint: 'In English or Hindi. You get 5 tries a day.',
+    open: 'Open my account',
+    newToYou: 'Is this number new to you? Begin with an empty account of your own.',
+    fresh: 'Start fresh',
+    freshTitle: 'Start with an empty account?',
+    freshMessage:
+      'The earlier account loses this number now, and is then erased with its addresses and orders. This cannot be undone.',
+  },
   nameTitle: 'Welcome',
   nameQuestion: 'What should we call you?',
   name: 'Your name',

@@ -35,6 +35,7 @@ export const refusals = {
     invalid_state: 'This has changed, so that can no longer be done.',
     already_exists: 'This already exists.',
     sms_code_wrong: 'Wrong code.',
+    confirm_name: 'That is not the name on this account.',
     sms_code_expired: 'This code no longer works. Ask for a new one.',
     supplier_unavailable: 'This supplier is not taking orders.',
     supplier_closed: 'This supplier is closed now.',
@@ -75,6 +76,8 @@ export const refusals = {
     already_replied: 'You have already replied to this review.',
     open_orders: 'Wait until your open orders are finished.',
     open_refunds: 'Wait until your refund is finished.',
+    number_taken:
+      'That number has an account of its own. Use another, or delete that account first.',
     sole_owner: 'A business cannot be left without an owner.',
     invitation_expired: 'This invitation has expired. Ask for a new one.',
     transfers: 'Another upload or download is under way. Try again in a moment.',

@@ -25,12 +25,15 @@ jest.mock('expo-file-system', () => {
 test.each([
   ['json', 'my-data.json', 'application/json'],
   ['page', 'my-data.html', 'text/html'],
-] as const)('the %s goes to the share sheet, and leaves the phone with the account', async (form, name, mimeType) => {
-  const saved = () => new File(Paths.cache, name);
-  await handOverDataFile(form, 'आशा');
-  expect(shareAsync).toHaveBeenCalledWith(saved().uri, expect.objectContaining({ mimeType }));
-  expect(saved().textSync()).toBe('आशा');
+] as const)(
+  'the %s goes to the share sheet, and leaves the phone with the account',
+  async (form, name, mimeType) => {
+    const saved = () => new File(Paths.cache, name);
+    await handOverDataFile(form, 'आशा');
+    expect(shareAsync).toHaveBeenCalledWith(saved().uri, expect.objectContaining({ mimeType }));
+    expect(saved().textSync()).toBe('आशा');
 
-  await runCleanUps('erased', 'user');
-  expect(saved().exists).toBe(false);
-});
+    await runCleanUps('erased', 'user');
+    expect(saved().exists).toBe(false);
+  },
+);

@@ -12,6 +12,11 @@ export const accountApi = serverApi.injectEndpoints({
       // It may have been saved, with only the reply lost.
       invalidatesTags: (_user, error) => (error ? ['Me'] : []),
     }),
+    // Fetched again even on failure, since a lost reply may hide a move that was made.
+    changePhone: build.mutation({
+      ...call(api.changePhone, { inline: true }),
+      invalidatesTags: ['Me'],
+    }),
     listMyInvitations: build.query({
       ...call(api.listMyInvitations, { background: true }),
       providesTags: ['Invitations'],
@@ -34,6 +39,7 @@ export const {
   useVerifySmsCodeMutation,
   useGetMeQuery,
   useUpdateMeMutation,
+  useChangePhoneMutation,
   useListMyInvitationsQuery,
   useAcceptInvitationMutation,
   useDeclineInvitationMutation,

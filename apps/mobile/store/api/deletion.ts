@@ -32,7 +32,7 @@ export const {
     withdrawDeletion: build.mutation({ ...removal(api.withdrawDeletion), ...changesRequest }),
     // A mutation, so that the reply is not cached.
     fetchMyData: build.mutation({
- queryFn: (form: MyDataForm, context) => call(downloads[form]).queryFn(undefined, context),
- }),
+      queryFn: (form: MyDataForm, context) => call(downloads[form]).queryFn(undefined, context),
+    }),
   }),
 });

@@ -14,6 +14,7 @@ import { moves } from './order-moves';
 import { orderViews } from './order-views';
 import { oversight } from './oversight';
 import { payments } from './payments';
+import { phoneNumbers } from './phone-numbers';
 import { places } from './places';
 import { ratings } from './ratings';
 import { service } from './service';
@@ -41,6 +42,7 @@ export const features: Feature[] = [
   orderViews,
   oversight,
   payments,
+  phoneNumbers,
   places,
   ratings,
   service,

@@ -4,6 +4,8 @@ import type { Language } from '@water/core';
 export const smsTemplateNames = [
   'sign_in_code',
   'deletion_code',
+  'change_phone_code',
+  'phone_changed',
   'order_placed',
   'payment_claimed',
   'code_locked',

@@ -62,10 +62,12 @@ describeOnPostgres('a database saved by a release', () => {
 
       const market = await TestServer.start({ databaseUrl });
       onTestFinished(() => market.close());
-      const [customer, driver] = [
-        await signIn(market.url, customerPhone),
-        await signIn(market.url, driverPhone),
-      ];
+      // By now the saved accounts may have long been unused.
+      const enter = (phone: string) =>
+        signIn(market.url, phone, {
+          name: String(after.users.find((user) => user.phone === phone)?.name),
+        });
+      const [customer, driver] = [await enter(customerPhone), await enter(driverPhone)];
       expect((await customer.call(api.getOrder, { id })).deliveryCode).toBe(code);
       expect((await driver.call(api.enterCode, { id, code, entryId: randomUUID() })).status).toBe(
         'delivered',

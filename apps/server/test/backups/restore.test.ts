@@ -6,11 +6,12 @@ import { adminApi } from '@water/core/admin';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { dumpDatabase } from '../../src/modes/standin-routes';
+import { FIXED_SMS_CODE } from '../../src/modes/trial-config';
 import { openPostgres } from '../../src/platform/database/postgres';
 import { createLog } from '../../src/platform/log';
 import { Client, signIn } from '../support/client';
 import { requestDeletion, tracesOf } from '../support/deletion';
-import type { TestCustomer, TestShop } from '../support/market';
+import { newPhone, type TestCustomer, type TestShop } from '../support/market';
 import { startProcess } from '../support/process';
 import { describeOnPostgres, emptyDatabase, TestServer } from '../support/server';
 import { fillDatabase, runPostgresTool } from './dumps';
@@ -85,6 +86,7 @@ describeOnPostgres('a restore', () => {
     await before.join(deputy);
     const invited = await before.person();
     await shop.owner.call(api.inviteMember, { phone: invited.phone, role: 'driver' });
+    const mover = await before.person();
     const withdrawn = await requestDeletion(staying);
     const restore = await backUp(before);
 
@@ -93,6 +95,9 @@ describeOnPostgres('a restore', () => {
     for (const { id } of completed) await admin.call(adminApi.eraseNow, { id });
     const pending = await requestDeletion(asking);
     await staying.call(api.withdrawDeletion);
+    const moving = { phone: newPhone(), purpose: 'change_phone', code: FIXED_SMS_CODE } as const;
+    await mover.call(api.requestSmsCode, moving);
+    await mover.call(api.changePhone, moving);
     await before.join(invited);
     for (const { id } of [staff, invited]) await shop.owner.call(api.removeMember, { id });
     await admin.call(adminApi.removeAdmin, { id: deputy.id });
@@ -152,6 +157,7 @@ describeOnPostgres('a restore', () => {
       expect((await person.call(api.listMyInvitations)).items).toEqual([]);
     }
     expect(await (await signIn(after.url, asking.phone)).call(api.getDeletion)).toEqual(pending);
+    await expect(signIn(after.url, mover.phone)).rejects.toThrow('confirm_name');
     const resold = await sellAgain(after, buyer, shop);
     expect([sold.number, resold.number]).toEqual([100_002, 1_000_001]);
     expect(resold.invoiceNumber).toBe(sold.invoiceNumber!.replace('-000002', 'R1-000001'));

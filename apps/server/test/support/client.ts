@@ -99,12 +99,17 @@ export class Person extends Client {
   }
 }
 
-export async function signIn(url: string, phone: string): Promise<Person> {
+export async function signIn(
+  url: string,
+  phone: string,
+  claim: Partial<Input<typeof api.verifySmsCode>> = {},
+): Promise<Person> {
   const visitor = new Client(url);
   await visitor.call(api.requestSmsCode, { phone });
   const { user, accessToken, refreshToken } = await visitor.call(api.verifySmsCode, {
     phone,
     code: FIXED_SMS_CODE,
+    ...claim,
   });
   return new Person(url, { accessToken, refreshToken }, user);
 }

@@ -71,7 +71,12 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Change my name, language, notification settings or push token',
     access: 'signed_in',
     body: preferences
-      .extend({ name: field.name, pushToken: field.text(limits.line).nullable() })
+      .extend({
+        name: field.name,
+        /** Only the number that I have, so that a user can be sent back whole. */
+        phone: field.phone,
+        pushToken: field.text(limits.line).nullable(),
+      })
       .partial(),
     reply: userSchema,
   },

@@ -6,7 +6,7 @@ import * as field from './fields';
 export const SMS_CODE_DIGITS = 6;
 export const smsCode = field.digits(SMS_CODE_DIGITS);
 
-export const smsCodePurposes = ['sign_in', 'deletion'] as const;
+export const smsCodePurposes = ['sign_in', 'deletion', 'change_phone'] as const;
 export type SmsCodePurpose = (typeof smsCodePurposes)[number];
 
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
@@ -14,6 +14,9 @@ export type Tokens = z.output<typeof tokensSchema>;
 
 /** Given at sign-in and kept through sign-out. A device that shows it has SMS limits of its own. */
 const deviceToken = z.string().max(100).nullish();
+
+/** For a number whose account has long been unused: give up that account, which is someone else's. */
+const startFresh = z.boolean().optional();
 
 export const authEndpoints = defineEndpoints({
   requestSmsCode: {
@@ -33,10 +36,26 @@ export const authEndpoints = defineEndpoints({
   verifySmsCode: {
     method: 'POST',
     path: '/auth/otp/verify',
-    summary: 'Sign in, making the account if it is new',
+    summary:
+      'Sign in, making the account if it is new. A long-unused one needs its name, or `startFresh`',
     access: 'public',
-    body: z.object({ phone: field.phone, code: smsCode, deviceToken }),
+    body: z.object({
+      phone: field.phone,
+      code: smsCode,
+      deviceToken,
+      name: field.name.optional(),
+      startFresh,
+    }),
     reply: tokensSchema.extend({ user: userSchema, deviceToken: z.string() }),
+  },
+  changePhone: {
+    method: 'POST',
+    path: '/me/phone',
+    summary:
+      'Move my account to a number that has none, with a code sent to it. My other sign-ins end',
+    access: 'signed_in',
+    body: z.object({ phone: field.phone, code: smsCode, startFresh }),
+    reply: userSchema,
   },
   refreshTokens: {
     method: 'POST',

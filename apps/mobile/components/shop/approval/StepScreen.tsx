@@ -27,7 +27,11 @@ export function StepScreen({ step, shop, form, children }: Props): ReactElement 
         footer={<form.Submit label={t('common.save')} />}
       >
         {shop.status === 'rejected' && shop.statusReason ? (
-          <Notice tone="warning" title={t('approval.reason')} message={describeReason(shop.statusReason)} />
+          <Notice
+            tone="warning"
+            title={t('approval.reason')}
+            message={describeReason(shop.statusReason)}
+          />
         ) : null}
         {wasApproved(shop) && (
           <Notice

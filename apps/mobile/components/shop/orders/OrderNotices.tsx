@@ -63,16 +63,23 @@ function CreditNotice({ order }: Props): ReactElement | null {
   ) : null;
 }
 
-function RefundNotice({ order, refund }: Props & { refund: NonNullable<Order['refund']> }): ReactElement {
+function RefundNotice({
+  order,
+  refund,
+}: Props & { refund: NonNullable<Order['refund']> }): ReactElement {
   const { t } = useTranslation();
   const due = refund.status === 'due';
-  const noUpiId = t(order.customerErased ? 'shop.refund.customerErased' : 'shop.refund.noUpiId');
+  const noUpiId = t(order.customerId ? 'shop.refund.noUpiId' : 'shop.refund.customerErased');
   return (
     <Notice
       tone={due ? 'warning' : 'info'}
       icon="return-down-back"
       title={t(`shop.refund.status.${refund.status}`, { amount: formatPaise(refund.amountPaise) })}
-      message={refund.reason ? describeReason(refund.reason) : (refund.upiId ?? (due ? noUpiId : undefined))}
+      message={
+        refund.reason
+          ? describeReason(refund.reason)
+          : (refund.upiId ?? (due ? noUpiId : undefined))
+      }
     >
       {refund.cause === 'paid_twice' && <Text variant="small">{t('shop.refund.paidTwice')}</Text>}
       <Utr utr={refund.utr} />

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { only } from '../../platform/database/rows';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { found } from '../../platform/refusal';
+import { found, invalidInput } from '../../platform/refusal';
 import { addressRoutes } from './addresses';
 import { rememberName } from './past';
 import { users } from './tables';
@@ -19,6 +19,8 @@ export const accounts: Feature = {
     route(api.updateMe, ({ transact, user, body }) =>
       transact(async (tx) => {
         const before = await lockUser(tx, user.id);
+        if (body.phone && body.phone !== before.phone)
+          throw invalidInput('phone', 'is changed with POST /me/phone');
         const renamed = body.name !== undefined && body.name !== before.name;
         if (renamed) await rememberName(tx, before);
         const rows = await tx.db

@@ -21,7 +21,8 @@ export const users = pgTable(
   'users',
   {
     id: primaryId(),
-    phone: text().notNull().unique(),
+    /** Empty once the number has passed to someone else, until the account is erased. */
+    phone: text().notNull(),
     name: text().notNull().default(''),
     /** When they took this name. Null if they have had it from the start. */
     namedAt: moment(),
@@ -34,9 +35,14 @@ export const users = pgTable(
     notifyChat: boolean().notNull().default(true),
     notifyBySms: boolean().notNull().default(true),
     deletionRequestedAt: moment(),
+    /** The last sign-in or renewal of one, to within an hour. */
+    lastSeenAt: moment(),
     createdAt: moment().notNull(),
   },
   (table) => [
+    uniqueIndex()
+      .on(table.phone)
+      .where(sql`${table.phone} <> ''`),
     index()
       .on(table.supplierId)
       .where(sql`${table.supplierId} is not null`),
@@ -59,6 +65,19 @@ export const formerNames = pgTable(
       .references(() => users.id),
     name: text().notNull(),
     since: moment().notNull(),
+    until: moment().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** Kept for the same purpose. */
+export const formerNumbers = pgTable(
+  'former_numbers',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    phone: text().notNull(),
     until: moment().notNull(),
   },
   (table) => [index().on(table.userId)],

@@ -2,10 +2,8 @@ import { api, DAY, durations, SECOND } from '@water/core';
 import { expireRows } from '../../platform/database/expiry';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
-import { findOrCreateUser } from '../accounts/users';
-import { rememberDevice } from './devices';
-import { endSession, refreshSession, startSession } from './sessions';
-import { sendSmsCode, spendSmsCode } from './sms-codes';
+import { endSession, refreshSession } from './sessions';
+import { sendSmsCode } from './sms-codes';
 import { sessions, smsCodes } from './tables';
 
 export const auth: Feature = {
@@ -17,18 +15,6 @@ export const auth: Feature = {
         expiresInSeconds: durations.smsCode / SECOND,
       };
     }),
-
-    route(api.verifySmsCode, ({ transact, body, services }) =>
-      spendSmsCode(transact, { ...body, purpose: 'sign_in' }, async (tx, language) => {
-        const user = await findOrCreateUser(tx, body.phone, language);
-        const deviceToken = await rememberDevice(tx, user.id, body.deviceToken);
-        return {
-          ...(await startSession(tx, user.id, services.config.reviewCodes.has(body.phone))),
-          user,
-          deviceToken,
-        };
-      }),
-    ),
 
     route(api.refreshTokens, (call) => refreshSession(call, call.transact, call.body.refreshToken)),
 

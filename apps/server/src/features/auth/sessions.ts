@@ -8,6 +8,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Scope, Services, Transact, Tx } from '../../platform/services';
 import { closeSockets } from '../../platform/sockets/broadcast';
 import { users } from '../accounts/tables';
+import { markSeen } from '../accounts/users';
 import { sessions, smsCodes } from './tables';
 import { issueTokens, readToken, signInAgain } from './tokens';
 
@@ -52,7 +53,13 @@ export async function startSession(tx: Tx, userId: string, byReviewCode: boolean
     .insert(sessions)
     .values({ userId, byReviewCode, expiresAt: after(tx.now, durations.idleSignIn) })
     .returning({ id: sessions.id });
+  await markSeen(tx, userId);
   return issueTokens(tx, { userId, sessionId: only(rows).id, generation: 1 });
+}
+
+export async function endSignInsOf(tx: Tx, userId: string, except?: string): Promise<void> {
+  const held = await tx.db.select().from(sessions).where(eq(sessions.userId, userId));
+  for (const { id } of held) if (id !== except) await endSession(tx, id);
 }
 
 /** Also voids every SMS code, which may have been used already. */
@@ -88,8 +95,10 @@ export async function refreshSession(
       ),
     )
     .returning({ id: sessions.id });
-  if (renewed.length > 0)
+  if (renewed.length > 0) {
+    await markSeen(scope, userId);
     return issueTokens(scope, { userId, sessionId, generation: generation + 1 });
+  }
 
   await transact((tx) => endSession(tx, sessionId));
   // The token proves that the account existed, so the phone can be told to wipe what it holds.

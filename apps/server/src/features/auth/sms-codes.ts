@@ -181,3 +181,7 @@ export async function spendSmsCode<Result>(
   if (outcome instanceof Refusal) throw outcome;
   return outcome;
 }
+
+export async function dropCodesSentTo({ db }: Tx, phone: string): Promise<void> {
+  await db.delete(smsCodes).where(eq(smsCodes.phone, phone));
+}

@@ -46,24 +46,38 @@ test('what an admin wrote as a customer is not kept in the audit log', async () 
 });
 
 test('a supplier that lost its owner says so until a new owner has had it reinstated', async () => {
-  const [shop, admin, heir] = [await market().shop(), await market().admin(), await market().person()];
+  const [shop, admin, heir] = [
+    await market().shop(),
+    await market().admin(),
+    await market().person(),
+  ];
   const { id } = shop;
   await eraseAtOnce(market(), shop.owner);
-  expect(await admin.call(adminApi.getSupplierFile, { id })).toMatchObject({ status: 'suspended', ownerErased: true, owner: null });
+  expect(await admin.call(adminApi.getSupplierFile, { id })).toMatchObject({
+    status: 'suspended',
+    ownerErased: true,
+    owner: null,
+  });
 
   await admin.call(adminApi.inviteOwner, { id, ownerPhone: heir.phone });
   await market().join(heir);
   await heir.call(api.updateShop, { carePhone: heir.phone });
   await heir.call(api.uploadDocument, { kind: 'licence', upload: photo });
   await admin.call(adminApi.approveChanges, { id, checks: ['licence'] });
-  expect(await admin.call(adminApi.approveSupplier, { id, checks: ['licence'] })).toMatchObject({ status: 'approved', ownerErased: false });
+  expect(await admin.call(adminApi.approveSupplier, { id, checks: ['licence'] })).toMatchObject({
+    status: 'approved',
+    ownerErased: false,
+  });
 });
 
 test('one that was never approved is a draft again, with nothing to reinstate', async () => {
   const [{ id, owner }, admin] = [await market().draftShop(), await market().admin()];
   await owner.call(api.submitShop);
   await eraseAtOnce(market(), owner);
-  expect(await admin.call(adminApi.getSupplierFile, { id })).toMatchObject({ status: 'draft', ownerErased: true });
+  expect(await admin.call(adminApi.getSupplierFile, { id })).toMatchObject({
+    status: 'draft',
+    ownerErased: true,
+  });
 });
 
 test('a reason that others still look for says that it was erased', async () => {

@@ -15,7 +15,11 @@ const PAGE = 200;
 export type Row = Record<string, unknown>;
 
 /** A holding's rows, oldest first, a page at a time. The cursor needs a transaction's `db`. */
-export async function* readPages(db: Db, { table, rows }: Held, names: string[]): AsyncGenerator<Row[]> {
+export async function* readPages(
+  db: Db,
+  { table, rows }: Held,
+  names: string[],
+): AsyncGenerator<Row[]> {
   const columns = names.map((name) => [name, columnOf(table, name)] as const);
   const moment = columns.find(([, column]) => column.dataType === 'date');
   const fields = columns.map(([name, column]) => sql`${column} as ${sql.identifier(name)}`);

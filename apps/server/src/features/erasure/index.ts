@@ -17,9 +17,13 @@ export const erasure: Feature = {
   routes: [
     route(api.previewDeletion, ({ db, user }) => previewErasure(db, user.id)),
 
-    route(api.downloadMyData, ({ services, user }) => services.transact((tx) => gather('json', writeJson(tx, user.id)))),
+    route(api.downloadMyData, ({ services, user }) =>
+      services.transact((tx) => gather('json', writeJson(tx, user.id))),
+    ),
 
-    route(api.downloadMyDataPage, ({ services, user }) => services.transact((tx) => gather('page', writePage(tx, user.id)))),
+    route(api.downloadMyDataPage, ({ services, user }) =>
+      services.transact((tx) => gather('page', writePage(tx, user.id))),
+    ),
 
     route(api.requestDeletion, async ({ db, transact, user, body }) => {
       // Looked for first, so that a resend after a lost reply is not refused for its spent code.

@@ -1,28 +1,15 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import { api, DAY, formatPhone, socketCloseCodes } from '@water/core';
+import { randomUUID } from 'node:crypto';
+import { api, DAY, formatPhone, MINUTE, socketCloseCodes } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { describe, expect, test } from 'vitest';
 import { type Person, signIn } from '../../../test/support/client';
-import { eraseAtOnce, leaveRefundOpen, tracesOf } from '../../../test/support/deletion';
-import { CONNAUGHT_PLACE, newPhone, photo, type TestShop } from '../../../test/support/market';
+import { leaveRefundOpen, tracesOf } from '../../../test/support/deletion';
+import { newPhone, photo, type TestShop } from '../../../test/support/market';
+import { Coverage, Markers } from '../../../test/support/markers';
 import { engines, useServer } from '../../../test/support/server';
 import { openSocket } from '../../../test/support/socket';
+import { FIXED_SMS_CODE } from '../../modes/trial-config';
 import { makeAdmin } from '../team/first-admin';
-
-/** Hands out unique values and remembers them. */
-class Markers {
-  readonly planted: string[] = [];
-
-  plant<Value extends string | number>(value: Value) {
-    this.planted.push(String(value));
-    return value;
-  }
-
-  text = (field: string) => this.plant(`${field}${randomUUID().slice(0, 8)}`);
-  utr = () => this.plant(String(randomInt(10 ** 11, 10 ** 12)));
-  near = (degrees: number) => this.plant(Number(`${degrees.toFixed(3)}${randomInt(1e5, 1e6)}1`));
-  point = () => ({ lat: this.near(CONNAUGHT_PLACE.lat), lon: this.near(CONNAUGHT_PLACE.lon) });
-}
 
 /** How others might write of the person. */
 const mention = ({ user, phone }: Person) =>
@@ -30,17 +17,22 @@ const mention = ({ user, phone }: Person) =>
 
 describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
   const market = useServer({ engine });
+  const coverage = new Coverage();
 
   async function say(person: Person, orderId: string, text: string) {
     const socket = await openSocket(person);
-    expect(await socket.send('chat:send', { orderId, text })).toBeUndefined();
+    expect(
+      await socket.send('chat:send', { orderId, text, clientId: randomUUID() }),
+    ).toBeUndefined();
     await socket.close();
   }
 
   async function ping(driver: Person, orderId: string, mark: Markers) {
     const socket = await openSocket(driver);
     const at = (await market().advance(1)).toISOString();
-    expect(await socket.send('driver:ping', { orderId, at, ...mark.point() })).toBeUndefined();
+    expect(
+      await socket.send('driver:ping', { orderId, at, heading: 90, ...mark.point() }),
+    ).toBeUndefined();
     await socket.close();
   }
 
@@ -54,6 +46,7 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
   async function expectForgotten(person: Person, mark: Markers, before?: () => Promise<unknown>) {
     const admin = await market().admin();
     const [name, pushToken] = [mark.text('Name'), mark.text('push')];
+    await person.call(api.updateMe, { name: mark.text('Earlier') });
     person.user = await person.call(api.updateMe, { name, pushToken });
     const elsewhere = await market().shop();
     await elsewhere.owner.call(api.inviteMember, { phone: person.phone, role: 'driver' });
@@ -63,12 +56,21 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     await before?.();
     const socket = await openSocket(person);
 
+    await person.call(api.requestSmsCode, { phone: person.phone, purpose: 'deletion' });
+    await person.call(api.requestSmsCode, { phone: person.phone, purpose: 'change_phone' });
+    // The receipt's SMS then waits in the outbox.
+    market().sms.down = true;
+    const request = await person.call(api.requestDeletion, { code: FIXED_SMS_CODE });
     const national = person.phone.slice(3);
     const personal = [...mark.planted, national, formatPhone(person.phone)];
-    const planted = await tracesOf(market(), personal);
+    const planted = await tracesOf(market(), [...personal, person.id]);
     expect(personal.filter((text) => !planted.some((hit) => hit.endsWith(text)))).toEqual([]);
 
-    const record = await eraseAtOnce(market(), person);
+    const held = await market().dump();
+    const record = await admin.call(adminApi.eraseNow, { id: request.id });
+    market().sms.down = false;
+    await market().advance(MINUTE);
+    coverage.record(planted, held, await market().dump());
 
     expect(await tracesOf(market(), [...personal, person.id])).toEqual([]);
     expect(await tracesOf(market(), ['Spoke to [erased] on [erased] today'])).not.toEqual([]);
@@ -100,10 +102,16 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
       label: mark.text('label'),
       line: mark.text('line'),
       landmark: mark.text('landmark'),
+      pincode: '110001',
       ...mark.point(),
     });
     const { person } = customer;
     mark.plant(customer.address.id);
+    mark.plant(person.phone);
+    const moving = { phone: newPhone(), purpose: 'change_phone' } as const;
+    await person.call(api.requestSmsCode, moving);
+    await person.call(api.changePhone, { ...moving, code: FIXED_SMS_CODE });
+    await person.call(api.updateMe, { name: mark.text('Invoiced') });
     const now = (await market().advance(1)).getTime();
     const { code: couponCode } = await admin.call(adminApi.createCoupon, {
       code: 'FIVE',
@@ -134,6 +142,20 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     await admin.call(api.failOrder, { id: failed.id, reason: mark.text('failed') });
     const claimed = await market().order(customer, shop, 'placed', { paymentMethod: 'upi' });
     await person.call(api.claimPayment, { id: claimed.id, utr: mark.utr() });
+    const dismissed = await market().order(customer, shop, 'placed', { paymentMethod: 'upi' });
+    await person.call(api.claimPayment, { id: dismissed.id });
+    await person.call(api.cancelOrder, { id: dismissed.id });
+    await admin.call(adminApi.settleClaim, {
+      id: dismissed.id,
+      upheld: false,
+      reason: mark.text('dismissed'),
+    });
+    const declined = await leaveRefundOpen(market(), customer, shop);
+    await admin.call(adminApi.settleRefund, {
+      id: declined.id,
+      status: 'declined',
+      reason: mark.text('declined'),
+    });
     const underWay = await market().order(customer, shop, 'out_for_delivery');
     await ping(shop.driver, underWay.id, mark);
 
@@ -143,6 +165,8 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     expect([await statusOf(claimed), await statusOf(underWay)]).toEqual(['cancelled', 'failed']);
     expect((await admin.call(api.getOrder, { id: refunded.id })).refund).toEqual({
       status: 'sent',
+      cause: 'undelivered',
+      reason: null,
       amountPaise: refunded.totalPaise,
       upiId: null,
       utr: null,
@@ -157,6 +181,16 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     const { id } = await market().order(customer, shop, 'out_for_delivery');
     const failing = await market().order(customer, shop, 'accepted');
     await ping(shop.driver, id, mark);
+    const door = await market().order(customer, shop, 'out_for_delivery');
+    await ping(shop.driver, door.id, mark);
+    await shop.driver.call(api.enterCode, {
+      id: door.id,
+      code: door.deliveryCode!,
+      entryId: randomUUID(),
+    });
+    const handedOn = await market().order(customer, shop, 'accepted');
+    const relief = await market().member(shop.owner, 'driver');
+    await shop.owner.call(api.assignDriver, { id: handedOn.id, driverId: relief.id });
     await say(shop.driver, id, mark.text('chat'));
     await say(customer.person, id, 'Ring twice');
 
@@ -181,6 +215,8 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     const staff = await market().member(shop.owner, 'supplier_staff');
     const { id } = await market().order(await market().customer(), shop);
     await say(staff, id, mark.text('chat'));
+    // Unseen in the app, the order is announced to them by SMS.
+    await market().advance(MINUTE);
     await staff.call(api.rejectOrder, { id, reason: mark.text('rejected') });
     const review = await reviewed(shop, 'Quick and polite');
     await staff.call(api.replyToReview, { id: review.id, text: mark.text('reply') });
@@ -226,9 +262,14 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
   test('an admin', async () => {
     const mark = new Markers();
     const phone = newPhone();
-    await market().services.transact((tx) => makeAdmin(tx, phone));
-    const admin = await signIn(market().url, phone);
+    const admin = await market().person('Kiran Rao', phone);
     const shop = await market().shop();
+    await shop.owner.call(api.inviteMember, { phone, role: 'driver' });
+    await market().join(admin);
+    const appoint = () => market().services.transact((tx) => makeAdmin(tx, phone));
+    await appoint();
+    await (await market().admin()).call(adminApi.removeAdmin, { id: admin.id });
+    await appoint();
     const review = await reviewed(shop, 'Rude');
     await admin.call(adminApi.hideReview, { id: review.id, reason: mark.text('hidden') });
     const { id } = await market().order(await market().customer(), shop, 'accepted');
@@ -236,5 +277,9 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     await admin.call(adminApi.suspendSupplier, { id: shop.id, reason: mark.text('suspended') });
 
     await expectForgotten(admin, mark);
+  });
+
+  test('anyone, in any personal column: plant a marker above in each that is listed', () => {
+    expect([...coverage.unproven]).toEqual([]);
   });
 });

@@ -2,7 +2,7 @@ import { eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../../platform/database/database';
 import { numbersIn } from '../../platform/database/free-text';
-import { formerNames } from '../accounts/tables';
+import { formerNames, formerNumbers } from '../accounts/tables';
 import { columnOf } from './holdings';
 import { inventory } from './inventory';
 import type { FreeText } from './inventory/classify';
@@ -72,18 +72,26 @@ async function rewrite(
  */
 export async function strikeMentions(db: Db, subject: Subject): Promise<number> {
   const strikeName = await borneNameStriker(db, subject);
-  const strikeNumber = numberStriker(subject.phone);
+  const former = await db.select().from(formerNumbers).where(eq(formerNumbers.userId, subject.id));
+  const numbers = [...former, { phone: subject.phone, until: null }].filter(({ phone }) => phone);
+  // What is written of a number after they gave it up is about its next holder.
+  const strikers = numbers.map(
+    ({ phone, until }) => [numberStriker(phone), until?.getTime() ?? Infinity] as const,
+  );
   const strikeBoth: StrikeDated = (text, at) => {
-    const struck = strikeNumber(text);
+    const struck = strikers.reduce(
+      (left, [strike, until]) => ((at ?? 0) <= until ? strike(left) : left),
+      text,
+    );
     return struck === text ? text : strikeName(struck, at);
   };
-  const national = subject.phone.slice('+91'.length);
+  const national = numbers.map(({ phone }) => phone.slice('+91'.length)).join();
 
   let total = 0;
   for (const { table, freeText = [] } of inventory) {
     for (const declared of freeText) {
       const text = { ...declared, table };
-      const hasNumber = sql`${numbersIn(columnOf(table, text.column))} @> array[${national}]`;
+      const hasNumber = sql`${numbersIn(columnOf(table, text.column))} && string_to_array(${national}, ',')`;
       total += await rewrite(db, text, hasNumber, strikeBoth);
       const aboutThem = text.about?.(subject);
       if (aboutThem) total += await rewrite(db, text, aboutThem, strikeName);

@@ -78,7 +78,8 @@ export async function openRequest(tx: Tx, userId: string): Promise<DatedRequest>
   const user = await lockUser(tx, userId);
   const pending = await findPending(tx.db, userId);
   if (pending) return pending;
-  await refuseIfLastAdmin(tx, user);
+  // With no number, the last admin can never come back to name a successor.
+  if (user.phone) await refuseIfLastAdmin(tx, user);
   const request = withDates(
     await insertRequest(tx, userId, {
       role: user.role,

@@ -18,6 +18,7 @@ export const factSchema = z.discriminatedUnion('kind', [
     supplierId: z.guid().nullable(),
     isOwner: z.boolean(),
   }),
+  z.object({ kind: z.literal('number'), change: z.enum(['moved', 'given_up']) }),
   z.object({ kind: z.literal('restore'), invoiceSeries: z.int() }),
 ]);
 export type Fact = z.output<typeof factSchema>;

@@ -5,7 +5,7 @@ import { endEverySignIn } from '../auth/sessions';
 import { addToJournal } from '../journal/record';
 import { journalEntries, type JournalEntry, journalPulses } from '../journal/tables';
 import { startNumberSeries } from '../orders/number-series';
-import { dropAllInvitations } from '../team/invitations';
+import { dropInvitations } from '../team/invitations';
 import type { JournalFolder, Pulse } from './folder';
 import { redo } from './redo';
 
@@ -30,7 +30,7 @@ async function startAfresh(tx: Tx, entries: JournalEntry[], pulses: Pulse[]): Pr
   const lastOrderNumber = Math.max(0, ...pulses.map((pulse) => pulse.lastOrderNumber));
   await startNumberSeries(tx, invoiceSeries, lastOrderNumber);
   await endEverySignIn(tx);
-  await dropAllInvitations(tx);
+  await dropInvitations(tx);
   await addToJournal(tx, null, { kind: 'restore', invoiceSeries });
   return invoiceSeries;
 }

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Tx } from '../../platform/services';
 import { users } from '../accounts/tables';
-import { lockUser } from '../accounts/users';
+import { lockUser, markUnseen, setNumber } from '../accounts/users';
 import { redoDeletion } from '../erasure/redo';
 import type { Fact } from '../journal/facts';
 import type { JournalEntry } from '../journal/tables';
@@ -31,6 +31,12 @@ async function redoStanding(
   await applyStanding(tx, await lockUser(tx, userId), standing);
 }
 
+/** The journal holds no number, so a move cannot be made again. The old number must not be enough. */
+async function redoNumber(tx: Tx, userId: string, { change }: FactOf<'number'>): Promise<void> {
+  if (change === 'moved') await markUnseen(tx, userId);
+  else await setNumber(tx, await lockUser(tx, userId), '');
+}
+
 /** Brings each person to where their last entries left them. Safe to repeat. */
 export async function redo(tx: Tx, entries: JournalEntry[]): Promise<void> {
   const userIds = await findUsers(tx, entries);
@@ -39,6 +45,7 @@ export async function redo(tx: Tx, entries: JournalEntry[]): Promise<void> {
   for (const { subject, fact, at } of [...entries].sort((a, b) => +a.at - +b.at)) {
     const userId = userIds.get(subject);
     if (fact.kind === 'standing' && userId) standings.set(userId, fact);
+    if (fact.kind === 'number' && userId) await redoNumber(tx, userId, fact);
     if (fact.kind === 'deletion' && (fact.status !== 'pending' || !deletions.has(fact.id)))
       deletions.set(fact.id, [fact, at, userId]);
   }

@@ -13,6 +13,8 @@ type Recipient = typeof orderSms.$inferSelect;
 
 /** Like `queueSms`, for news of the order in `values.order`. A recipient gets one in 2 minutes at most. */
 export async function queueOrderSms(tx: Tx, sms: Sms): Promise<void> {
+  // An account that has given up its number.
+  if (!sms.phone) return;
   const { phone, language, template, values, validMinutes } = sms;
   const expiresAt = after(tx.now, validMinutes * MINUTE).toISOString();
   await tx.db

@@ -12,6 +12,14 @@ const builtIn: Record<SmsTemplateName, Record<Language, string>> = {
     en: '{code} confirms the deletion of your Water Marketplace data. If you did not ask, ignore this.',
     hi: 'वॉटर मार्केटप्लेस से अपना डेटा मिटाने का कोड {code} है। आपने नहीं मांगा तो अनदेखा करें।',
   },
+  change_phone_code: {
+    en: '{code} moves a Water Marketplace account to this number. Do not share it.',
+    hi: 'वॉटर मार्केटप्लेस खाता इस नंबर पर लाने का कोड {code} है। किसी को न बताएं।',
+  },
+  phone_changed: {
+    en: 'Water Marketplace: the account on this number has moved to another. If that was not you, contact us from the privacy page.',
+    hi: 'वॉटर मार्केटप्लेस: इस नंबर का खाता दूसरे नंबर पर चला गया है। यह आपने नहीं किया तो प्राइवेसी पेज से हमसे संपर्क करें।',
+  },
   order_placed: {
     en: 'Water Marketplace: new order {order}. Open the app to accept it within 15 minutes.',
     hi: 'वॉटर मार्केटप्लेस: नया ऑर्डर {order}। 15 मिनट में ऐप में स्वीकार करें।',

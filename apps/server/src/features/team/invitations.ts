@@ -59,6 +59,9 @@ export async function takeInvitation(
   return invitation;
 }
 
-export async function dropAllInvitations({ db }: Scope): Promise<void> {
-  await db.delete(invitations);
+/** Those to one number, or all. */
+export async function dropInvitations({ db }: Scope, phone?: string): Promise<void> {
+  await db
+    .delete(invitations)
+    .where(phone === undefined ? undefined : eq(invitations.phone, phone));
 }

@@ -64,7 +64,12 @@ export async function hasLostOwnerSinceApproval(db: Db, supplierId: string): Pro
   const [last] = await db
     .select({ kind: supplierEvents.kind })
     .from(supplierEvents)
-    .where(and(eq(supplierEvents.supplierId, supplierId), inArray(supplierEvents.kind, ['owner_erased', 'submitted', 'reinstated'])))
+    .where(
+      and(
+        eq(supplierEvents.supplierId, supplierId),
+        inArray(supplierEvents.kind, ['owner_erased', 'submitted', 'reinstated']),
+      ),
+    )
     .orderBy(desc(supplierEvents.sequence))
     .limit(1);
   return last?.kind === 'owner_erased';

@@ -16,6 +16,16 @@ export const signInRows = {
       return { phone };
     },
   },
+  changePhone: {
+    who: signedIn,
+    input: () => ({ phone: newPhone(), code: '123456' }),
+    async ready({ people }) {
+      const phone = newPhone();
+      await people.visitor.call(api.requestSmsCode, { phone, purpose: 'change_phone' });
+      return { phone };
+    },
+    spoils: true,
+  },
   refreshTokens: {
     who: everyone,
     input: ({ people }) => people.customer.tokens,

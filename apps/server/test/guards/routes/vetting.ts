@@ -48,7 +48,11 @@ export const vettingRows = {
     }),
     renews: ['invitations.expires_at'],
   },
-  handOverSupplier: { who: ['admin'], input: onSupplier({ ownerPhone: newPhone(), reason: 'Sold' }), spoils: true },
+  handOverSupplier: {
+    who: ['admin'],
+    input: onSupplier({ ownerPhone: newPhone(), reason: 'Sold' }),
+    spoils: true,
+  },
   approveSupplier: { who: ['admin'], input: ticked, ready: anApplication },
   rejectSupplier: { who: ['admin'], input: onSupplier(reason), ready: anApplication },
   setUpiLink: { who: ['admin'], input: onSupplier({ works: true }) },

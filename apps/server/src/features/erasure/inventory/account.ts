@@ -1,5 +1,5 @@
 import { jobRetries } from '../../../platform/tables';
-import { addresses, formerNames, formerTeams, users } from '../../accounts/tables';
+import { addresses, formerNames, formerNumbers, formerTeams, users } from '../../accounts/tables';
 import { knownDevices, sessions, smsCodes } from '../../auth/tables';
 import { journalEntries, journalIdentity, journalPulses } from '../../journal/tables';
 import { notifications } from '../../notifications/tables';
@@ -12,7 +12,7 @@ import { isTheirPhone, isThem } from './links';
 // prettier-ignore
 const profile = [
   'id', 'name', 'phone', 'role', 'supplierId', 'isOwner', 'language', 'notifyOrders', 'notifyChat',
-  'notifyBySms', 'deletionRequestedAt', 'createdAt',
+  'notifyBySms', 'deletionRequestedAt', 'lastSeenAt', 'createdAt',
 ] as const;
 const door = ['label', 'line', 'landmark', 'pincode', 'floor', 'hasLift', 'lat', 'lon'] as const;
 
@@ -57,6 +57,19 @@ export const contactTables = [
       },
     ],
   }),
+  classify(formerNumbers, {
+    plain: ['until'],
+    personal: ['userId', 'phone'],
+    holdings: [
+      {
+        kind: 'account',
+        whose: isThem(formerNumbers.userId),
+        erase: 'rows',
+        last: true,
+        download: { section: 'formerNumbers', columns: ['phone', 'until'] },
+      },
+    ],
+  }),
   classify(formerTeams, {
     plain: ['supplierId', 'leftAt'],
     personal: ['userId'],
@@ -65,6 +78,7 @@ export const contactTables = [
         kind: 'records',
         whose: isThem(formerTeams.userId),
         erase: 'rows',
+        last: true,
         download: { section: 'formerTeams', columns: ['supplierId', 'leftAt'] },
       },
     ],

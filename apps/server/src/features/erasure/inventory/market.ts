@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { formerNumbers } from '../../accounts/tables';
 import { products } from '../../catalogue/tables';
 import { coupons } from '../../coupons/tables';
 import { invoiceCounters, invoiceSeries } from '../../orders/tables';
@@ -33,6 +34,14 @@ const shops = classify(suppliers, {
       },
     },
     { kind: 'records', whose: isTheirPhone(suppliers.carePhone), erase: ['carePhone'] },
+    {
+      kind: 'records',
+      whose: (
+        subject,
+      ) => sql`${concerning(suppliers.id, 'workplace')(subject)} and ${suppliers.carePhone} in (
+        select ${formerNumbers.phone} from ${formerNumbers} where ${formerNumbers.userId} = ${subject.id})`,
+      erase: ['carePhone'],
+    },
   ],
   freeText: [{ column: 'emptiesTerms', about: concerning(suppliers.id, 'workplace') }],
 });

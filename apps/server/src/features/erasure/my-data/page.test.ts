@@ -24,7 +24,10 @@ test('every section, column and code of the download has its words: add them to 
 });
 
 test('the page is in my language, keeps my text as text, and like the JSON holds nobody else’s words', async () => {
-  const [shop, customer] = [await market().shop(), await market().customer({ line: '<b>7 Hailey Lane' })];
+  const [shop, customer] = [
+    await market().shop(),
+    await market().customer({ line: '<b>7 Hailey Lane' }),
+  ];
   const { person } = customer;
   const { id, number } = await market().order(customer, shop, 'accepted');
   const socket = await openSocket(person);
@@ -34,7 +37,9 @@ test('the page is in my language, keeps my text as text, and like the JSON holds
 
   const english = (await person.call(api.downloadMyDataPage)) as string;
   expect(english).toContain('<dd>&lt;b&gt;7 Hailey Lane</dd>');
-  expect(english).toContain(`<dt>Order</dt><dd>${number}</dd><dt>What you wrote</dt><dd>Ring twice</dd>`);
+  expect(english).toContain(
+    `<dt>Order</dt><dd>${number}</dd><dt>What you wrote</dt><dd>Ring twice</dd>`,
+  );
   expect(english).toContain('<dt>Total</dt><dd>₹45</dd>');
   expect(english).not.toMatch(/[\da-f]{8}-[\da-f]{4}|Paise|undefined|null/);
   expect(english + (await person.call(api.downloadMyData))).not.toContain('Said by an admin');

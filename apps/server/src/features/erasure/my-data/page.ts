@@ -12,9 +12,43 @@ import { readSubject } from '../subject';
 import { fields, type Phrase, phrases, sections, values } from './wording';
 
 const RECORDS = html`<style>
-  dl{display:grid;grid-template-columns:minmax(0,2fr) minmax(0,3fr);gap:4px 12px;margin:0;padding:12px 0;border-top:1px solid #E5E7EB;break-inside:avoid}
-  dt{color:#5B6472}dd{margin:0;white-space:pre-line}h2{break-after:avoid}
-  @media print{body{background:none;font-size:11pt}header{background:none;color:#000;padding:0}header p{color:#000}section{padding:0;box-shadow:none}}
+  dl {
+    display: grid;
+    grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
+    gap: 4px 12px;
+    margin: 0;
+    padding: 12px 0;
+    border-top: 1px solid #e5e7eb;
+    break-inside: avoid;
+  }
+  dt {
+    color: #5b6472;
+  }
+  dd {
+    margin: 0;
+    white-space: pre-line;
+  }
+  h2 {
+    break-after: avoid;
+  }
+  @media print {
+    body {
+      background: none;
+      font-size: 11pt;
+    }
+    header {
+      background: none;
+      color: #000;
+      padding: 0;
+    }
+    header p {
+      color: #000;
+    }
+    section {
+      padding: 0;
+      box-shadow: none;
+    }
+  }
 </style>`;
 
 /** Puts stored values into the words that the app would use. */
@@ -35,7 +69,9 @@ class Reader {
     if (typeof value === 'boolean') return this.say(value ? phrases.yes : phrases.no);
     if (Array.isArray(value)) return value.map((item) => this.value(name, item)).join('\n\n');
     if (typeof value === 'object')
-      return this.facts(value as Row).map((fact) => fact.join(': ')).join('\n');
+      return this.facts(value as Row)
+        .map((fact) => fact.join(': '))
+        .join('\n');
     if (name.endsWith('Paise')) return formatPaise(Number(value));
     if (/phone$/i.test(name)) return formatPhone(String(value));
     const phrase = values[name]?.[String(value)];
@@ -43,28 +79,45 @@ class Reader {
   }
 
   record(row: Row): Html {
-    const facts = this.facts(row).map(([label, value]) => html`<dt>${label}</dt><dd>${value}</dd>`);
+    const facts = this.facts(row).map(
+      ([label, value]) =>
+        html`<dt>${label}</dt>
+          <dd>${value}</dd>`,
+    );
     return html`<dl>${facts}</dl>`;
   }
 
   private facts(row: Row): [string, string][] {
     return Object.entries(row).flatMap(([name, value]) => {
       const label = fields[name];
-      return label && value !== null && value !== '' ? [[this.say(label), this.value(name, value)]] : [];
+      return label && value !== null && value !== ''
+        ? [[this.say(label), this.value(name, value)]]
+        : [];
     });
   }
 }
 
 /** A person knows an order by its number, and a supplier by its name. */
 async function withIdsNamed(db: Db, rows: Row[]): Promise<Row[]> {
-  const idsIn = (name: string): string[] => rows.flatMap((row) => (row[name] as string | null) ?? []);
+  const idsIn = (name: string): string[] =>
+    rows.flatMap((row) => (row[name] as string | null) ?? []);
   const named = [
-    ...(await db.select({ id: orders.id, name: orders.number }).from(orders).where(inArray(orders.id, idsIn('orderId')))),
-    ...(await db.select({ id: suppliers.id, name: suppliers.name }).from(suppliers).where(inArray(suppliers.id, idsIn('supplierId')))),
+    ...(await db
+      .select({ id: orders.id, name: orders.number })
+      .from(orders)
+      .where(inArray(orders.id, idsIn('orderId')))),
+    ...(await db
+      .select({ id: suppliers.id, name: suppliers.name })
+      .from(suppliers)
+      .where(inArray(suppliers.id, idsIn('supplierId')))),
   ];
   const names = new Map<unknown, unknown>(named.map(({ id, name }) => [id, name]));
   const nameOf = (id: unknown): unknown => names.get(id) ?? null;
-  return rows.map((row) => ({ ...row, orderId: nameOf(row.orderId), supplierId: nameOf(row.supplierId) }));
+  return rows.map((row) => ({
+    ...row,
+    orderId: nameOf(row.orderId),
+    supplierId: nameOf(row.supplierId),
+  }));
 }
 
 /** The download as one page that needs no network, no script and no other file. */

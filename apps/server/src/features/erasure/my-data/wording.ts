@@ -3,7 +3,10 @@ export type Phrase = [en: string, hi: string];
 
 export const phrases = {
   title: ['Your data', 'आपका डेटा'],
-  about: ['What we hold about you. What other people wrote, and secrets such as sign-in tokens, are left out. The JSON file also lists notifications and technical records.', 'हमारे पास आपके बारे में जो है। दूसरों का लिखा और साइन-इन टोकन जैसी गुप्त चीज़ें इसमें नहीं हैं। सूचनाएँ और तकनीकी रिकॉर्ड JSON फ़ाइल में हैं।'],
+  about: [
+    'What we hold about you. What other people wrote, and secrets such as sign-in tokens, are left out. The JSON file also lists notifications and technical records.',
+    'हमारे पास आपके बारे में जो है। दूसरों का लिखा और साइन-इन टोकन जैसी गुप्त चीज़ें इसमें नहीं हैं। सूचनाएँ और तकनीकी रिकॉर्ड JSON फ़ाइल में हैं।',
+  ],
   yes: ['Yes', 'हाँ'],
   no: ['No', 'नहीं'],
 } satisfies Record<string, Phrase>;
@@ -111,51 +114,51 @@ export const fields: Record<string, Phrase | null> = {
 
 /** The codes that a column can hold. */
 export const values: Record<string, Record<string, Phrase>> = {
-role: {
-  customer: ['Customer', 'ग्राहक'],
-  supplier_staff: ['Supplier’s staff', 'सप्लायर का स्टाफ़'],
-  driver: ['Driver', 'ड्राइवर'],
-  admin: ['Admin', 'एडमिन'],
-},
-language: {
-  en: ['English', 'अंग्रेज़ी'],
-  hi: ['Hindi', 'हिन्दी'],
-},
-status: {
-  placed: ['Placed', 'ऑर्डर दिया'],
-  accepted: ['Accepted', 'स्वीकार हुआ'],
-  out_for_delivery: ['On the way', 'रास्ते में'],
-  delivered: ['Delivered', 'पहुँचा दिया'],
-  rejected: ['Rejected', 'अस्वीकार'],
-  cancelled: ['Cancelled', 'रद्द'],
-  expired: ['Not accepted in time', 'समय पर स्वीकार नहीं हुआ'],
-  failed: ['Not delivered', 'नहीं पहुँचा'],
-  review: ['Under review', 'जाँच जारी'],
-  declined: ['Declined', 'नामंज़ूर'],
-  due: ['Due', 'मिलना बाकी'],
-  sent: ['Sent', 'भेज दिया'],
-  received: ['Received', 'मिल गया'],
-},
-paymentMethod: {
-  cash: ['Cash', 'नकद'],
-  upi: ['UPI', 'UPI'],
-},
-paymentStatus: {
-  pending: ['Not paid yet', 'अभी बाकी'],
-  paid: ['Paid', 'हो गया'],
-  failed: ['Not paid', 'नहीं हुआ'],
-},
-stage: {
-  current: ['In use', 'लागू'],
-  requested: ['Waiting for approval', 'मंज़ूरी बाकी'],
-},
-kind: {
-  can20l: ['20-litre can', '20 लीटर कैन'],
-  bottle: ['Bottle', 'बोतल'],
-  licence: ['Licence', 'लाइसेंस'],
-  lab_report: ['Lab report', 'लैब रिपोर्ट'],
-  cash_taken: ['Cash taken', 'नकद लिया'],
-  upi_received: ['UPI payment received', 'UPI भुगतान मिला'],
-  refund_sent: ['Refund sent', 'रिफ़ंड भेजा'],
-},
+  role: {
+    customer: ['Customer', 'ग्राहक'],
+    supplier_staff: ['Supplier’s staff', 'सप्लायर का स्टाफ़'],
+    driver: ['Driver', 'ड्राइवर'],
+    admin: ['Admin', 'एडमिन'],
+  },
+  language: {
+    en: ['English', 'अंग्रेज़ी'],
+    hi: ['Hindi', 'हिन्दी'],
+  },
+  status: {
+    placed: ['Placed', 'ऑर्डर दिया'],
+    accepted: ['Accepted', 'स्वीकार हुआ'],
+    out_for_delivery: ['On the way', 'रास्ते में'],
+    delivered: ['Delivered', 'पहुँचा दिया'],
+    rejected: ['Rejected', 'अस्वीकार'],
+    cancelled: ['Cancelled', 'रद्द'],
+    expired: ['Not accepted in time', 'समय पर स्वीकार नहीं हुआ'],
+    failed: ['Not delivered', 'नहीं पहुँचा'],
+    review: ['Under review', 'जाँच जारी'],
+    declined: ['Declined', 'नामंज़ूर'],
+    due: ['Due', 'मिलना बाकी'],
+    sent: ['Sent', 'भेज दिया'],
+    received: ['Received', 'मिल गया'],
+  },
+  paymentMethod: {
+    cash: ['Cash', 'नकद'],
+    upi: ['UPI', 'UPI'],
+  },
+  paymentStatus: {
+    pending: ['Not paid yet', 'अभी बाकी'],
+    paid: ['Paid', 'हो गया'],
+    failed: ['Not paid', 'नहीं हुआ'],
+  },
+  stage: {
+    current: ['In use', 'लागू'],
+    requested: ['Waiting for approval', 'मंज़ूरी बाकी'],
+  },
+  kind: {
+    can20l: ['20-litre can', '20 लीटर कैन'],
+    bottle: ['Bottle', 'बोतल'],
+    licence: ['Licence', 'लाइसेंस'],
+    lab_report: ['Lab report', 'लैब रिपोर्ट'],
+    cash_taken: ['Cash taken', 'नकद लिया'],
+    upi_received: ['UPI payment received', 'UPI भुगतान मिला'],
+    refund_sent: ['Refund sent', 'रिफ़ंड भेजा'],
+  },
 };

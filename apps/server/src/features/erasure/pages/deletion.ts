@@ -28,6 +28,7 @@ interface Entry {
 const KEYPADS = {
   phone: html`type="tel" autocomplete="tel"`,
   code: html`inputmode="numeric" autocomplete="one-time-code" autofocus`,
+  name: html`autocomplete="given-name" autofocus`,
   receipt: html`autocomplete="off" autocapitalize="characters" spellcheck="false"`,
 };
 
@@ -39,7 +40,9 @@ function input(text: PageText, name: keyof typeof KEYPADS, { typed = '', problem
 }
 
 function hidden(fields: Record<string, string | undefined>): Html[] {
-  return Object.entries(fields).map(([name, value = '']) => html`<input type="hidden" name="${name}" value="${value}" />`);
+  return Object.entries(fields).map(
+    ([name, value = '']) => html`<input type="hidden" name="${name}" value="${value}" />`,
+  );
 }
 
 function formatDay(lang: Language, day: Date): string {
@@ -49,10 +52,17 @@ function formatDay(lang: Language, day: Date): string {
 /** The choice comes first and has no default, so that Enter later does only what was chosen. */
 function phoneForm(lang: Language, { phone, problem, withdraw }: Partial<Step>): Html {
   const text = texts[lang];
-  const choice = (isWithdrawal: boolean): Html => html`<label class="choice">
-    <input type="radio" name="withdraw" value="${isWithdrawal ? 'yes' : ''}" required ${withdraw === isWithdrawal ? 'checked' : ''} />
-    ${isWithdrawal ? text.withdraw : text.confirm}
-  </label>`;
+  const choice = (isWithdrawal: boolean): Html =>
+    html`<label class="choice">
+      <input
+        type="radio"
+        name="withdraw"
+        value="${isWithdrawal ? 'yes' : ''}"
+        required
+        ${withdraw === isWithdrawal ? 'checked' : ''}
+      />
+      ${isWithdrawal ? text.withdraw : text.confirm}
+    </label>`;
   return card(
     text.askTitle,
     html`<form method="post" action="${link(formPaths.code, lang)}">
@@ -82,7 +92,11 @@ function step(title: string, body: Html): Page {
 export function introPage(lang: Language, now: Date): Page {
   const text = texts[lang];
   const cards = [
-    card(text.erasedOn(formatDay(lang, after(now, deletionDays.due * DAY))), html`<p>${text.delays}</p><small>${text.terms}</small>`),
+    card(
+      text.erasedOn(formatDay(lang, after(now, deletionDays.due * DAY))),
+      html`<p>${text.delays}</p>
+        <small>${text.terms}</small>`,
+    ),
     card(text.goesTitle, bullets(Object.values(text.goes))),
     card(text.staysTitle, html`${bullets(text.stays)}<small>${text.downloadHint}</small>`),
     phoneForm(lang, {}),
@@ -92,24 +106,52 @@ export function introPage(lang: Language, now: Date): Page {
 }
 
 /** Enter presses a form's first button, which is therefore the chosen action. */
-function confirmForm(lang: Language, { phone, code, withdraw }: Step, entry: Html, other: Html): Html {
+function confirmForm(
+  lang: Language,
+  { phone, code, withdraw }: Step,
+  entry: Html,
+  other: Html,
+): Html {
   const text = texts[lang];
   return html`<form method="post" action="${link(formPaths.confirm, lang)}">
     ${hidden({ phone, withdraw: withdraw ? 'yes' : '', ...(code && { code }) })} ${entry}
-    <button class="${withdraw ? 'main' : 'danger'}">${withdraw ? text.withdraw : text.confirm}</button>
+    <button class="${withdraw ? 'main' : 'danger'}">
+      ${withdraw ? text.withdraw : text.confirm}
+    </button>
     ${other}
   </form>`;
 }
 
 function codeForm(lang: Language, at: Step): Html {
   const text = texts[lang];
-  const resend = html`<button formaction="${link(formPaths.code, lang)}" formnovalidate>${text.resend}</button>`;
+  const resend = html`<button formaction="${link(formPaths.code, lang)}" formnovalidate>
+    ${text.resend}
+  </button>`;
   const form = confirmForm(lang, at, input(text, 'code', at), resend);
-  return card(text.codeTitle, html`<p>${text.codeSent(formatPhone(at.phone))}</p>${form}`);
+  return card(
+    text.codeTitle,
+    html`<p>${text.codeSent(formatPhone(at.phone))}</p>
+      ${form}`,
+  );
+}
+
+function nameForm(lang: Language, at: Step): Html {
+  const text = texts[lang];
+  const notMine = html`<p><small>${text.notMineHint}</small></p>
+    <button name="startFresh" value="yes" formnovalidate>${text.notMine}</button>`;
+  return card(
+    text.nameTitle,
+    html`<p>${text.nameLead}</p>
+      ${confirmForm(lang, at, input(text, 'name', at), notMine)}`,
+  );
+}
+
+function freshPage(lang: Language): Html {
+  return card(texts[lang].freshTitle, html`<p role="status">${texts[lang].fresh}</p>`);
 }
 
 export function stepPage(lang: Language, at: Step): Page {
-  const forms = { phone: phoneForm, code: codeForm };
+  const forms = { phone: phoneForm, code: codeForm, name: nameForm, nothing: freshPage };
   return step(texts[lang].deletionTitle, forms[at.asks](lang, at));
 }
 

@@ -6,19 +6,19 @@ import {
   publicPages,
   receiptCode,
   receiptSchema,
+  type RefusalBody,
   smsCode,
 } from '@water/core';
-import { eq } from 'drizzle-orm';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { toRefusal } from '../../../platform/http/errors';
-import { Refusal } from '../../../platform/refusal';
-import { scopeOf, type Services, type Tx } from '../../../platform/services';
+import { found, Refusal } from '../../../platform/refusal';
+import { scopeOf, type Services } from '../../../platform/services';
 import { parseInput } from '../../../platform/validation';
-import { users } from '../../accounts/tables';
-import { sendSmsCode, spendSmsCode } from '../../auth/sms-codes';
+import { sendSmsCode } from '../../auth/sms-codes';
 import { readSettings } from '../../settings/settings';
 import { openRequest, readByReceipt, withdrawRequest } from '../requests';
+import { spendCodeAsHolder } from '../unused-accounts';
 import * as views from './deletion';
 import { link, type Page, renderPage, texts } from './layout';
 import { privacyPage } from './privacy';
@@ -34,6 +34,8 @@ const formSchema = z.object({
   code: typed,
   withdraw: typed,
   receipt: typed,
+  name: typed,
+  startFresh: typed,
   step: typed,
   lang: typed,
 });
@@ -55,21 +57,21 @@ function send(reply: FastifyReply, page: (lang: Language) => Page): FastifyReply
 }
 
 /** A refusal as the pages word it. `missing` words a 404. */
-function explain(reply: FastifyReply, error: unknown, missing: Problem): { status: number; problem: Problem } {
+function explain(
+  reply: FastifyReply,
+  error: unknown,
+  missing: Problem,
+): { status: number; problem: Problem } {
   const { status, body } = toRefusal(error, reply.log);
-  const named = { not_found: missing, invalid_input: body.field }[body.code as string] ?? body.code;
+  const named =
+    { not_found: missing, invalid_input: body.field, confirm_name: 'name' }[body.code as string] ??
+    body.code;
   return { status, problem: named in texts.en.problems ? (named as Problem) : 'other' };
-}
-
-async function userIdOf(tx: Tx, phone: string): Promise<string> {
-  const [user] = await tx.db.select({ id: users.id }).from(users).where(eq(users.phone, phone));
-  if (!user) throw new Refusal('not_found', 'No such account');
-  return user.id;
 }
 
 /** Plain forms with no script, so that they work in any browser and on any connection. */
 export async function mountPages(site: FastifyInstance, services: Services): Promise<void> {
-  const { db, clock, transact } = services;
+  const { db, clock } = services;
   await site.register(formBody);
 
   site.get(publicPages.privacy, async (_, reply) => {
@@ -117,25 +119,48 @@ export async function mountPages(site: FastifyInstance, services: Services): Pro
     const act = withdraw ? withdrawRequest : openRequest;
     try {
       const code = parseInput(smsCode, form.code, 'code');
+      const name = form.name ? parseInput(field.name, form.name, 'name') : undefined;
+      const startFresh = form.startFresh !== '';
       // Only someone who has the code learns whether the number has an account.
-      const { receipt } = await spendSmsCode(transact, { phone, code, purpose: 'deletion' }, async (tx) => act(tx, await userIdOf(tx, phone)));
-      return reply.redirect(link(publicPages.receipt, languageOf(request), { receipt }), 303);
+      const done = await spendCodeAsHolder(
+        services,
+        { phone, code, name, startFresh, purpose: 'deletion' },
+        async (tx, account) =>
+          startFresh && !account ? undefined : act(tx, found(account, 'user').id),
+      );
+      if (!done) return goTo(reply, { asks: 'nothing', phone: '' });
+      return reply.redirect(
+        link(publicPages.receipt, languageOf(request), { receipt: done.receipt }),
+        303,
+      );
     } catch (error) {
       const refused = explain(reply, error, withdraw ? 'no_request' : 'no_account');
-      return goTo(reply, { asks: 'code', phone, withdraw, ...refused });
+      const { code, field: at } =
+        error instanceof Refusal ? error.body : ({} as Partial<RefusalBody>);
+      const naming = {
+        asks: 'name',
+        phone,
+        withdraw,
+        code: form.code.slice(0, LONGEST_ECHO),
+      } as const;
+      if (at === 'name') return goTo(reply, { ...naming, ...refused });
+      return goTo(
+        reply,
+        code === 'confirm_name' ? naming : { asks: 'code', phone, withdraw, ...refused },
+      );
     }
   });
 
   site.get(publicPages.receipt, async (request, reply) => {
     const form = readForm(request.query);
     try {
-      const found = await readByReceipt(db, parseInput(receiptCode, form.receipt, 'receipt'));
-      return send(reply, (lang) =>
-        views.receiptPage(lang, receiptSchema.parse(found), clock.now()),
-      );
+      const kept = await readByReceipt(db, parseInput(receiptCode, form.receipt, 'receipt'));
+      return send(reply, (lang) => views.receiptPage(lang, receiptSchema.parse(kept), clock.now()));
     } catch (error) {
       const { status, problem } = explain(reply, error, 'receipt');
-      return send(reply.status(status), (lang) => views.unknownReceiptPage(lang, { typed: form.receipt, problem }));
+      return send(reply.status(status), (lang) =>
+        views.unknownReceiptPage(lang, { typed: form.receipt, problem }),
+      );
     }
   });
 }

@@ -64,8 +64,16 @@ test('the language follows the link, and else the browser', async () => {
 test('no form is answered with a page, and the link that follows hides the number and lasts an hour', async () => {
   const { phone } = await market().person();
   const links = [];
-  for (const [path, form] of [['code', { phone }], ['code', { phone: '12' }], ['confirm', { phone, code: '000000' }]] as const) {
-    const sending = { method: 'POST', body: new URLSearchParams(form), redirect: 'manual' } as const;
+  for (const [path, form] of [
+    ['code', { phone }],
+    ['code', { phone: '12' }],
+    ['confirm', { phone, code: '000000' }],
+  ] as const) {
+    const sending = {
+      method: 'POST',
+      body: new URLSearchParams(form),
+      redirect: 'manual',
+    } as const;
     const { status, headers } = await fetch(`${market().url}/delete-my-data/${path}`, sending);
     expect(status).toBe(303);
     links.push(headers.get('location')!);

@@ -7,7 +7,7 @@ export type Problem = keyof PageText['problems'];
 
 /** Where a visitor stands in the forms. */
 export interface Step {
-  asks: 'phone' | 'code';
+  asks: 'phone' | 'code' | 'name' | 'nothing';
   phone: string;
   /** Undefined until they have chosen. */
   withdraw?: boolean;
@@ -34,9 +34,17 @@ export function sealStep({ keys, now }: Scope, step: Step): string {
 export function openStep({ keys, now }: Scope, sealed: string): Step | undefined {
   const bytes = Buffer.from(sealed, 'base64url');
   try {
-    const decipher = createDecipheriv(CIPHER, keys.current.key('form_step'), bytes.subarray(0, NONCE_BYTES), { authTagLength: TAG_BYTES });
+    const decipher = createDecipheriv(
+      CIPHER,
+      keys.current.key('form_step'),
+      bytes.subarray(0, NONCE_BYTES),
+      { authTagLength: TAG_BYTES },
+    );
     decipher.setAuthTag(bytes.subarray(NONCE_BYTES, NONCE_BYTES + TAG_BYTES));
-    const text = Buffer.concat([decipher.update(bytes.subarray(NONCE_BYTES + TAG_BYTES)), decipher.final()]);
+    const text = Buffer.concat([
+      decipher.update(bytes.subarray(NONCE_BYTES + TAG_BYTES)),
+      decipher.final(),
+    ]);
     const [expiresAt, step] = JSON.parse(text.toString()) as [number, Step];
     return now.getTime() < expiresAt ? step : undefined;
   } catch {

@@ -10,7 +10,8 @@ export const en = {
   whenTitle: 'When it happens',
   erasedOn: (date: string) => `Ask today, and it is erased on ${date}`,
   delays: `Only an open order, refund or unconfirmed payment of yours can delay that, by ${deadline - due} days at most.`,
-  terms: 'Until then you can withdraw, and can place no new order. An admin may do it sooner, and cannot refuse it.',
+  terms:
+    'Until then you can withdraw, and can place no new order. An admin may do it sooner, and cannot refuse it.',
   goesTitle: 'What is erased',
   goes: {
     account: 'Your name, phone number and settings',
@@ -46,6 +47,16 @@ export const en = {
   confirm: 'Delete my data',
   withdraw: 'Withdraw my request',
   resend: 'Send a new code',
+  nameTitle: 'Is this your account?',
+  nameLead:
+    'This number has not been used here for a long time, and numbers get reissued. Give the first name on the account.',
+  name: 'First name',
+  notMineHint:
+    'Is this number new to you? The earlier holder’s account can give it up, and is then erased.',
+  notMine: 'It is not my account',
+  freshTitle: 'The number is free',
+  fresh:
+    'The earlier account no longer has this number, and will be erased. We hold no account of yours.',
   checkTitle: 'Check a receipt',
   receipt: 'Receipt',
   check: 'Check status',
@@ -68,6 +79,7 @@ export const en = {
     receipt: 'No request has this receipt. It has 16 letters and digits.',
     no_account: 'This number has no account, so there is nothing to delete.',
     no_request: 'This number has no request to withdraw.',
+    name: 'That is not the name on this account. You get 5 tries a day.',
     sms_code_wrong: 'That code is wrong.',
     sms_code_expired: 'That code is no longer good. Ask for a new one.',
     rate_limited: 'Too many tries. Wait a little, then try again.',
