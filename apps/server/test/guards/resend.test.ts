@@ -57,9 +57,9 @@ test.each(writers)('%s, sent twice, leaves what it leaves once', async (name) =>
 
 test.each(Object.entries(frameTable))(
   'the frame %s, sent twice, leaves what it leaves once',
-  async (event, { who, input }) => {
+  async (event, { who, input, ready }) => {
     const socket = await openSocket(world!.people[who[0]] as Person);
-    const frame = input(world!);
+    const frame = { ...input(world!), ...(await ready?.(world!)) };
     const before = await storedRows();
     await socket.send(event as never, frame as never);
     const once = await storedRows();

@@ -17,7 +17,7 @@ import { shopRows } from './routes/shop';
 import { signInRows } from './routes/sign-in';
 import { teamRows } from './routes/team';
 import { vettingRows } from './routes/vetting';
-import { inChat, type RouteName, type Row } from './row';
+import { inChat, newOrder, type RouteName, type Row, signedIn } from './row';
 import type { World } from './world';
 
 export const endpoints: Record<string, Endpoint> = { ...api, ...adminApi };
@@ -48,12 +48,21 @@ export async function readyRequest(name: string, world: World) {
   return () => by.attempt(endpoints[name]!, request);
 }
 
-type FrameRow = Required<Pick<Row, 'who' | 'input'>>;
+type FrameRow = Required<Pick<Row, 'who' | 'input'>> & Pick<Row, 'ready'>;
 
 export const frameTable: Record<Exclude<ClientEvent, 'heartbeat'>, FrameRow> = {
   'chat:send': {
     who: inChat,
     input: ({ order }) => ({ orderId: order.id, text: 'Hello', clientId: randomUUID() }),
+  },
+  'notification:shown': {
+    who: signedIn,
+    input: () => ({ id: randomUUID() }),
+    async ready(world) {
+      await newOrder(world, 'out_for_delivery');
+      const { items } = await world.people.customer.call(api.listNotifications);
+      return { id: items[0]?.id };
+    },
   },
   'driver:ping': {
     who: ['driver'],
