@@ -33,7 +33,6 @@ function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactE
           </Link>
         </Alert>
       )}
-      <Vitals />
       {settings && !settings.terms && !settings.termsInHindi && (
         <Alert severity="warning">
           Sign-in links to terms of use, and there are none.{' '}
@@ -46,6 +45,7 @@ function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactE
           <Link to="/settings">Add your name and grievance contact.</Link>
         </Alert>
       )}
+      <Vitals />
       <Box
         sx={{
           display: 'grid',

@@ -13,30 +13,23 @@ export function droppedLogLines(): number {
 }
 
 /** Standard output, which loses lines sooner than hold up or end the process. */
-export function lossyOutput(): DestinationStream & {
-  flush(done?: (error?: Error | null) => void): void;
-} {
+export function lossyOutput(): DestinationStream {
   const { stdout } = process;
   let [batch, lines] = ['', 0];
 
-  function flush(done?: (error?: Error | null) => void): void {
+  function flush(): void {
     const [text, count] = [batch, lines];
+    if (count === 0) return;
     [batch, lines] = ['', 0];
-    const settle = (error?: Error | null): void => {
-      if (error) dropped += count;
-      done?.(error);
-    };
-    if (stdout.writableLength > MOST_UNWRITTEN) settle(new Error('The log is not being read'));
-    else stdout.write(text, settle);
+    if (stdout.writableLength > MOST_UNWRITTEN) dropped += count;
+    else stdout.write(text, (error) => (dropped += error ? count : 0));
   }
 
-  const flushAny = (): void => void (lines > 0 && flush());
   // Each write hears of its own failure. Unheard, this event would end the process.
   stdout.on('error', () => undefined);
-  setInterval(flushAny, BATCH_EVERY_MS).unref();
-  process.on('exit', flushAny);
+  setInterval(flush, BATCH_EVERY_MS).unref();
+  process.on('exit', flush);
   return {
-    flush,
     write(line) {
       batch += line;
       lines++;

@@ -49,7 +49,7 @@ export function requireFewCancellations(moments: number[], now: Date): void {
   const wait = (runEnd ?? -Infinity) + HOUR - now.getTime();
   if (wait <= 0) return;
   throw new Refusal(
-    'rate_limited',
+    'limit_reached',
     `After ${limit} cancelled or unpaid orders in an hour, wait an hour to order again`,
     { cause: 'cancellations', limit, retryAfterSeconds: Math.ceil(wait / SECOND) },
   );
