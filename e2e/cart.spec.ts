@@ -40,7 +40,7 @@ test('after a lost reply the cart cannot be edited into a second order', async (
   market,
   openWithSignal,
 }) => {
-  const shop = await market.shop();
+  await market.shop();
   const { person } = await market.customer();
   const [phone, signal] = await openWithSignal(person);
   await phone.getByTestId('supplier-card').click();

@@ -32,7 +32,11 @@ export function SupplierSummary({ supplier, doorstep }: Props): ReactElement {
         {km !== undefined && doorstep && reaches(supplier, doorstep) && (
           <Figure
             value={formatMinutes(deliveryMinutes(km, typicalMinutes))}
-            label={t(typicalMinutes ? 'browse.supplier.etaFromRecord' : 'browse.supplier.eta')}
+            label={t(
+              deliveryMinutes(km, typicalMinutes) === typicalMinutes
+                ? 'browse.supplier.etaFromRecord'
+                : 'browse.supplier.eta',
+            )}
           />
         )}
       </Row>

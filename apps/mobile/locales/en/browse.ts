@@ -145,7 +145,7 @@ export const browse = {
     badPincode: 'Enter the 6 digits of your PIN code.',
   },
   supplier: {
-    etaFromRecord: 'by its record',
+    etaFromRecord: 'usual delivery',
     everyDay: 'Every day',
     title: 'Supplier',
     away: 'from your door',

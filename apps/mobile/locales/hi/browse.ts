@@ -146,7 +146,7 @@ export const browse: typeof english = {
     badPincode: 'अपने पिन कोड के 6 अंक लिखें।',
   },
   supplier: {
-    etaFromRecord: 'रिकॉर्ड के हिसाब से',
+    etaFromRecord: 'आम तौर पर',
     everyDay: 'हर दिन',
     title: 'सप्लायर',
     away: 'आपके दरवाज़े से',
