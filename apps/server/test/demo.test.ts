@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { api } from '@water/core';
+import { api, problemStatuses } from '@water/core';
+import { adminApi } from '@water/core/admin';
 import { expect, onTestFinished, test } from 'vitest';
 import { Client, signIn } from './support/client';
 import { runCommand, startProcess } from './support/process';
@@ -34,6 +35,8 @@ test('the demo seeds a market, refuses a second copy, and keeps its orders acros
   expect(nearby.filter(({ name }) => !name.endsWith('(demo)'))).toEqual([]);
   const { id: supplierId, ratingCount } = nearby[0];
   expect((await owner.call(api.listOrders, { limit: 100 })).items).toHaveLength(ratingCount);
+  const { items: problems } = await admin.call(adminApi.listProblems);
+  expect(new Set(problems.map(({ status }) => status))).toEqual(new Set(problemStatuses));
 
   const [last] = (await customer.call(api.listOrders)).items;
   const { items, skipped } = await customer.call(api.reorder, { id: last.id });

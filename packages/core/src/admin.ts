@@ -3,6 +3,7 @@ import { erasureAdminEndpoints } from './api/admin/erasure';
 import { moderationEndpoints } from './api/admin/moderation';
 import { operatorEndpoints } from './api/admin/operator';
 import { oversightEndpoints } from './api/admin/oversight';
+import { problemAdminEndpoints } from './api/admin/problems';
 import { settlementEndpoints } from './api/admin/settlements';
 import { statementEndpoints } from './api/admin/statements';
 import { vettingEndpoints } from './api/admin/vetting';
@@ -12,6 +13,7 @@ export * from './api/admin/erasure';
 export * from './api/admin/moderation';
 export * from './api/admin/operator';
 export * from './api/admin/oversight';
+export * from './api/admin/problems';
 export * from './api/admin/statements';
 export * from './api/admin/vetting';
 
@@ -22,6 +24,7 @@ export const adminApi = {
   ...moderationEndpoints,
   ...operatorEndpoints,
   ...oversightEndpoints,
+  ...problemAdminEndpoints,
   ...settlementEndpoints,
   ...statementEndpoints,
   ...vettingEndpoints,

@@ -37,6 +37,11 @@ const forTheRecord = { ...ofOrder, urgency: 'news', unseen: 'never' } as const;
 const notComing = { ...ofOrder, look: 'bad', smsTo: ['customer'] } as const;
 const cancelled = { ...notComing, smsTo: ['customer', 'supplier_staff'] } as const;
 const ofMoney = { ...ofOrder, look: 'money', says: ['amount'] } as const;
+const ofProblem = {
+  ...ofOrder,
+  says: [],
+  opens: { customer: '/order/:order/problem', supplier_staff: '/shop/problem/:order' },
+} as const;
 const ofStanding = {
   urgency: 'update',
   unseen: 'until_read',
@@ -81,6 +86,14 @@ const rules = {
   refund_upi_id_given: ofMoney,
   refund_sent: ofMoney,
   refund_received: { ...forTheRecord, look: 'money', says: ['amount'] },
+
+  problem_reported: { ...ofProblem, look: 'warning', mutedBy: undefined },
+  problem_answered: { ...ofProblem, look: 'chat', mutedBy: undefined },
+  problem_with_admin: { ...ofProblem, look: 'warning' },
+  problem_accepted: { ...ofProblem, look: 'good', urgency: 'news' },
+  problem_unopposed: { ...ofProblem, look: 'order', urgency: 'news' },
+  problem_upheld: { ...ofProblem, look: 'order' },
+  problem_dismissed: { ...ofProblem, look: 'order' },
 
   chat_message: { ...ofOrder, look: 'chat', says: [], mutedBy: 'notifyChat', opens: { customer: chat, supplier_staff: chat, driver: chat } },
 

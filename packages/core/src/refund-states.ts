@@ -18,4 +18,4 @@ export function isOpenRefundStatus(status: RefundStatus): boolean {
 
 export const openRefundStatuses = refundStatuses.filter(isOpenRefundStatus);
 
-export const refundCauses = ['undelivered', 'paid_twice'] as const;
+export const refundCauses = ['undelivered', 'paid_twice', 'problem'] as const;

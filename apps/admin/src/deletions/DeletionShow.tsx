@@ -37,6 +37,7 @@ function EraseNow({
   openOrders,
   openRefunds,
   openClaims,
+  openProblems,
   soleOwner,
 }: DeletionRecord): ReactElement {
   const consequences = [
@@ -45,6 +46,7 @@ function EraseNow({
     openRefunds > 0 && 'Open refunds keep their amount and order number, for you to settle.',
     openClaims > 0 &&
       'Settle their payment claims first: the UTR goes, and nobody can then repay them.',
+    openProblems > 0 && 'Decide their open problems first: their words and photos go.',
     soleOwner && 'Their supplier is suspended.',
   ];
   return (

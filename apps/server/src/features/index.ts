@@ -8,6 +8,7 @@ import { chat } from './chat';
 import { checkout } from './checkout';
 import { coupons } from './coupons';
 import { delivery } from './delivery';
+import { disputes } from './disputes';
 import { erasure } from './erasure';
 import { inbox } from './notifications';
 import { moves } from './order-moves';
@@ -36,6 +37,7 @@ export const features: Feature[] = [
   checkout,
   coupons,
   delivery,
+  disputes,
   erasure,
   inbox,
   moves,

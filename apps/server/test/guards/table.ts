@@ -11,6 +11,7 @@ import { erasureRows } from './routes/erasure';
 import { officeRows } from './routes/office';
 import { orderRows } from './routes/orders';
 import { paymentRows } from './routes/payments';
+import { problemRows } from './routes/problems';
 import { reviewRows } from './routes/reviews';
 import { serviceRows } from './routes/service';
 import { shopRows } from './routes/shop';
@@ -32,6 +33,7 @@ export const routeTable: Record<RouteName, Row> = {
   ...officeRows,
   ...orderRows,
   ...paymentRows,
+  ...problemRows,
   ...reviewRows,
   ...serviceRows,
   ...shopRows,

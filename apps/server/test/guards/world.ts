@@ -1,7 +1,7 @@
 import { api } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { FIXED_SMS_CODE } from '../../src/modes/trial-config';
-import { Market, newPhone } from '../support/market';
+import { Market, newPhone, photo } from '../support/market';
 
 /** One delivery under way, with everyone who might have a view on it and one of everything to act on. */
 export async function buildWorld(url: string, market = new Market(url)) {
@@ -27,6 +27,8 @@ export async function buildWorld(url: string, market = new Market(url)) {
     stars: 4,
     text: 'Good',
   });
+  await customer.person.call(api.reportProblem, { id: delivered.id, kind: 'other', text: 'Late' });
+  await customer.person.call(api.addProblemPhoto, { id: delivered.id, upload: photo });
   const order = await market.order(customer, shop, 'out_for_delivery');
   for (const { id: driverId } of [replacedDriver, removedDriver])
     await owner.call(api.assignDriver, { id: order.id, driverId });

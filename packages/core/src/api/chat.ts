@@ -31,6 +31,10 @@ export const chatEndpoints = defineEndpoints({
     path: '/orders/:id/messages',
     summary: "An order's chat, newest first",
     query: field.pageQuery,
-    reply: field.pageOf(messageSchema).extend({ readOnly: z.boolean() }),
+    reply: field.pageOf(messageSchema).extend({
+      readOnly: z.boolean(),
+      /** A party has reported the chat, or sent the order's problem to an admin. */
+      openToAdmins: z.boolean(),
+    }),
   },
 });

@@ -10,6 +10,7 @@ import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
+import { problemEndpoints } from './problems';
 import { ratingEndpoints } from './ratings';
 import { serviceEndpoints } from './service';
 import { shopEndpoints } from './shop';
@@ -30,6 +31,7 @@ export const api = {
   ...orderEndpoints,
   ...paymentEndpoints,
   ...placeEndpoints,
+  ...problemEndpoints,
   ...ratingEndpoints,
   ...serviceEndpoints,
   ...shopEndpoints,

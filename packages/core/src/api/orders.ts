@@ -8,6 +8,7 @@ import { addressSnapshotSchema } from './accounts';
 import { billSchema, orderItemSchema, quoteSchema } from './bill';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
+import { problemSummarySchema } from './problem-fields';
 import { ratingSchema } from './ratings';
 
 export const paymentMethods = ['cash', 'upi'] as const;
@@ -71,6 +72,8 @@ export const orderSchema = billSchema.extend({
   dismissalReason: z.string().nullable().default(null),
   /** The latest. An order has one open refund at a time. */
   refund: refundSchema.nullable(),
+  /** Not for its driver. */
+  problem: problemSummarySchema.nullable().default(null),
 
   /** Only for the order's customer, and only while it is open. */
   deliveryCode: z.string().optional(),
@@ -180,8 +183,9 @@ export type Reorder = z.output<typeof reorderSchema>;
  * `money`: closed orders with a claim to confirm, a refund to finish or, for the supplier and its
  * driver, cash that nobody has recorded.
  * `alerts`: orders, open or closed, with a lock that the supplier has yet to see.
+ * `problems`: a customer's or a supplier's orders with a problem that has not closed.
  */
-export const orderViews = ['open', 'closed', 'money', 'alerts'] as const;
+export const orderViews = ['open', 'closed', 'money', 'alerts', 'problems'] as const;
 export type OrderView = (typeof orderViews)[number];
 
 /** Who may act is decided for each order, so that a stranger's order is always a 404. */

@@ -36,6 +36,7 @@ export const profileColumns = {
   record: packedOrNull({
     orders: trackRecords.orders,
     delivered: trackRecords.delivered,
+    upheld: trackRecords.upheld,
     typicalMinutes: trackRecords.typicalMinutes,
   }),
 };

@@ -6,6 +6,7 @@ import { route } from '../../platform/http/route';
 import { users } from '../accounts/tables';
 import { loadOrder } from '../orders/access';
 import type { OrderRow } from '../orders/tables';
+import { isOpenToAdmins } from './admin-access';
 import { messages } from './tables';
 
 const value = sql.placeholder;
@@ -43,5 +44,5 @@ export const threadRoute = route(api.listMessages, async ({ db, now, user, param
     below: sequenceBelow(query.cursor),
     limit: query.limit + 1,
   });
-  return { ...toPage(rows, query.limit, (row) => row.sequence), readOnly: isReadOnly(order, now) };
+  return { ...toPage(rows, query.limit, (row) => row.sequence), readOnly: isReadOnly(order, now), openToAdmins: await isOpenToAdmins(db, order.id) };
 });

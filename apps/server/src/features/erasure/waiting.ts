@@ -4,6 +4,7 @@ import type { Db } from '../../platform/database/database';
 import { users } from '../accounts/tables';
 import { hasUnsettledClaim, openOrdersOf, orders } from '../orders/tables';
 import { isOpenRefund, refunds } from '../money/tables';
+import { isUnclosedProblem, problems } from '../problems/tables';
 import { countHoldings } from './holdings';
 import { readSubject, soleSupplierId } from './subject';
 
@@ -18,11 +19,14 @@ const openRefunds = sql`select ${orders.id} from ${refunds} join ${orders} on ${
   where ${isOpenRefund} and (${theirMoney})`;
 const openClaims = sql`select ${orders.id} from ${orders}
   where ${hasUnsettledClaim(orders)} and (${theirMoney})`;
+const openProblems = sql`select ${problems.orderId} from ${problems} where ${isUnclosedProblem}
+  and (${problems.customerId} = ${users.id} or ${problems.supplierId} = ${soleSupplierId})`;
 
 const holds: Record<ErasureHold, SQL> = {
   order: openOrders,
   refund: openRefunds,
   claim: openClaims,
+  problem: openProblems,
 };
 const everyHold = sql.join(
   erasureHolds.map((hold) => sql`select id, ${hold}::text as hold from (${holds[hold]}) ids (id)`),
@@ -35,6 +39,7 @@ export const waitingCounts = {
   openOrders: countOf(openOrders),
   openRefunds: countOf(openRefunds),
   openClaims: countOf(openClaims),
+  openProblems: countOf(openProblems),
 };
 export const hasNothingOpen = sql`(not exists (${everyHold}))`;
 

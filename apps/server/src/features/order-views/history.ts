@@ -13,6 +13,7 @@ import {
   openOrdersOf,
   orders,
 } from '../orders/tables';
+import { isUnclosedProblem, problems } from '../problems/tables';
 import { type OrderReply, presentOrder, selectOrders } from './view';
 
 const value = sql.placeholder;
@@ -22,6 +23,8 @@ const ofMySupplier = eq(orders.supplierId, mySupplier);
 const views: Record<Exclude<OrderView, 'open'>, SQL> = {
   closed: not(isOpenOrder),
   alerts: sql`${orders.lockAlert}`,
+  problems: sql`${orders.id} = any(array(select ${problems.orderId} from ${problems} where ${isUnclosedProblem}
+    and (${problems.customerId} = ${me} or ${problems.supplierId} = ${value('staffOf')})))`,
   // Starting from the short lists of unfinished business avoids reading the whole history.
   money: sql`${orders.id} = any(array(${ordersAwaitingRefund}
     union all select ${orders.id} from ${orders} where ${hasUnsettledClaim(orders)}
@@ -56,7 +59,8 @@ export async function listOrders(
   const narrowed = view === 'open' ? open : view && views[view];
   const select = (statements[`${role} ${view}`] ??= preparePage(all, narrowed));
   const below = sequenceBelow(cursor);
-  const rows = await select(scope.db).execute({ id, supplierId, below, limit: limit + 1 });
+  const staffOf = party === 'supplier' ? supplierId : null;
+  const rows = await select(scope.db).execute({ id, supplierId, staffOf, below, limit: limit + 1 });
   const { items, nextCursor } = toPage(rows, limit, ({ order }) => order.number);
   return { items: items.map(({ order }) => presentOrder(scope, order, party)), nextCursor };
 }

@@ -11,6 +11,7 @@ import type { Scope } from '../../platform/services';
 import { users } from '../accounts/tables';
 import { revealCode } from '../orders/code';
 import { refunds } from '../money/tables';
+import { problems } from '../problems/tables';
 import { ratings } from '../ratings/tables';
 import { admit, maySeeAddress, partyOf, type Viewer } from '../orders/access';
 import { orders } from '../orders/tables';
@@ -33,6 +34,12 @@ const selectedOrder = packed({
     utr: refunds.utr,
     reason: refunds.reason,
   }),
+  problem: packedOrNull({
+    status: problems.status,
+    kind: problems.kind,
+    dueAt: problems.dueAt,
+    outcome: problems.outcome,
+  }),
   rating: packedOrNull({
     stars: ratings.stars,
     text: ratings.text,
@@ -50,6 +57,7 @@ export const selectOrders = (db: Db) =>
     .leftJoin(customers, eq(customers.id, orders.customerId))
     .leftJoin(drivers, eq(drivers.id, orders.driverId))
     .leftJoin(refunds, eq(refunds.orderId, orders.id))
+    .leftJoin(problems, eq(problems.orderId, orders.id))
     .leftJoin(ratings, eq(ratings.orderId, orders.id));
 
 export type SelectedOrder = typeof selectedOrder._.type;
@@ -97,6 +105,7 @@ export function presentOrder(
     payeeUpiId: seesAccounts ? order.payeeUpiId : null,
     upiRef: seesAccounts ? order.upiRef : null,
     refund: seesAccounts ? order.refund : null,
+    problem: seesAccounts ? order.problem : null,
 
     deliveryCode: isCustomer ? revealCode(keys, order) : undefined,
     codeVersion: order.codeVersion,

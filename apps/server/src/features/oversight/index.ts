@@ -9,6 +9,7 @@ import { countDeletionsNearDeadline } from '../erasure/queue';
 import { deletionRequests, isPending } from '../erasure/tables';
 import { orders } from '../orders/tables';
 import { presentOrder, selectOrders } from '../order-views/view';
+import { isWithAdmin, problems } from '../problems/tables';
 import { reviewReports } from '../ratings/tables';
 import { suppliers } from '../suppliers/tables';
 import { concernFilters, numberOrPhoneFilter } from './order-filters';
@@ -29,6 +30,7 @@ export const oversight: Feature = {
       return {
         approvals: await countWaiting(db, suppliers.sequence, isNotNull(suppliers.waitingSince)),
         reportedReviews: await countWaiting(db, reviewReports.ratingId),
+        problems: await countWaiting(db, problems.sequence, isWithAdmin),
         orders: concerns,
         deletions: await countWaiting(db, deletionRequests.sequence, isPending),
         deletionsNearDeadline: await countDeletionsNearDeadline(call),

@@ -3,6 +3,7 @@ import type { OrderConcern } from '@water/core/admin';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import { invalidInput } from '../../platform/refusal';
 import { users } from '../accounts/tables';
+import { chatReports, isUnhandledReport } from '../chat/tables';
 import { hasUnsettledClaim, isOpenOrder, isUnpaidDelivery, orders } from '../orders/tables';
 import { ordersAwaitingRefund } from '../money/tables';
 
@@ -13,6 +14,7 @@ export const concernFilters: Record<OrderConcern, SQL> = {
   refund: sql`${orders.id} = any(array(${ordersAwaitingRefund}))`,
   claim: hasUnsettledClaim(orders),
   unpaid: isUnpaidDelivery(orders),
+  chat: sql`${orders.id} = any(array(select ${chatReports.orderId} from ${chatReports} where ${isUnhandledReport}))`,
 };
 
 export function numberOrPhoneFilter(typed: string): SQL {

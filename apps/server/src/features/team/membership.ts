@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
@@ -14,6 +14,7 @@ import { lockUser, type UserRow } from '../accounts/users';
 import { addToJournal } from '../journal/record';
 import { notify } from '../notifications/notify';
 import { openBusinessOf, releaseDriver } from '../order-moves/system-moves';
+import { isUnclosedProblem, problems } from '../problems/tables';
 import { takeInvitation } from './invitations';
 import { invitations } from './tables';
 
@@ -75,6 +76,11 @@ async function refuseIfBusy(tx: Tx, user: UserRow): Promise<void> {
   if (openRefunds > 0) {
     throw new Refusal('invalid_state', 'Your refund must be settled before your role can change', {
       cause: 'open_refunds',
+    });
+  }
+  if (await tx.db.$count(problems, and(eq(problems.customerId, user.id), isUnclosedProblem))) {
+    throw new Refusal('invalid_state', 'Your problem must close before your role can change', {
+      cause: 'open_problems',
     });
   }
 }

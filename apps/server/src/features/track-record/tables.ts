@@ -8,6 +8,8 @@ export const trackRecords = pgTable(
     supplierId: uuid().primaryKey(),
     orders: integer().notNull().default(0),
     delivered: integer().notNull().default(0),
+    /** Those of `delivered` with a problem that an admin upheld. */
+    upheld: integer().notNull().default(0),
     typicalMinutes: integer(),
     /** When to count again: an order has closed, or the oldest one leaves the window. */
     dueAt: moment(),

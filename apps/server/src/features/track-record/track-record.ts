@@ -4,6 +4,7 @@ import { prepared } from '../../platform/database/prepared';
 import { eachDueRow } from '../../platform/due-rows';
 import type { Scope } from '../../platform/services';
 import { orders } from '../orders/tables';
+import { problems } from '../problems/tables';
 import { suppliers } from '../suppliers/tables';
 import { copyTypicalMinutes } from '../suppliers/writes';
 import { trackRecords } from './tables';
@@ -12,13 +13,13 @@ const markDue = prepared((db) =>
   db
     .insert(trackRecords)
     .select(
-      sql`select distinct id, 0, 0, null::int, ${sql.placeholder('now')}::timestamptz
+      sql`select distinct id, 0, 0, 0, null::int, ${sql.placeholder('now')}::timestamptz
         from unnest(${sql.placeholder('supplierIds')}::uuid[]) as id order by id`,
     )
     .onConflictDoUpdate({ target: trackRecords.supplierId, set: { dueAt: sql`excluded.due_at` } }),
 );
 
-/** Call when an order closes or a payment claim is ruled on. The sweep does the counting. */
+/** Call when an order closes or a payment claim or problem is ruled on. The sweep does the counting. */
 export async function queueRecount({ db, now }: Scope, supplierIds: string[]): Promise<void> {
   await markDue(db).execute({ supplierIds, now: now.toISOString() });
 }
@@ -34,11 +35,11 @@ export async function recount({ db, now }: Scope, supplierIds: string[]): Promis
   const delivered = sql`filter (where ${orders.status} = 'delivered')`;
   const minutes = sql`extract(epoch from ${orders.closedAt} - ${orders.placedAt}) / 60`;
   await db.execute(sql`
-    update ${trackRecords} set (orders, delivered, typical_minutes, due_at) = (
-      select count(*), count(*) ${delivered},
+    update ${trackRecords} set (orders, delivered, upheld, typical_minutes, due_at) = (
+      select count(*), count(*) ${delivered}, count(*) filter (where ${problems.outcome} = 'upheld'),
         ceil(percentile_cont(0.5) within group (order by ${minutes}) ${delivered}),
         min(${orders.closedAt}) + make_interval(hours => ${trackRecordRules.days * 24})
-      from ${orders}
+      from ${orders} left join ${problems} on ${problems.orderId} = ${orders.id}
       where ${orders.supplierId} = ${trackRecords.supplierId} and ${orders.closedAt} > ${since} and ${counts})
     where ${inArray(trackRecords.supplierId, supplierIds)}`);
   const behind = await copyTypicalMinutes(db, supplierIds, typicalMinutesOf(sql`${suppliers}.id`));
@@ -65,9 +66,9 @@ function typicalMinutesOf(supplierId: SQL): SQL {
 }
 
 export function shownTrackRecord(
-  record: Pick<typeof trackRecords.$inferSelect, 'orders' | 'delivered' | 'typicalMinutes'> | null,
+  record: Pick<typeof trackRecords.$inferSelect, 'orders' | 'delivered' | 'upheld' | 'typicalMinutes'> | null,
 ): SupplierPage['trackRecord'] {
   if (!record || record.orders < trackRecordRules.minOrders) return null;
-  const { orders, delivered, typicalMinutes } = record;
-  return { orders, completionRate: delivered / orders, typicalMinutes };
+  const { orders, delivered, upheld, typicalMinutes } = record;
+  return { orders, completionRate: delivered / orders, problemRate: upheld && upheld / delivered, typicalMinutes };
 }

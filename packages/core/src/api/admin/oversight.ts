@@ -6,7 +6,7 @@ import * as field from '../fields';
 import { orderSchema } from '../orders';
 
 /** Why an order may need an admin. */
-export const orderConcerns = ['locked', 'stalled', 'refund', 'claim', 'unpaid'] as const;
+export const orderConcerns = ['locked', 'stalled', 'refund', 'claim', 'unpaid', 'chat'] as const;
 export type OrderConcern = (typeof orderConcerns)[number];
 
 /** A count on the first screen stops here, so that a backlog cannot slow it. */
@@ -19,12 +19,14 @@ const sortedPage = field.pageQuery.extend({
 export const attentionSchema = z.object({
   approvals: z.int(),
   reportedReviews: z.int(),
+  problems: z.int(),
   orders: z.object({
     locked: z.int(),
     stalled: z.int(),
     refund: z.int(),
     claim: z.int(),
     unpaid: z.int(),
+    chat: z.int(),
   }),
   deletions: z.int(),
   deletionsNearDeadline: z.int(),

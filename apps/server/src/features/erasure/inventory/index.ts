@@ -3,6 +3,7 @@ import type { ClassedTable } from './classify';
 import { marketTables } from './market';
 import { moneyTables } from './money';
 import { orderTables } from './orders';
+import { problemTables } from './problems';
 import { wordTables } from './words';
 
 /**
@@ -14,6 +15,7 @@ export const inventory: ClassedTable[] = [
   ...marketTables,
   ...orderTables,
   ...moneyTables,
+  ...problemTables,
   ...wordTables,
   accountTable,
 ];

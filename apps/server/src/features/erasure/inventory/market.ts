@@ -116,7 +116,7 @@ export const marketTables = [
     ],
   }),
   classify(trackRecords, {
-    plain: ['supplierId', 'orders', 'delivered', 'typicalMinutes', 'dueAt'],
+    plain: ['supplierId', 'orders', 'delivered', 'upheld', 'typicalMinutes', 'dueAt'],
   }),
   classify(importedGeography, { plain: ['id', 'boundary', 'places'] }),
   classify(dailySales, {
