@@ -20,7 +20,14 @@ export function DeletionPills({ request }: { request: QueuedDeletion }): ReactEl
 const some = (count: number, thing: string): string =>
   count > 0 ? `${count} ${thing}${count > 1 ? 's' : ''}` : '';
 
-function waitsOn({ status, openOrders, openRefunds, openClaims, openProblems, dueAt }: QueuedDeletion): string {
+function waitsOn({
+  status,
+  openOrders,
+  openRefunds,
+  openClaims,
+  openProblems,
+  dueAt,
+}: QueuedDeletion): string {
   if (status !== 'pending') return '';
   const open = [
     some(openOrders, 'open order'),

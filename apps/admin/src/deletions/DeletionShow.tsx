@@ -72,9 +72,12 @@ function StillOpen({ open, soleOwner }: DeletionRecord): ReactElement {
             Order {number}
           </Link>,
           inWords(
-            { order: status, refund: `refund_${refundStatus}`, claim: 'unsettled_payment_claim' }[
-              waitsFor
-            ],
+            {
+              order: status,
+              refund: `refund_${refundStatus}`,
+              problem: 'open_problem',
+              claim: 'unsettled_payment_claim',
+            }[waitsFor],
           ),
         ])}
       />

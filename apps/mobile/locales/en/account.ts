@@ -86,7 +86,11 @@ export const account = {
     openTitle: 'Still open',
     openHint: 'Erasure waits for these, until its last date.',
     order: 'Order #{{number}}',
-    waitsFor: { problem: 'A reported problem is not closed yet', refund: 'Refund not finished', claim: 'A UPI payment is not confirmed yet' },
+    waitsFor: {
+      problem: 'A reported problem is not closed yet',
+      refund: 'Refund not finished',
+      claim: 'A UPI payment is not confirmed yet',
+    },
     goesTitle: 'What is erased',
     goes: {
       account: 'Your name, number and settings',

@@ -83,7 +83,11 @@ export const account: typeof english = {
     openTitle: 'अभी खुले हैं',
     openHint: 'आख़िरी तारीख़ तक इनका इंतज़ार किया जाएगा।',
     order: 'ऑर्डर #{{number}}',
-    waitsFor: { problem: 'शिकायत अभी बंद नहीं हुई', refund: 'रिफ़ंड पूरा नहीं हुआ', claim: 'UPI भुगतान की पुष्टि अभी बाकी है' },
+    waitsFor: {
+      problem: 'शिकायत अभी बंद नहीं हुई',
+      refund: 'रिफ़ंड पूरा नहीं हुआ',
+      claim: 'UPI भुगतान की पुष्टि अभी बाकी है',
+    },
     goesTitle: 'क्या मिटेगा',
     goes: {
       account: 'आपका नाम, नंबर और सेटिंग',

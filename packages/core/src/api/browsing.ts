@@ -76,9 +76,13 @@ export const supplierPageSchema = listing.extend({
   /** How many ratings gave 1 to 5 stars, in that order. */
   starCounts: z.array(z.int()),
   trackRecord: z
-    .object({ orders: z.int(), completionRate: z.number(),
- /** The share of delivered orders with a problem that an admin upheld. */
- problemRate: z.number(), typicalMinutes: z.int().nullable() })
+    .object({
+      orders: z.int(),
+      completionRate: z.number(),
+      /** The share of delivered orders with a problem that an admin upheld. */
+      problemRate: z.number(),
+      typicalMinutes: z.int().nullable(),
+    })
     .nullable(),
 });
 export type SupplierPage = z.output<typeof supplierPageSchema>;

@@ -90,7 +90,12 @@ describe.each(engines)('the supplier page on %s', (engine) => {
 
     const ruling = { id: ignored.id, upheld: true, reason: 'The bank statement shows it' };
     await (await market().admin()).call(adminApi.settleClaim, ruling);
-    expect(await record()).toEqual({ orders: 10, completionRate: 0.8, problemRate: 0, typicalMinutes: 1 });
+    expect(await record()).toEqual({
+      orders: 10,
+      completionRate: 0.8,
+      problemRate: 0,
+      typicalMinutes: 1,
+    });
     await market().advance(89 * DAY);
     expect(await record()).toMatchObject({ orders: 10 });
     await market().advance(DAY);

@@ -35,7 +35,12 @@ export const reportRoutes = [
       // One row for each reporter: other words put the chat back in the queue, the same add nothing.
       await tx.db
         .insert(chatReports)
-        .values({ ...said, orderId: order.id, reporterId: user.id, party: party as Message['party'] })
+        .values({
+          ...said,
+          orderId: order.id,
+          reporterId: user.id,
+          party: party as Message['party'],
+        })
         .onConflictDoUpdate({
           target: [chatReports.reporterId, chatReports.orderId],
           set: said,

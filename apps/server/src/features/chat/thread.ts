@@ -44,5 +44,9 @@ export const threadRoute = route(api.listMessages, async ({ db, now, user, param
     below: sequenceBelow(query.cursor),
     limit: query.limit + 1,
   });
-  return { ...toPage(rows, query.limit, (row) => row.sequence), readOnly: isReadOnly(order, now), openToAdmins: await isOpenToAdmins(db, order.id) };
+  return {
+    ...toPage(rows, query.limit, (row) => row.sequence),
+    readOnly: isReadOnly(order, now),
+    openToAdmins: await isOpenToAdmins(db, order.id),
+  };
 });

@@ -132,8 +132,12 @@ test('three customers doubting the water in 7 days go to the head of the queue',
   expect(third.problem?.status).toBe('with_admin');
 
   const queue: string[] = [];
-  for (let cursor: string | null | undefined; cursor !== null; ) {
-    const page = await admin.call(adminApi.listProblems, { status: 'with_admin', limit: 2, cursor });
+  for (let cursor: string | null | undefined; cursor !== null;) {
+    const page = await admin.call(adminApi.listProblems, {
+      status: 'with_admin',
+      limit: 2,
+      cursor,
+    });
     queue.push(...page.items.map(({ id }) => id));
     cursor = page.nextCursor;
   }
@@ -141,7 +145,11 @@ test('three customers doubting the water in 7 days go to the head of the queue',
   const others = [stale, unrelated, accepted].map(({ id }) => id);
   expect(queue.filter((id) => [...ours, ...others].includes(id))).toEqual(ours);
 
-  const side = await owner.call(api.answerProblem, { id: third.id, refundPaise: 0, text: 'New lot' });
+  const side = await owner.call(api.answerProblem, {
+    id: third.id,
+    refundPaise: 0,
+    text: 'New lot',
+  });
   expect(side.problem).toMatchObject({ status: 'with_admin', dueAt: null });
 });
 

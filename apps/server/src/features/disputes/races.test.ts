@@ -38,13 +38,20 @@ describeOnPostgres('problems, with everyone acting at once', () => {
           accept: () => person.attempt(api.acceptAnswer, { id }),
           escalate: () => person.attempt(api.escalateProblem, { id }),
           uphold: () => admin.attempt(adminApi.decideProblem, { ...decision, upheld: true }),
-          dismiss: () => admin.attempt(adminApi.decideProblem, { ...decision, refundPaise: 0, upheld: false }),
+          dismiss: () =>
+            admin.attempt(adminApi.decideProblem, { ...decision, refundPaise: 0, upheld: false }),
           pay: () =>
             person
               .attempt(api.setRefundUpiId, { id, upiId: 'asha@upi' })
               .then(() => owner.attempt(api.markRefundSent, { id })),
-          'a day': () => market().advance(24 * HOUR).then(() => null),
-          'three days': () => market().advance(3 * DAY).then(() => null),
+          'a day': () =>
+            market()
+              .advance(24 * HOUR)
+              .then(() => null),
+          'three days': () =>
+            market()
+              .advance(3 * DAY)
+              .then(() => null),
         }[kind]();
       };
       for (const burst of moves) {

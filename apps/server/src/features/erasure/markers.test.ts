@@ -6,6 +6,7 @@ import { type Person, signIn } from '../../../test/support/client';
 import { leaveRefundOpen, tracesOf } from '../../../test/support/deletion';
 import { newPhone, photo, type TestShop } from '../../../test/support/market';
 import { Coverage, Markers } from '../../../test/support/markers';
+import { problemAt } from '../../../test/support/problems';
 import { engines, useServer } from '../../../test/support/server';
 import { openSocket } from '../../../test/support/socket';
 import { FIXED_SMS_CODE } from '../../modes/trial-config';
@@ -133,6 +134,12 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     await shop.owner.call(api.replyToReview, { id: review.id, text: mark.text('reply') });
     await admin.call(adminApi.hideReview, { id: review.id, reason: mark.text('hidden') });
     await shop.owner.call(api.reportReview, { id: review.id, reason: mark.text('reported') });
+    await person.call(api.reportProblem, { id, kind: 'other', text: mark.text('problem') });
+    await person.call(api.addProblemPhoto, { id, upload: photo });
+    await shop.owner.call(api.answerProblem, { id, refundPaise: 0, text: mark.text('answer') });
+    await person.call(api.escalateProblem, { id, text: mark.text('objection') });
+    await admin.call(adminApi.decideProblem, { id, upheld: true, reason: mark.text('upheld') });
+    await person.call(api.reportChat, { id, reason: mark.text('abuse') });
 
     const refunded = await leaveRefundOpen(market(), customer, shop, mark.text('rejected'));
     await person.call(api.setRefundUpiId, { id: refunded.id, upiId: `${mark.text('upi')}@bank` });
@@ -177,7 +184,7 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     const mark = new Markers();
     const shop = await market().shop();
     const customer = await market().customer();
-    await market().order(customer, shop, 'delivered');
+    await problemAt(market(), customer, shop, 'open');
     const { id } = await market().order(customer, shop, 'out_for_delivery');
     const failing = await market().order(customer, shop, 'accepted');
     await ping(shop.driver, id, mark);
@@ -220,6 +227,12 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     await staff.call(api.rejectOrder, { id, reason: mark.text('rejected') });
     const review = await reviewed(shop, 'Quick and polite');
     await staff.call(api.replyToReview, { id: review.id, text: mark.text('reply') });
+    const troubled = await problemAt(market(), await market().customer(), shop, 'open');
+    await staff.call(api.answerProblem, {
+      id: troubled.id,
+      refundPaise: 0,
+      text: mark.text('answer'),
+    });
     await shop.owner.call(api.updateShop, { carePhone: staff.phone });
 
     await expectForgotten(staff, mark);

@@ -66,9 +66,17 @@ function typicalMinutesOf(supplierId: SQL): SQL {
 }
 
 export function shownTrackRecord(
-  record: Pick<typeof trackRecords.$inferSelect, 'orders' | 'delivered' | 'upheld' | 'typicalMinutes'> | null,
+  record: Pick<
+    typeof trackRecords.$inferSelect,
+    'orders' | 'delivered' | 'upheld' | 'typicalMinutes'
+  > | null,
 ): SupplierPage['trackRecord'] {
   if (!record || record.orders < trackRecordRules.minOrders) return null;
   const { orders, delivered, upheld, typicalMinutes } = record;
-  return { orders, completionRate: delivered / orders, problemRate: upheld && upheld / delivered, typicalMinutes };
+  return {
+    orders,
+    completionRate: delivered / orders,
+    problemRate: upheld && upheld / delivered,
+    typicalMinutes,
+  };
 }

@@ -58,7 +58,7 @@ const photos = classify(problemPhotos, {
       kind: 'notes',
       whose: isTheirOrder(problemPhotos.orderId),
       erase: 'rows',
-      download: { section: 'problemPhotos', columns: ['orderId', 'contentType', 'uploadedAt'] },
+      download: { section: 'problemPhotos', columns: ['orderId', 'uploadedAt'] },
     },
   ],
 });
