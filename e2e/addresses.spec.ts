@@ -46,7 +46,7 @@ test('an address is pinned, checked, saved, edited and deleted', async ({
   await phone.getByRole('radio', { name: 'Work' }).click();
   await loseNextReply(phone, api.createAddress);
   await button(phone, 'Save address').click();
-  await expect(phone.getByTestId('toast')).toContainText('You are offline');
+  await expect(phone.getByTestId('toast')).toContainText('this may have gone through');
   await button(phone, 'Save address').click();
 
   await expect(button(phone, 'Delivering to: Work · C-14, Lajpat Nagar')).toBeVisible();

@@ -52,3 +52,14 @@ export async function goOffline(page: Page): Promise<void> {
   // NetInfo waits for this event, which the headless shell does not send by itself.
   await page.evaluate(`navigator.connection.dispatchEvent(new Event('change'))`);
 }
+
+/** The same call reaches the server from another device just before this one's does. */
+export async function beBeatenTo(page: Page, { method, path }: Endpoint): Promise<void> {
+  let beaten = false;
+  await page.route(`**${path.replace(/:\w+/g, '*')}`, async (route) => {
+    if (beaten || route.request().method() !== method) return route.fallback();
+    beaten = true;
+    await route.fetch();
+    await route.continue();
+  });
+}

@@ -1,6 +1,6 @@
 export const refusals = {
   unconfirmed:
-    'No answer came, so this may have gone through. The order will show it once you are connected.',
+    'No answer came, so this may have gone through. It is safe to try again once you are connected.',
   checkField: 'Check the {{field}} and try again.',
   triesLeft_one: 'Wrong code. {{count}} try left.',
   triesLeft_other: 'Wrong code. {{count}} tries left.',

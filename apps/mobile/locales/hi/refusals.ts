@@ -1,7 +1,7 @@
 import type { refusals as english } from '../en/refusals';
 
 export const refusals: typeof english = {
-  unconfirmed: 'जवाब नहीं आया, इसलिए हो सकता है यह हो गया हो। कनेक्शन आते ही ऑर्डर में दिख जाएगा।',
+  unconfirmed: 'जवाब नहीं आया, इसलिए हो सकता है यह हो गया हो। कनेक्शन आने पर बेझिझक फिर कोशिश करें।',
   checkField: '{{field}} जाँचें और फिर कोशिश करें।',
   triesLeft_one: 'कोड गलत है। {{count}} कोशिश बाकी।',
   triesLeft_other: 'कोड गलत है। {{count}} कोशिशें बाकी।',

@@ -1,5 +1,6 @@
 import { createApi, fakeBaseQuery, type BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import type { Endpoint, Input, Reply } from '@water/core';
+import { online } from '@/services/network/connection';
 import { request } from '@/services/network/http';
 import { toast } from '@/services/feedback/toast';
 import { asFailure, describeFailure, type Failure } from '@/utils/failures';
@@ -47,6 +48,10 @@ export interface CallOptions {
 type Argument<E extends Endpoint> = object extends Input<E> ? Input<E> | void : Input<E>;
 type Outcome<E extends Endpoint> = Promise<{ data: Reply<E> } | { error: Failure }>;
 
+const changesAccount = ({ method, access }: Endpoint): boolean =>
+  method !== 'GET' && access !== 'public';
+const isSilence = ({ code }: Failure): boolean => code === 'offline' || code === 'timeout';
+
 /** The `queryFn` of a shared endpoint. A failed mutation toasts; a query's screen shows its own. */
 export function call<E extends Endpoint>(
   endpoint: E,
@@ -55,10 +60,12 @@ export function call<E extends Endpoint>(
 ): { queryFn: (input: Argument<E>, context: BaseQueryApi) => Outcome<E> } {
   return {
     async queryFn(input, { type }) {
+      const mayBeDone = type === 'mutation' && changesAccount(endpoint) && online.get();
       try {
         return { data: await send(input) };
       } catch (thrown) {
-        const error = asFailure(thrown);
+        const failure = asFailure(thrown);
+        const error = mayBeDone && isSilence(failure) ? { unconfirmed: true, ...failure } : failure;
         const shownElsewhere = type === 'query' || inline === true || inline.includes(error.code);
         if (!background && !shownElsewhere) toast.error(describeFailure(error));
         return { error };
