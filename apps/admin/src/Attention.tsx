@@ -19,6 +19,7 @@ function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactE
     ['Open refunds', data.orders.refund, filtered('orders', { concern: 'refund' })],
     ['Unconfirmed payment claims', data.orders.claim, filtered('orders', { concern: 'claim' })],
     ['Delivered, no cash recorded', data.orders.unpaid, filtered('orders', { concern: 'unpaid' })],
+    ['Code typed far from the door', data.orders.far, filtered('orders', { concern: 'far' })],
     ['Deletion requests', data.deletions, filtered('deletions', { status: 'pending' })],
   ];
   return (

@@ -6,6 +6,7 @@ export * from './api/catalogue';
 export * from './api/chat';
 export * from './api/coupons';
 export * from './api/delivery';
+export { farDeliveryStates } from './api/door-fields';
 export * from './api/endpoint';
 export * from './api/erasure';
 export * from './api/events';

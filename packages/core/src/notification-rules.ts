@@ -68,6 +68,8 @@ const rules = {
   order_unassigned: { ...ofOrder, look: 'warning', opens: {} },
   order_needs_driver: { ...progress, look: 'warning' },
   order_out_for_delivery: { ...progress, look: 'order', smsTo: ['customer'] },
+  driver_arrived: { ...progress, look: 'order' },
+  cannot_deliver: { ...progress, look: 'warning', urgency: 'alarm', smsTo: ['customer', 'supplier_staff'] },
   order_delivered: { ...forTheRecord, look: 'good' },
   order_failed: { ...notComing, smsTo: ['customer', 'driver'] },
   order_stalled: { ...progress, look: 'warning' },
@@ -75,6 +77,9 @@ const rules = {
   code_wrong: { ...progress, look: 'locked' },
   code_locked: { ...ofOrder, look: 'locked', urgency: 'alarm', mutedBy: undefined, smsTo: ['customer', 'supplier_staff'] },
   code_reissued: { ...progress, look: 'unlocked' },
+  code_from_former_driver: { ...ofOrder, look: 'warning', urgency: 'alarm', mutedBy: undefined },
+  code_typed_far: { ...ofOrder, look: 'warning' },
+  did_water_come: { ...ofOrder, look: 'warning', mutedBy: undefined },
 
   payment_claimed: { ...ofOrder, look: 'money', urgency: 'alarm', says: ['amount'], smsTo: ['supplier_staff'] },
   payment_confirmed: { ...progress, look: 'money', says: ['amount'] },

@@ -3,8 +3,9 @@ import { mayAct, type OrderAction, stageOf } from './order-actions';
 import { orderMoves, type OrderStatus, orderStatuses, parties } from './order-states';
 
 const actions = [...Object.keys(orderMoves), 'pay', 'assign', 'rate'] as OrderAction[];
-const cash = { paymentMethod: 'cash', paymentStatus: 'pending' } as const;
-const upi = { paymentMethod: 'upi', paymentStatus: 'pending' } as const;
+const driven = { driverId: 'ravi', awaitsStart: false, setbackAt: null, arrivedAt: null };
+const cash = { ...driven, paymentMethod: 'cash', paymentStatus: 'pending' } as const;
+const upi = { ...driven, paymentMethod: 'upi', paymentStatus: 'pending' } as const;
 
 function offered(order: Parameters<typeof mayAct>[2]) {
   return parties
@@ -48,4 +49,16 @@ test('the stage is the status, unless the customer has to pay or to ask for a ne
     'locked',
   );
   for (const status of orderStatuses) expect(stageOf({ ...placed, ...cash, status })).toBe(status);
+});
+
+test.each([
+  [{}, 'out_for_delivery'],
+  [{ driverId: null }, 'needs_driver'],
+  [{ awaitsStart: true }, 'new_driver'],
+  [{ arrivedAt: 'noon' }, 'arrived'],
+  [{ setbackAt: 'noon' }, 'setback'],
+  [{ arrivedAt: 'noon', codeLocked: true }, 'locked'],
+])('an order that is out, with %j, is told as %s', (fields, stage) => {
+  const order = { ...cash, status: 'out_for_delivery', codeLocked: false, paymentClaimedAt: null } as const;
+  expect(stageOf({ ...order, ...fields })).toBe(stage);
 });

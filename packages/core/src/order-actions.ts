@@ -2,10 +2,10 @@ import type { Order } from './api/orders';
 import { isUnderWay, mayMove, type OrderMove, type OrderStatus, type Party } from './order-states';
 
 /** What the server's row and the apps' copy of an order have in common. */
-type Standing = Pick<Order, 'status' | 'paymentMethod' | 'paymentStatus'>;
+type Standing = Pick<Order, 'status' | 'paymentMethod' | 'paymentStatus' | 'awaitsStart'>;
 
 /** A UPI order whose money the supplier has not confirmed, whether open or closed. */
-export function awaitsUpi({ paymentMethod, paymentStatus }: Omit<Standing, 'status'>): boolean {
+export function awaitsUpi({ paymentMethod, paymentStatus }: Pick<Standing, 'paymentMethod' | 'paymentStatus'>): boolean {
   return paymentMethod === 'upi' && paymentStatus !== 'paid';
 }
 
@@ -20,6 +20,8 @@ export function mayAct(party: Party, action: OrderAction, order: Standing): bool
       return party === 'supplier' && isUnderWay(order);
     case 'rate':
       return party === 'customer' && order.status === 'delivered';
+    case 'start':
+      return mayMove(action, order.status, party) || (party === 'driver' && order.awaitsStart);
     case 'accept':
       return mayMove(action, order.status, party) && !awaitsUpi(order);
     default:
@@ -27,12 +29,21 @@ export function mayAct(party: Party, action: OrderAction, order: Standing): bool
   }
 }
 
-/** The status as its customer is told it: two states that need their hand have names of their own. */
-export type OrderStage = OrderStatus | 'locked' | 'unpaid';
+type RoadStage = 'locked' | 'needs_driver' | 'new_driver' | 'setback' | 'arrived';
+type OnTheRoad = Pick<Order, 'codeLocked' | 'driverId' | 'awaitsStart' | 'setbackAt' | 'arrivedAt'>;
 
-export function stageOf(
-  order: Standing & Pick<Order, 'codeLocked' | 'paymentClaimedAt'>,
-): OrderStage {
-  if (order.status === 'out_for_delivery' && order.codeLocked) return 'locked';
+/** The status as its customer is told it: where that alone would mislead, the state has a name of its own. */
+export type OrderStage = OrderStatus | RoadStage | 'unpaid';
+
+function roadStageOf(order: OnTheRoad): OrderStage {
+  if (order.codeLocked) return 'locked';
+  if (order.driverId === null) return 'needs_driver';
+  if (order.awaitsStart) return 'new_driver';
+  if (order.setbackAt) return 'setback';
+  return order.arrivedAt ? 'arrived' : 'out_for_delivery';
+}
+
+export function stageOf(order: Standing & OnTheRoad & Pick<Order, 'paymentClaimedAt'>): OrderStage {
+  if (order.status === 'out_for_delivery') return roadStageOf(order);
   return mayAct('customer', 'pay', order) && !order.paymentClaimedAt ? 'unpaid' : order.status;
 }

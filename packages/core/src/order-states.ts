@@ -74,4 +74,4 @@ export const closeCauses = [
   'account_erased',
 ] as const;
 
-export const deliveryCodeRules = { digits: 4, tries: 5, reissues: 2 } as const;
+export const deliveryCodeRules = { digits: 4, tries: 5, reissues: 2, nearMetres: 300 } as const;

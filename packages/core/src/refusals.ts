@@ -56,6 +56,7 @@ export type RefusalCause =
   | 'no_new_codes'
   | 'not_locked'
   | 'code_unavailable'
+  | 'former_driver'
   | 'no_refund_upi_id'
   | 'last_code_good'
   | 'chat_closed'
@@ -90,6 +91,8 @@ export interface RefusalDetails {
   limit?: number;
   retryAfterSeconds?: number;
   attemptsLeft?: number;
+  /** The delivery code that an entry was taken to be for. */
+  codeVersion?: number;
   breakdown?: Breakdown;
   minOrderPaise?: number;
   productId?: string;

@@ -12,6 +12,7 @@ export function OrderPills({ order }: { order: Order }): ReactElement {
     <>
       <Pill status={order.status} />
       {order.codeLocked && <Pill status="locked" />}
+      {order.farDelivery === 'asked' && <Pill status="code_typed_far" />}
       {order.stalled && <Pill status="stalled" />}
       {hasOpenClaim(order) && <Pill status="payment_claimed" />}
       {order.refund && <Pill status={`refund_${order.refund.status}`} />}
@@ -25,6 +26,7 @@ const concerns: { id: OrderConcern; name: string }[] = [
   { id: 'refund', name: 'Open refund' },
   { id: 'claim', name: 'Unconfirmed claim' },
   { id: 'unpaid', name: 'No cash recorded' },
+  { id: 'far', name: 'Code typed far away' },
 ];
 
 const filters = [

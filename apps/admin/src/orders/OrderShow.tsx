@@ -23,6 +23,7 @@ const outcomes: Record<CodeOutcome, string> = {
   locked: 'Wrong code, which locked the order',
   refused_locked: 'Refused while locked',
   replaced: 'Made for a replaced code',
+  former_driver: 'Not checked: the order had been taken from this driver',
 };
 
 function CodeEntries({ id }: { id: string }): ReactElement | null {
@@ -108,6 +109,10 @@ function OrderPage({ order }: { order: Order }): ReactElement {
             Customer: order.customerName ?? 'Deleted customer',
             Address: address && `${address.line}, floor ${address.floor}`,
             Driver: order.driverName,
+            'Could not deliver': formatReason(order.setbackReason),
+            'Code typed far away':
+              order.farDelivery &&
+              (order.farDelivery === 'asked' ? 'The customer was asked' : 'The customer says that the water came'),
             Payment: `${inWords(order.paymentMethod)}, ${order.paymentStatus}`,
             'Paid to': order.payeeUpiId,
             'Payment claimed': formatMoment(order.paymentClaimedAt),

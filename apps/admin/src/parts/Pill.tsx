@@ -13,6 +13,7 @@ const tones: [ChipProps['color'], string[]][] = [
       'pending',
       'placed',
       'stalled',
+      'code_typed_far',
       'refund_review',
       'refund_due',
       'refund_sent',

@@ -1,4 +1,4 @@
-import { formatPaise, type Order } from '@water/core';
+import { formatPaise, mayAct, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SummaryCard, Text } from '@/components/ui';
@@ -22,7 +22,7 @@ export function AmountToCollect({ order }: { order: Order }): ReactElement | nul
       />
     );
   }
-  if (order.status !== 'accepted' && cash !== 'due') return null;
+  if (!mayAct('driver', 'start', order) && cash !== 'due') return null;
   return (
     <SummaryCard
       icon="cash"

@@ -4,22 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Column, DigitEntry, Notice, Screen, Text } from '@/components/ui';
 import type { CodeEntry } from '@/hooks/driving/useCodeEntry';
+import { useShortScreen } from '@/hooks/screen/useShortScreen';
 import { NumberPad } from './NumberPad';
 import { TriesLeft } from './TriesLeft';
 
-function Prompt({ entry: { outcome, tries } }: { entry: CodeEntry }): ReactElement {
+function Prompt({ entry: { prompt, tries } }: { entry: CodeEntry }): ReactElement {
   const { t } = useTranslation();
-  const wrong = outcome === 'wrong';
+  // On a short screen a second line would push the digits under the keys.
+  const isShort = useShortScreen();
+  const hint = (text: string): string | undefined => (isShort ? undefined : text);
+  const wrong = prompt === 'wrong';
   if (tries === 1) {
     const title = t(wrong ? 'live.code.wrongLastTry' : 'live.code.lastTry');
-    return <Notice tone="danger" title={title} message={t('live.code.lastTryHint')} />;
+    return <Notice tone="danger" title={title} message={hint(t('live.code.lastTryHint'))} />;
   }
   if (wrong)
-    return <Notice tone="danger" title={t('live.code.wrong')} message={t('live.code.askAgain')} />;
-  if (outcome === 'replaced')
-    return (
-      <Notice icon="lock-open" title={t('live.code.newCode')} message={t('live.code.askNew')} />
-    );
+    return <Notice tone="danger" title={t('live.code.wrong')} message={hint(t('live.code.askAgain'))} />;
+  if (prompt === 'newCode')
+    return <Notice icon="lock-open" title={t('live.code.newCode')} message={hint(t('live.code.askNew'))} />;
+  if (prompt === 'ifRenewed')
+    return <Notice tone="warning" icon="lock-closed" title={t('door.ifRenewed')} />;
   return (
     <Text variant="heading" align="center">
       {t('live.code.ask')}
@@ -39,7 +43,11 @@ export function CodeKeypad({
   const [code, setCode] = useState('');
   const checking = entry.stage === 'checking';
   const complete = code.length === deliveryCodeRules.digits;
-  const edit = (change: (typed: string) => string): void => void (checking || setCode(change));
+  const edit = (change: (typed: string) => string): void => {
+    if (checking) return;
+    entry.prepare();
+    setCode(change);
+  };
   const submit = async (): Promise<void> => {
     if (!complete || checking) return;
     await entry.submit(code);
@@ -75,9 +83,9 @@ export function CodeKeypad({
           digits={deliveryCodeRules.digits}
           value={code}
           onChange={(typed) => edit(() => typed)}
-          invalid={entry.outcome === 'wrong' && code === ''}
+          invalid={entry.prompt === 'wrong' && code === ''}
         />
-        <TriesLeft tries={entry.tries} />
+        {entry.tries ? <TriesLeft tries={entry.tries} /> : null}
       </Column>
     </Screen>
   );

@@ -1,6 +1,7 @@
-import type { Order } from '@water/core';
+import { mayAct, type Order } from '@water/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChatButton } from '@/components/chat/ChatButton';
 import { Button, Row } from '@/components/ui';
 import { useCashState } from '@/hooks/driving/useCashState';
 import { useCodeEntry } from '@/hooks/driving/useCodeEntry';
@@ -9,7 +10,8 @@ import { describeClosing } from '@/utils/orders';
 import { AmountToCollect } from './AmountToCollect';
 import { CodeKeypad } from './CodeKeypad';
 import { CodeResult } from './CodeResult';
-import { BackToTasks, CashButton, ChatButton, StartButton } from './TaskButtons';
+import { RingShopButton } from './DoorActions';
+import { BackToTasks, CashButton, StartButton } from './TaskButtons';
 
 interface Props {
   header: ReactNode;
@@ -19,7 +21,7 @@ interface Props {
 function NotOnTheRoad({ header, order }: Props): ReactElement {
   const { t } = useTranslation();
   const cashDue = useCashState(order) === 'due';
-  if (order.status === 'accepted') {
+  if (mayAct('driver', 'start', order)) {
     const state = { icon: 'bicycle', tone: 'info', title: t('live.code.startFirst') } as const;
     return <CodeResult header={header} {...state} footer={<StartButton order={order} />} />;
   }
@@ -48,7 +50,7 @@ export function CodeSteps({ header, order }: Props): ReactElement {
   const entry = useCodeEntry(order);
   const cashDue = useCashState(order) === 'due';
   const connected = useSocketConnected();
-  if (order.status !== 'out_for_delivery') return <NotOnTheRoad header={header} order={order} />;
+  if (order.status !== 'out_for_delivery' || order.awaitsStart) return <NotOnTheRoad header={header} order={order} />;
   if (entry.stage === 'typing' || entry.stage === 'checking')
     return <CodeKeypad header={header} entry={entry} />;
 
@@ -75,20 +77,24 @@ export function CodeSteps({ header, order }: Props): ReactElement {
     );
   }
   const locked = entry.stage === 'locked';
-  const unlockable = locked && order.codeReissuesLeft > 0;
+  const lockedTitle = entry.final ? 'door.takeBack' : 'live.code.locked';
+  const unlockable = locked && !entry.final;
   return (
     <CodeResult
       header={header}
       icon="lock-closed"
       tone="danger"
-      title={t(locked ? 'live.code.locked' : 'live.code.unavailable')}
+      title={t(locked ? lockedTitle : 'live.code.unavailable')}
       message={t(unlockable ? 'live.code.lockedHint' : 'live.code.deadEndHint')}
       footer={
-        unlockable && !connected ? (
-          <Button icon="keypad" label={t('live.code.enterNew')} onPress={entry.retype} />
-        ) : (
-          <ChatButton order={order} variant="main" />
-        )
+        <>
+          <RingShopButton order={order} />
+          {unlockable && !connected ? (
+            <Button icon="keypad" label={t('live.code.enterNew')} onPress={entry.retype} />
+          ) : (
+            <ChatButton order={order} variant="main" />
+          )}
+        </>
       }
     />
   );

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
+import { useCodeState } from '@/hooks/driving/useCodeState';
 import { post } from '@/services/outbox/outbox';
 import { confirm } from '@/services/feedback/dialogs';
 import { haptics } from '@/services/feedback/haptics';
@@ -30,8 +31,10 @@ export function StartButton({ order, inList }: Props): ReactElement {
   );
 }
 
-export function EnterCodeButton({ order, inList }: Props): ReactElement {
+/** Nothing once no code can deliver the order. */
+export function EnterCodeButton({ order, inList }: Props): ReactElement | null {
   const { t } = useTranslation();
+  if (useCodeState(order).final) return null;
   return (
     <Button
       label={t('live.task.enterCode')}
@@ -57,24 +60,6 @@ export function CashButton({ order, main }: { order: Order; main?: boolean }): R
       icon="cash"
       variant={main ? 'main' : 'outline'}
       onPress={ask}
-    />
-  );
-}
-
-export function ChatButton({
-  order,
-  variant,
-}: {
-  order: Order;
-  variant: 'main' | 'soft';
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Button
-      label={t('live.chat.title')}
-      icon="chatbubble-ellipses"
-      variant={variant}
-      onPress={() => router.push(`/chat/${order.id}`)}
     />
   );
 }

@@ -2,9 +2,11 @@ import { formatPaise, mayAct, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnreadPill } from '@/components/chat/ChatButton';
 import { OrderStatusPill, PaymentPill } from '@/components/orders';
 import { Card, Column, Pill, Row, Text, TitleRow } from '@/components/ui';
 import { useCashState } from '@/hooks/driving/useCashState';
+import { useCodeState } from '@/hooks/driving/useCodeState';
 import { formatWhen } from '@/utils/dates';
 import { orderHref } from '@/utils/routes';
 import { CodeStanding } from './CodeStanding';
@@ -22,11 +24,12 @@ export const TaskCard = memo(function TaskCard({ order }: { order: Order }): Rea
   const { t } = useTranslation();
   const cash = useCashState(order);
   const amount = formatPaise(order.totalPaise);
-  const nothingOwed = order.status === 'failed' && order.paymentStatus !== 'paid';
+  const { final } = useCodeState(order);
+  const nothingOwed = (order.status === 'failed' || final) && order.paymentStatus !== 'paid';
   return (
     <Card
       onPress={() => router.push(orderHref('driver', order.id))}
-      actions={nextAction(order, cash === 'due')}
+      actions={final ? undefined : nextAction(order, cash === 'due')}
       testID="task-card"
     >
       <Column gap="none">
@@ -51,6 +54,7 @@ export const TaskCard = memo(function TaskCard({ order }: { order: Order }): Rea
         {/* At a glance, a price on a prepaid or failed order reads as cash to ask for. */}
         {order.paymentMethod === 'cash' && !nothingOwed && <Text variant="price">{amount}</Text>}
       </Row>
+      <UnreadPill order={order} />
       <CodeStanding order={order} />
     </Card>
   );

@@ -7,6 +7,7 @@ import { Card, Notice, Text, TitleRow } from '@/components/ui';
 import { describeClosing } from '@/utils/orders';
 import { AmountToCollect } from './AmountToCollect';
 import { CodeStanding } from './CodeStanding';
+import { DoorActions } from './DoorActions';
 import { SharingNotice } from './SharingNotice';
 import { SimulateDrive } from './SimulateDrive';
 import { Door, Load } from './TaskFacts';
@@ -17,7 +18,7 @@ export function TaskDetails({ order }: { order: Order }): ReactElement {
   return (
     <>
       <CodeStanding order={order} />
-      {order.status === 'out_for_delivery' && <SharingNotice />}
+      {order.status === 'out_for_delivery' && !order.awaitsStart && <SharingNotice />}
       {mayAct('driver', 'start', order) && (
         <Notice icon="navigate" message={t('live.task.startHint')} />
       )}
@@ -35,6 +36,7 @@ export function TaskDetails({ order }: { order: Order }): ReactElement {
         </TitleRow>
         {open && order.addressSnapshot && <Door address={order.addressSnapshot} />}
         <Load items={order.items} />
+        {open && <DoorActions order={order} />}
       </Card>
       <AmountToCollect order={order} />
       <LiveDeliveryMap order={order} />

@@ -18,12 +18,14 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactElement {
 /** The address in type that can be read on the move, without the customer's own label for it. */
 export function Door({ address }: { address: AddressSnapshot }): ReactElement {
   const { t } = useTranslation();
-  const { line, landmark } = address;
+  const { line, landmark, receiverName: name, note } = address;
   return (
     <Column>
       <Fact icon="location" text={line} />
       {landmark ? <Fact icon="flag" text={t('orders.landmark', { landmark })} /> : null}
       <Fact icon="business" text={describeFloor(address)} />
+      {name ? <Fact icon="person" text={t('door.receiver', { name })} /> : null}
+      {note ? <Fact icon="document-text" text={note} /> : null}
     </Column>
   );
 }

@@ -1,8 +1,9 @@
 import { mayAct, type Order } from '@water/core';
 import type { ReactElement } from 'react';
+import { ChatButton } from '@/components/chat/ChatButton';
 import { Column, Row } from '@/components/ui';
 import { useCashState } from '@/hooks/driving/useCashState';
-import { BackToTasks, CashButton, ChatButton, EnterCodeButton, StartButton } from './TaskButtons';
+import { BackToTasks, CashButton, EnterCodeButton, StartButton } from './TaskButtons';
 
 function NextAction({ order, cashDue }: { order: Order; cashDue: boolean }): ReactElement {
   if (mayAct('driver', 'start', order)) return <StartButton order={order} />;

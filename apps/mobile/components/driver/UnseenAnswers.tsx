@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row } from '@/components/ui';
 import { useObservable } from '@/hooks/state/useObservable';
 import { codeAnswers, markAnswerSeen } from '@/services/outbox/notices';
+import { holds, outbox } from '@/services/outbox/outbox';
 import { codeHref, describeAnswer } from '@/utils/code-entry';
 
 /** Answers that came while the phone was in a pocket. Each stays until the driver has seen it. */
 export function UnseenAnswers(): ReactElement[] {
   const { t } = useTranslation();
-  const unseen = useObservable(codeAnswers).filter(({ seen }) => !seen);
+  const waiting = useObservable(outbox);
+  // A code saved since has overtaken the answer.
+  const unseen = useObservable(codeAnswers).filter(({ seen, orderId }) => !seen && !holds(waiting, 'code', orderId));
   return unseen.map((answer) => (
     <Notice
       key={answer.orderId}
@@ -18,7 +21,7 @@ export function UnseenAnswers(): ReactElement[] {
       testID="code-answer"
     >
       <Row>
-        {answer.outcome !== 'closed' && (
+        {answer.outcome !== 'closed' && answer.outcome !== 'held' && (
           <Button
             compact
             grow

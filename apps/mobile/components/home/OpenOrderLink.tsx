@@ -7,8 +7,12 @@ import { ListRow } from '@/components/ui';
 
 const MOST_PRESSING_FIRST: OrderStage[] = [
   'locked',
+  'arrived',
+  'setback',
   'out_for_delivery',
   'unpaid',
+  'new_driver',
+  'needs_driver',
   'accepted',
   'placed',
 ];

@@ -14,14 +14,14 @@ function retryOnReturn(state: string): void {
   if (state === 'active' && mendable) void restartSharing();
 }
 
-/** Shares the driver's location while any of their orders is out for delivery, and only then. */
+/** Shares the driver's location while an order that they have started is open, and only then. */
 export function useLocationSharing(): void {
   const { id: userId } = useUser();
   const waiting = useObservable(outbox);
   // The server would refuse pings that came ahead of their Start.
   const out = (useTasks().currentData ?? [])
-    .flatMap(({ id, status }) =>
-      status === 'out_for_delivery' && !holds(waiting, 'start', id) ? id : [],
+    .flatMap(({ id, status, awaitsStart }) =>
+      status === 'out_for_delivery' && !awaitsStart && !holds(waiting, 'start', id) ? id : [],
     )
     .join();
 

@@ -4,15 +4,15 @@ import { AccessibilityInfo } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useUser } from '@/hooks/account/useUser';
 import { useObservable } from '@/hooks/state/useObservable';
-import { useAppDispatch } from '@/hooks/state/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/state/useStore';
 import { haptics } from '@/services/feedback/haptics';
 import { toast } from '@/services/feedback/toast';
 import { keepRetrying } from '@/services/network/retrying';
 import { answerTo, describeNotice, noticeOf } from '@/services/outbox/notices';
-import { lastVerdict, openOutbox, outbox, sendOutbox } from '@/services/outbox/outbox';
+import { heldCodes, lastVerdict, openOutbox, outbox, resendHeldCodes, sendOutbox } from '@/services/outbox/outbox';
 import { showOrder } from '@/store/api/orders';
 import { orderTag, serverApi } from '@/store/api/server';
-import { taskChanged } from '@/store/slices/tasks';
+import { taskChanged, taskClosed } from '@/store/slices/tasks';
 import { codeHref, describeAnswer, type CodeAnswer } from '@/utils/code-entry';
 
 /**
@@ -24,6 +24,8 @@ export function useOutbox(): void {
   const { id: userId, role } = useUser();
   const pathname = usePathname();
   const waiting = useObservable(outbox).length > 0;
+  const held = useObservable(heldCodes);
+  const tasks = useAppSelector((state) => state.tasks.open);
 
   const announceAnswer = (answer: CodeAnswer): void => {
     const tone = answer.outcome === 'delivered' ? 'success' : 'error';
@@ -36,13 +38,15 @@ export function useOutbox(): void {
   const announce = useLatestCallback(() => {
     const verdict = lastVerdict.get();
     if (!verdict || role !== 'driver') return;
-    const { action, order } = verdict;
+    const { action, order, refusal } = verdict;
+    if (refusal?.cause === 'former_driver') dispatch(taskClosed(action.orderId));
     if (order?.driverId) {
       dispatch(showOrder(order));
       dispatch(taskChanged(order));
     }
     dispatch(serverApi.util.invalidateTags(['Orders', orderTag(action.orderId)]));
-    if (action.kind === 'code') announceAnswer(answerTo(action, verdict));
+    const isCorrected = !order && !outbox.get().includes(action);
+    if (action.kind === 'code' && !isCorrected) announceAnswer(answerTo(action, verdict));
     const notice = noticeOf(action, verdict);
     if (notice) toast.error(describeNotice(notice));
   });
@@ -51,5 +55,8 @@ export function useOutbox(): void {
     void openOutbox(userId);
     return lastVerdict.subscribe(announce);
   }, [announce, userId]);
+  useEffect(() => {
+    if (tasks && held.length > 0) void resendHeldCodes(tasks).catch(() => undefined);
+  }, [tasks, held]);
   useEffect(() => (waiting ? keepRetrying(sendOutbox) : undefined), [waiting]);
 }

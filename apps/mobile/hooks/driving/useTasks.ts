@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useSocketEvent } from '@/hooks/live/useSocket';
 import { useObservable } from '@/hooks/state/useObservable';
 import type { Action } from '@/services/outbox/actions';
-import { holds, outbox } from '@/services/outbox/outbox';
+import { outbox } from '@/services/outbox/outbox';
 import { useListTasksQuery } from '@/store/api/driver';
 import { useGetOrderQuery } from '@/store/api/orders';
 import { taskClosed } from '@/store/slices/tasks';
@@ -19,10 +19,23 @@ interface Kept<Data> {
 
 const isOut = (order: Order): number => Number(order.status === 'out_for_delivery');
 
-/** A Start that waits on the phone counts, so that the driver can go on to the code and the cash. */
-function withSavedStart(order: Order, waiting: Action[]): Order {
-  const setOut = order.status === 'accepted' && holds(waiting, 'start', order.id);
-  return setOut ? { ...order, status: 'out_for_delivery' } : order;
+function withAction(order: Order, action: Action): Order {
+  if (action.orderId !== order.id || !isOpenStatus(order.status)) return order;
+  switch (action.kind) {
+    case 'start':
+      return { ...order, status: 'out_for_delivery', awaitsStart: false };
+    case 'arrived':
+      return { ...order, arrivedAt: action.at, setbackAt: null, setbackReason: null };
+    case 'setback':
+      return { ...order, arrivedAt: null, setbackAt: action.at, setbackReason: action.reason };
+    default:
+      return order;
+  }
+}
+
+/** What the driver says counts while it waits on the phone, so that they can go on to the next step. */
+function withSaved(order: Order, waiting: Action[]): Order {
+  return waiting.reduce(withAction, order);
 }
 
 /** The driver's open orders, online or not: those on the road first, then the oldest. */
@@ -33,7 +46,7 @@ export function useTasks(): Kept<Order[]> {
   const currentData = useMemo(
     () =>
       open
-        ?.map((task) => withSavedStart(task, waiting))
+        ?.map((task) => withSaved(task, waiting))
         .sort((one, other) => isOut(other) - isOut(one) || one.number - other.number),
     [open, waiting],
   );
@@ -46,7 +59,7 @@ export function useTask(id: string): Kept<Order> {
   const kept = useAppSelector((state) => state.tasks.open?.find((task) => task.id === id));
   const waiting = useObservable(outbox);
   const order = isGone(query.error) ? undefined : (query.currentData ?? kept);
-  return { ...query, currentData: order && withSavedStart(order, waiting) };
+  return { ...query, currentData: order && withSaved(order, waiting) };
 }
 
 /** Takes a closed order off the phone at once, since the signal may go before the list is fetched. */

@@ -6,6 +6,7 @@ import { business } from './business';
 import { catalogue } from './catalogue';
 import { checkout } from './checkout';
 import { common } from './common';
+import { door } from './door';
 import { live } from './live';
 import { notifications } from './notifications';
 import { orders } from './orders';
@@ -21,6 +22,7 @@ export const en = {
   catalogue,
   checkout,
   common,
+  door,
   live,
   notifications,
   orders,

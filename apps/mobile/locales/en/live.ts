@@ -145,6 +145,7 @@ export const live = {
       locked: 'Order #{{number}} is locked. Not delivered yet',
       replaced: 'Order #{{number}}: that is not the current code. Ask the customer again',
       unavailable: 'Order #{{number}}: the code cannot be checked. Tell your supplier',
+      held: 'Order #{{number}} is no longer yours, so your code was not checked. Your supplier has been told. If it comes back to you, the code is sent again',
       closed: 'Order #{{number}} was closed or given to another driver before your code arrived',
     },
   },

@@ -66,6 +66,7 @@ export const refusals = {
     payment_pending: 'Confirm the UPI payment first.',
     no_new_codes: 'No more new codes can be made for this order.',
     not_locked: 'This order is not locked.',
+    former_driver: 'This order is no longer with you.',
     code_unavailable:
       'This order’s code is no longer available. The supplier must close the order.',
     no_refund_upi_id: 'The customer has not yet given a UPI id for the refund.',

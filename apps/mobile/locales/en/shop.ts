@@ -168,6 +168,7 @@ export const shop = {
       delivered: 'Right code',
       wrong: 'Wrong code',
       locked: 'Fifth wrong code',
+      former_driver: 'Not checked: order was moved',
       refused_locked: 'Tried while locked',
       replaced: 'Meant for an older code',
     },

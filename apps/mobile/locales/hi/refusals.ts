@@ -67,6 +67,7 @@ export const refusals: typeof english = {
     payment_pending: 'पहले UPI भुगतान की पुष्टि करें।',
     no_new_codes: 'इस ऑर्डर के लिए अब नया कोड नहीं बन सकता।',
     not_locked: 'यह ऑर्डर लॉक नहीं है।',
+    former_driver: 'यह ऑर्डर अब आपके पास नहीं है।',
     code_unavailable: 'इस ऑर्डर का कोड अब उपलब्ध नहीं है। सप्लायर को ऑर्डर बंद करना होगा।',
     no_refund_upi_id: 'ग्राहक ने अभी रिफ़ंड के लिए UPI आईडी नहीं दी है।',
     last_code_good: 'नया SMS नहीं भेजा गया। अभी-अभी आया कोड डालें।',

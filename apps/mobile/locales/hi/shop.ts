@@ -165,6 +165,7 @@ export const shop: typeof english = {
       delivered: 'सही कोड',
       wrong: 'गलत कोड',
       locked: 'पाँचवाँ गलत कोड',
+      former_driver: 'जाँचा नहीं: ऑर्डर बदल चुका था',
       refused_locked: 'लॉक के दौरान कोशिश',
       replaced: 'पुराने कोड के लिए',
     },

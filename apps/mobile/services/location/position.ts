@@ -5,6 +5,8 @@ export type PositionTrouble = 'denied' | 'unavailable';
 
 /** Indoors a fix may never come, and the system sets no limit. */
 const PATIENCE_MS = 12 * SECOND;
+/** A fix from the mobile network alone can be a kilometre out. */
+const SURE_WITHIN_METRES = 100;
 const OLDEST_FIX_MS = 30 * MINUTE;
 
 async function freshFix(accuracy: Location.Accuracy): Promise<Location.LocationObject | null> {
@@ -29,6 +31,13 @@ export async function findPosition({ exact = false } = {}): Promise<Point | Posi
   } catch {
     return 'unavailable';
   }
+}
+
+/** A new fix that can be held against someone, or null. Call it only with permission. */
+export async function surePosition(): Promise<Point | null> {
+  const coords = (await freshFix(Location.Accuracy.High))?.coords;
+  const isSure = coords && (coords.accuracy ?? Infinity) <= SURE_WITHIN_METRES;
+  return isSure ? { lat: coords.latitude, lon: coords.longitude } : null;
 }
 
 /** Never asks. */

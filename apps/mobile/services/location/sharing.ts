@@ -1,8 +1,9 @@
-import { durations, SECOND } from '@water/core';
+import { durations, SECOND, type Point } from '@water/core';
 import { observable } from '@/utils/observable';
 import { onSignOut } from '@/services/account/sign-out';
 import { gps } from './gps';
 import { keepPingsOnlyFor, queuePings, sendQueuedPings } from './ping-queue';
+import { hasLocationPermission, surePosition } from './position';
 import type { Fix, PositionSource, Trouble, Watcher } from './source';
 
 export const sharing = observable<'off' | 'starting' | 'on' | 'simulated' | Trouble>('off');
@@ -12,6 +13,7 @@ const LEAST_GAP = durations.ping - SECOND;
 
 let orderIds: string[] = [];
 let running: PositionSource | undefined;
+let lastFix: Fix | undefined;
 let switching = Promise.resolve();
 
 function watcherOf(source: PositionSource): Watcher {
@@ -20,6 +22,7 @@ function watcherOf(source: PositionSource): Watcher {
   return {
     async onFix(fix: Fix): Promise<void> {
       if (!isCurrent()) return;
+      lastFix = fix;
       sharing.set(source === gps ? 'on' : 'simulated');
       // The distance either way, so that a clock set back silences nothing.
       if (Math.abs(Date.now() - lastAt) < LEAST_GAP) return;
@@ -50,6 +53,12 @@ export async function shareLocationFor(ids: string[]): Promise<void> {
   const startsOrStops = ids.length > 0 !== orderIds.length > 0;
   orderIds = ids;
   await Promise.allSettled([keepPingsOnlyFor(ids), startsOrStops && restartSharing()]);
+}
+
+/** Where the driver stands, or null. It never asks for permission. */
+export async function positionNow(): Promise<Point | null> {
+  if (lastFix && sharing.get() === 'simulated') return { lat: lastFix.lat, lon: lastFix.lon };
+  return (await hasLocationPermission().catch(() => false)) ? surePosition() : null;
 }
 
 onSignOut(() => shareLocationFor([]));

@@ -1,4 +1,4 @@
-import { api, type Order } from '@water/core';
+import { api, field, type Order } from '@water/core';
 import { z } from 'zod';
 import { request } from '@/services/network/http';
 import { asFailure } from '@/utils/failures';
@@ -12,24 +12,42 @@ const saved = z.object({
   at: z.string().nullable(),
 });
 
+/** By the phone's own clock, from which the age is worked out as it is sent. Version 0.1.0 lacks it. */
+const timed = saved.extend({ phoneTime: z.number().optional() });
+
+export const codeActionSchema = timed.extend({
+  kind: z.literal('code'),
+  code: z.string(),
+  /** The newest code that the phone knew of. */
+  codeVersion: z.int(),
+  position: field.point.nullish(),
+});
+export type CodeAction = z.output<typeof codeActionSchema>;
+
 /** All that a driver can do with no signal. */
 export const actionSchema = z.discriminatedUnion('kind', [
   saved.extend({ kind: z.literal('start') }),
-  saved.extend({ kind: z.literal('code'), code: z.string(), codeVersion: z.int() }),
+  timed.extend({ kind: z.literal('arrived') }),
+  timed.extend({ kind: z.literal('setback'), reason: z.string() }),
+  codeActionSchema,
   saved.extend({ kind: z.literal('cash'), amountPaise: z.int().nullable() }),
 ]);
 export type Action = z.output<typeof actionSchema>;
 
 const background = { background: true };
 
-/** The server refuses a second Start, which is what a resent one is if its reply was lost. */
-async function start(id: string): Promise<Order> {
+function ageOf({ phoneTime }: { phoneTime?: number }): number | undefined {
+  return phoneTime === undefined ? undefined : Math.max(0, Date.now() - phoneTime);
+}
+
+/** The server refuses what an earlier call has done already, and that call's reply may have been lost. */
+async function unlessDone(id: string, call: Promise<Order>, isDone: (order: Order) => boolean): Promise<Order> {
   try {
-    return await request(api.startDelivery, { id }, background);
+    return await call;
   } catch (error) {
     if (asFailure(error).code !== 'invalid_state') throw error;
     const order = await request(api.getOrder, { id }, background);
-    if (!order.startedAt) throw error;
+    if (!isDone(order)) throw error;
     return order;
   }
 }
@@ -39,10 +57,15 @@ export function sendAction(action: Action): Promise<Order> {
   const { orderId: id, entryId } = action;
   switch (action.kind) {
     case 'start':
-      return start(id);
+      return unlessDone(id, request(api.startDelivery, { id }, background), ({ startedAt }) => Boolean(startedAt));
+    case 'arrived':
+      return request(api.markArrived, { id, ageMs: ageOf(action) }, background);
+    case 'setback':
+      return request(api.cannotDeliver, { id, reason: action.reason, ageMs: ageOf(action) }, background);
     case 'code': {
-      const { code, codeVersion } = action;
-      return request(api.enterCode, { id, entryId, code, codeVersion }, background);
+      const { code, codeVersion, position = null } = action;
+      const entry = { id, entryId, code, codeVersion, position, ageMs: ageOf(action) };
+      return unlessDone(id, request(api.enterCode, entry, background), ({ status }) => status === 'delivered');
     }
     case 'cash':
       return request(api.collectCash, { id, entryId, takenAt: action.at }, background);

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 import { codeAnswerSchema, type CodeAnswer } from '@/utils/code-entry';
 import type { Failure } from '@/utils/failures';
-import type { Action } from './actions';
+import type { Action, CodeAction } from './actions';
 import { userQueue } from './user-queue';
 
 export type Verdict = { order: Order; refusal?: never } | { order?: never; refusal: Failure };
@@ -23,6 +23,10 @@ const CODE_OUTCOMES: Partial<Record<Failure['code'], CodeAnswer['outcome']>> = {
   code_locked: 'locked',
   code_replaced: 'replaced',
 };
+const CAUSES: Partial<Record<NonNullable<Failure['cause']>, CodeAnswer['outcome']>> = {
+  code_unavailable: 'unavailable',
+  former_driver: 'held',
+};
 
 // The `queue.` names outlive a forced sign-out.
 const notices = userQueue('queue.notices', noticeSchema);
@@ -36,11 +40,11 @@ export async function openNotices(userId: string): Promise<void> {
   await Promise.all([notices.open(userId), answers.open(userId)]);
 }
 
-export function answerTo(entry: Action & { kind: 'code' }, { refusal }: Verdict): CodeAnswer {
-  const { orderId, orderNumber, codeVersion } = entry;
-  const otherwise = refusal?.cause === 'code_unavailable' ? 'unavailable' : 'closed';
+export function answerTo(entry: CodeAction, { refusal }: Verdict): CodeAnswer {
+  const { orderId, orderNumber } = entry;
+  const otherwise = (refusal?.cause && CAUSES[refusal.cause]) ?? 'closed';
   const outcome = refusal ? (CODE_OUTCOMES[refusal.code] ?? otherwise) : 'delivered';
-  const { attemptsLeft } = refusal ?? {};
+  const { attemptsLeft, codeVersion = entry.codeVersion } = refusal ?? {};
   return { orderId, orderNumber, codeVersion, outcome, attemptsLeft, seen: false };
 }
 

@@ -12,6 +12,7 @@ export const smsTemplateNames = [
   'order_cancelled',
   'order_cancelled_unpaid',
   'order_out_for_delivery',
+  'cannot_deliver',
   'order_rejected',
   'order_expired',
   'order_failed',

@@ -41,9 +41,17 @@ export const addressInput = z.object({
   landmark: field.optionalText(limits.line),
   /** Near the border it decides whether the door is in Delhi. */
   pincode: field.pincode.nullish(),
+  /** Who opens the door, if not the customer. */
+  receiverName: field.optionalText(limits.name),
+  /** For every driver who comes, such as "ring twice". */
+  note: field.optionalText(limits.line),
 });
 
-export const addressSnapshotSchema = addressInput.extend({ landmark: z.string().nullable() });
+export const addressSnapshotSchema = addressInput.extend({
+  landmark: z.string().nullable(),
+  receiverName: z.string().nullish(),
+  note: z.string().nullish(),
+});
 export type AddressSnapshot = z.output<typeof addressSnapshotSchema>;
 
 export const addressSchema = addressSnapshotSchema.extend({

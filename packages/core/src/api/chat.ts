@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
-import { orderRead } from './orders';
+import { orderAction, orderRead } from './orders';
 
 export const chatParties = ['customer', 'supplier', 'driver'] as const;
 
@@ -26,6 +26,12 @@ export const messageSchema = z.object({
 export type Message = z.output<typeof messageSchema>;
 
 export const chatEndpoints = defineEndpoints({
+  markMessagesRead: {
+    ...orderAction,
+    path: '/orders/:id/messages/read',
+    summary: "Mark an order's chat as read for my party, up to a message or all of it",
+    body: z.object({ upTo: field.id.nullish() }),
+  },
   listMessages: {
     ...orderRead,
     path: '/orders/:id/messages',

@@ -6,6 +6,7 @@ import { cleanPasted } from '../text';
 import { refundCauses, refundStatuses } from '../refund-states';
 import { addressSnapshotSchema } from './accounts';
 import { billSchema, orderItemSchema, quoteSchema } from './bill';
+import { doorFields } from './door-fields';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
 import { problemSummarySchema } from './problem-fields';
@@ -85,6 +86,7 @@ export const orderSchema = billSchema.extend({
   codeReissuesLeft: z.int(),
   /** The supplier has yet to see the lock. */
   lockAlert: z.boolean(),
+  ...doorFields,
 
   placedAt: field.instant,
   /** While placed: when it expires or, if unpaid by UPI, is cancelled. */
@@ -145,12 +147,16 @@ export const orderEventKinds = [
   ...orderStatuses,
   'driver_assigned',
   'driver_removed',
+  'driver_took_over',
+  'driver_arrived',
+  'cannot_deliver',
   'payment_claimed',
   'payment_confirmed',
   'payment_claim_dismissed',
   'cash_collected',
   'code_locked',
   'code_reissued',
+  'receipt_confirmed',
   'stalled',
   'refund_review',
   'refund_declined',
@@ -273,7 +279,7 @@ export const orderEndpoints = defineEndpoints({
     summary: 'Supplier: assign or change the driver',
     body: z.object({ driverId: field.id }),
   },
-  startDelivery: { ...orderAction, path: '/orders/:id/start', summary: 'Driver: set out' },
+  startDelivery: { ...orderAction, path: '/orders/:id/start', summary: 'Driver: set out, or take over an order that is out' },
   failOrder: {
     ...orderAction,
     path: '/orders/:id/fail',

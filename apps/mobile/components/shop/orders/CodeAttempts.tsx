@@ -12,6 +12,7 @@ const TONES: Record<CodeOutcome, Tone> = {
   locked: 'danger',
   refused_locked: 'neutral',
   replaced: 'neutral',
+  former_driver: 'warning',
 };
 
 function Attempt({ attempt }: { attempt: CodeAttempt }): ReactElement {

@@ -115,6 +115,8 @@ export const addresses = pgTable(
     landmark: text(),
     isDefault: boolean().notNull().default(false),
     pincode: text(),
+    receiverName: text(),
+    note: text(),
   },
   (table) => [
     index().on(table.userId, table.sequence),
@@ -123,6 +125,8 @@ export const addresses = pgTable(
       .where(sql`${table.isDefault}`),
     mentionsIndex('address_line', table.line),
     mentionsIndex('address_landmark', table.landmark),
+    mentionsIndex('address_receiver', table.receiverName),
+    mentionsIndex('address_note', table.note),
   ],
 );
 export type AddressRow = typeof addresses.$inferSelect;

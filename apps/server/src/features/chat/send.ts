@@ -14,6 +14,7 @@ import { audiencesOf, lockOrder } from '../orders/access';
 import { type OrderRow, orders } from '../orders/tables';
 import { messages } from './tables';
 import { isReadOnly, messageColumns } from './thread';
+import { countAsUnread } from './unread';
 
 /** For one sender in one chat. Far below the limit on frames, since each message alerts two parties. */
 const MOST_A_MINUTE = 30;
@@ -87,6 +88,7 @@ export function sendMessage(
       .returning({ id: messages.id });
     if (!message) return;
     tx.publish(said, { id: message.id, to: audiencesOf(order) });
+    await countAsUnread(tx, order, party);
     await tellOthers(tx, order, party, user.id);
   });
 }

@@ -46,6 +46,8 @@ const selectFacts = (db: Db) =>
         hasLift: addresses.hasLift,
         landmark: addresses.landmark,
         pincode: addresses.pincode,
+        receiverName: addresses.receiverName,
+        note: addresses.note,
       }),
       supplier: packedOrNull({
         name: suppliers.name,

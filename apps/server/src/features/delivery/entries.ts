@@ -1,97 +1,79 @@
-import {
-  after,
-  type codeEntryInput,
-  type CodeOutcome,
-  deliveryCodeRules,
-  distanceKm,
-  MINUTE,
-} from '@water/core';
-import { and, desc, eq, gte, sql } from 'drizzle-orm';
-import type { z } from 'zod';
+import { type CodeOutcome, deliveryCodeRules } from '@water/core';
+import { and, eq, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/prepared';
+import type { Principal } from '../../platform/principal';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
-import { changeOrder, tell } from '../orders/changes';
+import { applyDeadline } from '../order-moves/deadlines';
 import { moveOrder, wrongState } from '../order-moves/moves';
-import type { OrderRow } from '../orders/tables';
-import { driverPings } from '../tracking/tables';
+import { type OrderReply, viewAsDriver } from '../order-views/view';
+import { admit, lockAnyOrder, partyOf } from '../orders/access';
+import { announceChange, changeOrder, tell } from '../orders/changes';
 import { matchesCode } from '../orders/code';
+import { stintOf } from '../orders/former-drivers';
+import type { OrderRow } from '../orders/tables';
+import { flagFarDelivery } from './at-the-door';
 import { lockCode } from './lock';
 import { codeEntries } from './tables';
-
-type Entry = z.output<typeof codeEntryInput>;
+import { type Entry, metresFromDoor, versionTypedFor } from './typing';
 
 interface Verdict {
   outcome: CodeOutcome;
   attemptsLeft: number;
+  codeVersion: number;
 }
 
-/** An older ping says little about where the driver stands now. */
-const PING_STAYS_FRESH = 2 * MINUTE;
+/** For one driver and order. Their entries spend no try, so nothing else bounds the trail. */
+const MOST_FORMER_ENTRIES = 5;
 
 const value = sql.placeholder;
 
 const selectVerdict = prepared((db) =>
   db
-    .select({ outcome: codeEntries.outcome, attemptsLeft: codeEntries.attemptsLeft })
+    .select({
+      outcome: codeEntries.outcome,
+      attemptsLeft: codeEntries.attemptsLeft,
+      codeVersion: codeEntries.codeVersion,
+      driverId: codeEntries.driverId,
+    })
     .from(codeEntries)
     .where(and(eq(codeEntries.orderId, value('id')), eq(codeEntries.entryId, value('entryId')))),
 );
 
-const selectFreshPing = prepared((db) =>
-  db
-    .select({ lat: driverPings.lat, lon: driverPings.lon })
-    .from(driverPings)
-    .where(
-      and(
-        eq(driverPings.orderId, value('id')),
-        eq(driverPings.driverId, value('driverId')),
-        gte(driverPings.at, value('since')),
-      ),
-    )
-    .orderBy(desc(driverPings.at))
-    .limit(1),
-);
-
-async function metresFromDoor(tx: Tx, order: OrderRow): Promise<number | null> {
-  const { id, driverId, addressSnapshot: door } = order;
-  const since = after(tx.now, -PING_STAYS_FRESH).toISOString();
-  const [ping] = await selectFreshPing(tx.db).execute({ id, driverId, since });
-  return ping && door ? Math.round(distanceKm(ping, door) * 1000) : null;
-}
-
 /** An entry that spends no try is never compared, so it teaches nothing about the code. */
-function judge({ keys }: Tx, order: OrderRow, { code, codeVersion }: Entry): Verdict {
+function judge({ keys }: Tx, order: OrderRow, code: string, codeVersion: number): Verdict {
   const attemptsLeft = deliveryCodeRules.tries - order.codeAttempts;
-  if ((codeVersion ?? order.codeVersion) !== order.codeVersion)
-    return { outcome: 'replaced', attemptsLeft };
-  if (order.codeLocked) return { outcome: 'refused_locked', attemptsLeft };
+  const unspent = { attemptsLeft, codeVersion };
+  if (codeVersion !== order.codeVersion) return { ...unspent, outcome: 'replaced' };
+  if (order.codeLocked) return { ...unspent, outcome: 'refused_locked' };
   const isRight = matchesCode(keys, order, code);
   if (isRight === undefined)
     throw new Refusal(
       'invalid_state',
       "This order's code can no longer be checked. Call the supplier",
-      {
-        cause: 'code_unavailable',
-      },
+      { cause: 'code_unavailable' },
     );
-  if (isRight) return { outcome: 'delivered', attemptsLeft };
-  return { outcome: attemptsLeft > 1 ? 'wrong' : 'locked', attemptsLeft: attemptsLeft - 1 };
+  if (isRight) return { ...unspent, outcome: 'delivered' };
+  const outcome = attemptsLeft > 1 ? 'wrong' : 'locked';
+  return { outcome, attemptsLeft: attemptsLeft - 1, codeVersion };
 }
 
-async function decide(tx: Tx, order: OrderRow, entry: Entry): Promise<Verdict> {
+/** Returns the entry's distance from the door. */
+async function addToTrail(tx: Tx, order: OrderRow, driverId: string, entry: Entry, verdict: Verdict): Promise<number | null> {
+  const distanceMetres = await metresFromDoor(tx, order, driverId, entry);
+  const which = { orderId: order.id, entryId: entry.entryId, driverId };
+  await tx.db.insert(codeEntries).values({ ...verdict, ...which, distanceMetres, at: tx.now });
+  return distanceMetres;
+}
+
+async function decide(tx: Tx, order: OrderRow, driverId: string, entry: Entry): Promise<Verdict> {
   if (order.status !== 'out_for_delivery') throw wrongState(order, 'enter the code for');
-  const verdict = judge(tx, order, entry);
-  await tx.db.insert(codeEntries).values({
-    ...verdict,
-    orderId: order.id,
-    entryId: entry.entryId,
-    driverId: order.driverId,
-    codeVersion: entry.codeVersion ?? order.codeVersion,
-    distanceMetres: await metresFromDoor(tx, order),
-    at: tx.now,
-  });
-  if (verdict.outcome === 'delivered') await moveOrder(tx, order, 'deliver', 'driver');
+  const verdict = judge(tx, order, entry.code, await versionTypedFor(tx, order, entry));
+  const metres = await addToTrail(tx, order, driverId, entry, verdict);
+  if (verdict.outcome === 'delivered') {
+    const delivered = await moveOrder(tx, order, 'deliver', 'driver');
+    if ((metres ?? 0) > deliveryCodeRules.nearMetres) await flagFarDelivery(tx, delivered);
+  }
   if (verdict.outcome === 'locked') await lockCode(tx, order);
   if (verdict.outcome === 'wrong') {
     await changeOrder(tx, order, { codeAttempts: order.codeAttempts + 1 });
@@ -100,8 +82,31 @@ async function decide(tx: Tx, order: OrderRow, entry: Entry): Promise<Verdict> {
   return verdict;
 }
 
-function refusalFor({ outcome, attemptsLeft }: Verdict): Refusal | null {
-  const details = { attemptsLeft };
+/** The water may be at the door already, and a second driver on the way with more. */
+async function noteLateEntry(tx: Tx, order: OrderRow, driverId: string, entry: Entry): Promise<void> {
+  const earlier = await tx.db.$count(
+    codeEntries,
+    and(
+      eq(codeEntries.orderId, order.id),
+      eq(codeEntries.driverId, driverId),
+      eq(codeEntries.outcome, 'former_driver'),
+    ),
+  );
+  if (earlier >= MOST_FORMER_ENTRIES) return;
+  await addToTrail(tx, order, driverId, entry, {
+    outcome: 'former_driver',
+    attemptsLeft: deliveryCodeRules.tries - order.codeAttempts,
+    codeVersion: await versionTypedFor(tx, order, entry),
+  });
+  announceChange(tx, order);
+  if (earlier === 0) await tell(tx, order, 'code_from_former_driver', ['supplier']);
+}
+
+const notTheirs = (): Refusal =>
+  new Refusal('not_found', 'This order is no longer with you', { cause: 'former_driver' });
+
+function refusalFor({ outcome, attemptsLeft, codeVersion }: Verdict): Refusal | null {
+  const details = { attemptsLeft, codeVersion };
   switch (outcome) {
     case 'delivered':
       return null;
@@ -112,6 +117,8 @@ function refusalFor({ outcome, attemptsLeft }: Verdict): Refusal | null {
       return new Refusal('code_locked', 'Too many wrong codes: the order is locked', details);
     case 'replaced':
       return new Refusal('code_replaced', 'The customer has a new code. Ask for it', details);
+    case 'former_driver':
+      return notTheirs();
   }
 }
 
@@ -119,7 +126,15 @@ function refusalFor({ outcome, attemptsLeft }: Verdict): Refusal | null {
  * The order's row lock makes looking up, comparing, counting and locking one step across processes.
  * A refusal is returned, not thrown, so that the try that it spent is committed.
  */
-export async function enterCode(tx: Tx, order: OrderRow, entry: Entry): Promise<Refusal | null> {
-  const [first] = await selectVerdict(tx.db).execute({ id: order.id, entryId: entry.entryId });
-  return refusalFor(first ?? (await decide(tx, order, entry)));
+export async function enterCode(tx: Tx, user: Principal, id: string, entry: Entry): Promise<OrderReply | Refusal> {
+  const order = await applyDeadline(tx, await lockAnyOrder(tx, id));
+  const isFormer = !partyOf(order, user) && (await stintOf(tx, order, user.id)) !== undefined;
+  if (!isFormer) admit(order, user, ['driver']);
+  const [first] = await selectVerdict(tx.db).execute({ id, entryId: entry.entryId });
+  if (isFormer && first?.driverId !== user.id) {
+    if (!first) await noteLateEntry(tx, order, user.id, entry);
+    return notTheirs();
+  }
+  const verdict = first ?? (await decide(tx, order, user.id, entry));
+  return refusalFor(verdict) ?? viewAsDriver(tx, user, id);
 }

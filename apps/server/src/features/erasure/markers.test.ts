@@ -103,6 +103,8 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
       label: mark.text('label'),
       line: mark.text('line'),
       landmark: mark.text('landmark'),
+      receiverName: mark.text('receiver'),
+      note: mark.text('note'),
       pincode: '110001',
       ...mark.point(),
     });
@@ -165,6 +167,7 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     });
     const underWay = await market().order(customer, shop, 'out_for_delivery');
     await ping(shop.driver, underWay.id, mark);
+    await shop.driver.call(api.cannotDeliver, { id: underWay.id, reason: mark.text('setback') });
 
     await expectForgotten(person, mark);
     const statusOf = async (order: { id: string }) =>

@@ -2,7 +2,7 @@ import { api, type OrderMove, orderMoves } from '@water/core';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { actOnOrder, type OrderCall } from './act';
-import { assignDriver } from './assign';
+import { assignDriver, setOut } from './assign';
 import { applyDeadlines } from './deadlines';
 import type { Explanation } from './effects';
 import { moveOrder } from './moves';
@@ -26,7 +26,7 @@ export const moves: Feature = {
       makeMove(call, 'reject', { cancelReason: call.body.reason, reasonBy: call.user.id }),
     ),
     route(api.cancelOrder, (call) => makeMove(call, 'cancel')),
-    route(api.startDelivery, (call) => makeMove(call, 'start')),
+    route(api.startDelivery, (call) => actOnOrder(call, orderMoves.start.by, setOut)),
     route(api.failOrder, (call) => {
       const { reason, goodsReturned } = call.body;
       return makeMove(call, 'fail', {

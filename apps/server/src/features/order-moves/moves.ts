@@ -26,6 +26,7 @@ function closing(order: OrderRow, closedAt: Date): OrderChanges {
     ...(awaitsUpi(order) && { paymentStatus: 'failed' }),
     closedAt,
     codeLocked: false,
+    awaitsStart: false,
     stalled: false,
   };
 }

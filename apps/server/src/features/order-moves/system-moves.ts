@@ -5,6 +5,7 @@ import { only } from '../../platform/database/rows';
 import type { Tx } from '../../platform/services';
 import { isOpenRefund, refunds } from '../money/tables';
 import { addToTimeline, changeOrder, tell } from '../orders/changes';
+import { noWordFromDoor } from '../orders/door-columns';
 import { noteFormerDriver } from '../orders/former-drivers';
 import { applyDeadline } from './deadlines';
 import { moveOrder } from './moves';
@@ -45,7 +46,7 @@ export async function closeOpenOrders(tx: Tx, holder: Holder, id: string): Promi
 export async function releaseDriver(tx: Tx, driverId: string): Promise<void> {
   for (const order of await lockOpenOrders(tx, openOrdersOf('driver', driverId))) {
     await noteFormerDriver(tx, order);
-    await changeOrder(tx, order, { driverId: null });
+    await changeOrder(tx, order, { driverId: null, ...noWordFromDoor });
     await addToTimeline(tx, order, 'driver_removed', 'system');
     await tell(tx, order, 'order_needs_driver', ['supplier']);
   }

@@ -13,6 +13,7 @@ import { revealCode } from '../orders/code';
 import { refunds } from '../money/tables';
 import { problems } from '../problems/tables';
 import { ratings } from '../ratings/tables';
+import { suppliers } from '../suppliers/tables';
 import { admit, maySeeAddress, partyOf, type Viewer } from '../orders/access';
 import { orders } from '../orders/tables';
 
@@ -26,6 +27,8 @@ const selectedOrder = packed({
   ...shownColumns,
   customerName: sql<string | null>`${customers.name}`,
   driverName: sql<string | null>`${drivers.name}`,
+  supplierPhone: sql<string | null>`case when ${orders.closedAt} is null and ${orders.driverId} is not null
+    then (select ${suppliers.carePhone} from ${suppliers} where ${suppliers.id} = ${orders.supplierId}) end`,
   refund: packedOrNull({
     status: refunds.status,
     cause: refunds.cause,
@@ -114,6 +117,14 @@ export function presentOrder(
     codeReissuesLeft: reissuesLeft(order),
     lockAlert: order.lockAlert,
 
+    awaitsStart: order.awaitsStart,
+    arrivedAt: order.arrivedAt,
+    setbackAt: order.setbackAt,
+    setbackReason: order.setbackReason,
+    farDelivery: party === 'driver' ? null : order.farDelivery,
+    supplierPhone: party === 'driver' ? order.supplierPhone : null,
+    unreadMessages: party === 'admin' ? 0 : (order.unreadBy?.[party] ?? 0),
+
     placedAt: order.placedAt,
     deadlineAt: order.status === 'placed' ? order.dueAt : null,
     acceptedAt: order.acceptedAt,
@@ -143,5 +154,6 @@ export async function viewAsDriver(scope: Scope, user: Principal, id: string): P
   const shown = presentOrder(scope, order, 'driver');
   if (partyOf(order, user) === 'driver') return shown;
   const nobody = { customerId: null, customerName: null, driverId: null, driverName: null };
-  return { ...shown, ...nobody, addressSnapshot: null, cancelReason: null };
+  const noWords = { cancelReason: null, setbackReason: null, unreadMessages: 0 };
+  return { ...shown, ...nobody, ...noWords, addressSnapshot: null };
 }

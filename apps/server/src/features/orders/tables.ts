@@ -30,6 +30,7 @@ import { isOneOf, moment, primaryId, sequence } from '../../platform/database/co
 import { mentionsIndex } from '../../platform/database/free-text';
 import { users } from '../accounts/tables';
 import { suppliers } from '../suppliers/tables';
+import { doorColumns } from './door-columns';
 
 export const ONE_PAYMENT_PER_UTR = 'orders_confirmed_utr_index';
 export const ONE_ORDER_PER_KEY = 'retry_keys_pk';
@@ -119,6 +120,7 @@ export const orders = pgTable(
     codeAttempts: integer().notNull().default(0),
     codeLocked: boolean().notNull().default(false),
     lockAlert: boolean().notNull().default(false),
+    ...doorColumns,
 
     placedAt: moment().notNull(),
     /** The time of `nextDeadline`, kept here so that the sweep finds it by index. */
@@ -156,6 +158,8 @@ export const orders = pgTable(
       .on(table.reasonBy)
       .where(sql`${table.reasonBy} is not null`),
     mentionsIndex('cancel_reason', table.cancelReason),
+    mentionsIndex('setback_reason', table.setbackReason),
+    index('orders_far_delivery_index').on(table.closedAt).where(sql`${table.farDelivery} = 'asked'`),
     mentionsIndex('dismissal_reason', table.dismissalReason),
     index('orders_unsettled_claim_index').on(table.number).where(hasUnsettledClaim(table)),
     index('orders_unpaid_delivery_index')

@@ -26,7 +26,7 @@ export const oversight: Feature = {
       const { db } = call;
       const concerns = {} as Record<OrderConcern, number>;
       for (const concern of orderConcerns)
-        concerns[concern] = await countWaiting(db, orders.number, concernFilters[concern]);
+        concerns[concern] = await countWaiting(db, orders.number, concernFilters(call.now)[concern]);
       return {
         approvals: await countWaiting(db, suppliers.sequence, isNotNull(suppliers.waitingSince)),
         reportedReviews: await countWaiting(db, reviewReports.ratingId),
@@ -47,7 +47,7 @@ export const oversight: Feature = {
             q ? numberOrPhoneFilter(q) : undefined,
             supplierId ? eq(orders.supplierId, supplierId) : undefined,
             status && eq(orders.status, status),
-            concern && concernFilters[concern],
+            concern && concernFilters(call.now)[concern],
           ),
         )
         .orderBy(sorted)

@@ -1,6 +1,6 @@
-import { compactDigits, parsePhone } from '@water/core';
+import { after, compactDigits, parsePhone, problemWindows } from '@water/core';
 import type { OrderConcern } from '@water/core/admin';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { eq, gt, type SQL, sql } from 'drizzle-orm';
 import { invalidInput } from '../../platform/refusal';
 import { users } from '../accounts/tables';
 import { chatReports, isUnhandledReport } from '../chat/tables';
@@ -8,14 +8,15 @@ import { hasUnsettledClaim, isOpenOrder, isUnpaidDelivery, orders } from '../ord
 import { ordersAwaitingRefund } from '../money/tables';
 
 /** Each starts from a short partial index, never from the whole history. */
-export const concernFilters: Record<OrderConcern, SQL> = {
+export const concernFilters = (now: Date): Record<OrderConcern, SQL> => ({
   locked: sql`${isOpenOrder} and ${orders.codeLocked}`,
   stalled: sql`${isOpenOrder} and ${orders.stalled}`,
   refund: sql`${orders.id} = any(array(${ordersAwaitingRefund}))`,
   claim: hasUnsettledClaim(orders),
   unpaid: isUnpaidDelivery(orders),
+  far: sql`${orders.farDelivery} = 'asked' and ${gt(orders.closedAt, after(now, -problemWindows.report))}`,
   chat: sql`${orders.id} = any(array(select ${chatReports.orderId} from ${chatReports} where ${isUnhandledReport}))`,
-};
+});
 
 export function numberOrPhoneFilter(typed: string): SQL {
   const phone = parsePhone(typed);

@@ -44,6 +44,10 @@ const builtIn: Record<SmsTemplateName, Record<Language, string>> = {
     en: 'Water Marketplace: order {order} is on its way. Your delivery code is in the app.',
     hi: 'वॉटर मार्केटप्लेस: ऑर्डर {order} रास्ते में है। डिलीवरी कोड ऐप में है।',
   },
+  cannot_deliver: {
+    en: 'Water Marketplace: the driver could not deliver order {order}. Open the app to see why.',
+    hi: 'वॉटर मार्केटप्लेस: ड्राइवर ऑर्डर {order} नहीं दे पाया। वजह ऐप में देखें।',
+  },
   order_rejected: {
     en: 'Water Marketplace: the supplier rejected order {order}. Open the app to choose another.',
     hi: 'वॉटर मार्केटप्लेस: सप्लायर ने ऑर्डर {order} नहीं लिया। ऐप में दूसरा सप्लायर चुनें।',

@@ -1,5 +1,5 @@
 import { driveMinutes, type PingInput } from '@water/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import { topic } from '../../platform/bus';
 import { prepared } from '../../platform/database/prepared';
 import type { Principal } from '../../platform/principal';
@@ -32,6 +32,7 @@ const insertIfNewest = prepared((db) => {
           eq(orders.id, value('orderId')),
           eq(orders.driverId, value('driverId')),
           hasStatus('out_for_delivery'),
+          not(orders.awaitsStart),
         ),
       )
       .for('share'),
@@ -79,8 +80,8 @@ export async function takePing(
 ): Promise<void> {
   if (await services.transact((tx) => storePing(tx, user, ping))) return;
   const { order } = await loadOrder(services, user, ping.orderId, ['driver']);
-  if (order.status !== 'out_for_delivery')
-    throw new Refusal('invalid_state', 'Pings are taken only while an order is out for delivery');
+  if (order.status !== 'out_for_delivery' || order.awaitsStart)
+    throw new Refusal('invalid_state', "Pings are taken only from the driver's own Start until the order closes");
 }
 
 const selectLivePing = prepared((db) =>

@@ -24,6 +24,7 @@ const selectWhereabouts = prepared((db) => {
       supplierId: orders.supplierId,
       driverId: orders.driverId,
       status: orders.status,
+      awaitsStart: orders.awaitsStart,
       door: orders.addressSnapshot,
       shop: { lat: suppliers.lat, lon: suppliers.lon },
       ping: { lat: latest.lat, lon: latest.lon, heading: latest.heading, at: latest.at },
@@ -38,11 +39,12 @@ const NOWHERE = { origin: null, destination: null, driver: null, route: [], etaM
 
 export const whereaboutsRoute = route(api.getTracking, async ({ db, now, user, params }) => {
   const [row] = await selectWhereabouts(db).execute(params);
-  const { status, shop, door, ping } = admit(row, user).order;
+  const { status, driverId, awaitsStart, shop, door, ping } = admit(row, user).order;
   if (!door) return NOWHERE;
   if (status === 'placed') return { ...NOWHERE, destination: door };
   const ends = { origin: shop, destination: door };
-  if (status === 'accepted')
+  if (status === 'out_for_delivery' && !driverId) return { ...NOWHERE, ...ends };
+  if (status === 'accepted' || awaitsStart)
     return { ...ends, driver: null, ...routeBetween(shop, door, deliveryMinutes) };
   if (status !== 'out_for_delivery') return NOWHERE;
   const driver = ping && { ...ping, ageSeconds: secondsSince(ping.at, now) };

@@ -6,7 +6,7 @@ import * as field from '../fields';
 import { orderSchema } from '../orders';
 
 /** Why an order may need an admin. */
-export const orderConcerns = ['locked', 'stalled', 'refund', 'claim', 'unpaid', 'chat'] as const;
+export const orderConcerns = ['locked', 'stalled', 'refund', 'claim', 'unpaid', 'far', 'chat'] as const;
 export type OrderConcern = (typeof orderConcerns)[number];
 
 /** A count on the first screen stops here, so that a backlog cannot slow it. */
@@ -23,6 +23,8 @@ export const attentionSchema = z.object({
   orders: z.object({
     locked: z.int(),
     stalled: z.int(),
+    /** The code was typed far from the door in the last 3 days, and the customer has not answered. */
+    far: z.int(),
     refund: z.int(),
     claim: z.int(),
     unpaid: z.int(),

@@ -24,12 +24,13 @@ const orderRows = classify(orders, {
   plain: [
     ...invoice, 'supplierId', 'paymentClaimedAt', 'claimRuling', 'codeNonce', 'codeKeyId',
     'deliveryCodeHash', 'codeVersion', 'codeAttempts', 'codeLocked', 'lockAlert', 'dueAt',
-    'acceptedAt', 'startedAt', 'stalled', 'closeCause', 'goodsReturned',
+    'acceptedAt', 'startedAt', 'stalled', 'closeCause', 'goodsReturned', 'awaitsStart', 'arrivedAt',
+    'setbackAt', 'farDelivery', 'unreadBy',
   ],
   // prettier-ignore
   personal: [
     'customerId', 'driverId', 'addressId', 'addressSnapshot', 'payeeUpiId', 'upiRef',
-    'cancelReason', 'reasonBy', 'dismissalReason',
+    'cancelReason', 'reasonBy', 'dismissalReason', 'setbackReason',
   ],
   kept: [...seller],
   holdings: [
@@ -44,6 +45,7 @@ const orderRows = classify(orders, {
         'cancelReason',
         'reasonBy',
         'dismissalReason',
+        'setbackReason',
       ],
       last: true,
       download: {
@@ -54,7 +56,7 @@ const orderRows = classify(orders, {
     {
       kind: 'deliveries',
       whose: isThem(orders.driverId),
-      erase: ['driverId'],
+      erase: ['driverId', 'setbackReason'],
       download: { section: 'deliveries', columns: ['number', 'status', 'startedAt', 'closedAt'] },
     },
     {
@@ -69,6 +71,7 @@ const orderRows = classify(orders, {
   ],
   freeText: [
     { column: 'cancelReason', writtenAt: orders.closedAt, about: concerning(orders.id, 'order') },
+    { column: 'setbackReason', writtenAt: orders.setbackAt, about: concerning(orders.id, 'order') },
     dismissal.freeText,
   ],
 });

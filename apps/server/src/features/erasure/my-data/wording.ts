@@ -70,6 +70,8 @@ export const fields: Record<string, Phrase | null> = {
   line: ['Address', 'पता'],
   addressLine: ['Address', 'पता'],
   addressSnapshot: ['Delivered to', 'डिलीवरी का पता'],
+  receiverName: ['Who receives', 'पानी कौन लेगा'],
+  note: ['Note for the driver', 'ड्राइवर के लिए नोट'],
   landmark: ['Landmark', 'लैंडमार्क'],
   pincode: ['PIN code', 'पिन कोड'],
   floor: ['Floor', 'मंज़िल'],
