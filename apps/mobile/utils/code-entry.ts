@@ -67,7 +67,8 @@ export function keypadOf(
   };
   const promptOf = (): Keypad['prompt'] => {
     if (tries === 0) return 'ifRenewed';
-    if (!waiting && answer?.outcome === 'wrong' && answer.codeVersion === codeVersion) return 'wrong';
+    if (!waiting && answer?.outcome === 'wrong' && answer.codeVersion === codeVersion)
+      return 'wrong';
     const isUntried = codeVersion > 1 && tries === deliveryCodeRules.tries;
     return tries === undefined || isUntried ? 'newCode' : 'ask';
   };

@@ -59,6 +59,11 @@ test.each([
   [{ setbackAt: 'noon' }, 'setback'],
   [{ arrivedAt: 'noon', codeLocked: true }, 'locked'],
 ])('an order that is out, with %j, is told as %s', (fields, stage) => {
-  const order = { ...cash, status: 'out_for_delivery', codeLocked: false, paymentClaimedAt: null } as const;
+  const order = {
+    ...cash,
+    status: 'out_for_delivery',
+    codeLocked: false,
+    paymentClaimedAt: null,
+  } as const;
   expect(stageOf({ ...order, ...fields })).toBe(stage);
 });

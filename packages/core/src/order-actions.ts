@@ -2,10 +2,15 @@ import type { Order } from './api/orders';
 import { isUnderWay, mayMove, type OrderMove, type OrderStatus, type Party } from './order-states';
 
 /** What the server's row and the apps' copy of an order have in common. */
-type Standing = Pick<Order, 'status' | 'paymentMethod' | 'paymentStatus' | 'awaitsStart'>;
+type Standing = Pick<Order, 'status' | 'paymentMethod' | 'paymentStatus'> & {
+  awaitsStart?: boolean;
+};
 
 /** A UPI order whose money the supplier has not confirmed, whether open or closed. */
-export function awaitsUpi({ paymentMethod, paymentStatus }: Pick<Standing, 'paymentMethod' | 'paymentStatus'>): boolean {
+export function awaitsUpi({
+  paymentMethod,
+  paymentStatus,
+}: Pick<Standing, 'paymentMethod' | 'paymentStatus'>): boolean {
   return paymentMethod === 'upi' && paymentStatus !== 'paid';
 }
 
@@ -21,7 +26,9 @@ export function mayAct(party: Party, action: OrderAction, order: Standing): bool
     case 'rate':
       return party === 'customer' && order.status === 'delivered';
     case 'start':
-      return mayMove(action, order.status, party) || (party === 'driver' && order.awaitsStart);
+      return (
+        mayMove(action, order.status, party) || (party === 'driver' && order.awaitsStart === true)
+      );
     case 'accept':
       return mayMove(action, order.status, party) && !awaitsUpi(order);
     default:

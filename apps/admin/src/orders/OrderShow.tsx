@@ -112,7 +112,9 @@ function OrderPage({ order }: { order: Order }): ReactElement {
             'Could not deliver': formatReason(order.setbackReason),
             'Code typed far away':
               order.farDelivery &&
-              (order.farDelivery === 'asked' ? 'The customer was asked' : 'The customer says that the water came'),
+              (order.farDelivery === 'asked'
+                ? 'The customer was asked'
+                : 'The customer says that the water came'),
             Payment: `${inWords(order.paymentMethod)}, ${order.paymentStatus}`,
             'Paid to': order.payeeUpiId,
             'Payment claimed': formatMoment(order.paymentClaimedAt),

@@ -21,7 +21,11 @@ export function ChatButton({ order: { id, unreadMessages }, variant, grow }: Pro
 }
 
 /** For an order's card in a list. */
-export function UnreadPill({ order: { unreadMessages: count } }: { order: Order }): ReactElement | null {
+export function UnreadPill({
+  order: { unreadMessages: count },
+}: {
+  order: Order;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (count === 0) return null;
   return <Pill tone="warning" icon="chatbubble-ellipses" label={t('door.unread', { count })} />;

@@ -19,9 +19,17 @@ function Prompt({ entry: { prompt, tries } }: { entry: CodeEntry }): ReactElemen
     return <Notice tone="danger" title={title} message={hint(t('live.code.lastTryHint'))} />;
   }
   if (wrong)
-    return <Notice tone="danger" title={t('live.code.wrong')} message={hint(t('live.code.askAgain'))} />;
+    return (
+      <Notice tone="danger" title={t('live.code.wrong')} message={hint(t('live.code.askAgain'))} />
+    );
   if (prompt === 'newCode')
-    return <Notice icon="lock-open" title={t('live.code.newCode')} message={hint(t('live.code.askNew'))} />;
+    return (
+      <Notice
+        icon="lock-open"
+        title={t('live.code.newCode')}
+        message={hint(t('live.code.askNew'))}
+      />
+    );
   if (prompt === 'ifRenewed')
     return <Notice tone="warning" icon="lock-closed" title={t('door.ifRenewed')} />;
   return (

@@ -14,7 +14,14 @@ export function CodeStanding({ order }: { order: Order }): ReactElement | null {
   const connected = useSocketConnected();
   if (order.status !== 'out_for_delivery') return null;
   if (final)
-    return <Notice tone="danger" icon="lock-closed" title={t('door.takeBack')} message={t('door.takeBackHint')} />;
+    return (
+      <Notice
+        tone="danger"
+        icon="lock-closed"
+        title={t('door.takeBack')}
+        message={t('door.takeBackHint')}
+      />
+    );
   if (waiting) return <Notice tone="warning" icon="time" title={t('live.code.saved')} />;
   if (startWaits && !connected) return <Notice icon="time" message={t('live.task.startSaved')} />;
   if (tries === 0) return <Notice tone="danger" icon="lock-closed" title={t('live.code.locked')} />;

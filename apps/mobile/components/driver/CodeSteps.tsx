@@ -50,7 +50,8 @@ export function CodeSteps({ header, order }: Props): ReactElement {
   const entry = useCodeEntry(order);
   const cashDue = useCashState(order) === 'due';
   const connected = useSocketConnected();
-  if (order.status !== 'out_for_delivery' || order.awaitsStart) return <NotOnTheRoad header={header} order={order} />;
+  if (order.status !== 'out_for_delivery' || order.awaitsStart)
+    return <NotOnTheRoad header={header} order={order} />;
   if (entry.stage === 'typing' || entry.stage === 'checking')
     return <CodeKeypad header={header} entry={entry} />;
 

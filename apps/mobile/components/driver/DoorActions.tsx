@@ -62,10 +62,15 @@ export function DoorActions({ order }: Props): ReactElement {
     return post(order, word).catch(() => toast.error(t('live.task.notStored')));
   };
   const giveUp = async (): Promise<void> => {
-    const reason = await choose({ title: t('door.whyNot'), message: t('door.whyNotHint'), choices: setbackChoices() });
+    const reason = await choose({
+      title: t('door.whyNot'),
+      message: t('door.whyNotHint'),
+      choices: setbackChoices(),
+    });
     if (reason) await say({ kind: 'setback', reason });
   };
-  const isUnderWay = order.status === 'out_for_delivery' && !order.awaitsStart && !final && !waiting;
+  const isUnderWay =
+    order.status === 'out_for_delivery' && !order.awaitsStart && !final && !waiting;
   return (
     <Column>
       {isUnderWay && (

@@ -12,7 +12,9 @@ export function UnseenAnswers(): ReactElement[] {
   const { t } = useTranslation();
   const waiting = useObservable(outbox);
   // A code saved since has overtaken the answer.
-  const unseen = useObservable(codeAnswers).filter(({ seen, orderId }) => !seen && !holds(waiting, 'code', orderId));
+  const unseen = useObservable(codeAnswers).filter(
+    ({ seen, orderId }) => !seen && !holds(waiting, 'code', orderId),
+  );
   return unseen.map((answer) => (
     <Notice
       key={answer.orderId}

@@ -9,7 +9,14 @@ import { haptics } from '@/services/feedback/haptics';
 import { toast } from '@/services/feedback/toast';
 import { keepRetrying } from '@/services/network/retrying';
 import { answerTo, describeNotice, noticeOf } from '@/services/outbox/notices';
-import { heldCodes, lastVerdict, openOutbox, outbox, resendHeldCodes, sendOutbox } from '@/services/outbox/outbox';
+import {
+  heldCodes,
+  lastVerdict,
+  openOutbox,
+  outbox,
+  resendHeldCodes,
+  sendOutbox,
+} from '@/services/outbox/outbox';
 import { showOrder } from '@/store/api/orders';
 import { orderTag, serverApi } from '@/store/api/server';
 import { taskChanged, taskClosed } from '@/store/slices/tasks';

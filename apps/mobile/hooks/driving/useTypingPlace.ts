@@ -18,7 +18,10 @@ export function useTypingPlace(): { look: () => void; take: () => Promise<Point 
   const take = (): Promise<Point | null> => {
     const found = look();
     asked.current = undefined;
-    return Promise.race([found, new Promise<null>((resolve) => setTimeout(resolve, PATIENCE, null))]);
+    return Promise.race([
+      found,
+      new Promise<null>((resolve) => setTimeout(resolve, PATIENCE, null)),
+    ]);
   };
   return { look: () => void look(), take };
 }

@@ -16,7 +16,8 @@ export const notifications = {
   order_stalled: 'Order #{{number}} has been open for 3 hours',
   code_wrong: 'A wrong code was entered for order #{{number}}',
   code_locked: 'Order #{{number}} is locked after 5 wrong codes',
-  code_from_former_driver: 'The earlier driver typed a code for order #{{number}}. The water may be there already',
+  code_from_former_driver:
+    'The earlier driver typed a code for order #{{number}}. The water may be there already',
   code_typed_far: 'The code for order #{{number}} was typed far from the door',
   did_water_come: 'Did the water of order #{{number}} reach you?',
   code_reissued: 'Order #{{number}} is unlocked with a new code',

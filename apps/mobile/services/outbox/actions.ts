@@ -41,7 +41,11 @@ function ageOf({ phoneTime }: { phoneTime?: number }): number | undefined {
 }
 
 /** The server refuses what an earlier call has done already, and that call's reply may have been lost. */
-async function unlessDone(id: string, call: Promise<Order>, isDone: (order: Order) => boolean): Promise<Order> {
+async function unlessDone(
+  id: string,
+  call: Promise<Order>,
+  isDone: (order: Order) => boolean,
+): Promise<Order> {
   try {
     return await call;
   } catch (error) {
@@ -57,15 +61,25 @@ export function sendAction(action: Action): Promise<Order> {
   const { orderId: id, entryId } = action;
   switch (action.kind) {
     case 'start':
-      return unlessDone(id, request(api.startDelivery, { id }, background), ({ startedAt }) => Boolean(startedAt));
+      return unlessDone(id, request(api.startDelivery, { id }, background), ({ startedAt }) =>
+        Boolean(startedAt),
+      );
     case 'arrived':
       return request(api.markArrived, { id, ageMs: ageOf(action) }, background);
     case 'setback':
-      return request(api.cannotDeliver, { id, reason: action.reason, ageMs: ageOf(action) }, background);
+      return request(
+        api.cannotDeliver,
+        { id, reason: action.reason, ageMs: ageOf(action) },
+        background,
+      );
     case 'code': {
       const { code, codeVersion, position = null } = action;
       const entry = { id, entryId, code, codeVersion, position, ageMs: ageOf(action) };
-      return unlessDone(id, request(api.enterCode, entry, background), ({ status }) => status === 'delivered');
+      return unlessDone(
+        id,
+        request(api.enterCode, entry, background),
+        ({ status }) => status === 'delivered',
+      );
     }
     case 'cash':
       return request(api.collectCash, { id, entryId, takenAt: action.at }, background);

@@ -3,7 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import { asFailure, isRetryable } from '@/utils/failures';
 import { observable } from '@/utils/observable';
 import { serverLead } from '@/utils/server-clock';
-import { actionSchema, codeActionSchema, sendAction, type Action, type CodeAction } from './actions';
+import {
+  actionSchema,
+  codeActionSchema,
+  sendAction,
+  type Action,
+  type CodeAction,
+} from './actions';
 import { noteVerdict, openNotices, type Verdict } from './notices';
 import { inTurn, userQueue } from './user-queue';
 
@@ -41,7 +47,9 @@ async function settle(action: Action, verdict: Verdict): Promise<void> {
     await held.change((all) => [...all.filter((it) => it.orderId !== orderId), action]);
   // A code that delivered also ends any that was typed while it travelled.
   const isSpent = (it: Action): boolean =>
-    verdict.order && kind !== 'arrived' && kind !== 'setback' ? holds([it], kind, orderId) : it.entryId === entryId;
+    verdict.order && kind !== 'arrived' && kind !== 'setback'
+      ? holds([it], kind, orderId)
+      : it.entryId === entryId;
   await actions.change((all) => all.filter((it) => !isSpent(it)));
 }
 
@@ -82,7 +90,13 @@ async function save(action: Action): Promise<void> {
 export function post(order: Pick<Order, 'id' | 'number'>, detail: Detail): Promise<void> {
   const phoneTime = Date.now();
   const at = new Date(phoneTime + serverLead.get()).toISOString();
-  const stamp = { entryId: randomUUID(), orderId: order.id, orderNumber: order.number, at, phoneTime };
+  const stamp = {
+    entryId: randomUUID(),
+    orderId: order.id,
+    orderNumber: order.number,
+    at,
+    phoneTime,
+  };
   return save({ ...detail, ...stamp });
 }
 
@@ -90,7 +104,8 @@ export function post(order: Pick<Order, 'id' | 'number'>, detail: Detail): Promi
 export async function resendHeldCodes(tasks: Pick<Order, 'id' | 'status'>[]): Promise<void> {
   for (const { id, status } of tasks) {
     const entry = heldCodes.get().find(({ orderId }) => orderId === id);
-    const isNewest = entry && outbox.get().every((it) => !holds([it], 'code', id) || it.entryId === entry.entryId);
+    const isNewest =
+      entry && outbox.get().every((it) => !holds([it], 'code', id) || it.entryId === entry.entryId);
     if (isNewest && status === 'out_for_delivery') await save({ ...entry, entryId: randomUUID() });
   }
 }

@@ -8,7 +8,11 @@ import { orderAction, orderRead } from './orders';
 export const deliveryCode = field.digits(deliveryCodeRules.digits);
 
 /** How long before its sending the driver did it, by the phone's own clock. An older one counts as this old. */
-const ageMs = z.int().min(0).overwrite((age) => Math.min(age, 30 * DAY)).nullish();
+const ageMs = z
+  .int()
+  .min(0)
+  .overwrite((age) => Math.min(age, 30 * DAY))
+  .nullish();
 
 export const codeEntryInput = z.object({
   code: deliveryCode,
@@ -23,7 +27,14 @@ export const codeEntryInput = z.object({
 });
 
 /** `wrong` and `locked` (the fifth wrong entry) spend a try; the rest were never compared. */
-export const codeOutcomes = ['delivered', 'wrong', 'locked', 'refused_locked', 'replaced', 'former_driver'] as const;
+export const codeOutcomes = [
+  'delivered',
+  'wrong',
+  'locked',
+  'refused_locked',
+  'replaced',
+  'former_driver',
+] as const;
 export type CodeOutcome = (typeof codeOutcomes)[number];
 
 export const codeAttemptSchema = z.object({

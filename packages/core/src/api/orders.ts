@@ -279,7 +279,11 @@ export const orderEndpoints = defineEndpoints({
     summary: 'Supplier: assign or change the driver',
     body: z.object({ driverId: field.id }),
   },
-  startDelivery: { ...orderAction, path: '/orders/:id/start', summary: 'Driver: set out, or take over an order that is out' },
+  startDelivery: {
+    ...orderAction,
+    path: '/orders/:id/start',
+    summary: 'Driver: set out, or take over an order that is out',
+  },
   failOrder: {
     ...orderAction,
     path: '/orders/:id/fail',

@@ -39,7 +39,14 @@ export async function placeOrder(call: Placing): Promise<OrderReply> {
   try {
     return await call.transact(async (tx) => {
       const { order, customerName } = await makeOrder(tx, call.user.id, call.body, retryKey);
-      const joined = { customerName, driverName: null, refund: null, problem: null, rating: null };
+      const joined = {
+        customerName,
+        driverName: null,
+        supplierPhone: null,
+        refund: null,
+        problem: null,
+        rating: null,
+      };
       return presentOrder(tx, { ...order, ...joined }, 'customer');
     });
   } catch (error) {

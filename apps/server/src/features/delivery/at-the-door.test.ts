@@ -9,9 +9,15 @@ import { openSocket } from '../../../test/support/socket';
 
 const market = useServer();
 
-const metresAway = (metres: number) => ({ ...CONNAUGHT_PLACE, lat: CONNAUGHT_PLACE.lat + metres / 111_195 });
+const metresAway = (metres: number) => ({
+  ...CONNAUGHT_PLACE,
+  lat: CONNAUGHT_PLACE.lat + metres / 111_195,
+});
 
-async function onTheRoad(stage: 'accepted' | 'out_for_delivery' = 'out_for_delivery', address = {}) {
+async function onTheRoad(
+  stage: 'accepted' | 'out_for_delivery' = 'out_for_delivery',
+  address = {},
+) {
   const [shop, customer] = [await market().shop(), await market().customer(address)];
   const order = await market().order(customer, shop, stage);
   const { id } = order;
@@ -47,12 +53,20 @@ describe('words from the door', () => {
       arrivedAt: null,
       setbackReason: setback.reason,
     });
-    expect((await noticesOf(person, order)).slice(-2)).toEqual(['driver_arrived', 'cannot_deliver']);
-    expect((await noticesOf(owner, order)).filter((kind) => kind === 'cannot_deliver')).toHaveLength(1);
+    expect((await noticesOf(person, order)).slice(-2)).toEqual([
+      'driver_arrived',
+      'cannot_deliver',
+    ]);
+    expect(
+      (await noticesOf(owner, order)).filter((kind) => kind === 'cannot_deliver'),
+    ).toHaveLength(1);
     await market().advance(MINUTE);
     expect(market().sms.sent).toContainEqual(expect.objectContaining({ phone: person.phone }));
 
-    expect(await driver.call(api.markArrived, { id })).toMatchObject({ setbackAt: null, setbackReason: null });
+    expect(await driver.call(api.markArrived, { id })).toMatchObject({
+      setbackAt: null,
+      setbackReason: null,
+    });
     expect((await driver.call(api.enterCode, entryFor(order))).status).toBe('delivered');
   });
 
@@ -67,7 +81,9 @@ describe('words from the door', () => {
   it('takes neither before Start', async () => {
     const { driver, id } = await onTheRoad('accepted');
     expect((await driver.refusal(api.markArrived, { id })).code).toBe('invalid_state');
-    expect((await driver.refusal(api.cannotDeliver, { id, reason: 'No' })).code).toBe('invalid_state');
+    expect((await driver.refusal(api.cannotDeliver, { id, reason: 'No' })).code).toBe(
+      'invalid_state',
+    );
   });
 
   it("shows the driver who receives, the note and the shop's number, until the order closes", async () => {
@@ -77,7 +93,10 @@ describe('words from the door', () => {
       addressSnapshot: door,
       supplierPhone: expect.stringMatching(/\d{10}/),
     });
-    expect(await driver.call(api.enterCode, entryFor(order))).toMatchObject({ addressSnapshot: null, supplierPhone: null });
+    expect(await driver.call(api.enterCode, entryFor(order))).toMatchObject({
+      addressSnapshot: null,
+      supplierPhone: null,
+    });
   });
 });
 
@@ -96,7 +115,10 @@ describe('where and when a code was typed', () => {
   ])('delivers from %i m, with the flag %s', async (metres, farDelivery) => {
     const { owner, driver, person, order, id } = await onTheRoad();
     await driver.call(api.enterCode, { ...entryFor(order), position: metresAway(metres) });
-    expect(await owner.call(api.getOrder, { id })).toMatchObject({ status: 'delivered', farDelivery });
+    expect(await owner.call(api.getOrder, { id })).toMatchObject({
+      status: 'delivered',
+      farDelivery,
+    });
     const admin = await market().admin();
     const isListed = async () =>
       (await admin.call(adminApi.findOrders, { concern: 'far' })).items.some((it) => it.id === id);
@@ -115,7 +137,10 @@ describe('where and when a code was typed', () => {
     const renewed = await person.call(api.reissueCode, { id });
     await market().advance(10 * MINUTE);
     const typed = (ageMs: number) => ({ ...entryFor(renewed), codeVersion: 1, ageMs });
-    expect(await driver.refusal(api.enterCode, typed(15 * MINUTE))).toMatchObject({ code: 'code_replaced', attemptsLeft: 5 });
+    expect(await driver.refusal(api.enterCode, typed(15 * MINUTE))).toMatchObject({
+      code: 'code_replaced',
+      attemptsLeft: 5,
+    });
     expect((await driver.call(api.enterCode, typed(5 * MINUTE))).status).toBe('delivered');
   });
 });
@@ -125,12 +150,20 @@ describe('a change of driver', () => {
     const { owner, driver, person, order, id, handOver, trail } = await onTheRoad();
     await handOver();
     for (let sent = 0; sent < 7; sent++) {
-      const refusal = await driver.refusal(api.enterCode, sent % 2 ? wrongEntryFor(order) : entryFor(order));
+      const refusal = await driver.refusal(
+        api.enterCode,
+        sent % 2 ? wrongEntryFor(order) : entryFor(order),
+      );
       expect(refusal).toMatchObject({ status: 404, cause: 'former_driver' });
     }
     expect((await trail()).map(({ outcome }) => outcome)).toEqual(Array(5).fill('former_driver'));
-    expect((await noticesOf(owner, order)).filter((kind) => kind === 'code_from_former_driver')).toHaveLength(1);
-    expect(await person.call(api.getOrder, { id })).toMatchObject({ status: 'out_for_delivery', codeAttempts: 0 });
+    expect(
+      (await noticesOf(owner, order)).filter((kind) => kind === 'code_from_former_driver'),
+    ).toHaveLength(1);
+    expect(await person.call(api.getOrder, { id })).toMatchObject({
+      status: 'out_for_delivery',
+      codeAttempts: 0,
+    });
   });
 
   it('tracks the new driver only from their own tap', async () => {
@@ -138,7 +171,10 @@ describe('a change of driver', () => {
     await ping(driver, id, metresAway(900));
     await driver.call(api.markArrived, { id });
     const relief = await handOver();
-    expect(await person.call(api.getOrder, { id })).toMatchObject({ awaitsStart: true, arrivedAt: null });
+    expect(await person.call(api.getOrder, { id })).toMatchObject({
+      awaitsStart: true,
+      arrivedAt: null,
+    });
     expect(await ping(relief, id, metresAway(700))).toMatchObject({ code: 'invalid_state' });
     expect((await person.call(api.getTracking, { id })).driver).toBeNull();
     await relief.call(api.startDelivery, { id });
@@ -149,14 +185,18 @@ describe('a change of driver', () => {
   it('promises no time while the order has no driver', async () => {
     const { owner, driver, person, id } = await onTheRoad();
     await owner.call(api.removeMember, { id: driver.id });
-    expect(await person.call(api.getTracking, { id })).toMatchObject({ driver: null, etaMinutes: null });
+    expect(await person.call(api.getTracking, { id })).toMatchObject({
+      driver: null,
+      etaMinutes: null,
+    });
   });
 
   it('counts unread messages for each party, and all of them for a driver who comes later', async () => {
     const { owner, driver, person, id, handOver } = await onTheRoad();
     const unreadOf = (...readers: Person[]) =>
       Promise.all(readers.map(async (it) => (await it.call(api.getOrder, { id })).unreadMessages));
-    for (const text of ['Bell is broken', 'Knock']) await send(person, 'chat:send', { orderId: id, text });
+    for (const text of ['Bell is broken', 'Knock'])
+      await send(person, 'chat:send', { orderId: id, text });
     expect(await unreadOf(person, owner, driver)).toEqual([0, 2, 2]);
     const { items } = await owner.call(api.listMessages, { id });
     await owner.call(api.markMessagesRead, { id, upTo: items.at(-1)?.id });

@@ -24,11 +24,16 @@ export async function markArrived(tx: Tx, order: OrderRow, said: Said): Promise<
   if (order.arrivedAt) return;
   await changeOrder(tx, order, { ...noWordFromDoor, arrivedAt: timeOf(tx, order, said) });
   await addToTimeline(tx, order, 'driver_arrived', 'driver');
-  if ((said.ageMs ?? 0) <= ARRIVAL_IS_NEWS_FOR) await tell(tx, order, 'driver_arrived', ['customer']);
+  if ((said.ageMs ?? 0) <= ARRIVAL_IS_NEWS_FOR)
+    await tell(tx, order, 'driver_arrived', ['customer']);
 }
 
 /** The order stays out, and its code stays good: only the supplier fails it. */
-export async function markSetback(tx: Tx, order: OrderRow, said: Said & { reason: string }): Promise<void> {
+export async function markSetback(
+  tx: Tx,
+  order: OrderRow,
+  said: Said & { reason: string },
+): Promise<void> {
   if (order.status !== 'out_for_delivery') throw wrongState(order, 'turn back with');
   if (order.setbackReason === said.reason) return;
   const setback = { setbackAt: timeOf(tx, order, said), setbackReason: said.reason };

@@ -59,7 +59,13 @@ function judge({ keys }: Tx, order: OrderRow, code: string, codeVersion: number)
 }
 
 /** Returns the entry's distance from the door. */
-async function addToTrail(tx: Tx, order: OrderRow, driverId: string, entry: Entry, verdict: Verdict): Promise<number | null> {
+async function addToTrail(
+  tx: Tx,
+  order: OrderRow,
+  driverId: string,
+  entry: Entry,
+  verdict: Verdict,
+): Promise<number | null> {
   const distanceMetres = await metresFromDoor(tx, order, driverId, entry);
   const which = { orderId: order.id, entryId: entry.entryId, driverId };
   await tx.db.insert(codeEntries).values({ ...verdict, ...which, distanceMetres, at: tx.now });
@@ -83,7 +89,12 @@ async function decide(tx: Tx, order: OrderRow, driverId: string, entry: Entry): 
 }
 
 /** The water may be at the door already, and a second driver on the way with more. */
-async function noteLateEntry(tx: Tx, order: OrderRow, driverId: string, entry: Entry): Promise<void> {
+async function noteLateEntry(
+  tx: Tx,
+  order: OrderRow,
+  driverId: string,
+  entry: Entry,
+): Promise<void> {
   const earlier = await tx.db.$count(
     codeEntries,
     and(
@@ -126,7 +137,12 @@ function refusalFor({ outcome, attemptsLeft, codeVersion }: Verdict): Refusal | 
  * The order's row lock makes looking up, comparing, counting and locking one step across processes.
  * A refusal is returned, not thrown, so that the try that it spent is committed.
  */
-export async function enterCode(tx: Tx, user: Principal, id: string, entry: Entry): Promise<OrderReply | Refusal> {
+export async function enterCode(
+  tx: Tx,
+  user: Principal,
+  id: string,
+  entry: Entry,
+): Promise<OrderReply | Refusal> {
   const order = await applyDeadline(tx, await lockAnyOrder(tx, id));
   const isFormer = !partyOf(order, user) && (await stintOf(tx, order, user.id)) !== undefined;
   if (!isFormer) admit(order, user, ['driver']);

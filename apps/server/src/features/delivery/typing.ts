@@ -29,14 +29,24 @@ const selectFreshPing = prepared((db) =>
 );
 
 /** A sender that says nothing of where or when is taken to be typing now, where it last pinged. */
-async function placeOf(tx: Tx, { id }: OrderRow, driverId: string, entry: Entry): Promise<Point | null | undefined> {
+async function placeOf(
+  tx: Tx,
+  { id }: OrderRow,
+  driverId: string,
+  entry: Entry,
+): Promise<Point | null | undefined> {
   if (entry.position !== undefined || entry.ageMs) return entry.position;
   const since = after(tx.now, -PING_STAYS_FRESH).toISOString();
   const [ping] = await selectFreshPing(tx.db).execute({ id, driverId, since });
   return ping;
 }
 
-export async function metresFromDoor(tx: Tx, order: OrderRow, driverId: string, entry: Entry): Promise<number | null> {
+export async function metresFromDoor(
+  tx: Tx,
+  order: OrderRow,
+  driverId: string,
+  entry: Entry,
+): Promise<number | null> {
   const place = await placeOf(tx, order, driverId, entry);
   const door = order.addressSnapshot;
   return place && door ? Math.round(distanceKm(place, door) * 1000) : null;
@@ -46,7 +56,11 @@ export async function metresFromDoor(tx: Tx, order: OrderRow, driverId: string, 
  * The code that was current when the entry was typed, and no older than the one that the phone knew of.
  * A false claim gains nothing: an entry is either counted against the current code or never compared.
  */
-export async function versionTypedFor(tx: Tx, order: OrderRow, { codeVersion, ageMs }: Entry): Promise<number> {
+export async function versionTypedFor(
+  tx: Tx,
+  order: OrderRow,
+  { codeVersion, ageMs }: Entry,
+): Promise<number> {
   if (typeof ageMs !== 'number') return codeVersion ?? order.codeVersion;
   const known = codeVersion ?? 1;
   if (known >= order.codeVersion) return known;

@@ -27,7 +27,9 @@ const selectedOrder = packed({
   ...shownColumns,
   customerName: sql<string | null>`${customers.name}`,
   driverName: sql<string | null>`${drivers.name}`,
-  supplierPhone: sql<string | null>`case when ${orders.closedAt} is null and ${orders.driverId} is not null
+  supplierPhone: sql<
+    string | null
+  >`case when ${orders.closedAt} is null and ${orders.driverId} is not null
     then (select ${suppliers.carePhone} from ${suppliers} where ${suppliers.id} = ${orders.supplierId}) end`,
   refund: packedOrNull({
     status: refunds.status,

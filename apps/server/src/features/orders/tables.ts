@@ -159,7 +159,9 @@ export const orders = pgTable(
       .where(sql`${table.reasonBy} is not null`),
     mentionsIndex('cancel_reason', table.cancelReason),
     mentionsIndex('setback_reason', table.setbackReason),
-    index('orders_far_delivery_index').on(table.closedAt).where(sql`${table.farDelivery} = 'asked'`),
+    index('orders_far_delivery_index')
+      .on(table.closedAt)
+      .where(sql`${table.farDelivery} = 'asked'`),
     mentionsIndex('dismissal_reason', table.dismissalReason),
     index('orders_unsettled_claim_index').on(table.number).where(hasUnsettledClaim(table)),
     index('orders_unpaid_delivery_index')

@@ -26,7 +26,11 @@ export const oversight: Feature = {
       const { db } = call;
       const concerns = {} as Record<OrderConcern, number>;
       for (const concern of orderConcerns)
-        concerns[concern] = await countWaiting(db, orders.number, concernFilters(call.now)[concern]);
+        concerns[concern] = await countWaiting(
+          db,
+          orders.number,
+          concernFilters(call.now)[concern],
+        );
       return {
         approvals: await countWaiting(db, suppliers.sequence, isNotNull(suppliers.waitingSince)),
         reportedReviews: await countWaiting(db, reviewReports.ratingId),

@@ -81,7 +81,10 @@ export async function takePing(
   if (await services.transact((tx) => storePing(tx, user, ping))) return;
   const { order } = await loadOrder(services, user, ping.orderId, ['driver']);
   if (order.status !== 'out_for_delivery' || order.awaitsStart)
-    throw new Refusal('invalid_state', "Pings are taken only from the driver's own Start until the order closes");
+    throw new Refusal(
+      'invalid_state',
+      "Pings are taken only from the driver's own Start until the order closes",
+    );
 }
 
 const selectLivePing = prepared((db) =>

@@ -6,7 +6,15 @@ import * as field from '../fields';
 import { orderSchema } from '../orders';
 
 /** Why an order may need an admin. */
-export const orderConcerns = ['locked', 'stalled', 'refund', 'claim', 'unpaid', 'far', 'chat'] as const;
+export const orderConcerns = [
+  'locked',
+  'stalled',
+  'refund',
+  'claim',
+  'unpaid',
+  'far',
+  'chat',
+] as const;
 export type OrderConcern = (typeof orderConcerns)[number];
 
 /** A count on the first screen stops here, so that a backlog cannot slow it. */

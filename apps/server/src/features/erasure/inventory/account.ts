@@ -14,7 +14,18 @@ const profile = [
   'id', 'name', 'phone', 'role', 'supplierId', 'isOwner', 'language', 'notifyOrders', 'notifyChat',
   'notifyBySms', 'deletionRequestedAt', 'lastSeenAt', 'createdAt',
 ] as const;
-const door = ['label', 'line', 'landmark', 'pincode', 'floor', 'hasLift', 'lat', 'lon', 'receiverName', 'note'] as const;
+const door = [
+  'label',
+  'line',
+  'landmark',
+  'pincode',
+  'floor',
+  'hasLift',
+  'lat',
+  'lon',
+  'receiverName',
+  'note',
+] as const;
 
 /** Every foreign key to a user must be gone before this row can be. */
 export const accountTable = classify(users, {
@@ -43,7 +54,12 @@ export const contactTables = [
         download: { section: 'addresses', columns: [...door] },
       },
     ],
-    freeText: [{ column: 'line' }, { column: 'landmark' }, { column: 'receiverName' }, { column: 'note' }],
+    freeText: [
+      { column: 'line' },
+      { column: 'landmark' },
+      { column: 'receiverName' },
+      { column: 'note' },
+    ],
   }),
   classify(formerNames, {
     plain: ['since', 'until'],
