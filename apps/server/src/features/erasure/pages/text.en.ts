@@ -110,6 +110,8 @@ export const en = {
       'A driver’s locations: 24 hours after the order closes.',
       'SMS codes: one day. Invitations: 7 days. An unused sign-in: 90 days.',
       'Your account, orders, chats and reviews: until you ask us to delete them.',
+      'Your earlier names, numbers and workplaces: as long as your account, so that erasure can find them in what others wrote.',
+      'If you are away for 90 days and your number is reissued, its new holder cannot open your account by SMS code alone, but can have it erased.',
       'Our logs hold ids, and never a name, number, address or location.',
     ],
   } as Record<string, string[]>,
