@@ -40,7 +40,8 @@ function ErasureDate(): ReactElement {
   const { t } = useTranslation();
   const now = useNow(MINUTE);
   const open = usePreviewDeletionQuery().data?.open;
-  const dayOf = (days: number): string => formatDate(new Date(now + days * DAY).toISOString()).replace(/ /g, '\u00a0');
+  const dayOf = (days: number): string =>
+    formatDate(new Date(now + days * DAY).toISOString()).replace(/ /g, '\u00a0');
   const delay = open?.length
     ? t('account.deletion.delayed', { date: dayOf(deletionDays.deadline) })
     : t('account.deletion.undelayed');

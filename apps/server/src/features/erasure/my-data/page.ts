@@ -51,6 +51,11 @@ const RECORDS = html`<style>
   }
 </style>`;
 
+/** PostgreSQL returns an object's keys shortest first. */
+function inReadingOrder(row: Row): Row {
+  return Object.fromEntries(Object.keys(fields).map((name) => [name, row[name] ?? null]));
+}
+
 /** Puts stored values into the words that the app would use. */
 class Reader {
   private readonly moments: Intl.DateTimeFormat;
@@ -69,7 +74,7 @@ class Reader {
     if (typeof value === 'boolean') return this.say(value ? phrases.yes : phrases.no);
     if (Array.isArray(value)) return value.map((item) => this.value(name, item)).join('\n\n');
     if (typeof value === 'object')
-      return this.facts(value as Row)
+      return this.facts(inReadingOrder(value as Row))
         .map((fact) => fact.join(': '))
         .join('\n');
     if (name.endsWith('Paise')) return formatPaise(Number(value));
@@ -79,11 +84,8 @@ class Reader {
   }
 
   record(row: Row): Html {
-    const facts = this.facts(row).map(
-      ([label, value]) =>
-        html`<dt>${label}</dt>
-          <dd>${value}</dd>`,
-    );
+    // prettier-ignore
+    const facts = this.facts(row).map(([label, value]) => html`<dt>${label}</dt><dd>${value}</dd>`);
     return html`<dl>${facts}</dl>`;
   }
 

@@ -157,7 +157,7 @@ export const values: Record<string, Record<string, Phrase>> = {
     upi: ['UPI', 'UPI'],
   },
   paymentStatus: {
-    pending: ['Not paid yet', 'अभी बाकी'],
+    pending: ['Not paid', 'नहीं हुआ'],
     paid: ['Paid', 'हो गया'],
     failed: ['Not paid', 'नहीं हुआ'],
   },
