@@ -11,6 +11,7 @@ export const layers = {
     'places',
     'suppliers',
     'accounts',
+    'blocks',
     'audit',
     'sms',
     'auth',
@@ -43,6 +44,7 @@ export const layers = {
     'disputes',
     'team',
     'vetting',
+    'barring',
   ],
   /** What looks across every feature. */
   overviews: [

@@ -1,4 +1,5 @@
 import { couponAdminEndpoints } from './api/admin/coupons';
+import { customerEndpoints } from './api/admin/customers';
 import { erasureAdminEndpoints } from './api/admin/erasure';
 import { moderationEndpoints } from './api/admin/moderation';
 import { operatorEndpoints } from './api/admin/operator';
@@ -20,6 +21,7 @@ export * from './api/admin/vetting';
 /** The back office's endpoints: an entry of their own keeps them out of the phone's bundle. */
 export const adminApi = {
   ...couponAdminEndpoints,
+  ...customerEndpoints,
   ...erasureAdminEndpoints,
   ...moderationEndpoints,
   ...operatorEndpoints,

@@ -103,6 +103,9 @@ const rules = {
   chat_message: { ...ofOrder, look: 'chat', says: [], mutedBy: 'notifyChat', opens: { customer: chat, supplier_staff: chat, driver: chat } },
 
   team_removed: { ...ofStanding, look: 'warning', opens: {} },
+  admin_removed: { ...ofStanding, look: 'warning', opens: {} },
+  account_suspended: { ...ofStanding, look: 'bad', opens: { customer: '/profile' } },
+  account_reinstated: { ...ofStanding, look: 'good', opens: {} },
   team_left: { ...ofStanding, look: 'warning', opens: { supplier_staff: '/shop/team' } },
 
   supplier_approved: { ...ofStanding, look: 'good' },

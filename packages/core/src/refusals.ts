@@ -6,6 +6,7 @@ export const refusalStatuses = {
   unauthenticated: 401,
   account_erased: 401,
   forbidden: 403,
+  account_suspended: 403,
   not_found: 404,
   too_large: 413,
   unsupported_type: 415,

@@ -26,6 +26,7 @@ export const refusals = {
     invalid_input: 'Something you entered is not valid.',
     unauthenticated: 'Your sign-in has ended. Sign in again.',
     account_erased: 'This account and its data have been deleted.',
+    account_suspended: 'Your account is suspended. Your Profile says why.',
     forbidden: 'Your account cannot do this.',
     not_found: 'We could not find this. It may have been removed.',
     too_large: 'This is too large to send.',

@@ -2,6 +2,7 @@ import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { audit } from './audit';
 import { auth } from './auth';
+import { barring } from './barring';
 import { browsing } from './browsing';
 import { catalogue } from './catalogue';
 import { chat } from './chat';
@@ -31,6 +32,7 @@ export const features: Feature[] = [
   accounts,
   audit,
   auth,
+  barring,
   browsing,
   catalogue,
   chat,

@@ -1,4 +1,5 @@
 import type { Access, Role } from '@water/core';
+import { Refusal } from './refusal';
 
 /** Who is calling, as the database has it at this moment. */
 export interface Principal {
@@ -8,6 +9,7 @@ export interface Principal {
   supplierId: string | null;
   isOwner: boolean;
   deletionRequested: boolean;
+  suspended: boolean;
 }
 
 /** A member of a supplier. */
@@ -26,6 +28,11 @@ const gates: Record<Exclude<Access, 'public'>, (user: Principal) => boolean> = {
 
 export function hasAccess(user: Principal, access: Exclude<Access, 'public'>): boolean {
   return gates[access](user);
+}
+
+/** For ordering, chatting, rating, reporting and joining a supplier. All else stays open to them. */
+export function refuseIfSuspended({ suspended }: Pick<Principal, 'suspended'>): void {
+  if (suspended) throw new Refusal('account_suspended', 'An admin has suspended this account');
 }
 
 export interface Authenticator {

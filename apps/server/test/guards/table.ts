@@ -17,6 +17,7 @@ import { serviceRows } from './routes/service';
 import { shopRows } from './routes/shop';
 import { signInRows } from './routes/sign-in';
 import { teamRows } from './routes/team';
+import { trustRows } from './routes/trust';
 import { vettingRows } from './routes/vetting';
 import { inChat, newOrder, type RouteName, type Row, signedIn } from './row';
 import type { World } from './world';
@@ -39,6 +40,7 @@ export const routeTable: Record<RouteName, Row> = {
   ...shopRows,
   ...signInRows,
   ...teamRows,
+  ...trustRows,
   ...vettingRows,
 };
 

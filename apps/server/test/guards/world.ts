@@ -29,6 +29,7 @@ export async function buildWorld(url: string, market = new Market(url)) {
   });
   await customer.person.call(api.reportProblem, { id: delivered.id, kind: 'other', text: 'Late' });
   await customer.person.call(api.addProblemPhoto, { id: delivered.id, upload: photo });
+  const unwelcome = await market.order(await market.customer(), shop, 'delivered');
   const order = await market.order(customer, shop, 'out_for_delivery');
   for (const { id: driverId } of [replacedDriver, removedDriver])
     await owner.call(api.assignDriver, { id: order.id, driverId });
@@ -72,6 +73,7 @@ export async function buildWorld(url: string, market = new Market(url)) {
     review,
     coupon,
     otherAdmin,
+    block: await owner.call(api.blockCustomer, { id: unwelcome.id }),
     invitation: await owner.call(api.inviteMember, {
       phone: otherCustomer.person.phone,
       role: 'driver',

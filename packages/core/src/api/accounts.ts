@@ -27,6 +27,8 @@ export const userSchema = preferences.extend({
   supplierId: field.id.nullable(),
   isOwner: z.boolean(),
   deletionRequestedAt: field.instant.nullable(),
+  suspendedAt: field.instant.nullable().default(null),
+  suspensionReason: z.string().nullable().default(null),
   createdAt: field.instant,
 });
 export type User = z.output<typeof userSchema>;

@@ -59,6 +59,8 @@ export type SupplierCard = z.output<typeof supplierCardSchema>;
 
 export const supplierPageSchema = listing.extend({
   products: z.array(productSchema),
+  /** The caller has left it out of their searches. */
+  hidden: z.boolean(),
   hours: field.hours,
   isOpen: z.boolean(),
   serviceRadiusKm: z.number(),

@@ -1,5 +1,6 @@
 import { accountEndpoints } from './accounts';
 import { authEndpoints } from './auth';
+import { blockEndpoints } from './blocks';
 import { browsingEndpoints } from './browsing';
 import { catalogueEndpoints } from './catalogue';
 import { chatEndpoints } from './chat';
@@ -21,6 +22,7 @@ import { trackingEndpoints } from './tracking';
 export const api = {
   ...accountEndpoints,
   ...authEndpoints,
+  ...blockEndpoints,
   ...browsingEndpoints,
   ...catalogueEndpoints,
   ...chatEndpoints,

@@ -80,7 +80,7 @@ export const supplierEventSchema = z.object({
 });
 
 /** A supplier as its own people see it. */
-export const shopSchema = supplierPageSchema.omit({ products: true }).extend({
+export const shopSchema = supplierPageSchema.omit({ products: true, hidden: true }).extend({
   status: z.enum(supplierStatuses),
   approved: z.boolean(),
   cityCode: z.string(),

@@ -35,6 +35,8 @@ export const users = pgTable(
     notifyChat: boolean().notNull().default(true),
     notifyBySms: boolean().notNull().default(true),
     deletionRequestedAt: moment(),
+    suspendedAt: moment(),
+    suspensionReason: text(),
     /** The last sign-in or renewal of one, to within an hour. */
     lastSeenAt: moment(),
     createdAt: moment().notNull(),
@@ -46,6 +48,10 @@ export const users = pgTable(
     index()
       .on(table.supplierId)
       .where(sql`${table.supplierId} is not null`),
+    index('users_suspended_index')
+      .on(table.suspendedAt, table.id)
+      .where(sql`${table.suspendedAt} is not null`),
+    mentionsIndex('suspension_reason', table.suspensionReason),
     index('users_admins_index')
       .on(table.id)
       .where(sql`${table.role} = 'admin'`),

@@ -24,6 +24,7 @@ const selectPrincipals = prepared((db) =>
       supplierId: users.supplierId,
       isOwner: users.isOwner,
       deletionRequested: sql<boolean>`${users.deletionRequestedAt} is not null`,
+      suspended: sql<boolean>`${users.suspendedAt} is not null`,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))

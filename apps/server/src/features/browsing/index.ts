@@ -8,7 +8,7 @@ import { searchSuppliers } from './search';
 export const browsing: Feature = {
   routes: [
     route(api.searchSuppliers, searchSuppliers),
-    route(api.getSupplier, (call) => readSupplierPage(call, call.params.id)),
+    route(api.getSupplier, (call) => readSupplierPage(call, call.params.id, call.user.id)),
   ],
   start: upgradeListings,
 };

@@ -47,7 +47,7 @@ interface ProfileRow extends Pick<SupplierRow, keyof typeof publicColumns> {
   record: Parameters<typeof shownTrackRecord>[0];
 }
 
-export function profileOf(row: ProfileRow, now: Date): Omit<SupplierPage, 'products'> {
+export function profileOf(row: ProfileRow, now: Date): Omit<SupplierPage, 'products' | 'hidden'> {
   const { openNow, nextOpenAt } = openState(row, now);
   const checks = badgesOf(row.checks);
   return {

@@ -1,6 +1,7 @@
 import type { SupplierSort } from '@water/core';
 import { type SQL, sql } from 'drizzle-orm';
 import { given, prepared } from '../../platform/database/prepared';
+import { isShownTo } from '../blocks/conditions';
 import { settings } from '../settings/tables';
 import { onSphere, orDearest } from '../suppliers/columns';
 import { isApproved, isAvailable, isInRadius, isServed } from '../suppliers/reach';
@@ -64,6 +65,7 @@ function matchesBy(sort: Ranking): SQL {
   const afterRank = given('afterRank', 'float8');
   const filters = sql`(${terms} is null or ${suppliers.searchTerms} @@ ${terms})
     and ${isInRadius(lat, lon)} and ${isAvailable(given('today', 'date'))}
+    and ${isShownTo(given('viewerId', 'uuid'))}
     and case ${kind} when 'can20l' then ${suppliers.canPricePaise} is not null
       when 'bottle' then ${suppliers.bottlePricePaise} is not null else true end
     and (not ${given('onlyOpen', 'boolean')} or ${isOpenNow})

@@ -31,7 +31,7 @@ const compare = (one: Standing, other: Standing): number =>
 
 /** The next suppliers in the database's order, which prices each by its cheapest brand. */
 async function readBatch(
-  { db, now, query }: Call<Search>,
+  { db, now, query, user }: Call<Search>,
   reading: Reading | null,
   after: Standing | undefined,
   count: number,
@@ -39,6 +39,7 @@ async function readBatch(
   const sort = query.sort === 'price' && query.kind === 'bottle' ? 'bottlePrice' : query.sort;
   const rows = await searchQueries[sort](db).execute({
     cityCode: cityAt(query),
+    viewerId: user.id,
     lat: query.lat,
     lon: query.lon,
     today: indianDay(now),

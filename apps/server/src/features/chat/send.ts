@@ -3,7 +3,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { topic } from '../../platform/bus';
 import { prepared } from '../../platform/database/prepared';
-import type { Principal } from '../../platform/principal';
+import { type Principal, refuseIfSuspended } from '../../platform/principal';
 import { Refusal } from '../../platform/refusal';
 import type { Services, Tx } from '../../platform/services';
 import type { Audience } from '../../platform/sockets/hub';
@@ -78,6 +78,7 @@ export function sendMessage(
   return transact(async (tx) => {
     const { order, party: admitted } = await lockOrder(tx, user, input.orderId, chatParties);
     const party = admitted as Message['party'];
+    refuseIfSuspended(user);
     if (isReadOnly(order, tx.now))
       throw new Refusal('invalid_state', 'This chat is closed', { cause: 'chat_closed' });
     if (config.rateLimits.requestsPerMinute) await refuseFlood(tx, user.id, order.id);

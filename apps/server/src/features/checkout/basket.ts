@@ -6,11 +6,12 @@ import { given, prepared } from '../../platform/database/prepared';
 import { found } from '../../platform/refusal';
 import type { Scope } from '../../platform/services';
 import { addresses, users } from '../accounts/tables';
+import { isAvailableTo } from '../blocks/conditions';
 import { products } from '../catalogue/tables';
 import { coupons } from '../coupons/tables';
 import { usesBy } from '../coupons/uses';
 import { settings } from '../settings/tables';
-import { isAvailable, isInRadius } from '../suppliers/reach';
+import { isInRadius } from '../suppliers/reach';
 import { suppliers } from '../suppliers/tables';
 
 interface Shelved extends Omit<OrderItem, 'qty'> {
@@ -36,6 +37,7 @@ const selectFacts = (db: Db) =>
         name: users.name,
         role: users.role,
         deletionRequestedAt: users.deletionRequestedAt,
+        suspended: sql<boolean>`${users.suspendedAt} is not null`,
       }),
       address: packedOrNull({
         label: addresses.label,
@@ -60,7 +62,7 @@ const selectFacts = (db: Db) =>
         fssaiNumber: suppliers.fssaiNumber,
         upiId: suppliers.upiId,
       }),
-      available: isAvailable(value('today')),
+      available: isAvailableTo(value('customerId'), value('today')),
       inRadius: isInRadius(addresses.lat, addresses.lon),
       servedCities: settings.servedCities,
       platformFeePaise: settings.platformFeePaise,

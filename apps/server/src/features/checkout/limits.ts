@@ -5,6 +5,7 @@ import { prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
+import { isAvailableTo } from '../blocks/conditions';
 import { type CouponRow, requireUseLeft } from '../coupons/eligibility';
 import { usesBy } from '../coupons/uses';
 import {
@@ -14,7 +15,6 @@ import {
   unconfirmedClaimsOf,
 } from '../orders/conduct';
 import { openOrdersOf, orders } from '../orders/tables';
-import { isAvailable } from '../suppliers/reach';
 import { suppliers } from '../suppliers/tables';
 import { supplierUnavailable } from './reach';
 
@@ -27,7 +27,7 @@ const customer = value('customerId');
 const selectCounts = prepared((db) =>
   db
     .select({
-      available: isAvailable(value('today')),
+      available: isAvailableTo(customer, value('today')),
       openOrders: sql<number>`(select count(*)::int from ${orders} where ${openOrdersOf('customer', customer)})`,
       couponUses: usesBy(customer, value('couponCode')),
       unconfirmedClaims: unconfirmedClaimsOf(customer),

@@ -8,6 +8,7 @@ import {
   type Quote,
   type RequestedLine,
 } from '@water/core';
+import { refuseIfSuspended } from '../../platform/principal';
 import { found, invalidInput, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/services';
 import { requireUsable } from '../coupons/eligibility';
@@ -42,6 +43,7 @@ function toItem(
 
 /** Quote and placement both come through here, so they cannot disagree. */
 export function checkAndPrice(facts: BasketFacts, basket: BasketInput, now: Date): Priced {
+  refuseIfSuspended(facts.customer);
   const { supplier, coupon, platformFeePaise } = facts;
   const address = found(facts.address, 'address');
   if (!supplier) throw supplierUnavailable();

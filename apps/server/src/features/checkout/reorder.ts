@@ -1,13 +1,20 @@
-import { type AddressSnapshot, type api, indianDay, type OrderItem, type Reorder } from '@water/core';
+import {
+  type AddressSnapshot,
+  type api,
+  indianDay,
+  type OrderItem,
+  type Reorder,
+} from '@water/core';
 import { eq, inArray } from 'drizzle-orm';
 import { only } from '../../platform/database/rows';
 import type { Call } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
 import { type AddressRow, addresses } from '../accounts/tables';
+import { isAvailableTo } from '../blocks/conditions';
 import { products } from '../catalogue/tables';
 import { settings } from '../settings/tables';
 import { maskBrand } from '../suppliers/mask';
-import { isAvailable, isInRadius } from '../suppliers/reach';
+import { isInRadius } from '../suppliers/reach';
 import { suppliers } from '../suppliers/tables';
 import { loadOrder } from '../orders/access';
 import { isInRange, requireReach } from './reach';
@@ -35,7 +42,7 @@ async function findReachable(
     await call.db
       .select({
         name: suppliers.name,
-        available: isAvailable(indianDay(call.now)),
+        available: isAvailableTo(call.user.id, indianDay(call.now)),
         inRadius: isInRadius(door.lat, door.lon),
         servedCities: settings.servedCities,
       })
@@ -60,7 +67,13 @@ function restock(
     else if (product.inStock === 0) skipped.push({ ...item, reason: 'out_of_stock' });
     else {
       const qty = Math.min(item.qty, product.inStock);
-      items.push({ ...product, productId: product.id, qty, previousQty: item.qty, previousUnitPricePaise: item.unitPricePaise });
+      items.push({
+        ...product,
+        productId: product.id,
+        qty,
+        previousQty: item.qty,
+        previousUnitPricePaise: item.unitPricePaise,
+      });
     }
   }
   return { items, skipped };

@@ -3,6 +3,7 @@ import { adminApi } from '@water/core/admin';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { checkPhoto } from '../../platform/photos/check';
+import { refuseIfSuspended } from '../../platform/principal';
 import type { Tx } from '../../platform/services';
 import { actOnOrder, type OrderCall } from '../order-moves/act';
 import type { OrderReply } from '../order-views/view';
@@ -23,7 +24,10 @@ export const disputes: Feature = {
   routes: [
     ...readingRoutes,
     route(api.reportProblem, (call) =>
-      actOnOrder(call, ['customer'], (tx, order) => report(tx, order, call.body)),
+      actOnOrder(call, ['customer'], (tx, order) => {
+        refuseIfSuspended(call.user);
+        return report(tx, order, call.body);
+      }),
     ),
     route(api.addProblemPhoto, async (call) => {
       const photo = await checkPhoto(call.body);

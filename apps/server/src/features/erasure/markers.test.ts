@@ -169,7 +169,12 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     await ping(shop.driver, underWay.id, mark);
     await shop.driver.call(api.cannotDeliver, { id: underWay.id, reason: mark.text('setback') });
 
-    await expectForgotten(person, mark);
+    await person.call(api.hideSupplier, { id: shop.id });
+    await shop.owner.call(api.blockCustomer, { id });
+
+    await expectForgotten(person, mark, () =>
+      admin.call(adminApi.suspendCustomer, { id: person.id, reason: mark.text('barred') }),
+    );
     const statusOf = async (order: { id: string }) =>
       (await shop.owner.call(api.getOrder, { id: order.id })).status;
     expect([await statusOf(claimed), await statusOf(underWay)]).toEqual(['cancelled', 'failed']);

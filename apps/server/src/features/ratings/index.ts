@@ -2,15 +2,23 @@ import { ratingEndpoints as api } from '@water/core';
 import { moderationEndpoints as admin } from '@water/core/admin';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { refuseIfSuspended } from '../../platform/principal';
 import { dismissReports, listAllReviews, moderate } from './moderation';
 import { rateOrder } from './rate';
-import { listPublicReviews, listReviews, readOwnReview, replyToReview, reportReview } from './reviews';
+import {
+  listPublicReviews,
+  listReviews,
+  readOwnReview,
+  replyToReview,
+  reportReview,
+} from './reviews';
 
 export const ratings: Feature = {
   routes: [
-    route(api.rateOrder, ({ transact, user, params, body }) =>
-      transact((tx) => rateOrder(tx, user.id, params.id, body)),
-    ),
+    route(api.rateOrder, ({ transact, user, params, body }) => {
+      refuseIfSuspended(user);
+      return transact((tx) => rateOrder(tx, user.id, params.id, body));
+    }),
     route(api.getMyReview, ({ db, user, params }) => readOwnReview(db, user.id, params.id)),
     route(api.listReviews, (call) => listPublicReviews(call, call.params.id, call.query)),
     route(api.listShopReviews, ({ db, user, query }) => listReviews(db, user.supplierId, query)),
@@ -18,6 +26,7 @@ export const ratings: Feature = {
       transact((tx) => replyToReview(tx, user, params.id, body.text)),
     ),
     route(api.reportReview, async ({ transact, user, params, body }) => {
+      refuseIfSuspended(user);
       await transact((tx) => reportReview(tx, user.id, params.id, body.reason));
       return {};
     }),

@@ -6,6 +6,7 @@ import { route } from '../../platform/http/route';
 import { found } from '../../platform/refusal';
 import { users } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
+import { notify } from '../notifications/notify';
 import { listInvitations, readInvitation, takeInvitation } from './invitations';
 import { invite } from './invite';
 import { removeRole } from './membership';
@@ -25,10 +26,11 @@ export const adminRoutes = [
     return toPage(rows, query.limit, (row) => row.id);
   }),
 
-  route(adminApi.removeAdmin, ({ transact, params }) =>
+  route(adminApi.removeAdmin, ({ transact, params, user: admin }) =>
     transact(async (tx) => {
       const user = await lockUser(tx, params.id);
       await removeRole(tx, found(user.role === 'admin' ? user : null, 'user'));
+      if (user.id !== admin.id) await notify(tx, { userId: user.id }, 'admin_removed');
       return {};
     }),
   ),

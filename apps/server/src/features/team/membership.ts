@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { only } from '../../platform/database/rows';
+import { refuseIfSuspended } from '../../platform/principal';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import {
@@ -106,6 +107,7 @@ export async function acceptInvitation(
       cause: 'invitation_expired',
     });
   }
+  refuseIfSuspended({ suspended: user.suspendedAt !== null });
   await refuseIfBusy(tx, user);
   const joined = await setStanding(tx, user, { role, supplierId, isOwner });
   if (supplierId !== user.supplierId) await tellOfLeaving(tx, user);

@@ -6,13 +6,14 @@ import { notifications } from '../../notifications/tables';
 import { orderSms, outgoingSms, smsCounters } from '../../sms/tables';
 import { invitations } from '../../team/tables';
 import { deletionRequests } from '../tables';
+import { adminReason } from './admin-reasons';
 import { classify } from './classify';
 import { isTheirPhone, isThem } from './links';
 
 // prettier-ignore
 const profile = [
   'id', 'name', 'phone', 'role', 'supplierId', 'isOwner', 'language', 'notifyOrders', 'notifyChat',
-  'notifyBySms', 'deletionRequestedAt', 'lastSeenAt', 'createdAt',
+  'notifyBySms', 'deletionRequestedAt', 'suspendedAt', 'suspensionReason', 'lastSeenAt', 'createdAt',
 ] as const;
 const door = [
   'label',
@@ -39,7 +40,9 @@ export const accountTable = classify(users, {
       last: true,
       download: { section: 'account', columns: [...profile] },
     },
+    adminReason('suspensionReason', users.suspensionReason, users.id, 'order').holding,
   ],
+  freeText: [{ column: 'suspensionReason' }],
 });
 
 export const contactTables = [

@@ -4,6 +4,7 @@ import { marketTables } from './market';
 import { moneyTables } from './money';
 import { orderTables } from './orders';
 import { problemTables } from './problems';
+import { trustTables } from './trust';
 import { wordTables } from './words';
 
 /**
@@ -13,6 +14,7 @@ import { wordTables } from './words';
 export const inventory: ClassedTable[] = [
   ...contactTables,
   ...marketTables,
+  ...trustTables,
   ...orderTables,
   ...moneyTables,
   ...problemTables,
