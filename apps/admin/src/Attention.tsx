@@ -12,6 +12,8 @@ import { color } from './theme';
 function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactElement {
   const settings = useReply(adminApi.getSettings).data;
   const queues: [label: string, count: number, to: string][] = [
+    ['Problems to decide', data.problems, filtered('problems', { status: 'with_admin' })],
+    ['Reported chats', data.orders.chat, filtered('orders', { concern: 'chat' })],
     ['Suppliers to review', data.approvals, filtered('suppliers', { waiting: true })],
     ['Reported reviews', data.reportedReviews, filtered('reviews', { reported: true })],
     ['Locked orders', data.orders.locked, filtered('orders', { concern: 'locked' })],

@@ -4,6 +4,7 @@ import AuditIcon from '@mui/icons-material/HistoryOutlined';
 import CouponsIcon from '@mui/icons-material/LocalOfferOutlined';
 import OrdersIcon from '@mui/icons-material/LocalShippingOutlined';
 import LocksIcon from '@mui/icons-material/LockOutlined';
+import ProblemsIcon from '@mui/icons-material/OutlinedFlag';
 import StatementsIcon from '@mui/icons-material/ReceiptLongOutlined';
 import SettingsIcon from '@mui/icons-material/SettingsOutlined';
 import ReviewsIcon from '@mui/icons-material/StarOutlineRounded';
@@ -23,6 +24,8 @@ import { SettingsEdit } from './operator/SettingsEdit';
 import { LockList } from './orders/LockList';
 import { OrderList } from './orders/OrderList';
 import { OrderShow } from './orders/OrderShow';
+import { ProblemList } from './problems/ProblemList';
+import { ProblemShow } from './problems/ProblemShow';
 import { ReviewList } from './reviews/ReviewList';
 import { authProvider } from './server/auth-provider';
 import { dataProvider } from './server/data-provider';
@@ -65,6 +68,7 @@ export function BackOffice(): ReactElement {
         show={SupplierShow}
         create={SupplierCreate}
       />
+      <Resource name="problems" icon={ProblemsIcon} list={ProblemList} show={ProblemShow} recordRepresentation={({ order, orderNumber }) => `#${order?.number ?? orderNumber}`} />
       <Resource name="reviews" icon={ReviewsIcon} list={ReviewList} />
       <Resource
         name="orders"

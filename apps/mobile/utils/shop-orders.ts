@@ -1,8 +1,8 @@
-import { hasOpenClaim, isOpenStatus, isUnderWay, mayAct, type Order } from '@water/core';
+import { awaitsAnswer, hasOpenClaim, isOpenStatus, isUnderWay, mayAct, type Order } from '@water/core';
 import { t } from 'i18next';
 
 /** What an order can need from its supplier, most pressing first. */
-const NEEDS = ['lock', 'answer', 'fail', 'driver', 'stalled', 'credit', 'refund'] as const;
+const NEEDS = ['lock', 'answer', 'fail', 'driver', 'stalled', 'credit', 'problem', 'refund'] as const;
 export type Need = (typeof NEEDS)[number];
 
 export function needOf(order: Order): Need | undefined {
@@ -14,6 +14,7 @@ export function needOf(order: Order): Need | undefined {
     driver: underWay && !order.driverId,
     stalled: underWay && order.stalled,
     credit: hasOpenClaim(order),
+    problem: order.problem !== null && awaitsAnswer(order.problem),
     refund: order.refund?.status === 'due' && order.refund.upiId !== null,
   };
   return NEEDS.find((need) => holds[need]);
@@ -22,9 +23,13 @@ export function needOf(order: Order): Need | undefined {
 export interface Workload {
   toDo: Order[];
   underWay: Order[];
+  /** With a problem that waits on the customer or an admin. */
+  disputed: Order[];
   /** Closed, with money that waits on the customer, a driver or an admin. */
   settling: Order[];
 }
+
+const isDisputed = ({ problem }: Order): boolean => problem !== null && problem.status !== 'closed';
 
 /** Sorts by need, then by the nearest deadline, then by age. An order on several lists shows once. */
 export function arrangeWork(orders: Order[]): Workload {
@@ -32,7 +37,7 @@ export function arrangeWork(orders: Order[]): Workload {
     const need = needOf(order);
     return need ? NEEDS.indexOf(need) : NEEDS.length;
   };
-  const due = (order: Order): number => Date.parse(order.deadlineAt ?? order.placedAt);
+  const due = (order: Order): number => Date.parse(order.deadlineAt ?? order.problem?.dueAt ?? order.placedAt);
   const sorted = [...new Map(orders.map((order) => [order.id, order])).values()].sort(
     (one, other) => rank(one) - rank(other) || due(one) - due(other) || one.number - other.number,
   );
@@ -40,7 +45,8 @@ export function arrangeWork(orders: Order[]): Workload {
   return {
     toDo: sorted.filter(needOf),
     underWay: waiting.filter(({ status }) => isOpenStatus(status)),
-    settling: waiting.filter(({ status }) => !isOpenStatus(status)),
+    disputed: waiting.filter(isDisputed),
+    settling: waiting.filter((order) => !isOpenStatus(order.status) && !isDisputed(order)),
   };
 }
 

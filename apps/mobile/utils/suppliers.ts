@@ -29,6 +29,7 @@ export function formatMinutes(total: number): string {
 
 /** 100% is kept for a supplier that missed none. */
 export function formatRate(rate: number): string {
+  if (rate > 0 && rate < 0.01) return '<1%';
   return `${rate < 1 ? Math.min(99, Math.round(rate * 100)) : 100}%`;
 }
 

@@ -15,6 +15,7 @@ export function OrderPills({ order }: { order: Order }): ReactElement {
       {order.farDelivery === 'asked' && <Pill status="code_typed_far" />}
       {order.stalled && <Pill status="stalled" />}
       {hasOpenClaim(order) && <Pill status="payment_claimed" />}
+      {order.problem && <Pill status={`problem_${order.problem.outcome ?? order.problem.status}`} />}
       {order.refund && <Pill status={`refund_${order.refund.status}`} />}
     </>
   );
@@ -27,6 +28,7 @@ const concerns: { id: OrderConcern; name: string }[] = [
   { id: 'claim', name: 'Unconfirmed claim' },
   { id: 'unpaid', name: 'No cash recorded' },
   { id: 'far', name: 'Code typed far away' },
+  { id: 'chat', name: 'Reported chat' },
 ];
 
 const filters = [

@@ -13,7 +13,9 @@ import { Link } from 'react-admin';
 import { formatMoment, formatReason, inWords } from '../parts/format';
 import { Loaded } from '../parts/Loaded';
 import { Facts, Panel, RecordPage, ShowRecord } from '../parts/Panel';
+import { kindNames } from '../problems/ProblemList';
 import { useReply } from '../server/use-reply';
+import { ChatPanel } from './ChatPanel';
 import { OrderActions } from './OrderActions';
 import { OrderPills } from './OrderList';
 
@@ -26,7 +28,7 @@ const outcomes: Record<CodeOutcome, string> = {
   former_driver: 'Not checked: the order had been taken from this driver',
 };
 
-function CodeEntries({ id }: { id: string }): ReactElement | null {
+export function CodeEntries({ id }: { id: string }): ReactElement | null {
   const entries = useReply(api.listCodeAttempts, { id, limit: limits.pageSize }).data?.items;
   if (!entries?.length) return null;
   return (
@@ -57,7 +59,7 @@ function chargeRows(bill: Bill): string[][] {
   });
 }
 
-function MoneyEntries({ id }: { id: string }): ReactElement | null {
+export function MoneyEntries({ id }: { id: string }): ReactElement | null {
   const entries = useReply(api.listOrderMoney, { id }).data?.items;
   if (!entries?.length) return null;
   return (
@@ -93,9 +95,26 @@ function InvoicePanel({ id }: { id: string }): ReactElement | null {
   );
 }
 
+export function OrderTimeline({ id }: { id: string }): ReactElement {
+  const { data: timeline, error } = useReply(api.getOrderTimeline, { id });
+  return (
+      <Panel title="Timeline">
+        <Loaded error={error}>
+          {timeline && (
+            <Facts
+              rows={timeline.items.map(({ at, kind, party }) => [
+                formatMoment(at),
+                `${inWords(kind)} (${party})`,
+              ])}
+            />
+          )}
+        </Loaded>
+      </Panel>
+);
+}
+
 function OrderPage({ order }: { order: Order }): ReactElement {
   const { id, addressSnapshot: address, refund } = order;
-  const { data: timeline, error } = useReply(api.getOrderTimeline, { id });
   return (
     <RecordPage
       title={`Order #${order.number}`}
@@ -115,6 +134,7 @@ function OrderPage({ order }: { order: Order }): ReactElement {
               (order.farDelivery === 'asked'
                 ? 'The customer was asked'
                 : 'The customer says that the water came'),
+            Problem: order.problem && <Link to={`/problems/${id}/show`}>{kindNames[order.problem.kind]}</Link>,
             Payment: `${inWords(order.paymentMethod)}, ${order.paymentStatus}`,
             'Paid to': order.payeeUpiId,
             'Payment claimed': formatMoment(order.paymentClaimedAt),
@@ -138,20 +158,10 @@ function OrderPage({ order }: { order: Order }): ReactElement {
           }}
         />
       </Panel>
+      <ChatPanel key={id} id={id} />
       <MoneyEntries id={id} />
       <InvoicePanel id={id} />
-      <Panel title="Timeline">
-        <Loaded error={error}>
-          {timeline && (
-            <Facts
-              rows={timeline.items.map(({ at, kind, party }) => [
-                formatMoment(at),
-                `${inWords(kind)} (${party})`,
-              ])}
-            />
-          )}
-        </Loaded>
-      </Panel>
+      <OrderTimeline id={id} />
       <CodeEntries id={id} />
     </RecordPage>
   );

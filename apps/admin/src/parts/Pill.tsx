@@ -20,6 +20,9 @@ const tones: [ChipProps['color'], string[]][] = [
       'hidden',
       'changes_waiting',
       'payment_claimed',
+      'problem_open',
+      'problem_answered',
+      'problem_with_admin',
     ],
   ],
   [
@@ -30,6 +33,8 @@ const tones: [ChipProps['color'], string[]][] = [
       'failed',
       'locked',
       'void',
+      'problem_upheld',
+      'several_customers',
       'licence_lapsed',
       'near_deadline',
       'failing',

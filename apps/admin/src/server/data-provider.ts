@@ -14,6 +14,7 @@ const resources: Record<string, Partial<Record<Operation, Endpoint>>> = {
   supplierHistory: { list: adminApi.listSupplierHistory },
   reviews: { list: adminApi.listAllReviews },
   orders: { list: adminApi.findOrders, one: api.getOrder },
+  problems: { list: adminApi.listProblems, one: adminApi.getProblemFile },
   locks: { list: adminApi.listDriverLocks },
   coupons: {
     list: adminApi.listCoupons,

@@ -68,7 +68,7 @@ function StillOpen({ open }: Pick<Preview, 'open'>): ReactElement {
         {open.map(({ orderId, number, status, waitsFor }) => (
           <ListRow
             key={orderId}
-            icon={waitsFor === 'order' ? 'receipt' : 'cash'}
+            icon={waitsFor === 'order' || waitsFor === 'problem' ? 'receipt' : 'cash'}
             title={t('account.deletion.order', { number })}
             subtitle={
               waitsFor === 'order'

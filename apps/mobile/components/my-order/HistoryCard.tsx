@@ -4,14 +4,15 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderSlip, PaymentPill } from '@/components/orders';
 import { RefundPill } from '@/components/payment/RefundPill';
+import { ProblemPill } from '@/components/problems/ProblemPill';
 import { Button, Row, Stars } from '@/components/ui';
 import { ReorderButton } from './ReorderButton';
 
 export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { id, status, rating, refund } = order;
+  const { id, status, rating, refund, problem } = order;
   const open = isOpenStatus(status);
-  const unrated = mayAct('customer', 'rate', order) && !rating;
+  const unrated = mayAct('customer', 'rate', order) && !rating && !problem;
   const actions = (
     <Row>
       <Button
@@ -33,6 +34,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
     >
       {open && awaitsUpi(order) && <PaymentPill order={order} />}
       {rating && <Stars value={rating.stars} />}
+      {problem && <ProblemPill problem={problem} side="customer" />}
       {refund && <RefundPill refund={refund} />}
     </OrderSlip>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AddressBlock, OrderBill, OrderSteps } from '@/components/orders';
 import { PaymentNotice } from '@/components/payment/PaymentNotice';
 import { RefundCard } from '@/components/payment/RefundCard';
+import { ProblemLink, ReportLink } from '@/components/problems/ProblemLink';
 import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
 import { Card, ListRow, Notice, Section, Stars } from '@/components/ui';
 import { wasTurnedDown } from '@/utils/orders';
@@ -23,6 +24,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
     <>
       <OrderHeadline order={order} />
       <PaymentNotice order={order} />
+      <ProblemLink order={order} side="customer" />
       {refund && <RefundCard id={id} refund={refund} />}
       {isOpenStatus(status) && <Code order={order} />}
       {!undeliverable && <LiveDeliveryMap order={order} />}
@@ -36,6 +38,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
             onPress={() => router.push(`/order/${id}/rate`)}
           />
           {rating && <ReplyToMe orderId={id} />}
+          <ReportLink order={order} />
         </Card>
       )}
       {wasTurnedDown(status) && <OtherSuppliers except={order.supplierId} />}

@@ -1,5 +1,6 @@
 import { useStore } from '@tanstack/react-form';
-import { limits, MINUTE, ratingInput, type Order } from '@water/core';
+import { limits, mayReportProblem, MINUTE, ratingInput, type Order } from '@water/core';
+import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
@@ -18,10 +19,12 @@ import { useGoBack } from '@/hooks/screen/useGoBack';
 import { useLeaveGuard } from '@/hooks/screen/useLeaveGuard';
 import { useNow } from '@/hooks/state/useNow';
 import { useOnline } from '@/hooks/live/useOnline';
+import { confirm } from '@/services/feedback/dialogs';
 import { toast } from '@/services/feedback/toast';
 import { useRateOrderMutation } from '@/store/api/my-orders';
 import { formatDate } from '@/utils/dates';
 import { describeItems } from '@/utils/orders';
+import { isPoorRating, problemHref } from '@/utils/problems';
 import { ReplyToMe } from './ReplyToMe';
 
 export function RatingForm({
@@ -39,14 +42,24 @@ export function RatingForm({
   const now = useNow(MINUTE);
   const closed = rating !== null && now > Date.parse(rating.editableUntil);
 
+  const offerReport = (): Promise<boolean> =>
+    confirm({
+      title: t('problems.report.offerTitle'),
+      message: t('problems.report.offerMessage'),
+      confirmLabel: t('problems.report.title'),
+      cancelLabel: t('common.notNow'),
+    });
+
   const [savedStars, savedText] = [rating?.stars ?? 0, rating?.text ?? ''];
   const form = useAppForm({
     defaultValues: { stars: savedStars, text: savedText } as z.input<typeof ratingInput>,
     validators: { onSubmit: ratingInput },
     async onSubmit({ value }) {
       if (!(await rateOrder({ id, ...value })).data) return;
-      toast.success(t('checkout.rate.thanks'));
       allowLeaving();
+      const turnedPoor = isPoorRating(value.stars) && !(rating && isPoorRating(rating.stars));
+      if (!turnedPoor || !mayReportProblem(order, now)) toast.success(t('checkout.rate.thanks'));
+      else if (await offerReport()) return router.replace(problemHref('customer', id));
       goBack();
     },
   });

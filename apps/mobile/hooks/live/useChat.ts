@@ -23,6 +23,7 @@ export interface Chat {
   messages: Message[];
   unsent: Unsent[];
   closed: boolean;
+  openToAdmins: boolean;
   /** Emoji and conjuncts take many bytes each, so fewer of them can be sent at once. */
   fits: (text: string) => boolean;
   /** Given an earlier try's `clientId`, it makes no second message. */
@@ -77,6 +78,7 @@ export function useChat(orderId: string): Chat {
     messages,
     unsent: outbox.filter(({ clientId }) => !messages.some((it) => it.clientId === clientId)),
     closed: pages?.[0]?.readOnly ?? false,
+    openToAdmins: pages?.[0]?.openToAdmins ?? false,
     fits: (text) => fitsOneFrame('chat:send', { orderId, text, clientId: randomUUID() }),
     send,
   };

@@ -9,19 +9,20 @@ interface WorkloadQuery {
   refetch: () => unknown;
 }
 
-/** Every order that the supplier is not done with: open, or closed with money or a lock to see to. */
+/** Every order that the supplier is not done with: open, or closed with money, a lock or a problem to see to. */
 export function useWorkload(): WorkloadQuery {
   const open = useListAllOrdersQuery({ view: 'open' });
   const money = useListAllOrdersQuery({ view: 'money' });
   const alerts = useListAllOrdersQuery({ view: 'alerts' });
+  const problems = useListAllOrdersQuery({ view: 'problems' });
   const currentData = useMemo(
-    () => open.data && arrangeWork([...(alerts.data ?? []), ...(money.data ?? []), ...open.data]),
-    [open.data, money.data, alerts.data],
+    () => open.data && arrangeWork([...(problems.data ?? []), ...(alerts.data ?? []), ...(money.data ?? []), ...open.data]),
+    [open.data, money.data, alerts.data, problems.data],
   );
   return {
     currentData,
     error: open.error,
     isFetching: open.isFetching,
-    refetch: () => Promise.all([open, money, alerts].map((list) => list.refetch())),
+    refetch: () => Promise.all([open, money, alerts, problems].map((list) => list.refetch())),
   };
 }

@@ -52,13 +52,15 @@ export const account = {
     title: 'Help',
     operator: 'Runs this marketplace and hears complaints',
     noContact: 'No contact is listed yet. For an order, use its chat.',
+    contact: { call: 'Call us', mail: 'Write to us', visit: 'Our website' },
+    noApp: 'No app on this device can open that.',
     questions: {
       order: 'A problem with an order?',
       code: 'When is the delivery code given?',
       refund: 'Paid, but no delivery?',
     },
     answers: {
-      order: 'Open the order and use its chat. It stays open for 24 hours after the order closes.',
+      order: 'Before delivery, use the order’s chat. For 3 days after it, the customer can report a problem: the supplier answers within 24 hours, and an admin decides if that is not enough.',
       code: 'At the door, once the water has arrived. Never by phone or chat.',
       refund: 'The order shows the refund and asks where to send it. The supplier pays it by UPI.',
     },

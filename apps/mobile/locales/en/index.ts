@@ -10,6 +10,7 @@ import { door } from './door';
 import { live } from './live';
 import { notifications } from './notifications';
 import { orders } from './orders';
+import { problems } from './problems';
 import { refusals } from './refusals';
 import { shop } from './shop';
 
@@ -26,6 +27,7 @@ export const en = {
   live,
   notifications,
   orders,
+  problems,
   refusals,
   shop,
 };

@@ -7,6 +7,7 @@ export const shop = {
   groups: {
     toDo: 'Needs action ({{number}})',
     underWay: 'Under way ({{number}})',
+    disputed: 'Problems waiting on others ({{number}})',
     settling: 'Money to settle ({{number}})',
   },
   noActive: 'All caught up',

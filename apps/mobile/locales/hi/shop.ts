@@ -9,6 +9,7 @@ export const shop: typeof english = {
   groups: {
     toDo: 'आपका काम बाकी ({{number}})',
     underWay: 'काम जारी ({{number}})',
+    disputed: 'शिकायतें, दूसरों का जवाब बाकी ({{number}})',
     settling: 'हिसाब बाकी ({{number}})',
   },
   noActive: 'कोई काम बाकी नहीं',

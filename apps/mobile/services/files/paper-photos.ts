@@ -1,4 +1,4 @@
-import { api, buildRequest, type Shop, type Upload } from '@water/core';
+import { api, type Shop, type Upload } from '@water/core';
 import type { ImageSource } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
@@ -54,14 +54,11 @@ export async function pickPhoto(origin: PhotoOrigin): Promise<Photo | PhotoProbl
   }
 }
 
-/** Where an image view finds a paper. The view cannot renew a token, so a call goes first and does. */
-export async function paperSource({
-  kind,
-  stage,
-}: Pick<Paper, 'kind' | 'stage'>): Promise<ImageSource> {
+/** Where an image view finds a private photo. The view cannot renew a token, so a call goes first and does. */
+export async function privateSource(url: string): Promise<ImageSource> {
   await request(api.getMe, undefined, { background: true });
   return {
-    uri: serverUrl + buildRequest(api.getDocument, { kind, stage }).url,
+    uri: serverUrl + url,
     headers: { authorization: `Bearer ${await accessToken()}` },
   };
 }

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ContactRows } from '@/components/account/ContactRows';
+import { OrdersToReport } from '@/components/problems/OrdersToReport';
 import { Card, ListRow, Loaded, Screen, StackHeader, SummaryCard, Text } from '@/components/ui';
+import { useUser } from '@/hooks/account/useUser';
 import { useGetServiceInfoQuery } from '@/store/api/account';
 
 const TOPICS = [
@@ -11,11 +14,14 @@ const TOPICS = [
 
 export default function Help(): ReactElement {
   const { t } = useTranslation();
+  const { role } = useUser();
   const service = useGetServiceInfoQuery();
   return (
     <Screen header={<StackHeader title={t('account.help.title')} />}>
+      {role === 'customer' && <OrdersToReport />}
       <Loaded query={service}>
         {({ operatorName, grievanceContact }) => (
+<>
           <SummaryCard
             icon="headset"
             title={operatorName || t('common.appName')}
@@ -25,6 +31,8 @@ export default function Help(): ReactElement {
               {grievanceContact || t('account.help.noContact')}
             </Text>
           </SummaryCard>
+<ContactRows line={grievanceContact} />
+</>
         )}
       </Loaded>
       <Card gap="lg">

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OpenToAdminsNotice, ReportChatButton } from '@/components/chat/ChatReport';
 import { Composer } from '@/components/chat/Composer';
 import { Thread } from '@/components/chat/Thread';
 import { Loaded, Screen, StackHeader } from '@/components/ui';
@@ -32,12 +33,14 @@ function OrderChat({ id }: { id: string }): ReactElement {
           title={order ? t('live.chat.titleFor', { number: order.number }) : t('live.chat.title')}
           subtitle={others.filter(Boolean).join(', ')}
           backTo={orderHref(role, id)}
+          actions={chat.messages.length > 0 && <ReportChatButton id={id} />}
         />
       }
       footer={
         open && <Composer chat={chat} connected={connected} deliveryCode={order.deliveryCode} />
       }
     >
+      {chat.openToAdmins && <OpenToAdminsNotice />}
       <Loaded query={chat.history}>
         {() => <Thread chat={chat} canSend={connected && !chat.closed} />}
       </Loaded>

@@ -8,6 +8,7 @@ import {
   OrderSteps,
   PaymentPill,
 } from '@/components/orders';
+import { ProblemLink } from '@/components/problems/ProblemLink';
 import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
 import { Card, ListRow, Row, Section, SummaryCard, Text } from '@/components/ui';
 import { describeItems } from '@/utils/orders';
@@ -40,6 +41,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
           {order.deadlineAt && <TimeLeft until={order.deadlineAt} />}
         </Row>
       </SummaryCard>
+      <ProblemLink order={order} side="supplier" />
       <OrderNotices order={order} />
       {lockMatters && attempts}
       <Card>

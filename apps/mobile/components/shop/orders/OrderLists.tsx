@@ -7,7 +7,7 @@ import { useListOrdersInfiniteQuery } from '@/store/api/orders';
 import { NoActiveOrders } from './NoActiveOrders';
 import { ShopOrderCard } from './ShopOrderCard';
 
-const GROUPS = ['toDo', 'underWay', 'settling'] as const;
+const GROUPS = ['toDo', 'underWay', 'disputed', 'settling'] as const;
 
 interface Props {
   header: ReactElement;

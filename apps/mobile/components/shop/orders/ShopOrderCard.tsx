@@ -10,8 +10,10 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderSlip, PaymentPill } from '@/components/orders';
+import { ProblemPill } from '@/components/problems/ProblemPill';
 import { Button, Icon, Pill, Row, Text } from '@/components/ui';
 import { describeFloor } from '@/utils/orders';
+import { problemHref } from '@/utils/problems';
 import { orderHref } from '@/utils/routes';
 import { customerOf, needOf } from '@/utils/shop-orders';
 import { OrderActions } from './OrderActions';
@@ -33,6 +35,7 @@ function Flags({ order }: { order: Order }): ReactElement {
       {order.lockAlert && !order.codeLocked && (
         <Pill tone="danger" icon="lock-open" label={t('shop.lock.earlier')} />
       )}
+      {order.problem && <ProblemPill problem={order.problem} side="supplier" />}
       {refund && (
         <Pill
           tone={refund.status === 'due' ? 'warning' : 'neutral'}
@@ -63,6 +66,8 @@ export const ShopOrderCard = memo(function ShopOrderCard({
   const actions =
     need === 'lock' ? (
       <Button compact variant="danger" label={t('shop.lock.review')} onPress={open} />
+    ) : need === 'problem' ? (
+      <Button compact variant="solid" label={t('problems.answer.action')} onPress={() => router.push(problemHref('supplier', order.id))} />
     ) : (
       (need || (withActions && isUnpaidDelivery(order))) && <OrderActions order={order} inList />
     );

@@ -4,19 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { color } from '@/constants/theme';
-import { paperSource, type Paper } from '@/services/files/paper-photos';
+import { privateSource } from '@/services/files/paper-photos';
 
 /** Fills its parent. Memoised, since on the web every render of the image fetches it again. */
-export const PaperImage = memo(function PaperImage({
-  kind,
-  stage,
-}: Pick<Paper, 'kind' | 'stage'>): ReactElement {
+export const PrivateImage = memo(function PrivateImage({
+  url,
+  label,
+}: {
+  /** A path on the server that needs the user's token. */
+  url: string;
+  label: string;
+}): ReactElement {
   const { t } = useTranslation();
   const [source, setSource] = useState<ImageSource | 'loading' | 'failed'>('loading');
   const loading = source === 'loading';
   useEffect(() => {
-    if (loading) paperSource({ kind, stage }).then(setSource, () => setSource('failed'));
-  }, [loading, kind, stage]);
+    if (loading) privateSource(url).then(setSource, () => setSource('failed'));
+  }, [loading, url]);
 
   if (loading) return <ActivityIndicator aria-label={t('common.loading')} color={color.brand} />;
   if (source === 'failed') {
@@ -37,7 +41,7 @@ export const PaperImage = memo(function PaperImage({
   return (
     <Image
       testID="paper-image"
-      accessibilityLabel={t(`approval.photo.of.${kind}`)}
+      accessibilityLabel={label}
       source={source}
       cachePolicy="none"
       contentFit="contain"
