@@ -2,7 +2,7 @@ import { api, DAY, HOUR, limits, MINUTE, type ProblemKind, trackRecordRules } fr
 import { adminApi } from '@water/core/admin';
 import { expect, test } from 'vitest';
 import { photo } from '../../../test/support/market';
-import { noticesOf } from '../../../test/support/orders';
+import { entryFor, noticesOf } from '../../../test/support/orders';
 import { problemAt, type ProblemStage } from '../../../test/support/problems';
 import { useServer } from '../../../test/support/server';
 
@@ -71,6 +71,23 @@ test('cash that nobody recorded cannot be refunded until it is', async () => {
   expect(await shop.owner.refusal(api.answerProblem, answer)).toMatchObject({ limit: 0 });
   await shop.owner.call(api.collectCash, { id });
   expect((await shop.owner.call(api.answerProblem, answer)).refund?.amountPaise).toBe(1);
+});
+
+test('declining a doubled payment’s refund leaves the problem’s', async () => {
+  const [shop, customer] = [await market().shop(), await market().customer()];
+  const order = await market().order(customer, shop, 'out_for_delivery');
+  const [{ id }, second] = [order, await market().member(shop.owner, 'driver')];
+  await shop.driver.call(api.collectCash, { id });
+  await shop.owner.call(api.assignDriver, { id, driverId: second.id });
+  await second.call(api.collectCash, { id });
+  await second.call(api.enterCode, entryFor(order));
+  await customer.person.call(api.reportProblem, { id, ...said });
+  const answered = await shop.owner.call(api.answerProblem, { id, refundPaise: 10_00, text: 'Sorry' });
+  expect(answered.refund).toMatchObject({ status: 'review', amountPaise: order.totalPaise + 10_00 });
+  const admin = await market().admin();
+  const ruling = { id, from: 'review', status: 'declined', reason: 'Paid once' } as const;
+  const { refund } = await admin.call(adminApi.settleRefund, ruling);
+  expect(refund).toMatchObject({ status: 'due', amountPaise: 10_00 });
 });
 
 test('the supplier’s silence goes to an admin, and the customer’s is acceptance', async () => {

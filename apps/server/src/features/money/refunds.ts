@@ -17,6 +17,9 @@ const sides: Holder[] = ['customer', 'supplier'];
 const isUnsent = ({ status }: Refund): boolean => status === 'review' || status === 'due';
 const isSent = ({ status }: Refund): boolean => status === 'sent' || status === 'received';
 
+const undisputedIn = ({ status, amountPaise, undisputedPaise = 0 }: Refund | (Owed & Partial<Refund>)): number =>
+  status === 'due' ? amountPaise : undisputedPaise;
+
 /** The order's lock covers its refund too. */
 async function refundOf(tx: Tx, order: OrderRow): Promise<Refund | undefined> {
   const [refund] = await tx.db.select().from(refunds).where(eq(refunds.orderId, order.id));
@@ -45,9 +48,10 @@ export async function addRefund(tx: Tx, order: OrderRow, owed: Owed, by: Party):
       ? {
           ...last,
           amountPaise: last.amountPaise + owed.amountPaise,
+          undisputedPaise: undisputedIn(last) + undisputedIn(owed),
           ...(owed.status === 'review' && { status: 'review', cause: owed.cause }),
         }
-      : { ...owed, orderId: order.id, upiId: null, utr: null, reason: null, createdAt: tx.now };
+      : { ...owed, orderId: order.id, undisputedPaise: 0, upiId: null, utr: null, reason: null, createdAt: tx.now };
   await tx.db
     .insert(refunds)
     .values(refund)
@@ -144,5 +148,7 @@ export async function settleRefund(
   const open = openRefundStatuses.filter((each) => each === (from ?? each));
   const refund = await refundIn(tx, order, [...open, status]);
   const shown = status === 'declined' && order.customerId ? reason : null;
-  await advance(tx, order, refund, { status, reason: shown }, { party: 'admin' });
+  const spared = status === 'declined' && refund.status === 'review' ? refund.undisputedPaise : 0;
+  const rest = spared > 0 && ({ status: 'due', amountPaise: spared, undisputedPaise: 0 } as const);
+  await advance(tx, order, refund, { status, reason: shown, ...rest }, { party: 'admin' });
 }

@@ -55,6 +55,8 @@ export const refunds = pgTable(
     status: text({ enum: refundStatuses }).notNull(),
     cause: text({ enum: refundCauses }).notNull().default('undelivered'),
     amountPaise: integer().notNull(),
+    /** While under review: the part that is owed whatever the admin decides. */
+    undisputedPaise: integer().notNull().default(0),
     upiId: text(),
     utr: text(),
     /** Why an admin declined it. */

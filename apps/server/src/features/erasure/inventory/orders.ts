@@ -77,7 +77,7 @@ const orderRows = classify(orders, {
 });
 
 const refundRows = classify(refunds, {
-  plain: ['orderId', 'status', 'cause', 'amountPaise', 'createdAt'],
+  plain: ['orderId', 'status', 'cause', 'amountPaise', 'undisputedPaise', 'createdAt'],
   personal: ['upiId', 'utr', 'reason'],
   holdings: [
     {

@@ -1,0 +1,1 @@
+ALTER TABLE "refunds" ADD COLUMN "undisputed_paise" integer DEFAULT 0 NOT NULL;
