@@ -20,6 +20,7 @@ test('the notice of a reply leads to it, and changed stars are not lost on Back'
   await button(phone, 'Back').click();
   await button(phone, 'Keep editing').click();
   await tapTwice(button(phone, 'Save'));
+  await button(phone, 'Not now').click();
   await expect(row(phone, /^Your rating 1/)).toBeVisible();
   await expect(phone.getByText('Glad you loved it')).toHaveCount(0);
 });

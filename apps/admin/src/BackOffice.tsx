@@ -68,7 +68,13 @@ export function BackOffice(): ReactElement {
         show={SupplierShow}
         create={SupplierCreate}
       />
-      <Resource name="problems" icon={ProblemsIcon} list={ProblemList} show={ProblemShow} recordRepresentation={({ order, orderNumber }) => `#${order?.number ?? orderNumber}`} />
+      <Resource
+        name="problems"
+        icon={ProblemsIcon}
+        list={ProblemList}
+        show={ProblemShow}
+        recordRepresentation={({ order, orderNumber }) => `#${order?.number ?? orderNumber}`}
+      />
       <Resource name="reviews" icon={ReviewsIcon} list={ReviewList} />
       <Resource
         name="orders"

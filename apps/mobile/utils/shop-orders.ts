@@ -1,8 +1,24 @@
-import { awaitsAnswer, hasOpenClaim, isOpenStatus, isUnderWay, mayAct, type Order } from '@water/core';
+import {
+  awaitsAnswer,
+  hasOpenClaim,
+  isOpenStatus,
+  isUnderWay,
+  mayAct,
+  type Order,
+} from '@water/core';
 import { t } from 'i18next';
 
 /** What an order can need from its supplier, most pressing first. */
-const NEEDS = ['lock', 'answer', 'fail', 'driver', 'stalled', 'credit', 'problem', 'refund'] as const;
+const NEEDS = [
+  'lock',
+  'answer',
+  'fail',
+  'driver',
+  'stalled',
+  'credit',
+  'problem',
+  'refund',
+] as const;
 export type Need = (typeof NEEDS)[number];
 
 export function needOf(order: Order): Need | undefined {
@@ -37,7 +53,8 @@ export function arrangeWork(orders: Order[]): Workload {
     const need = needOf(order);
     return need ? NEEDS.indexOf(need) : NEEDS.length;
   };
-  const due = (order: Order): number => Date.parse(order.deadlineAt ?? order.problem?.dueAt ?? order.placedAt);
+  const due = (order: Order): number =>
+    Date.parse(order.deadlineAt ?? order.problem?.dueAt ?? order.placedAt);
   const sorted = [...new Map(orders.map((order) => [order.id, order])).values()].sort(
     (one, other) => rank(one) - rank(other) || due(one) - due(other) || one.number - other.number,
   );

@@ -4,6 +4,7 @@ import { api, DAY, HOUR, publicPages } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { eraseAtOnce, requestDeletion } from '../../../apps/server/test/support/deletion';
 import { type Market, newPhone, NOIDA } from '../../../apps/server/test/support/market';
+import { problemAt } from '../../../apps/server/test/support/problems';
 import {
   arrangeCast,
   LONG_REASON,
@@ -35,6 +36,7 @@ export const emptyPages: OfficePage[] = Object.entries({
   suppliers: 'No supplier matches',
   reviews: 'No review matches',
   orders: 'No order matches',
+  problems: 'No problem matches',
   locks: 'No driver has locked',
   coupons: 'No coupon matches',
   deletions: 'No deletion request',
@@ -50,6 +52,7 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
   await withReview(cast, true);
   const [review] = (await admin.call(adminApi.listAllReviews)).items;
   await shop.owner.call(api.reportReview, { id: review.id, reason: LONG_REASON });
+  const disputed = await problemAt(market, customer, shop, 'with_admin');
   const locked = await withWrongCodes(cast, 5);
   const claimed = await cast.order('placed', 'upi');
   await customer.person.call(api.claimPayment, { id: claimed.id, utr: '123456789012' });
@@ -84,6 +87,9 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
     { name: 'order, locked', link: order, shows: 'which locked the order', loads: true },
     { name: 'failing an order', link: order, press: 'Fail the order', shows: 'Did the goods' },
     { name: 'order, claimed', link: claim, shows: '123456789012' },
+    { name: 'problems', link: at('problems'), shows: 'Wrong or short', loads: true },
+    { name: 'problem', link: at(`problems/${disputed.id}/show`), press: 'Read the chat', shows: 'Nobody wrote anything' },
+    { name: 'upholding', link: at(`problems/${disputed.id}/show`), press: 'Uphold', shows: 'recorded as paid' },
     { name: 'no such order', link: at(`orders/${randomUUID()}/show`), shows: 'No such order' },
     { name: 'no such page', link: at('nowhere'), shows: 'No such page' },
     { name: 'locks', link: at('locks'), shows: shop.driver.user.name, loads: true },

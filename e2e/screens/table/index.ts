@@ -4,7 +4,17 @@ import { browsing } from './browsing';
 import { driving } from './driving';
 import { numbers } from './numbers';
 import { ordering } from './ordering';
+import { problems } from './problems';
 import { selling } from './selling';
 
 /** Every screen of the app, in each state worth seeing. */
-export const screenGroups = { selling, ordering, browsing, account, numbers, driving, approval };
+export const screenGroups = {
+  selling,
+  ordering,
+  browsing,
+  account,
+  numbers,
+  driving,
+  problems,
+  approval,
+};

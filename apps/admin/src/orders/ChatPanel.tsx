@@ -17,7 +17,12 @@ async function readAll(id: string, cursor?: string): Promise<Message[]> {
 
 /** A mutation, so that nothing reads the chat but the admin's own press. */
 function Reader({ id, children }: { id: string; children: ReactElement | false }): ReactElement {
-  const { mutate, data: messages, error, isPending } = useMutation({ mutationFn: () => readAll(id) });
+  const {
+    mutate,
+    data: messages,
+    error,
+    isPending,
+  } = useMutation({ mutationFn: () => readAll(id) });
   return (
     <>
       {error && <Alert severity="error">{error.message}</Alert>}

@@ -15,7 +15,9 @@ export function OrderPills({ order }: { order: Order }): ReactElement {
       {order.farDelivery === 'asked' && <Pill status="code_typed_far" />}
       {order.stalled && <Pill status="stalled" />}
       {hasOpenClaim(order) && <Pill status="payment_claimed" />}
-      {order.problem && <Pill status={`problem_${order.problem.outcome ?? order.problem.status}`} />}
+      {order.problem && (
+        <Pill status={`problem_${order.problem.outcome ?? order.problem.status}`} />
+      )}
       {order.refund && <Pill status={`refund_${order.refund.status}`} />}
     </>
   );

@@ -98,19 +98,19 @@ function InvoicePanel({ id }: { id: string }): ReactElement | null {
 export function OrderTimeline({ id }: { id: string }): ReactElement {
   const { data: timeline, error } = useReply(api.getOrderTimeline, { id });
   return (
-      <Panel title="Timeline">
-        <Loaded error={error}>
-          {timeline && (
-            <Facts
-              rows={timeline.items.map(({ at, kind, party }) => [
-                formatMoment(at),
-                `${inWords(kind)} (${party})`,
-              ])}
-            />
-          )}
-        </Loaded>
-      </Panel>
-);
+    <Panel title="Timeline">
+      <Loaded error={error}>
+        {timeline && (
+          <Facts
+            rows={timeline.items.map(({ at, kind, party }) => [
+              formatMoment(at),
+              `${inWords(kind)} (${party})`,
+            ])}
+          />
+        )}
+      </Loaded>
+    </Panel>
+  );
 }
 
 function OrderPage({ order }: { order: Order }): ReactElement {
@@ -134,7 +134,9 @@ function OrderPage({ order }: { order: Order }): ReactElement {
               (order.farDelivery === 'asked'
                 ? 'The customer was asked'
                 : 'The customer says that the water came'),
-            Problem: order.problem && <Link to={`/problems/${id}/show`}>{kindNames[order.problem.kind]}</Link>,
+            Problem: order.problem && (
+              <Link to={`/problems/${id}/show`}>{kindNames[order.problem.kind]}</Link>
+            ),
             Payment: `${inWords(order.paymentMethod)}, ${order.paymentStatus}`,
             'Paid to': order.payeeUpiId,
             'Payment claimed': formatMoment(order.paymentClaimedAt),

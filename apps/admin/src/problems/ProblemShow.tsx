@@ -23,7 +23,9 @@ const escalations: Record<Escalation, string> = {
 function Decisions({ id, problem }: ProblemFile): ReactElement {
   const { paidPaise, refundPaise } = problem;
   const stands = refundPaise > 0 ? ` The supplier’s own ${formatPaise(refundPaise)} stands.` : '';
-  const early = problem.dueAt ? ` The supplier may answer until ${formatMoment(problem.dueAt)}.` : '';
+  const early = problem.dueAt
+    ? ` The supplier may answer until ${formatMoment(problem.dueAt)}.`
+    : '';
   return (
     <>
       <Action<{ refund: string; reason: string }>

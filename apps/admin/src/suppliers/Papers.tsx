@@ -17,7 +17,12 @@ function Paper({
       <Typography component="figcaption" variant="body2" color="textSecondary" gutterBottom>
         {title}, sent {formatMoment(uploadedAt)}
       </Typography>
-      <PrivatePhoto key={id + uploadedAt} endpoint={adminApi.getSupplierDocument} input={{ id, kind, stage }} title={title} />
+      <PrivatePhoto
+        key={id + uploadedAt}
+        endpoint={adminApi.getSupplierDocument}
+        input={{ id, kind, stage }}
+        title={title}
+      />
     </Box>
   );
 }

@@ -1,5 +1,12 @@
 import { useStore } from '@tanstack/react-form';
-import { answerInput, formatPaise, limits, parseRupees, type Order, type Problem } from '@water/core';
+import {
+  answerInput,
+  formatPaise,
+  limits,
+  parseRupees,
+  type Order,
+  type Problem,
+} from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderActions } from '@/components/shop/orders/OrderActions';
@@ -41,12 +48,13 @@ export function AnswerForm({ order, problem, header }: Props): ReactElement {
       if (sure) await answer({ id: order.id, ...given });
     },
   });
-  useLeaveGuard(useStore(form.store, ({ values }) => values.text !== ''));
+  const written = useStore(form.store, ({ values }) => values.text !== '');
+  useLeaveGuard(written);
   const paid = formatPaise(paidPaise);
 
   const footer = (
     <form.AppForm>
-      <form.Submit label={t('problems.answer.send')} disabled={!online} />
+      <form.Submit label={t('problems.answer.send')} disabled={!online || !written} />
     </form.AppForm>
   );
   return (

@@ -1,4 +1,5 @@
-import { HOUR, MINUTE, type ProblemSummary } from '@water/core';
+import { DAY, HOUR, MINUTE, type ProblemSummary } from '@water/core';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/ui';
@@ -18,19 +19,22 @@ const TONES: Record<Standing, Tone> = {
   dismissed: 'neutral',
 };
 
+/** Rounded down, so that nobody is promised time that they lack. */
+function describeSpan(span: number): string {
+  if (span < HOUR) return t('problems.minutes', { count: Math.floor(span / MINUTE) });
+  if (span < 2 * DAY) return t('problems.hours', { count: Math.floor(span / HOUR) });
+  return t('problems.days', { days: Math.floor(span / DAY) });
+}
+
 function TimeToAct({ side, dueAt }: { side: Side; dueAt: string }): ReactElement {
   const { t } = useTranslation();
   const left = Math.max(0, Date.parse(dueAt) - useNow(MINUTE));
-  const time =
-    left < HOUR
-      ? t('problems.minutes', { count: Math.floor(left / MINUTE) })
-      : t('problems.hours', { count: Math.floor(left / HOUR) });
   return (
     <Pill
       testID="problem-status"
       icon="timer-outline"
       tone={left < URGENT ? 'danger' : 'warning'}
-      label={t(`problems.timeLeft.${side}`, { time })}
+      label={t(`problems.timeLeft.${side}`, { time: describeSpan(left) })}
     />
   );
 }

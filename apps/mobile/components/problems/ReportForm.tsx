@@ -1,11 +1,5 @@
 import { useStore } from '@tanstack/react-form';
-import {
-  limits,
-  problemInput,
-  problemKinds,
-  type Order,
-  type ProblemKind,
-} from '@water/core';
+import { limits, problemInput, problemKinds, type Order, type ProblemKind } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceGroup, Notice, Screen, Text, useAppForm } from '@/components/ui';
@@ -42,7 +36,10 @@ export function ReportForm({ order, kind, draft, header }: Props): ReactElement 
 
   const footer = (
     <form.AppForm>
-      <form.Submit label={t('problems.report.send')} disabled={!online || !values.kind} />
+      <form.Submit
+        label={t('problems.report.send')}
+        disabled={!online || !values.kind || !values.text}
+      />
     </form.AppForm>
   );
   return (

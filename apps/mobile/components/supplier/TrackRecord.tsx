@@ -17,7 +17,10 @@ export function TrackRecord({ trackRecord }: Pick<SupplierPage, 'trackRecord'>):
             value={formatRate(trackRecord.completionRate)}
             label={t('browse.trust.completed')}
           />
-          <Measure value={formatRate(trackRecord.problemRate)} label={t('problems.record.measure')} />
+          <Measure
+            value={formatRate(trackRecord.problemRate)}
+            label={t('problems.record.measure')}
+          />
         </Row>
       )}
       <Text variant="small" color="muted">
@@ -25,7 +28,11 @@ export function TrackRecord({ trackRecord }: Pick<SupplierPage, 'trackRecord'>):
           ? t('browse.trust.recordBasis', { orders: trackRecord.orders, days })
           : t('browse.trust.noRecord', { orders: minOrders, days })}
       </Text>
-      {trackRecord && <Text variant="small" color="muted">{t('problems.record.basis')}</Text>}
+      {trackRecord && (
+        <Text variant="small" color="muted">
+          {t('problems.record.basis')}
+        </Text>
+      )}
       <Text variant="small" color="muted">
         {t(
           trackRecord?.typicalMinutes

@@ -50,8 +50,11 @@ export function Trust({ supplier }: { supplier: SupplierPage }): ReactElement {
           />
         )}
         {trackRecord && trackRecord.problemRate > 0 && (
-<Fact icon="flag-outline" text={t('problems.record.line', { rate: formatRate(trackRecord.problemRate) })} />
-)}
+          <Fact
+            icon="flag-outline"
+            text={t('problems.record.line', { rate: formatRate(trackRecord.problemRate) })}
+          />
+        )}
         {unchecked.length > 0 && (
           <Fact
             icon="remove-circle-outline"

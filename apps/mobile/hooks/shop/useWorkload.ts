@@ -16,7 +16,14 @@ export function useWorkload(): WorkloadQuery {
   const alerts = useListAllOrdersQuery({ view: 'alerts' });
   const problems = useListAllOrdersQuery({ view: 'problems' });
   const currentData = useMemo(
-    () => open.data && arrangeWork([...(problems.data ?? []), ...(alerts.data ?? []), ...(money.data ?? []), ...open.data]),
+    () =>
+      open.data &&
+      arrangeWork([
+        ...(problems.data ?? []),
+        ...(alerts.data ?? []),
+        ...(money.data ?? []),
+        ...open.data,
+      ]),
     [open.data, money.data, alerts.data, problems.data],
   );
   return {

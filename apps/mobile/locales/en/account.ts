@@ -60,7 +60,8 @@ export const account = {
       refund: 'Paid, but no delivery?',
     },
     answers: {
-      order: 'Before delivery, use the order’s chat. For 3 days after it, the customer can report a problem: the supplier answers within 24 hours, and an admin decides if that is not enough.',
+      order:
+        'Before delivery, use the order’s chat. For 3 days after it, the customer can report a problem: the supplier answers within 24 hours, and an admin decides if that is not enough.',
       code: 'At the door, once the water has arrived. Never by phone or chat.',
       refund: 'The order shows the refund and asks where to send it. The supplier pays it by UPI.',
     },
@@ -116,7 +117,7 @@ export const account = {
       refunds: 'Amounts of open refunds, for an admin to settle',
       business: 'Your shop’s name, address and licence number',
       backups: 'Our backups, for {{backups}} more days',
-      words: 'What customers wrote about you in their own chats and reviews',
+      words: 'What customers wrote about you in their own chats, reviews and reports',
     },
     copyTitle: 'Keep a copy first',
     sendCode: 'Continue with an SMS code',

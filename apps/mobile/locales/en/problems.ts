@@ -24,14 +24,15 @@ export const problems = {
     customer: 'Answered: {{time}} to reply',
     supplier: 'Problem: {{time}} to answer',
   },
+  days: '{{days}} days',
   hours_one: '1 hour',
   hours_other: '{{count}} hours',
   minutes_one: '{{count}} minute',
   minutes_other: '{{count}} minutes',
   next: {
     customer: {
-      open: 'Answer due: {{when}}. Without one, it goes to an admin.',
-      answered: 'Accept the answer or send it to an admin. Silence accepts it: {{when}}.',
+      open: 'The supplier has until {{when}} to answer. After that it goes to an admin.',
+      answered: 'Accept the answer, or send it to an admin by {{when}}. After that it stands.',
       with_admin: 'An admin decides, and may call you. You will be told here.',
       accepted: 'You accepted the supplier’s answer.',
       unopposed: 'Three days passed, so the supplier’s answer stands.',
@@ -39,8 +40,8 @@ export const problems = {
       dismissed: 'An admin did not agree. Their reason is below.',
     },
     supplier: {
-      open: 'Answer due: {{when}}. Without one, it goes to an admin.',
-      answered: 'It closes by itself unless the customer sends it to an admin: {{when}}.',
+      open: 'Answer by {{when}}, or it goes to an admin.',
+      answered: 'It closes by itself unless the customer sends it to an admin by {{when}}.',
       with_admin: 'An admin decides, and may call you. You will be told here.',
       accepted: 'The customer accepted your answer. Your record is untouched.',
       unopposed: 'Your answer stands. Your record is untouched.',
@@ -48,7 +49,7 @@ export const problems = {
       dismissed: 'Your record is untouched.',
     },
   },
-  stillYourSay: 'An admin decides this one. You can still give your side. Answer due: {{when}}.',
+  stillYourSay: 'An admin decides this one. You can still give your side, until {{when}}.',
   steps: {
     reported: 'Reported',
     answered: 'The supplier answered, with no refund',
@@ -68,7 +69,7 @@ export const problems = {
   },
   report: {
     title: 'Report a problem',
-    until: 'Last chance: {{when}}',
+    until: 'Until {{when}}',
     what: 'What went wrong?',
     doNotDrink: 'Do not drink this water. Keep the can and its cap until this is settled.',
     words: 'What happened',
@@ -132,7 +133,8 @@ export const problems = {
   chat: {
     action: 'Report this chat',
     title: 'What is wrong in this chat?',
-    message: 'An admin can then read all of it. The others see that, but not who reported it or why.',
+    message:
+      'An admin can then read all of it. The others see that, but not who reported it or why.',
     send: 'Report',
     reasons: {
       abusive: 'Abuse or threats',

@@ -26,6 +26,7 @@ export const problems: typeof english = {
     customer: 'जवाब आया: आपके पास {{time}}',
     supplier: 'शिकायत: जवाब के लिए {{time}}',
   },
+  days: '{{days}} दिन',
   hours_one: '1 घंटा',
   hours_other: '{{count}} घंटे',
   minutes_one: '{{count}} मिनट',

@@ -21,18 +21,18 @@ export default function Help(): ReactElement {
       {role === 'customer' && <OrdersToReport />}
       <Loaded query={service}>
         {({ operatorName, grievanceContact }) => (
-<>
-          <SummaryCard
-            icon="headset"
-            title={operatorName || t('common.appName')}
-            subtitle={t('account.help.operator')}
-          >
-            <Text selectable color="onBrand">
-              {grievanceContact || t('account.help.noContact')}
-            </Text>
-          </SummaryCard>
-<ContactRows line={grievanceContact} />
-</>
+          <>
+            <SummaryCard
+              icon="headset"
+              title={operatorName || t('common.appName')}
+              subtitle={t('account.help.operator')}
+            >
+              <Text selectable color="onBrand">
+                {grievanceContact || t('account.help.noContact')}
+              </Text>
+            </SummaryCard>
+            <ContactRows line={grievanceContact} />
+          </>
         )}
       </Loaded>
       <Card gap="lg">

@@ -67,7 +67,12 @@ export const ShopOrderCard = memo(function ShopOrderCard({
     need === 'lock' ? (
       <Button compact variant="danger" label={t('shop.lock.review')} onPress={open} />
     ) : need === 'problem' ? (
-      <Button compact variant="solid" label={t('problems.answer.action')} onPress={() => router.push(problemHref('supplier', order.id))} />
+      <Button
+        compact
+        variant="solid"
+        label={t('problems.answer.action')}
+        onPress={() => router.push(problemHref('supplier', order.id))}
+      />
     ) : (
       (need || (withActions && isUnpaidDelivery(order))) && <OrderActions order={order} inList />
     );

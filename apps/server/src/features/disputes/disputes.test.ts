@@ -82,8 +82,15 @@ test('declining a doubled payment’s refund leaves the problem’s', async () =
   await second.call(api.collectCash, { id });
   await second.call(api.enterCode, entryFor(order));
   await customer.person.call(api.reportProblem, { id, ...said });
-  const answered = await shop.owner.call(api.answerProblem, { id, refundPaise: 10_00, text: 'Sorry' });
-  expect(answered.refund).toMatchObject({ status: 'review', amountPaise: order.totalPaise + 10_00 });
+  const answered = await shop.owner.call(api.answerProblem, {
+    id,
+    refundPaise: 10_00,
+    text: 'Sorry',
+  });
+  expect(answered.refund).toMatchObject({
+    status: 'review',
+    amountPaise: order.totalPaise + 10_00,
+  });
   const admin = await market().admin();
   const ruling = { id, from: 'review', status: 'declined', reason: 'Paid once' } as const;
   const { refund } = await admin.call(adminApi.settleRefund, ruling);

@@ -17,8 +17,11 @@ const sides: Holder[] = ['customer', 'supplier'];
 const isUnsent = ({ status }: Refund): boolean => status === 'review' || status === 'due';
 const isSent = ({ status }: Refund): boolean => status === 'sent' || status === 'received';
 
-const undisputedIn = ({ status, amountPaise, undisputedPaise = 0 }: Refund | (Owed & Partial<Refund>)): number =>
-  status === 'due' ? amountPaise : undisputedPaise;
+const undisputedIn = ({
+  status,
+  amountPaise,
+  undisputedPaise = 0,
+}: Refund | (Owed & Partial<Refund>)): number => (status === 'due' ? amountPaise : undisputedPaise);
 
 /** The order's lock covers its refund too. */
 async function refundOf(tx: Tx, order: OrderRow): Promise<Refund | undefined> {
@@ -51,7 +54,15 @@ export async function addRefund(tx: Tx, order: OrderRow, owed: Owed, by: Party):
           undisputedPaise: undisputedIn(last) + undisputedIn(owed),
           ...(owed.status === 'review' && { status: 'review', cause: owed.cause }),
         }
-      : { ...owed, orderId: order.id, undisputedPaise: 0, upiId: null, utr: null, reason: null, createdAt: tx.now };
+      : {
+          ...owed,
+          orderId: order.id,
+          undisputedPaise: 0,
+          upiId: null,
+          utr: null,
+          reason: null,
+          createdAt: tx.now,
+        };
   await tx.db
     .insert(refunds)
     .values(refund)
