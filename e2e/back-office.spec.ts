@@ -187,9 +187,9 @@ test('an admin clears the first screen: a claim, a stuck order, a report and a r
   await open(office, 'Dashboard');
   await expect(office.getByRole('heading', { name: 'Nothing is waiting for you' })).toBeVisible();
   await open(office, 'Orders');
-  await office.getByLabel('Order or mobile number').fill('Asha');
+  await office.getByLabel('Order, invoice or mobile number').fill('Asha');
   await expect(office.getByRole('alert').filter({ hasText: 'The search must be' })).toBeVisible();
-  await office.getByLabel('Order or mobile number').fill(`#${rated.number}`);
+  await office.getByLabel('Order, invoice or mobile number').fill(`#${rated.number}`);
   await expect(office.getByRole('row')).toHaveText([/Placed/, /Delivered/]);
 });
 

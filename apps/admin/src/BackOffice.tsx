@@ -12,6 +12,7 @@ import SuppliersIcon from '@mui/icons-material/StorefrontOutlined';
 import { QueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Admin, Resource } from 'react-admin';
+import { Route } from 'react-router';
 import { Attention } from './Attention';
 import { CouponCreate, CouponEdit } from './coupons/CouponForm';
 import { CouponList } from './coupons/CouponList';
@@ -93,10 +94,12 @@ export function BackOffice(): ReactElement {
         name="coupons"
         icon={CouponsIcon}
         list={CouponList}
-        create={CouponCreate}
         edit={CouponEdit}
         recordRepresentation="code"
-      />
+      >
+        {/* Codes are in capitals, so only a path that heeds case leaves every code its own page. */}
+        <Route path="create" caseSensitive element={<CouponCreate />} />
+      </Resource>
       <Resource
         name="deletions"
         icon={DeletionsIcon}

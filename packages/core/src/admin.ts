@@ -9,6 +9,7 @@ import { settlementEndpoints } from './api/admin/settlements';
 import { statementEndpoints } from './api/admin/statements';
 import { vettingEndpoints } from './api/admin/vetting';
 
+export * from './api/admin/audited';
 export * from './api/admin/coupons';
 export * from './api/admin/erasure';
 export * from './api/admin/moderation';

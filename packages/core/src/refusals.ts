@@ -69,6 +69,7 @@ export type RefusalCause =
   | 'open_problems'
   | 'already_replied'
   | 'product_deleted'
+  | 'same_product'
   | 'open_orders'
   | 'open_refunds'
   | 'sole_owner'

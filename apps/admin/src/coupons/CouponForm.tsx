@@ -18,7 +18,9 @@ import { CountInput, IndianDateInput, notBefore, RupeesInput } from '../parts/in
 import { request } from '../server/request';
 
 /** Amounts and dates as the admin types them. */
-type Typed = Record<'amount' | 'cap' | 'minimum' | 'firstDay' | 'lastDay', string>;
+type Typed = Record<'amount' | 'cap' | 'minimum' | 'firstDay' | 'lastDay', string> & {
+  percent: number | null;
+};
 
 const dayOf = (at: string): string => toIndianDate(indianDay(new Date(at)));
 const paiseOf = (typed: string): number => parseRupees(typed) ?? 0;
@@ -28,6 +30,7 @@ function toTyped(coupon: Coupon): Typed {
   return {
     amount:
       coupon.kind === 'flat' ? formatPaise(Math.min(coupon.value, coupon.maxDiscountPaise)) : '',
+    percent: coupon.kind === 'percent' ? coupon.value : null,
     cap: formatPaise(coupon.maxDiscountPaise),
     minimum: formatPaise(coupon.minOrderPaise),
     firstDay: dayOf(coupon.validFrom),
@@ -35,11 +38,11 @@ function toTyped(coupon: Coupon): Typed {
   };
 }
 
-function fromTyped({ amount, cap, minimum, firstDay, lastDay, ...coupon }: Coupon & Typed): Coupon {
+function fromTyped({ amount, percent, cap, minimum, firstDay, lastDay, ...coupon }: Coupon & Typed): Coupon {
   const isFlat = coupon.kind === 'flat';
   return {
     ...coupon,
-    value: isFlat ? paiseOf(amount) : coupon.value,
+    value: isFlat ? paiseOf(amount) : (percent ?? 0),
     maxDiscountPaise: paiseOf(isFlat ? amount : cap),
     minOrderPaise: paiseOf(minimum),
     validFrom: startOf(firstDay).toISOString(),
@@ -57,7 +60,7 @@ function DiscountInputs(): ReactElement {
     return <RupeesInput source="amount" label="Discount in rupees" leastPaise={1} />;
   return (
     <>
-      <CountInput source="value" label="Percent off" most={100} />
+      <CountInput source="percent" label="Percent off" most={100} />
       <RupeesInput source="cap" label="At most, in rupees" leastPaise={1} />
     </>
   );

@@ -1,31 +1,41 @@
 import type { Reply } from '@water/core';
-import type { adminApi } from '@water/core/admin';
+import type { adminApi, AuditSubject } from '@water/core/admin';
 import type { ReactElement, ReactNode } from 'react';
-import { ReferenceField, TextInput } from 'react-admin';
+import { Link, TextInput } from 'react-admin';
 import { formatMoment, formatReason } from '../parts/format';
 import { Table } from '../parts/Table';
-import { describeAction, describeDetails } from './audit-wording';
+import { describeDetails } from './audit-wording';
 
 type Entry = Reply<typeof adminApi.listAudit>['items'][number];
 
-function describeTarget({ action, target }: Entry): ReactNode {
-  const resource = /\/(suppliers|orders|deletions|coupons)\b/.exec(action)?.[1];
-  return resource ? <ReferenceField source="target" reference={resource} /> : target;
+const pages: Record<AuditSubject, string | null> = {
+  supplier: '/suppliers/:id/show',
+  order: '/orders/:id/show',
+  review: '/orders/:id/show',
+  coupon: '/coupons/:id',
+  deletion: '/deletions/:id/show',
+  person: null,
+  invitee: null,
+};
+
+function describeSubject({ subject }: Entry): ReactNode {
+  const page = subject?.id && pages[subject.kind]?.replace(':id', subject.id);
+  return page ? <Link to={page}>{subject.name}</Link> : subject?.name;
 }
 
 export function AuditList(): ReactElement {
   return (
     <Table<Entry>
       filters={[
-        <TextInput key="target" source="target" label="Id or coupon code" alwaysOn resettable />,
+        <TextInput key="target" source="target" label="Order, supplier, coupon or mobile" sx={{ minWidth: 290 }} alwaysOn resettable />,
       ]}
       sortBy="When"
       nothing="No action by an admin matches."
       columns={{
         When: (row) => formatMoment(row.at),
         Admin: (row) => row.adminName ?? 'Deleted admin',
-        Action: (row) => describeAction(row.action),
-        On: describeTarget,
+        Action: (row) => row.says,
+        On: describeSubject,
         Reason: (row) => formatReason(row.note),
         Details: (row) => describeDetails(row.details),
       }}

@@ -1,15 +1,5 @@
-import { api, type Endpoint, formatPaise } from '@water/core';
-import { adminApi } from '@water/core/admin';
+import { formatPaise } from '@water/core';
 import { formatMoment, inWords } from '../parts/format';
-
-const actionNames = new Map(
-  Object.entries<Endpoint>({ ...api, ...adminApi }).map(([name, { method, path }]) => [
-    `${method} ${path}`,
-    inWords(name),
-  ]),
-);
-
-export const describeAction = (action: string): string => actionNames.get(action) ?? action;
 
 function describeValue(name: string, value: unknown, isMoney: boolean): string {
   if (isMoney) return formatPaise(Number(value));

@@ -5,9 +5,11 @@ import {
   type Charge,
   type CodeOutcome,
   formatPaise,
+  formatPhone,
   limits,
   type Order,
 } from '@water/core';
+import { adminApi } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
 import { formatMoment, formatReason, inWords } from '../parts/format';
@@ -16,6 +18,7 @@ import { Facts, Panel, RecordPage, ShowRecord } from '../parts/Panel';
 import { kindNames } from '../problems/ProblemList';
 import { useReply } from '../server/use-reply';
 import { ChatPanel } from './ChatPanel';
+import { AdminDecisions } from './AdminDecisions';
 import { OrderActions } from './OrderActions';
 import { OrderPills } from './OrderList';
 
@@ -115,6 +118,7 @@ export function OrderTimeline({ id }: { id: string }): ReactElement {
 
 function OrderPage({ order }: { order: Order }): ReactElement {
   const { id, addressSnapshot: address, refund } = order;
+  const phone = useReply(adminApi.getOrderCustomer, { id }).data?.phone;
   return (
     <RecordPage
       title={`Order #${order.number}`}
@@ -126,6 +130,7 @@ function OrderPage({ order }: { order: Order }): ReactElement {
           rows={{
             Supplier: <Link to={`/suppliers/${order.supplierId}/show`}>{order.supplierName}</Link>,
             Customer: order.customerName ?? 'Deleted customer',
+            'Customer’s number': phone && formatPhone(phone),
             Address: address && `${address.line}, floor ${address.floor}`,
             Driver: order.driverName,
             'Could not deliver': formatReason(order.setbackReason),
@@ -162,6 +167,7 @@ function OrderPage({ order }: { order: Order }): ReactElement {
       </Panel>
       <ChatPanel key={id} id={id} />
       <MoneyEntries id={id} />
+      <AdminDecisions id={id} />
       <InvoicePanel id={id} />
       <OrderTimeline id={id} />
       <CodeEntries id={id} />

@@ -5,7 +5,7 @@ import { inWords } from './format';
 const tones: [ChipProps['color'], string[]][] = [
   [
     'success',
-    ['approved', 'delivered', 'paid', 'refund_received', 'completed', 'visible', 'active'],
+    ['approved', 'delivered', 'paid', 'refund_received', 'completed', 'active'],
   ],
   [
     'warning',

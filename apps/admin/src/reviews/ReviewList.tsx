@@ -1,4 +1,4 @@
-import { Stack, Typography } from '@mui/material';
+import { Rating, Stack, Typography } from '@mui/material';
 import { adminApi, type ModeratedReview } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
@@ -59,6 +59,12 @@ export function ReviewList(): ReactElement {
         Supplier: (row) => <Link to={`/suppliers/${row.supplierId}/show`}>{row.supplierName}</Link>,
         Review: (row) => (
           <>
+            <Rating
+              readOnly
+              size="small"
+              value={row.stars}
+              sx={{ display: 'flex', color: row.stars <= 2 ? 'error.main' : 'primary.main' }}
+            />
             <Typography variant="caption" color="textSecondary">
               {row.stars} of 5 · {row.authorName ?? 'A customer'} · {formatDay(row.createdAt)}
             </Typography>

@@ -115,7 +115,8 @@ function SupplierPage({ file }: { file: SupplierFile }): ReactElement {
           columns={{
             When: (row) => formatMoment(row.at),
             Step: (row) => inWords(row.kind),
-            By: (row) => row.actorName,
+            By: (row) =>
+ row.actorName ?? (row.kind === 'owner_erased' ? 'The system' : 'A deleted account'),
             Reason: (row) => formatReason(row.reason),
           }}
         />

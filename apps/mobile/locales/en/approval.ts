@@ -174,6 +174,7 @@ export const approval = {
     reinstated: 'Reinstated',
     changes_requested: 'Changes requested',
     changes_approved: 'Changes approved',
+    changes_withdrawn: 'Changes withdrawn',
     changes_rejected: 'Changes not approved',
   },
 };

@@ -173,6 +173,7 @@ export const approval: typeof english = {
     reinstated: 'बहाल हुआ',
     changes_requested: 'बदलाव माँगे गए',
     changes_approved: 'बदलाव मंज़ूर हुए',
+    changes_withdrawn: 'बदलाव वापस लिए गए',
     changes_rejected: 'बदलाव मंज़ूर नहीं हुए',
   },
 };

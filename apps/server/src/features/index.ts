@@ -1,6 +1,5 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
-import { audit } from './audit';
 import { auth } from './auth';
 import { barring } from './barring';
 import { browsing } from './browsing';
@@ -30,7 +29,6 @@ import { vetting } from './vetting';
 
 export const features: Feature[] = [
   accounts,
-  audit,
   auth,
   barring,
   browsing,

@@ -153,8 +153,12 @@ export class Market {
       inStock: 100,
     } as const;
     const made: Product[] = [];
-    for (const product of products)
-      made.push(await owner.call(api.createProduct, { ...can, ...product }));
+    for (const product of products) {
+      const { sizeMl = can.sizeMl } = product;
+      const taken = made.some((other) => other.brand === can.brand && other.sizeMl === sizeMl);
+      const brand = taken ? `${can.brand} ${made.length + 1}` : can.brand;
+      made.push(await owner.call(api.createProduct, { ...can, brand, ...product }));
+    }
     return {
       id,
       name,

@@ -31,6 +31,7 @@ export const supplierEventKinds = [
   'changes_requested',
   'changes_approved',
   'changes_rejected',
+  'changes_withdrawn',
 ] as const;
 
 /** Unlike an account's number, a care number may be a landline or toll-free. */

@@ -16,6 +16,7 @@ const LOOKS = {
   reinstated: { icon: 'refresh' },
   changes_requested: { icon: 'create' },
   changes_approved: { icon: 'checkmark' },
+  changes_withdrawn: { icon: 'arrow-undo' },
   changes_rejected: { icon: 'close', stopped: true },
 } as const;
 

@@ -1,4 +1,5 @@
-import { api } from '@water/core';
+import { api, type Endpoint } from '@water/core';
+import { eq } from 'drizzle-orm';
 import type { AdminAction } from '../../platform/http/mount';
 import { isRepeat } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
@@ -8,6 +9,8 @@ type Fields = Partial<Record<string, unknown>>;
 
 /** A person's number, and what only guards a form against resends and conflicts. */
 const UNRECORDED = /phone|^draftId$|^was$/i;
+
+export const actionOf = ({ method, path }: Endpoint): string => `${method} ${path}`;
 
 /** Called inside the transaction of everything that an admin does to the marketplace. */
 export async function recordAdminAction(
@@ -22,10 +25,15 @@ export async function recordAdminAction(
   const target = subject.id ?? subject.code;
   await tx.db.insert(auditLog).values({
     adminId: admin.id,
-    action: `${endpoint.method} ${endpoint.path}`,
+    action: actionOf(endpoint),
     target: typeof target === 'string' ? target : null,
     note: typeof reason === 'string' ? reason : null,
     details: Object.fromEntries(Object.entries(rest).filter(([name]) => !UNRECORDED.test(name))),
     at: tx.now,
   });
+}
+
+/** An accepted invitation is deleted, so its entries go on to name the user who took it. */
+export async function auditInvitee(tx: Tx, invitationId: string, userId: string): Promise<void> {
+  await tx.db.update(auditLog).set({ target: userId }).where(eq(auditLog.target, invitationId));
 }

@@ -32,7 +32,7 @@ describe.each(engines)('the catalogue on %s', (engine) => {
 
   test('a resent draft is one product, and no other supplier can save over it', async () => {
     const [{ owner, product }, rival] = [await market().draftShop(), await market().draftShop()];
-    const draft = { ...product, draftId: randomUUID() };
+    const draft = { ...product, brand: 'Kinly', draftId: randomUUID() };
     await owner.call(api.createProduct, draft);
     await owner.call(api.createProduct, { ...draft, brand: 'Kinley' });
     expect((await rival.owner.refusal(api.createProduct, draft)).field).toBe('draftId');
@@ -40,6 +40,31 @@ describe.each(engines)('the catalogue on %s', (engine) => {
       { id: product.id },
       { id: draft.draftId, brand: 'Kinley' },
     ]);
+  });
+
+  test('a resent draft undoes no accept, and still takes a corrected stock', async () => {
+    const shop = await market().shop();
+    const draft = { ...shop.product, brand: 'Kinley', inStock: 10, draftId: randomUUID() };
+    await shop.owner.call(api.createProduct, draft);
+    const items = [{ productId: draft.draftId, qty: 3 }];
+    await market().order(await market().customer(), shop, 'accepted', { items });
+    const stocks = [];
+    for (const inStock of [10, 25, 25, 2])
+      stocks.push((await shop.owner.call(api.createProduct, { ...draft, inStock })).inStock);
+    expect(stocks).toEqual([7, 22, 22, 0]);
+  });
+
+  test('a brand and size is listed once, however it is spelt, added or renamed', async () => {
+    const { owner, products: made } = await market().draftShop({
+      products: [{ brand: 'Rail Neer' }, {}],
+    });
+    const twin = { code: 'already_exists', cause: 'same_product', productId: made[0].id };
+    expect(await owner.refusal(api.createProduct, { ...made[0], brand: 'railneer ' })).toMatchObject(twin);
+    expect(await owner.refusal(api.updateProduct, { id: made[1].id, brand: 'RAIL-NEER' })).toMatchObject(twin);
+    await owner.call(api.updateProduct, { id: made[0].id, brand: 'RailNeer' });
+    const bottle = { ...made[0], kind: 'bottle', sizeMl: 1000 } as const;
+    const outcomes = await Promise.all([1, 2, 3].map(() => owner.attempt(api.createProduct, bottle)));
+    expect(outcomes.filter(({ ok }) => ok)).toHaveLength(1);
   });
 
   test('an edit leaves an inactive product inactive, and another supplier’s is not found', async () => {
@@ -66,7 +91,7 @@ describe.each(engines)('the catalogue on %s', (engine) => {
     await market()
       .services.db.insert(products)
       .values(Array.from({ length: limits.products - 2 }, () => copy));
-    const outcomes = await Promise.all([1, 2].map(() => owner.attempt(api.createProduct, copy)));
+    const outcomes = await Promise.all(['Kinley', 'Bailley'].map((brand) => owner.attempt(api.createProduct, { ...copy, brand })));
     expect(outcomes.flatMap((outcome) => (outcome.ok ? [] : outcome.refused))).toMatchObject([
       { code: 'limit_reached', limit: limits.products },
     ]);

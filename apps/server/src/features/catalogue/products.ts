@@ -1,4 +1,4 @@
-import { type Edit, limits, type Page, type Product } from '@water/core';
+import { cleanTyped, type Edit, limits, type Page, type Product } from '@water/core';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../platform/database/database';
@@ -36,20 +36,64 @@ export async function readProduct(db: Db, supplierId: string, id: string): Promi
   return found(product, 'product');
 }
 
+/** Under this lock, two changes can neither make twins nor both take the last place. */
+async function lockCatalogue(db: Db, supplierId: string): Promise<void> {
+  await db
+    .select({ id: suppliers.id })
+    .from(suppliers)
+    .where(eq(suppliers.id, supplierId))
+    .for('no key update');
+}
+
+function identityOf({ brand, kind, sizeMl }: ProductFields): string {
+  const spelling = cleanTyped(brand).normalize().toLowerCase();
+  return `${kind} ${sizeMl} ${spelling.replace(/[\s\p{Pd}.]/gu, '')}`;
+}
+
+/** Call it with the catalogue locked. */
+async function refuseTwin(
+  db: Db,
+  supplierId: string,
+  product: ProductFields & { id?: string },
+): Promise<void> {
+  const ofItsSize = await db
+    .select()
+    .from(products)
+    .where(and(eq(products.supplierId, supplierId), eq(products.sizeMl, product.sizeMl)));
+  const identity = identityOf(product);
+  const twin = ofItsSize.find((other) => other.id !== product.id && identityOf(other) === identity);
+  if (twin)
+    throw new Refusal('already_exists', `${twin.brand} in this size is already in the catalogue`, {
+      cause: 'same_product',
+      field: 'brand',
+      productId: twin.id,
+    });
+}
+
+/** Orders may have taken stock since the draft's first send, so only its correction is applied. */
+async function saveOverDraft(
+  tx: Tx,
+  saved: typeof products.$inferSelect,
+  fields: ProductFields,
+): Promise<Product> {
+  const correction = fields.inStock - (saved.draftStock ?? saved.inStock);
+  const inStock = Math.min(Math.max(saved.inStock + correction, 0), limits.stock);
+  await tx.db.update(products).set({ draftStock: fields.inStock }).where(eq(products.id, saved.id));
+  return updateProduct(tx, saved.supplierId, saved.id, { ...fields, inStock });
+}
+
 export async function createProduct(
   tx: Tx,
   supplierId: string,
   { draftId, ...fields }: ProductFields & { draftId?: string },
 ): Promise<Product> {
   const { db } = tx;
-  if (draftId && (await db.$count(products, ownProduct(supplierId, draftId))) > 0)
-    return updateProduct(tx, supplierId, draftId, fields);
-  // Under this lock, two additions cannot both take the last place.
-  await db
-    .select({ id: suppliers.id })
-    .from(suppliers)
-    .where(eq(suppliers.id, supplierId))
-    .for('no key update');
+  const [saved] = draftId
+    ? await db.select().from(products).where(ownProduct(supplierId, draftId)).for('no key update')
+    : [];
+  if (saved) return saveOverDraft(tx, saved, fields);
+  await lockCatalogue(db, supplierId);
+  await refuseTwin(db, supplierId, { ...fields, id: draftId });
   if ((await db.$count(products, eq(products.supplierId, supplierId))) >= limits.products) {
     throw new Refusal('limit_reached', `A supplier has at most ${limits.products} products`, {
       cause: 'products',
@@ -58,7 +102,7 @@ export async function createProduct(
   }
   const rows = await db
     .insert(products)
-    .values({ ...fields, id: draftId, supplierId })
+    .values({ ...fields, id: draftId, supplierId, draftStock: fields.inStock })
     .onConflictDoNothing()
     .returning();
   await refreshListings(db, [supplierId]);
@@ -84,9 +128,14 @@ export async function updateProduct(
       inStock,
     });
   }
+  const edited = { ...product, ...changes };
+  if (identityOf(edited) !== identityOf(product)) {
+    await lockCatalogue(db, supplierId);
+    await refuseTwin(db, supplierId, edited);
+  }
   await db.update(products).set(changes).where(isOwn);
   await refreshListings(db, [supplierId]);
-  return { ...product, ...changes };
+  return edited;
 }
 
 export async function deleteProduct(db: Db, supplierId: string, id: string): Promise<Product> {

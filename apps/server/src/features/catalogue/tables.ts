@@ -17,6 +17,8 @@ export const products = pgTable(
     sizeMl: integer().notNull(),
     unitPricePaise: integer().notNull(),
     inStock: integer().notNull(),
+    /** The stock that its draft last stated, from which a resend's correction is counted. */
+    draftStock: integer(),
     active: boolean().notNull().default(true),
   },
   (table) => [

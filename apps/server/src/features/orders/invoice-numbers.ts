@@ -1,4 +1,4 @@
-import { indianDay } from '@water/core';
+import { cleanTyped, indianDay } from '@water/core';
 import { sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/prepared';
 import { only } from '../../platform/database/rows';
@@ -16,6 +16,14 @@ export function formatInvoiceNumber(year: number, serial: number, series = 0): s
   const years = [year, year + 1].map((each) => String(each).slice(2)).join('');
   const restore = series > 0 ? `R${series.toString(36).toUpperCase()}` : '';
   return `FY${years}${restore}-${String(serial).padStart(6, '0')}`;
+}
+
+/** An invoice number in any case, with or without its hyphen and leading zeros; null if it is not one. */
+export function parseInvoiceNumber(typed: string): string | null {
+  const text = cleanTyped(typed).toUpperCase();
+  const [, years, serial] =
+    /^FY\s?(\d{4}(?:R\w+?)?)(?:[\s/\p{Pd}]+(?=\d)|(?=\d{6}$))(\d+)$/u.exec(text) ?? [];
+  return serial ? `FY${years}-${serial.padStart(6, '0')}` : null;
 }
 
 // A counter row, because a sequence would leave a gap at each rollback.

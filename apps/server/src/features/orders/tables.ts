@@ -181,7 +181,7 @@ export const orders = pgTable(
       .on(table.dueAt)
       .where(sql`${table.dueAt} is not null`),
     uniqueIndex()
-      .on(table.supplierId, table.invoiceNumber)
+      .on(table.invoiceNumber, table.supplierId)
       .where(sql`${table.invoiceNumber} is not null`),
     check('orders_total_is_its_parts', sql`${table.totalPaise} = ${sumOfCharges(table)}`),
   ],

@@ -5,6 +5,8 @@ import type { Db } from '../../platform/database/database';
 import { inSequence, toPage } from '../../platform/database/paging';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
+import { found } from '../../platform/refusal';
+import { users } from '../accounts/tables';
 import { countDeletionsNearDeadline } from '../erasure/queue';
 import { deletionRequests, isPending } from '../erasure/tables';
 import { orders } from '../orders/tables';
@@ -12,6 +14,7 @@ import { presentOrder, selectOrders } from '../order-views/view';
 import { isWithAdmin, problems } from '../problems/tables';
 import { reviewReports } from '../ratings/tables';
 import { suppliers } from '../suppliers/tables';
+import { listAudit } from './audit-log';
 import { concernFilters, numberOrPhoneFilter } from './order-filters';
 
 function countWaiting(db: Db, column: PgColumn, condition: SQL = sql`true`): Promise<number> {
@@ -39,6 +42,17 @@ export const oversight: Feature = {
         deletions: await countWaiting(db, deletionRequests.sequence, isPending),
         deletionsNearDeadline: await countDeletionsNearDeadline(call),
       };
+    }),
+
+    route(adminApi.listAudit, listAudit),
+
+    route(adminApi.getOrderCustomer, async ({ db, params }) => {
+      const [order] = await db
+        .select({ phone: users.phone })
+        .from(orders)
+        .leftJoin(users, eq(users.id, orders.customerId))
+        .where(eq(orders.id, params.id));
+      return { phone: found(order, 'order').phone || null };
     }),
 
     route(adminApi.findOrders, async (call) => {

@@ -4,6 +4,7 @@ import { eq, gt, type SQL, sql } from 'drizzle-orm';
 import { invalidInput } from '../../platform/refusal';
 import { users } from '../accounts/tables';
 import { chatReports, isUnhandledReport } from '../chat/tables';
+import { parseInvoiceNumber } from '../orders/invoice-numbers';
 import { hasUnsettledClaim, isOpenOrder, isUnpaidDelivery, orders } from '../orders/tables';
 import { ordersAwaitingRefund } from '../money/tables';
 
@@ -22,7 +23,15 @@ export function numberOrPhoneFilter(typed: string): SQL {
   const phone = parsePhone(typed);
   if (phone)
     return sql`${orders.customerId} = (select ${users.id} from ${users} where ${users.phone} = ${phone})`;
-  const number = /^#?(\d{1,15})$/.exec(compactDigits(typed))?.[1];
-  if (!number) throw invalidInput('q', "must be an order's number or a customer's mobile number");
-  return eq(orders.number, Number(number));
+  const invoiceNumber = parseInvoiceNumber(typed);
+  if (invoiceNumber) return eq(orders.invoiceNumber, invoiceNumber);
+  const number = parseOrderNumber(typed);
+  if (number === null)
+    throw invalidInput('q', "must be an order's or invoice's number, or a customer's mobile number");
+  return eq(orders.number, number);
+}
+
+export function parseOrderNumber(typed: string): number | null {
+  const digits = /^#?(\d{1,15})$/.exec(compactDigits(typed))?.[1];
+  return digits ? Number(digits) : null;
 }

@@ -12,6 +12,7 @@ import { workAudience } from '../../platform/sockets/hub';
 import { rememberTeam } from '../accounts/past';
 import { users } from '../accounts/tables';
 import { lockUser, type UserRow } from '../accounts/users';
+import { auditInvitee } from '../audit/record';
 import { addToJournal } from '../journal/record';
 import { notify } from '../notifications/notify';
 import { openBusinessOf, releaseDriver } from '../order-moves/system-moves';
@@ -110,6 +111,7 @@ export async function acceptInvitation(
   refuseIfSuspended({ suspended: user.suspendedAt !== null });
   await refuseIfBusy(tx, user);
   const joined = await setStanding(tx, user, { role, supplierId, isOwner });
+  if (role === 'admin') await auditInvitee(tx, invitationId, user.id);
   if (supplierId !== user.supplierId) await tellOfLeaving(tx, user);
   return joined;
 }

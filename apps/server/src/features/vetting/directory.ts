@@ -18,7 +18,7 @@ function inQueueAfter(cursor: string | undefined): SQL {
   return sql`(${suppliers.waitingSince}, ${suppliers.sequence}) > (${since}::timestamptz, ${sequence}::bigint)`;
 }
 
-function hasNameOrLicence(text: string): SQL | undefined {
+export function hasNameOrLicence(text: string): SQL | undefined {
   return or(
     ilike(suppliers.name, `%${text.replace(/[\\%_]/g, '\\$&').replace(/\s+/g, '%')}%`),
     eq(suppliers.fssaiNumber, compactDigits(text)),

@@ -26,9 +26,12 @@ export async function listHistory(
   db: Db,
   supplierId: string,
   { cursor, limit }: { cursor?: string; limit: number },
+  reader: 'admin' | 'supplier',
 ): Promise<Page<z.input<typeof supplierEventSchema>>> {
   const { id, sequence, kind, reason, at } = supplierEvents;
-  const actorName = sql<string | null>`nullif(${users.name}, '')`;
+  // An admin may have no name, and only other admins get the number in its place.
+  const otherwise = reader === 'admin' ? users.phone : sql`null`;
+  const actorName = sql<string | null>`coalesce(nullif(${users.name}, ''), ${otherwise})`;
   const rows = await db
     .select({ id, sequence, kind, reason, at, actorName })
     .from(supplierEvents)

@@ -16,7 +16,7 @@ import { listSuppliers } from './directory';
 import { readPhoto } from './documents';
 import { createSupplier, inviteOwner } from './enrolment';
 import { handOver } from './handover';
-import { type Actor, listHistory } from './history';
+import { type Actor, listHistory, recordStep } from './history';
 import { licenceNoticeJob } from './licence-notices';
 import { discardRequest, editShop, submitShop, uploadPaper } from './owner-edits';
 import { readShop, readSupplierFile, type ShopReply, type SupplierFileReply } from './shop';
@@ -55,9 +55,12 @@ export const vetting: Feature = {
     ),
     route(shop.submitShop, (call) => changeShop(call, (tx) => submitShop(tx, call.user))),
     route(shop.withdrawChanges, (call) =>
-      changeShop(call, (tx) => discardRequest(tx, call.user.supplierId)),
+      changeShop(call, async (tx) => {
+        await discardRequest(tx, call.user.supplierId);
+        await recordStep(tx, call.user.supplierId, 'changes_withdrawn', { actorId: call.user.id });
+      }),
     ),
-    route(shop.listShopHistory, ({ db, user, query }) => listHistory(db, user.supplierId, query)),
+    route(shop.listShopHistory, ({ db, user, query }) => listHistory(db, user.supplierId, query, 'supplier')),
 
     route(admin.listSuppliers, (call) => listSuppliers(call, call.query)),
     route(admin.createSupplier, ({ transact, user, body }) =>
@@ -67,7 +70,7 @@ export const vetting: Feature = {
     route(admin.getSupplierDocument, ({ db, params, query }) =>
       readPhoto(db, params.id, params.kind, query.stage),
     ),
-    route(admin.listSupplierHistory, ({ db, params, query }) => listHistory(db, params.id, query)),
+    route(admin.listSupplierHistory, ({ db, params, query }) => listHistory(db, params.id, query, 'admin')),
     route(admin.inviteOwner, (call) =>
       decide(call, (tx, id, { ownerPhone }) => inviteOwner(tx, id, ownerPhone)),
     ),

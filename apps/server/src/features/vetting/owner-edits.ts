@@ -50,6 +50,8 @@ async function requestChanges(
   const requestedChanges = changesTo(supplier, wanted, isVetted);
   const photos = requestedKinds(await listPapers(tx.db, supplier.id));
   if (Object.keys(requestedChanges).length + photos.length === 0) {
+    if (supplier.requestedChanges)
+      await recordStep(tx, supplier.id, 'changes_withdrawn', { actorId: owner.id });
     return { requestedChanges: null, waitingSince: null };
   }
   if (!supplier.requestedChanges) {

@@ -1,10 +1,11 @@
-import { onSupplier, type Rows } from '../row';
+import { onOrder, onSupplier, type Rows } from '../row';
 
 const period = { from: '2027-01-01', to: '2027-01-31' };
 
 export const officeRows = {
   getAttention: { who: ['admin'] },
   listAudit: { who: ['admin'], input: () => ({ order: 'oldest', target: 'x' }) },
+  getOrderCustomer: { who: ['admin'], input: onOrder() },
   getSettings: { who: ['admin'] },
   updateSettings: {
     who: ['admin'],

@@ -21,7 +21,7 @@ export const shopRows = {
   listProducts: { who: anyStaff },
   createProduct: {
     who: anyStaff,
-    input: (world) => ({ ...onProduct(world), draftId: randomUUID() }),
+    input: (world) => ({ ...onProduct(world), brand: randomUUID(), draftId: randomUUID() }),
   },
   getProduct: { who: ourStaff, input: onProduct },
   updateProduct: {

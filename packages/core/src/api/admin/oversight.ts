@@ -4,6 +4,7 @@ import { orderStatuses } from '../../order-states';
 import { defineEndpoints } from '../endpoint';
 import * as field from '../fields';
 import { orderSchema } from '../orders';
+import { auditSubjects } from './audited';
 
 /** Why an order may need an admin. */
 export const orderConcerns = [
@@ -48,7 +49,13 @@ export const auditEntrySchema = z.object({
   adminName: z.string().nullable(),
   /** The endpoint, such as `POST /admin/suppliers/:id/suspend`. */
   action: z.string(),
+  /** The action in words, such as "Reinstate supplier". */
+  says: z.string(),
   target: z.string().nullable(),
+  /** What `target` is, in words. `id` is of the record to open: for a review, its order's. */
+  subject: z
+    .object({ kind: z.enum(auditSubjects), name: z.string(), id: z.string().nullable() })
+    .nullable(),
   note: z.string().nullable(),
   details: z.record(z.string(), z.unknown()),
   at: field.instant,
@@ -65,7 +72,7 @@ export const oversightEndpoints = defineEndpoints({
   findOrders: {
     method: 'GET',
     path: '/admin/orders',
-    summary: "Orders, found by number or the customer's phone (`q`), supplier, status or concern",
+    summary: "Orders, found by number, invoice number or the customer's phone (`q`), supplier, status or concern",
     access: 'admin',
     query: sortedPage.extend({
       q: field.textUpTo(limits.name).optional(),
@@ -75,10 +82,19 @@ export const oversightEndpoints = defineEndpoints({
     }),
     reply: field.pageOf(orderSchema.omit({ deliveryCode: true })),
   },
+  getOrderCustomer: {
+    method: 'GET',
+    path: '/admin/orders/:id/customer',
+    summary: "The number of an order's customer; null once they are erased or have given it up",
+    access: 'admin',
+    params: field.idParam,
+    reply: z.object({ phone: z.string().nullable() }),
+  },
   listAudit: {
     method: 'GET',
     path: '/admin/audit',
-    summary: 'Everything that admins have done',
+    summary: 
+      "Everything that admins have done. `target` is an id, order number, supplier's name, coupon code, receipt or mobile number",
     access: 'admin',
     query: sortedPage.extend({
       adminId: field.id.optional(),

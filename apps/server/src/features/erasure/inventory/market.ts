@@ -105,7 +105,7 @@ export const marketTables = [
     // prettier-ignore
     plain: [
       'id', 'sequence', 'supplierId', 'brand', 'kind', 'sizeMl', 'unitPricePaise', 'inStock',
-      'active',
+      'draftStock', 'active',
     ],
   }),
   classify(coupons, {
