@@ -21,6 +21,9 @@ const ICONS: Record<OrderStage, IconName> = {
 
 /** Where an order stands, as its customer is told. */
 export function headlineOf(order: Order): { icon: IconName; title: string } {
+  const { problem } = order;
+  if (problem?.kind === 'not_delivered' && problem.outcome !== 'dismissed')
+    return { icon: 'alert-circle', title: t('problems.neverCame') };
   const stage = stageOf(order);
   return { icon: ICONS[stage], title: t(`checkout.order.headline.${stage}`) };
 }

@@ -49,6 +49,7 @@ export const problems = {
       dismissed: 'Your record is untouched.',
     },
   },
+  neverCame: 'Marked delivered, and reported as missing',
   stillYourSay: 'An admin decides this one. You can still give your side, until {{when}}.',
   steps: {
     reported: 'Reported',

@@ -51,6 +51,7 @@ export const problems: typeof english = {
       dismissed: 'आपके रिकॉर्ड पर कोई असर नहीं।',
     },
   },
+  neverCame: 'डिलीवरी दर्ज है, पर न मिलने की शिकायत हुई',
   stillYourSay: 'इसका फ़ैसला एडमिन करेंगे। आप {{when}} तक अपनी बात रख सकते हैं।',
   steps: {
     reported: 'शिकायत हुई',
