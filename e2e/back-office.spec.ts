@@ -77,6 +77,8 @@ test('a coupon and a fee set here apply at the next checkout, and the statement 
     '₹12.50',
     '₹3',
     '₹9.50',
+    '₹0',
+    '₹9.50',
   ]);
   await office.getByRole('link', { name: 'शीतल जल' }).click();
   await office.reload();

@@ -24,6 +24,7 @@ export const layers = {
     'coupons',
     'money',
     'problems',
+    'figures',
     'statements',
     'ratings',
     'track-record',

@@ -45,6 +45,10 @@ export function formatDate(at: Moment): string {
   return formatInIndia(at, style().date);
 }
 
+export function formatMonth(at: Moment): string {
+  return formatInIndia(at, 'MMMM yyyy');
+}
+
 export function formatTime(at: Moment): string {
   return formatInIndia(at, style().time);
 }

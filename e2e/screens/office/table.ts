@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { api, DAY, HOUR, publicPages } from '@water/core';
 import { adminApi } from '@water/core/admin';
+import { recordPayment } from '../../../apps/server/test/support/books';
 import { eraseAtOnce, requestDeletion } from '../../../apps/server/test/support/deletion';
 import { type Market, newPhone, NOIDA } from '../../../apps/server/test/support/market';
 import { problemAt } from '../../../apps/server/test/support/problems';
@@ -66,11 +67,13 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
     code: 'MONSOON-2027', title: 'Monsoon saver', kind: 'flat', value: 20_00, maxDiscountPaise: 20_00, perUserLimit: 2,
     validFrom: new Date().toISOString(), validTo: new Date(Date.now() + 30 * DAY).toISOString(),
   });
+  await recordPayment(market, shop, 4_00);
   const orphaned = await market.shop({ name: 'Ownerless Water' });
   await eraseAtOnce(market, orphaned.owner);
   await market.advance(3 * HOUR);
   const supplier = at(`suppliers/${shop.id}/show`);
   const [order, claim] = [locked, claimed].map(({ id }) => at(`orders/${id}/show`));
+  const statement = at(`statements/2027-01-01/2027-12-31/${shop.id}`);
   const request = at(`deletions/${deletion.id}/show`);
   return [
     { name: 'dashboard', link: at(''), shows: 'Waiting for you', loads: true },
@@ -100,6 +103,8 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
     { name: 'deletion', link: request, shows: 'What will be erased', loads: true },
     { name: 'erasing', link: request, press: 'Erase now', shows: 'cannot be undone' },
     { name: 'statements', link: at('statements'), shows: shop.name, loads: true },
+    { name: 'statement', link: statement, shows: 'Cheque 104', loads: true },
+    { name: 'recording a payment', link: statement, press: 'Record a payment', shows: 'Who paid' },
     { name: 'admins', link: at('admins'), shows: 'Take back', loads: true },
     { name: 'audit log', link: at('audit'), shows: 'Max discount: ₹20', loads: true },
     { name: 'settings', link: at('settings'), shows: 'Platform fee', loads: true },

@@ -1,4 +1,5 @@
-import { api } from '@water/core';
+import { api, firstOfMonth, indianDay } from '@water/core';
+import { recordPayment } from '../../../apps/server/test/support/books';
 import { leaveRefundOpen } from '../../../apps/server/test/support/deletion';
 import { newPhone } from '../../../apps/server/test/support/market';
 import type { ScreenGroup } from '../screen';
@@ -22,6 +23,8 @@ export const selling: ScreenGroup = async (market) => {
   const [moving, locked] = [await underWay(cast), await withWrongCodes(cast, 5)];
   const [placed, claimed] = [await order(), await order('placed', 'upi')];
   await customer.person.call(api.claimPayment, { id: claimed.id, utr: '123456789012' });
+  await recordPayment(market, shop, 4_00, LONG_REASON);
+  const today = indianDay(new Date());
   const pathOf = ({ id }: { id: string }) => `/shop/order/${id}`;
   return [
     { name: 'orders', as, path: '/shop/orders', shows: 'shop.groups.toDo', loads: true },
@@ -45,6 +48,10 @@ export const selling: ScreenGroup = async (market) => {
     { name: 'product', as, path: `/shop/product/${shop.products[1].id}`, shows: 'catalogue.remove.button', loads: true },
     { name: 'product, blank', as, path: '/shop/product/new', steps: ({ tap }) => tap('common.save'), shows: 'catalogue.priceInvalid' },
     { name: 'business', as, path: '/shop/business', shows: 'business.team.about', loads: true },
+    { name: 'books', as, path: '/shop/books', shows: 'books.statement.fees', loads: true },
+    { name: 'books, invoices', as, path: `/shop/books/invoices?from=${firstOfMonth(today)}&to=${today}`, shows: 'books.invoices.title', loads: true },
+    { name: 'books, payments', as, path: '/shop/books/payments', shows: 'books.payments.byYou', loads: true },
+    { name: 'books, no payments', as: idle, path: '/shop/books/payments', shows: 'books.payments.none' },
     { name: 'settings', as, path: '/shop/settings', shows: 'business.hours.title', loads: true },
     { name: 'settings, a day', as, path: '/shop/settings', steps: ({ text }) => text('browse.supplier.allDay').click(), shows: 'business.hours.everyDay' },
     { name: 'team', as, path: '/shop/team', shows: 'business.team.invited', loads: true },

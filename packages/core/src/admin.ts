@@ -16,7 +16,6 @@ export * from './api/admin/moderation';
 export * from './api/admin/operator';
 export * from './api/admin/oversight';
 export * from './api/admin/problems';
-export * from './api/admin/statements';
 export * from './api/admin/vetting';
 
 /** The back office's endpoints: an entry of their own keeps them out of the phone's bundle. */

@@ -1,6 +1,7 @@
 export * from './api/accounts';
 export * from './api/auth';
 export * from './api/bill';
+export * from './api/books';
 export * from './api/browsing';
 export * from './api/catalogue';
 export * from './api/chat';

@@ -26,6 +26,7 @@ export const limits = {
   unitPricePaise: 10_000_00,
   floorRatePaise: 500_00,
   platformFeePaise: 1_000_00,
+  platformPaymentPaise: 1_00_00_000_00,
   minRadiusKm: 0.5,
   maxRadiusKm: 25,
   openOrders: 10,

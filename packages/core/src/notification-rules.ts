@@ -47,6 +47,12 @@ const ofStanding = {
   unseen: 'until_read',
   opens: { supplier_staff: '/shop/approval' },
 } as const;
+const ofBooks = {
+  ...ofStanding,
+  look: 'money',
+  says: ['amount'],
+  opens: { supplier_staff: '/shop/books' },
+} as const;
 const ofReview = {
   ...ofOrder,
   look: 'review',
@@ -116,6 +122,10 @@ const rules = {
   licence_expires_in_30_days: { ...ofStanding, look: 'warning' },
   licence_expires_in_7_days: { ...ofStanding, look: 'warning' },
   licence_lapsed: { ...ofStanding, look: 'bad' },
+
+  platform_payment_received: ofBooks,
+  platform_payment_sent: ofBooks,
+  platform_payment_reversed: ofBooks,
 
   review_received: ofReview,
   review_edited: ofReview,

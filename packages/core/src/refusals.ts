@@ -70,6 +70,7 @@ export type RefusalCause =
   | 'already_replied'
   | 'product_deleted'
   | 'same_product'
+  | 'coupon_used_up'
   | 'open_orders'
   | 'open_refunds'
   | 'sole_owner'

@@ -34,6 +34,20 @@ export function indianDay(at: Date): string {
   return after(at, INDIA_OFFSET).toISOString().slice(0, 10);
 }
 
+/** The day that is `days` after a calendar day. Both are `YYYY-MM-DD`. */
+export function dayAfter(day: string, days: number): string {
+  return after(new Date(day), days * DAY).toISOString().slice(0, 10);
+}
+
+/** Weeks run from Monday to Sunday. */
+export function mondayOf(day: string): string {
+  return dayAfter(day, -((new Date(day).getUTCDay() + 6) % 7));
+}
+
+export function firstOfMonth(day: string): string {
+  return `${day.slice(0, 8)}01`;
+}
+
 /** The moment at which a calendar day (`YYYY-MM-DD`) begins in India. */
 export function startOfIndianDay(day: string): Date {
   return after(new Date(day), -INDIA_OFFSET);

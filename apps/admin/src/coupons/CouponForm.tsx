@@ -78,7 +78,10 @@ function CouponInputs({ isNew }: { isNew?: boolean }): ReactElement {
       <InputRow>
         <IndianDateInput source="firstDay" />
         <IndianDateInput source="lastDay" alsoValidate={notBefore('firstDay')} />
+      </InputRow>
+      <InputRow>
         <CountInput source="perUserLimit" label="Uses for each customer" most={1_000_000} />
+        <CountInput source="totalLimit" label="Uses in all" helperText="Leave it blank for no limit" most={1_000_000} optional />
       </InputRow>
       <BooleanInput source="isPublic" label="Seasonal discount: offer it to everyone at checkout" />
       <TextInput source="title" label="Name shown at checkout" />

@@ -11,9 +11,10 @@ const filters = [
   <NullableBooleanInput key="active" source="active" alwaysOn />,
 ];
 
-function standing({ active, validFrom, validTo }: Coupon): string {
+function standing({ active, validFrom, validTo, uses, totalLimit }: Coupon): string {
   const now = new Date().toISOString();
   if (!active) return 'switched_off';
+  if (totalLimit !== null && uses >= totalLimit) return 'used_up';
   return now < validFrom ? 'not_started' : now > validTo ? 'expired' : 'active';
 }
 
@@ -33,7 +34,8 @@ export function CouponList(): ReactElement {
             : `${row.value}% up to ${formatPaise(row.maxDiscountPaise)}`,
         'Minimum order': (row) => formatPaise(row.minOrderPaise),
         Valid: (row) => `${formatDay(row.validFrom)} to ${formatDay(row.validTo)}`,
-        Uses: (row) => row.uses,
+        Uses: (row) => (row.totalLimit ? `${row.uses} of ${row.totalLimit}` : row.uses),
+        Cost: (row) => formatPaise(row.costPaise),
         Status: (row) => <Pill status={standing(row)} />,
       }}
     />

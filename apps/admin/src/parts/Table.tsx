@@ -19,6 +19,8 @@ interface TableProps<Row extends RaRecord> extends Omit<ListProps, 'children'> {
   columns: Record<string, (row: Row) => ReactNode>;
   /** The column that turns the list between newest and oldest first. */
   sortBy?: string;
+  /** Columns of figures that the server sorts by, each with its name for `sort`. */
+  figures?: Partial<Record<string, string>>;
   /** Said when there are no rows. */
   nothing: string;
   opens?: boolean;
@@ -32,6 +34,7 @@ const stackedWhenNarrow: SxProps<Theme> = ({ breakpoints }) => ({
   [breakpoints.down('md')]: {
     '& thead th:not(:has([role=button])), & td:empty': { display: 'none' },
     '& table, & tbody, & tbody tr': { display: 'block' },
+    '& thead, & thead tr': { display: 'flex', flexWrap: 'wrap' },
     '& thead th': { border: 0, pb: 0 },
     '& tbody tr': { py: 1.5, borderBottom: 1, borderColor: 'divider' },
     '& td': {
@@ -84,6 +87,7 @@ function Pages(): ReactElement | undefined {
 export function Table<Row extends RaRecord>({
   columns,
   sortBy,
+  figures = {},
   nothing,
   opens,
   creates,
@@ -103,7 +107,8 @@ export function Table<Row extends RaRecord>({
           key={label}
           label={label}
           data-label={label}
-          source={label === sortBy ? 'age' : undefined}
+          source={label === sortBy ? 'age' : figures[label]}
+          sortByOrder={label in figures ? 'DESC' : undefined}
           render={opens && index === 0 ? (row) => <RowLink>{render(row)}</RowLink> : render}
         />
       ))}

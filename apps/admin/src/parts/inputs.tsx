@@ -39,12 +39,12 @@ export function RupeesInput({
   );
 }
 
-export function CountInput({ most, ...props }: NumberInputProps & { most: number }): ReactElement {
-  const inRange = (count: number): string | undefined =>
-    Number.isInteger(count) && count >= 1 && count <= most
+export function CountInput({ most, optional, ...props }: NumberInputProps & { most: number; optional?: boolean }): ReactElement {
+  const inRange = (count?: number | null): string | undefined =>
+    typeof count !== 'number' || (Number.isInteger(count) && count >= 1 && count <= most)
       ? undefined
       : `Type a whole number from 1 to ${most}`;
-  return <NumberInput {...props} validate={[required(), inRange]} />;
+  return <NumberInput {...props} validate={optional ? inRange : [required(), inRange]} />;
 }
 
 export function PhoneInput(props: TextInputProps): ReactElement {

@@ -22,6 +22,7 @@ const resources: Record<string, Partial<Record<Operation, Endpoint>>> = {
     create: adminApi.createCoupon,
   },
   statements: { list: adminApi.listStatements },
+  payments: { list: adminApi.listPlatformPayments },
   invoices: { list: adminApi.listStatementInvoices },
   deletions: { list: adminApi.listDeletions, one: adminApi.getDeletionRecord },
   admins: { list: adminApi.listAdmins },
@@ -50,10 +51,15 @@ async function getList<Row extends RaRecord>(
   params: GetListParams,
 ): Promise<GetListResult<Row>> {
   const { page = 1, perPage = 20 } = params.pagination ?? {};
+  const { field = 'age', order } = params.sort ?? {};
+  const ascending = order === 'ASC';
   const query = {
     ...params.filter,
     limit: perPage,
-    order: params.sort?.order === 'ASC' ? 'oldest' : 'newest',
+    // A list with no column to sort by asks for `age`, and a reference's choices for `id`.
+    ...(field === 'age' || field === 'id'
+      ? { order: ascending ? 'oldest' : 'newest' }
+      : { sort: field, ascending }),
   };
   const keyFor = (number: number): string => JSON.stringify([resource, query, number]);
   if (page > 1 && !cursors.has(keyFor(page)))

@@ -1,20 +1,20 @@
-import { Stack, Typography } from '@mui/material';
-import { formatPaise, type Reply } from '@water/core';
-import type { adminApi, Statement, SupplierFile } from '@water/core/admin';
+import { Box, Stack, Typography } from '@mui/material';
+import { type BookedAmounts as Amounts, formatPaise, type Reply, type Statement } from '@water/core';
+import type { adminApi, SupplierFile } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { Link, useGetOne } from 'react-admin';
 import { formatDay } from '../parts/format';
 import { Table } from '../parts/Table';
+import { Payments, RecordPayment } from './Payments';
+import { Totals } from './Totals';
 import { pathOf, useView } from './view';
 import { ViewForm } from './ViewForm';
-
-type Amounts = Omit<Statement, 'supplierName' | 'orders'>;
 
 const amountColumns = {
   Sales: (row: Amounts) => formatPaise(row.salesPaise),
   Fees: (row: Amounts) => formatPaise(row.feesPaise),
   Discounts: (row: Amounts) => formatPaise(row.discountsPaise),
-  'Owed to the platform': (row: Amounts) => <strong>{formatPaise(row.owedPaise)}</strong>,
+  Owed: (row: Amounts) => formatPaise(row.owedPaise),
 };
 
 export function StatementList(): ReactElement {
@@ -30,7 +30,10 @@ export function StatementList(): ReactElement {
           {formatDay(period.from)} to {formatDay(period.to)}
         </Typography>
         {supplierId && <Link to={pathOf(period)}>All suppliers</Link>}
+        {supplierId && <RecordPayment supplierId={supplierId} />}
       </Stack>
+      <Totals {...view} />
+      {supplierId && <Box sx={{ mb: 2 }}><Payments key={supplierId} supplierId={supplierId} /></Box>}
       {supplierId ? (
         <Table<Reply<typeof adminApi.listStatementInvoices>['items'][number]>
           key="invoices"
@@ -48,6 +51,8 @@ export function StatementList(): ReactElement {
       ) : (
         <Table<Statement>
           filter={period}
+          sort={{ field: 'outstanding', order: 'DESC' }}
+          figures={{ Outstanding: 'outstanding' }}
           nothing="There are no suppliers yet."
           columns={{
             Supplier: (row) => (
@@ -55,6 +60,8 @@ export function StatementList(): ReactElement {
             ),
             Orders: (row) => row.orders,
             ...amountColumns,
+            Paid: (row) => formatPaise(row.paidPaise),
+            Outstanding: (row) => <strong>{formatPaise(row.outstandingPaise)}</strong>,
           }}
         />
       )}

@@ -1,5 +1,4 @@
-import { indianDay, parseIndianDate } from '@water/core';
-import type { Period } from '@water/core/admin';
+import { firstOfMonth, indianDay, parseIndianDate, type Period } from '@water/core';
 import { useMatch } from 'react-admin';
 
 export interface View extends Period {
@@ -18,7 +17,7 @@ export function useView(): View {
   } = useMatch({ path: '/statements/:from/:to/:supplierId?' })?.params ?? {};
   const today = indianDay(new Date());
   return {
-    from: parseIndianDate(from) ?? `${today.slice(0, 8)}01`,
+    from: parseIndianDate(from) ?? firstOfMonth(today),
     to: parseIndianDate(to) ?? today,
     supplierId,
   };

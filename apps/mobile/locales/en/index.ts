@@ -1,6 +1,7 @@
 import { account } from './account';
 import { approval } from './approval';
 import { auth } from './auth';
+import { books } from './books';
 import { browse } from './browse';
 import { business } from './business';
 import { catalogue } from './catalogue';
@@ -18,6 +19,7 @@ export const en = {
   account,
   approval,
   auth,
+  books,
   browse,
   business,
   catalogue,

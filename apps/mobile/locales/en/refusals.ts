@@ -79,6 +79,7 @@ export const refusals = {
     problem_moved_on: 'This problem has moved on meanwhile. See where it stands now.',
     problem_has_photo: 'This problem already has a photo.',
     open_problems: 'Wait until the problem that you reported is closed.',
+    coupon_used_up: 'This coupon has run out.',
     same_product: 'This brand and size is already in your catalogue. Edit that product instead.',
     product_deleted: 'A product in this order has been deleted.',
     already_replied: 'You have already replied to this review.',

@@ -79,6 +79,7 @@ export const refusals: typeof english = {
     problem_moved_on: 'इस बीच यह शिकायत आगे बढ़ चुकी है। इसकी ताज़ा स्थिति देखें।',
     problem_has_photo: 'इस शिकायत में फ़ोटो पहले से है।',
     open_problems: 'अपनी शिकायत बंद होने तक रुकें।',
+    coupon_used_up: 'यह कूपन खत्म हो चुका है।',
     same_product: 'यह ब्रांड और साइज़ आपकी सूची में पहले से है। उसी को बदलें।',
     product_deleted: 'इस ऑर्डर का एक प्रोडक्ट हटाया जा चुका है।',
     already_replied: 'आप इस रिव्यू का जवाब दे चुके हैं।',

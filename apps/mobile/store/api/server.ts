@@ -21,6 +21,7 @@ export const tagTypes = [
   'Shop',
   'Products',
   'Team',
+  'Books',
   'Deletion',
 ] as const;
 

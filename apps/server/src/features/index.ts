@@ -10,6 +10,7 @@ import { coupons } from './coupons';
 import { delivery } from './delivery';
 import { disputes } from './disputes';
 import { erasure } from './erasure';
+import { figures } from './figures';
 import { inbox } from './notifications';
 import { moves } from './order-moves';
 import { orderViews } from './order-views';
@@ -39,6 +40,7 @@ export const features: Feature[] = [
   delivery,
   disputes,
   erasure,
+  figures,
   inbox,
   moves,
   orderViews,

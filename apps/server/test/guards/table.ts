@@ -4,6 +4,7 @@ import { adminApi } from '@water/core/admin';
 import { CONNAUGHT_PLACE } from '../support/market';
 import { accountRows } from './routes/account';
 import { addressRows } from './routes/addresses';
+import { bookRows } from './routes/books';
 import { browsingRows } from './routes/browsing';
 import { couponRows } from './routes/coupons';
 import { deliveryRows } from './routes/delivery';
@@ -27,6 +28,7 @@ export const endpoints: Record<string, Endpoint> = { ...api, ...adminApi };
 export const routeTable: Record<RouteName, Row> = {
   ...accountRows,
   ...addressRows,
+  ...bookRows,
   ...browsingRows,
   ...couponRows,
   ...deliveryRows,

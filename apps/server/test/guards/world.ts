@@ -1,6 +1,7 @@
 import { api } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { FIXED_SMS_CODE } from '../../src/modes/trial-config';
+import { recordPayment } from '../support/books';
 import { Market, newPhone, photo } from '../support/market';
 
 /** One delivery under way, with everyone who might have a view on it and one of everything to act on. */
@@ -73,6 +74,7 @@ export async function buildWorld(url: string, market = new Market(url)) {
     review,
     coupon,
     otherAdmin,
+    platformPayment: await recordPayment(market, shop, 5_00),
     block: await owner.call(api.blockCustomer, { id: unwelcome.id }),
     invitation: await owner.call(api.inviteMember, {
       phone: otherCustomer.person.phone,

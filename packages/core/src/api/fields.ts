@@ -122,6 +122,9 @@ export const pageQuery = z.object({
   limit: queryNumber(wholeNumber(1, limits.pageSize)).default(20),
 });
 
+/** For a list that can be sorted by a figure, which is largest first unless this is set. */
+export const ascending = queryFlag.default(false);
+
 export function pageOf<Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {

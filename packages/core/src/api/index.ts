@@ -1,6 +1,7 @@
 import { accountEndpoints } from './accounts';
 import { authEndpoints } from './auth';
 import { blockEndpoints } from './blocks';
+import { bookEndpoints } from './books';
 import { browsingEndpoints } from './browsing';
 import { catalogueEndpoints } from './catalogue';
 import { chatEndpoints } from './chat';
@@ -23,6 +24,7 @@ export const api = {
   ...accountEndpoints,
   ...authEndpoints,
   ...blockEndpoints,
+  ...bookEndpoints,
   ...browsingEndpoints,
   ...catalogueEndpoints,
   ...chatEndpoints,

@@ -34,6 +34,14 @@ export default function Business(): ReactElement {
         )}
       </Loaded>
       <Card>
+        {isOwner && (
+          <ListRow
+            icon="wallet"
+            title={t('books.title')}
+            subtitle={t('books.about')}
+            onPress={() => router.push('/shop/books')}
+          />
+        )}
         <ListRow
           icon="options"
           title={t('business.settings.title')}

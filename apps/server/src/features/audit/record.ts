@@ -7,8 +7,8 @@ import { auditLog } from './tables';
 
 type Fields = Partial<Record<string, unknown>>;
 
-/** A person's number, and what only guards a form against resends and conflicts. */
-const UNRECORDED = /phone|^draftId$|^was$/i;
+/** What may name a person, and what only guards a form against resends and conflicts. */
+const UNRECORDED = /phone|^reference$|^entryId$|^draftId$|^was$/i;
 
 export const actionOf = ({ method, path }: Endpoint): string => `${method} ${path}`;
 

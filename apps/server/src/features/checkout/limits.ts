@@ -7,7 +7,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { isAvailableTo } from '../blocks/conditions';
 import { type CouponRow, requireUseLeft } from '../coupons/eligibility';
-import { usesBy } from '../coupons/uses';
+import { holdNextUse, usesBy } from '../coupons/uses';
 import {
   recentCancellationsOf,
   requireFewCancellations,
@@ -66,4 +66,5 @@ export async function requireWithinLimits(
       cause: 'open_orders',
       limit: limits.openOrders,
     });
+  if (coupon) await holdNextUse(tx, coupon);
 }

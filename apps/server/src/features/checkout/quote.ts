@@ -12,6 +12,7 @@ import { refuseIfSuspended } from '../../platform/principal';
 import { found, invalidInput, Refusal } from '../../platform/refusal';
 import type { Scope } from '../../platform/services';
 import { requireUsable } from '../coupons/eligibility';
+import { requireNotUsedUp } from '../coupons/uses';
 import { maskBrand, maskPhones } from '../suppliers/mask';
 import { type BasketFacts, readBasket } from './basket';
 import { requireReach, supplierUnavailable } from './reach';
@@ -82,5 +83,8 @@ export async function quoteBasket(
   customerId: string,
   basket: BasketInput,
 ): Promise<Quote> {
-  return checkAndPrice(await readBasket(scope, customerId, basket), basket, scope.now).quote;
+  const facts = await readBasket(scope, customerId, basket);
+  const { quote } = checkAndPrice(facts, basket, scope.now);
+  await requireNotUsedUp(scope.db, facts.coupon);
+  return quote;
 }

@@ -5,15 +5,16 @@ import { toPage } from '../../platform/database/paging';
 import { route } from '../../platform/http/route';
 import { found, invalidInput, Refusal } from '../../platform/refusal';
 import { changesOf } from '../../platform/repeats';
+import { hasStatus, orders } from '../orders/tables';
 import { codeAfter } from './cursor';
 import type { CouponRow } from './eligibility';
 import { coupons, couponUses } from './tables';
+import { usesInAll } from './uses';
 
-const itsUses = eq(couponUses.couponCode, coupons.code);
-const withUses = {
-  ...getTableColumns(coupons),
-  uses: sql<number>`(select count(*)::int from ${couponUses} where ${itsUses})`,
-};
+const itsDeliveries = and(eq(couponUses.couponCode, coupons.code), hasStatus('delivered'));
+const cost = sql`(select coalesce(sum(${orders.discountPaise}), 0) from ${couponUses}
+  join ${orders} on ${eq(orders.id, couponUses.orderId)} where ${itsDeliveries})`;
+const withUses = { ...getTableColumns(coupons), uses: usesInAll, costPaise: cost.mapWith(Number) };
 
 function requireSoundTerms(
   terms: Pick<CouponRow, 'kind' | 'value' | 'validFrom' | 'validTo'>,
@@ -23,7 +24,7 @@ function requireSoundTerms(
   if (terms.validTo <= terms.validFrom) throw invalidInput('validTo', 'must be after validFrom');
 }
 
-async function readCoupon(db: Db, code: string): Promise<CouponRow & { uses: number }> {
+async function readCoupon(db: Db, code: string): Promise<CouponRow & { uses: number; costPaise: number }> {
   const [coupon] = await db.select(withUses).from(coupons).where(eq(coupons.code, code));
   return found(coupon, 'coupon');
 }
@@ -58,7 +59,7 @@ export const couponAdminRoutes = [
       const [coupon] = await db.insert(coupons).values(terms).onConflictDoNothing().returning();
       if (!coupon)
         throw new Refusal('already_exists', `${body.code} already exists`, { field: 'code' });
-      return { ...coupon, uses: 0 };
+      return { ...coupon, uses: 0, costPaise: 0 };
     }),
   ),
 

@@ -7,7 +7,7 @@ import type { Scope } from '../../platform/services';
 import { codeAfter } from './cursor';
 import type { CouponRow } from './eligibility';
 import { coupons } from './tables';
-import { usesBy } from './uses';
+import { usesBy, usesInAll } from './uses';
 
 const value = sql.placeholder;
 
@@ -22,6 +22,7 @@ const selectOffers = prepared((db) =>
         gte(coupons.validTo, value('now')),
         gt(coupons.code, value('after')),
         lt(usesBy(value('userId'), coupons.code), coupons.perUserLimit),
+        sql`(${coupons.totalLimit} is null or ${usesInAll} < ${coupons.totalLimit})`,
       ),
     )
     .orderBy(coupons.code)

@@ -14,6 +14,8 @@ export const coupons = pgTable('coupons', {
   validFrom: moment().notNull(),
   validTo: moment().notNull(),
   perUserLimit: integer().notNull(),
+  /** Uses by everyone together. Null for no limit. */
+  totalLimit: integer(),
   active: boolean().notNull(),
   isPublic: boolean().notNull(),
 });

@@ -11,6 +11,7 @@ import type { z } from 'zod';
 import type { Photo } from '../../platform/photos/check';
 import { Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
+import { tally } from '../figures/tally';
 import { wrongState } from '../order-moves/moves';
 import { lockAnyOrder } from '../orders/access';
 import { announceChange, tell } from '../orders/changes';
@@ -95,6 +96,7 @@ export async function report(
     reportedAt: tx.now,
     dueAt: after(tx.now, problemWindows.answer),
   });
+  await tally(tx, { [`problem:${kind}`]: 1 });
   announceChange(tx, order);
   await tell(tx, order, 'problem_reported', ['supplier']);
   if (problemPattern.kinds.includes(kind)) await watchForPattern(tx, supplierId);

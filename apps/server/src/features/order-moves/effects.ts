@@ -3,6 +3,7 @@ import { invalidInput, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { returnStock, takeStock } from '../catalogue/stock';
 import { releaseCoupon } from '../coupons/uses';
+import { tallyDelivered, tallyUndelivered } from '../figures/tally';
 import { openRefund } from '../money/refunds';
 import type { OrderChanges } from '../orders/changes';
 import { goodsAreWithSupplier } from '../orders/goods';
@@ -49,7 +50,7 @@ const refund: Step = async (tx, order) => {
 const recount: Step = (tx, order) => queueRecount(tx, [order.supplierId]);
 
 /** For an order that will never be delivered. */
-const unwind = [freeCoupon, refund, recount];
+const unwind = [freeCoupon, refund, recount, tallyUndelivered];
 
 /** All that each move does besides setting the status, in the move's own transaction. */
 export const effects: Record<OrderMove, Effects> = {
@@ -83,7 +84,7 @@ export const effects: Record<OrderMove, Effects> = {
     },
     notice: 'order_delivered',
     told: ['customer', 'supplier'],
-    afterwards: [recount],
+    afterwards: [recount, tallyDelivered],
   },
   fail: {
     before(_tx, { startedAt }, by, { goodsReturned }) {

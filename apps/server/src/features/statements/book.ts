@@ -1,8 +1,9 @@
 import { type Breakdown, indianDay } from '@water/core';
 import { sql } from 'drizzle-orm';
+import type { Db } from '../../platform/database/database';
 import { prepared } from '../../platform/database/prepared';
 import type { Scope } from '../../platform/services';
-import { dailySales } from './tables';
+import { balances, dailySales } from './tables';
 
 const value = sql.placeholder;
 
@@ -28,10 +29,25 @@ const addSale = prepared((db) =>
     }),
 );
 
-/** Adds an order that is delivered now to its supplier's statement. */
+const addOwed = prepared((db) =>
+  db
+    .insert(balances)
+    .values({ supplierId: value('supplierId'), owedPaise: value('paise') })
+    .onConflictDoUpdate({
+      target: balances.supplierId,
+      set: { owedPaise: sql`${balances.owedPaise} + excluded.owed_paise` },
+    }),
+);
+
+export async function addToBalance(db: Db, supplierId: string, paise: number): Promise<void> {
+  await addOwed(db).execute({ supplierId, paise });
+}
+
+/** Adds an order that is delivered now to its supplier's statement and balance. */
 export async function bookDelivery(
   { db, now }: Scope,
   order: Breakdown & { supplierId: string },
 ): Promise<void> {
   await addSale(db).execute({ ...order, day: indianDay(now) });
+  await addToBalance(db, order.supplierId, order.platformFeePaise - order.discountPaise);
 }

@@ -1,39 +1,36 @@
 import { Readable } from 'node:stream';
-import type { Page } from '@water/core';
-import type { Statement } from '@water/core/admin';
+import type { BookedAmounts, Page } from '@water/core';
 import Papa from 'papaparse';
 import type { FileReply } from '../../platform/http/route';
 import type { Paging } from './queries';
 
-type Amounts = Pick<Statement, 'salesPaise' | 'feesPaise' | 'discountsPaise' | 'owedPaise'>;
+type Columns<Row> = Record<string, (row: Row) => string | number | null>;
 
-const AMOUNT_HEADINGS = [
-  'Sales (₹)',
-  'Platform fees (₹)',
-  'Discounts (₹)',
-  'Owed to the platform (₹)',
-];
+export const rupees = (paise: number): number => paise / 100;
+
+export const amountColumns: Columns<BookedAmounts> = {
+  'Sales (₹)': (row) => rupees(row.salesPaise),
+  'Platform fees (₹)': (row) => rupees(row.feesPaise),
+  'Discounts (₹)': (row) => rupees(row.discountsPaise),
+  'Owed to the platform (₹)': (row) => rupees(row.owedPaise),
+};
+
 /** Papa's own pattern misses a formula that runs over several lines. */
 const FORMULA = /^[=+\-@\t\r]/;
 
 /** Few enough that other requests hardly wait, however long the file is. */
 const ROWS_AT_ONCE = 200;
 
-/** The given columns, then the four amounts in rupees. The byte-order mark makes Excel read Hindi. */
-export function statementCsv<Row extends Amounts>(
+/** The byte-order mark makes Excel read Hindi. */
+export function statementCsv<Row>(
   fileName: string,
   readPage: (paging: Paging) => Promise<Page<Row>>,
-  columns: Record<string, (row: Row) => string | number | null>,
+  columns: Columns<Row>,
 ): FileReply {
-  const cellsOf = (row: Row): unknown[] => [
-    ...Object.values(columns).map((cell) => cell(row)),
-    ...[row.salesPaise, row.feesPaise, row.discountsPaise, row.owedPaise].map(
-      (paise) => paise / 100,
-    ),
-  ];
+  const cellsOf = (row: Row): unknown[] => Object.values(columns).map((cell) => cell(row));
   async function* write(): AsyncGenerator<string> {
     // The headings wait for the first page, so that its failure is still answered as an error.
-    let text = Papa.BYTE_ORDER_MARK + Papa.unparse([[...Object.keys(columns), ...AMOUNT_HEADINGS]]);
+    let text = Papa.BYTE_ORDER_MARK + Papa.unparse([Object.keys(columns)]);
     let cursor: string | undefined;
     do {
       const { items, nextCursor } = await readPage({ cursor, limit: ROWS_AT_ONCE });

@@ -52,6 +52,8 @@ describe.each(engines)('statements on %s', (engine) => {
         feesPaise: 10_00,
         discountsPaise: 30_50,
         owedPaise: -20_50,
+        paidPaise: 0,
+        outstandingPaise: -15_50,
       },
     ]);
     const first = await admin.call(adminApi.listStatementInvoices, {
@@ -82,6 +84,8 @@ describe.each(engines)('statements on %s', (engine) => {
       '10',
       '30.5',
       '-20.5',
+      '0',
+      '-15.5',
     ]);
     expect(
       Papa.parse(await admin.call(adminApi.downloadStatementInvoices, { id: shop.id, ...period }))
@@ -94,6 +98,7 @@ describe.each(engines)('statements on %s', (engine) => {
 
   test('a download holds each seller once, across pages that have none', async () => {
     const day = '2020-02-02';
+    await market().services.db.execute(sql`delete from balances`);
     await market().services.db.execute(sql`
       with joined as (
         insert into suppliers (name, lat, lon, service_radius_km, city_code, created_at)

@@ -1,6 +1,4 @@
-import { onOrder, onSupplier, type Rows } from '../row';
-
-const period = { from: '2027-01-01', to: '2027-01-31' };
+import { onOrder, type Rows } from '../row';
 
 export const officeRows = {
   getAttention: { who: ['admin'] },
@@ -11,9 +9,4 @@ export const officeRows = {
     who: ['admin'],
     input: () => ({ platformFeePaise: 5_00, operatorName: 'Operator', grievanceContact: 'Desk' }),
   },
-
-  listStatements: { who: ['admin'], input: () => period },
-  downloadStatements: { who: ['admin'], input: () => period },
-  listStatementInvoices: { who: ['admin'], input: onSupplier(period) },
-  downloadStatementInvoices: { who: ['admin'], input: onSupplier(period) },
 } satisfies Rows;

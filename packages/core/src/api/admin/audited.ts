@@ -32,6 +32,8 @@ export const auditedActions: Record<AdminWrite | 'failOrder' | 'readChat', Audit
   suspendSupplier: { says: 'Suspend supplier', on: 'supplier' },
   setUpiLink: { says: 'Check UPI link', on: 'supplier' },
   approveChanges: { says: 'Approve changes', on: 'supplier' },
+  recordPlatformPayment: { says: 'Record payment', on: 'supplier' },
+  reversePlatformPayment: { says: 'Reverse payment', on: 'supplier' },
   rejectChanges: { says: 'Reject changes', on: 'supplier' },
 
   failOrder: { says: 'Fail order', on: 'order' },

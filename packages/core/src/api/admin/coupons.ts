@@ -15,6 +15,8 @@ const couponTerms = z.object({
   validFrom: field.instantInput,
   validTo: field.instantInput,
   perUserLimit: field.wholeNumber(1, 1_000_000),
+  /** Uses by everyone together. Null for no limit. */
+  totalLimit: field.wholeNumber(1, 1_000_000).nullish(),
   active: z.boolean(),
   /** A seasonal discount: offered at checkout while valid. */
   isPublic: z.boolean(),
@@ -23,10 +25,13 @@ const couponTerms = z.object({
 export const couponSchema = offerSchema.extend({
   validFrom: field.instant,
   perUserLimit: z.int(),
+  totalLimit: z.int().nullable(),
   active: z.boolean(),
   isPublic: z.boolean(),
   /** Orders that are open or delivered with it. */
   uses: z.int(),
+  /** The discounts on its delivered orders. */
+  costPaise: z.int(),
 });
 export type Coupon = z.output<typeof couponSchema>;
 

@@ -1,72 +1,89 @@
 import { z } from 'zod';
-import { DAY } from '../../time';
+import { limits } from '../../limits';
+import {
+  periodQuery,
+  platformPaymentSchema,
+  statementLineSchema,
+  statementSchema,
+  statementTotalsSchema,
+} from '../books';
 import { defineEndpoints } from '../endpoint';
 import * as field from '../fields';
 
-const LONGEST_PERIOD_DAYS = 366;
-
-/** Calendar days in India, both included. */
-const period = z
-  .object({ from: field.calendarDay, to: field.calendarDay })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before from' })
-  .refine(({ from, to }) => Date.parse(to) - Date.parse(from) < LONGEST_PERIOD_DAYS * DAY, {
-    path: ['to'],
-    error: `must be within ${LONGEST_PERIOD_DAYS} days of from`,
-  });
-export type Period = z.output<typeof period>;
-
-const amounts = z.object({
-  /** What customers paid the supplier. */
-  salesPaise: z.int(),
-  feesPaise: z.int(),
-  discountsPaise: z.int(),
-  /** Fees less discounts. Below zero, the platform owes the supplier. */
-  owedPaise: z.int(),
-});
-
-export const statementSchema = amounts.extend({
-  id: field.id,
-  supplierName: z.string(),
-  orders: z.int(),
-});
-export type Statement = z.output<typeof statementSchema>;
-
 const read = { method: 'GET', access: 'admin' } as const;
+const payment = { method: 'POST', access: 'admin', reply: platformPaymentSchema } as const;
+const reference = field.text(limits.line);
+const supplierId = field.id.optional();
 
 export const statementEndpoints = defineEndpoints({
   listStatements: {
     ...read,
     path: '/admin/statements',
-    summary: "Each supplier's delivered orders in a period; `id` is the supplier's",
-    query: period.safeExtend({ ...field.pageQuery.shape, supplierId: field.id.optional() }),
+    summary: "Each supplier's delivered orders and payments in a period; `id` is the supplier's",
+    query: periodQuery.safeExtend({
+      ...field.pageQuery.shape,
+      supplierId,
+      /** Without it, suppliers come in the order that they joined. */
+      sort: z.enum(['outstanding']).optional(),
+      ascending: field.ascending,
+    }),
     reply: field.pageOf(statementSchema),
+  },
+  getStatementTotals: {
+    ...read,
+    path: '/admin/statements/totals',
+    summary: "The sums of every supplier's statement, or one supplier's",
+    query: periodQuery.safeExtend({ supplierId }),
+    reply: statementTotalsSchema,
   },
   downloadStatements: {
     ...read,
     path: '/admin/statements.csv',
-    summary: "Every supplier's statement, as CSV",
-    query: period,
+    summary: 'The statement of every supplier with orders, payments or a balance, as CSV',
+    query: periodQuery.safeExtend({ supplierId }),
   },
   listStatementInvoices: {
     ...read,
     path: '/admin/statements/:id/invoices',
     summary: "The invoices behind one supplier's statement; `id` in a row is the order's",
     params: field.idParam,
-    query: period.safeExtend(field.pageQuery.shape),
-    reply: field.pageOf(
-      amounts.extend({
-        id: field.id,
-        number: z.int(),
-        invoiceNumber: z.string().nullable(),
-        deliveredAt: field.instant.nullable(),
-      }),
-    ),
+    query: periodQuery.safeExtend(field.pageQuery.shape),
+    reply: field.pageOf(statementLineSchema),
   },
   downloadStatementInvoices: {
     ...read,
     path: '/admin/statements/:id/invoices.csv',
     summary: "The invoices behind one supplier's statement, as CSV",
     params: field.idParam,
-    query: period,
+    query: periodQuery,
+  },
+  listPlatformPayments: {
+    ...read,
+    path: '/admin/suppliers/:id/payments',
+    summary: 'Payments between a supplier and the platform, newest first',
+    params: field.idParam,
+    query: field.pageQuery,
+    reply: field.pageOf(platformPaymentSchema),
+  },
+  recordPlatformPayment: {
+    ...payment,
+    path: '/admin/suppliers/:id/payments',
+    summary: 'Record what a supplier paid the platform; below zero, what the platform paid it',
+    params: field.idParam,
+    body: z.object({
+      amountPaise: field
+        .wholeNumber(-limits.platformPaymentPaise, limits.platformPaymentPaise)
+        .refine((paise) => paise !== 0, 'must not be zero'),
+      reference,
+      /** Made by the sender for each payment. A repeat adds nothing. */
+      entryId: field.id,
+    }),
+  },
+  reversePlatformPayment: {
+    ...payment,
+    path: '/admin/suppliers/:id/payments/:paymentId/reverse',
+    summary: 'Undo a payment with an opposite entry; safe to repeat',
+    params: field.idParam.extend({ paymentId: field.id }),
+    body: z.object({ reference }),
   },
 });

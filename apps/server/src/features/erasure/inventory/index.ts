@@ -1,4 +1,5 @@
 import { accountTable, contactTables } from './account';
+import { bookTables } from './books';
 import type { ClassedTable } from './classify';
 import { marketTables } from './market';
 import { moneyTables } from './money';
@@ -14,6 +15,7 @@ import { wordTables } from './words';
 export const inventory: ClassedTable[] = [
   ...contactTables,
   ...marketTables,
+  ...bookTables,
   ...trustTables,
   ...orderTables,
   ...moneyTables,

@@ -112,7 +112,7 @@ export const marketTables = [
     // prettier-ignore
     plain: [
       'code', 'title', 'kind', 'value', 'maxDiscountPaise', 'minOrderPaise', 'validFrom', 'validTo',
-      'perUserLimit', 'active', 'isPublic',
+      'perUserLimit', 'totalLimit', 'active', 'isPublic',
     ],
   }),
   classify(trackRecords, {

@@ -1,0 +1,38 @@
+export const books = {
+  title: 'Sales and balance',
+  about: 'Your statement with the platform',
+  balance: {
+    youOwe: 'You owe the platform',
+    owedToYou: 'The platform owes you',
+    settled: 'Nothing is owed',
+    how: 'Platform fees on delivered orders, less coupon discounts and payments.',
+  },
+  sales: 'Sales',
+  spans: { today: 'Today', week: 'This week', month: 'This month' },
+  orders_one: '{{count}} order delivered',
+  orders_other: '{{count}} orders delivered',
+  statement: {
+    title: 'Statement',
+    earlier: 'Earlier month',
+    later: 'Later month',
+    fees: 'Platform fees',
+    discounts: 'Coupon discounts',
+    due: 'Due for the month',
+    dueToYou: 'Due to you for the month',
+  },
+  invoices: {
+    title: 'The month’s invoices',
+    none: 'Nothing was delivered in this month',
+    parts: 'Fee {{fee}} · Discount {{discount}}',
+  },
+  payments: {
+    title: 'Payments',
+    about: 'To and from the platform',
+    byYou: 'You paid',
+    toYou: 'Paid to you',
+    reversal: 'A payment was reversed',
+    reversed: 'Reversed: it no longer counts',
+    none: 'No payments yet',
+    noneHint: 'A payment shows here once the platform has recorded it.',
+  },
+};
