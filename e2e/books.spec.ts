@@ -25,11 +25,17 @@ test('the owner’s balance follows a payment that an admin records, then revers
     ['The supplier paid', '20', '₹10'],
     ['The platform paid', '₹2.50', '₹12.50'],
   ]) {
-    await actInOffice(office, 'Record a payment', { choose, type: { Amount: amount, Reference: `UTR ${amount}` } });
+    await actInOffice(office, 'Record a payment', {
+      choose,
+      type: { Amount: amount, Reference: `UTR ${amount}` },
+    });
     await expect(totals).toContainText(`Outstanding now${left}`);
     await expect(balance).toHaveText(left);
   }
-  await office.getByRole('row', { name: 'UTR 20' }).getByRole('button', { name: 'Reverse' }).click();
+  await office
+    .getByRole('row', { name: 'UTR 20' })
+    .getByRole('button', { name: 'Reverse' })
+    .click();
   await office.getByRole('dialog').getByRole('textbox').fill('It bounced');
   await office.getByRole('dialog').getByRole('button', { name: 'Reverse' }).click();
   await expect(totals).toContainText('Outstanding now₹32.50');

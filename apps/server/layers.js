@@ -24,6 +24,7 @@ export const layers = {
     'coupons',
     'money',
     'problems',
+    'coverage',
     'figures',
     'statements',
     'ratings',

@@ -1,13 +1,16 @@
 import { Alert, Box, Card, CardActionArea, Stack, Typography } from '@mui/material';
 import { MINUTE, type Reply } from '@water/core';
 import { adminApi, MOST_COUNTED } from '@water/core/admin';
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 import { Link, LinkBase, Title } from 'react-admin';
 import { Vitals } from './operator/Vitals';
 import { filtered } from './parts/links';
 import { Loaded } from './parts/Loaded';
 import { useReply } from './server/use-reply';
 import { color } from './theme';
+
+// The chart library is large, and what waits should not wait for it.
+const Growth = lazy(async () => ({ default: (await import('./growth/Growth')).Growth }));
 
 function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactElement {
   const settings = useReply(adminApi.getSettings).data;
@@ -85,6 +88,7 @@ export function Attention(): ReactElement {
     <>
       <Title title="Dashboard" />
       <Loaded error={error}>{data && <Queues data={data} />}</Loaded>
+      <Suspense>{data && <Growth />}</Suspense>
     </>
   );
 }

@@ -8,9 +8,16 @@ export const color = {
   action: '#FFD700',
   ground: '#F9FAFB',
   warningTint: '#FEF3C7',
+  danger: '#B91C1C',
   muted: '#5B6472',
   outside: '#DADFE7',
 };
+
+/** For the parts of a bar, in turn. Neighbours differ in lightness as well as hue. */
+// prettier-ignore
+export const chartColors = [
+  color.brand, '#E0B400', '#047857', '#7FB2E5', color.danger, '#A7AFBC', '#6B3FA0', '#F08A4B',
+];
 
 export const headerGradient = `linear-gradient(135deg, ${color.brand}, ${color.brandDark})`;
 export const TOUCH = 44;
@@ -26,7 +33,7 @@ export const theme = createTheme({
     secondary: { main: color.brand },
     success: { main: '#047857' },
     warning: { main: '#92400E' },
-    error: { main: '#B91C1C' },
+    error: { main: color.danger },
     info: { main: color.brand },
     background: { default: color.ground },
     text: { primary: '#1F2937', secondary: color.muted },

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { api, problemStatuses } from '@water/core';
 import { adminApi } from '@water/core/admin';
+import { adminApi } from '@water/core/admin';
 import { expect, onTestFinished, test } from 'vitest';
 import { Client, signIn } from './support/client';
 import { runCommand, startProcess } from './support/process';
@@ -37,6 +38,12 @@ test('the demo seeds a market, refuses a second copy, and keeps its orders acros
   expect((await owner.call(api.listOrders, { limit: 100 })).items).toHaveLength(ratingCount);
   const { items: problems } = await admin.call(adminApi.listProblems);
   expect(new Set(problems.map(({ status }) => status))).toEqual(new Set(problemStatuses));
+
+  const { weeks } = await admin.call(adminApi.getGrowth);
+  expect(weeks.filter(({ orders, newCustomers }) => orders && newCustomers).length).toBeGreaterThan(
+    8,
+  );
+  expect((await admin.call(adminApi.getCoverage)).unserved).toHaveLength(3);
 
   const [last] = (await customer.call(api.listOrders)).items;
   const { items, skipped } = await customer.call(api.reorder, { id: last.id });

@@ -36,7 +36,9 @@ export function indianDay(at: Date): string {
 
 /** The day that is `days` after a calendar day. Both are `YYYY-MM-DD`. */
 export function dayAfter(day: string, days: number): string {
-  return after(new Date(day), days * DAY).toISOString().slice(0, 10);
+  return after(new Date(day), days * DAY)
+    .toISOString()
+    .slice(0, 10);
 }
 
 /** Weeks run from Monday to Sunday. */

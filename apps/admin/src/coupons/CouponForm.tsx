@@ -38,7 +38,15 @@ function toTyped(coupon: Coupon): Typed {
   };
 }
 
-function fromTyped({ amount, percent, cap, minimum, firstDay, lastDay, ...coupon }: Coupon & Typed): Coupon {
+function fromTyped({
+  amount,
+  percent,
+  cap,
+  minimum,
+  firstDay,
+  lastDay,
+  ...coupon
+}: Coupon & Typed): Coupon {
   const isFlat = coupon.kind === 'flat';
   return {
     ...coupon,
@@ -81,7 +89,13 @@ function CouponInputs({ isNew }: { isNew?: boolean }): ReactElement {
       </InputRow>
       <InputRow>
         <CountInput source="perUserLimit" label="Uses for each customer" most={1_000_000} />
-        <CountInput source="totalLimit" label="Uses in all" helperText="Leave it blank for no limit" most={1_000_000} optional />
+        <CountInput
+          source="totalLimit"
+          label="Uses in all"
+          helperText="Leave it blank for no limit"
+          most={1_000_000}
+          optional
+        />
       </InputRow>
       <BooleanInput source="isPublic" label="Seasonal discount: offer it to everyone at checkout" />
       <TextInput source="title" label="Name shown at checkout" />

@@ -16,6 +16,8 @@ interface AreaMapProps {
   area?: Area;
   /** Drawn dashed beside the approved one. */
   requested?: Area;
+  /** Drawn over the ground, on a taller map. */
+  overlay?: L.Layer;
   onPick?(point: Point): void;
 }
 
@@ -86,7 +88,7 @@ function useArea(map: L.Map | undefined, area: Area | undefined, dashArray?: str
   }, [map, lat, lon, serviceRadiusKm, dashArray]);
 }
 
-export function AreaMap({ area, requested, onPick }: AreaMapProps): ReactElement {
+export function AreaMap({ area, requested, overlay, onPick }: AreaMapProps): ReactElement {
   const holder = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map>();
   const pick = useEvent<[L.LatLng], void>(({ lat, lng }: L.LatLng) =>
@@ -107,6 +109,11 @@ export function AreaMap({ area, requested, onPick }: AreaMapProps): ReactElement
     return () => void created.remove();
   }, [pick]);
   useGround(map);
+  useEffect(() => {
+    if (!map || !overlay) return;
+    overlay.addTo(map);
+    return () => void overlay.remove();
+  }, [map, overlay]);
   useArea(map, area);
   useArea(map, requested, '4 8');
   const credit = useReply(api.getServedArea).data?.credit;
@@ -117,7 +124,7 @@ export function AreaMap({ area, requested, onPick }: AreaMapProps): ReactElement
         role="group"
         aria-label="Delivery area"
         sx={{
-          height: 340,
+          height: overlay ? 520 : 340,
           zIndex: 0,
           borderRadius: 1,
           '&&': { background: color.outside },

@@ -39,7 +39,11 @@ export function RupeesInput({
   );
 }
 
-export function CountInput({ most, optional, ...props }: NumberInputProps & { most: number; optional?: boolean }): ReactElement {
+export function CountInput({
+  most,
+  optional,
+  ...props
+}: NumberInputProps & { most: number; optional?: boolean }): ReactElement {
   const inRange = (count?: number | null): string | undefined =>
     typeof count !== 'number' || (Number.isInteger(count) && count >= 1 && count <= most)
       ? undefined

@@ -40,9 +40,24 @@ export function RecordPayment({ supplierId: id }: { supplierId: string }): React
       }
     >
       <EntryId />
-      <RadioButtonGroupInput source="payer" label="Who paid" choices={payers} row={false} validate={required()} />
-      <RupeesInput source="amount" label="Amount in rupees" leastPaise={1} mostPaise={limits.platformPaymentPaise} />
-      <TextInput source="reference" helperText="Such as the UTR, cheque or receipt number" validate={required()} />
+      <RadioButtonGroupInput
+        source="payer"
+        label="Who paid"
+        choices={payers}
+        row={false}
+        validate={required()}
+      />
+      <RupeesInput
+        source="amount"
+        label="Amount in rupees"
+        leastPaise={1}
+        mostPaise={limits.platformPaymentPaise}
+      />
+      <TextInput
+        source="reference"
+        helperText="Such as the UTR, cheque or receipt number"
+        validate={required()}
+      />
     </Action>
   );
 }
@@ -85,7 +100,11 @@ export function Payments({ supplierId: id }: { supplierId: string }): ReactEleme
           Amount: (row) => formatPaise(row.amountPaise),
           Reference: (row) => row.reference,
           Action: (row) =>
-            row.reversed ? <Pill status="reversed" /> : !row.reverses && <Reverse id={id} payment={row} />,
+            row.reversed ? (
+              <Pill status="reversed" />
+            ) : (
+              !row.reverses && <Reverse id={id} payment={row} />
+            ),
         }}
       />
     </Panel>

@@ -1,5 +1,10 @@
 import { Box, Stack, Typography } from '@mui/material';
-import { type BookedAmounts as Amounts, formatPaise, type Reply, type Statement } from '@water/core';
+import {
+  type BookedAmounts as Amounts,
+  formatPaise,
+  type Reply,
+  type Statement,
+} from '@water/core';
 import type { adminApi, SupplierFile } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { Link, useGetOne } from 'react-admin';
@@ -33,7 +38,11 @@ export function StatementList(): ReactElement {
         {supplierId && <RecordPayment supplierId={supplierId} />}
       </Stack>
       <Totals {...view} />
-      {supplierId && <Box sx={{ mb: 2 }}><Payments key={supplierId} supplierId={supplierId} /></Box>}
+      {supplierId && (
+        <Box sx={{ mb: 2 }}>
+          <Payments key={supplierId} supplierId={supplierId} />
+        </Box>
+      )}
       {supplierId ? (
         <Table<Reply<typeof adminApi.listStatementInvoices>['items'][number]>
           key="invoices"

@@ -39,7 +39,7 @@ function Controls({ show }: { show(typed: Typed): void }): ReactElement {
   });
   const width = { width: 140, minWidth: 0 };
   return (
-    <Stack direction="row" sx={{ columnGap: 1, mb: 1, alignItems: 'baseline', flexWrap: 'wrap' }}>
+    <Stack direction="row" sx={{ columnGap: 1, mb: 1, alignItems: 'start', flexWrap: 'wrap' }}>
       <IndianDateInput source="from" label="From" sx={width} />
       <IndianDateInput source="to" label="To" sx={width} alsoValidate={notBefore('from')} />
       <ReferenceInput source="supplierId" reference="suppliers">
@@ -50,10 +50,10 @@ function Controls({ show }: { show(typed: Typed): void }): ReactElement {
           onChange={() => void handleSubmit(show)()}
         />
       </ReferenceInput>
-      <Button type="submit" variant="outlined">
+      <Button type="submit" variant="outlined" sx={{ mt: 1 }}>
         Show
       </Button>
-      <Button variant="contained" onClick={() => void showAndDownload()}>
+      <Button variant="outlined" sx={{ mt: 1 }} onClick={() => void showAndDownload()}>
         Download CSV
       </Button>
     </Stack>

@@ -1,5 +1,5 @@
 import { type Reply, supplierStatuses } from '@water/core';
-import type { adminApi } from '@water/core/admin';
+import type { adminApi, PerformanceSort } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { SelectInput, TextInput } from 'react-admin';
 import { choicesOf, formatMoment } from '../parts/format';
@@ -7,7 +7,15 @@ import { onlyFilter } from '../parts/inputs';
 import { Pill } from '../parts/Pill';
 import { Table } from '../parts/Table';
 
-type SupplierRow = Reply<typeof adminApi.listSuppliers>['items'][number];
+type Listed = Reply<typeof adminApi.listSuppliers>['items'][number];
+type SupplierRow = Omit<Listed, 'delivered' | 'completionRate' | 'problems'>;
+
+const figures: Record<string, PerformanceSort> = {
+  Rating: 'rating',
+  'Orders, 90 days': 'orders',
+  Completion: 'completion',
+  Problems: 'problems',
+};
 
 export function SupplierPills({ supplier }: { supplier: SupplierRow }): ReactElement {
   return (
@@ -30,7 +38,8 @@ const filters = [
 
 export function SupplierList(): ReactElement {
   return (
-    <Table<SupplierRow>
+    <Table<Listed>
+      figures={figures}
       filters={filters}
       nothing="No supplier matches. Create one to invite its owner."
       creates="Create a supplier"
@@ -41,6 +50,9 @@ export function SupplierList(): ReactElement {
         Licence: (row) => row.fssaiNumber,
         Radius: (row) => `${row.serviceRadiusKm} km`,
         Rating: describeRating,
+        'Orders, 90 days': (row) => row.delivered,
+        Completion: ({ completionRate: rate }) => rate !== null && `${Math.round(rate * 100)}%`,
+        Problems: (row) => row.problems,
         'Waiting since': (row) => formatMoment(row.waitingSince),
       }}
     />

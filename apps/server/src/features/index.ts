@@ -7,6 +7,7 @@ import { catalogue } from './catalogue';
 import { chat } from './chat';
 import { checkout } from './checkout';
 import { coupons } from './coupons';
+import { coverage } from './coverage';
 import { delivery } from './delivery';
 import { disputes } from './disputes';
 import { erasure } from './erasure';
@@ -37,6 +38,7 @@ export const features: Feature[] = [
   chat,
   checkout,
   coupons,
+  coverage,
   delivery,
   disputes,
   erasure,

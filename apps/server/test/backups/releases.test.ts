@@ -61,13 +61,20 @@ describeOnPostgres('a database saved by a release', () => {
       expect(after.invoices).toHaveLength(count(after.orders, (row) => row.status === 'delivered'));
 
       const delivered = after.orders.filter((row) => row.status === 'delivered');
-      const sum = (rows: Row[], column: string) => rows.reduce((all, row) => all + Number(row[column]), 0);
-      const counted = (name: string) => sum(after.daily_figures.filter(({ figure }) => figure === name), 'amount');
+      const sum = (rows: Row[], column: string) =>
+        rows.reduce((all, row) => all + Number(row[column]), 0);
+      const counted = (name: string) =>
+        sum(
+          after.daily_figures.filter(({ figure }) => figure === name),
+          'amount',
+        );
       expect(sum(after.balances, 'owed_paise')).toBe(
         sum(delivered, 'platform_fee_paise') - sum(delivered, 'discount_paise'),
       );
       expect(counted('salesPaise')).toBe(sum(delivered, 'total_paise'));
-      expect(counted('newCustomers')).toBe(new Set(delivered.flatMap((row) => row.customer_id ?? [])).size);
+      expect(counted('newCustomers')).toBe(
+        new Set(delivered.flatMap((row) => row.customer_id ?? [])).size,
+      );
 
       const market = await TestServer.start({ databaseUrl });
       onTestFinished(() => market.close());

@@ -29,7 +29,10 @@ export async function tradeAtRandom(market: TestServer, steps: number) {
     perUserLimit: 99,
     validTo: '2099-01-01T00:00:00Z',
   });
-  for (const { does, paise, problem, hoursLater, ...who } of fc.sample(step, { numRuns: steps, unbiased: true })) {
+  for (const { does, paise, problem, hoursLater, ...who } of fc.sample(step, {
+    numRuns: steps,
+    unbiased: true,
+  })) {
     const [shop, customer] = [shops[who.shop], customers[who.customer]];
     const { owner } = shop;
     const reason = 'No van';
@@ -43,7 +46,10 @@ export async function tradeAtRandom(market: TestServer, steps: number) {
     if (does === 'reject') await owner.call(api.rejectOrder, { ...(await placed()), reason });
     if (does === 'cancel') await customer.person.call(api.cancelOrder, await placed());
     if (does === 'fail')
-      await owner.call(api.failOrder, { ...(await placed('accepted', { paymentMethod: 'upi' })), reason });
+      await owner.call(api.failOrder, {
+        ...(await placed('accepted', { paymentMethod: 'upi' })),
+        reason,
+      });
     if (does === 'ignore') await placed().then(() => market.advance(20 * MINUTE));
     if (does === 'refund') {
       const { id } = await placed('delivered', { paymentMethod: 'upi' });
@@ -53,7 +59,11 @@ export async function tradeAtRandom(market: TestServer, steps: number) {
     if (does === 'pay') await recordPayment(market, shop, paise);
     if (does === 'reverse') {
       const { id: paymentId } = await recordPayment(market, shop, paise);
-      await admin.call(adminApi.reversePlatformPayment, { id: shop.id, paymentId, reference: 'Typo' });
+      await admin.call(adminApi.reversePlatformPayment, {
+        id: shop.id,
+        paymentId,
+        reference: 'Typo',
+      });
     }
     if (hoursLater) await market.advance(hoursLater * HOUR);
   }

@@ -4,7 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureRow } from '@/components/shop/books/FigureRow';
 import { MonthStatement } from '@/components/shop/books/MonthStatement';
-import { Card, ListRow, Loaded, Screen, Section, StackHeader, SummaryCard, Text } from '@/components/ui';
+import {
+  Card,
+  ListRow,
+  Loaded,
+  Screen,
+  Section,
+  StackHeader,
+  SummaryCard,
+  Text,
+} from '@/components/ui';
 import { useAppDispatch } from '@/hooks/state/useStore';
 import { useGetBalanceQuery } from '@/store/api/books';
 import { serverApi } from '@/store/api/server';
@@ -35,7 +44,10 @@ export default function Books(): ReactElement {
     return query.refetch();
   }
   return (
-    <Screen header={<StackHeader title={t('books.title')} backTo="/shop/business" />} onRefresh={refresh}>
+    <Screen
+      header={<StackHeader title={t('books.title')} backTo="/shop/business" />}
+      onRefresh={refresh}
+    >
       <Loaded query={query}>
         {(balance) => (
           <>

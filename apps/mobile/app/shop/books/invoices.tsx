@@ -12,11 +12,22 @@ export default function Invoices(): ReactElement {
   const { from, to } = useLocalSearchParams<{ from: string; to: string }>();
   const query = useListShopInvoicesInfiniteQuery({ from, to });
   return (
-    <Screen scroll={false} header={<StackHeader title={t('books.invoices.title')} backTo="/shop/books" />}>
+    <Screen
+      scroll={false}
+      header={<StackHeader title={t('books.invoices.title')} backTo="/shop/books" />}
+    >
       <PagedList
         query={query}
         empty={<EmptyState icon="receipt" title={t('books.invoices.none')} />}
-        renderItem={({ id, number, invoiceNumber, deliveredAt, salesPaise, feesPaise, discountsPaise }) => (
+        renderItem={({
+          id,
+          number,
+          invoiceNumber,
+          deliveredAt,
+          salesPaise,
+          feesPaise,
+          discountsPaise,
+        }) => (
           <Card onPress={() => router.push(`/invoice/${id}`)}>
             <FigureRow
               strong
@@ -25,7 +36,10 @@ export default function Invoices(): ReactElement {
               paise={salesPaise}
             />
             <Text variant="small" color="muted">
-              {t('books.invoices.parts', { fee: formatPaise(feesPaise), discount: formatPaise(discountsPaise) })}
+              {t('books.invoices.parts', {
+                fee: formatPaise(feesPaise),
+                discount: formatPaise(discountsPaise),
+              })}
             </Text>
           </Card>
         )}

@@ -12,7 +12,12 @@ function PaymentCard({ payment }: { payment: PlatformPayment }): ReactElement {
   const kind = reverses ? 'reversal' : amountPaise > 0 ? 'byYou' : 'toYou';
   return (
     <Card>
-      <FigureRow strong label={t(`books.payments.${kind}`)} note={formatDate(recordedAt)} paise={Math.abs(amountPaise)} />
+      <FigureRow
+        strong
+        label={t(`books.payments.${kind}`)}
+        note={formatDate(recordedAt)}
+        paise={Math.abs(amountPaise)}
+      />
       <Text variant="small">{reference}</Text>
       {reversed && (
         <Text variant="label" color="warning">
@@ -27,10 +32,19 @@ export default function Payments(): ReactElement {
   const { t } = useTranslation();
   const query = useListShopPaymentsInfiniteQuery();
   return (
-    <Screen scroll={false} header={<StackHeader title={t('books.payments.title')} backTo="/shop/books" />}>
+    <Screen
+      scroll={false}
+      header={<StackHeader title={t('books.payments.title')} backTo="/shop/books" />}
+    >
       <PagedList
         query={query}
-        empty={<EmptyState icon="swap-horizontal" title={t('books.payments.none')} message={t('books.payments.noneHint')} />}
+        empty={
+          <EmptyState
+            icon="swap-horizontal"
+            title={t('books.payments.none')}
+            message={t('books.payments.noneHint')}
+          />
+        }
         renderItem={(payment) => <PaymentCard payment={payment} />}
       />
     </Screen>

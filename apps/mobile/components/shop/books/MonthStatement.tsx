@@ -37,7 +37,11 @@ export function MonthStatement({ today }: { today: string }): ReactElement {
         <Loaded query={query}>
           {({ orders, salesPaise, feesPaise, discountsPaise, owedPaise, paidPaise }) => (
             <>
-              <FigureRow label={t('books.sales')} note={t('books.orders', { count: orders })} paise={salesPaise} />
+              <FigureRow
+                label={t('books.sales')}
+                note={t('books.orders', { count: orders })}
+                paise={salesPaise}
+              />
               <Divider />
               <FigureRow label={t('books.statement.fees')} paise={feesPaise} />
               <FigureRow label={t('books.statement.discounts')} paise={-discountsPaise} />

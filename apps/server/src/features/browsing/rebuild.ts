@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Scope } from '../../platform/services';
 import { ratings } from '../ratings/tables';
 import { refreshListings } from '../catalogue/listing';
+import { redraw } from '../coverage/reach';
 import { suppliers } from '../suppliers/tables';
 import { queueRecount, recount } from '../track-record/track-record';
 import { setStarCounts } from '../suppliers/writes';
@@ -15,7 +16,7 @@ const starCounts = sql.join(
 const countedStars = sql`(select array[${starCounts}] from ${ratings}
   where ${ratings.supplierId} = ${suppliers.id} and ${ratings.moderation} <> 'void')`;
 
-/** For data loaded straight into the tables: derives listings, star counts and track records anew. */
+/** For data loaded straight into the tables: derives listings, star counts, track records and the map anew. */
 export async function rebuildSuppliers(scope: Scope): Promise<void> {
   const { db } = scope;
   const all = await db.select({ id: suppliers.id }).from(suppliers);
@@ -26,4 +27,5 @@ export async function rebuildSuppliers(scope: Scope): Promise<void> {
     await queueRecount(scope, ids);
     await recount(scope, ids);
   }
+  await redraw(scope);
 }

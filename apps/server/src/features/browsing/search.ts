@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/paging';
 import { only } from '../../platform/database/rows';
 import type { Answer, Call } from '../../platform/http/route';
+import { noteUnservedSearch } from '../coverage/unserved';
 import { cityAt, isNearBorder } from '../places/geography';
 import { DEAREST } from '../suppliers/columns';
 import { type Reading, readingsOf } from '../suppliers/search-terms';
@@ -96,6 +97,11 @@ async function findMatches(
   }
 }
 
+/** A customer's first page with no text or filter: if that is empty, nobody delivers there. */
+function asksForAnyone({ user, query }: Call<Search>): boolean {
+  return user.role === 'customer' && !(query.cursor || query.q || query.kind || query.openNow);
+}
+
 export async function searchSuppliers(call: Call<Search>): Promise<Answer<Search>> {
   const { query } = call;
   const cursor = readCursor(query.cursor, cursorKey);
@@ -105,6 +111,8 @@ export async function searchSuppliers(call: Call<Search>): Promise<Answer<Search
     const found = await findMatches(call, readings[reading]?.() ?? null, after);
     const { served, platformFeePaise, matches } = found;
     if (served && matches.length === 0 && !after && reading + 1 < readings.length) continue;
+    if (matches.length === 0 && asksForAnyone(call))
+      noteUnservedSearch(call.services, query, call.now);
     const page = toPage(matches, query.limit, ({ rank, chord, id }) => [reading, rank, chord, id]);
     return {
       items: page.items.map((match) => cardOf(match, call, platformFeePaise)),

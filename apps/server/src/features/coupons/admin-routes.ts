@@ -24,7 +24,10 @@ function requireSoundTerms(
   if (terms.validTo <= terms.validFrom) throw invalidInput('validTo', 'must be after validFrom');
 }
 
-async function readCoupon(db: Db, code: string): Promise<CouponRow & { uses: number; costPaise: number }> {
+async function readCoupon(
+  db: Db,
+  code: string,
+): Promise<CouponRow & { uses: number; costPaise: number }> {
   const [coupon] = await db.select(withUses).from(coupons).where(eq(coupons.code, code));
   return found(coupon, 'coupon');
 }

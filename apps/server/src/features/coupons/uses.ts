@@ -29,7 +29,11 @@ export async function requireNotUsedUp(db: Db, coupon: CouponRow | null): Promis
 /** Like `requireNotUsedUp`, and holds the coupon until the commit, so that its last use goes to one order. */
 export async function holdNextUse({ db }: Tx, coupon: CouponRow): Promise<void> {
   if (!coupon.totalLimit) return;
-  const [held] = await db.select().from(coupons).where(eq(coupons.code, coupon.code)).for('no key update');
+  const [held] = await db
+    .select()
+    .from(coupons)
+    .where(eq(coupons.code, coupon.code))
+    .for('no key update');
   await requireNotUsedUp(db, held ?? null);
 }
 

@@ -1,7 +1,10 @@
 import { MINUTE } from '@water/core';
+import { adminApi } from '@water/core/admin';
 import { sql } from 'drizzle-orm';
 import { eachDueRow } from '../../platform/due-rows';
 import type { Feature } from '../../platform/feature';
+import { route } from '../../platform/http/route';
+import { readGrowth } from './growth';
 import { dailyFigures, tallies } from './tables';
 
 const BATCH = 1000;
@@ -24,4 +27,7 @@ const addUpTallies = eachDueRow({
       on conflict (day, figure) do update set amount = ${dailyFigures.amount} + excluded.amount`),
 });
 
-export const figures: Feature = { jobs: [addUpTallies] };
+export const figures: Feature = {
+  routes: [route(adminApi.getGrowth, readGrowth)],
+  jobs: [addUpTallies],
+};

@@ -18,7 +18,10 @@ describe.each(engines)('the books on %s', (engine) => {
     const period = { from: dayAfter(today, -15), to: today };
     const byOwed = { ...period, sort: 'outstanding', limit: 2 } as const;
     const first = await admin.call(adminApi.listStatements, byOwed);
-    const second = await admin.call(adminApi.listStatements, { ...byOwed, cursor: first.nextCursor! });
+    const second = await admin.call(adminApi.listStatements, {
+      ...byOwed,
+      cursor: first.nextCursor!,
+    });
     const statements = [...first.items, ...second.items];
     const owed = statements.map((row) => row.outstandingPaise);
     expect(owed).toEqual(owed.toSorted((a, b) => b - a));
@@ -26,7 +29,9 @@ describe.each(engines)('the books on %s', (engine) => {
     const csv = Papa.parse(await admin.call(adminApi.downloadStatements, period), { header: true });
 
     for (const { id, owner } of shops) {
-      const since = (start) => sql`(select json_build_object('orders', count(*), 'salesPaise', coalesce(sum(total_paise), 0))
+      const since = (
+        start,
+      ) => sql`(select json_build_object('orders', count(*), 'salesPaise', coalesce(sum(total_paise), 0))
         from sold where day >= ${start})`;
       const { rows } = await market().services.db.execute(sql`
         with sold as (select *, (closed_at at time zone 'Asia/Kolkata')::date as day from orders
@@ -49,21 +54,37 @@ describe.each(engines)('the books on %s', (engine) => {
         'Outstanding now (₹)': String(balance.owedPaise / 100),
       });
     }
-    for (const [name, total] of Object.entries(await admin.call(adminApi.getStatementTotals, period)))
-      expect(statements.reduce((sum, row) => sum + row[name], 0), name).toBe(total);
+    for (const [name, total] of Object.entries(
+      await admin.call(adminApi.getStatementTotals, period),
+    ))
+      expect(
+        statements.reduce((sum, row) => sum + row[name], 0),
+        name,
+      ).toBe(total);
   });
 
   test('a payment and its reversal each count once, however often they are sent', async () => {
     const [admin, { id, owner }] = [await market().admin(), await market().shop()];
     const payment = { id, amountPaise: 70_00, reference: 'UTR 77', entryId: randomUUID() };
-    const [{ id: paymentId }] = await atOnce(3, () => admin.call(adminApi.recordPlatformPayment, payment));
+    const [{ id: paymentId }] = await atOnce(3, () =>
+      admin.call(adminApi.recordPlatformPayment, payment),
+    );
     expect((await owner.call(api.getBalance)).owedPaise).toBe(-70_00);
-    const edited = await admin.refusal(adminApi.recordPlatformPayment, { ...payment, amountPaise: 7_00 });
-    expect(edited).toMatchObject({ code: 'retry_key_reused', message: expect.stringContaining('₹70') });
+    const edited = await admin.refusal(adminApi.recordPlatformPayment, {
+      ...payment,
+      amountPaise: 7_00,
+    });
+    expect(edited).toMatchObject({
+      code: 'retry_key_reused',
+      message: expect.stringContaining('₹70'),
+    });
 
     const undo = { id, paymentId, reference: 'Bounced' };
     const [reversal] = await atOnce(3, () => admin.call(adminApi.reversePlatformPayment, undo));
-    const again = await admin.refusal(adminApi.reversePlatformPayment, { ...undo, paymentId: reversal.id });
+    const again = await admin.refusal(adminApi.reversePlatformPayment, {
+      ...undo,
+      paymentId: reversal.id,
+    });
     expect(again.code).toBe('invalid_state');
     expect((await owner.call(api.getBalance)).owedPaise).toBe(0);
     expect((await owner.call(api.listShopPayments)).items).toMatchObject([
@@ -75,7 +96,9 @@ describe.each(engines)('the books on %s', (engine) => {
       'platform_payment_received',
       'supplier_approved',
     ]);
-    await expect(market().services.db.execute(sql`delete from platform_payments`)).rejects.toThrow();
+    await expect(
+      market().services.db.execute(sql`delete from platform_payments`),
+    ).rejects.toThrow();
   });
 
   test('a coupon’s limit in all holds under concurrent orders, and it shows its cost', async () => {
@@ -84,10 +107,17 @@ describe.each(engines)('the books on %s', (engine) => {
     const withCoupon = { couponCode: code };
     await market().order(await market().customer(), shop, 'delivered', withCoupon);
     const customers = await atOnce(10, () => market().customer());
-    const requests = await atOnce(10, (at) => market().orderRequest(customers[at], shop, withCoupon));
-    const attempts = await atOnce(10, (at) => customers[at].person.attempt(api.placeOrder, requests[at]));
+    const requests = await atOnce(10, (at) =>
+      market().orderRequest(customers[at], shop, withCoupon),
+    );
+    const attempts = await atOnce(10, (at) =>
+      customers[at].person.attempt(api.placeOrder, requests[at]),
+    );
     expect(tally(attempts)).toEqual({ ok: 3, coupon_limit_reached: 7 });
-    expect(await admin.call(adminApi.getCoupon, { code })).toMatchObject({ uses: 4, costPaise: 10_00 });
+    expect(await admin.call(adminApi.getCoupon, { code })).toMatchObject({
+      uses: 4,
+      costPaise: 10_00,
+    });
 
     const late = attempts.findIndex(({ ok }) => !ok);
     const { person } = customers[late];
@@ -97,6 +127,8 @@ describe.each(engines)('the books on %s', (engine) => {
     await shop.owner.call(api.rejectOrder, { id, reason: 'No van' });
     expect((await person.call(api.listOffers)).items).toHaveLength(1);
     expect((await person.call(api.placeOrder, requests[late])).discountPaise).toBe(10_00);
-    expect((await admin.call(adminApi.updateCoupon, { code, totalLimit: null })).totalLimit).toBeNull();
+    expect(
+      (await admin.call(adminApi.updateCoupon, { code, totalLimit: null })).totalLimit,
+    ).toBeNull();
   });
 });

@@ -11,10 +11,14 @@ export const statements: Feature = {
   routes: [
     route(api.getBalance, (call) => readBalance(call, call.user.supplierId)),
     route(api.getShopStatement, ({ db, user, query }) => readStatement(db, user.supplierId, query)),
-    route(api.listShopInvoices, ({ db, user, query }) => listInvoiceLines(db, user.supplierId, query)),
+    route(api.listShopInvoices, ({ db, user, query }) =>
+      listInvoiceLines(db, user.supplierId, query),
+    ),
     route(api.listShopPayments, ({ db, user, query }) => listPayments(db, user.supplierId, query)),
 
-    route(adminApi.listPlatformPayments, ({ db, params, query }) => listPayments(db, params.id, query)),
+    route(adminApi.listPlatformPayments, ({ db, params, query }) =>
+      listPayments(db, params.id, query),
+    ),
     route(adminApi.recordPlatformPayment, ({ transact, params, body }) =>
       transact((tx) => recordPayment(tx, params.id, body)),
     ),
@@ -31,7 +35,12 @@ export const statements: Feature = {
       statementCsv(
         `statements-${from}-to-${to}.csv`,
         async (paging) => {
-          const { items, nextCursor } = await listStatements(db, { from, to, supplierId, ...paging });
+          const { items, nextCursor } = await listStatements(db, {
+            from,
+            to,
+            supplierId,
+            ...paging,
+          });
           const busy = items.filter((row) => row.orders || row.paidPaise || row.outstandingPaise);
           return { items: busy, nextCursor };
         },
@@ -41,9 +50,9 @@ export const statements: Feature = {
           From: () => from,
           To: () => to,
           Orders: (row) => row.orders,
-...amountColumns,
-'Paid (₹)': (row) => rupees(row.paidPaise),
-'Outstanding now (₹)': (row) => rupees(row.outstandingPaise),
+          ...amountColumns,
+          'Paid (₹)': (row) => rupees(row.paidPaise),
+          'Outstanding now (₹)': (row) => rupees(row.outstandingPaise),
         },
       ),
     ),
@@ -61,7 +70,7 @@ export const statements: Feature = {
           Invoice: (row) => row.invoiceNumber,
           Order: (row) => row.number,
           Delivered: (row) => row.deliveredAt && indianDay(row.deliveredAt),
-...amountColumns,
+          ...amountColumns,
         },
       ),
     ),

@@ -74,12 +74,14 @@ export async function recordPayment(
   sent: { amountPaise: number; reference: string; entryId: string },
 ): Promise<Payment> {
   const [supplier] = await tx.db
-    .select({ id: suppliers.id })
+    .select({ status: suppliers.status })
     .from(suppliers)
     .where(eq(suppliers.id, supplierId));
+  if (found(supplier, 'supplier').status === 'draft')
+    throw new Refusal('invalid_state', 'This supplier is still a draft, and has never traded');
   const payment = await bookOnce(
     tx,
-    { ...sent, supplierId: found(supplier, 'supplier').id },
+    { ...sent, supplierId },
     eq(payments.entryId, sent.entryId),
     sent.amountPaise > 0 ? 'platform_payment_received' : 'platform_payment_sent',
   );

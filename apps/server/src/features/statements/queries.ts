@@ -1,4 +1,13 @@
-import { after, type BookedAmounts, DAY, field, type Page, type Period, startOfIndianDay, type Statement } from '@water/core';
+import {
+  after,
+  type BookedAmounts,
+  DAY,
+  field,
+  type Page,
+  type Period,
+  startOfIndianDay,
+  type Statement,
+} from '@water/core';
 import { and, between, eq, gt, gte, lt, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
@@ -31,7 +40,10 @@ export async function listStatements(db: Db, query: StatementQuery): Promise<Pag
   const { from, to, supplierId, sort, cursor, limit } = query;
   const { rest, sorted } = sort
     ? byFigure(outstanding, suppliers.sequence, query)
-    : { rest: gt(suppliers.sequence, readCursor(cursor, z.int()) ?? 0), sorted: [suppliers.sequence] };
+    : {
+        rest: gt(suppliers.sequence, readCursor(cursor, z.int()) ?? 0),
+        sorted: [suppliers.sequence],
+      };
   // The page is chosen first, so that only its suppliers' days are added up.
   const page = db
     .select({
@@ -83,7 +95,11 @@ export async function listStatements(db: Db, query: StatementQuery): Promise<Pag
   return toPage(rows, limit, (row) => (sort ? [row.outstandingPaise, row.sequence] : row.sequence));
 }
 
-export async function readStatement(db: Db, supplierId: string, period: Period): Promise<Statement> {
+export async function readStatement(
+  db: Db,
+  supplierId: string,
+  period: Period,
+): Promise<Statement> {
   const { items } = await listStatements(db, { ...period, supplierId, limit: 1 });
   return found(items[0], 'supplier');
 }

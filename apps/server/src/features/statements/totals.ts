@@ -1,4 +1,11 @@
-import { type api, firstOfMonth, indianDay, mondayOf, type Period, type StatementTotals } from '@water/core';
+import {
+  type api,
+  firstOfMonth,
+  indianDay,
+  mondayOf,
+  type Period,
+  type StatementTotals,
+} from '@water/core';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { only } from '../../platform/database/rows';
@@ -35,7 +42,10 @@ export async function readBalance(
     .select()
     .from(dailySales)
     .where(
-      and(eq(dailySales.supplierId, supplierId), gte(dailySales.day, monday < first ? monday : first)),
+      and(
+        eq(dailySales.supplierId, supplierId),
+        gte(dailySales.day, monday < first ? monday : first),
+      ),
     );
   function salesSince(start: string): { orders: number; salesPaise: number } {
     const since = days.filter((each) => each.day >= start);

@@ -1,11 +1,26 @@
 import { compactDigits, type Page } from '@water/core';
-import type { supplierRowSchema, vettingEndpoints } from '@water/core/admin';
-import { and, desc, eq, ilike, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import type { listedSupplierSchema, vettingEndpoints } from '@water/core/admin';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  ilike,
+  isNotNull,
+  lt,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { z } from 'zod';
 import { readCursor, sequenceBelow, toPage } from '../../platform/database/paging';
+import { byFigure } from '../../platform/database/ranking';
 import type { Scope } from '../../platform/services';
 import { suppliers } from '../suppliers/tables';
 import { ratingOf } from '../suppliers/trust';
+import { trackRecords } from '../track-record/tables';
+import { performanceAt, rankOf } from './performance';
 import { hasLapsed } from './shop';
 
 type ListQuery = z.output<typeof vettingEndpoints.listSuppliers.query>;
@@ -25,23 +40,39 @@ export function hasNameOrLicence(text: string): SQL | undefined {
   );
 }
 
+function byAge({ waiting, cursor }: ListQuery): ReturnType<typeof byFigure> {
+  return waiting
+    ? { rest: inQueueAfter(cursor), sorted: [asc(suppliers.waitingSince), asc(suppliers.sequence)] }
+    : { rest: lt(suppliers.sequence, sequenceBelow(cursor)), sorted: [desc(suppliers.sequence)] };
+}
+
 export async function listSuppliers(
   { db, now }: Scope,
-  { q, status, waiting, cursor, limit }: ListQuery,
-): Promise<Page<z.input<typeof supplierRowSchema>>> {
+  query: ListQuery,
+): Promise<Page<z.input<typeof listedSupplierSchema>>> {
+  const { q, status, waiting, sort, ascending, limit } = query;
+  const figures = performanceAt(now);
+  const rank = sort ? rankOf(figures[sort], ascending) : sql<number>`0`;
+  const { rest, sorted } = sort ? byFigure(rank, suppliers.sequence, query) : byAge(query);
   const rows = await db
-    .select()
+    .select({
+      ...getTableColumns(suppliers),
+      delivered: figures.orders.mapWith(Number),
+      completionRate: figures.completion,
+      problems: figures.problems.mapWith(Number),
+      rank,
+    })
     .from(suppliers)
+    .leftJoin(trackRecords, eq(trackRecords.supplierId, suppliers.id))
     .where(
       and(
-        waiting ? inQueueAfter(cursor) : lt(suppliers.sequence, sequenceBelow(cursor)),
+        rest,
+        waiting ? isNotNull(suppliers.waitingSince) : undefined,
         status && eq(suppliers.status, status),
         q ? hasNameOrLicence(q) : undefined,
       ),
     )
-    .orderBy(
-      ...(waiting ? [suppliers.waitingSince, suppliers.sequence] : [desc(suppliers.sequence)]),
-    )
+    .orderBy(...sorted)
     .limit(limit + 1);
   const items = rows.map((row) => ({
     ...row,
@@ -49,5 +80,8 @@ export async function listSuppliers(
     licenceLapsed: hasLapsed(row.fssaiExpiresOn, now),
     hasRequestedChanges: row.requestedChanges !== null,
   }));
-  return toPage(items, limit, (row) => (waiting ? [row.waitingSince, row.sequence] : row.sequence));
+  return toPage(items, limit, (row) => {
+    if (sort) return [row.rank, row.sequence];
+    return waiting ? [row.waitingSince, row.sequence] : row.sequence;
+  });
 }

@@ -5,6 +5,7 @@ import type { Db } from '../../platform/database/database';
 import { sequenceBelow, toPage } from '../../platform/database/paging';
 import type { Tx } from '../../platform/services';
 import { users } from '../accounts/tables';
+import { queueRedraw } from '../coverage/reach';
 import { supplierEvents } from './tables';
 
 /** Who takes a step, and why. The system has no id. */
@@ -20,6 +21,7 @@ export async function recordStep(
   { actorId, reason }: Actor,
 ): Promise<void> {
   await db.insert(supplierEvents).values({ supplierId, kind, actorId, reason, at: now });
+  await queueRedraw({ db, now });
 }
 
 export async function listHistory(

@@ -2,6 +2,8 @@ import { onOrder, type Rows } from '../row';
 
 export const officeRows = {
   getAttention: { who: ['admin'] },
+  getGrowth: { who: ['admin'] },
+  getCoverage: { who: ['admin'] },
   listAudit: { who: ['admin'], input: () => ({ order: 'oldest', target: 'x' }) },
   getOrderCustomer: { who: ['admin'], input: onOrder() },
   getSettings: { who: ['admin'] },

@@ -30,6 +30,18 @@ export const supplierRowSchema = shopSchema
     createdAt: field.instant,
   });
 
+/** A row of the list, with its last 90 days. */
+export const listedSupplierSchema = supplierRowSchema.extend({
+  delivered: z.int(),
+  /** Null with no orders to count. */
+  completionRate: z.number().nullable(),
+  /** Reported, whatever came of them. */
+  problems: z.int(),
+});
+
+export const performanceSorts = ['orders', 'rating', 'completion', 'problems'] as const;
+export type PerformanceSort = (typeof performanceSorts)[number];
+
 export const supplierFileSchema = shopSchema.extend(supplierRowSchema.shape).extend({
   owner: z.object({ name: z.string(), phone: z.string() }).nullable(),
   invitedOwnerPhone: z.string().nullable(),
@@ -59,14 +71,16 @@ export const vettingEndpoints = defineEndpoints({
   listSuppliers: {
     method: 'GET',
     path: '/admin/suppliers',
-    summary: 'Suppliers, newest first; with `waiting`, the review queue, oldest first',
+    summary: 'Suppliers, newest first or by `sort`; with `waiting`, the review queue, oldest first',
     access: 'admin',
     query: field.pageQuery.extend({
       q: field.textUpTo(limits.name).optional(),
       status: z.enum(supplierStatuses).optional(),
       waiting: field.queryFlag.optional(),
+      sort: z.enum(performanceSorts).optional(),
+      ascending: field.ascending,
     }),
-    reply: field.pageOf(supplierRowSchema),
+    reply: field.pageOf(listedSupplierSchema),
   },
   createSupplier: {
     method: 'POST',

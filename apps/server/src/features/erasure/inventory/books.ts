@@ -1,3 +1,4 @@
+import { reachMap, reachRedraws, unservedSearches } from '../../coverage/tables';
 import { dailyFigures, tallies } from '../../figures/tables';
 import { balances, platformPayments } from '../../statements/tables';
 import { classify } from './classify';
@@ -18,6 +19,9 @@ export const bookTables = [
       },
     ],
   }),
+  classify(reachMap, { plain: ['id', 'reach'] }),
+  classify(reachRedraws, { plain: ['id', 'dueAt'] }),
+  classify(unservedSearches, { plain: ['day', 'square', 'searches'] }),
   classify(balances, { plain: ['supplierId', 'owedPaise'] }),
   classify(dailyFigures, { plain: ['day', 'figure', 'amount'] }),
   classify(tallies, { plain: ['id', 'day', 'amounts', 'at'] }),
