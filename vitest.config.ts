@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -16,6 +17,11 @@ export default defineConfig({
     projects: [
       { extends: true, test: { name: 'core', include: ['packages/core/**/*.test.ts'] } },
       { extends: true, test: { name: 'phones', include: ['apps/mobile/plugins/*.test.ts'] } },
+      {
+        extends: true,
+        resolve: { alias: { '@/': fileURLToPath(new URL('apps/mobile/', import.meta.url)) } },
+        test: { name: 'together', include: ['e2e/together/*.test.ts'], isolate: true, globalSetup: ['apps/server/test/support/global-setup.ts'] },
+      },
       {
         extends: true,
         test: {

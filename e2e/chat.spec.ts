@@ -1,5 +1,7 @@
 import { api, DAY } from '@water/core';
+import { openSocket } from '../apps/server/test/support/socket';
 import { CONNECTION_ERRORS, expect, expectAccessible, test, type Page } from './support';
+import { button, tapTwice } from './support/screen';
 import { goOffline } from './support/signal';
 
 const field = (page: Page) => page.getByRole('textbox', { name: 'Message' });
@@ -74,4 +76,39 @@ test('three parties chat; the code draws a warning; offline or a day after closi
   await phone.reload();
   await expect(phone.getByText('This chat is read-only')).toBeVisible();
   expect((await customer.person.call(api.listMessages, { id })).items).toHaveLength(5);
+});
+
+test('a double tap and a lost reply each make one message, and a drop leaves no gap', async ({ market, openApp, guard }) => {
+  guard.allow(CONNECTION_ERRORS);
+  const [shop, customer] = [await market.shop(), await market.customer()];
+  const { id } = await market.order(customer, shop, 'accepted');
+  const phone = await openApp(customer.person, { viewport: { width: 390, height: 3000 } });
+  let line: 'good' | 'deaf' | 'down' = 'good';
+  let drop = async () => {};
+  await phone.routeWebSocket(/\/ws/, (socket) => {
+    if (line === 'down') return socket.close();
+    socket.connectToServer().onMessage((frame) => line === 'good' && socket.send(frame));
+    drop = () => socket.close();
+  });
+  await phone.goto(`/app/chat/${id}`);
+  const stored = async () => (await customer.person.call(api.listMessages, { id, limit: 100 })).items.map(({ text }) => text);
+
+  await field(phone).fill('Once');
+  await tapTwice(button(phone, 'Send'));
+  await expect.poll(stored).toEqual(['Once']);
+  await expect(phone.getByText('Sending…')).toHaveCount(0);
+  line = 'deaf';
+  await say(phone, 'Unanswered');
+  await expect.poll(stored).toEqual(['Unanswered', 'Once']);
+  line = 'down';
+  await drop();
+  await expect(phone.getByText('Not confirmed')).toBeVisible();
+
+  const socket = await openSocket(shop.owner);
+  for (let count = 1; count <= 26; count++) await socket.send('chat:send', { orderId: id, text: `Line ${count}.` });
+  await socket.close();
+  line = 'good';
+  await expect(phone.getByTestId('message')).toHaveCount(28);
+  await expect(phone.getByTestId('message')).toContainText(await stored());
+  await expect(phone.getByText('Not confirmed')).toHaveCount(0);
 });

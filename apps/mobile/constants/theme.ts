@@ -76,6 +76,7 @@ export const size = {
   emblem: 88,
   textArea: 104,
   qr: 184,
+  shortMap: 160,
   map: 240,
   /** The app's width on a desktop. */
   column: 480,

@@ -1,7 +1,7 @@
 import { api } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { leaveRefundOpen } from '../../../apps/server/test/support/deletion';
-import { newCoupon } from '../../../apps/server/test/support/orders';
+import { entryFor, newCoupon } from '../../../apps/server/test/support/orders';
 import type { Finder, ScreenGroup } from '../screen';
 import {
   arrangeCast,
@@ -33,6 +33,9 @@ export const ordering: ScreenGroup = async (market) => {
   await as.call(api.reissueCode, { id: renewed.id });
   const [placed, unpaid, claimed] = [await order(), await order('placed', 'upi'), await order('placed', 'upi')];
   await as.call(api.claimPayment, { id: claimed.id, utr: '123456789012' });
+  const [missed, far] = [await order('out_for_delivery'), await order('out_for_delivery')];
+  await shop.driver.call(api.cannotDeliver, { id: missed.id, reason: 'Nobody is at home' });
+  await shop.driver.call(api.enterCode, { ...entryFor(far), position: { lat: 28.5, lon: 77.1 } });
   const delivered = await order('delivered', 'upi');
   await shop.owner.call(api.updateProduct, { id: shop.products[1].id, active: false });
   const supplier = `/supplier/${shop.id}`;
@@ -74,6 +77,9 @@ export const ordering: ScreenGroup = async (market) => {
     { name: 'order, placed', as, path: `/order/${placed.id}`, shows: 'checkout.order.headline.placed' },
     { name: 'order, accepted', as, path: `/order/${accepted.id}`, shows: 'checkout.order.headline.accepted' },
     { name: 'order, on its way', as, path: `/order/${moving.id}`, shows: 'checkout.order.headline.out_for_delivery', loads: true },
+    { name: 'someone else', as, path: `/order/${moving.id}/someone-else`, shows: 'door.sendMessage', loads: true },
+    { name: 'order, nobody home', as, path: `/order/${missed.id}`, shows: 'checkout.order.headline.setback' },
+    { name: 'order, code typed far away', as, path: `/order/${far.id}`, shows: 'door.didItCome' },
     { name: 'order, wrong codes', as, path: `/order/${wrong.id}`, shows: 'checkout.code.wrong_other' },
     { name: 'order, locked', as, path: `/order/${locked.id}`, shows: 'checkout.code.renew' },
     { name: 'order, new code', as, path: `/order/${renewed.id}`, shows: 'checkout.code.renewed' },

@@ -26,6 +26,8 @@ import { PinPreview } from './PinPreview';
 const formSchema = addressInput.extend({
   floor: typed(parseNumber, field.floor),
   landmark: field.textUpTo(limits.line),
+  receiverName: field.textUpTo(limits.name),
+  note: field.textUpTo(limits.line),
   pincode: z.union([field.pincode, z.literal('').transform(() => null)]),
 });
 const SAME_DOOR_KM = 0.3;
@@ -44,6 +46,8 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
     label: address?.label ?? (addresses?.length ? '' : t('browse.address.labels.home')),
     line: address?.line ?? '',
     landmark: address?.landmark ?? '',
+    receiverName: address?.receiverName ?? '',
+    note: address?.note ?? '',
     pincode: address?.pincode ?? '',
     // A new address asks for its floor, unless one was already set to see prices.
     floor: String(address?.floor ?? (door.floor || '')),
@@ -162,6 +166,12 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
               />
             </>
           )}
+        </form.AppField>
+      </Card>
+      <Card>
+        <form.AppField name="receiverName">{(it) => <it.Text label={t('door.receiverLabel')} />}</form.AppField>
+        <form.AppField name="note">
+          {(it) => <it.Text multiline label={t('door.noteLabel')} hint={t('door.noteHint')} />}
         </form.AppField>
       </Card>
     </Screen>

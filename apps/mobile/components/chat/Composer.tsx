@@ -5,6 +5,7 @@ import { Column, IconButton, Notice, Row, TextField } from '@/components/ui';
 import type { Chat } from '@/hooks/live/useChat';
 import { useLeaveGuard } from '@/hooks/screen/useLeaveGuard';
 import { confirm } from '@/services/feedback/dialogs';
+import { SetPhrases } from './SetPhrases';
 
 interface Props {
   chat: Chat;
@@ -43,6 +44,8 @@ export function Composer({ chat, connected, deliveryCode }: Props): ReactElement
   };
 
   return (
+    <>
+{connected && <SetPhrases onSend={chat.send} />}
     <Row align="start">
       <Column grow>
         <TextField
@@ -67,5 +70,6 @@ export function Composer({ chat, connected, deliveryCode }: Props): ReactElement
         onPress={submit}
       />
     </Row>
+</>
   );
 }

@@ -7,7 +7,10 @@ import { space } from '@/constants/theme';
 import type { Chat, Unsent } from '@/hooks/live/useChat';
 import { useUser } from '@/hooks/account/useUser';
 import { formatWhen } from '@/utils/dates';
+import { inMyLanguage } from '@/utils/set-phrases';
 import { Bubble } from './Bubble';
+
+const FAILURES = { refused: 'live.chat.notSent', unconfirmed: 'door.unconfirmed' } as const;
 
 /** Not a `gap`, for the reason given in `useCardList`. */
 const Space = (): ReactElement => <View style={styles.space} />;
@@ -29,11 +32,11 @@ export function Thread({ chat, canSend }: { chat: Chat; canSend: boolean }): Rea
   const drawSent = ({ senderId, senderName, party, text, at }: Message): ReactElement => {
     const role = t(`common.roles.${party === 'supplier' ? 'supplier_staff' : party}`);
     const sender = senderId === me.id ? undefined : `${senderName} · ${role}`;
-    return <Bubble text={text} sender={sender} note={formatWhen(at)} />;
+    return <Bubble text={inMyLanguage(text)} sender={sender} note={formatWhen(at)} />;
   };
   const drawUnsent = ({ clientId, text, failed }: Unsent): ReactElement => (
     <Column gap="xs" align="end">
-      <Bubble text={text} note={t(failed ? 'live.chat.notSent' : 'live.chat.sending')} />
+      <Bubble text={inMyLanguage(text)} note={t(failed ? FAILURES[failed] : 'live.chat.sending')} />
       {failed && (
         <Button
           compact

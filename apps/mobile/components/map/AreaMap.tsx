@@ -9,15 +9,17 @@ interface Props extends MapScene {
   label: string;
   /** Takes all the room there is, with square corners. */
   fill?: boolean;
+  /** For a screen that has more to show without scrolling. */
+  short?: boolean;
 }
 
-export function AreaMap({ label, fill, ...scene }: Props): ReactElement {
+export function AreaMap({ label, fill, short, ...scene }: Props): ReactElement {
   return (
     <View
       role="group"
       aria-label={label}
       testID="map"
-      style={[styles.map, fill ? styles.fill : styles.inset]}
+      style={[styles.map, fill ? styles.fill : styles.inset, short && styles.short]}
     >
       <MapSurface {...scene} />
       {scene.pin && (
@@ -33,6 +35,7 @@ const styles = StyleSheet.create({
   map: { overflow: 'hidden', backgroundColor: color.mapGround },
   fill: { flex: 1 },
   inset: { height: size.map, borderRadius: radius.card },
+  short: { height: size.shortMap },
   // The padding lifts the icon so that its tip is on the map's centre.
   pin: {
     position: 'absolute',

@@ -1,7 +1,8 @@
 import { deliveryCodeRules, type Order } from '@water/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, Notice, Pill, Row, Text } from '@/components/ui';
+import { Button, Card, Icon, Notice, Pill, Row, Text } from '@/components/ui';
 import { useDeliveryCode } from '@/hooks/my-orders/useDeliveryCode';
 import { useGetOrderQuery } from '@/store/api/orders';
 import { CodeDigits } from './CodeDigits';
@@ -12,7 +13,7 @@ export function CodeCard({ order }: { order: Order }): ReactElement {
   const code = useDeliveryCode(order);
   const wrong = order.codeAttempts;
   return (
-    <Card testID="code-card">
+    <Card testID="code-card" gap="xs">
       <Row>
         <Icon name="shield-checkmark" size="lg" />
         <Text variant="heading" grow>
@@ -28,7 +29,7 @@ export function CodeCard({ order }: { order: Order }): ReactElement {
         />
       ) : (
         <Text variant="small" color="muted" align="center">
-          <Text variant="label">{t('checkout.code.onlyAtDoor')}</Text> {t('checkout.code.why')}
+          {t(order.codeVersion > 1 ? 'door.tellAgain' : 'door.giveOnceIn')}
         </Text>
       )}
       {wrong > 0 && (
@@ -39,6 +40,15 @@ export function CodeCard({ order }: { order: Order }): ReactElement {
           message={t('checkout.code.triesLeft', { count: deliveryCodeRules.tries - wrong })}
         />
       )}
+      {code ? (
+        <Button
+          compact
+          variant="soft"
+          icon="people"
+          label={t('door.someoneElse')}
+          onPress={() => router.push(`/order/${order.id}/someone-else`)}
+        />
+      ) : null}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { awaitsUpi, isOpenStatus, mayAct, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnreadPill } from '@/components/chat/ChatButton';
 import { OrderSlip, PaymentPill } from '@/components/orders';
 import { RefundPill } from '@/components/payment/RefundPill';
 import { ProblemPill } from '@/components/problems/ProblemPill';
@@ -36,6 +37,7 @@ export const HistoryCard = memo(function HistoryCard({ order }: { order: Order }
       {rating && <Stars value={rating.stars} />}
       {problem && <ProblemPill problem={problem} side="customer" />}
       {refund && <RefundPill refund={refund} />}
+      <UnreadPill order={order} />
     </OrderSlip>
   );
 });

@@ -2,6 +2,7 @@ import { formatPaise, isOpenStatus, mayAct, stageOf, type Order } from '@water/c
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChatButton } from '@/components/chat/ChatButton';
 import { Button, Row } from '@/components/ui';
 import { useOnline } from '@/hooks/live/useOnline';
 import { usePayable } from '@/hooks/my-orders/usePayable';
@@ -36,13 +37,7 @@ export function OrderButtons({ order }: { order: Order }): ReactElement {
         />
       )}
       <Row>
-        <Button
-          grow
-          variant="outline"
-          icon="chatbubble-ellipses-outline"
-          label={t('checkout.order.chat')}
-          onPress={() => router.push(`/chat/${id}`)}
-        />
+        <ChatButton grow order={order} variant="outline" />
         {mayAct('customer', 'cancel', order) && (
           <Button
             grow

@@ -1,4 +1,4 @@
-import { isOpenStatus, type Order } from '@water/core';
+import { isOpenStatus, stageOf, type Order } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
 import { Card, ListRow, Notice, Section, Stars } from '@/components/ui';
 import { wasTurnedDown } from '@/utils/orders';
 import { CodeCard } from './CodeCard';
+import { DidWaterCome } from './DidWaterCome';
 import { LockedCode } from './LockedCode';
 import { OrderHeadline } from './OrderHeadline';
 import { OtherSuppliers } from './OtherSuppliers';
@@ -20,14 +21,18 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
   const { id, status, rating, refund } = order;
   const Code = order.codeLocked ? LockedCode : CodeCard;
   const undeliverable = order.codeLocked && order.codeReissuesLeft === 0;
+  // The code, the ETA and the driver then come first, and fit one screen.
+  const isComing = stageOf(order) === 'out_for_delivery';
   return (
     <>
-      <OrderHeadline order={order} />
+      {!isComing && <OrderHeadline order={order} />}
+      <DidWaterCome order={order} />
       <PaymentNotice order={order} />
       <ProblemLink order={order} side="customer" />
       {refund && <RefundCard id={id} refund={refund} />}
       {isOpenStatus(status) && <Code order={order} />}
       {!undeliverable && <LiveDeliveryMap order={order} />}
+      {isComing && <OrderHeadline order={order} />}
       {order.stalled && <Notice tone="warning" message={t('checkout.order.stalled')} />}
       {status === 'delivered' && (
         <Card>

@@ -1,9 +1,10 @@
-import { formatPaise, isUnderWay, type Order } from '@water/core';
+import { formatPaise, isUnderWay, stageOf, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusPill, PaymentPill } from '@/components/orders';
 import { Icon, Row, SummaryCard, Text } from '@/components/ui';
 import { describeClosing } from '@/utils/orders';
+import { inMyLanguage } from '@/utils/set-phrases';
 import { headlineOf } from './headline';
 import { TimeLeft } from './TimeLeft';
 
@@ -18,6 +19,11 @@ export function OrderHeadline({ order }: { order: Order }): ReactElement {
   const driver = driverName ? t('checkout.order.driver', { name: driverName }) : undefined;
   return (
     <SummaryCard {...headlineOf(order)} subtitle={describeClosing(order) ?? driver}>
+      {stageOf(order) === 'setback' && (
+        <Text variant="label" color="onBrand">
+          {t('door.setbackHelp', { reason: inMyLanguage(order.setbackReason ?? '') })}
+        </Text>
+      )}
       <Row wrap>
         <OrderStatusPill order={order} />
         <PaymentPill order={order} />

@@ -25,6 +25,7 @@ import { useRateOrderMutation } from '@/store/api/my-orders';
 import { formatDate } from '@/utils/dates';
 import { describeItems } from '@/utils/orders';
 import { isPoorRating, problemHref } from '@/utils/problems';
+import { DidWaterCome } from './DidWaterCome';
 import { ReplyToMe } from './ReplyToMe';
 
 export function RatingForm({
@@ -86,6 +87,7 @@ export function RatingForm({
 
   return (
     <Screen header={header} footer={footer}>
+      <DidWaterCome order={order} />
       <SummaryCard
         icon="checkmark-done"
         title={t('checkout.order.headline.delivered')}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AreaMap, type MapMarker } from '@/components/map';
 import { cardSurface } from '@/constants/theme';
 import { useTracking } from '@/hooks/live/useTracking';
+import { useShortScreen } from '@/hooks/screen/useShortScreen';
 import { ArrivalLine } from './ArrivalLine';
 
 interface Props {
@@ -15,6 +16,7 @@ function TripMap({ order }: Props): ReactElement {
   const { t } = useTranslation();
   const { id, status, supplierName, addressSnapshot: door } = order;
   const tracking = useTracking(id);
+  const isShort = useShortScreen();
   const { origin, driver, route } = tracking ?? {};
 
   const markers = useMemo(() => {
@@ -32,10 +34,10 @@ function TripMap({ order }: Props): ReactElement {
 
   return (
     <View style={styles.card} testID="live-map">
-      {tracking?.etaMinutes ? (
+      {tracking?.etaMinutes && !order.arrivedAt && !order.setbackAt ? (
         <ArrivalLine
           minutes={tracking.etaMinutes}
-          started={status === 'out_for_delivery'}
+          started={status === 'out_for_delivery' && !order.awaitsStart}
           seenAt={tracking.seenAt}
         />
       ) : null}
@@ -45,6 +47,7 @@ function TripMap({ order }: Props): ReactElement {
         route={route}
         fitKey={`${markers.length} ${scale}`}
         still
+        short={isShort}
       />
     </View>
   );

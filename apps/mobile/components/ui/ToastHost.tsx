@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { radius, shadow, space } from '@/constants/theme';
+import { radius, shadow, size, space } from '@/constants/theme';
 import { useObservable } from '@/hooks/state/useObservable';
 import { toastShowing } from '@/services/feedback/toast';
 import { Notice, type NoticeTone } from './Notice';
@@ -31,5 +31,12 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '92%', borderRadius: radius.card, boxShadow: shadow.raised },
+  toast: {
+    alignSelf: 'stretch',
+    // It starts where a header's title does, so that Back stays in reach.
+    marginLeft: space.lg + size.touch + space.sm,
+    marginRight: space.sm,
+    borderRadius: radius.card,
+    boxShadow: shadow.raised,
+  },
 });

@@ -28,6 +28,8 @@ function describeAddress(address: Partial<Address>): Described {
     [t('browse.address.label')]: label,
     [t('browse.address.line')]: line,
     [t('browse.address.landmark')]: landmark ?? '–',
+    [t('door.receiverLabel')]: address.receiverName ?? '–',
+    [t('door.noteLabel')]: address.note ?? '–',
     [t('browse.border.pincode')]: pincode ?? '–',
     [t('browse.door.floor')]: describeFloor({ floor, hasLift }),
     [t('browse.pin.set')]: `${lat?.toFixed(5)}, ${lon?.toFixed(5)}`,

@@ -1,19 +1,23 @@
-import type { Message } from '@water/core';
+import { SECOND, type Message } from '@water/core';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { fitsOneFrame, sendOverSocket } from '@/services/network/socket';
 import { toast } from '@/services/feedback/toast';
-import { useListMessagesInfiniteQuery, useMarkNotificationsReadMutation } from '@/store/api/live';
-import { asFailure, describeFailure } from '@/utils/failures';
+import { useListMessagesInfiniteQuery, useMarkMessagesReadMutation, useMarkNotificationsReadMutation } from '@/store/api/live';
+import { asFailure, describeFailure, isOutage } from '@/utils/failures';
 import { useInFront } from '@/hooks/screen/useInFront';
 import { useNextPage } from '@/hooks/screen/useNextPage';
-import { useSocketEvent } from './useSocket';
+import { useThread } from './useThread';
+
+/** The same words within this time are one message, tapped twice. */
+const DOUBLE_TAP = SECOND;
 
 /** A message of mine that the server has not yet shown back. */
 export interface Unsent {
   clientId: string;
   text: string;
-  failed: boolean;
+  /** `unconfirmed`: no answer came, so it may have arrived. */
+  failed: false | 'refused' | 'unconfirmed';
 }
 
 export interface Chat {
@@ -30,24 +34,16 @@ export interface Chat {
   send: (text: string, clientId?: string) => Promise<void>;
 }
 
-export function useChat(orderId: string): Chat {
+export function useChat(orderId: string, unread = 0): Chat {
   const history = useListMessagesInfiniteQuery(
     { id: orderId },
     { refetchOnMountOrArgChange: true },
   );
   const loadOlder = useNextPage(history);
-  const [heard, setHeard] = useState<Message[]>([]);
-  const [outbox, setOutbox] = useState<Unsent[]>([]);
-  useSocketEvent('chat:message', (message) => {
-    if (message.orderId === orderId) setHeard((earlier) => [message, ...earlier]);
-  });
-
+  const messages = useThread(orderId, history);
   const pages = history.currentData?.pages;
-  const messages = useMemo(() => {
-    const all = [...heard, ...(pages ?? []).flatMap((page) => page.items)];
-    const unique = [...new Map(all.map((message) => [message.id, message])).values()];
-    return unique.sort((one, other) => other.at.localeCompare(one.at));
-  }, [heard, pages]);
+  const [outbox, setOutbox] = useState<Unsent[]>([]);
+  const lastSent = useRef({ text: '', at: 0 });
 
   const [markRead] = useMarkNotificationsReadMutation();
   const inFront = useInFront();
@@ -56,8 +52,16 @@ export function useChat(orderId: string): Chat {
     if (newestId && inFront) void markRead({ chatOf: orderId });
   }, [inFront, markRead, newestId, orderId]);
 
+  const [markMessagesRead] = useMarkMessagesReadMutation();
+  const isShown = pages !== undefined;
+  useEffect(() => {
+    if (unread > 0 && isShown && inFront) void markMessagesRead({ id: orderId, upTo: newestId });
+  }, [inFront, isShown, markMessagesRead, newestId, orderId, unread]);
+
   const send = async (text: string, clientId: string = randomUUID()): Promise<void> => {
-    const keep = (failed: boolean): void =>
+    if (lastSent.current.text === text && Math.abs(Date.now() - lastSent.current.at) < DOUBLE_TAP) return;
+    lastSent.current = { text, at: Date.now() };
+    const keep = (failed: Unsent['failed']): void =>
       setOutbox((all) => [
         { clientId, text, failed },
         ...all.filter((it) => it.clientId !== clientId),
@@ -66,8 +70,9 @@ export function useChat(orderId: string): Chat {
     try {
       await sendOverSocket('chat:send', { orderId, text, clientId });
     } catch (error) {
-      keep(true);
-      toast.error(describeFailure(error));
+      lastSent.current = { text: '', at: 0 };
+      keep(isOutage(error) ? 'unconfirmed' : 'refused');
+      if (!isOutage(error)) toast.error(describeFailure(error));
       if (asFailure(error).cause === 'chat_closed') void history.refetch();
     }
   };

@@ -119,8 +119,6 @@ export const checkout = {
   code: {
     title: 'Delivery code',
     spoken: 'Delivery code: {{digits}}',
-    onlyAtDoor: 'Share it only at your door,',
-    why: 'once you have your water. Never by phone or chat.',
     renewed: 'New code',
     notSaved: 'This phone does not have the code yet. It will show when you are back online.',
     wrong_one: 'The driver entered a wrong code',

@@ -49,7 +49,7 @@ export const live = {
     closed: 'This chat is read-only. It closes 24 hours after the order does.',
     codeTitle: 'This has your delivery code in it',
     codeMessage:
-      'With the code, the order can be marked delivered before your water arrives. Share it only at your door.',
+      'With the code, the order can be marked delivered before your water arrives. The driver and the shop read this chat. To pass it to your family, tap “Someone else is at home” on the order.',
     sendAnyway: 'Send anyway',
   },
   task: {

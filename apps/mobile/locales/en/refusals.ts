@@ -106,6 +106,7 @@ export const refusals = {
     line: 'address',
     addressLine: 'address',
     addressId: 'address',
+    receiverName: 'name of who receives',
     landmark: 'landmark',
     floor: 'floor',
     qty: 'quantity',

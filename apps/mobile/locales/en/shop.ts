@@ -31,6 +31,8 @@ export const shop = {
   alert: {
     new_one: 'New order',
     new_other: '{{count}} new orders',
+    unlocked_one: 'Was locked earlier, not now',
+    unlocked_other: '{{count}} were locked earlier, not now',
     locked_one: 'Delivery locked',
     locked_other: '{{count}} deliveries locked',
   },

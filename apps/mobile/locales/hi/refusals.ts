@@ -104,6 +104,7 @@ export const refusals: typeof english = {
     line: 'पता',
     addressLine: 'पता',
     addressId: 'पता',
+    receiverName: 'पानी लेने वाले का नाम',
     landmark: 'लैंडमार्क',
     floor: 'मंज़िल',
     qty: 'मात्रा',

@@ -33,6 +33,8 @@ export const shop: typeof english = {
   alert: {
     new_one: 'नया ऑर्डर',
     new_other: '{{count}} नए ऑर्डर',
+    unlocked_one: 'पहले लॉक थी, अब नहीं',
+    unlocked_other: '{{count}} पहले लॉक थीं, अब नहीं',
     locked_one: 'डिलीवरी लॉक हो गई',
     locked_other: '{{count}} डिलीवरी लॉक हो गईं',
   },

@@ -4,6 +4,7 @@ import { call, orderTag, paged, serverApi } from './server';
 export const {
   useGetTrackingQuery,
   useListMessagesInfiniteQuery,
+  useMarkMessagesReadMutation,
   useListNotificationsInfiniteQuery,
   useCountUnreadQuery,
   useMarkNotificationsReadMutation,
@@ -17,6 +18,7 @@ export const {
       ...paged(api.listMessages),
       providesTags: (_pages, _error, { id }) => ['Messages', orderTag(id)],
     }),
+    markMessagesRead: build.mutation(call(api.markMessagesRead, { background: true })),
     listNotifications: build.infiniteQuery({
       ...paged(api.listNotifications),
       providesTags: ['Notifications'],

@@ -7,6 +7,7 @@ export const {
   useGetInvoiceQuery,
   useCancelOrderMutation,
   useReissueCodeMutation,
+  useConfirmReceiptMutation,
   useClaimPaymentMutation,
   useSetRefundUpiIdMutation,
   useMarkRefundReceivedMutation,
@@ -27,6 +28,7 @@ export const {
     reissueCode: build.mutation(
       actsOnOrder(api.reissueCode, (order) => isOpenStatus(order.status) && !order.codeLocked),
     ),
+    confirmReceipt: build.mutation(actsOnOrder(api.confirmReceipt, ({ farDelivery }) => farDelivery === 'confirmed')),
     claimPayment: build.mutation(
       actsOnOrder(
         api.claimPayment,

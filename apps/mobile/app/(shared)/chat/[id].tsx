@@ -16,7 +16,7 @@ function OrderChat({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const { role } = useUser();
   const order = useGetOrderQuery({ id }).currentData;
-  const chat = useChat(id);
+  const chat = useChat(id, order?.unreadMessages);
   const connected = useSocketConnected();
   const others = [
     role !== 'customer' && order?.customerName,

@@ -26,6 +26,7 @@ export default function ShopOrder(): ReactElement {
                 variant="glass"
                 icon="chatbubble-ellipses"
                 label={t('live.chat.title')}
+                count={order.unreadMessages}
                 onPress={() => router.push(`/chat/${id}`)}
               />
             )

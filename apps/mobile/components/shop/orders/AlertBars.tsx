@@ -13,6 +13,7 @@ import { TimeLeft } from './TimeLeft';
 
 const LOOKS = {
   locked: { icon: 'lock-closed', fill: color.danger, ink: 'onBrand' },
+  unlocked: { icon: 'lock-open', fill: color.brand, ink: 'onBrand' },
   new: { icon: 'notifications', fill: color.action, ink: 'brand' },
 } as const;
 
@@ -56,13 +57,16 @@ function WaitingOrders(): ReactElement {
   const elsewhere = (useWorkload().currentData?.toDo ?? []).filter(
     ({ id }) => pathname !== orderHref('supplier_staff', id),
   );
-  const locked = elsewhere.filter((order) => order.lockAlert);
+  const alerts = elsewhere.filter((order) => order.lockAlert);
+  // An alert outlasts its lock, until it is seen.
+  const isLocked = alerts.some((order) => order.codeLocked);
+  const locked = alerts.filter((order) => order.codeLocked === isLocked);
   const placed = elsewhere.filter((order) => order.status === 'placed');
   // Two rows would leave a small phone little room for its list, or its keyboard.
   const brief = locked.length > 0 && placed.length > 0;
   return (
     <View style={brief && styles.pair}>
-      <AlertBar kind="locked" orders={locked} brief={brief} />
+      <AlertBar kind={isLocked ? 'locked' : 'unlocked'} orders={locked} brief={brief} />
       <AlertBar kind="new" orders={placed} brief={brief} />
     </View>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Text } from '@/components/ui';
 import { useAcknowledgeLockMutation } from '@/store/api/shop-orders';
 import { describeReason } from '@/utils/reasons';
+import { DoorNotice } from './DoorNotices';
 
 interface Props {
   order: Order;
@@ -93,6 +94,7 @@ export function OrderNotices({ order }: Props): ReactElement {
   return (
     <>
       {(order.codeLocked || order.lockAlert) && <LockNotice order={order} />}
+      <DoorNotice order={order} />
       {order.stalled && (
         <Notice tone="warning" title={t('shop.stalled')} message={t('shop.stalledHint')} />
       )}

@@ -9,6 +9,7 @@ import {
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnreadPill } from '@/components/chat/ChatButton';
 import { OrderSlip, PaymentPill } from '@/components/orders';
 import { ProblemPill } from '@/components/problems/ProblemPill';
 import { Button, Icon, Pill, Row, Text } from '@/components/ui';
@@ -16,6 +17,7 @@ import { describeFloor } from '@/utils/orders';
 import { problemHref } from '@/utils/problems';
 import { orderHref } from '@/utils/routes';
 import { customerOf, needOf } from '@/utils/shop-orders';
+import { DoorPill } from './DoorNotices';
 import { OrderActions } from './OrderActions';
 import { TimeLeft } from './TimeLeft';
 
@@ -31,6 +33,8 @@ function Flags({ order }: { order: Order }): ReactElement {
         <PaymentPill order={order} />
       )}
       {driverId && <Pill icon="bicycle" label={driverName || t('common.roles.driver')} />}
+      <DoorPill order={order} />
+      <UnreadPill order={order} />
       {order.stalled && <Pill tone="danger" icon="hourglass-outline" label={t('shop.stalled')} />}
       {order.lockAlert && !order.codeLocked && (
         <Pill tone="danger" icon="lock-open" label={t('shop.lock.earlier')} />

@@ -100,6 +100,7 @@ describe.each(engines)('on %s', (engine) => {
     expect(await driver.send('driver:ping', pingAt(0.02, SECOND))).toMatchObject({
       code: 'not_found',
     });
+    await next.call(api.startDelivery, { id });
     await colleague.send('driver:ping', pingAt(0.01, 2 * SECOND));
     await colleague.next('driver:ping');
     await driver.send('chat:send', { orderId: id, text: 'Anything still on its way has come' });
