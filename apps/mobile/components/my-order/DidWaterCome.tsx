@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row } from '@/components/ui';
 import { useNow } from '@/hooks/state/useNow';
 import { useConfirmReceiptMutation } from '@/store/api/my-orders';
+import { problemHref } from '@/utils/problems';
 
 function Question({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ function Question({ order }: { order: Order }): ReactElement | null {
           compact
           variant="dangerOutline"
           label={t('door.itDidNot')}
-          onPress={() => router.push(`/order/${order.id}/problem?kind=not_delivered`)}
+          onPress={() => router.push(`${problemHref('customer', order.id)}?kind=not_delivered`)}
         />
       </Row>
     </Notice>
