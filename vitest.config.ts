@@ -20,7 +20,12 @@ export default defineConfig({
       {
         extends: true,
         resolve: { alias: { '@/': fileURLToPath(new URL('apps/mobile/', import.meta.url)) } },
-        test: { name: 'together', include: ['e2e/together/*.test.ts'], isolate: true, globalSetup: ['apps/server/test/support/global-setup.ts'] },
+        test: {
+          name: 'together',
+          include: ['e2e/together/*.test.ts'],
+          isolate: true,
+          globalSetup: ['apps/server/test/support/global-setup.ts'],
+        },
       },
       {
         extends: true,

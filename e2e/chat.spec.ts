@@ -78,7 +78,11 @@ test('three parties chat; the code draws a warning; offline or a day after closi
   expect((await customer.person.call(api.listMessages, { id })).items).toHaveLength(5);
 });
 
-test('a double tap and a lost reply each make one message, and a drop leaves no gap', async ({ market, openApp, guard }) => {
+test('a double tap and a lost reply each make one message, and a drop leaves no gap', async ({
+  market,
+  openApp,
+  guard,
+}) => {
   guard.allow(CONNECTION_ERRORS);
   const [shop, customer] = [await market.shop(), await market.customer()];
   const { id } = await market.order(customer, shop, 'accepted');
@@ -91,7 +95,10 @@ test('a double tap and a lost reply each make one message, and a drop leaves no 
     drop = () => socket.close();
   });
   await phone.goto(`/app/chat/${id}`);
-  const stored = async () => (await customer.person.call(api.listMessages, { id, limit: 100 })).items.map(({ text }) => text);
+  const stored = async () =>
+    (await customer.person.call(api.listMessages, { id, limit: 100 })).items.map(
+      ({ text }) => text,
+    );
 
   await field(phone).fill('Once');
   await tapTwice(button(phone, 'Send'));
@@ -105,7 +112,8 @@ test('a double tap and a lost reply each make one message, and a drop leaves no 
   await expect(phone.getByText('Not confirmed')).toBeVisible();
 
   const socket = await openSocket(shop.owner);
-  for (let count = 1; count <= 26; count++) await socket.send('chat:send', { orderId: id, text: `Line ${count}.` });
+  for (let count = 1; count <= 26; count++)
+    await socket.send('chat:send', { orderId: id, text: `Line ${count}.` });
   await socket.close();
   line = 'good';
   await expect(phone.getByTestId('message')).toHaveCount(28);

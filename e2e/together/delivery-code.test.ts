@@ -4,7 +4,15 @@ import fc from 'fast-check';
 import { afterAll, expect, it, vi } from 'vitest';
 import { runCleanUps } from '../../apps/mobile/services/account/sign-out';
 import { codeAnswers } from '../../apps/mobile/services/outbox/notices';
-import { heldCodes, holds, openOutbox, outbox, post, resendHeldCodes, sendOutbox } from '../../apps/mobile/services/outbox/outbox';
+import {
+  heldCodes,
+  holds,
+  openOutbox,
+  outbox,
+  post,
+  resendHeldCodes,
+  sendOutbox,
+} from '../../apps/mobile/services/outbox/outbox';
 import { keypadOf } from '../../apps/mobile/utils/code-entry';
 import type { Person } from '../../apps/server/test/support/client';
 import type { TestCustomer, TestShop } from '../../apps/server/test/support/market';
@@ -24,7 +32,8 @@ vi.mock('@/services/network/http', () => ({
 vi.mock('@/services/storage/user-storage', () => ({
   readForUser: async (_user: string, name: string, schema: { parse(it: unknown): unknown }) =>
     schema.parse(JSON.parse(phone.disk.get(name) ?? '[]')),
-  writeForUser: async (_user: string, name: string, value: unknown) => void phone.disk.set(name, JSON.stringify(value)),
+  writeForUser: async (_user: string, name: string, value: unknown) =>
+    void phone.disk.set(name, JSON.stringify(value)),
   tellOfLoss: () => expect.unreachable('The phone could not read what it stored'),
 }));
 
@@ -33,9 +42,21 @@ afterAll(() => void vi.useRealTimers());
 
 const just = <Kind extends string>(kind: Kind) => fc.constant({ kind });
 const step = fc.oneof(
-  { weight: 8, arbitrary: fc.record({ kind: fc.constant('type wrong' as const), times: fc.integer({ min: 1, max: 5 }) }) },
+  {
+    weight: 8,
+    arbitrary: fc.record({
+      kind: fc.constant('type wrong' as const),
+      times: fc.integer({ min: 1, max: 5 }),
+    }),
+  },
   { weight: 2, arbitrary: just('type right') },
-  { weight: 6, arbitrary: fc.record({ kind: fc.constant('signal' as const), to: fc.constantFrom('good' as const, 'good' as const, 'none' as const, 'one way' as const) }) },
+  {
+    weight: 6,
+    arbitrary: fc.record({
+      kind: fc.constant('signal' as const),
+      to: fc.constantFrom('good' as const, 'good' as const, 'none' as const, 'one way' as const),
+    }),
+  },
   { weight: 2, arbitrary: just('restart') },
   { weight: 3, arbitrary: just('refetch') },
   { weight: 8, arbitrary: just('new code') },
@@ -99,16 +120,22 @@ async function play(steps: Step[], customer: TestCustomer, shop: TestShop, relie
     const { stage, codeVersion } = keypad(true);
     if (stage !== 'typing' || truth.status !== 'out_for_delivery') return;
     const code = isRight ? (truth.deliveryCode as string) : wrongCode(truth);
-    right = isRight ? { version: truth.codeVersion, unheardOf: codeVersion < truth.codeVersion } : undefined;
+    right = isRight
+      ? { version: truth.codeVersion, unheardOf: codeVersion < truth.codeVersion }
+      : undefined;
     await post(copy, { kind: 'code', code, codeVersion, position: null });
   }
   async function changeDriver() {
-    await owner.attempt(api.assignDriver, { id, driverId: truth.driverId === driver.id ? relief.id : driver.id });
+    await owner.attempt(api.assignDriver, {
+      id,
+      driverId: truth.driverId === driver.id ? relief.id : driver.id,
+    });
   }
 
   function checkKeypad() {
     if (answer()?.outcome === 'delivered') expect(truth.status).toBe('delivered');
-    if (answer()?.outcome === 'closed') expect.unreachable('An order that never failed was called closed');
+    if (answer()?.outcome === 'closed')
+      expect.unreachable('An order that never failed was called closed');
     for (const { codeVersion, tries, prompt, final } of [keypad(false), keypad(true)]) {
       if (tries === undefined) expect(truth.codeVersion).toBeGreaterThan(codeVersion);
       else expect(had).toContain(`code ${codeVersion}, ${tries} tries`);
@@ -129,7 +156,12 @@ async function play(steps: Step[], customer: TestCustomer, shop: TestShop, relie
     if (next.kind === 'lie') {
       const holder = truth.driverId === driver.id ? driver : relief;
       for (let made = 0; made < next.times; made++) {
-        await holder.attempt(api.enterCode, { id, entryId: randomUUID(), code: wrongCode(truth), ...next.claims });
+        await holder.attempt(api.enterCode, {
+          id,
+          entryId: randomUUID(),
+          code: wrongCode(truth),
+          ...next.claims,
+        });
         await look();
       }
     }
@@ -170,11 +202,25 @@ async function play(steps: Step[], customer: TestCustomer, shop: TestShop, relie
 
 const wrong = (times: number): Step => ({ kind: 'type wrong', times });
 const signal = (to: typeof phone.signal): Step => ({ kind: 'signal', to });
-const [newCode, typeRight, changeDriver] = [{ kind: 'new code' }, { kind: 'type right' }, { kind: 'change driver' }] as const;
+const [newCode, typeRight, changeDriver] = [
+  { kind: 'new code' },
+  { kind: 'type right' },
+  { kind: 'change driver' },
+] as const;
 
 /** Paths that chance seldom takes. */
 const examples: [Step[]][] = [
-  [[wrong(4), signal('one way'), wrong(1), signal('none'), newCode, typeRight, { kind: 'restart' }]],
+  [
+    [
+      wrong(4),
+      signal('one way'),
+      wrong(1),
+      signal('none'),
+      newCode,
+      typeRight,
+      { kind: 'restart' },
+    ],
+  ],
   [[signal('none'), typeRight, changeDriver, signal('good'), { kind: 'restart' }]],
   [[signal('one way'), typeRight, { kind: 'restart' }]],
   [[wrong(5), newCode, wrong(5), newCode, wrong(5), newCode, typeRight]],
@@ -186,7 +232,9 @@ it('shows only what the server has had, delivers on the right code, and allows 1
   // Time moves only between steps, so a busy machine cannot reorder a typing and a new code.
   vi.useFakeTimers({ toFake: ['Date'] });
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { maxLength: 24, size: 'max' }), (steps) => play(steps, customer, shop, relief)),
+    fc.asyncProperty(fc.array(step, { maxLength: 24, size: 'max' }), (steps) =>
+      play(steps, customer, shop, relief),
+    ),
     { numRuns: 40, examples },
   );
   expect(reached.mostGuesses).toBe(15);

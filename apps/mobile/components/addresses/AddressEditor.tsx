@@ -169,7 +169,9 @@ export function AddressEditor({ address }: { address: Address | undefined }): Re
         </form.AppField>
       </Card>
       <Card>
-        <form.AppField name="receiverName">{(it) => <it.Text label={t('door.receiverLabel')} />}</form.AppField>
+        <form.AppField name="receiverName">
+          {(it) => <it.Text label={t('door.receiverLabel')} />}
+        </form.AppField>
         <form.AppField name="note">
           {(it) => <it.Text multiline label={t('door.noteLabel')} hint={t('door.noteHint')} />}
         </form.AppField>

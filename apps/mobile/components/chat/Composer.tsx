@@ -45,31 +45,31 @@ export function Composer({ chat, connected, deliveryCode }: Props): ReactElement
 
   return (
     <>
-{connected && <SetPhrases onSend={chat.send} />}
-    <Row align="start">
-      <Column grow>
-        <TextField
-          label={t('live.chat.message')}
-          hideLabel
-          placeholder={t('live.chat.message')}
-          value={draft}
-          onChangeText={setDraft}
-          editable={connected}
-          hint={connected ? undefined : t('live.chat.disconnected')}
-          error={excess}
-          enterKeyHint="send"
-          blurOnSubmit={false}
-          onSubmitEditing={() => void submit()}
+      {connected && <SetPhrases onSend={chat.send} />}
+      <Row align="start">
+        <Column grow>
+          <TextField
+            label={t('live.chat.message')}
+            hideLabel
+            placeholder={t('live.chat.message')}
+            value={draft}
+            onChangeText={setDraft}
+            editable={connected}
+            hint={connected ? undefined : t('live.chat.disconnected')}
+            error={excess}
+            enterKeyHint="send"
+            blurOnSubmit={false}
+            onSubmitEditing={() => void submit()}
+          />
+        </Column>
+        <IconButton
+          icon="send"
+          variant="main"
+          label={t('live.chat.send')}
+          disabled={!ready}
+          onPress={submit}
         />
-      </Column>
-      <IconButton
-        icon="send"
-        variant="main"
-        label={t('live.chat.send')}
-        disabled={!ready}
-        onPress={submit}
-      />
-    </Row>
-</>
+      </Row>
+    </>
   );
 }

@@ -10,7 +10,11 @@ export function SetPhrases({ onSend }: { onSend: (text: string) => unknown }): R
   const { t } = useTranslation();
   const { role } = useUser();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
       <Row role="group" aria-label={t('door.setPhrases')}>
         {phrasesFor(role).map((words) => (
           <Chip key={words} label={inMyLanguage(words)} onPress={() => onSend(words)} />

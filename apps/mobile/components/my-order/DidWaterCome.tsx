@@ -12,9 +12,21 @@ function Question({ order }: { order: Order }): ReactElement | null {
   const [confirmReceipt, { isLoading }] = useConfirmReceiptMutation();
   if (!mayReportProblem(order, useNow(MINUTE))) return null;
   return (
-    <Notice tone="warning" icon="location" title={t('door.didItCome')} message={t('door.didItComeWhy')}>
+    <Notice
+      tone="warning"
+      icon="location"
+      title={t('door.didItCome')}
+      message={t('door.didItComeWhy')}
+    >
       <Row align="fill">
-        <Button grow compact variant="solid" label={t('door.itCame')} busy={isLoading} onPress={() => confirmReceipt({ id: order.id })} />
+        <Button
+          grow
+          compact
+          variant="solid"
+          label={t('door.itCame')}
+          busy={isLoading}
+          onPress={() => confirmReceipt({ id: order.id })}
+        />
         <Button
           grow
           compact

@@ -22,16 +22,22 @@ export function PassOnCode({ header, order, code }: Props): ReactElement {
   const theirs = i18n.getFixedT(language);
   const coming = theirs('door.waterComing', { shop: order.supplierName });
   const rule = theirs('door.onlyOnceIn');
-  const cash = order.paymentMethod === 'cash' && theirs('door.payCash', { total: formatPaise(order.totalPaise) });
+  const cash =
+    order.paymentMethod === 'cash' &&
+    theirs('door.payCash', { total: formatPaise(order.totalPaise) });
   const payment = order.paymentStatus === 'paid' ? theirs('door.payNothing') : cash;
-  const message = [coming, theirs('door.codeIs', { code }), rule, payment].filter(Boolean).join('\n');
+  const message = [coming, theirs('door.codeIs', { code }), rule, payment]
+    .filter(Boolean)
+    .join('\n');
 
   const copy = async (): Promise<void> => {
     if (await Clipboard.setStringAsync(message)) toast.success(t('door.copied'));
   };
   // A desktop browser has nothing to share with. Backing out of a browser's sheet rejects too.
   const send = (): Promise<unknown> =>
-    Share.share({ message }).catch((error: Error) => error.name === 'AbortError' || copy());
+    Share.share({ message }).catch((error: Error) =>
+      error.name === 'AbortError' ? undefined : copy(),
+    );
 
   return (
     <Screen

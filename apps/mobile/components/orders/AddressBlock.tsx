@@ -29,8 +29,14 @@ export function AddressBlock({ address }: { address: AddressSnapshot | null }): 
               {t('orders.landmark', { landmark: address.landmark })}
             </Text>
           ) : null}
-          {address.receiverName ? <Text variant="small">{t('door.receiver', { name: address.receiverName })}</Text> : null}
-          {address.note ? <Text variant="small" color="muted">{address.note}</Text> : null}
+          {address.receiverName ? (
+            <Text variant="small">{t('door.receiver', { name: address.receiverName })}</Text>
+          ) : null}
+          {address.note ? (
+            <Text variant="small" color="muted">
+              {address.note}
+            </Text>
+          ) : null}
         </Column>
         <Pill tone="info" icon="business-outline" label={describeFloor(address)} />
       </Column>

@@ -19,10 +19,18 @@ interface StatusProps {
   order: Pick<Order, 'status'> & Partial<Pick<Order, 'codeLocked' | 'driverId'>>;
 }
 
-export function OrderStatusPill({ order: { status, codeLocked, driverId } }: StatusProps): ReactElement {
+export function OrderStatusPill({
+  order: { status, codeLocked, driverId },
+}: StatusProps): ReactElement {
   const { t } = useTranslation();
   if (status === 'out_for_delivery' && driverId === null && !codeLocked)
-    return <Pill testID="order-status" tone="warning" label={t('checkout.order.headline.needs_driver')} />;
+    return (
+      <Pill
+        testID="order-status"
+        tone="warning"
+        label={t('checkout.order.headline.needs_driver')}
+      />
+    );
   return codeLocked && isOpenStatus(status) ? (
     <Pill testID="order-status" tone="danger" icon="lock-closed" label={t('orders.locked')} />
   ) : (

@@ -1,8 +1,9 @@
 import type { Order } from '@water/core';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lastVerdict, post } from '@/services/outbox/outbox';
 import { markAnswerSeen } from '@/services/outbox/notices';
+import { online } from '@/services/network/connection';
 import { toast } from '@/services/feedback/toast';
 import { keypadOf, type Keypad } from '@/utils/code-entry';
 import { useCodeState } from './useCodeState';
@@ -22,6 +23,7 @@ export function useCodeEntry(order: Order): CodeEntry {
   const { t } = useTranslation();
   const { id } = order;
   const { waiting, answer } = useCodeState(order);
+  const isSubmitting = useRef(false);
   const place = useTypingPlace();
   const [step, setStep] = useState<'idle' | 'checking' | 'retyping'>('idle');
   const keypad = keypadOf(order, { answer, waiting, retyping: step === 'retyping' });
@@ -40,8 +42,13 @@ export function useCodeEntry(order: Order): CodeEntry {
   );
 
   const submit = async (code: string): Promise<void> => {
+    // A second tap can land before the first has been drawn, and would spend a second try.
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
     setStep('checking');
     const entry = { code, codeVersion: keypad.codeVersion, position: await place.take() };
+    isSubmitting.current = false;
+    if (!online.get()) leave('checking');
     await post(order, { kind: 'code', ...entry }).catch(() => toast.error(t('live.code.notSaved')));
     leave('checking');
   };

@@ -3,7 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { fitsOneFrame, sendOverSocket } from '@/services/network/socket';
 import { toast } from '@/services/feedback/toast';
-import { useListMessagesInfiniteQuery, useMarkMessagesReadMutation, useMarkNotificationsReadMutation } from '@/store/api/live';
+import {
+  useListMessagesInfiniteQuery,
+  useMarkMessagesReadMutation,
+  useMarkNotificationsReadMutation,
+} from '@/store/api/live';
 import { asFailure, describeFailure, isOutage } from '@/utils/failures';
 import { useInFront } from '@/hooks/screen/useInFront';
 import { useNextPage } from '@/hooks/screen/useNextPage';
@@ -59,7 +63,8 @@ export function useChat(orderId: string, unread = 0): Chat {
   }, [inFront, isShown, markMessagesRead, newestId, orderId, unread]);
 
   const send = async (text: string, clientId: string = randomUUID()): Promise<void> => {
-    if (lastSent.current.text === text && Math.abs(Date.now() - lastSent.current.at) < DOUBLE_TAP) return;
+    if (lastSent.current.text === text && Math.abs(Date.now() - lastSent.current.at) < DOUBLE_TAP)
+      return;
     lastSent.current = { text, at: Date.now() };
     const keep = (failed: Unsent['failed']): void =>
       setOutbox((all) => [

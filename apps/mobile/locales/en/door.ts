@@ -13,7 +13,8 @@ export const door = {
   ifRenewed: 'Locked. Only a new code works',
   receiver: 'Hand it to {{name}}',
   someoneElse: 'Someone else is at home',
-  someoneElseHint: 'Show them this, or send it from your own phone. Never send it to the driver or the shop.',
+  someoneElseHint:
+    'Show them this, or send it from your own phone. Never send it to the driver or the shop.',
   theirLanguage: 'Their language',
   waterComing: 'Water is coming from {{shop}}.',
   codeIs: 'The delivery code is {{code}}.',
@@ -26,8 +27,10 @@ export const door = {
   noCodeNow: 'This order has no code to pass on now',
   tellAgain: 'If you passed on the old code, send this one too.',
   giveOnceIn: 'Give it only once the water is in.',
-  setbackHelp: '{{reason}}. Your order is still open: write in the chat when the driver can come back.',
-  setbackForShop: 'The order is still open. Ask the customer in the chat, change the driver, or mark it failed.',
+  setbackHelp:
+    '{{reason}}. Your order is still open: write in the chat when the driver can come back.',
+  setbackForShop:
+    'The order is still open. Ask the customer in the chat, change the driver, or mark it failed.',
   didItCome: 'Did the water reach you?',
   didItComeWhy: 'Your code was typed some way from your door.',
   itCame: 'Yes, it came',

@@ -43,7 +43,11 @@ async function settle(action: Action, verdict: Verdict): Promise<void> {
   lastVerdict.set({ ...verdict, action });
   // The notice is stored first, so that a phone that dies here sends the action again.
   await noteVerdict(action, verdict).catch(() => undefined);
-  if (kind === 'code' && verdict.refusal?.cause === 'former_driver' && outbox.get().includes(action))
+  if (
+    kind === 'code' &&
+    verdict.refusal?.cause === 'former_driver' &&
+    outbox.get().includes(action)
+  )
     await held.change((all) => [...all.filter((it) => it.orderId !== orderId), action]);
   // A code that delivered also ends any that was typed while it travelled.
   const isSpent = (it: Action): boolean =>

@@ -28,7 +28,9 @@ export const {
     reissueCode: build.mutation(
       actsOnOrder(api.reissueCode, (order) => isOpenStatus(order.status) && !order.codeLocked),
     ),
-    confirmReceipt: build.mutation(actsOnOrder(api.confirmReceipt, ({ farDelivery }) => farDelivery === 'confirmed')),
+    confirmReceipt: build.mutation(
+      actsOnOrder(api.confirmReceipt, ({ farDelivery }) => farDelivery === 'confirmed'),
+    ),
     claimPayment: build.mutation(
       actsOnOrder(
         api.claimPayment,

@@ -30,5 +30,7 @@ export function DoorPill({ order }: { order: Order }): ReactElement | null {
   const { t } = useTranslation();
   if (stageOf(order) === 'setback')
     return <Pill tone="danger" icon="alert-circle" label={t('door.cannot')} />;
-  return order.farDelivery === 'asked' ? <Pill tone="warning" icon="location" label={t('door.typedFar')} /> : null;
+  return order.farDelivery === 'asked' ? (
+    <Pill tone="warning" icon="location" label={t('door.typedFar')} />
+  ) : null;
 }

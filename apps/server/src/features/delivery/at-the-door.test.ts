@@ -45,6 +45,8 @@ async function ping(driver: Person, orderId: string, point: object) {
 describe('words from the door', () => {
   it('tells of an arrival and of a setback once each, and the code still delivers', async () => {
     const { owner, driver, person, order, id } = await onTheRoad();
+    await market().advance(MINUTE);
+    await market().advance(3 * MINUTE);
     const setback = { id, reason: 'Nobody is at home' };
     for (const _ of [1, 2]) await driver.call(api.markArrived, { id });
     for (const _ of [1, 2]) await driver.call(api.cannotDeliver, setback);
@@ -61,7 +63,9 @@ describe('words from the door', () => {
       (await noticesOf(owner, order)).filter((kind) => kind === 'cannot_deliver'),
     ).toHaveLength(1);
     await market().advance(MINUTE);
-    expect(market().sms.sent).toContainEqual(expect.objectContaining({ phone: person.phone }));
+    expect(market().sms.sent).toContainEqual(
+      expect.objectContaining({ phone: person.phone, template: 'cannot_deliver' }),
+    );
 
     expect(await driver.call(api.markArrived, { id })).toMatchObject({
       setbackAt: null,

@@ -16,7 +16,11 @@ function OrderCode({ header, order }: { header: ReactNode; order: Order }): Reac
   return (
     <Screen header={header}>
       {code !== undefined && (
-        <EmptyState icon="key" title={t('door.noCodeNow')} action={{ label: t('checkout.order.open'), onPress: goBack }} />
+        <EmptyState
+          icon="key"
+          title={t('door.noCodeNow')}
+          action={{ label: t('checkout.order.open'), onPress: goBack }}
+        />
       )}
     </Screen>
   );
