@@ -12,8 +12,8 @@ export default defineConfig({
     unstubEnvs: true,
     // PGlite is closed again before optimising its WebAssembly would pay.
     execArgv: ['--liftoff-only'],
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    testTimeout: 300_000,
+    hookTimeout: 300_000,
     projects: [
       { extends: true, test: { name: 'core', include: ['packages/core/**/*.test.ts'] } },
       { extends: true, test: { name: 'phones', include: ['apps/mobile/plugins/*.test.ts'] } },

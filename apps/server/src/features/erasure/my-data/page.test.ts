@@ -35,7 +35,9 @@ test('the page is in my language, keeps my text as text, and like the JSON holds
   await socket.close();
   await (await market().admin()).call(api.failOrder, { id, reason: 'Said by an admin' });
 
-  const english = (await person.call(api.downloadMyDataPage)) as string;
+  const readPage = async () =>
+    ((await person.call(api.downloadMyDataPage)) as string).replace(/>\s+</g, '><');
+  const english = await readPage();
   expect(english).toContain('<dd>&lt;b&gt;7 Hailey Lane</dd>');
   expect(english).toContain(
     `<dt>Order</dt><dd>${number}</dd><dt>What you wrote</dt><dd>Ring twice</dd>`,
@@ -45,5 +47,5 @@ test('the page is in my language, keeps my text as text, and like the JSON holds
   expect(english + (await person.call(api.downloadMyData))).not.toContain('Said by an admin');
 
   await person.call(api.updateMe, { language: 'hi' });
-  expect(await person.call(api.downloadMyDataPage)).toContain('<dt>स्थिति</dt><dd>नहीं पहुँचा</dd>');
+  expect(await readPage()).toContain('<dt>स्थिति</dt><dd>नहीं पहुँचा</dd>');
 });
