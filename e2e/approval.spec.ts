@@ -67,6 +67,7 @@ test('a supplier is invited, refused, approved, listed, rated and suspended', as
   await button(owner, 'Save').click();
   await row(owner, /^Lab report.*Optional/).click();
   await hasReport.click();
+  await field(owner, 'Brand that was tested').fill('Bisleri');
   await field(owner, 'Laboratory').fill('Shriram Institute');
   await field(owner, 'Date of the test').fill('१५-१-२५');
   await field(owner, 'TDS').fill('85');

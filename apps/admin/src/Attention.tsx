@@ -18,6 +18,8 @@ function Queues({ data }: { data: Reply<typeof adminApi.getAttention> }): ReactE
     ['Problems to decide', data.problems, filtered('problems', { status: 'with_admin' })],
     ['Reported chats', data.orders.chat, filtered('orders', { concern: 'chat' })],
     ['Suppliers to review', data.approvals, filtered('suppliers', { waiting: true })],
+    ['Requests to sell', data.joinRequests, '/applicants'],
+    ['Licences to check again', data.licenceChecks, '/licences'],
     ['Reported reviews', data.reportedReviews, filtered('reviews', { reported: true })],
     ['Locked orders', data.orders.locked, filtered('orders', { concern: 'locked' })],
     ['Orders open for 3 hours', data.orders.stalled, filtered('orders', { concern: 'stalled' })],

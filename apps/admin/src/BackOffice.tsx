@@ -1,4 +1,8 @@
 import AdminsIcon from '@mui/icons-material/AdminPanelSettingsOutlined';
+import ApplicantsIcon from '@mui/icons-material/AddBusinessOutlined';
+import SuspendedIcon from '@mui/icons-material/BlockOutlined';
+import PatternsIcon from '@mui/icons-material/QueryStatsOutlined';
+import LicencesIcon from '@mui/icons-material/VerifiedOutlined';
 import DeletionsIcon from '@mui/icons-material/DeleteOutlined';
 import AuditIcon from '@mui/icons-material/HistoryOutlined';
 import CouponsIcon from '@mui/icons-material/LocalOfferOutlined';
@@ -16,6 +20,7 @@ import { Route } from 'react-router';
 import { Attention } from './Attention';
 import { CouponCreate, CouponEdit } from './coupons/CouponForm';
 import { CouponList } from './coupons/CouponList';
+import { SuspendedList } from './customers/Suspensions';
 import { DeletionList } from './deletions/DeletionList';
 import { DeletionShow } from './deletions/DeletionShow';
 import { NoSuchPage } from './NoSuchPage';
@@ -27,12 +32,15 @@ import { OrderList } from './orders/OrderList';
 import { OrderShow } from './orders/OrderShow';
 import { ProblemList } from './problems/ProblemList';
 import { ProblemShow } from './problems/ProblemShow';
+import { PatternList } from './reviews/PatternList';
 import { ReviewList } from './reviews/ReviewList';
 import { authProvider } from './server/auth-provider';
 import { dataProvider } from './server/data-provider';
 import { SignIn } from './SignIn';
 import { StatementList } from './statements/StatementList';
-import { SupplierCreate } from './suppliers/SupplierCreate';
+import { ApplicantList } from './suppliers/ApplicantList';
+import { LicenceList } from './suppliers/LicenceList';
+import { DraftEdit, SupplierCreate } from './suppliers/SupplierForms';
 import { SupplierList } from './suppliers/SupplierList';
 import { SupplierShow } from './suppliers/SupplierShow';
 import { theme } from './theme';
@@ -68,6 +76,31 @@ export function BackOffice(): ReactElement {
         list={SupplierList}
         show={SupplierShow}
         create={SupplierCreate}
+        edit={DraftEdit}
+      />
+      <Resource
+        name="applicants"
+        icon={ApplicantsIcon}
+        list={ApplicantList}
+        options={{ label: 'Requests to sell' }}
+      />
+      <Resource
+        name="licences"
+        icon={LicencesIcon}
+        list={LicenceList}
+        options={{ label: 'Licence checks' }}
+      />
+      <Resource
+        name="patterns"
+        icon={PatternsIcon}
+        list={PatternList}
+        options={{ label: 'Rating patterns' }}
+      />
+      <Resource
+        name="suspended"
+        icon={SuspendedIcon}
+        list={SuspendedList}
+        options={{ label: 'Suspensions' }}
       />
       <Resource
         name="problems"

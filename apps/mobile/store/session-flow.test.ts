@@ -24,6 +24,8 @@ const user: User = {
   notifyChat: true,
   notifyBySms: true,
   deletionRequestedAt: null,
+  suspendedAt: null,
+  suspensionReason: null,
   createdAt: '2027-01-01T00:00:00.000Z',
 };
 const tokens = { accessToken: 'secret-access', refreshToken: 'secret-refresh' };

@@ -49,7 +49,9 @@ export function describeFacts(shop: Shop): Record<Fact, string> {
     fssaiNumber: shop.fssaiNumber ?? t('approval.none'),
     fssaiExpiresOn: expiry ? formatDate(expiry) : t('approval.noExpiry'),
     labReport: report
-      ? t('approval.labSummary', { ...report, date: formatDate(report.testedOn) })
+      ? [report.brand, t('approval.labSummary', { ...report, date: formatDate(report.testedOn) })]
+          .filter(Boolean)
+          .join(' · ')
       : t('approval.none'),
     upiId: shop.upiId ?? t('approval.none'),
   };

@@ -35,6 +35,10 @@ const at = (route: string) => `/office/#/${route}`;
 export const emptyPages: OfficePage[] = Object.entries({
   '': 'Nothing is waiting',
   suppliers: 'No supplier matches',
+  applicants: 'No request to sell',
+  licences: 'No licence was checked',
+  patterns: 'Nothing stands out',
+  suspended: 'No customer is suspended',
   reviews: 'No review matches',
   orders: 'No order matches',
   problems: 'No problem matches',
@@ -68,6 +72,10 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
     validFrom: new Date().toISOString(), validTo: new Date(Date.now() + 30 * DAY).toISOString(),
   });
   await recordPayment(market, shop, 4_00);
+  const seller = await market.person();
+  await seller.call(api.askToJoin, { businessName: 'Gupta Water', addressLine: '4 Ring Road', note: LONG_REASON });
+  await admin.call(adminApi.suspendCustomer, { id: seller.id, reason: 'Prank orders' });
+  const draft = await market.draftShop();
   const orphaned = await market.shop({ name: 'Ownerless Water' });
   await eraseAtOnce(market, orphaned.owner);
   await market.advance(3 * HOUR);
@@ -83,6 +91,9 @@ export async function arrangeOffice(market: Market): Promise<OfficePage[]> {
     { name: 'supplier, pending', link: at(`suppliers/${pending.id}/show`), shows: 'outside the served area' },
     { name: 'supplier, changes', link: supplier, shows: 'Requested changes', loads: true },
     { name: 'supplier, owner erased', link: at(`suppliers/${orphaned.id}/show`), shows: 'Invite a new owner' },
+    { name: 'correcting a draft', link: at(`suppliers/${draft.id}`), shows: 'Then click the map' },
+    { name: 'requests to sell', link: at('applicants'), shows: 'Gupta Water' },
+    { name: 'suspended customers', link: at('suspended'), shows: 'Prank orders' },
     { name: 'changing the owner', link: supplier, press: 'Change the owner', shows: 'Check who is asking' },
     { name: 'approving', link: supplier, press: 'Approve the changes', shows: 'Tick only' },
     { name: 'reviews', link: at('reviews'), shows: LONG_REASON, loads: true },

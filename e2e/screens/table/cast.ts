@@ -1,5 +1,5 @@
 // Names and texts as long as real ones get, to find what they would break.
-import { api, type Order, trackRecordRules, trustChecks } from '@water/core';
+import { api, type Order, trackRecordRules, trustChecks, after, DAY, indianDay } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import type { Person } from '../../../apps/server/test/support/client';
 import {
@@ -75,17 +75,18 @@ export async function trustedShop(market: Market): Promise<TestShop> {
     fssaiExpiresOn: '2099-03-31',
     labReport: {
       lab: 'National Capital Water and Food Testing Laboratory',
-      testedOn: '2025-11-20',
+      brand: 'Bisleri',
+      testedOn: indianDay(after(await market.advance(0), -40 * DAY)),
       tds: 118,
       ph: 7.2,
     },
   });
   await shop.owner.call(api.uploadDocument, { kind: 'lab_report', upload: photo });
   await shop.owner.call(api.submitShop);
-  const [admin, regular] = [await market.admin(), await market.customer()];
+  const admin = await market.admin();
   await admin.call(adminApi.approveSupplier, { id: shop.id, checks: [...trustChecks] });
   for (let made = 0; made < trackRecordRules.minOrders; made++)
-    await market.order(regular, shop, 'delivered');
+    await market.order(await market.customer(), shop, 'delivered');
   return shop;
 }
 

@@ -6,6 +6,7 @@ import { numbers } from './numbers';
 import { ordering } from './ordering';
 import { problems } from './problems';
 import { selling } from './selling';
+import { trust } from './trust';
 
 /** Every screen of the app, in each state worth seeing. */
 export const screenGroups = {
@@ -16,5 +17,6 @@ export const screenGroups = {
   numbers,
   driving,
   problems,
+  trust,
   approval,
 };

@@ -8,6 +8,7 @@ import { oversightEndpoints } from './api/admin/oversight';
 import { problemAdminEndpoints } from './api/admin/problems';
 import { settlementEndpoints } from './api/admin/settlements';
 import { statementEndpoints } from './api/admin/statements';
+import { trustEndpoints } from './api/admin/trust';
 import { vettingEndpoints } from './api/admin/vetting';
 
 export * from './api/admin/audited';
@@ -18,6 +19,7 @@ export * from './api/admin/moderation';
 export * from './api/admin/operator';
 export * from './api/admin/oversight';
 export * from './api/admin/problems';
+export * from './api/admin/trust';
 export * from './api/admin/vetting';
 export * from './squares';
 
@@ -33,5 +35,6 @@ export const adminApi = {
   ...problemAdminEndpoints,
   ...settlementEndpoints,
   ...statementEndpoints,
+  ...trustEndpoints,
   ...vettingEndpoints,
 };

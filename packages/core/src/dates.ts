@@ -1,4 +1,5 @@
 import { cleanTyped } from './text';
+import { DAY } from './time';
 
 const ENGLISH_MONTHS =
   'january february march april may june july august september october november december'.split(
@@ -38,4 +39,16 @@ export function parseIndianDate(text: string): string | null {
 /** `YYYY-MM-DD` as it is typed in India: `DD/MM/YYYY`. */
 export function toIndianDate(day: string): string {
   return day.split('-').reverse().join('/');
+}
+
+/** The same day of a later or earlier month, or that month's last day, as PostgreSQL counts. */
+export function addMonths(day: string, months: number): string {
+  const start = new Date(day);
+  const moved = new Date(Date.UTC(start.getUTCFullYear(), start.getUTCMonth() + months + 1, 0));
+  moved.setUTCDate(Math.min(start.getUTCDate(), moved.getUTCDate()));
+  return moved.toISOString().slice(0, 10);
+}
+
+export function daysBetween(earlier: string, later: string): number {
+  return (Date.parse(later) - Date.parse(earlier)) / DAY;
 }

@@ -121,6 +121,10 @@ const rules = {
   changes_rejected: { ...ofStanding, look: 'bad' },
   licence_expires_in_30_days: { ...ofStanding, look: 'warning' },
   licence_expires_in_7_days: { ...ofStanding, look: 'warning' },
+  lab_badge_ends_in_30_days: { ...ofStanding, look: 'warning' },
+  lab_badge_ends_in_7_days: { ...ofStanding, look: 'warning' },
+  lab_badge_lapsed: { ...ofStanding, look: 'bad' },
+  join_request_declined: { ...ofStanding, look: 'bad', opens: { customer: '/sell' } },
   licence_lapsed: { ...ofStanding, look: 'bad' },
 
   platform_payment_received: ofBooks,

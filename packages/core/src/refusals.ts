@@ -62,6 +62,8 @@ export type RefusalCause =
   | 'last_code_good'
   | 'chat_closed'
   | 'rating_closed'
+  | 'was_on_team'
+  | 'invitation_declined'
   | 'problem_reported'
   | 'problem_too_late'
   | 'problem_moved_on'

@@ -2,6 +2,7 @@ import { api, hasOpenClaim, isOpenRefundStatus, mayAct, type Order } from '@wate
 import { adminApi } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { RadioButtonGroupInput, required } from 'react-admin';
+import { SuspendCustomer } from '../customers/Suspensions';
 import { Action, ReasonInput } from '../parts/Action';
 import { request } from '../server/request';
 
@@ -43,6 +44,7 @@ export function OrderActions({ order }: { order: Order }): ReactElement {
   const refund = order.refund?.status;
   return (
     <>
+      {order.customerId && <SuspendCustomer id={order.customerId} />}
       {mayAct('admin', 'fail', order) && (
         <Action<Answered>
           label="Fail the order"

@@ -24,7 +24,7 @@ function Moderation({
           label="Keep"
           explanation="The review stays as it is, and its reports are closed."
           done="Reports closed"
-          run={() => request(adminApi.dismissReports, { id })}
+          run={() => request(adminApi.dismissReports, { id, upTo: reports.at(-1)?.at })}
         />
       )}
       {moderation === 'visible' && (

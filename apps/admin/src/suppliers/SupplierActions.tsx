@@ -1,16 +1,17 @@
+import { Alert, Button } from '@mui/material';
 import { type TrustCheck, trustChecks } from '@water/core';
 import { adminApi, type SupplierFile } from '@water/core/admin';
 import type { ReactElement } from 'react';
-import { CheckboxGroupInput, required, TextInput } from 'react-admin';
+import { CheckboxGroupInput, LinkBase, required, TextInput, useRedirect } from 'react-admin';
 import { Action, ReasonedAction } from '../parts/Action';
 import { PhoneInput } from '../parts/inputs';
 import { request } from '../server/request';
 import { nextStepAfterErasure } from './lost-owner';
-import { asRequested } from './vetted-facts';
+import { asRequested, whyNoLabBadge } from './vetted-facts';
 
 const checklist: Record<TrustCheck, string> = {
   licence: 'The licence photo is readable and matches the name and number',
-  lab_report: 'The lab report matches the figures given',
+  lab_report: 'The lab report matches the brand, date and figures given',
   address: 'The address and pin are where the business is',
   upi: "The UPI id is the business's own",
 };
@@ -27,8 +28,9 @@ function Approval({
   changes?: boolean;
 }): ReactElement {
   const { id, revision, labReport, upiId } = changes ? asRequested(file) : file;
+  const labFault = labReport && whyNoLabBadge(labReport);
   const given = trustChecks.filter(
-    (check) => (check !== 'lab_report' || labReport) && (check !== 'upi' || upiId),
+    (check) => (check !== 'lab_report' || (labReport && !labFault)) && (check !== 'upi' || upiId),
   );
   return (
     <Action<{ checks: TrustCheck[]; reason?: string | null }>
@@ -46,6 +48,7 @@ function Approval({
         })
       }
     >
+      {labFault && <Alert severity="warning">The lab report cannot be ticked: {labFault}.</Alert>}
       <CheckboxGroupInput
         source="checks"
         label="Checklist"
@@ -64,8 +67,23 @@ function Approval({
 
 export function SupplierActions({ file }: { file: SupplierFile }): ReactElement {
   const { id, status, revision } = file;
+  const redirect = useRedirect();
   return (
     <>
+      {status === 'draft' && (
+        <>
+          <Button variant="outlined" component={LinkBase} to={`/suppliers/${id}`}>
+            Correct the draft
+          </Button>
+          <Action
+            label="Delete the draft"
+            look="danger"
+            explanation="Its details, papers, products and invitations go, and anyone who has joined it becomes a customer again. This cannot be undone."
+            done="Draft deleted"
+            run={() => request(adminApi.deleteDraft, { id }).then(() => redirect('/suppliers'))}
+          />
+        </>
+      )}
       {!file.owner && (
         <Action<{ ownerPhone: string }>
           label="Invite an owner"

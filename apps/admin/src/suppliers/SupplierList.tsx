@@ -27,7 +27,10 @@ export function SupplierPills({ supplier }: { supplier: SupplierRow }): ReactEle
   );
 }
 
-export const describeRating = ({ ratingAvg, ratingCount }: SupplierRow): string =>
+export const describeRating = ({
+  ratingAvg,
+  ratingCount,
+}: Pick<SupplierRow, 'ratingAvg' | 'ratingCount'>): string =>
   ratingCount ? `${ratingAvg.toFixed(1)} (${ratingCount})` : 'New';
 
 const filters = [

@@ -1,5 +1,5 @@
 import { Alert, Link as OutsideLink, Stack } from '@mui/material';
-import { api, formatPaise, formatPhone, type Reply } from '@water/core';
+import { formatPaise, formatPhone, type Reply } from '@water/core';
 import type { adminApi, SupplierFile } from '@water/core/admin';
 import type { ReactElement } from 'react';
 import { Link } from 'react-admin';
@@ -8,8 +8,8 @@ import { formatDay, formatMoment, formatReason, inWords } from '../parts/format'
 import { filtered } from '../parts/links';
 import { Facts, Panel, RecordPage, ShowRecord } from '../parts/Panel';
 import { Table } from '../parts/Table';
-import { useReply } from '../server/use-reply';
 import { nextStepAfterErasure } from './lost-owner';
+import { OutsideWarning } from './OutsideWarning';
 import { Papers } from './Papers';
 import { SupplierActions } from './SupplierActions';
 import { describeRating, SupplierPills } from './SupplierList';
@@ -61,7 +61,9 @@ function Details({ file }: { file: SupplierFile }): ReactElement {
               ? `Invited: ${formatPhone(invited)}`
               : 'None',
           'Floor charge': `${formatPaise(file.floorRatePaise)} a can for each floor above floor ${file.freeFloors}`,
-          Rating: describeRating(file),
+          Rating: file.ratingCount
+            ? `${describeRating(file)}; different customers: ${file.raters}`
+            : describeRating(file),
           Checked: file.checkDates
             .map(({ check, checkedAt }) => `${inWords(check)} (${formatDay(checkedAt)})`)
             .join(', '),
@@ -79,7 +81,6 @@ function Details({ file }: { file: SupplierFile }): ReactElement {
 
 function SupplierPage({ file }: { file: SupplierFile }): ReactElement {
   const { lat, lon } = asRequested(file);
-  const search = useReply(api.searchSuppliers, { lat, lon, limit: 1 }).data;
   return (
     <RecordPage
       title={file.name}
@@ -90,11 +91,7 @@ function SupplierPage({ file }: { file: SupplierFile }): ReactElement {
       <Details file={file} />
       <Papers file={file} />
       <Panel title="Pin and radius">
-        {search?.served === false && (
-          <Alert severity="warning">
-            This pin is outside the served area, so no customer would find the supplier.
-          </Alert>
-        )}
+        <OutsideWarning lat={lat} lon={lon} />
         <AreaMap area={file} requested={file.hasRequestedChanges ? asRequested(file) : undefined} />
         <OutsideLink
           href={`https://www.google.com/maps/search/?api=1&query=${lat},${lon}`}
@@ -116,7 +113,7 @@ function SupplierPage({ file }: { file: SupplierFile }): ReactElement {
             When: (row) => formatMoment(row.at),
             Step: (row) => inWords(row.kind),
             By: (row) =>
- row.actorName ?? (row.kind === 'owner_erased' ? 'The system' : 'A deleted account'),
+              row.actorName ?? (row.kind === 'owner_erased' ? 'The system' : 'A deleted account'),
             Reason: (row) => formatReason(row.reason),
           }}
         />

@@ -1,5 +1,25 @@
+import {
+  daysBetween,
+  indianDay,
+  labFaults,
+  labFaultWords,
+  labLimits,
+  type LabReport,
+} from '@water/core';
 import type { SupplierFile } from '@water/core/admin';
 import { formatDay } from '../parts/format';
+
+/** Empty for a report that can be ticked. */
+export function whyNoLabBadge(report: LabReport): string {
+  return labFaults(report, indianDay(new Date()))
+    .map((fault) => labFaultWords[fault])
+    .join(', and ');
+}
+
+function describeReport({ brand, lab, testedOn, tds, ph }: LabReport): string {
+  const age = daysBetween(testedOn, indianDay(new Date()));
+  return `${brand ?? 'No brand named'}, by ${lab}, ${formatDay(testedOn)} (${age} ${age === 1 ? 'day' : 'days'} old): TDS ${tds} (limit ${labLimits.tds}), pH ${ph} (limit ${labLimits.leastPh} to ${labLimits.mostPh})`;
+}
 
 /** What an admin vets, in words. */
 export function vettedFacts(file: SupplierFile): Record<string, string> {
@@ -10,9 +30,7 @@ export function vettedFacts(file: SupplierFile): Record<string, string> {
     Radius: `${file.serviceRadiusKm} km`,
     'FSSAI number': file.fssaiNumber ?? 'Not given',
     'Licence valid until': formatDay(file.fssaiExpiresOn) || 'No expiry given',
-    'Lab report': report
-      ? `${report.lab}, ${formatDay(report.testedOn)}: TDS ${report.tds}, pH ${report.ph}`
-      : 'None',
+    'Lab report': report ? describeReport(report) : 'None',
     'UPI id': file.upiId ?? 'None',
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { useOpenSupplierLink } from '@/hooks/browsing/useSupplierLink';
 import { useKeptOrders } from '@/hooks/my-orders/useKeptOrders';
 import { useRatingPrompt } from '@/hooks/my-orders/useRatingPrompt';
 import { useUnansweredOrder } from '@/hooks/checkout/useUnansweredOrder';
@@ -8,6 +9,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScree
 
 export default function CustomerLayout(): ReactElement {
   useKeptOrders();
+  useOpenSupplierLink();
   useRatingPrompt();
   useUnansweredOrder();
   return <ScreenStack />;

@@ -23,7 +23,7 @@ export default function Reviews(): ReactElement {
     >
       <ReviewList
         query={reviews}
-        starCounts={useGetShopQuery(undefined, FRESH).data?.starCounts}
+        ratings={useGetShopQuery(undefined, FRESH).data}
         stars={stars}
         onStars={setStars}
         actionsFor={(review) =>

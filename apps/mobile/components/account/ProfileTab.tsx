@@ -21,6 +21,7 @@ import { holds, outbox } from '@/services/outbox/outbox';
 import { confirm } from '@/services/feedback/dialogs';
 import { openPublicPage } from '@/services/account/public-pages';
 import { signOut } from '@/store/session-flow';
+import { describeReason } from '@/utils/reasons';
 import { DownloadRows } from './DownloadRows';
 import { LeaveTeamButton } from './LeaveTeamButton';
 import { OpenInvitations } from './OpenInvitations';
@@ -57,7 +58,8 @@ function DataRows({ deletionPending }: { deletionPending: boolean }): ReactEleme
 export function ProfileTab(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { name, phone, role, supplierId, isOwner, deletionRequestedAt } = useUser();
+  const { name, phone, role, supplierId, isOwner, deletionRequestedAt, suspensionReason } =
+    useUser();
   const leave = async (): Promise<void> => {
     const losses = [
       holds(outbox.get(), 'start') && t('account.signOutLosesStart'),
@@ -105,6 +107,13 @@ export function ProfileTab(): ReactElement {
           />
         </Notice>
       ) : null}
+      {suspensionReason ? (
+        <Notice
+          tone="danger"
+          title={t('trust.suspended.title')}
+          message={`${describeReason(suspensionReason)}\n${t('trust.suspended.effects')}`}
+        />
+      ) : null}
       <OpenInvitations />
       <Card gap="sm">
         {role === 'customer' && (
@@ -113,6 +122,18 @@ export function ProfileTab(): ReactElement {
               icon="location"
               title={t('account.addresses')}
               onPress={() => router.push('/addresses')}
+            />
+            <Divider />
+            <ListRow
+              icon="eye-off"
+              title={t('trust.hidden.title')}
+              onPress={() => router.push('/hidden')}
+            />
+            <Divider />
+            <ListRow
+              icon="storefront"
+              title={t('trust.sell.title')}
+              onPress={() => router.push('/sell')}
             />
             <Divider />
           </>

@@ -6,6 +6,7 @@ import { AlertBars } from '@/components/shop/orders/AlertBars';
 import { ScreenBanner } from '@/components/ui';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { useKeepSupplierLink } from '@/hooks/browsing/useSupplierLink';
 import { useLiveSession } from '@/hooks/live/useLiveSession';
 import { useOrderAlarm } from '@/hooks/shop/useOrderAlarm';
 import { useOrderChime } from '@/hooks/shop/useOrderChime';
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactElement | null {
   const ready = useStartUp();
   const user = useAppSelector((state) => state.session.user);
   const outdated = useOutdated();
+  useKeepSupplierLink(ready, Boolean(user?.name));
   if (!ready) return null;
   if (outdated) return <UpdateScreen />;
   const role = user?.name || user?.role === 'admin' ? user.role : undefined;

@@ -5,13 +5,13 @@ import { ChoiceGroup, Column, EmptyState, PagedList } from '@/components/ui';
 import type { PagedQuery } from '@/components/ui/PagedList';
 import { useGoBack } from '@/hooks/screen/useGoBack';
 import { ReviewCard } from './ReviewCard';
-import { BEST_FIRST, StarHistogram } from './StarHistogram';
+import { BEST_FIRST, type Ratings, StarHistogram } from './StarHistogram';
 
 const ALL = 0;
 
 interface Props {
   query: PagedQuery<Review>;
-  starCounts: number[] | undefined;
+  ratings: Ratings | undefined;
   /** The number of stars that `query` is filtered by, if any. */
   stars: number | undefined;
   onStars: (stars: number | undefined) => void;
@@ -19,17 +19,17 @@ interface Props {
 }
 
 /** The histogram, a filter by stars and the paged reviews, for a `Screen` that does not scroll. */
-export function ReviewList({ query, starCounts, stars, onStars, actionsFor }: Props): ReactElement {
+export function ReviewList({ query, ratings, stars, onStars, actionsFor }: Props): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const options = [
     { value: ALL, label: t('browse.reviews.all') },
     ...BEST_FIRST.map((value) => ({ value, label: String(value), icon: 'star' as const })),
   ];
-  const rated = stars !== undefined || starCounts?.some((count) => count > 0);
+  const rated = stars !== undefined || ratings?.starCounts.some((count) => count > 0);
   const header = (
     <Column>
-      {starCounts && <StarHistogram starCounts={starCounts} />}
+      {ratings && <StarHistogram of={ratings} />}
       <ChoiceGroup
         variant="chips"
         label={t('browse.reviews.filter')}

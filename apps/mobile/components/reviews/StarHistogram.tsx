@@ -1,3 +1,4 @@
+import type { SupplierPage } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +7,14 @@ import { color, radius, size, space } from '@/constants/theme';
 
 export const BEST_FIRST = [5, 4, 3, 2, 1];
 
-/** `starCounts` holds how many ratings gave 1 to 5 stars. Draws nothing until there is one. */
-export function StarHistogram({ starCounts }: { starCounts: number[] }): ReactElement | null {
+export type Ratings = Pick<SupplierPage, 'starCounts' | 'raters'>;
+
+/** Draws nothing until there is a rating. */
+export function StarHistogram({
+  of: { starCounts, raters },
+}: {
+  of: Ratings;
+}): ReactElement | null {
   const { t } = useTranslation();
   const total = starCounts.reduce((sum, count) => sum + count, 0);
   if (total === 0) return null;
@@ -40,6 +47,11 @@ export function StarHistogram({ starCounts }: { starCounts: number[] }): ReactEl
           })}
         </Column>
       </Row>
+      {total > 1 && raters > 0 && (
+        <Text variant="small" color="muted">
+          {t('trust.raters', { count: raters })}
+        </Text>
+      )}
     </Card>
   );
 }

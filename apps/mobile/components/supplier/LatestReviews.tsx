@@ -11,7 +11,7 @@ const SHOWN = 2;
 
 export function LatestReviews({ supplier }: { supplier: SupplierPage }): ReactElement {
   const { t } = useTranslation();
-  const { id, ratingCount, starCounts } = supplier;
+  const { id, ratingCount } = supplier;
   const { data } = useListReviewsInfiniteQuery(
     { id, limit: SHOWN },
     { skip: ratingCount === 0, refetchOnMountOrArgChange: true },
@@ -28,7 +28,7 @@ export function LatestReviews({ supplier }: { supplier: SupplierPage }): ReactEl
         </Card>
       ) : (
         <Column>
-          <StarHistogram starCounts={starCounts} />
+          <StarHistogram of={supplier} />
           {data?.pages[0]?.items.map((review) => (
             <ReviewCard key={review.id} review={review} />
           ))}

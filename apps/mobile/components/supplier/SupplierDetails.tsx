@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeliverTo } from '@/components/addresses/DeliverTo';
+import { HideSupplier } from '@/components/blocking/HideSupplier';
 import { Notice } from '@/components/ui';
 import type { Doorstep } from '@/hooks/addresses/useDoorstep';
 import { reaches } from '@/utils/suppliers';
@@ -36,6 +37,7 @@ export function SupplierDetails(props: Props): ReactElement {
       <LatestReviews supplier={supplier} />
       <WeekHours supplier={supplier} />
       <DeliveryArea {...props} />
+      <HideSupplier supplier={supplier} />
     </>
   );
 }

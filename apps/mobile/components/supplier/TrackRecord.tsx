@@ -7,7 +7,7 @@ import { Measure } from './Measure';
 
 export function TrackRecord({ trackRecord }: Pick<SupplierPage, 'trackRecord'>): ReactElement {
   const { t } = useTranslation();
-  const { days, minOrders } = trackRecordRules;
+  const { days, minOrders, minCustomers } = trackRecordRules;
   return (
     <Card gap="sm">
       <Text variant="strong">{t('browse.trust.record')}</Text>
@@ -26,7 +26,7 @@ export function TrackRecord({ trackRecord }: Pick<SupplierPage, 'trackRecord'>):
       <Text variant="small" color="muted">
         {trackRecord
           ? t('browse.trust.recordBasis', { orders: trackRecord.orders, days })
-          : t('browse.trust.noRecord', { orders: minOrders, days })}
+          : t('browse.trust.noRecord', { orders: minOrders, customers: minCustomers, days })}
       </Text>
       {trackRecord && (
         <Text variant="small" color="muted">

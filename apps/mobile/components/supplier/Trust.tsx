@@ -1,4 +1,4 @@
-import { trustChecks, type SupplierPage } from '@water/core';
+import { labLimits, trustChecks, type SupplierPage } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Icon, type IconName, Row, Sheet, Text, TitleRow } from '@/components/ui';
@@ -13,7 +13,14 @@ export function Trust({ supplier }: { supplier: SupplierPage }): ReactElement {
   const { checks, checkDates, fssaiNumber, labReport, trackRecord, acceptsUpi } = supplier;
   const figures = {
     licence: t('browse.trust.number', { fssaiNumber }),
-    lab_report: labReport && t('browse.trust.figures', { tds: labReport.tds, ph: labReport.ph }),
+    lab_report:
+      labReport &&
+      [
+        labReport.brand,
+        t('browse.trust.figures', { ...labLimits, most: labLimits.tds, ...labReport }),
+      ]
+        .filter(Boolean)
+        .join(' · '),
     address: null,
     upi: null,
   };

@@ -1,9 +1,9 @@
-import { trustChecks, type LabReport, type SupplierPage } from '@water/core';
+import { trustChecks, type SupplierPage } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Icon, Row, Text } from '@/components/ui';
 import { formatDate } from '@/utils/dates';
-import { Measure } from './Measure';
+import { LabFigures } from './LabFigures';
 import { TrackRecord } from './TrackRecord';
 
 interface Props {
@@ -58,23 +58,6 @@ function Checks({ supplier }: Props): ReactElement {
           </Row>
         );
       })}
-    </Card>
-  );
-}
-
-function LabFigures({ report, checked }: { report: LabReport; checked: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const source = t('browse.trust.testedBy', { lab: report.lab, date: formatDate(report.testedOn) });
-  return (
-    <Card gap="sm">
-      <Text variant="strong">{t('browse.trust.lab')}</Text>
-      <Row align="fill">
-        <Measure value={String(report.tds)} label={t('browse.trust.tds')} />
-        <Measure value={String(report.ph)} label={t('browse.trust.ph')} />
-      </Row>
-      <Text variant="small" color="muted">
-        {checked ? source : `${source} ${t('browse.trust.ownWord')}`}
-      </Text>
     </Card>
   );
 }

@@ -170,6 +170,7 @@ export const approval = {
     rejected: 'Not approved',
     suspended: 'Suspended',
     owner_erased: 'Owner’s account deleted',
+    licence_checked: 'Licence checked again',
     handed_over: 'Handed to a new owner',
     reinstated: 'Reinstated',
     changes_requested: 'Changes requested',

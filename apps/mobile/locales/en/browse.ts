@@ -47,7 +47,7 @@ export const browse = {
     },
     rating: {
       label: 'Top rated',
-      rule: 'By average stars, after adding {{number}} imaginary ratings of {{stars}} to everyone, so that one rave cannot beat a long record.',
+      rule: 'By average stars, counting only each customer’s latest rating, and adding {{number}} imaginary ratings of {{stars}} to everyone, so that one rave cannot beat a long record.',
     },
     price: {
       label: 'Cheapest',
@@ -185,7 +185,7 @@ export const browse = {
     cashOnly: 'Cash on delivery',
   },
   trust: {
-    figures: 'TDS {{tds}} · pH {{ph}}',
+    figures: 'TDS {{tds}} (limit {{most}}) · pH {{ph}} ({{leastPh}} to {{mostPh}})',
     delivered: '{{rate}} of {{orders}} recent orders delivered',
     unchecked: 'Not checked: {{checks}}',
     timeFromRecord:
@@ -197,15 +197,14 @@ export const browse = {
     checkedOn: 'Checked on {{date}}',
     notChecked: 'Not checked',
     lab: 'Water test',
-    tds: 'TDS, mg per litre',
-    ph: 'pH',
     testedBy: 'Tested by {{lab}} on {{date}}.',
     ownWord: 'These are the supplier’s figures; we have not checked the report.',
     record: 'Track record',
     completed: 'of orders delivered',
     recordBasis:
-      'From {{orders}} orders in the last {{days}} days, leaving out those that customers cancelled or did not pay for.',
-    noRecord: 'Shown once a supplier has had {{orders}} orders in {{days}} days.',
+      'From {{orders}} orders in the last {{days}} days, leaving out those that customers cancelled or did not pay for. One customer’s undelivered orders count twice at most.',
+    noRecord:
+      'Shown once a supplier has had {{orders}} orders from {{customers}} customers in {{days}} days.',
   },
   area: {
     title: 'Delivery area',

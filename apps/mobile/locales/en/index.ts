@@ -14,6 +14,7 @@ import { orders } from './orders';
 import { problems } from './problems';
 import { refusals } from './refusals';
 import { shop } from './shop';
+import { trust } from './trust';
 
 export const en = {
   account,
@@ -32,4 +33,5 @@ export const en = {
   problems,
   refusals,
   shop,
+  trust,
 };

@@ -82,6 +82,8 @@ export const refusals = {
     coupon_used_up: 'This coupon has run out.',
     same_product: 'This brand and size is already in your catalogue. Edit that product instead.',
     product_deleted: 'A product in this order has been deleted.',
+    was_on_team: 'You were on this supplier’s team in the last 6 months, so you cannot rate it.',
+    invitation_declined: 'This person declined. You can invite them again 7 days after that.',
     already_replied: 'You have already replied to this review.',
     open_orders: 'Wait until your open orders are finished.',
     open_refunds: 'Wait until your refund is finished.',

@@ -169,6 +169,7 @@ export const approval: typeof english = {
     rejected: 'मंज़ूर नहीं हुआ',
     suspended: 'निलंबित हुआ',
     owner_erased: 'मालिक का खाता मिटा',
+    licence_checked: 'लाइसेंस फिर जाँचा गया',
     handed_over: 'नए मालिक को सौंपी गई',
     reinstated: 'बहाल हुआ',
     changes_requested: 'बदलाव माँगे गए',

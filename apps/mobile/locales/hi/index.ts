@@ -14,6 +14,7 @@ import { orders } from './orders';
 import { problems } from './problems';
 import { refusals } from './refusals';
 import { shop } from './shop';
+import { trust } from './trust';
 
 export const hi = {
   account,
@@ -32,4 +33,5 @@ export const hi = {
   problems,
   refusals,
   shop,
+  trust,
 };

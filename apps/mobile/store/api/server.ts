@@ -22,6 +22,7 @@ export const tagTypes = [
   'Products',
   'Team',
   'Books',
+  'Blocks',
   'Deletion',
 ] as const;
 

@@ -6,6 +6,7 @@ export const smsTemplateNames = [
   'deletion_code',
   'change_phone_code',
   'phone_changed',
+  'invited',
   'order_placed',
   'payment_claimed',
   'code_locked',

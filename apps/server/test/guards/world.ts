@@ -30,7 +30,8 @@ export async function buildWorld(url: string, market = new Market(url)) {
   });
   await customer.person.call(api.reportProblem, { id: delivered.id, kind: 'other', text: 'Late' });
   await customer.person.call(api.addProblemPhoto, { id: delivered.id, upload: photo });
-  const unwelcome = await market.order(await market.customer(), shop, 'delivered');
+  const outsider = await market.customer();
+  const unwelcome = await market.order(outsider, shop, 'delivered');
   const order = await market.order(customer, shop, 'out_for_delivery');
   for (const { id: driverId } of [replacedDriver, removedDriver])
     await owner.call(api.assignDriver, { id: order.id, driverId });
@@ -75,6 +76,10 @@ export async function buildWorld(url: string, market = new Market(url)) {
     coupon,
     otherAdmin,
     platformPayment: await recordPayment(market, shop, 5_00),
+    joinRequest: await outsider.person.call(api.askToJoin, {
+      businessName: 'Rao Water',
+      addressLine: 'Saket',
+    }),
     block: await owner.call(api.blockCustomer, { id: unwelcome.id }),
     invitation: await owner.call(api.inviteMember, {
       phone: otherCustomer.person.phone,

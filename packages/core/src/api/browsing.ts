@@ -14,11 +14,19 @@ export type SupplierSort = (typeof supplierSorts)[number];
 
 /** Sorting by rating counts this many imaginary ratings of this many stars, to discount small samples. */
 export const ratingPrior = { count: 5, stars: 3.5 } as const;
-/** Completion rate and typical time come from this many days, and appear from this many orders on. */
-export const trackRecordRules = { days: 90, minOrders: 10 } as const;
+/** Completion rate and typical time come from this many days, and appear from so many orders and customers on. */
+export const trackRecordRules = {
+  days: 90,
+  minOrders: 10,
+  minCustomers: 5,
+  /** How many of one customer's undelivered orders count. */
+  failuresEach: 2,
+} as const;
 
 export const labReportSchema = z.object({
   lab: field.name,
+  /** The brand whose water was tested. Reports given before version 0.2 name none. */
+  brand: field.name.optional(),
   testedOn: field.calendarDay,
   tds: field.wholeNumber(0, 5000),
   ph: z.number().min(0).max(14),
@@ -77,6 +85,8 @@ export const supplierPageSchema = listing.extend({
   upiLinkWorks: z.boolean(),
   /** How many ratings gave 1 to 5 stars, in that order. */
   starCounts: z.array(z.int()),
+  /** How many different customers those ratings come from. */
+  raters: z.int(),
   trackRecord: z
     .object({
       orders: z.int(),

@@ -8,6 +8,7 @@ import { chatEndpoints } from './chat';
 import { couponEndpoints } from './coupons';
 import { deliveryEndpoints } from './delivery';
 import { erasureEndpoints } from './erasure';
+import { joinRequestEndpoints } from './join-requests';
 import { notificationEndpoints } from './notifications';
 import { orderEndpoints } from './orders';
 import { paymentEndpoints } from './payments';
@@ -31,6 +32,7 @@ export const api = {
   ...couponEndpoints,
   ...deliveryEndpoints,
   ...erasureEndpoints,
+  ...joinRequestEndpoints,
   ...notificationEndpoints,
   ...orderEndpoints,
   ...paymentEndpoints,

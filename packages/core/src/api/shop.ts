@@ -28,6 +28,7 @@ export const supplierEventKinds = [
   'reinstated',
   'owner_erased',
   'handed_over',
+  'licence_checked',
   'changes_requested',
   'changes_approved',
   'changes_rejected',

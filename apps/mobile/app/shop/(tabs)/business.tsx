@@ -29,7 +29,7 @@ export default function Business(): ReactElement {
         {(shop) => (
           <>
             <StandingNotice shop={shop} />
-            <StarHistogram starCounts={shop.starCounts} />
+            <StarHistogram of={shop} />
           </>
         )}
       </Loaded>
@@ -61,6 +61,18 @@ export default function Business(): ReactElement {
           title={t('business.reviews.title')}
           subtitle={t('business.reviews.about')}
           onPress={() => router.push('/shop/reviews')}
+        />
+        <ListRow
+          icon="qr-code"
+          title={t('trust.share.title')}
+          subtitle={t('trust.share.about')}
+          onPress={() => router.push('/shop/share')}
+        />
+        <ListRow
+          icon="ban"
+          title={t('trust.blocked.title')}
+          subtitle={t('trust.blocked.about')}
+          onPress={() => router.push('/shop/blocked')}
         />
         <ListRow
           icon="shield-checkmark"

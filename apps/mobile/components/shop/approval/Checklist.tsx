@@ -2,9 +2,10 @@ import { wasApproved, type Shop } from '@water/core';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LabFigures } from '@/components/supplier/LabFigures';
 import { Card, Divider, ListRow, Pill, Section, Text } from '@/components/ui';
 import { useUser } from '@/hooks/account/useUser';
-import { describeFacts, progressOf } from '@/utils/approval';
+import { asRequested, describeFacts, progressOf } from '@/utils/approval';
 
 const ICONS = { details: 'storefront', area: 'map', licence: 'ribbon', lab: 'flask' } as const;
 const STATE_LOOKS = {
@@ -19,6 +20,7 @@ export function Checklist({ shop }: { shop: Shop }): ReactElement {
   const { t } = useTranslation();
   const { isOwner } = useUser();
   const facts = describeFacts(shop);
+  const { labReport } = asRequested(shop);
   const summaries = {
     details: shop.addressLine ?? undefined,
     area: t('approval.area.summary', { km: shop.serviceRadiusKm }),
@@ -49,6 +51,12 @@ export function Checklist({ shop }: { shop: Shop }): ReactElement {
           </Text>
         )}
       </Card>
+      {labReport && (
+        <LabFigures
+          report={labReport}
+          checked={shop.checks.includes('lab_report') && labReport === shop.labReport}
+        />
+      )}
     </Section>
   );
 }

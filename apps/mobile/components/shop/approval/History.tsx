@@ -13,6 +13,7 @@ const LOOKS = {
   suspended: { icon: 'ban', stopped: true },
   owner_erased: { icon: 'person-remove', stopped: true },
   handed_over: { icon: 'swap-horizontal' },
+  licence_checked: { icon: 'shield-checkmark' },
   reinstated: { icon: 'refresh' },
   changes_requested: { icon: 'create' },
   changes_approved: { icon: 'checkmark' },

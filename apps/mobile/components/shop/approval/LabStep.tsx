@@ -1,5 +1,5 @@
 import { useStore } from '@tanstack/react-form';
-import { indianDay, labReportSchema, toIndianDate, type Shop } from '@water/core';
+import { field, indianDay, labLimits, labReportSchema, toIndianDate, type Shop } from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -12,6 +12,7 @@ import { useStepForm } from './useStepForm';
 
 const rules = labReportSchema.shape;
 const typedReport = labReportSchema.extend({
+  brand: field.name,
   testedOn: typedDate(rules.testedOn.refine((day) => day <= indianDay(new Date()))),
   tds: typedNumber(rules.tds),
   ph: typedNumber(rules.ph),
@@ -19,6 +20,7 @@ const typedReport = labReportSchema.extend({
 const typed = z.object({
   hasReport: z.boolean(),
   lab: z.string(),
+  brand: z.string(),
   testedOn: z.string(),
   tds: z.string(),
   ph: z.string(),
@@ -41,6 +43,7 @@ export function LabStep({ shop }: { shop: Shop }): ReactElement {
     {
       hasReport: report !== null,
       lab: report?.lab ?? '',
+      brand: report?.brand ?? '',
       testedOn: toIndianDate(report?.testedOn ?? ''),
       tds: String(report?.tds ?? ''),
       ph: String(report?.ph ?? ''),
@@ -63,6 +66,9 @@ export function LabStep({ shop }: { shop: Shop }): ReactElement {
             <form.AppField name="lab">
               {(input) => <input.Text label={t('approval.lab.name')} autoCapitalize="words" />}
             </form.AppField>
+            <form.AppField name="brand">
+              {(input) => <input.Text label={t('trust.lab.brand')} autoCapitalize="words" />}
+            </form.AppField>
             <form.AppField name="testedOn">
               {(input) => (
                 <input.Text
@@ -77,6 +83,7 @@ export function LabStep({ shop }: { shop: Shop }): ReactElement {
               {(input) => (
                 <input.Text
                   label={t('approval.lab.tds')}
+                  hint={t('trust.lab.tdsHint', labLimits)}
                   invalid={t('approval.lab.tdsInvalid')}
                   inputMode="numeric"
                 />
@@ -86,6 +93,7 @@ export function LabStep({ shop }: { shop: Shop }): ReactElement {
               {(input) => (
                 <input.Text
                   label={t('approval.lab.ph')}
+                  hint={t('trust.lab.phHint', labLimits)}
                   invalid={t('approval.lab.phInvalid')}
                   inputMode="decimal"
                 />

@@ -1,6 +1,7 @@
 import { formatPaise, mayAct, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BlockCustomerButton } from '@/components/blocking/BlockCustomerButton';
 import {
   AddressBlock,
   OrderBill,
@@ -67,6 +68,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
         </Card>
       </Section>
       {!lockMatters && attempts}
+      {order.customerId && <BlockCustomerButton order={order} />}
     </>
   );
 }

@@ -62,7 +62,7 @@ describe.each(engines)('the supplier page on %s', (engine) => {
     const kept = await read();
     await db
       .update(suppliers)
-      .set({ canPricePaise: 1, searchTerms: '', starCounts: [9, 9, 9, 9, 9] });
+      .set({ canPricePaise: 1, searchTerms: '', starCounts: [9, 9, 9, 9, 9], raters: 9 });
     await db.delete(trackRecords);
     await transact(rebuildSuppliers);
     expect(await read()).toEqual(kept);
@@ -85,7 +85,8 @@ describe.each(engines)('the supplier page on %s', (engine) => {
     await market().advance(90 * MINUTE);
     const entry = { id: slow.id, code: slow.deliveryCode ?? '', entryId: crypto.randomUUID() };
     await shop.driver.call(api.enterCode, entry);
-    for (let made = 0; made < 7; made++) await market().order(customer, shop, 'delivered');
+    for (let made = 0; made < 7; made++)
+      await market().order(await market().customer(), shop, 'delivered');
     expect(await record()).toBeNull();
 
     const ruling = { id: ignored.id, upheld: true, reason: 'The bank statement shows it' };

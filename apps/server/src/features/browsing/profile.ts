@@ -27,6 +27,7 @@ const publicColumns = {
   upiLinkWorks: suppliers.upiLinkWorks,
   checks: suppliers.checks,
   starCounts: suppliers.starCounts,
+  raters: suppliers.raters,
 };
 
 /** Select these from `suppliers`, left-joined to `trackRecords` on `ownTrackRecord`. */
@@ -35,6 +36,7 @@ export const profileColumns = {
   platformFeePaise: sql<number>`(select ${settings.platformFeePaise} from ${settings})`,
   record: packedOrNull({
     orders: trackRecords.orders,
+    customers: trackRecords.customers,
     delivered: trackRecords.delivered,
     upheld: trackRecords.upheld,
     typicalMinutes: trackRecords.typicalMinutes,

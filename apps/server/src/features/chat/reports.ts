@@ -4,6 +4,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform/database/database';
 import { inSequence, toPage } from '../../platform/database/paging';
 import { type Answer, route } from '../../platform/http/route';
+import { refuseIfSuspended } from '../../platform/principal';
 import { Refusal } from '../../platform/refusal';
 import { markRepeat } from '../../platform/repeats';
 import { users } from '../accounts/tables';
@@ -30,6 +31,7 @@ export const reportRoutes = [
   route(api.reportChat, ({ transact, user, params, body: { reason } }) =>
     transact(async (tx) => {
       const { order, party } = await lockOrder(tx, user, params.id, chatParties);
+      refuseIfSuspended(user);
       if (!order.customerId) throw new Refusal('invalid_state', 'This chat has been erased');
       const said = { reason, at: tx.now, handledAt: null };
       // One row for each reporter: other words put the chat back in the queue, the same add nothing.

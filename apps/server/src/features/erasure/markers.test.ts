@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { api, DAY, formatPhone, MINUTE, socketCloseCodes } from '@water/core';
+import { api, DAY, formatPhone, MINUTE, socketCloseCodes, indianDay } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { describe, expect, test } from 'vitest';
 import { type Person, signIn } from '../../../test/support/client';
@@ -169,6 +169,12 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     await ping(shop.driver, underWay.id, mark);
     await shop.driver.call(api.cannotDeliver, { id: underWay.id, reason: mark.text('setback') });
 
+    const asked = await person.call(api.askToJoin, {
+      businessName: mark.text('business'),
+      addressLine: mark.text('premises'),
+      note: mark.text('pitch'),
+    });
+    await admin.call(adminApi.declineJoinRequest, { id: asked.id, reason: mark.text('notyet') });
     await person.call(api.hideSupplier, { id: shop.id });
     await shop.owner.call(api.blockCustomer, { id });
 
@@ -260,7 +266,8 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     const customer = await market().customer();
     await market().order(customer, shop, 'delivered', { paymentMethod: 'upi' });
     const open = await market().order(customer, shop, 'accepted');
-    const labReport = { lab: mark.text('lab'), testedOn: '2025-12-01', tds: 90, ph: 7 };
+    const testedOn = indianDay(await market().advance(0));
+    const labReport = { lab: mark.text('lab'), testedOn, tds: 90, ph: 7 };
     await shop.owner.call(api.updateShop, { labReport });
     await shop.owner.call(api.uploadDocument, { kind: 'lab_report', upload: photo });
     await admin.call(adminApi.approveChanges, { id: shop.id, checks: ['lab_report'] });

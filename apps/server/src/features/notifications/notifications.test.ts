@@ -5,7 +5,9 @@ import { describeOnPostgres, engines, TestServer, useServer } from '../../../tes
 import { openSocket, type TestSocket } from '../../../test/support/socket';
 
 const smsTo = (market: TestServer, { phone }: Person) =>
-  market.sms.sent.filter((sms) => sms.phone === phone && sms.template !== 'sign_in_code');
+  market.sms.sent.filter(
+    (sms) => sms.phone === phone && !['sign_in_code', 'invited'].includes(sms.template),
+  );
 
 async function showNext(socket: TestSocket) {
   const { id } = await socket.next('notification', ({ kind }) => kind === 'order_placed');

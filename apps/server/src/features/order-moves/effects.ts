@@ -11,6 +11,7 @@ import { nextInvoiceNumber } from '../orders/invoice-numbers';
 import { issueInvoice } from '../orders/invoices';
 import type { Holder, OrderRow } from '../orders/tables';
 import { bookDelivery } from '../statements/book';
+import { queuePatternCheck } from '../ratings/patterns';
 import { queueRecount } from '../track-record/track-record';
 
 export type Explanation = Pick<
@@ -47,7 +48,10 @@ const refund: Step = async (tx, order) => {
   if (order.paymentStatus === 'paid') await openRefund(tx, order);
 };
 
-const recount: Step = (tx, order) => queueRecount(tx, [order.supplierId]);
+const recount: Step = async (tx, { supplierId, couponCode, status }) => {
+  await queueRecount(tx, [supplierId]);
+  if (couponCode && status === 'delivered') await queuePatternCheck(tx, [supplierId]);
+};
 
 /** For an order that will never be delivered. */
 const unwind = [freeCoupon, refund, recount, tallyUndelivered];

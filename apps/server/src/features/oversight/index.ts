@@ -14,6 +14,9 @@ import { presentOrder, selectOrders } from '../order-views/view';
 import { isWithAdmin, problems } from '../problems/tables';
 import { reviewReports } from '../ratings/tables';
 import { suppliers } from '../suppliers/tables';
+import { isWaitingToJoin } from '../vetting/join-requests';
+import { needsLicenceCheck } from '../vetting/licence-checks';
+import { joinRequests } from '../vetting/tables';
 import { listAudit } from './audit-log';
 import { concernFilters, numberOrPhoneFilter } from './order-filters';
 
@@ -36,6 +39,8 @@ export const oversight: Feature = {
         );
       return {
         approvals: await countWaiting(db, suppliers.sequence, isNotNull(suppliers.waitingSince)),
+        joinRequests: await countWaiting(db, joinRequests.sequence, isWaitingToJoin),
+        licenceChecks: await countWaiting(db, suppliers.sequence, needsLicenceCheck(call.now)),
         reportedReviews: await countWaiting(db, reviewReports.ratingId),
         problems: await countWaiting(db, problems.sequence, isWithAdmin),
         orders: concerns,

@@ -1,9 +1,10 @@
 import { ratingEndpoints as api } from '@water/core';
-import { moderationEndpoints as admin } from '@water/core/admin';
+import { adminApi as admin } from '@water/core/admin';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { refuseIfSuspended } from '../../platform/principal';
 import { dismissReports, listAllReviews, moderate } from './moderation';
+import { listPatterns, patternJob } from './patterns';
 import { rateOrder } from './rate';
 import {
   listPublicReviews,
@@ -17,7 +18,7 @@ export const ratings: Feature = {
   routes: [
     route(api.rateOrder, ({ transact, user, params, body }) => {
       refuseIfSuspended(user);
-      return transact((tx) => rateOrder(tx, user.id, params.id, body));
+      return transact((tx) => rateOrder(tx, user, params.id, body));
     }),
     route(api.getMyReview, ({ db, user, params }) => readOwnReview(db, user.id, params.id)),
     route(api.listReviews, (call) => listPublicReviews(call, call.params.id, call.query)),
@@ -38,8 +39,10 @@ export const ratings: Feature = {
     route(admin.voidReview, ({ transact, params, body }) =>
       transact((tx) => moderate(tx, params.id, 'void', body.reason)),
     ),
-    route(admin.dismissReports, ({ transact, params }) =>
-      transact((tx) => dismissReports(tx, params.id)),
+    route(admin.dismissReports, ({ transact, params, body }) =>
+      transact((tx) => dismissReports(tx, params.id, body.upTo)),
     ),
+    route(admin.listPatterns, listPatterns),
   ],
+  jobs: [patternJob],
 };

@@ -1,6 +1,6 @@
 import type { Page } from '@water/core';
 import type { moderatedReviewSchema, moderationEndpoints } from '@water/core/admin';
-import { and, desc, eq, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, lte, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Db } from '../../platform/database/database';
 import { sequenceBelow, toPage } from '../../platform/database/paging';
@@ -9,7 +9,7 @@ import { markRepeat } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
 import { users } from '../accounts/tables';
 import { suppliers } from '../suppliers/tables';
-import { moveStars } from './star-counts';
+import { lockRatingsBy, moveStars } from './star-counts';
 import { ratings, reviewReports } from './tables';
 
 type Moderated = z.input<typeof moderatedReviewSchema> & { sequence: number };
@@ -52,16 +52,25 @@ export async function listAllReviews(
   return toPage(await findReviews(db, filter, limit + 1), limit, (row) => row.sequence);
 }
 
-async function closeReports(tx: Tx, id: string, isNewRuling: boolean): Promise<Moderated> {
+async function closeReports(
+  tx: Tx,
+  id: string,
+  isNewRuling: boolean,
+  upTo?: string,
+): Promise<Moderated> {
   const { db } = tx;
-  const closed = await db.delete(reviewReports).where(eq(reviewReports.ratingId, id)).returning();
+  const seen = and(
+    eq(reviewReports.ratingId, id),
+    upTo ? lte(reviewReports.at, new Date(upTo)) : undefined,
+  );
+  const closed = await db.delete(reviewReports).where(seen).returning();
   if (!isNewRuling && closed.length === 0) markRepeat(tx);
   const [review] = await findReviews(db, eq(ratings.id, id), 1);
   return found(review, 'review');
 }
 
-export function dismissReports(tx: Tx, id: string): Promise<Moderated> {
-  return closeReports(tx, id, false);
+export function dismissReports(tx: Tx, id: string, upTo?: string): Promise<Moderated> {
+  return closeReports(tx, id, false, upTo);
 }
 
 export async function moderate(
@@ -71,12 +80,17 @@ export async function moderate(
   moderationReason: string,
 ): Promise<Moderated> {
   const { db } = tx;
+  const [author] = await db
+    .select({ id: ratings.customerId })
+    .from(ratings)
+    .where(eq(ratings.id, id));
+  await lockRatingsBy(tx, found(author, 'review').id);
   const [row] = await db.select().from(ratings).where(eq(ratings.id, id)).for('no key update');
   const before = found(row, 'review');
   if (before.moderation === moderation && before.moderationReason === moderationReason)
     return closeReports(tx, id, false);
   if (before.moderation === 'void') throw new Refusal('invalid_state', 'This review is void');
   await db.update(ratings).set({ moderation, moderationReason }).where(eq(ratings.id, id));
-  await moveStars(db, before, { ...before, moderation });
+  await moveStars(tx, before, { ...before, moderation });
   return closeReports(tx, id, true);
 }

@@ -1,13 +1,24 @@
-import { after, durations, mayAct, type ratingInput, type ratingSchema } from '@water/core';
-import { and, eq } from 'drizzle-orm';
+import {
+  after,
+  durations,
+  mayAct,
+  type ratingInput,
+  type ratingSchema,
+  addMonths,
+  indianDay,
+  startOfIndianDay,
+} from '@water/core';
+import { and, eq, gte } from 'drizzle-orm';
 import type { z } from 'zod';
 import { only } from '../../platform/database/rows';
+import type { Principal } from '../../platform/principal';
 import { found, Refusal } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
 import { broadcast } from '../../platform/sockets/broadcast';
+import { formerTeams } from '../accounts/tables';
 import { notify } from '../notifications/notify';
 import { orders } from '../orders/tables';
-import { moveStars } from './star-counts';
+import { lockRatingsBy, moveStars } from './star-counts';
 import { type RatingRow, ratings } from './tables';
 
 type Verdict = Pick<RatingRow, 'stars' | 'text'>;
@@ -40,16 +51,33 @@ async function editRating(tx: Tx, order: RatedOrder, verdict: Verdict): Promise<
   const edit = { ...verdict, edited: true, reply: null, repliedBy: null, repliedAt: null };
   const edited = only(await tx.db.update(ratings).set(edit).where(ofOrder).returning());
   if (edited.moderation !== 'void') await tellSupplier(tx, 'review_edited', order, edited);
-  await moveStars(tx.db, before, edited);
+  await moveStars(tx, before, edited);
   return edited;
+}
+
+const TEAM_COOLING_MONTHS = 6;
+
+async function refuseInsider({ db, now }: Tx, user: Principal, supplierId: string): Promise<void> {
+  const leftLately = and(
+    eq(formerTeams.userId, user.id),
+    eq(formerTeams.supplierId, supplierId),
+    gte(formerTeams.leftAt, startOfIndianDay(addMonths(indianDay(now), -TEAM_COOLING_MONTHS))),
+  );
+  if (user.supplierId === supplierId || (await db.$count(formerTeams, leftLately)) > 0)
+    throw new Refusal(
+      'invalid_state',
+      `Nobody who was on a supplier's team in the last ${TEAM_COOLING_MONTHS} months can rate it`,
+      { cause: 'was_on_team' },
+    );
 }
 
 export async function rateOrder(
   tx: Tx,
-  customerId: string,
+  user: Principal,
   orderId: string,
   { stars, text = null }: z.output<typeof ratingInput>,
 ): Promise<z.input<typeof ratingSchema>> {
+  const customerId = user.id;
   const { id, number, status, supplierId, paymentMethod, paymentStatus } = orders;
   // The lock keeps an erasure from unlinking the order meanwhile.
   const [row] = await tx.db
@@ -61,6 +89,8 @@ export async function rateOrder(
   if (!mayAct('customer', 'rate', order)) {
     throw new Refusal('invalid_state', 'Only a delivered order can be rated');
   }
+  await refuseInsider(tx, user, order.supplierId);
+  await lockRatingsBy(tx, customerId);
   const [created] = await tx.db
     .insert(ratings)
     .values({ orderId, customerId, supplierId: order.supplierId, stars, text, createdAt: tx.now })
@@ -68,7 +98,7 @@ export async function rateOrder(
     .returning();
   if (created) {
     await tellSupplier(tx, 'review_received', order, created);
-    await moveStars(tx.db, undefined, created);
+    await moveStars(tx, undefined, created);
   }
   const rating = created ?? (await editRating(tx, order, { stars, text }));
   broadcast(tx, [`user:${customerId}`], { event: 'order:changed', data: { orderId } });

@@ -1,10 +1,12 @@
 import { moderationStates } from '@water/core';
+import type { Finding } from '@water/core/admin';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -32,6 +34,8 @@ export const ratings = pgTable(
     stars: integer().notNull(),
     text: text(),
     edited: boolean().notNull().default(false),
+    /** Its author's one say in the ranking: their newest of this supplier that is not void. */
+    isLatest: boolean().notNull().default(false),
     reply: text(),
     repliedBy: uuid().references(() => users.id),
     repliedAt: moment(),
@@ -73,5 +77,23 @@ export const reviewReports = pgTable(
     primaryKey({ columns: [table.ratingId, table.reporterId] }),
     index().on(table.reporterId),
     mentionsIndex('review_report', table.reason),
+  ],
+);
+
+/** Has no foreign key, so that closing an order never waits for its supplier's row. */
+export const ratingPatterns = pgTable(
+  'rating_patterns',
+  {
+    supplierId: uuid().primaryKey(),
+    findings: jsonb().$type<Finding[]>().notNull().default([]),
+    /** Null while nothing stands out. */
+    noticedAt: moment(),
+    dueAt: moment(),
+  },
+  (table) => [
+    index().on(table.dueAt),
+    index()
+      .on(table.noticedAt, table.supplierId)
+      .where(sql`${table.noticedAt} is not null`),
   ],
 );

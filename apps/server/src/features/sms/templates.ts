@@ -20,6 +20,10 @@ const builtIn: Record<SmsTemplateName, Record<Language, string>> = {
     en: 'Water Marketplace: the account on this number has moved to another. If that was not you, contact us from the privacy page.',
     hi: 'वॉटर मार्केटप्लेस: इस नंबर का खाता दूसरे नंबर पर चला गया है। यह आपने नहीं किया तो प्राइवेसी पेज से हमसे संपर्क करें।',
   },
+  invited: {
+    en: 'Water Marketplace: you are invited to join a team. Sign in to the app with this number within 7 days to accept or decline.',
+    hi: 'वॉटर मार्केटप्लेस: आपको एक टीम से जुड़ने का न्योता है। जवाब देने के लिए 7 दिन में इस नंबर से ऐप में साइन इन करें।',
+  },
   order_placed: {
     en: 'Water Marketplace: new order {order}. Open the app to accept it within 15 minutes.',
     hi: 'वॉटर मार्केटप्लेस: नया ऑर्डर {order}। 15 मिनट में ऐप में स्वीकार करें।',

@@ -1,6 +1,7 @@
 import {
   everyDay,
   type Hours,
+  labLimits,
   type LabReport,
   type ProductKind,
   ratingPrior,
@@ -28,16 +29,20 @@ import { box, cube, multirange, onSphere, orDearest, tsvector } from './columns'
 const LAT_SPAN = 'service_radius_km / 110';
 const LON_SPAN = `${LAT_SPAN} / greatest(cosd(lat), 0.001)`;
 
-const sumOverStars = (term: (stars: number) => string): string =>
-  [1, 2, 3, 4, 5].map(term).join(' + ');
-const STARS_GIVEN = sumOverStars((stars) => `${stars} * star_counts[${stars}]`);
-const RATINGS = sumOverStars((stars) => `star_counts[${stars}]`);
+/** From its parts, since a generated column may not cast text to a date. */
+const TESTED_ON = `make_date(${[1, 2, 3]
+  .map((part) => `split_part(lab_report ->> 'testedOn', '-', ${part})::int`)
+  .join(', ')})`;
+const LAB_LAST_DAY = `(${TESTED_ON} + interval '${labLimits.months} months')::date`;
 
 /** A product in stock, as an array since a search reads many. */
 export type Offer = [brand: string, kind: ProductKind, sizeMl: number, pricePaise: number];
 
-/** When each licence notice is due, in days from the licence's last day. */
-export const licenceNoticeDays = [-30, -7, 1] as const;
+/** When each notice is due, in days from the last day of a licence or a lab badge. */
+export const noticeDays = [-30, -7, 1] as const;
+
+/** As ISO text, which sorts as time does. Null without the badge. */
+export const licenceCheckedAt = sql<string>`(checks ->> 'licence')`;
 
 /** What a search reads of every candidate comes first, where PostgreSQL reaches it soonest. */
 export const suppliers = pgTable(
@@ -63,10 +68,10 @@ export const suppliers = pgTable(
         `box(point(lon - ${LON_SPAN}, lat - ${LAT_SPAN}), point(lon + ${LON_SPAN}, lat + ${LAT_SPAN}))`,
       ),
     ),
-    /** The average, pulled towards the prior so that a few ratings count for little. */
+    /** The average over customers, pulled towards the prior so that a few count for little. */
     ratingScore: doublePrecision().generatedAlwaysAs(
       sql.raw(
-        `(${ratingPrior.count * ratingPrior.stars} + ${STARS_GIVEN})::float8 / (${ratingPrior.count} + ${RATINGS})`,
+        `(${ratingPrior.count * ratingPrior.stars} + rater_stars)::float8 / (${ratingPrior.count} + raters)`,
       ),
     ),
 
@@ -88,6 +93,9 @@ export const suppliers = pgTable(
     typicalMinutes: integer(),
     /** How many ratings gave 1 to 5 stars. Count and average follow from it. */
     starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
+    /** How many customers gave those, and the sum of each one's latest stars. */
+    raters: integer().notNull().default(0),
+    raterStars: integer().notNull().default(0),
     /** What an admin ticked, each with the ISO time of ticking. */
     checks: jsonb().$type<Partial<Record<TrustCheck, string>>>().notNull().default({}),
     hours: json()
@@ -110,7 +118,13 @@ export const suppliers = pgTable(
     revision: integer().notNull().default(0),
     licenceNoticesSent: integer().notNull().default(0),
     licenceNoticeOn: date().generatedAlwaysAs(
-      sql.raw(`fssai_expires_on + (array[${licenceNoticeDays.join()}])[licence_notices_sent + 1]`),
+      sql.raw(`fssai_expires_on + (array[${noticeDays.join()}])[licence_notices_sent + 1]`),
+    ),
+    labNoticesSent: integer().notNull().default(0),
+    labNoticeOn: date().generatedAlwaysAs(
+      sql.raw(
+        `case when checks -> 'lab_report' is not null then ${LAB_LAST_DAY} + (array[${noticeDays.join()}])[lab_notices_sent + 1] end`,
+      ),
     ),
     createdAt: moment().notNull(),
   },
@@ -127,6 +141,10 @@ export const suppliers = pgTable(
       index('suppliers_terms_index').using('gin', table.searchTerms).with({ fastupdate: false }),
       mentionsIndex('empties_terms', table.emptiesTerms),
       index().on(table.licenceNoticeOn).where(approved),
+      index()
+        .on(table.labNoticeOn)
+        .where(sql`${table.labNoticeOn} is not null`),
+      index('suppliers_licence_check_index').on(licenceCheckedAt, table.sequence).where(approved),
       index().on(table.sequence),
       index().on(table.status, table.sequence),
       index()

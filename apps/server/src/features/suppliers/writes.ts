@@ -48,8 +48,14 @@ export async function updateSupplier(
       ...(next.upiId !== before.upiId && { upiLinkWorks: false }),
       ...(moved && { cityCode: cityCodeOf(next) }),
       ...(next.fssaiExpiresOn !== before.fssaiExpiresOn && { licenceNoticesSent: 0 }),
+      ...(next.labReport?.testedOn !== before.labReport?.testedOn && { labNoticesSent: 0 }),
     })
     .where(eq(suppliers.id, before.id));
+}
+
+/** Whatever points to it must have gone first. */
+export async function deleteSupplier(db: Db, id: string): Promise<void> {
+  await db.delete(suppliers).where(eq(suppliers.id, id));
 }
 
 /** After the boundary has changed: puts every supplier in the city that now holds it. */
@@ -63,28 +69,35 @@ export async function resettleSuppliers(db: Db): Promise<void> {
       .where(eq(id, row.id));
 }
 
-export async function setLicenceNoticesSent(db: Db, id: string, sent: number): Promise<void> {
-  await db.update(suppliers).set({ licenceNoticesSent: sent }).where(eq(suppliers.id, id));
-}
+/** Stars before and after a change. Undefined is a rating that does not count. */
+type StarMove = [from: number | undefined, to: number | undefined];
 
-/** Moves one rating between bars of the histogram. Undefined is a rating that does not count. */
+/** Moves one rating between bars of the histogram, and its author's one say in the ranking. */
 export async function moveStarCount(
   db: Db,
   id: string,
-  from: number | undefined,
-  to: number | undefined,
+  [from, to]: StarMove,
+  [said = 0, says = 0]: StarMove,
 ): Promise<void> {
-  if (from === to) return;
+  if (from === to && said === says) return;
   const counts = [1, 2, 3, 4, 5].map(
     (stars) =>
       sql`${suppliers.starCounts}[${stars}] + ${Number(stars === to) - Number(stars === from)}`,
   );
-  await setStarCounts(db, [id], sql`array[${sql.join(counts, sql`, `)}]`);
+  await setStarCounts(db, [id], {
+    starCounts: sql`array[${sql.join(counts, sql`, `)}]`,
+    raters: sql`${suppliers.raters} + ${Math.sign(says) - Math.sign(said)}`,
+    raterStars: sql`${suppliers.raterStars} + ${says - said}`,
+  });
 }
 
-/** `starCounts` gives five numbers for the row of `suppliers` in hand. */
-export async function setStarCounts(db: Db, ids: string[], starCounts: SQL): Promise<void> {
-  await db.update(suppliers).set({ starCounts }).where(inArray(suppliers.id, ids));
+/** Each count speaks of the row of `suppliers` in hand. */
+export async function setStarCounts(
+  db: Db,
+  ids: string[],
+  counts: Record<'starCounts' | 'raters' | 'raterStars', SQL>,
+): Promise<void> {
+  await db.update(suppliers).set(counts).where(inArray(suppliers.id, ids));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { api } from '@water/core';
+import { api, durations } from '@water/core';
 import { and, eq, getTableColumns, gt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { expireRows } from '../../platform/database/expiry';
@@ -14,7 +14,8 @@ import { adminRoutes } from './admin-routes';
 import { listInvitations, readInvitation, takeInvitation } from './invitations';
 import { invite } from './invite';
 import { acceptInvitation, removeRole, tellOfLeaving } from './membership';
-import { invitations } from './tables';
+import { noteDeclined } from './pestering';
+import { invitationMarks, invitations } from './tables';
 
 function sentTo(userId: string): SQL {
   return sql`${invitations.phone} = (select ${users.phone} from ${users} where ${users.id} = ${userId})`;
@@ -29,7 +30,9 @@ export const team: Feature = {
     ),
 
     route(api.declineInvitation, async (call) => {
-      await call.transact((tx) => takeInvitation(tx, call.params.id, sentTo(call.user.id)));
+      await call.transact(async (tx) =>
+        noteDeclined(tx, await takeInvitation(tx, call.params.id, sentTo(call.user.id))),
+      );
       return {};
     }),
 
@@ -89,5 +92,8 @@ export const team: Feature = {
 
     ...adminRoutes,
   ],
-  jobs: [expireRows('delete expired invitations', invitations.expiresAt)],
+  jobs: [
+    expireRows('delete expired invitations', invitations.expiresAt),
+    expireRows('forget old invitations', invitationMarks.at, durations.invitation),
+  ],
 };

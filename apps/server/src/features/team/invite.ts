@@ -6,6 +6,7 @@ import { markRepeat } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
 import { users } from '../accounts/tables';
 import { announceInvitation } from './invitations';
+import { refuseIfDeclined, textInvitation } from './pestering';
 import { invitations } from './tables';
 
 export interface Offer {
@@ -27,6 +28,8 @@ export async function invite(
   if (isColleague && !isOwner) {
     throw new Refusal('already_exists', 'That number is already on the team', { field: 'phone' });
   }
+  // Only an admin invites an owner.
+  if (supplierId && !isOwner) await refuseIfDeclined(tx, phone, supplierId);
   const isOpenAlready = and(
     eq(invitations.phone, phone),
     supplierId ? eq(invitations.supplierId, supplierId) : isNull(invitations.supplierId),
@@ -34,13 +37,15 @@ export async function invite(
     eq(invitations.isOwner, isOwner),
     gt(invitations.expiresAt, tx.now),
   );
-  if (await tx.db.$count(invitations, isOpenAlready)) markRepeat(tx);
+  const isRepeat = (await tx.db.$count(invitations, isOpenAlready)) > 0;
   const terms = { role, isOwner, expiresAt: after(tx.now, durations.invitation) };
   const rows = await tx.db
     .insert(invitations)
     .values({ phone, supplierId, ...terms })
     .onConflictDoUpdate({ target: [invitations.phone, invitations.supplierId], set: terms })
     .returning({ id: invitations.id });
+  if (isRepeat) markRepeat(tx);
+  else await textInvitation(tx, { phone, supplierId }, invitee?.language ?? 'en');
   await announceInvitation(tx, { phone, supplierId });
   return only(rows).id;
 }

@@ -22,3 +22,15 @@ export const invitations = pgTable(
     index().on(table.expiresAt),
   ],
 );
+
+/** Kept for a week after the invitation has gone, so that nobody can be pestered with them. */
+export const invitationMarks = pgTable(
+  'invitation_marks',
+  {
+    phone: text().notNull(),
+    supplierId: uuid(),
+    kind: text({ enum: ['texted', 'declined'] }).notNull(),
+    at: moment().notNull(),
+  },
+  (table) => [index().on(table.phone), index().on(table.supplierId), index().on(table.at)],
+);

@@ -7,6 +7,8 @@ export const trackRecords = pgTable(
   {
     supplierId: uuid().primaryKey(),
     orders: integer().notNull().default(0),
+    /** How many different customers those came from. */
+    customers: integer().notNull().default(0),
     delivered: integer().notNull().default(0),
     /** Those of `delivered` with a problem that an admin upheld. */
     upheld: integer().notNull().default(0),

@@ -13,7 +13,7 @@ const markDue = prepared((db) =>
   db
     .insert(trackRecords)
     .select(
-      sql`select distinct id, 0, 0, 0, null::int, ${sql.placeholder('now')}::timestamptz
+      sql`select distinct id, 0, 0, 0, 0, null::int, ${sql.placeholder('now')}::timestamptz
         from unnest(${sql.placeholder('supplierIds')}::uuid[]) as id order by id`,
     )
     .onConflictDoUpdate({ target: trackRecords.supplierId, set: { dueAt: sql`excluded.due_at` } }),
@@ -32,15 +32,22 @@ const counts = sql`(${orders.claimRuling} is not distinct from 'upheld' or (
 
 export async function recount({ db, now }: Scope, supplierIds: string[]): Promise<void> {
   const since = after(now, -trackRecordRules.days * DAY).toISOString();
-  const delivered = sql`filter (where ${orders.status} = 'delivered')`;
-  const minutes = sql`extract(epoch from ${orders.closedAt} - ${orders.placedAt}) / 60`;
+  const isDelivered = sql`(${orders.status} = 'delivered')`;
+  // Erased customers cannot be told apart, so they share one allowance of undelivered orders.
   await db.execute(sql`
-    update ${trackRecords} set (orders, delivered, upheld, typical_minutes, due_at) = (
-      select count(*), count(*) ${delivered}, count(*) filter (where ${problems.outcome} = 'upheld'),
-        ceil(percentile_cont(0.5) within group (order by ${minutes}) ${delivered}),
-        min(${orders.closedAt}) + make_interval(hours => ${trackRecordRules.days * 24})
-      from ${orders} left join ${problems} on ${problems.orderId} = ${orders.id}
-      where ${orders.supplierId} = ${trackRecords.supplierId} and ${orders.closedAt} > ${since} and ${counts})
+    update ${trackRecords} set (orders, customers, delivered, upheld, typical_minutes, due_at) = (
+      select count(*), count(distinct customer_id), count(*) filter (where delivered),
+        count(*) filter (where outcome = 'upheld'),
+        ceil(percentile_cont(0.5) within group (order by minutes) filter (where delivered)),
+        min(closed_at) + make_interval(hours => ${trackRecordRules.days * 24})
+      from (
+        select ${orders.customerId}, ${orders.closedAt}, ${problems.outcome}, ${isDelivered} as delivered,
+          extract(epoch from ${orders.closedAt} - ${orders.placedAt}) / 60 as minutes,
+          row_number() over (
+            partition by ${isDelivered}, ${orders.customerId} order by ${orders.closedAt} desc) as nth
+        from ${orders} left join ${problems} on ${problems.orderId} = ${orders.id}
+        where ${orders.supplierId} = ${trackRecords.supplierId} and ${orders.closedAt} > ${since} and ${counts}
+      ) as closed where delivered or nth <= ${trackRecordRules.failuresEach})
     where ${inArray(trackRecords.supplierId, supplierIds)}`);
   const behind = await copyTypicalMinutes(db, supplierIds, typicalMinutesOf(sql`${suppliers}.id`));
   if (behind.length === 0) return;
@@ -62,16 +69,18 @@ export const trackRecordJob = eachDueRow({
 /** The typical time that `shownTrackRecord` would give. */
 function typicalMinutesOf(supplierId: SQL): SQL {
   return sql`(select record.typical_minutes from ${trackRecords} as record
-    where record.supplier_id = ${supplierId} and record.orders >= ${sql.raw(String(trackRecordRules.minOrders))})`;
+    where record.supplier_id = ${supplierId} and record.orders >= ${trackRecordRules.minOrders}
+      and record.customers >= ${trackRecordRules.minCustomers})`;
 }
 
 export function shownTrackRecord(
   record: Pick<
     typeof trackRecords.$inferSelect,
-    'orders' | 'delivered' | 'upheld' | 'typicalMinutes'
+    'orders' | 'customers' | 'delivered' | 'upheld' | 'typicalMinutes'
   > | null,
 ): SupplierPage['trackRecord'] {
-  if (!record || record.orders < trackRecordRules.minOrders) return null;
+  const { minOrders, minCustomers } = trackRecordRules;
+  if (!record || record.orders < minOrders || record.customers < minCustomers) return null;
   const { orders, delivered, upheld, typicalMinutes } = record;
   return {
     orders,

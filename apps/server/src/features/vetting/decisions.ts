@@ -1,4 +1,4 @@
-import type { TrustCheck } from '@water/core';
+import { indianDay, type TrustCheck } from '@water/core';
 import { Refusal } from '../../platform/refusal';
 import { markRepeat } from '../../platform/repeats';
 import type { Tx } from '../../platform/services';
@@ -8,6 +8,7 @@ import { dropUnusedLabPhoto, listPapers, promotePhotos, requestedKinds } from '.
 import { checksAfter, requireComplete, tick } from './evidence';
 import { type Actor, recordStep } from './history';
 import { discardRequest, requireRequest } from './owner-edits';
+import { hasLapsed } from './shop';
 import { lockSupplier, requireStatus, saveSupplier } from './supplier-row';
 
 interface Decision extends Actor {
@@ -52,6 +53,22 @@ export async function rejectSupplier(tx: Tx, id: string, actor: Decision): Promi
   await saveSupplier(tx, supplier, { status: 'rejected', waitingSince: null });
   await recordStep(tx, id, 'rejected', actor);
   await notify(tx, { staffOf: id }, 'supplier_rejected');
+}
+
+/** The yearly check. A licence that no longer holds is a reason to suspend. */
+export async function confirmLicence(tx: Tx, id: string, actor: Decision): Promise<void> {
+  const supplier = await lockSupplier(tx, id);
+  requireStatus(supplier, 'approved');
+  const { checks } = supplier;
+  if (checks.licence && indianDay(new Date(checks.licence)) === indianDay(tx.now))
+    return markRepeat(tx);
+  requireUnchanged(supplier, actor);
+  if (hasLapsed(supplier.fssaiExpiresOn, tx.now))
+    throw new Refusal('invalid_state', 'The licence has lapsed. Its owner must send the renewal');
+  await saveSupplier(tx, supplier, {
+    checks: { ...checks, ...tick(supplier, ['licence'], tx.now) },
+  });
+  await recordStep(tx, id, 'licence_checked', actor);
 }
 
 export async function setUpiLink(

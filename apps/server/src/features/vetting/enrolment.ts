@@ -12,6 +12,7 @@ import { insertSupplier } from '../suppliers/writes';
 import { invite } from '../team/invite';
 import { invitations } from '../team/tables';
 import { recordStep } from './history';
+import { grantJoinRequest } from './join-requests';
 import { readSupplierFile } from './shop';
 import { lockSupplier, requireStatus, saveSupplier } from './supplier-row';
 
@@ -60,10 +61,10 @@ async function findEarlier(
 }
 
 /** A resend may carry corrections, made while its admin thought that the first had failed. */
-async function correctDraft(
+async function applyResend(
   tx: Tx,
   id: string,
-  { ownerPhone, ...site }: Omit<NewSupplier, 'draftId'>,
+  { ownerPhone, ...site }: Omit<NewSupplier, 'draftId' | 'joinRequestId'>,
 ): Promise<void> {
   const supplier = await lockSupplier(tx, id);
   const { owner, invitedOwnerPhone } = await readSupplierFile(tx, id);
@@ -76,12 +77,13 @@ async function correctDraft(
 }
 
 export async function createSupplier(tx: Tx, adminId: string, sent: NewSupplier): Promise<string> {
-  const { draftId, ownerPhone, ...site } = sent;
+  const { draftId, joinRequestId, ownerPhone, ...site } = sent;
   const earlierId = await findEarlier(tx, sent);
   if (earlierId) {
-    await correctDraft(tx, earlierId, { ...site, ownerPhone });
+    await applyResend(tx, earlierId, { ...site, ownerPhone });
     return earlierId;
   }
+  if (joinRequestId) await grantJoinRequest(tx, joinRequestId);
   const id = await insertSupplier(tx, { ...site, id: draftId });
   await refreshListings(tx.db, [id]);
   await recordStep(tx, id, 'created', { actorId: adminId });

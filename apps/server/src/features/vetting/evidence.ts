@@ -1,4 +1,12 @@
-import { type DocumentKind, type Shop, type TrustCheck, trustChecks } from '@water/core';
+import {
+  type DocumentKind,
+  type Shop,
+  type TrustCheck,
+  trustChecks,
+  indianDay,
+  labFaults,
+  labFaultWords,
+} from '@water/core';
 import { invalidInput, Refusal } from '../../platform/refusal';
 import type { SupplierRow } from '../suppliers/tables';
 import type { Paper } from './documents';
@@ -37,6 +45,9 @@ export function requireComplete(profile: Profile, papers: Paper[]): void {
 export function tick(supplier: SupplierRow, ticked: TrustCheck[], now: Date): Checks {
   const empty = ticked.find((check) => supplier[vouchedFields[check][0]] === null);
   if (empty) throw invalidInput('checks', `has ${empty}, but the supplier gave none to check`);
+  const report = ticked.includes('lab_report') && supplier.labReport;
+  const [fault] = report ? labFaults(report, indianDay(now)) : [];
+  if (fault) throw invalidInput('checks', `has lab_report, but ${labFaultWords[fault]}`);
   return Object.fromEntries(ticked.map((check) => [check, now.toISOString()]));
 }
 

@@ -1,5 +1,5 @@
 import { shopEndpoints as shop } from '@water/core';
-import { vettingEndpoints as admin } from '@water/core/admin';
+import { adminApi as admin } from '@water/core/admin';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { checkPhoto } from '../../platform/photos/check';
@@ -8,16 +8,20 @@ import type { Transact, Tx } from '../../platform/services';
 import {
   approveChanges,
   approveSupplier,
+  confirmLicence,
   rejectChanges,
   rejectSupplier,
   setUpiLink,
 } from './decisions';
 import { listSuppliers } from './directory';
 import { readPhoto } from './documents';
+import { correctDraft, deleteDraft } from './drafts';
 import { createSupplier, inviteOwner } from './enrolment';
 import { handOver } from './handover';
 import { type Actor, listHistory, recordStep } from './history';
-import { licenceNoticeJob } from './licence-notices';
+import { joinRequestRoutes } from './join-requests';
+import { lapseJobs } from './lapse-notices';
+import { listLicenceChecks } from './licence-checks';
 import { discardRequest, editShop, submitShop, uploadPaper } from './owner-edits';
 import { readShop, readSupplierFile, type ShopReply, type SupplierFileReply } from './shop';
 import { suspendSupplier } from './suspension';
@@ -60,7 +64,9 @@ export const vetting: Feature = {
         await recordStep(tx, call.user.supplierId, 'changes_withdrawn', { actorId: call.user.id });
       }),
     ),
-    route(shop.listShopHistory, ({ db, user, query }) => listHistory(db, user.supplierId, query, 'supplier')),
+    route(shop.listShopHistory, ({ db, user, query }) =>
+      listHistory(db, user.supplierId, query, 'supplier'),
+    ),
 
     route(admin.listSuppliers, (call) => listSuppliers(call, call.query)),
     route(admin.createSupplier, ({ transact, user, body }) =>
@@ -70,7 +76,9 @@ export const vetting: Feature = {
     route(admin.getSupplierDocument, ({ db, params, query }) =>
       readPhoto(db, params.id, params.kind, query.stage),
     ),
-    route(admin.listSupplierHistory, ({ db, params, query }) => listHistory(db, params.id, query, 'admin')),
+    route(admin.listSupplierHistory, ({ db, params, query }) =>
+      listHistory(db, params.id, query, 'admin'),
+    ),
     route(admin.inviteOwner, (call) =>
       decide(call, (tx, id, { ownerPhone }) => inviteOwner(tx, id, ownerPhone)),
     ),
@@ -81,6 +89,14 @@ export const vetting: Feature = {
     route(admin.setUpiLink, (call) => decide(call, setUpiLink)),
     route(admin.approveChanges, (call) => decide(call, approveChanges)),
     route(admin.rejectChanges, (call) => decide(call, rejectChanges)),
+    route(admin.listLicenceChecks, listLicenceChecks),
+    route(admin.confirmLicence, (call) => decide(call, confirmLicence)),
+    route(admin.correctDraft, (call) => decide(call, (tx, id) => correctDraft(tx, id, call.body))),
+    route(admin.deleteDraft, async ({ transact, params }) => {
+      await transact((tx) => deleteDraft(tx, params.id));
+      return {};
+    }),
+    ...joinRequestRoutes,
   ],
-  jobs: [licenceNoticeJob],
+  jobs: lapseJobs,
 };

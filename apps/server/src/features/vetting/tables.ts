@@ -1,4 +1,5 @@
 import { documentKinds, documentStages, supplierEventKinds } from '@water/core';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, moment, primaryId, sequence } from '../../platform/database/columns';
 import { mentionsIndex } from '../../platform/database/free-text';
@@ -37,5 +38,32 @@ export const supplierEvents = pgTable(
     index().on(table.supplierId, table.sequence),
     index().on(table.actorId),
     mentionsIndex('supplier_event', table.reason),
+  ],
+);
+
+/** "Sell with us". One for each user, deleted once it has become a supplier and an invitation. */
+export const joinRequests = pgTable(
+  'join_requests',
+  {
+    id: primaryId(),
+    sequence: sequence(),
+    userId: uuid()
+      .notNull()
+      .unique()
+      .references(() => users.id),
+    businessName: text().notNull(),
+    addressLine: text().notNull(),
+    note: text(),
+    askedAt: moment().notNull(),
+    declinedAt: moment(),
+    declineReason: text(),
+  },
+  (table) => [
+    index('join_requests_waiting_index')
+      .on(table.sequence)
+      .where(sql`${table.declinedAt} is null`),
+    mentionsIndex('join_address', table.addressLine),
+    mentionsIndex('join_note', table.note),
+    mentionsIndex('join_decline_reason', table.declineReason),
   ],
 );

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { CONNAUGHT_PLACE, newPhone, NOIDA, photo } from '../../../test/support/market';
 import { engines, useServer } from '../../../test/support/server';
 
-const labReport = { lab: 'Shriram Institute', testedOn: '2020-01-15', tds: 90, ph: 7.2 };
+const labReport = { lab: 'Shriram Institute', testedOn: indianDay(new Date()), tds: 90, ph: 7.2 };
 const newPhoto = { ...photo, bytes: Uint8Array.of(...photo.bytes, 0) };
 const bytesOf = async (reply: Promise<Response>) =>
   new Uint8Array(await (await reply).arrayBuffer());

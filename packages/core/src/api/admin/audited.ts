@@ -35,6 +35,10 @@ export const auditedActions: Record<AdminWrite | 'failOrder' | 'readChat', Audit
   recordPlatformPayment: { says: 'Record payment', on: 'supplier' },
   reversePlatformPayment: { says: 'Reverse payment', on: 'supplier' },
   rejectChanges: { says: 'Reject changes', on: 'supplier' },
+  confirmLicence: { says: 'Check licence again', on: 'supplier' },
+  correctDraft: { says: 'Correct draft', on: 'supplier' },
+  deleteDraft: { says: 'Delete draft', on: 'supplier' },
+  declineJoinRequest: { says: 'Decline request to sell', on: null },
 
   failOrder: { says: 'Fail order', on: 'order' },
   settleClaim: { says: 'Settle claim', on: 'order' },

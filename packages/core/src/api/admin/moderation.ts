@@ -51,5 +51,7 @@ export const moderationEndpoints = defineEndpoints({
     ...decision,
     path: '/admin/reviews/:id/dismiss',
     summary: 'Close its reports and leave it as it is',
+    /** `upTo` is the time of the latest report that the admin saw. Later ones stay open. */
+    body: z.object({ upTo: field.instantInput.optional() }),
   },
 });

@@ -27,6 +27,8 @@ const sortedPage = field.pageQuery.extend({
 
 export const attentionSchema = z.object({
   approvals: z.int(),
+  joinRequests: z.int(),
+  licenceChecks: z.int(),
   reportedReviews: z.int(),
   problems: z.int(),
   orders: z.object({
@@ -72,7 +74,8 @@ export const oversightEndpoints = defineEndpoints({
   findOrders: {
     method: 'GET',
     path: '/admin/orders',
-    summary: "Orders, found by number, invoice number or the customer's phone (`q`), supplier, status or concern",
+    summary:
+      "Orders, found by number, invoice number or the customer's phone (`q`), supplier, status or concern",
     access: 'admin',
     query: sortedPage.extend({
       q: field.textUpTo(limits.name).optional(),
@@ -93,7 +96,7 @@ export const oversightEndpoints = defineEndpoints({
   listAudit: {
     method: 'GET',
     path: '/admin/audit',
-    summary: 
+    summary:
       "Everything that admins have done. `target` is an id, order number, supplier's name, coupon code, receipt or mobile number",
     access: 'admin',
     query: sortedPage.extend({

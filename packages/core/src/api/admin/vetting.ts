@@ -65,6 +65,7 @@ const approval = z.object({
   revision,
   reason: field.optionalText(limits.line),
 });
+const site = vettedFields.pick({ name: true, lat: true, lon: true, serviceRadiusKm: true });
 const withReason = z.object({ reason: field.reason });
 
 export const vettingEndpoints = defineEndpoints({
@@ -87,10 +88,27 @@ export const vettingEndpoints = defineEndpoints({
     path: '/admin/suppliers',
     summary: 'Create a supplier and invite its owner',
     access: 'admin',
-    body: vettedFields
-      .pick({ name: true, lat: true, lon: true, serviceRadiusKm: true })
-      .extend({ ownerPhone: field.phone, draftId: field.draftId }),
+    body: site.extend({
+      ownerPhone: field.phone,
+      draftId: field.draftId,
+      /** The request to sell here that this grants. */
+      joinRequestId: field.id.optional(),
+    }),
     reply: supplierFileSchema,
+  },
+  correctDraft: {
+    ...decision,
+    method: 'PATCH',
+    path: '/admin/suppliers/:id',
+    summary: "Correct a draft's name, pin or radius",
+    body: site.partial().extend({ was: field.was }),
+  },
+  deleteDraft: {
+    ...decision,
+    method: 'DELETE',
+    path: '/admin/suppliers/:id',
+    summary: 'Delete a draft. Anyone who has joined it becomes a customer again',
+    reply: field.done,
   },
   getSupplierFile: {
     ...decision,

@@ -34,12 +34,7 @@ export default function ReviewsScreen(): ReactElement {
       {isGone(query.error) ? (
         <SupplierGone />
       ) : (
-        <ReviewList
-          query={query}
-          starCounts={supplier?.starCounts}
-          stars={stars}
-          onStars={filter}
-        />
+        <ReviewList query={query} ratings={supplier} stars={stars} onStars={filter} />
       )}
     </Screen>
   );

@@ -19,7 +19,8 @@ const shops = classify(suppliers, {
     'cityCode', 'fssaiExpiresOn', 'ratingScore', 'canPricePaise', 'bottlePricePaise', 'openMinutes',
     'openRanges', 'brands', 'offers', 'cheapestOffers', 'listingVersion', 'typicalMinutes',
     'starCounts', 'hours', 'emptiesTerms', 'revision', 'licenceNoticesSent',
-    'licenceNoticeOn', 'upiLinkWorks', 'createdAt',
+    'licenceNoticeOn', 'labNoticesSent', 'labNoticeOn', 'raters', 'raterStars',
+    'upiLinkWorks', 'createdAt',
   ],
   personal: ['carePhone', 'upiId', 'labReport', 'checks', 'requestedChanges', 'waitingSince'],
   kept: ['name', 'searchTerms', 'fssaiNumber', 'addressLine', 'lat', 'lon', 'position', 'area'],
@@ -116,7 +117,7 @@ export const marketTables = [
     ],
   }),
   classify(trackRecords, {
-    plain: ['supplierId', 'orders', 'delivered', 'upheld', 'typicalMinutes', 'dueAt'],
+    plain: ['supplierId', 'orders', 'customers', 'delivered', 'upheld', 'typicalMinutes', 'dueAt'],
   }),
   classify(importedGeography, { plain: ['id', 'boundary', 'places'] }),
   classify(dailySales, {

@@ -3,6 +3,7 @@ import { auditLog } from '../../audit/tables';
 import { messages } from '../../chat/tables';
 import { orders } from '../../orders/tables';
 import { ratings, reviewReports } from '../../ratings/tables';
+import { joinRequests } from '../../vetting/tables';
 import { adminReason } from './admin-reasons';
 import { classify } from './classify';
 import { concerning, isAmong, isTheirOrder, isTheirReview, isThem } from './links';
@@ -59,7 +60,17 @@ const reports = classify(reviewReports, {
 const moderation = adminReason('moderationReason', ratings.moderationReason, ratings.id, 'review');
 
 const reviews = classify(ratings, {
-  plain: ['id', 'sequence', 'orderId', 'supplierId', 'stars', 'edited', 'moderation', 'createdAt'],
+  plain: [
+    'id',
+    'sequence',
+    'orderId',
+    'supplierId',
+    'stars',
+    'edited',
+    'isLatest',
+    'moderation',
+    'createdAt',
+  ],
   personal: ['customerId', 'text', 'reply', 'repliedBy', 'repliedAt', 'moderationReason'],
   holdings: [
     {
@@ -96,6 +107,7 @@ const audit = classify(auditLog, {
           sql`
         select ${orders.id}::text from ${orders} where ${orders.customerId} = ${id}
         union all select ${ratings.id}::text from ${ratings} where ${ratings.customerId} = ${id}
+        union all select ${joinRequests.id}::text from ${joinRequests} where ${joinRequests.userId} = ${id}
         union all select ${soleSupplierId}::text`,
         ),
       erase: ['note'],

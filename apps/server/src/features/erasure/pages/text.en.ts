@@ -95,6 +95,7 @@ export const en = {
       'Your phone number, to sign you in and to send urgent order updates by SMS.',
       'Your name, addresses and map pins, so that water reaches your door.',
       'Your orders, chats, reviews, problems that you report with their photos, and UPI references. UPI money goes straight to the supplier, and we never see a bank account or a PIN.',
+      'Suppliers that you hid or that blocked you, a suspension, and a request to sell here, to act on each.',
       'Your location, when you search, to find suppliers near you. It is not stored.',
       'A driver’s location, only while out for delivery.',
       'A supplier’s licence and lab report, to approve the shop.',

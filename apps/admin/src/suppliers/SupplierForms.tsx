@@ -1,13 +1,17 @@
-import { Autocomplete, TextField } from '@mui/material';
+import { Alert, Autocomplete, TextField } from '@mui/material';
 import { api, limits, type Point } from '@water/core';
+import { adminApi, type SupplierFile } from '@water/core/admin';
 import { type ReactElement, useState } from 'react';
 import { Create, maxValue, minValue, NumberInput, required, TextInput } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { type Area, AreaMap } from '../parts/AreaMap';
+import { EditPage } from '../parts/EditPage';
 import { InputRow, PageForm } from '../parts/Forms';
 import { PhoneInput } from '../parts/inputs';
 import { newDraftId } from '../server/draft-id';
+import { request } from '../server/request';
 import { useReply } from '../server/use-reply';
+import { OutsideWarning } from './OutsideWarning';
 
 function PinInputs(): ReactElement {
   const { setValue } = useFormContext<Area>();
@@ -44,6 +48,9 @@ function PinInputs(): ReactElement {
         area={lat && lon ? { lat, lon, serviceRadiusKm: serviceRadiusKm ?? 0 } : undefined}
         onPick={pick}
       />
+      {lat && lon && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? (
+        <OutsideWarning lat={lat} lon={lon} />
+      ) : null}
       <InputRow>
         <NumberInput source="lat" label="Latitude" validate={required()} />
         <NumberInput source="lon" label="Longitude" validate={required()} />
@@ -58,6 +65,12 @@ function PinInputs(): ReactElement {
   );
 }
 
+/** Where the form was opened from a request to sell. */
+function RequestedAddress(): ReactElement | undefined {
+  const address = useWatch<{ requestedAddress?: string }>().requestedAddress;
+  return address ? <Alert severity="info">The address that they gave: {address}</Alert> : undefined;
+}
+
 export function SupplierCreate(): ReactElement {
   const [draftId] = useState(newDraftId);
   return (
@@ -67,10 +80,27 @@ export function SupplierCreate(): ReactElement {
         <PhoneInput
           source="ownerPhone"
           label="Owner's mobile number"
-          helperText="The invitation shows when this number signs in to the app, and lasts 7 days."
+          helperText="The invitation is announced by SMS, shows in the app, and lasts 7 days."
         />
+        <RequestedAddress />
         <PinInputs />
       </PageForm>
     </Create>
+  );
+}
+
+type Site = Area & { name: string };
+
+export function DraftEdit(): ReactElement {
+  return (
+    <EditPage<SupplierFile, object, Site>
+      leaveTo="/suppliers"
+      toTyped={() => ({})}
+      fromTyped={({ name, lat, lon, serviceRadiusKm }) => ({ name, lat, lon, serviceRadiusKm })}
+      send={(edit, { id }) => request(adminApi.correctDraft, { ...edit, id })}
+    >
+      <TextInput source="name" label="Business name" validate={required()} />
+      <PinInputs />
+    </EditPage>
   );
 }
