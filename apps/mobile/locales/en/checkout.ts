@@ -83,7 +83,6 @@ export const checkout = {
   order: {
     title: 'Order',
     open: 'See the order',
-    chat: 'Chat',
     driver: 'Driver: {{name}}',
     seeWithCode: 'See the order and its code',
     cashReady: 'Keep {{total}} ready for the driver',

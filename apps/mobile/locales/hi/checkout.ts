@@ -84,7 +84,6 @@ export const checkout: typeof english = {
   order: {
     title: 'ऑर्डर',
     open: 'ऑर्डर देखें',
-    chat: 'चैट',
     driver: 'ड्राइवर: {{name}}',
     seeWithCode: 'ऑर्डर और उसका कोड देखें',
     cashReady: 'ड्राइवर के लिए {{total}} तैयार रखें',
