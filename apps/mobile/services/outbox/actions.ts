@@ -10,12 +10,11 @@ const saved = z.object({
   orderNumber: z.int(),
   /** When the driver did it. Version 0.1.0 did not note this. */
   at: z.string().nullable(),
+  /** The same by the phone's own clock, from which its age is worked out as it is sent. */
+  phoneTime: z.number().optional(),
 });
 
-/** By the phone's own clock, from which the age is worked out as it is sent. Version 0.1.0 lacks it. */
-const timed = saved.extend({ phoneTime: z.number().optional() });
-
-export const codeActionSchema = timed.extend({
+export const codeActionSchema = saved.extend({
   kind: z.literal('code'),
   code: z.string(),
   /** The newest code that the phone knew of. */
@@ -27,8 +26,8 @@ export type CodeAction = z.output<typeof codeActionSchema>;
 /** All that a driver can do with no signal. */
 export const actionSchema = z.discriminatedUnion('kind', [
   saved.extend({ kind: z.literal('start') }),
-  timed.extend({ kind: z.literal('arrived') }),
-  timed.extend({ kind: z.literal('setback'), reason: z.string() }),
+  saved.extend({ kind: z.literal('arrived') }),
+  saved.extend({ kind: z.literal('setback'), reason: z.string() }),
   codeActionSchema,
   saved.extend({ kind: z.literal('cash'), amountPaise: z.int().nullable() }),
 ]);

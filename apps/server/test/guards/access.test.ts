@@ -34,8 +34,8 @@ test('the tables name every route that the server has, and every frame that it t
 
 test('everyone outside a route’s row is turned away, and changes nothing', async () => {
   const before = await market().dump();
-  for (const [name, { who: admitted, input }] of Object.entries(routeTable)) {
-    for (const actor of everyone.filter((each) => !admitted.includes(each))) {
+  for (const [name, { who: admitted, noted = [], input }] of Object.entries(routeTable)) {
+    for (const actor of everyone.filter((each) => ![...admitted, ...noted].includes(each))) {
       const { status } = await world.people[actor].fetch(endpoints[name], input?.(world));
       const strangerToOrder =
         endpoints[name].path.startsWith('/orders/:id') && !parties.includes(actor);
@@ -44,6 +44,17 @@ test('everyone outside a route’s row is turned away, and changes nothing', asy
     }
   }
   expect(await market().dump()).toEqual(before);
+});
+
+test('those whose attempt is recorded are turned away too, and change no order', async () => {
+  const { orders } = await market().dump();
+  for (const [name, { noted = [], input }] of Object.entries(routeTable)) {
+    for (const actor of noted) {
+      const { status } = await world.people[actor].fetch(endpoints[name], input?.(world));
+      expect(status, `${name} as ${actor}`).toBe(404);
+    }
+  }
+  expect((await market().dump()).orders).toEqual(orders);
 });
 
 test('frames are taken from, and sent to, only the parties of the order', async () => {

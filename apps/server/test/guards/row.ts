@@ -9,6 +9,8 @@ export type RouteName = keyof typeof api | keyof typeof adminApi;
 export interface Row {
   /** Who is let in. */
   who: Actor[];
+  /** Who is turned away like a stranger, with the attempt recorded. */
+  noted?: Actor[];
   /** A well-formed request. */
   input?: (world: World) => object;
   /**

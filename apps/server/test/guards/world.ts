@@ -37,6 +37,7 @@ export async function buildWorld(url: string, market = new Market(url)) {
     await owner.call(api.assignDriver, { id: order.id, driverId });
   await owner.call(api.removeMember, { id: removedDriver.id });
   await owner.call(api.assignDriver, { id: order.id, driverId: driver.id });
+  await driver.call(api.startDelivery, { id: order.id });
 
   await admin.call(adminApi.inviteAdmin, { phone: otherAdmin.phone });
   await market.join(otherAdmin);

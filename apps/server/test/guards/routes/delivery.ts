@@ -38,6 +38,7 @@ export const deliveryRows = {
   listDriverLocks: { who: ['admin'] },
   enterCode: {
     who: ['driver'],
+    noted: ['replacedDriver', 'removedDriver'],
     input: ({ order }) => ({ ...entryFor(order), codeVersion: 1 }),
     spoils: true,
   },
