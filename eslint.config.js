@@ -55,7 +55,7 @@ const zones = [
 
 export default defineConfig(
   globalIgnores([
-    '**/{dist,.expo,.data,coverage,test-results,playwright-report}/',
+    '**/{dist,.expo,.data,test-results,playwright-report}/',
     'apps/mobile/{android,ios,expo-env.d.ts}',
   ]),
   { files: ['apps/mobile/**/*.{js,ts,tsx}'], extends: [expo] },
