@@ -28,4 +28,7 @@ test('the dashboard charts a week with its figures, maps unmet searches, and sup
   await expect(top).toContainText('Idle Water');
   await office.getByText('Orders, 90 days').click();
   await expect(top).toContainText('Busy Water');
+  await expect(office.getByRole('link', { name: 'Create a supplier' })).toBeInViewport({
+    ratio: 1,
+  });
 });

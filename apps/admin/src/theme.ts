@@ -93,6 +93,8 @@ export const theme = createTheme({
         },
       },
     },
+    // A wide table then scrolls within itself, and not the page.
+    RaList: { styleOverrides: { root: { '& .RaList-main': { minWidth: 0 } } } },
     RaCreate: formPage,
     RaEdit: formPage,
     RaShow: {

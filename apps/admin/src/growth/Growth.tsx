@@ -36,7 +36,7 @@ function Charts({ weeks }: { weeks: Week[] }): ReactElement {
         inPaise
       />
       <WeeklyChart
-        title="Platform fees"
+        title="Fees"
         weeks={weeks}
         parts={{ 'Before discounts': (week) => week.feesPaise }}
         inPaise

@@ -1,3 +1,4 @@
+import { Typography } from '@mui/material';
 import { type Reply, supplierStatuses } from '@water/core';
 import type { adminApi, PerformanceSort } from '@water/core/admin';
 import type { ReactElement } from 'react';
@@ -49,14 +50,21 @@ export function SupplierList(): ReactElement {
       opens
       columns={{
         Name: (row) => row.name,
-        Status: (row) => <SupplierPills supplier={row} />,
+        Status: (row) => (
+          <>
+            <SupplierPills supplier={row} />
+            {row.waitingSince && (
+              <Typography variant="caption" component="p" color="textSecondary">
+                Waiting since {formatMoment(row.waitingSince)}
+              </Typography>
+            )}
+          </>
+        ),
         Licence: (row) => row.fssaiNumber,
-        Radius: (row) => `${row.serviceRadiusKm} km`,
         Rating: describeRating,
         'Orders, 90 days': (row) => row.delivered,
         Completion: ({ completionRate: rate }) => rate !== null && `${Math.round(rate * 100)}%`,
         Problems: (row) => row.problems,
-        'Waiting since': (row) => formatMoment(row.waitingSince),
       }}
     />
   );
