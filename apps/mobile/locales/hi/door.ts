@@ -43,7 +43,7 @@ export const door: typeof english = {
   noteHint: 'इस पते के हर नए ऑर्डर के साथ दिखेगा',
   setPhrases: 'तैयार वाक्य, जो हर किसी को अपनी भाषा में दिखते हैं',
   unconfirmed: 'पहुँचा या नहीं, पता नहीं',
-  chatUnread: 'चैट · {{number}} नए',
+  chatUnread: 'चैट · नए: {{number}}',
   unread_one: '{{count}} नया संदेश',
   unread_other: '{{count}} नए संदेश',
   phrases: {
