@@ -1,10 +1,9 @@
 import * as Clipboard from 'expo-clipboard';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
-import { Button, Card, Column, Loaded, Notice, Screen, StackHeader, Text } from '@/components/ui';
-import { size, space } from '@/constants/theme';
+import { QrDrawing } from '@/components/QrDrawing';
+import { Button, Card, Loaded, Notice, Screen, StackHeader, Text } from '@/components/ui';
 import { linkToSupplier } from '@/services/account/supplier-link';
 import { toast } from '@/services/feedback/toast';
 import { handOverQrImage } from '@/services/payment/qr-image';
@@ -40,14 +39,11 @@ export default function ShareShop(): ReactElement {
               <Text variant="heading" align="center">
                 {name}
               </Text>
-              <Column accessible role="img" aria-label={t('trust.share.qr')} align="center">
-                <QRCode
-                  value={linkToSupplier(id)}
-                  size={size.qr + 2 * space.xl}
-                  quietZone={space.xl}
-                  getRef={(svg: Svg | null) => void (drawing.current = svg)}
-                />
-              </Column>
+              <QrDrawing
+                value={linkToSupplier(id)}
+                label={t('trust.share.qr')}
+                onDrawn={(svg) => void (drawing.current = svg)}
+              />
               <Text variant="small">{t('trust.share.how')}</Text>
               <Text variant="caption" color="muted" selectable testID="shop-link">
                 {linkToSupplier(id)}

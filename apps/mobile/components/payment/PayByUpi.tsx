@@ -2,8 +2,8 @@ import { formatPaise, type Order } from '@water/core';
 import * as Clipboard from 'expo-clipboard';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
+import { QrDrawing } from '@/components/QrDrawing';
 import { TimeLeft } from '@/components/my-order/TimeLeft';
 import {
   Button,
@@ -16,7 +16,6 @@ import {
   Text,
   TitleRow,
 } from '@/components/ui';
-import { size, space } from '@/constants/theme';
 import { useUpiApp } from '@/hooks/checkout/useUpiApp';
 import { toast } from '@/services/feedback/toast';
 import { handOverQrImage } from '@/services/payment/qr-image';
@@ -88,14 +87,11 @@ export function PayByUpi({ header, order, onMaybePaid }: Props): ReactElement {
             <Text variant="small">{t('checkout.pay.stepScan')}</Text>
           </Column>
         )}
-        <Column accessible role="img" aria-label={t('checkout.pay.qr')} align="center">
-          <QRCode
-            value={paymentLink(order)}
-            size={size.qr + 2 * space.xl}
-            quietZone={space.xl}
-            getRef={(svg: Svg | null) => void (drawing.current = svg)}
-          />
-        </Column>
+        <QrDrawing
+          value={paymentLink(order)}
+          label={t('checkout.pay.qr')}
+          onDrawn={(svg) => void (drawing.current = svg)}
+        />
         <Divider />
         <TitleRow
           aside={
