@@ -41,6 +41,8 @@ export const layers = {
   workflows: [
     'order-moves',
     'checkout',
+    'usual',
+    'schedules',
     'payments',
     'delivery',
     'disputes',

@@ -3,7 +3,9 @@ import ApplicantsIcon from '@mui/icons-material/AddBusinessOutlined';
 import SuspendedIcon from '@mui/icons-material/BlockOutlined';
 import PatternsIcon from '@mui/icons-material/QueryStatsOutlined';
 import LicencesIcon from '@mui/icons-material/VerifiedOutlined';
+import SchedulesIcon from '@mui/icons-material/CalendarMonthOutlined';
 import DeletionsIcon from '@mui/icons-material/DeleteOutlined';
+import MissedIcon from '@mui/icons-material/EventBusyOutlined';
 import AuditIcon from '@mui/icons-material/HistoryOutlined';
 import CouponsIcon from '@mui/icons-material/LocalOfferOutlined';
 import OrdersIcon from '@mui/icons-material/LocalShippingOutlined';
@@ -34,6 +36,7 @@ import { ProblemList } from './problems/ProblemList';
 import { ProblemShow } from './problems/ProblemShow';
 import { PatternList } from './reviews/PatternList';
 import { ReviewList } from './reviews/ReviewList';
+import { MissedDayList, ScheduleList } from './schedules/ScheduleList';
 import { authProvider } from './server/auth-provider';
 import { dataProvider } from './server/data-provider';
 import { SignIn } from './SignIn';
@@ -116,6 +119,13 @@ export function BackOffice(): ReactElement {
         list={OrderList}
         show={OrderShow}
         recordRepresentation={({ number }) => `#${number}`}
+      />
+      <Resource name="schedules" icon={SchedulesIcon} list={ScheduleList} />
+      <Resource
+        name="missed-days"
+        icon={MissedIcon}
+        list={MissedDayList}
+        options={{ label: 'Missed days' }}
       />
       <Resource
         name="locks"

@@ -21,6 +21,7 @@ export function followServer(): AppThunk<() => void> {
       onSocketEvent('order:changed', ({ orderId }) =>
         refetch(['Orders', orderTag(orderId), 'Team']),
       ),
+      onSocketEvent('schedule:changed', () => refetch(['Schedules'])),
       onSocketEvent('account:changed', () =>
         refetch([
           'Me',

@@ -88,3 +88,12 @@ export function formatWeekday(day: Weekday): string {
   // 1 January 2024 was a Monday.
   return formatWallClock(new Date(2024, 0, 1 + weekdays.indexOf(day)), 'EEEE');
 }
+
+export function formatShortWeekday(day: Weekday): string {
+  return formatWallClock(new Date(2024, 0, 1 + weekdays.indexOf(day)), 'EEE');
+}
+
+/** A day near at hand, such as "Mon 11 Jan". */
+export function formatDay(day: string): string {
+  return formatWallClock(parseISO(day), `EEE ${style().date.replace(' yyyy', '')}`);
+}

@@ -22,6 +22,7 @@ export function describeShop(shop: Shop): Record<string, string> {
     [t('business.settings.rate'), formatPaise(shop.floorRatePaise)],
     [t('business.settings.free'), String(shop.freeFloors)],
     [t('business.settings.terms'), shop.emptiesTerms ?? none],
+    [t('schedules.windows.title'), shop.deliveryWindows.map(describeSpan).join(', ') || none],
     ...weekdays.map((day) => [formatWeekday(day), describeDay(shop.hours[day])]),
   ]) as Record<string, string>;
 }

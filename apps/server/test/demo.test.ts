@@ -44,6 +44,7 @@ test('the demo seeds a market, refuses a second copy, and keeps its orders acros
     8,
   );
   expect((await admin.call(adminApi.getCoverage)).unserved).toHaveLength(3);
+  expect((await customer.call(api.listSchedules)).items).toMatchObject([{ status: 'active' }]);
 
   const [last] = (await customer.call(api.listOrders)).items;
   const { items, skipped } = await customer.call(api.reorder, { id: last.id });

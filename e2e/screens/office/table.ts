@@ -42,6 +42,8 @@ export const emptyPages: OfficePage[] = Object.entries({
   reviews: 'No review matches',
   orders: 'No order matches',
   problems: 'No problem matches',
+  schedules: 'No schedule matches',
+  'missed-days': 'No day was missed',
   locks: 'No driver has locked',
   coupons: 'No coupon matches',
   deletions: 'No deletion request',

@@ -5,6 +5,7 @@ import { driving } from './driving';
 import { numbers } from './numbers';
 import { ordering } from './ordering';
 import { problems } from './problems';
+import { schedules } from './schedules';
 import { selling } from './selling';
 import { trust } from './trust';
 
@@ -18,5 +19,6 @@ export const screenGroups = {
   driving,
   problems,
   trust,
+  schedules,
   approval,
 };

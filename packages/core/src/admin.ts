@@ -6,6 +6,7 @@ import { moderationEndpoints } from './api/admin/moderation';
 import { operatorEndpoints } from './api/admin/operator';
 import { oversightEndpoints } from './api/admin/oversight';
 import { problemAdminEndpoints } from './api/admin/problems';
+import { scheduleAdminEndpoints } from './api/admin/schedules';
 import { settlementEndpoints } from './api/admin/settlements';
 import { statementEndpoints } from './api/admin/statements';
 import { trustEndpoints } from './api/admin/trust';
@@ -19,6 +20,7 @@ export * from './api/admin/moderation';
 export * from './api/admin/operator';
 export * from './api/admin/oversight';
 export * from './api/admin/problems';
+export * from './api/admin/schedules';
 export * from './api/admin/trust';
 export * from './api/admin/vetting';
 export * from './squares';
@@ -33,6 +35,7 @@ export const adminApi = {
   ...operatorEndpoints,
   ...oversightEndpoints,
   ...problemAdminEndpoints,
+  ...scheduleAdminEndpoints,
   ...settlementEndpoints,
   ...statementEndpoints,
   ...trustEndpoints,

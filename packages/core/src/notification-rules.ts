@@ -42,6 +42,12 @@ const ofProblem = {
   says: [],
   opens: { customer: '/order/:order/problem', supplier_staff: '/shop/problem/:order' },
 } as const;
+const ofSchedule = {
+  ...ofOrder,
+  opens: { customer: '/schedules/:subject', supplier_staff: '/shop/schedules/:subject' },
+} as const;
+const ofScheduleDay = { ...ofSchedule, says: ['goods', 'day'] } as const;
+const ofWindow = { ...ofOrder, says: [], opens: { supplier_staff: '/shop/orders' } } as const;
 const ofStanding = {
   urgency: 'update',
   unseen: 'until_read',
@@ -105,6 +111,22 @@ const rules = {
   problem_unopposed: { ...ofProblem, look: 'order', urgency: 'news' },
   problem_upheld: { ...ofProblem, look: 'order' },
   problem_dismissed: { ...ofProblem, look: 'order' },
+
+  schedule_requested: { ...ofScheduleDay, look: 'order', urgency: 'alarm' },
+  schedule_accepted: { ...ofSchedule, look: 'good', says: ['goods', 'amount'] },
+  schedule_declined: { ...ofSchedule, look: 'bad' },
+  schedule_lapsed: { ...ofSchedule, look: 'bad' },
+  schedule_unchanged: { ...ofSchedule, look: 'warning' },
+  schedule_ended: { ...ofSchedule, look: 'warning' },
+  schedule_reminder: { ...ofSchedule, look: 'order', says: ['goods', 'amount', 'day'] },
+  schedule_price_rose: { ...ofSchedule, look: 'money', says: ['goods', 'amount'], mutedBy: undefined },
+  schedule_at_risk: { ...ofSchedule, look: 'warning', mutedBy: undefined },
+  schedule_missed: { ...ofScheduleDay, look: 'bad' },
+  schedule_day_off: { ...ofScheduleDay, look: 'warning' },
+  schedule_day_back: { ...ofScheduleDay, look: 'good' },
+  window_orders_made: { ...ofWindow, look: 'order', urgency: 'alarm' },
+  window_orders_wait: { ...ofWindow, look: 'warning', urgency: 'alarm' },
+  stock_short: { ...ofWindow, look: 'warning', says: ['day'], opens: { supplier_staff: '/shop/schedules' } },
 
   chat_message: { ...ofOrder, look: 'chat', says: [], mutedBy: 'notifyChat', opens: { customer: chat, supplier_staff: chat, driver: chat } },
 

@@ -19,6 +19,8 @@ const resources: Record<string, Partial<Record<Operation, Endpoint>>> = {
   reviews: { list: adminApi.listAllReviews },
   orders: { list: adminApi.findOrders, one: api.getOrder },
   problems: { list: adminApi.listProblems, one: adminApi.getProblemFile },
+  schedules: { list: api.listSchedules },
+  'missed-days': { list: adminApi.listMissedDays },
   locks: { list: adminApi.listDriverLocks },
   coupons: {
     list: adminApi.listCoupons,

@@ -11,6 +11,7 @@ import { CheckoutFooter } from './CheckoutFooter';
 import { CouponCard } from './CouponCard';
 import { DeliveryAddress } from './DeliveryAddress';
 import { ShortfallNotice } from './ShortfallNotice';
+import { WhenCard } from './WhenCard';
 
 interface Props {
   header: ReactElement;
@@ -32,6 +33,7 @@ export function Checkout({ header, supplier, placing }: Props): ReactElement {
     >
       <ShortfallNotice {...shortfall} doorstep={doorstep} />
       <DeliveryAddress doorstep={doorstep} />
+      <WhenCard supplierId={supplier.id} />
       <Card gap="sm">
         <CartLines supplier={supplier} bill={bill} disabled={placing.sending !== null} />
         {bill && (

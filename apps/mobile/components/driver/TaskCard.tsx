@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnreadPill } from '@/components/chat/ChatButton';
 import { OrderStatusPill, PaymentPill } from '@/components/orders';
+import { BookedWindow } from '@/components/schedules/BookedWindow';
 import { Card, Column, Pill, Row, Text, TitleRow } from '@/components/ui';
 import { useCashState } from '@/hooks/driving/useCashState';
 import { useCodeState } from '@/hooks/driving/useCodeState';
@@ -43,6 +44,7 @@ export const TaskCard = memo(function TaskCard({ order }: { order: Order }): Rea
           {order.closedAt && ` · ${formatWhen(order.closedAt)}`}
         </Text>
       </Column>
+      <BookedWindow order={order} />
       {order.addressSnapshot && <Door address={order.addressSnapshot} />}
       <Load items={order.items} />
       <Row wrap justify="between">

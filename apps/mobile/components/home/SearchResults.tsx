@@ -6,6 +6,7 @@ import type { SavedResults, SupplierSearch } from '@/hooks/browsing/useSupplierS
 import { formatWhen } from '@/utils/dates';
 import { describeFloor } from '@/utils/orders';
 import { BorderQuestion } from './BorderQuestion';
+import { MyUsual } from './MyUsual';
 import { PriceBasis } from './PriceBasis';
 import { SupplierMap } from './SupplierMap';
 import { SupplierTile } from './SupplierTile';
@@ -32,7 +33,12 @@ export function SearchResults(props: Props): ReactElement {
       />
     );
   }
-  const basis = cards?.length ? <PriceBasis doorstep={doorstep} /> : undefined;
+  const basis = (
+    <Column>
+      {doorstep.address && !search.narrowed && <MyUsual addressId={doorstep.address.id} />}
+      {cards?.length ? <PriceBasis doorstep={doorstep} /> : null}
+    </Column>
+  );
   // An address saved without a PIN code goes by the outline, so is asked only if that shuts it out.
   const settled = search.served && (doorstep.address ?? doorstep.pincode);
   const asks = query.currentData?.pages[0]?.nearBorder && !settled && !doorstep.knownOutside;

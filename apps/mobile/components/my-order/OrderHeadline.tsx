@@ -2,6 +2,7 @@ import { formatPaise, isUnderWay, stageOf, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusPill, PaymentPill } from '@/components/orders';
+import { BookedWindow } from '@/components/schedules/BookedWindow';
 import { Icon, Row, SummaryCard, Text } from '@/components/ui';
 import { describeClosing } from '@/utils/orders';
 import { inMyLanguage } from '@/utils/set-phrases';
@@ -27,6 +28,7 @@ export function OrderHeadline({ order }: { order: Order }): ReactElement {
       <Row wrap>
         <OrderStatusPill order={order} />
         <PaymentPill order={order} />
+        <BookedWindow order={order} />
       </Row>
       {deadlineAt ? <TimeLeft order={order} deadlineAt={deadlineAt} /> : null}
       {needsCashSoon(order) && (

@@ -1,6 +1,7 @@
 import { formatPaise, isOpenStatus, type Order } from '@water/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BookedWindow } from '@/components/schedules/BookedWindow';
 import { Card, Column, Row, Text, TitleRow } from '@/components/ui';
 import { formatWhen } from '@/utils/dates';
 import { describeItems } from '@/utils/orders';
@@ -41,6 +42,7 @@ export function OrderSlip({
           {t('orders.number', { number: order.number })} · {formatWhen(order.placedAt)}
         </Text>
       </Column>
+      <BookedWindow order={order} />
       <Row align="end" gap="md">
         <Text variant="small" numberOfLines={2} grow>
           {describeItems(order.items)}

@@ -30,7 +30,16 @@ export function SupplierDetails(props: Props): ReactElement {
       {doorstep && !reaches(supplier, doorstep) && (
         <Notice tone="warning" message={t('browse.supplier.tooFar')} />
       )}
-      {!supplier.openNow && <Notice tone="warning" message={t('browse.supplier.closedHint')} />}
+      {!supplier.openNow && (
+        <Notice
+          tone="warning"
+          message={t(
+            supplier.deliveryWindows.length > 0
+              ? 'schedules.canBook'
+              : 'browse.supplier.closedHint',
+          )}
+        />
+      )}
       <Trust supplier={supplier} />
       <Products supplier={supplier} />
       <Charges {...props} />

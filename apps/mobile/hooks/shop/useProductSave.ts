@@ -5,6 +5,7 @@ import { useEditSave } from '@/hooks/screen/useEditSave';
 import { useCreateProductMutation, useUpdateProductMutation } from '@/store/api/catalogue';
 import { asFailure, isOutage } from '@/utils/failures';
 import { describeProduct } from '@/utils/product-form';
+import { useScheduleWarning } from './useScheduleWarning';
 
 type Fields = Omit<Product, 'id' | 'supplierId'>;
 
@@ -36,6 +37,14 @@ export function useProductSave(opened: Product | undefined): ProductSave {
   const stock = useRef({ seen: opened?.inStock ?? 0, unanswered: [] as number[] });
   const [clash, setClash] = useState<StockClash>();
 
+  const mayTouchSchedules = useScheduleWarning();
+
+  async function maySave(product: Product, fields: Fields): Promise<boolean> {
+    const terms = ['unitPricePaise', 'active', 'brand', 'kind', 'sizeMl'] as const;
+    const same = terms.every((name) => fields[name] === product[name]);
+    return same || mayTouchSchedules({ productId: product.id });
+  }
+
   async function saveFrom(id: string, before: number, fields: Fields): Promise<boolean> {
     const { inStock, ...rest } = fields;
     const { unanswered } = stock.current;
@@ -61,7 +70,7 @@ export function useProductSave(opened: Product | undefined): ProductSave {
   return {
     save: async (fields) =>
       opened
-        ? saveFrom(opened.id, stock.current.seen, fields)
+        ? (await maySave(opened, fields)) && saveFrom(opened.id, stock.current.seen, fields)
         : !(await create({ ...fields, draftId })).error,
     clash,
     acceptStock() {

@@ -8,6 +8,7 @@ import { useEditSave } from '@/hooks/screen/useEditSave';
 import { useGoBack } from '@/hooks/screen/useGoBack';
 import { useLeaveGuard } from '@/hooks/screen/useLeaveGuard';
 import { describeShop } from '@/utils/shop-fields';
+import { useScheduleWarning } from './useScheduleWarning';
 
 type Fields = Input<typeof api.updateShop>;
 export type NewPaper = Input<typeof api.uploadDocument>;
@@ -23,7 +24,9 @@ export function useShopSave(
   const saveEdits = useEditSave<Fields, Shop>(shop, describeShop);
   const allowLeaving = useLeaveGuard(unsaved);
   const goBack = useGoBack(backTo);
+  const mayTouchSchedules = useScheduleWarning();
   return async (fields, paper) => {
+    if (!(await mayTouchSchedules(fields))) return;
     let sent: Fields = {};
     const edited = await saveEdits(fields, (edit) => update((sent = edit)));
     // The photo goes last, so that backing out of a conflict sends none.

@@ -13,6 +13,7 @@ import { notifications } from './notifications';
 import { orders } from './orders';
 import { problems } from './problems';
 import { refusals } from './refusals';
+import { schedules } from './schedules';
 import { shop } from './shop';
 import { trust } from './trust';
 
@@ -32,6 +33,7 @@ export const en = {
   orders,
   problems,
   refusals,
+  schedules,
   shop,
   trust,
 };

@@ -85,6 +85,11 @@ export const refusals = {
     was_on_team: 'You were on this supplier’s team in the last 6 months, so you cannot rate it.',
     invitation_declined: 'This person declined. You can invite them again 7 days after that.',
     already_replied: 'You have already replied to this review.',
+    schedules: 'You have as many schedules as are allowed. End one first.',
+    schedule_over: 'This schedule is over.',
+    request_waiting: 'An earlier request has yet to take effect.',
+    window_not_offered: 'The supplier no longer offers that time. Choose another.',
+    too_late: 'It is too late for that day: its orders are made an hour before the window.',
     open_orders: 'Wait until your open orders are finished.',
     open_refunds: 'Wait until your refund is finished.',
     number_taken:

@@ -15,6 +15,7 @@ export const tagTypes = [
   'Quote',
   'Orders',
   'Order',
+  'Schedules',
   'Tracking',
   'Messages',
   'Notifications',

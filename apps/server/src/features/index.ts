@@ -20,6 +20,7 @@ import { payments } from './payments';
 import { phoneNumbers } from './phone-numbers';
 import { places } from './places';
 import { ratings } from './ratings';
+import { standingOrders } from './schedules';
 import { service } from './service';
 import { settings } from './settings';
 import { sms } from './sms';
@@ -27,6 +28,7 @@ import { statements } from './statements';
 import { team } from './team';
 import { trackRecord } from './track-record';
 import { tracking } from './tracking';
+import { usual } from './usual';
 import { vetting } from './vetting';
 
 export const features: Feature[] = [
@@ -54,9 +56,11 @@ export const features: Feature[] = [
   service,
   settings,
   sms,
+  standingOrders,
   statements,
   team,
   trackRecord,
   tracking,
+  usual,
   vetting,
 ];

@@ -14,6 +14,7 @@ import { orderRows } from './routes/orders';
 import { paymentRows } from './routes/payments';
 import { problemRows } from './routes/problems';
 import { reviewRows } from './routes/reviews';
+import { scheduleRows } from './routes/schedules';
 import { serviceRows } from './routes/service';
 import { shopRows } from './routes/shop';
 import { signInRows } from './routes/sign-in';
@@ -38,6 +39,7 @@ export const routeTable: Record<RouteName, Row> = {
   ...paymentRows,
   ...problemRows,
   ...reviewRows,
+  ...scheduleRows,
   ...serviceRows,
   ...shopRows,
   ...signInRows,

@@ -3,12 +3,13 @@ import { adminApi } from '@water/core/admin';
 import { FIXED_SMS_CODE } from '../../src/modes/trial-config';
 import { recordPayment } from '../support/books';
 import { Market, newPhone, photo } from '../support/market';
+import { running, scheduleRequest, withWindows } from '../support/schedules';
 
 /** One delivery under way, with everyone who might have a view on it and one of everything to act on. */
 export async function buildWorld(url: string, market = new Market(url)) {
   const admin = await market.admin();
   const [shop, otherShop, customer, otherCustomer] = await Promise.all([
-    market.shop(),
+    market.shop(withWindows),
     market.shop(),
     market.customer(),
     market.customer(),
@@ -73,6 +74,8 @@ export async function buildWorld(url: string, market = new Market(url)) {
     address: customer.address,
     orderRequest: await market.orderRequest(customer, shop),
     order,
+    schedule: await running(market, customer, shop),
+    scheduleRequest: await scheduleRequest(market, customer, shop),
     review,
     coupon,
     otherAdmin,

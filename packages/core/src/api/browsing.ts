@@ -70,6 +70,8 @@ export const supplierPageSchema = listing.extend({
   /** The caller has left it out of their searches. */
   hidden: z.boolean(),
   hours: field.hours,
+  /** When it delivers what is booked ahead. */
+  deliveryWindows: z.array(z.object({ open: z.string(), close: z.string() })),
   isOpen: z.boolean(),
   serviceRadiusKm: z.number(),
   platformFeePaise: z.int(),

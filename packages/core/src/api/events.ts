@@ -42,6 +42,8 @@ export const serverEvents = {
   'order:changed': z.object({ orderId: field.id }),
   /** My role, invitations, deletion request or supplier changed, or my supplier's team or catalogue. */
   'account:changed': field.done,
+  /** One of my schedules, or my supplier's, changed. */
+  'schedule:changed': field.done,
   notification: notificationSchema,
   'chat:message': messageSchema,
   'driver:ping': driverPositionSchema.extend({

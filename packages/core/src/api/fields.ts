@@ -3,6 +3,7 @@ import { parseIndianDate } from '../dates';
 import { parseTimeOfDay, type Weekday, weekdays } from '../hours';
 import { limits } from '../limits';
 import { parsePhone } from '../phone';
+import { isWindow, scheduleRules } from '../schedule-rules';
 import { cleanPasted, compactDigits, fitsCharacters, trimProse } from '../text';
 import { indianDay } from '../time';
 
@@ -106,6 +107,18 @@ const spans = z
 export const hours = z.strictObject(
   Object.fromEntries(weekdays.map((day) => [day, spans])) as Record<Weekday, typeof spans>,
 );
+
+export const deliveryWindow = z
+  .object({ open: timeOfDay, close: timeOfDay })
+  .refine(isWindow, { path: ['close'], error: 'must be after open' });
+export const deliveryWindows = z
+  .array(deliveryWindow)
+  .max(scheduleRules.windows, `must be at most ${scheduleRules.windows} windows`)
+  .overwrite((windows) =>
+    [...new Map(windows.map((each) => [each.open + each.close, each])).values()].sort((a, b) =>
+      a.open.localeCompare(b.open),
+    ),
+  );
 
 /** A number in a query string. */
 export function queryNumber(schema: z.ZodNumber): z.ZodType<number, number | string> {

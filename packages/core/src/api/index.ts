@@ -15,10 +15,12 @@ import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
 import { problemEndpoints } from './problems';
 import { ratingEndpoints } from './ratings';
+import { scheduleEndpoints } from './schedules';
 import { serviceEndpoints } from './service';
 import { shopEndpoints } from './shop';
 import { teamEndpoints } from './team';
 import { trackingEndpoints } from './tracking';
+import { usualEndpoints } from './usual';
 
 /** Every endpoint that the phone app can call. */
 export const api = {
@@ -39,8 +41,10 @@ export const api = {
   ...placeEndpoints,
   ...problemEndpoints,
   ...ratingEndpoints,
+  ...scheduleEndpoints,
   ...serviceEndpoints,
   ...shopEndpoints,
   ...teamEndpoints,
   ...trackingEndpoints,
+  ...usualEndpoints,
 };

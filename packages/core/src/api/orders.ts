@@ -20,7 +20,7 @@ export const couponCode = field.textUpTo(40).overwrite(cleanPasted).toUpperCase(
 const quantity = field.wholeNumber(1, limits.quantity);
 const requestedLine = z.object({ productId: field.id, qty: quantity });
 
-const basketInput = z.object({
+export const basketInput = z.object({
   supplierId: field.id,
   addressId: field.id,
   items: z
@@ -87,6 +87,11 @@ export const orderSchema = billSchema.extend({
   /** The supplier has yet to see the lock. */
   lockAlert: z.boolean(),
   ...doorFields,
+
+  /** Set where a schedule made it. */
+  scheduleId: field.id.nullable().default(null),
+  windowOpensAt: field.instant.nullable().default(null),
+  windowClosesAt: field.instant.nullable().default(null),
 
   placedAt: field.instant,
   /** While placed: when it expires or, if unpaid by UPI, is cancelled. */

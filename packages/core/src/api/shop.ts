@@ -67,6 +67,7 @@ export const shopSettings = z.object({
   floorRatePaise: field.wholeNumber(0, limits.floorRatePaise),
   freeFloors: field.floor,
   hours: field.hours,
+  deliveryWindows: field.deliveryWindows,
   isOpen: z.boolean(),
   emptiesTerms: field.optionalText(limits.line),
   addressLine: field.text(limits.line),

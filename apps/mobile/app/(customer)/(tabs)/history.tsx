@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { HistoryCard } from '@/components/my-order/HistoryCard';
+import { HistoryHeader } from '@/components/my-order/HistoryHeader';
 import { EmptyState, PagedList, Screen, TabHeader } from '@/components/ui';
 import { useRecentOrders } from '@/hooks/my-orders/useKeptOrders';
 import { useListOrdersInfiniteQuery } from '@/store/api/orders';
@@ -27,6 +28,7 @@ export default function HistoryTab(): ReactElement {
       <PagedList
         query={query}
         fallback={saved}
+        header={<HistoryHeader />}
         empty={empty}
         renderItem={(order) => <HistoryCard order={order} />}
       />

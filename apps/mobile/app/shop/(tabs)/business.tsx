@@ -48,6 +48,12 @@ export default function Business(): ReactElement {
           subtitle={t('business.settings.about')}
           onPress={() => router.push('/shop/settings')}
         />
+        <ListRow
+          icon="calendar"
+          title={t('schedules.shop.title')}
+          subtitle={t('schedules.shop.load')}
+          onPress={() => router.push('/shop/schedules')}
+        />
         {isOwner && (
           <ListRow
             icon="people"

@@ -5,6 +5,7 @@ import { InboxBell } from '@/components/inbox/InboxBell';
 import { StandingNotice } from '@/components/shop/approval/Standing';
 import { OpenSwitch } from '@/components/shop/orders/OpenSwitch';
 import { ActiveOrders, PastOrders } from '@/components/shop/orders/OrderLists';
+import { PlanLink } from '@/components/shop/schedules/Plan';
 import { ChoiceGroup, Column, Screen, TabHeader } from '@/components/ui';
 import { useGetShopQuery } from '@/store/api/shop';
 
@@ -19,6 +20,7 @@ export default function Orders(): ReactElement {
       {shop && <StandingNotice onlyProblems shop={shop} />}
       {shop?.approved && !shop.licenceLapsed && <OpenSwitch shop={shop} />}
       <AlertsOffNotice forShop />
+      {shop && shop.deliveryWindows.length > 0 && <PlanLink />}
       <ChoiceGroup
         variant="chips"
         label={t('shop.show')}

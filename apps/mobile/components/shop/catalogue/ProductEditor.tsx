@@ -6,6 +6,7 @@ import { Button, Card, ChoiceGroup, Screen, StackHeader, useAppForm } from '@/co
 import { useGoBack } from '@/hooks/screen/useGoBack';
 import { useLeaveGuard } from '@/hooks/screen/useLeaveGuard';
 import { useProductSave } from '@/hooks/shop/useProductSave';
+import { useScheduleWarning } from '@/hooks/shop/useScheduleWarning';
 import { confirm } from '@/services/feedback/dialogs';
 import { toast } from '@/services/feedback/toast';
 import { useDeleteProductMutation } from '@/store/api/catalogue';
@@ -24,7 +25,9 @@ function DeleteButton({
 }): ReactElement {
   const { t } = useTranslation();
   const [remove, { isLoading }] = useDeleteProductMutation();
+  const mayTouchSchedules = useScheduleWarning();
   const ask = async (): Promise<void> => {
+    if (!(await mayTouchSchedules({ productId: product.id }))) return;
     const sure = await confirm({
       title: t('catalogue.remove.title', { name: productName(product) }),
       message: t('catalogue.remove.message'),

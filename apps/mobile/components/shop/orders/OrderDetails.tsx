@@ -11,6 +11,7 @@ import {
 } from '@/components/orders';
 import { ProblemLink } from '@/components/problems/ProblemLink';
 import { LiveDeliveryMap } from '@/components/tracking/LiveDeliveryMap';
+import { BookedWindow } from '@/components/schedules/BookedWindow';
 import { Card, ListRow, Row, Section, SummaryCard, Text } from '@/components/ui';
 import { describeItems } from '@/utils/orders';
 import { customerOf } from '@/utils/shop-orders';
@@ -39,6 +40,7 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
         <Row wrap gap="xs">
           <OrderStatusPill order={order} />
           <PaymentPill order={order} />
+          <BookedWindow order={order} />
           {order.deadlineAt && <TimeLeft until={order.deadlineAt} />}
         </Row>
       </SummaryCard>

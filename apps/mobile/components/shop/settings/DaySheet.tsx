@@ -5,7 +5,7 @@ import { Button, Column, IconButton, Row, Sheet, Text, TextField } from '@/compo
 import { formatWeekday } from '@/utils/dates';
 import { describeSpan } from '@/utils/opening-hours';
 
-function readSpan(typed: Span): Span | null {
+export function readSpan(typed: Span): Span | null {
   const [open, close] = [parseTimeOfDay(typed.open), parseTimeOfDay(typed.close)];
   return open && close ? { open, close } : null;
 }
@@ -17,7 +17,7 @@ interface SpanProps {
   onChange: (typed: Span | null) => void;
 }
 
-function SpanFields({ typed, showErrors, onChange }: SpanProps): ReactElement {
+export function SpanFields({ typed, showErrors, onChange }: SpanProps): ReactElement {
   const { t } = useTranslation();
   const span = readSpan(typed);
   const input = (end: keyof Span, label: string): ReactElement => (

@@ -1,5 +1,13 @@
 import { useStore } from '@tanstack/react-form';
-import { formatPaise, limits, parseRupees, shopSettings, type Hours, type Shop } from '@water/core';
+import {
+  formatPaise,
+  limits,
+  parseRupees,
+  shopSettings,
+  type Hours,
+  type Shop,
+  type Span,
+} from '@water/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -17,12 +25,14 @@ import {
 import { useShopSave } from '@/hooks/shop/useShopSave';
 import { orBlank, rupeesText, typedRupees } from '@/utils/typed-fields';
 import { HoursEditor } from './HoursEditor';
+import { WindowsEditor } from './WindowsEditor';
 
 const rules = shopSettings.shape;
 const schema = z.object({
   floorRatePaise: typedRupees(rules.floorRatePaise),
   freeFloors: z.number(),
   hours: z.custom<Hours>(),
+  deliveryWindows: z.custom<Span[]>(),
   emptiesTerms: orBlank(rules.emptiesTerms.unwrap()),
 });
 
@@ -55,6 +65,7 @@ export function SettingsForm({ shop }: { shop: Shop }): ReactElement {
     floorRatePaise: rupeesText(shop.floorRatePaise),
     freeFloors: shop.freeFloors,
     hours: shop.hours,
+    deliveryWindows: shop.deliveryWindows,
     emptiesTerms: shop.emptiesTerms ?? '',
   });
   const form = useAppForm({
@@ -113,6 +124,13 @@ export function SettingsForm({ shop }: { shop: Shop }): ReactElement {
           <form.AppField name="hours">
             {({ state, handleChange }) => (
               <HoursEditor hours={state.value} onChange={handleChange} />
+            )}
+          </form.AppField>
+        </Section>
+        <Section title={t('schedules.windows.title')}>
+          <form.AppField name="deliveryWindows">
+            {({ state, handleChange }) => (
+              <WindowsEditor windows={state.value} onChange={handleChange} />
             )}
           </form.AppField>
         </Section>

@@ -16,6 +16,7 @@ const publicColumns = {
   floorRatePaise: suppliers.floorRatePaise,
   freeFloors: suppliers.freeFloors,
   hours: suppliers.hours,
+  deliveryWindows: suppliers.deliveryWindows,
   isOpen: suppliers.isOpen,
   emptiesTerms: suppliers.emptiesTerms,
   addressLine: suppliers.addressLine,

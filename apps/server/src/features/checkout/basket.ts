@@ -18,6 +18,7 @@ interface Shelved extends Omit<OrderItem, 'qty'> {
   supplierId: string;
   /** Zero for a product that is switched off. */
   inStock: number;
+  active: boolean;
 }
 
 const value = sql.placeholder;
@@ -26,7 +27,7 @@ const shelf = sql<Shelved[]>`(
   select coalesce(json_agg(json_build_object(
     'productId', ${products.id}, 'supplierId', ${products.supplierId}, 'brand', ${products.brand},
     'kind', ${products.kind}, 'sizeMl', ${products.sizeMl}, 'unitPricePaise', ${products.unitPricePaise},
-    'inStock', ${products.inStock} * ${products.active}::int)), '[]')
+    'inStock', ${products.inStock} * ${products.active}::int, 'active', ${products.active})), '[]')
   from ${products} where ${products.id} = any(${given('productIds', 'uuid[]')}))`;
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it

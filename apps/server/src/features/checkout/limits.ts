@@ -16,6 +16,7 @@ import {
 } from '../orders/conduct';
 import { openOrdersOf, orders } from '../orders/tables';
 import { suppliers } from '../suppliers/tables';
+import type { Timing } from './quote';
 import { supplierUnavailable } from './reach';
 
 export type OrderRequest = z.output<typeof api.placeOrder.body>;
@@ -47,6 +48,7 @@ export async function requireWithinLimits(
   customerId: string,
   { supplierId, paymentMethod }: OrderRequest,
   coupon: CouponRow | null,
+  { ahead }: Timing,
 ): Promise<void> {
   const counts = only(
     await selectCounts(tx.db).execute({
@@ -58,7 +60,7 @@ export async function requireWithinLimits(
     }),
   );
   if (!counts.available) throw supplierUnavailable();
-  requireFewCancellations(counts.cancellations, tx.now);
+  if (!ahead) requireFewCancellations(counts.cancellations, tx.now);
   if (paymentMethod === 'upi') requireFewClaims(counts.unconfirmedClaims);
   if (coupon) requireUseLeft(coupon, counts.couponUses);
   if (counts.openOrders >= limits.openOrders)

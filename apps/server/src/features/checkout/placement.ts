@@ -9,38 +9,47 @@ import { insertOrder, type RetryKey } from '../orders/insert-order';
 import type { OrderRow } from '../orders/tables';
 import { type BasketFacts, readBasket } from './basket';
 import { type OrderRequest, requireWithinLimits } from './limits';
-import { checkAndPrice } from './quote';
+import { checkAndPrice, type Timing } from './quote';
 
-function requireMayOrder({ role, deletionRequestedAt }: BasketFacts['customer']): void {
+export function requireMayOrder({
+  role,
+  deletionRequestedAt,
+}: Pick<BasketFacts['customer'], 'role' | 'deletionRequestedAt'>): void {
   if (role !== 'customer') throw new Refusal('forbidden', 'This needs the customer role');
   if (deletionRequestedAt)
     throw new Refusal('deletion_pending', 'Withdraw your deletion request to order again');
 }
 
-function requireAgreed(quote: Quote, body: OrderRequest): void {
-  if (quote.totalPaise !== body.expectedTotalPaise)
-    throw new Refusal('price_changed', `The total is now ${formatPaise(quote.totalPaise)}`, {
-      breakdown: quote,
-    });
+export function priceChanged(quote: Quote): Refusal {
+  return new Refusal('price_changed', `The total is now ${formatPaise(quote.totalPaise)}`, {
+    breakdown: quote,
+  });
+}
+
+function requireAgreed(quote: Quote, body: OrderRequest, { ahead }: Timing): void {
+  const rise = quote.totalPaise - body.expectedTotalPaise;
+  if (ahead ? rise > 0 : rise !== 0) throw priceChanged(quote);
   if (body.paymentMethod === 'upi' && !quote.acceptsUpi)
     throw new Refusal('upi_unavailable', 'This order cannot be paid by UPI. Choose cash');
 }
 
 /**
  * Checks, prices and writes a new order, and tells the supplier. It needs no HTTP call. A key that
- * has made an order before fails on `ONE_ORDER_PER_KEY`.
+ * has made an order before fails on `ONE_ORDER_PER_KEY`. One that was booked ahead may cost less
+ * than was expected, and its schedule tells the supplier.
  */
 export async function makeOrder(
   tx: Tx,
   customerId: string,
   body: OrderRequest,
   retryKey: RetryKey,
+  timing: Timing = {},
 ): Promise<{ order: OrderRow; customerName: string }> {
   const facts = await readBasket(tx, customerId, body, { lockCustomer: true });
   requireMayOrder(facts.customer);
-  const { quote, address, supplier } = checkAndPrice(facts, body, tx.now);
-  requireAgreed(quote, body);
-  await requireWithinLimits(tx, customerId, body, facts.coupon);
+  const { quote, address, supplier } = checkAndPrice(facts, body, tx.now, timing);
+  requireAgreed(quote, body, timing);
+  await requireWithinLimits(tx, customerId, body, facts.coupon, timing);
 
   const id = randomUUID();
   const { paymentMethod } = body;
@@ -63,6 +72,6 @@ export async function makeOrder(
   );
   if (quote.couponCode) await reserveCoupon(tx, id, customerId, quote.couponCode);
   announceStatus(tx, order);
-  await tell(tx, order, 'order_placed', ['supplier']);
+  if (!timing.ahead) await tell(tx, order, 'order_placed', ['supplier']);
   return { order, customerName: facts.customer.name };
 }

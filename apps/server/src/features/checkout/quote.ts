@@ -23,18 +23,24 @@ export interface Priced {
   supplier: NonNullable<BasketFacts['supplier']>;
 }
 
+export interface Timing {
+  /** For a schedule, which the shop's switch, its hours and its stock of the moment do not bind. */
+  ahead?: boolean;
+}
+
 function toItem(
   { shelf }: BasketFacts,
   soldBy: string,
   { productId, qty }: RequestedLine,
+  { ahead }: Timing,
 ): OrderItem {
   const product = shelf.find((each) => each.productId === productId);
   if (!product)
     throw new Refusal('out_of_stock', 'A product is no longer sold', { productId, inStock: 0 });
-  const { supplierId, inStock, ...item } = product;
+  const { supplierId, inStock, active, ...item } = product;
   if (supplierId !== soldBy)
     throw invalidInput('items', 'must all be from this supplier', { productId });
-  if (qty > inStock)
+  if (ahead ? !active : qty > inStock)
     throw new Refusal('out_of_stock', `Only ${inStock} of ${item.brand} in stock`, {
       productId,
       inStock,
@@ -43,19 +49,24 @@ function toItem(
 }
 
 /** Quote and placement both come through here, so they cannot disagree. */
-export function checkAndPrice(facts: BasketFacts, basket: BasketInput, now: Date): Priced {
+export function checkAndPrice(
+  facts: BasketFacts,
+  basket: BasketInput,
+  now: Date,
+  timing: Timing = {},
+): Priced {
   refuseIfSuspended(facts.customer);
   const { supplier, coupon, platformFeePaise } = facts;
   const address = found(facts.address, 'address');
   if (!supplier) throw supplierUnavailable();
   requireReach(facts, address);
   const { openNow, nextOpenAt } = openState(supplier, now);
-  if (!openNow)
+  if (!openNow && !timing.ahead)
     throw new Refusal('supplier_closed', `${supplier.name} is closed now`, {
       nextOpenAt: nextOpenAt?.toISOString() ?? null,
     });
 
-  const items = basket.items.map((line) => toItem(facts, basket.supplierId, line));
+  const items = basket.items.map((line) => toItem(facts, basket.supplierId, line, timing));
   const breakdown = priceBasket({
     lines: items,
     door: address,

@@ -8,6 +8,8 @@ import type { UserRow } from '../accounts/users';
 import { announceChange } from '../orders/changes';
 import { closeOpenOrders, releaseDriver } from '../order-moves/system-moves';
 import { isOpenOrder, orders } from '../orders/tables';
+import { endSchedulesOf, lockSchedules } from '../schedules/changes';
+import { schedules } from '../schedules/tables';
 import { lockSupplier } from '../vetting/supplier-row';
 import { suspendOwnerless } from '../vetting/suspension';
 import { eraseHoldings, sumByKind } from './holdings';
@@ -19,6 +21,11 @@ import { deletionRequests } from './tables';
 /** Others write to a person's orders and an owner's supplier without touching the user's row. */
 async function seizeBelongings(tx: Tx, { id, isOwner, supplierId }: UserRow): Promise<void> {
   const owned = isOwner && supplierId;
+  const ofTheirShop = owned ? eq(schedules.supplierId, owned) : undefined;
+  await lockSchedules(
+    tx,
+    or(eq(schedules.customerId, id), eq(schedules.driverId, id), ofTheirShop),
+  );
   const toWrite = or(isOpenOrder, isNotNull(orders.payeeUpiId));
   const locked = tx.db
     .select({ id: orders.id })
@@ -53,9 +60,11 @@ export async function seizeUser(tx: Tx, userId: string): Promise<UserRow | undef
 }
 
 async function closeBusiness(tx: Tx, { id, soleSupplierId }: Subject): Promise<void> {
+  await endSchedulesOf(tx, 'customer', id);
   await closeOpenOrders(tx, 'customer', id);
   await releaseDriver(tx, id);
   if (!soleSupplierId) return;
+  await endSchedulesOf(tx, 'supplier', soleSupplierId);
   await closeOpenOrders(tx, 'supplier', soleSupplierId);
   await suspendOwnerless(tx, soleSupplierId);
 }

@@ -7,6 +7,13 @@ import { leaveRefundOpen, tracesOf } from '../../../test/support/deletion';
 import { newPhone, photo, type TestShop } from '../../../test/support/market';
 import { Coverage, Markers } from '../../../test/support/markers';
 import { problemAt } from '../../../test/support/problems';
+import {
+  EVENING,
+  goTo,
+  running,
+  scheduleRequest,
+  withWindows,
+} from '../../../test/support/schedules';
 import { engines, useServer } from '../../../test/support/server';
 import { openSocket } from '../../../test/support/socket';
 import { FIXED_SMS_CODE } from '../../modes/trial-config';
@@ -115,6 +122,11 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     await person.call(api.requestSmsCode, moving);
     await person.call(api.changePhone, { ...moving, code: FIXED_SMS_CODE });
     await person.call(api.updateMe, { name: mark.text('Invoiced') });
+    const regular = await market().shop(withWindows);
+    const schedule = await running(market(), customer, regular);
+    await goTo(market(), schedule.firstDay, '06:00:01');
+    const change = await scheduleRequest(market(), customer, regular, { window: EVENING });
+    await person.call(api.changeSchedule, { ...change, id: schedule.id });
     const now = (await market().advance(1)).getTime();
     const { code: couponCode } = await admin.call(adminApi.createCoupon, {
       code: 'FIVE',
@@ -198,6 +210,9 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
     const mark = new Markers();
     const shop = await market().shop();
     const customer = await market().customer();
+    await shop.owner.call(api.updateShop, withWindows);
+    const schedule = await running(market(), customer, shop);
+    await shop.owner.call(api.setUsualDriver, { id: schedule.id, driverId: shop.driver.id });
     await problemAt(market(), customer, shop, 'open');
     const { id } = await market().order(customer, shop, 'out_for_delivery');
     const failing = await market().order(customer, shop, 'accepted');

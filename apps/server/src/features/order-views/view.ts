@@ -127,6 +127,10 @@ export function presentOrder(
     supplierPhone: party === 'driver' ? order.supplierPhone : null,
     unreadMessages: party === 'admin' ? 0 : (order.unreadBy?.[party] ?? 0),
 
+    scheduleId: order.scheduleId,
+    windowOpensAt: order.windowOpensAt,
+    windowClosesAt: order.windowClosesAt,
+
     placedAt: order.placedAt,
     deadlineAt: order.status === 'placed' ? order.dueAt : null,
     acceptedAt: order.acceptedAt,

@@ -87,7 +87,10 @@ export async function changeOrder(tx: Tx, order: OrderRow, given: OrderChanges):
   return changed;
 }
 
-function factsOf({ items, totalPaise }: OrderRow): NotificationFacts {
+export function factsOf({
+  items,
+  totalPaise,
+}: Pick<OrderRow, 'items' | 'totalPaise'>): NotificationFacts {
   const count = (kind: OrderItem['kind']): number =>
     items.reduce((sum, item) => sum + (item.kind === kind ? item.qty : 0), 0);
   return { cans: count('can20l'), bottles: count('bottle'), amountPaise: totalPaise };

@@ -10,7 +10,8 @@ const allowed: Record<DeadlineKind, number> = {
   delivery: durations.stalledOrder,
 };
 
-type Timed = Pick<OrderRow, 'status' | 'paymentMethod' | 'paymentStatus' | 'placedAt' | 'stalled'>;
+type Timed = Pick<OrderRow, 'status' | 'paymentMethod' | 'paymentStatus' | 'placedAt' | 'stalled'> &
+  Partial<Pick<OrderRow, 'windowClosesAt'>>;
 
 function awaited(order: Timed): DeadlineKind | null {
   if (order.status === 'placed') return awaitsUpi(order) ? 'payment' : 'acceptance';
@@ -19,5 +20,6 @@ function awaited(order: Timed): DeadlineKind | null {
 
 export function nextDeadline(order: Timed): { kind: DeadlineKind; at: Date } | null {
   const kind = awaited(order);
-  return kind && { kind, at: after(order.placedAt, allowed[kind]) };
+  const from = (kind === 'delivery' && order.windowClosesAt) || order.placedAt;
+  return kind && { kind, at: after(from, allowed[kind]) };
 }

@@ -122,6 +122,11 @@ export const orders = pgTable(
     lockAlert: boolean().notNull().default(false),
     ...doorColumns,
 
+    /** Set where a schedule made it. The window outlasts the schedule's erasure. */
+    scheduleId: uuid(),
+    windowOpensAt: moment(),
+    windowClosesAt: moment(),
+
     placedAt: moment().notNull(),
     /** The time of `nextDeadline`, kept here so that the sweep finds it by index. */
     dueAt: moment(),

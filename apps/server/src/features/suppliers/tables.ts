@@ -5,6 +5,7 @@ import {
   type LabReport,
   type ProductKind,
   ratingPrior,
+  type Span,
   supplierStatuses,
   type TrustCheck,
   type VettedChanges,
@@ -102,6 +103,7 @@ export const suppliers = pgTable(
       .$type<Hours>()
       .notNull()
       .default(everyDay({ open: '06:00', close: '21:00' })),
+    deliveryWindows: jsonb().$type<Span[]>().notNull().default([]),
     emptiesTerms: text(),
     addressLine: text(),
     carePhone: text(),

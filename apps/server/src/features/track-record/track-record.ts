@@ -42,7 +42,8 @@ export async function recount({ db, now }: Scope, supplierIds: string[]): Promis
         min(closed_at) + make_interval(hours => ${trackRecordRules.days * 24})
       from (
         select ${orders.customerId}, ${orders.closedAt}, ${problems.outcome}, ${isDelivered} as delivered,
-          extract(epoch from ${orders.closedAt} - ${orders.placedAt}) / 60 as minutes,
+          case when ${orders.windowOpensAt} is null
+            then extract(epoch from ${orders.closedAt} - ${orders.placedAt}) / 60 end as minutes,
           row_number() over (
             partition by ${isDelivered}, ${orders.customerId} order by ${orders.closedAt} desc) as nth
         from ${orders} left join ${problems} on ${problems.orderId} = ${orders.id}

@@ -4,7 +4,10 @@ import type { Services, Tx } from '../services';
 import type { Audience, Frame } from './hub';
 
 /** The frames that hold ids alone, and so may cross between processes as they are. */
-type IdFrame = Extract<Frame, { event: 'order:status' | 'order:changed' | 'account:changed' }>;
+type IdFrame = Extract<
+  Frame,
+  { event: 'order:status' | 'order:changed' | 'account:changed' | 'schedule:changed' }
+>;
 
 const frames = topic<{ to: Audience[]; frame: IdFrame }>('frame');
 const closings = topic<Audience>('close');

@@ -5,6 +5,7 @@ import { marketTables } from './market';
 import { moneyTables } from './money';
 import { orderTables } from './orders';
 import { problemTables } from './problems';
+import { scheduleTables } from './schedules';
 import { trustTables } from './trust';
 import { wordTables } from './words';
 
@@ -20,6 +21,7 @@ export const inventory: ClassedTable[] = [
   ...orderTables,
   ...moneyTables,
   ...problemTables,
+  ...scheduleTables,
   ...wordTables,
   accountTable,
 ];

@@ -18,7 +18,7 @@ const shops = classify(suppliers, {
     'id', 'sequence', 'serviceRadiusKm', 'floorRatePaise', 'freeFloors', 'isOpen', 'status',
     'cityCode', 'fssaiExpiresOn', 'ratingScore', 'canPricePaise', 'bottlePricePaise', 'openMinutes',
     'openRanges', 'brands', 'offers', 'cheapestOffers', 'listingVersion', 'typicalMinutes',
-    'starCounts', 'hours', 'emptiesTerms', 'revision', 'licenceNoticesSent',
+    'starCounts', 'hours', 'deliveryWindows', 'emptiesTerms', 'revision', 'licenceNoticesSent',
     'licenceNoticeOn', 'labNoticesSent', 'labNoticeOn', 'raters', 'raterStars',
     'upiLinkWorks', 'createdAt',
   ],

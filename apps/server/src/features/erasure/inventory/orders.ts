@@ -25,12 +25,12 @@ const orderRows = classify(orders, {
     ...invoice, 'supplierId', 'paymentClaimedAt', 'claimRuling', 'codeNonce', 'codeKeyId',
     'deliveryCodeHash', 'codeVersion', 'codeAttempts', 'codeLocked', 'lockAlert', 'dueAt',
     'acceptedAt', 'startedAt', 'stalled', 'closeCause', 'goodsReturned', 'awaitsStart', 'arrivedAt',
-    'setbackAt', 'farDelivery', 'unreadBy',
+    'setbackAt', 'farDelivery', 'unreadBy', 'windowOpensAt', 'windowClosesAt',
   ],
   // prettier-ignore
   personal: [
     'customerId', 'driverId', 'addressId', 'addressSnapshot', 'payeeUpiId', 'upiRef',
-    'cancelReason', 'reasonBy', 'dismissalReason', 'setbackReason',
+    'cancelReason', 'reasonBy', 'dismissalReason', 'setbackReason', 'scheduleId',
   ],
   kept: [...seller],
   holdings: [
@@ -41,6 +41,7 @@ const orderRows = classify(orders, {
         'customerId',
         'addressId',
         'addressSnapshot',
+        'scheduleId',
         'upiRef',
         'cancelReason',
         'reasonBy',
