@@ -107,6 +107,7 @@ test('an admin clears the first screen: a claim, a stuck order, a report and a r
 }) => {
   const [shop, customer] = [await market.shop(), await market.customer()];
   const rated = await market.order(customer, shop, 'delivered');
+  await shop.driver.call(api.collectCash, { id: rated.id });
   const review = await customer.person.call(api.rateOrder, {
     id: rated.id,
     stars: 1,
