@@ -91,7 +91,6 @@ test('a whole delivery with no signal, from Start down the road to cash at the d
   await enterCode(driver, deliveryCode);
   await expect(driver.getByTestId('code-result')).toContainText('Saved, not confirmed');
   await button(driver, 'Cash Collected').click();
-  await button(driver, 'Yes, received').click();
   await driver.context().setGeolocation(geolocationOf(DOWN_THE_ROAD));
   await driver.reload();
   expect((await shop.owner.call(api.getOrder, { id })).status).toBe('accepted');

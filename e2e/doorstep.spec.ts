@@ -34,7 +34,6 @@ test('Acceptance 6: Accept reaches the customer as a push and on the timeline, i
     expect(shown(customer, 'order-steps')).toContainText(/Accepted(?!Still)/, { timeout: 5000 }),
   ]);
   await expect(button(customer, 'Cancel')).toBeHidden();
-  await supplier.getByRole('dialog').getByText('Ravi Kumar').click();
 
   await button(driver, 'Start Delivery').click();
   await expect(shown(customer, 'order-status')).toHaveText('Out for delivery');
@@ -44,7 +43,6 @@ test('Acceptance 6: Accept reaches the customer as a push and on the timeline, i
   await enterCode(driver, code);
   await expect(driver.getByTestId('code-result')).toContainText('Delivered');
   await button(driver, 'Cash Collected').click();
-  await button(driver, 'Yes, received').click();
   await expect(shown(supplier, 'order-status')).toHaveText('Delivered');
 
   await customer.waitForURL(`**/order/${id}/rate`);

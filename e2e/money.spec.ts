@@ -54,9 +54,9 @@ test('a whole delivery made with no signal is sent in order', async ({
   await button(driver, 'Enter Code').click();
   await enterCode(driver, deliveryCode);
   await button(driver, 'Cash Collected').click();
-  await button(driver, 'Yes, received').click();
   signal.regain();
-  await expect(shown(driver, 'code-result')).toContainText('Delivered');
+  await expect(shown(driver, 'code-answer')).toContainText('Delivered');
+  await button(driver, 'Open').click();
   await expect(driver.getByText('Nothing to collect').last()).toBeVisible();
 });
 

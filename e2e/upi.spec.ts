@@ -40,10 +40,8 @@ test('a UPI order is paid, confirmed and delivered', async ({ market, openApp })
 
   await supplier.goto(`/app/shop/order/${id}`);
   await button(supplier, 'Confirm payment').click();
-  await button(supplier, 'Yes, I received it').click();
+  await button(supplier, 'Received. Accept the order').click();
   await expect(phone.getByText('Paid by UPI')).toBeVisible();
-  await button(supplier, 'Accept').click();
-  await supplier.getByRole('dialog').getByText('Ravi Kumar').click();
   await button(driver, 'Start Delivery').click();
   await button(driver, 'Enter Code').click();
   await enterCode(driver, await readCode(phone));

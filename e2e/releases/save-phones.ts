@@ -37,7 +37,6 @@ test('save the phones', async ({ market, openWithSignal }) => {
   await driverSignal.lose();
   await enterCode(driver, order.deliveryCode);
   await button(driver, 'Cash Collected').click();
-  await button(driver, 'Yes, received').click();
   await expect(driver.getByText(/taken in cash/).last()).toBeVisible();
   await driver.waitForFunction(() =>
     Object.entries(localStorage).some(([key, text]) => key.endsWith('.pings') && text !== '[]'),

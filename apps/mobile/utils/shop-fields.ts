@@ -21,6 +21,7 @@ export function describeShop(shop: Shop): Record<string, string> {
     [t('approval.details.phone'), shop.carePhone ? formatPhone(shop.carePhone) : none],
     [t('business.settings.rate'), formatPaise(shop.floorRatePaise)],
     [t('business.settings.free'), String(shop.freeFloors)],
+    [t('cans.deposit'), formatPaise(shop.canDepositPaise)],
     [t('business.settings.terms'), shop.emptiesTerms ?? none],
     [t('schedules.windows.title'), shop.deliveryWindows.map(describeSpan).join(', ') || none],
     ...weekdays.map((day) => [formatWeekday(day), describeDay(shop.hours[day])]),

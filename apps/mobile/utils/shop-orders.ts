@@ -36,6 +36,11 @@ export function needOf(order: Order): Need | undefined {
   return NEEDS.find((need) => holds[need]);
 }
 
+/** It needs only a yes and a driver, so it can go in a batch. */
+export function mayTake(order: Order): boolean {
+  return mayAct('supplier', 'accept', order) || needOf(order) === 'driver';
+}
+
 export interface Workload {
   toDo: Order[];
   underWay: Order[];

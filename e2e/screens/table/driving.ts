@@ -21,6 +21,7 @@ export const driving: ScreenGroup = async (market) => {
   return [
     { name: 'tasks', as, path: '/driver/tasks', shows: 'live.task.count_other', loads: true },
     { name: 'tasks, location denied', as, at: null, path: '/driver/tasks', shows: 'live.sharing.trouble' },
+    { name: 'round on a map', as, path: '/driver/map', shows: 'round.map' },
     { name: 'tasks, empty', as: idle, path: '/driver/tasks', shows: 'live.task.emptyTitle' },
     { name: 'done', as, path: '/driver/done', shows: 'orders.status.failed', loads: true },
     { name: 'done, empty', as: idle, path: '/driver/done', shows: 'live.task.noneDoneTitle' },

@@ -1,6 +1,7 @@
 import { account } from './account';
 import { approval } from './approval';
 import { browsing } from './browsing';
+import { counting } from './counting';
 import { driving } from './driving';
 import { numbers } from './numbers';
 import { ordering } from './ordering';
@@ -17,6 +18,7 @@ export const screenGroups = {
   account,
   numbers,
   driving,
+  counting,
   problems,
   trust,
   schedules,

@@ -24,6 +24,8 @@ export const limits = {
   stock: 1_000_000,
   // These three keep the largest possible total inside a 32-bit column.
   unitPricePaise: 10_000_00,
+  canDepositPaise: 1_000_00,
+  empties: 100,
   floorRatePaise: 500_00,
   platformFeePaise: 1_000_00,
   platformPaymentPaise: 1_00_00_000_00,

@@ -54,6 +54,9 @@ export type RefusalCode = keyof typeof refusalStatuses;
 /** Narrows `invalid_state` and `limit_reached`, so that the app can say exactly what is wrong. */
 export type RefusalCause =
   | 'payment_pending'
+  | 'has_driver'
+  | 'more_cash_than_held'
+  | 'more_cans_than_held'
   | 'no_new_codes'
   | 'not_locked'
   | 'code_unavailable'

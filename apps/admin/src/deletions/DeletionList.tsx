@@ -25,6 +25,7 @@ function waitsOn({
   openOrders,
   openRefunds,
   openClaims,
+  openDeposits,
   openProblems,
   dueAt,
 }: QueuedDeletion): string {
@@ -33,6 +34,7 @@ function waitsOn({
     some(openOrders, 'open order'),
     some(openRefunds, 'open refund'),
     some(openClaims, 'payment claim'),
+    some(openDeposits, 'can deposit'),
     some(openProblems, 'open problem'),
   ];
   return open.filter(Boolean).join(', ') || `Its date, ${formatDay(dueAt)}`;

@@ -37,6 +37,7 @@ function EraseNow({
   openOrders,
   openRefunds,
   openClaims,
+  openDeposits,
   openProblems,
   soleOwner,
 }: DeletionRecord): ReactElement {
@@ -47,6 +48,8 @@ function EraseNow({
     openClaims > 0 &&
       'Settle their payment claims first: the UTR goes, and nobody can then repay them.',
     openProblems > 0 && 'Decide their open problems first: their words and photos go.',
+    openDeposits > 0 &&
+      'Have their can deposits paid back first: nobody can claim them afterwards.',
     soleOwner && 'Their supplier is suspended.',
   ];
   return (

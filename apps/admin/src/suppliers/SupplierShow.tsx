@@ -60,6 +60,7 @@ function Details({ file }: { file: SupplierFile }): ReactElement {
             : invited
               ? `Invited: ${formatPhone(invited)}`
               : 'None',
+          'Can deposit': file.canDepositPaise ? formatPaise(file.canDepositPaise) : 'None',
           'Floor charge': `${formatPaise(file.floorRatePaise)} a can for each floor above floor ${file.freeFloors}`,
           Rating: file.ratingCount
             ? `${describeRating(file)}; different customers: ${file.raters}`

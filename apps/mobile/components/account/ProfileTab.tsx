@@ -25,6 +25,7 @@ import { describeReason } from '@/utils/reasons';
 import { DownloadRows } from './DownloadRows';
 import { LeaveTeamButton } from './LeaveTeamButton';
 import { OpenInvitations } from './OpenInvitations';
+import { MyCans } from './MyCans';
 
 function DataRows({ deletionPending }: { deletionPending: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -115,6 +116,7 @@ export function ProfileTab(): ReactElement {
         />
       ) : null}
       <OpenInvitations />
+      <MyCans />
       <Card gap="sm">
         {role === 'customer' && (
           <>

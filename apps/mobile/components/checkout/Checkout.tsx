@@ -11,6 +11,7 @@ import { CheckoutFooter } from './CheckoutFooter';
 import { CouponCard } from './CouponCard';
 import { DeliveryAddress } from './DeliveryAddress';
 import { ShortfallNotice } from './ShortfallNotice';
+import { EmptiesCard } from './EmptiesCard';
 import { WhenCard } from './WhenCard';
 
 interface Props {
@@ -48,6 +49,9 @@ export function Checkout({ header, supplier, placing }: Props): ReactElement {
           </>
         )}
       </Card>
+      {quote?.depositRatePaise ? (
+        <EmptiesCard quote={quote} disabled={placing.sending !== null} />
+      ) : null}
       {quote?.emptiesTerms ? (
         <Notice icon="repeat" title={t('checkout.cart.empties')} message={quote.emptiesTerms} />
       ) : null}

@@ -2,7 +2,7 @@ import { cleanPasted, formatPaise } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import type { CheckoutState } from '@/hooks/checkout/useCheckout';
 import type { Placing } from '@/hooks/checkout/usePlaceOrder';
 import { useOnline } from '@/hooks/live/useOnline';
@@ -11,6 +11,7 @@ import { couponApplied } from '@/store/slices/cart';
 import { CheckoutProblem } from './CheckoutProblem';
 import { PaymentChoice } from './PaymentChoice';
 import { PriceRecap } from './PriceRecap';
+import { describeDeposit, describeDoorSum } from '@/components/orders';
 
 interface Props {
   checkout: CheckoutState;
@@ -44,6 +45,12 @@ export function CheckoutFooter({ checkout, placing }: Props): ReactElement {
         <>
           <PaymentChoice acceptsUpi={acceptsUpi} method={paymentMethod} />
           <PriceRecap quote={quote} outdated={pricing.pending} />
+          {quote.depositPaise !== 0 && !pricing.pending && (
+            <Text variant="label" align="center" testID="door-sum">
+              {describeDeposit(quote.depositPaise)} ·{' '}
+              {describeDoorSum(quote, paymentMethod === 'cash')}
+            </Text>
+          )}
         </>
       )}
       <Button

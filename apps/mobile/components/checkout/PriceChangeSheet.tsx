@@ -1,8 +1,8 @@
 import { formatPaise } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ItemisedBill } from '@/components/orders';
-import { Button, Sheet, Text } from '@/components/ui';
+import { describeDeposit, ItemisedBill } from '@/components/orders';
+import { Button, Notice, Sheet, Text } from '@/components/ui';
 import type { Placing } from '@/hooks/checkout/usePlaceOrder';
 
 export function PriceChangeSheet({ placing }: { placing: Placing }): ReactElement | null {
@@ -12,16 +12,31 @@ export function PriceChangeSheet({ placing }: { placing: Placing }): ReactElemen
   const total = formatPaise(quote.totalPaise);
   return (
     <Sheet open title={t('checkout.priceChange.title')} onClose={placing.dismissPriceChange}>
-      <Text color="muted">
-        {t('checkout.priceChange.message', {
-          before: formatPaise(terms.expectedTotalPaise),
-          total,
-        })}
-      </Text>
+      {quote.depositPaise !== (terms.expectedDepositPaise ?? quote.depositPaise) && (
+        <Notice
+          tone="warning"
+          title={t('cans.changed')}
+          message={describeDeposit(quote.depositPaise)}
+        />
+      )}
+      {quote.totalPaise !== terms.expectedTotalPaise && (
+        <Text color="muted">
+          {t('checkout.priceChange.message', {
+            before: formatPaise(terms.expectedTotalPaise),
+            total,
+          })}
+        </Text>
+      )}
       <ItemisedBill bill={quote} />
       <Button
         label={t('checkout.priceChange.confirm', { total })}
-        onPress={() => placing.place({ ...terms, expectedTotalPaise: quote.totalPaise })}
+        onPress={() =>
+          placing.place({
+            ...terms,
+            expectedTotalPaise: quote.totalPaise,
+            expectedDepositPaise: quote.depositPaise,
+          })
+        }
       />
     </Sheet>
   );

@@ -2,8 +2,7 @@ import { mayAct, type Order } from '@water/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatButton } from '@/components/chat/ChatButton';
-import { Button, Row } from '@/components/ui';
-import { useCashState } from '@/hooks/driving/useCashState';
+import { Button } from '@/components/ui';
 import { useCodeEntry } from '@/hooks/driving/useCodeEntry';
 import { useSocketConnected } from '@/hooks/live/useSocket';
 import { describeClosing } from '@/utils/orders';
@@ -11,7 +10,8 @@ import { AmountToCollect } from './AmountToCollect';
 import { CodeKeypad } from './CodeKeypad';
 import { CodeResult } from './CodeResult';
 import { RingShopButton } from './DoorActions';
-import { BackToTasks, CashButton, StartButton } from './TaskButtons';
+import { BackToTasks, StartButton } from './TaskButtons';
+import { AfterCode } from './AfterCode';
 
 interface Props {
   header: ReactNode;
@@ -20,25 +20,18 @@ interface Props {
 
 function NotOnTheRoad({ header, order }: Props): ReactElement {
   const { t } = useTranslation();
-  const cashDue = useCashState(order) === 'due';
   if (mayAct('driver', 'start', order)) {
     const state = { icon: 'bicycle', tone: 'info', title: t('live.code.startFirst') } as const;
     return <CodeResult header={header} {...state} footer={<StartButton order={order} />} />;
   }
-  const delivered = order.status === 'delivered';
   return (
     <CodeResult
       header={header}
-      icon={delivered ? 'checkmark-circle' : 'close-circle'}
-      tone={delivered ? 'success' : 'danger'}
       title={t(`orders.status.${order.status}`)}
-      message={delivered ? t('live.code.right') : describeClosing(order)}
-      footer={
-        <>
-          <BackToTasks main={!cashDue} />
-          {cashDue && <CashButton order={order} main />}
-        </>
-      }
+      icon="close-circle"
+      tone="danger"
+      message={describeClosing(order)}
+      footer={<BackToTasks main />}
     >
       <AmountToCollect order={order} />
     </CodeResult>
@@ -48,33 +41,38 @@ function NotOnTheRoad({ header, order }: Props): ReactElement {
 export function CodeSteps({ header, order }: Props): ReactElement {
   const { t } = useTranslation();
   const entry = useCodeEntry(order);
-  const cashDue = useCashState(order) === 'due';
   const connected = useSocketConnected();
+  // Returned from here as the saved step is, so that a count in hand outlives the code's answer.
+  if (order.status === 'delivered')
+    return (
+      <AfterCode
+        header={header}
+        order={order}
+        icon="checkmark-circle"
+        tone="success"
+        title={t('orders.status.delivered')}
+        message={t('live.code.right')}
+      />
+    );
   if (order.status !== 'out_for_delivery' || order.awaitsStart)
     return <NotOnTheRoad header={header} order={order} />;
   if (entry.stage === 'typing' || entry.stage === 'checking')
     return <CodeKeypad header={header} entry={entry} />;
 
   if (entry.stage === 'saved') {
+    const change = (
+      <Button grow variant="outline" label={t('live.code.change')} onPress={entry.retype} />
+    );
     return (
-      <CodeResult
+      <AfterCode
         header={header}
+        order={order}
         icon="time"
         tone="warning"
         title={t('live.code.saved')}
         message={t('live.code.savedHint')}
-        footer={
-          <>
-            <Row align="fill">
-              <Button grow variant="outline" label={t('live.code.change')} onPress={entry.retype} />
-              {cashDue && <BackToTasks grow main={false} />}
-            </Row>
-            {cashDue ? <CashButton order={order} main /> : <BackToTasks main />}
-          </>
-        }
-      >
-        <AmountToCollect order={order} />
-      </CodeResult>
+        aside={change}
+      />
     );
   }
   const locked = entry.stage === 'locked';

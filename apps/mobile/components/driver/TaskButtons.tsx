@@ -1,15 +1,15 @@
-import { formatPaise, type Order } from '@water/core';
+import { cashAtDoor, type Order } from '@water/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui';
+import { Button, Sheet } from '@/components/ui';
 import { useCodeState } from '@/hooks/driving/useCodeState';
 import { post } from '@/services/outbox/outbox';
-import { confirm } from '@/services/feedback/dialogs';
-import { haptics } from '@/services/feedback/haptics';
 import { toast } from '@/services/feedback/toast';
 import { codeHref } from '@/utils/code-entry';
 import { homeHref } from '@/utils/routes';
+import { useDoorMoney } from '@/hooks/driving/useDoorMoney';
+import { DoorMoneyFields } from './DoorMoneyFields';
 
 interface Props {
   order: Order;
@@ -45,22 +45,34 @@ export function EnterCodeButton({ order, inList }: Props): ReactElement | null {
   );
 }
 
+function CashSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const money = useDoorMoney(order, onClose);
+  return (
+    <Sheet open title={t('orders.number', { number: order.number })} onClose={onClose}>
+      <DoorMoneyFields order={order} money={money} />
+      <Button
+        label={cashAtDoor(order, money.empties) > 0 ? t('live.task.cashYes') : money.label}
+        onPress={() => money.record()}
+      />
+    </Sheet>
+  );
+}
+
+/** For money taken before the code, or remembered later. */
 export function CashButton({ order, main }: { order: Order; main?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const ask = async (): Promise<void> => {
-    const title = t('live.task.cashQuestion', { amount: formatPaise(order.totalPaise) });
-    if (!(await confirm({ title, confirmLabel: t('live.task.cashYes') }))) return;
-    haptics.success();
-    const cash = { kind: 'cash', amountPaise: order.totalPaise } as const;
-    await post(order, cash).catch(() => toast.error(t('live.task.notStored')));
-  };
+  const [open, setOpen] = useState(false);
   return (
-    <Button
-      label={t('live.task.cashCollected')}
-      icon="cash"
-      variant={main ? 'main' : 'outline'}
-      onPress={ask}
-    />
+    <>
+      <Button
+        label={t(cashAtDoor(order) > 0 ? 'live.task.cashCollected' : 'cans.confirmEmpties')}
+        icon="cash"
+        variant={main ? 'main' : 'outline'}
+        onPress={() => setOpen(true)}
+      />
+      {open && <CashSheet order={order} onClose={() => setOpen(false)} />}
+    </>
   );
 }
 

@@ -11,6 +11,7 @@ import { DoorActions } from './DoorActions';
 import { SharingNotice } from './SharingNotice';
 import { SimulateDrive } from './SimulateDrive';
 import { Door, Load } from './TaskFacts';
+import { NavigateButton } from './NavigateButton';
 
 export function TaskDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function TaskDetails({ order }: { order: Order }): ReactElement {
         </TitleRow>
         {open && order.addressSnapshot && <Door address={order.addressSnapshot} />}
         <Load items={order.items} />
+        {open && order.addressSnapshot && <NavigateButton door={order.addressSnapshot} />}
         {open && <DoorActions order={order} />}
       </Card>
       <AmountToCollect order={order} />

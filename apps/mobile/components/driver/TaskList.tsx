@@ -1,5 +1,5 @@
 import type { Order } from '@water/core';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Column, EmptyState, useCardList } from '@/components/ui';
@@ -8,6 +8,8 @@ import { SharingNotice } from './SharingNotice';
 import { TaskCard } from './TaskCard';
 import { UnrecordedCash } from './UnrecordedCash';
 import { UnseenAnswers } from './UnseenAnswers';
+import { StopRow } from './StopRow';
+import { ToLoad } from './ToLoad';
 
 export function TaskList({
   tasks,
@@ -18,18 +20,28 @@ export function TaskList({
 }): ReactElement {
   const { t } = useTranslation();
   const list = useCardList(refetch);
+  const scroller = useRef<FlatList<Order>>(null);
+  const showTop = useCallback(() => scroller.current?.scrollToOffset({ offset: 0 }), []);
   return (
     <FlatList
+      ref={scroller}
       {...list}
       data={tasks}
-      renderItem={({ item }) => <TaskCard order={item} />}
-      initialNumToRender={4}
+      renderItem={({ item, index }) =>
+        index === 0 ? (
+          <TaskCard order={item} place={tasks.length > 1 ? 1 : undefined} />
+        ) : (
+          <StopRow order={item} place={index + 1} onChosen={showTop} />
+        )
+      }
+      initialNumToRender={8}
       ListHeaderComponent={
         <Column>
           <OutboxNotices />
           <UnseenAnswers />
           <UnrecordedCash />
           <SharingNotice />
+          <ToLoad tasks={tasks} />
         </Column>
       }
       ListEmptyComponent={

@@ -1,4 +1,4 @@
-import { isUnpaidDelivery, limits } from '@water/core';
+import { awaitsCash, isUnpaidDelivery, limits } from '@water/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ export function UnrecordedCash(): ReactElement | null {
   const { t } = useTranslation();
   const waiting = useObservable(outbox);
   const { data } = useListOrdersInfiniteQuery({ view: 'money', limit: limits.pageSize });
-  const unpaid = data?.pages[0]?.items.filter(isUnpaidDelivery) ?? [];
+  const unpaid = data?.pages[0]?.items.filter(isUnpaidDelivery).filter(awaitsCash) ?? [];
   const count = unpaid.filter(({ id }) => !holds(waiting, 'cash', id)).length;
   if (count === 0) return null;
   return (

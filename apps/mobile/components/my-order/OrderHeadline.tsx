@@ -1,4 +1,4 @@
-import { formatPaise, isUnderWay, stageOf, type Order } from '@water/core';
+import { cashAtDoor, formatPaise, isUnderWay, stageOf, type Order } from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OrderStatusPill, PaymentPill } from '@/components/orders';
@@ -10,8 +10,7 @@ import { headlineOf } from './headline';
 import { TimeLeft } from './TimeLeft';
 
 function needsCashSoon(order: Order): boolean {
-  const owed = order.paymentMethod === 'cash' && order.paymentStatus === 'pending';
-  return owed && order.totalPaise > 0 && isUnderWay(order) && !order.codeLocked;
+  return cashAtDoor(order) > 0 && isUnderWay(order) && !order.codeLocked;
 }
 
 export function OrderHeadline({ order }: { order: Order }): ReactElement {
@@ -35,7 +34,7 @@ export function OrderHeadline({ order }: { order: Order }): ReactElement {
         <Row>
           <Icon name="cash-outline" color="action" />
           <Text variant="label" color="onBrand" grow>
-            {t('checkout.order.cashReady', { total: formatPaise(order.totalPaise) })}
+            {t('checkout.order.cashReady', { total: formatPaise(cashAtDoor(order)) })}
           </Text>
         </Row>
       )}

@@ -10,25 +10,15 @@ import { OrderSteps } from './OrderSteps';
 
 interface Props {
   order: Order;
-  /** The other party: the supplier for a customer, the customer for a supplier or driver. */
   title: string;
   onPress: () => void;
   /** Buttons under the card's content. */
   actions?: ReactNode;
   /** More about the order, with no controls. */
   children?: ReactNode;
-  /** Whether to draw the timeline; by default, while the order is open. */
-  steps?: boolean;
 }
 
-export function OrderSlip({
-  order,
-  title,
-  onPress,
-  actions,
-  children,
-  steps = isOpenStatus(order.status),
-}: Props): ReactElement {
+export function OrderSlip({ order, title, onPress, actions, children }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Card onPress={onPress} actions={actions} testID="order-card">
@@ -49,7 +39,7 @@ export function OrderSlip({
         </Text>
         <Text variant="price">{formatPaise(order.totalPaise)}</Text>
       </Row>
-      {steps && <OrderSteps order={order} direction="row" />}
+      {isOpenStatus(order.status) && <OrderSteps order={order} direction="row" />}
       {children}
     </Card>
   );

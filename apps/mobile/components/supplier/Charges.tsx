@@ -19,7 +19,7 @@ interface Props {
 
 export function Charges({ supplier, doorstep }: Props): ReactElement {
   useTranslation();
-  const { platformFeePaise, floorRatePaise, emptiesTerms, acceptsUpi } = supplier;
+  const { platformFeePaise, floorRatePaise, emptiesTerms, canDepositPaise, acceptsUpi } = supplier;
   const price = (paise: number): ReactElement => (
     <Text variant="price">{paise ? formatPaise(paise) : t('browse.charges.free')}</Text>
   );
@@ -41,10 +41,19 @@ export function Charges({ supplier, doorstep }: Props): ReactElement {
           trailing={price(platformFeePaise)}
         />
         <Divider />
-        <ListRow
-          title={t('browse.charges.empties')}
-          subtitle={emptiesTerms ?? t('browse.charges.noEmptiesTerms')}
-        />
+        {canDepositPaise > 0 && (
+          <ListRow
+            title={t('cans.deposit')}
+            subtitle={t('cans.depositAbout')}
+            trailing={price(canDepositPaise)}
+          />
+        )}
+        {(emptiesTerms !== null || canDepositPaise === 0) && (
+          <ListRow
+            title={t('browse.charges.empties')}
+            subtitle={emptiesTerms ?? t('browse.charges.noEmptiesTerms')}
+          />
+        )}
         <Divider />
         <ListRow
           title={t('browse.charges.payment')}

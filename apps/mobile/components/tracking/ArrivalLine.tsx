@@ -6,6 +6,7 @@ import { Column, IconTile, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { usePhoneTime } from '@/hooks/state/useNow';
 import { formatAgo } from '@/utils/dates';
+import { useUser } from '@/hooks/account/useUser';
 
 /** Six pings missed in a row. */
 const STALE_AFTER = MINUTE;
@@ -23,12 +24,14 @@ function PingAge({ seenAt }: { seenAt: number }): ReactElement {
 
 interface Props {
   minutes: number;
+  stopsAhead: number | null;
   started: boolean;
   seenAt: number | null;
 }
 
-export function ArrivalLine({ minutes, started, seenAt }: Props): ReactElement {
+export function ArrivalLine({ minutes, stopsAhead, started, seenAt }: Props): ReactElement {
   const { t } = useTranslation();
+  const { role } = useUser();
   return (
     <Row gap="md" style={styles.line}>
       <IconTile name={started ? 'bicycle' : 'storefront'} />
@@ -36,6 +39,13 @@ export function ArrivalLine({ minutes, started, seenAt }: Props): ReactElement {
         <Text variant="price" testID="eta">
           {t('live.map.eta', { minutes })}
         </Text>
+        {stopsAhead ? (
+          <Text variant="label" testID="stops-ahead">
+            {t(role === 'customer' ? 'round.stopsBeforeYou' : 'round.stopsBefore', {
+              count: stopsAhead,
+            })}
+          </Text>
+        ) : null}
         {seenAt === null ? (
           <Text variant="small" color="muted">
             {t(started ? 'live.map.noPingYet' : 'live.map.atShop')}

@@ -37,6 +37,7 @@ function TripMap({ order }: Props): ReactElement {
       {tracking?.etaMinutes && !order.arrivedAt && !order.setbackAt ? (
         <ArrivalLine
           minutes={tracking.etaMinutes}
+          stopsAhead={tracking.stopsAhead}
           started={status === 'out_for_delivery' && !order.awaitsStart}
           seenAt={tracking.seenAt}
         />

@@ -25,7 +25,7 @@ export interface CheckoutState {
 export function useCheckout(supplierId: string): CheckoutState {
   const { deletionRequestedAt } = useUser();
   const { doorstep } = useDoorstep();
-  const { lines, couponCode, paymentMethod: preferred } = useCart();
+  const { lines, couponCode, emptiesReturned, paymentMethod: preferred } = useCart();
   // Each visit asks again, which also brings the lines' stock up to date.
   const shelf = useGetSupplierQuery(
     { id: supplierId },
@@ -33,7 +33,9 @@ export function useCheckout(supplierId: string): CheckoutState {
   );
   const items = lines.map(({ productId, qty }) => ({ productId, qty }));
   const addressId = doorstep?.address?.id;
-  const basket = addressId ? { supplierId, addressId, items, couponCode } : undefined;
+  const basket = addressId
+    ? { supplierId, addressId, items, couponCode, emptiesReturned }
+    : undefined;
   const pricing = useQuote(basket);
 
   const page = shelf.currentData;
@@ -55,6 +57,7 @@ export function useCheckout(supplierId: string): CheckoutState {
             couponCode: quote.couponCode,
             paymentMethod,
             expectedTotalPaise: quote.totalPaise,
+            expectedDepositPaise: quote.depositPaise,
           }
         : undefined,
     refetch: () => Promise.all([pricing.refetch(), shelf.isUninitialized || shelf.refetch()]),

@@ -19,7 +19,7 @@ import {
 } from '@/services/outbox/outbox';
 import { showOrder } from '@/store/api/orders';
 import { orderTag, serverApi } from '@/store/api/server';
-import { taskChanged, taskClosed } from '@/store/slices/tasks';
+import { taskChanged, taskChosen, taskClosed } from '@/store/slices/tasks';
 import { codeHref, describeAnswer, type CodeAnswer } from '@/utils/code-entry';
 
 /**
@@ -50,6 +50,7 @@ export function useOutbox(): void {
     if (order?.driverId) {
       dispatch(showOrder(order));
       dispatch(taskChanged(order));
+      if (action.kind === 'next') dispatch(taskChosen(order.id));
     }
     dispatch(serverApi.util.invalidateTags(['Orders', orderTag(action.orderId)]));
     const isCorrected = !order && !outbox.get().includes(action);

@@ -1,14 +1,15 @@
-import { isOpenStatus, limits, type Order } from '@water/core';
+import { isOpenStatus, type Order } from '@water/core';
 import { useMemo } from 'react';
 import { useSocketEvent } from '@/hooks/live/useSocket';
 import { useObservable } from '@/hooks/state/useObservable';
 import type { Action } from '@/services/outbox/actions';
-import { outbox } from '@/services/outbox/outbox';
+import { holds, outbox } from '@/services/outbox/outbox';
 import { useListTasksQuery } from '@/store/api/driver';
 import { useGetOrderQuery } from '@/store/api/orders';
 import { taskClosed } from '@/store/slices/tasks';
 import { isGone } from '@/utils/failures';
 import { useAppDispatch, useAppSelector } from '@/hooks/state/useStore';
+import { isOnTheRoad } from '@/utils/round';
 
 interface Kept<Data> {
   currentData?: Data;
@@ -17,13 +18,13 @@ interface Kept<Data> {
   refetch: () => unknown;
 }
 
-const isOut = (order: Order): number => Number(order.status === 'out_for_delivery');
-
 function withAction(order: Order, action: Action): Order {
   if (action.orderId !== order.id || !isOpenStatus(order.status)) return order;
   switch (action.kind) {
     case 'start':
       return { ...order, status: 'out_for_delivery', awaitsStart: false };
+    case 'next':
+      return { ...order, setbackAt: null, setbackReason: null };
     case 'arrived':
       return { ...order, arrivedAt: action.at, setbackAt: null, setbackReason: null };
     case 'setback':
@@ -38,16 +39,33 @@ function withSaved(order: Order, waiting: Action[]): Order {
   return waiting.reduce(withAction, order);
 }
 
-/** The driver's open orders, online or not: those on the road first, then the oldest. */
+/** The server's order, with what it has yet to hear of: a stop that was done, put off, started or chosen. */
+function inVisitingOrder(tasks: Order[], waiting: Action[]): Order[] {
+  const lastIndexOf = (kind: Action['kind'], { id }: Order): number =>
+    waiting.map((action) => holds([action], kind, id)).lastIndexOf(true);
+  const putOffAt = ({ setbackAt }: Order): number => (setbackAt ? Date.parse(setbackAt) : 0);
+  return tasks.sort(
+    (one, other) =>
+      lastIndexOf('code', one) - lastIndexOf('code', other) ||
+      putOffAt(one) - putOffAt(other) ||
+      Number(isOnTheRoad(other)) - Number(isOnTheRoad(one)) ||
+      lastIndexOf('next', other) - lastIndexOf('next', one),
+  );
+}
+
+/** The driver's round, online or not. */
 export function useTasks(): Kept<Order[]> {
-  const query = useListTasksQuery({ view: 'open', limit: limits.pageSize });
+  const query = useListTasksQuery();
   const open = useAppSelector((state) => state.tasks.open);
   const waiting = useObservable(outbox);
   const currentData = useMemo(
     () =>
       open
-        ?.map((task) => withSaved(task, waiting))
-        .sort((one, other) => isOut(other) - isOut(one) || one.number - other.number),
+        ? inVisitingOrder(
+            open.map((task) => withSaved(task, waiting)),
+            waiting,
+          )
+        : undefined,
     [open, waiting],
   );
   return { ...query, currentData };

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useGetTrackingQuery } from '@/store/api/live';
 import { useSocketEvent } from './useSocket';
 
-type Ping = Pick<Tracking, 'route' | 'etaMinutes'> & {
+type Ping = Pick<Tracking, 'route' | 'etaMinutes' | 'stopsAhead'> & {
   driver: NonNullable<Tracking['driver']>;
   heardAt: number;
 };
@@ -20,9 +20,9 @@ export function useTracking(id: string): LiveTracking | undefined {
     { refetchOnMountOrArgChange: true },
   );
   const [ping, setPing] = useState<Ping>();
-  useSocketEvent('driver:ping', ({ orderId, route, etaMinutes, ...driver }) => {
+  useSocketEvent('driver:ping', ({ orderId, route, etaMinutes, stopsAhead, ...driver }) => {
     if (orderId !== id) return;
-    const heard = { driver, route, etaMinutes, heardAt: Date.now() };
+    const heard = { driver, route, etaMinutes, stopsAhead, heardAt: Date.now() };
     setPing((last) => (last && last.driver.at >= driver.at ? last : heard));
   });
 

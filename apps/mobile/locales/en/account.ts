@@ -90,6 +90,7 @@ export const account = {
     openHint: 'Erasure waits for these, until its last date.',
     order: 'Order #{{number}}',
     waitsFor: {
+      deposit: 'A can deposit is still to be paid back',
       problem: 'A reported problem is not closed yet',
       refund: 'Refund not finished',
       claim: 'A UPI payment is not confirmed yet',

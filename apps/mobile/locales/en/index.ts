@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { books } from './books';
 import { browse } from './browse';
 import { business } from './business';
+import { cans } from './cans';
 import { catalogue } from './catalogue';
 import { checkout } from './checkout';
 import { common } from './common';
@@ -13,6 +14,7 @@ import { notifications } from './notifications';
 import { orders } from './orders';
 import { problems } from './problems';
 import { refusals } from './refusals';
+import { round } from './round';
 import { schedules } from './schedules';
 import { shop } from './shop';
 import { trust } from './trust';
@@ -24,6 +26,7 @@ export const en = {
   books,
   browse,
   business,
+  cans,
   catalogue,
   checkout,
   common,
@@ -33,6 +36,7 @@ export const en = {
   orders,
   problems,
   refusals,
+  round,
   schedules,
   shop,
   trust,

@@ -67,7 +67,6 @@ export const live = {
     collect: 'Collect in cash',
     nothingToCollect: 'Nothing to collect',
     cashCollected: 'Cash Collected',
-    cashQuestion: 'Have you received {{amount}} in cash?',
     cashYes: 'Yes, received',
     cashSaved: '{{amount}} taken in cash',
     cashSavedHint: 'Saved on this phone. It is sent by itself when there is signal.',
@@ -89,6 +88,8 @@ export const live = {
       'Order #{{number}}: {{amount}} was not recorded. Hand it to your supplier and tell them',
     cashWithYou:
       'Order #{{number}} is no longer yours. Your supplier knows that you hold {{amount}}: hand it to them',
+    depositDiffers:
+      'Order #{{number}}: the deposit was booked as {{amount}}, not as this phone showed. Tell your supplier',
     theCash: 'the cash',
     lastTitle: 'From your last deliveries',
   },

@@ -64,6 +64,10 @@ export const refusals = {
     internal: 'Something went wrong on our side. Try again.',
   },
   causes: {
+    has_driver: 'It already has another driver.',
+    more_cash_than_held:
+      'That is more than this driver holds. Their phone may still have cash to send.',
+    more_cans_than_held: 'This customer does not hold that many cans on deposit.',
     payment_pending: 'Confirm the UPI payment first.',
     no_new_codes: 'No more new codes can be made for this order.',
     not_locked: 'This order is not locked.',

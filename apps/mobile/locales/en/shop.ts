@@ -117,6 +117,9 @@ export const shop = {
   money: {
     title: 'Money',
     cash_taken: '{{amount}} taken in cash',
+    deposit_taken: '{{amount}} deposit taken',
+    deposit_returned: '{{amount}} deposit given back',
+    cash_handed_over: '{{amount}} handed over',
     upi_received: '{{amount}} received by UPI',
     refund_sent: '{{amount}} refunded',
     reversed: '{{amount}} refund did not arrive',

@@ -87,6 +87,7 @@ export const account: typeof english = {
     openHint: 'आख़िरी तारीख़ तक इनका इंतज़ार किया जाएगा।',
     order: 'ऑर्डर #{{number}}',
     waitsFor: {
+      deposit: 'कैन की जमानत अभी लौटानी बाकी है',
       problem: 'शिकायत अभी बंद नहीं हुई',
       refund: 'रिफ़ंड पूरा नहीं हुआ',
       claim: 'UPI भुगतान की पुष्टि अभी बाकी है',

@@ -64,7 +64,6 @@ export const live: typeof english = {
     collect: 'नकद लेना है',
     nothingToCollect: 'कुछ नहीं लेना',
     cashCollected: 'नकद ले लिया',
-    cashQuestion: 'क्या आपको {{amount}} नकद मिल गए?',
     cashYes: 'हाँ, मिल गए',
     cashSaved: '{{amount}} नकद ले लिए',
     cashSavedHint: 'फ़ोन में सेव है। सिग्नल आते ही अपने आप दर्ज हो जाएगा।',
@@ -85,6 +84,8 @@ export const live: typeof english = {
     cashRefused: 'ऑर्डर #{{number}}: {{amount}} दर्ज नहीं हुआ। इसे अपने सप्लायर को देकर बता दें',
     cashWithYou:
       'ऑर्डर #{{number}} अब आपके पास नहीं है। सप्लायर को पता है कि {{amount}} आपके पास हैं: उन्हें दे दें',
+    depositDiffers:
+      'ऑर्डर #{{number}}: जमानत {{amount}} दर्ज हुई, जो इस फ़ोन पर दिखी रकम से अलग है। सप्लायर को बताएँ',
     theCash: 'नकद',
     lastTitle: 'आपकी पिछली डिलीवरी के बारे में',
   },

@@ -117,6 +117,9 @@ export const shop: typeof english = {
   money: {
     title: 'लेन-देन',
     cash_taken: '{{amount}} नकद लिया',
+    deposit_taken: '{{amount}} जमानत ली',
+    deposit_returned: '{{amount}} जमानत लौटाई',
+    cash_handed_over: '{{amount}} जमा किया',
     upi_received: '{{amount}} UPI से मिले',
     refund_sent: '{{amount}} लौटाए',
     reversed: '{{amount}} का रिफ़ंड नहीं पहुँचा',

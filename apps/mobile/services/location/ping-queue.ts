@@ -4,8 +4,8 @@ import { sendOverSocket } from '@/services/network/socket';
 import { inTurn, userQueue } from '@/services/outbox/user-queue';
 import type { Fix } from './source';
 
-/** As many as can still be fresh, with ten orders out at once. */
-const MOST_QUEUED_PINGS = 10 * (PING_SHELF_LIFE / durations.ping);
+/** As many as can still be fresh. */
+const MOST_QUEUED_PINGS = PING_SHELF_LIFE / durations.ping;
 
 const pings = userQueue('pings', pingInput);
 
@@ -25,10 +25,11 @@ export const sendQueuedPings = inTurn(pings.items, async (ping) => {
   return 'next';
 });
 
-export function queuePings(orderIds: string[], fix: Fix): Promise<void> {
+/** One ping serves all the orders. It names the last stop, which stays open longest. */
+export function queuePing(orderIds: string[], fix: Fix): Promise<void> {
   // Not the fix's own time, which may be the satellites': `sentAt` must come from the same clock.
   const at = new Date().toISOString();
-  const added = orderIds.map((orderId) => ({ orderId, ...fix, at }));
+  const added = orderIds.slice(-1).map((orderId) => ({ orderId, ...fix, at }));
   return pings.change((all) => [...all.filter(isFresh), ...added].slice(-MOST_QUEUED_PINGS));
 }
 

@@ -2,7 +2,7 @@ import { durations, SECOND, type Point } from '@water/core';
 import { observable } from '@/utils/observable';
 import { onSignOut } from '@/services/account/sign-out';
 import { gps } from './gps';
-import { keepPingsOnlyFor, queuePings, sendQueuedPings } from './ping-queue';
+import { keepPingsOnlyFor, queuePing, sendQueuedPings } from './ping-queue';
 import { hasLocationPermission, surePosition } from './position';
 import type { Fix, PositionSource, Trouble, Watcher } from './source';
 
@@ -27,7 +27,7 @@ function watcherOf(source: PositionSource): Watcher {
       // The distance either way, so that a clock set back silences nothing.
       if (Math.abs(Date.now() - lastAt) < LEAST_GAP) return;
       lastAt = Date.now();
-      await Promise.allSettled([queuePings(orderIds, fix)]);
+      await Promise.allSettled([queuePing(orderIds, fix)]);
       await sendQueuedPings();
     },
     onTrouble(trouble: Trouble): void {

@@ -26,10 +26,19 @@ export type CodeAction = z.output<typeof codeActionSchema>;
 /** All that a driver can do with no signal. */
 export const actionSchema = z.discriminatedUnion('kind', [
   saved.extend({ kind: z.literal('start') }),
+  saved.extend({ kind: z.literal('next') }),
   saved.extend({ kind: z.literal('arrived') }),
   saved.extend({ kind: z.literal('setback'), reason: z.string() }),
   codeActionSchema,
-  saved.extend({ kind: z.literal('cash'), amountPaise: z.int().nullable() }),
+  saved.extend({
+    kind: z.literal('cash'),
+    /** All that the driver took, deposit included. */
+    amountPaise: z.int().nullable(),
+    emptiesReturned: z.int().optional(),
+    depositPaise: z.int().optional(),
+    byUpi: z.boolean().optional(),
+    emptiesOnly: z.boolean().optional(),
+  }),
 ]);
 export type Action = z.output<typeof actionSchema>;
 
@@ -63,6 +72,8 @@ export function sendAction(action: Action): Promise<Order> {
       return unlessDone(id, request(api.startDelivery, { id }, background), ({ startedAt }) =>
         Boolean(startedAt),
       );
+    case 'next':
+      return request(api.goNext, { id }, background);
     case 'arrived':
       return request(api.markArrived, { id, ageMs: ageOf(action) }, background);
     case 'setback':
@@ -81,6 +92,17 @@ export function sendAction(action: Action): Promise<Order> {
       );
     }
     case 'cash':
-      return request(api.collectCash, { id, entryId, takenAt: action.at }, background);
+      return request(
+        api.collectCash,
+        {
+          id,
+          entryId,
+          takenAt: action.at,
+          emptiesReturned: action.emptiesReturned,
+          byUpi: action.byUpi,
+          emptiesOnly: action.emptiesOnly,
+        },
+        background,
+      );
   }
 }

@@ -10,7 +10,7 @@ export type Verdict = { order: Order; refusal?: never } | { order?: never; refus
 
 const noticeSchema = z.object({
   id: z.string(),
-  outcome: z.enum(['startRefused', 'cashRefused', 'cashWithYou']),
+  outcome: z.enum(['startRefused', 'cashRefused', 'cashWithYou', 'depositDiffers']),
   orderNumber: z.int(),
   amountPaise: z.int().nullable(),
 });
@@ -62,9 +62,12 @@ export function noticeOf(action: Action, { order }: Verdict): OutboxNotice | und
     return { ...about, outcome: 'startRefused', amountPaise: null };
   if (action.kind !== 'cash') return undefined;
   if (!order) return { ...about, outcome: 'cashRefused', amountPaise: action.amountPaise };
+  // The phone worked it out from a copy, and another order or the shop may have come first.
+  if (order.depositPaise !== (action.depositPaise ?? order.depositPaise))
+    return { ...about, outcome: 'depositDiffers', amountPaise: order.depositPaise };
   // The server names no driver to one who has lost the order.
-  if (order.driverId) return undefined;
-  return { ...about, outcome: 'cashWithYou', amountPaise: order.totalPaise };
+  if (order.driverId || action.amountPaise === 0) return undefined;
+  return { ...about, outcome: 'cashWithYou', amountPaise: action.amountPaise ?? order.totalPaise };
 }
 
 export function describeNotice({ outcome, orderNumber, amountPaise }: OutboxNotice): string {

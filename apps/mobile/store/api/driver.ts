@@ -4,7 +4,7 @@ import { call, serverApi } from './server';
 export const driverApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
     listTasks: build.query({
-      ...call(api.listOrders, { background: true }),
+      ...call(api.getRound, { background: true }),
       providesTags: ['Orders'],
     }),
   }),

@@ -16,6 +16,7 @@ export const {
   useListCodeAttemptsQuery,
   useAcceptOrderMutation,
   useRejectOrderMutation,
+  useTakeOrdersMutation,
   useAssignDriverMutation,
   useFailOrderMutation,
   useConfirmPaymentMutation,
@@ -35,6 +36,10 @@ export const {
     acceptOrder: build.mutation(
       actsOnOrder(api.acceptOrder, isUnderWay, { inline: ['out_of_stock'] }),
     ),
+    takeOrders: build.mutation({
+      ...call(api.takeOrders),
+      invalidatesTags: ['Orders', 'Order', 'Team'],
+    }),
     rejectOrder: build.mutation(actsOnOrder(api.rejectOrder, closedFor)),
     acknowledgeLock: build.mutation(actsOnOrder(api.acknowledgeLock, (order) => !order.lockAlert)),
     assignDriver: build.mutation(
@@ -46,7 +51,14 @@ export const {
     ),
     failOrder: build.mutation(actsOnOrder(api.failOrder, closedFor, fromSheet)),
     confirmPayment: build.mutation(actsOnOrder(api.confirmPayment, isPaid, fromSheet)),
-    recordCash: build.mutation(actsOnOrder(api.collectCash, isPaid, fromSheet)),
+    recordCash: build.mutation(
+      actsOnOrder(
+        api.collectCash,
+        (order, { emptiesReturned }) =>
+          isPaid(order) && (emptiesReturned === undefined || order.emptiesConfirmed),
+        fromSheet,
+      ),
+    ),
     markRefundSent: build.mutation(
       actsOnOrder(
         api.markRefundSent,

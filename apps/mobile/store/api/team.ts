@@ -4,6 +4,7 @@ import { call, removal, serverApi } from './server';
 
 export const {
   useListTeamQuery,
+  useLazyListTeamQuery,
   useListTeamInvitationsQuery,
   useInviteMemberMutation,
   useRevokeInvitationMutation,

@@ -23,6 +23,8 @@ export const cartSchema = z.object({
   /** What stands in the coupon field until it is applied. */
   typedCoupon: z.string().default(''),
   paymentMethod: z.enum(paymentMethods).default('cash'),
+  /** Null for one empty for each can. */
+  emptiesReturned: z.int().nullable().default(null),
   /** How a reorder differs from the order that it repeats. */
   shortfall: z.object({
     reduced: z.array(cartLineSchema.extend({ previousQty: z.int() })),
@@ -95,6 +97,9 @@ export const cartSlice = createSlice({
       cart.typedCoupon = '';
       cart.couponCode = payload;
     },
+    emptiesCounted(cart, { payload }: PayloadAction<number>) {
+      cart.emptiesReturned = payload;
+    },
     paymentChosen(cart, { payload }: PayloadAction<Cart['paymentMethod']>) {
       cart.paymentMethod = payload;
     },
@@ -143,6 +148,7 @@ export const {
   couponTyped,
   couponApplied,
   paymentChosen,
+  emptiesCounted,
   cartRefilled,
   placementSent,
   placementRefused,

@@ -8,8 +8,10 @@ import { chat } from './chat';
 import { checkout } from './checkout';
 import { coupons } from './coupons';
 import { coverage } from './coverage';
+import { daySheet } from './day-sheet';
 import { delivery } from './delivery';
 import { disputes } from './disputes';
+import { deposits } from './deposits';
 import { erasure } from './erasure';
 import { figures } from './figures';
 import { inbox } from './notifications';
@@ -41,7 +43,9 @@ export const features: Feature[] = [
   checkout,
   coupons,
   coverage,
+  daySheet,
   delivery,
+  deposits,
   disputes,
   erasure,
   figures,

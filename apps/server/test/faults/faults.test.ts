@@ -22,6 +22,14 @@ const mismatches = {
   ratings: `select id from suppliers s, generate_series(1, 5) n
     where star_counts[n] <> (select count(*) from ratings where supplier_id = s.id and stars = n)`,
   unrated: `select o.id from orders o left join ratings r on r.order_id = o.id where (r.id is not null) <> (status = 'delivered')`,
+  driverCash: `select id from users u where role = 'driver'
+    and (select sum(total_paise + deposit_paise) from orders where driver_id = u.id and status = 'delivered')
+    is distinct from (select sum(net_paise) from driver_cash where driver_id = u.id)
+      + (select coalesce(sum(amount_paise), 0) from money_entries where person_id = u.id and kind = 'cash_handed_over')`,
+  deposits: `select id from suppliers s
+    where (select sum(amount_paise) filter (where kind = 'deposit_taken') - coalesce(sum(amount_paise) filter (where kind = 'deposit_returned'), 0)
+      from money_entries where supplier_id = s.id)
+    is distinct from (select sum(cans * rate_paise) from deposit_lots where supplier_id = s.id)`,
   repeatedSteps: `select order_id from order_events group by order_id, kind having count(*) > 1`,
   repeatedNotices: `select order_id from notifications where order_id is not null group by order_id, user_id, kind having count(*) > 1`,
 };
@@ -35,7 +43,7 @@ test.skipIf(!findPostgres())(
     onTestFinished(() => fleet.stop().then(cluster.stop));
     const market = new Market(fleet.processes[0].url);
     const shops = await Promise.all(
-      [1, 2, 3].map(() => market.shop({ products: [{ inStock: STOCK }] })),
+      [1, 2, 3].map(() => market.shop({ canDepositPaise: 20_00, products: [{ inStock: STOCK }] })),
     );
     const customers = await Promise.all(Array.from({ length: 6 }, () => market.customer()));
     const validity = {

@@ -43,6 +43,7 @@ export async function playOrder(
     addressId: address.id,
     items: [{ productId: shop.product.id, qty: 1 + (serial % 3) }],
     couponCode: serial % 2 ? 'FAULT' : null,
+    emptiesReturned: serial % 4,
   };
   const { totalPaise } = await must(person, api.quoteOrder, basket);
   const { id, deliveryCode } = await must(person, api.placeOrder, {
@@ -66,6 +67,11 @@ export async function playOrder(
       });
     else {
       await must(shop.driver, api.enterCode, { id, code: deliveryCode!, entryId: randomUUID() });
+      await must(shop.driver, api.collectCash, { id, entryId: randomUUID() });
+      const handover = { driverId: shop.driver.id, amountPaise: 10_00, entryId: randomUUID() };
+      // A driver who has just paid deposits back may hold too little.
+      const handed = await fleet.insist(shop.owner, api.recordHandover, handover);
+      if (!handed.ok) expect(handed.refused.cause).toBe('more_cash_than_held');
       await must(person, api.rateOrder, { id, stars: 1 + (serial % 5) });
     }
   }

@@ -82,7 +82,7 @@ test.each(Object.entries(routeTable))(
   '%s lets in those of its row',
   async (name, { who: admitted, input, spoils }) => {
     for (const actor of admitted) {
-      const { status } = await world.people[actor].fetch(endpoints[name], input?.(world));
+      const { status } = await world.people[actor].fetch(endpoints[name], input?.(world, actor));
       // A refusal on the order's state, or on a business rule, comes after the door.
       expect([200, 409, 422], `as ${actor}`).toContain(status);
       if (spoils && name !== 'signOut') world = await buildWorld(market().url);

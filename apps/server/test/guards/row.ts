@@ -12,7 +12,7 @@ export interface Row {
   /** Who is turned away like a stranger, with the attempt recorded. */
   noted?: Actor[];
   /** A well-formed request. */
-  input?: (world: World) => object;
+  input?: (world: World, actor?: Actor) => object;
   /**
    * Where that request, from the first of `who`, would be refused or change nothing: arranges for
    * one that takes effect. Returns the fields that differ, and `by` for another sender.

@@ -6,6 +6,7 @@ import { accountRows } from './routes/account';
 import { addressRows } from './routes/addresses';
 import { bookRows } from './routes/books';
 import { browsingRows } from './routes/browsing';
+import { cansAndCashRows } from './routes/cans-and-cash';
 import { couponRows } from './routes/coupons';
 import { deliveryRows } from './routes/delivery';
 import { erasureRows } from './routes/erasure';
@@ -14,6 +15,7 @@ import { orderRows } from './routes/orders';
 import { paymentRows } from './routes/payments';
 import { problemRows } from './routes/problems';
 import { reviewRows } from './routes/reviews';
+import { roundRows } from './routes/round';
 import { scheduleRows } from './routes/schedules';
 import { serviceRows } from './routes/service';
 import { shopRows } from './routes/shop';
@@ -31,6 +33,7 @@ export const routeTable: Record<RouteName, Row> = {
   ...addressRows,
   ...bookRows,
   ...browsingRows,
+  ...cansAndCashRows,
   ...couponRows,
   ...deliveryRows,
   ...erasureRows,
@@ -39,6 +42,7 @@ export const routeTable: Record<RouteName, Row> = {
   ...paymentRows,
   ...problemRows,
   ...reviewRows,
+  ...roundRows,
   ...scheduleRows,
   ...serviceRows,
   ...shopRows,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { api } from '@water/core';
 import { adminApi } from '@water/core/admin';
 import { FIXED_SMS_CODE } from '../../src/modes/trial-config';
@@ -24,6 +25,9 @@ export async function buildWorld(url: string, market = new Market(url)) {
   ]);
 
   const delivered = await market.order(customer, shop, 'delivered');
+  await driver.call(api.collectCash, { id: delivered.id });
+  const handed = { driverId: driver.id, amountPaise: 1, entryId: randomUUID() };
+  const [handover] = (await owner.call(api.recordHandover, handed)).handovers;
   const review = await customer.person.call(api.rateOrder, {
     id: delivered.id,
     stars: 4,
@@ -77,6 +81,7 @@ export async function buildWorld(url: string, market = new Market(url)) {
     schedule: await running(market, customer, shop),
     scheduleRequest: await scheduleRequest(market, customer, shop),
     review,
+    handover,
     coupon,
     otherAdmin,
     platformPayment: await recordPayment(market, shop, 5_00),

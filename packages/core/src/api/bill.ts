@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { type ChargeField, chargeFields, productKinds } from '../pricing';
 import * as field from './fields';
+import { depositFields } from './cans';
 
 export const orderItemSchema = z.object({
   productId: field.id,
@@ -26,6 +27,7 @@ export const billSchema = z.object({
 export type Bill = z.output<typeof billSchema>;
 
 export const quoteSchema = billSchema.extend({
+  ...depositFields,
   acceptsUpi: z.boolean(),
   emptiesTerms: z.string().nullable(),
 });

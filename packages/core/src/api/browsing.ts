@@ -76,6 +76,8 @@ export const supplierPageSchema = listing.extend({
   serviceRadiusKm: z.number(),
   platformFeePaise: z.int(),
   emptiesTerms: z.string().nullable(),
+  /** Refundable, for each 20-litre can. 0 for none. */
+  canDepositPaise: z.int(),
   addressLine: z.string().nullable(),
   carePhone: z.string().nullable(),
   fssaiNumber: z.string().nullable(),

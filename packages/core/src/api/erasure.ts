@@ -120,7 +120,7 @@ export function deletionSteps(
 }
 
 /** What can hold erasure back until its last date. */
-export const erasureHolds = ['order', 'refund', 'claim', 'problem'] as const;
+export const erasureHolds = ['order', 'deposit', 'refund', 'claim', 'problem'] as const;
 export type ErasureHold = (typeof erasureHolds)[number];
 
 export const deletionPreviewSchema = z.object({

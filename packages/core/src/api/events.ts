@@ -50,6 +50,7 @@ export const serverEvents = {
     orderId: field.id,
     route: z.array(field.point),
     etaMinutes: z.int(),
+    stopsAhead: z.int(),
   }),
 };
 export type ServerEvent = keyof typeof serverEvents;

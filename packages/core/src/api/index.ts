@@ -3,9 +3,11 @@ import { authEndpoints } from './auth';
 import { blockEndpoints } from './blocks';
 import { bookEndpoints } from './books';
 import { browsingEndpoints } from './browsing';
+import { canEndpoints } from './cans';
 import { catalogueEndpoints } from './catalogue';
 import { chatEndpoints } from './chat';
 import { couponEndpoints } from './coupons';
+import { daySheetEndpoints } from './day-sheet';
 import { deliveryEndpoints } from './delivery';
 import { erasureEndpoints } from './erasure';
 import { joinRequestEndpoints } from './join-requests';
@@ -15,6 +17,7 @@ import { paymentEndpoints } from './payments';
 import { placeEndpoints } from './places';
 import { problemEndpoints } from './problems';
 import { ratingEndpoints } from './ratings';
+import { roundEndpoints } from './round';
 import { scheduleEndpoints } from './schedules';
 import { serviceEndpoints } from './service';
 import { shopEndpoints } from './shop';
@@ -29,9 +32,11 @@ export const api = {
   ...blockEndpoints,
   ...bookEndpoints,
   ...browsingEndpoints,
+  ...canEndpoints,
   ...catalogueEndpoints,
   ...chatEndpoints,
   ...couponEndpoints,
+  ...daySheetEndpoints,
   ...deliveryEndpoints,
   ...erasureEndpoints,
   ...joinRequestEndpoints,
@@ -41,6 +46,7 @@ export const api = {
   ...placeEndpoints,
   ...problemEndpoints,
   ...ratingEndpoints,
+  ...roundEndpoints,
   ...scheduleEndpoints,
   ...serviceEndpoints,
   ...shopEndpoints,

@@ -5,12 +5,14 @@ import { mergeLines } from '../pricing';
 import { cleanPasted } from '../text';
 import { refundCauses, refundStatuses } from '../refund-states';
 import { addressSnapshotSchema } from './accounts';
-import { billSchema, orderItemSchema, quoteSchema } from './bill';
+import { billSchema, quoteSchema } from './bill';
 import { doorFields } from './door-fields';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
 import { problemSummarySchema } from './problem-fields';
 import { ratingSchema } from './ratings';
+import { doorMoneyFields, emptiesCount } from './cans';
+import { reorderSchema } from './reorder';
 
 export const paymentMethods = ['cash', 'upi'] as const;
 export const paymentStatuses = ['pending', 'paid', 'failed'] as const;
@@ -33,6 +35,7 @@ export const basketInput = z.object({
         .max(limits.orderLines, `must be at most ${limits.orderLines} products`),
     ),
   couponCode: couponCode.nullish(),
+  emptiesReturned: emptiesCount.nullish(),
 });
 
 export type BasketInput = z.output<typeof basketInput>;
@@ -73,6 +76,7 @@ export const orderSchema = billSchema.extend({
   dismissalReason: z.string().nullable().default(null),
   /** The latest. An order has one open refund at a time. */
   refund: refundSchema.nullable(),
+  ...doorMoneyFields,
   /** Not for its driver. */
   problem: problemSummarySchema.nullable().default(null),
 
@@ -171,25 +175,6 @@ export const orderEventKinds = [
 ] as const;
 export type OrderEventKind = (typeof orderEventKinds)[number];
 
-export const reorderSchema = z.object({
-  supplierId: field.id,
-  supplierName: z.string(),
-  /** The address asked for; or else the order's own, or the default if only that is in range. */
-  addressId: field.id.nullable(),
-  /** The saved address that the order went to, if it still exists. */
-  previousAddressId: field.id.nullable(),
-  /** At today's prices. `qty` is below `previousQty` where stock is short. */
-  items: z.array(
-    orderItemSchema.extend({
-      previousQty: z.int(),
-      previousUnitPricePaise: z.int(),
-      inStock: z.int(),
-    }),
-  ),
-  skipped: z.array(orderItemSchema.extend({ reason: z.enum(['inactive', 'out_of_stock']) })),
-});
-export type Reorder = z.output<typeof reorderSchema>;
-
 /**
  * `money`: closed orders with a claim to confirm, a refund to finish or, for the supplier and its
  * driver, cash that nobody has recorded.
@@ -226,6 +211,8 @@ export const orderEndpoints = defineEndpoints({
     body: basketInput.extend({
       paymentMethod: z.enum(paymentMethods),
       expectedTotalPaise: field.paise,
+      /** Given, another deposit is a `price_changed` too. */
+      expectedDepositPaise: z.int().optional(),
     }),
     reply: orderSchema,
   },
@@ -244,6 +231,9 @@ export const orderEndpoints = defineEndpoints({
     access: 'signed_in',
     query: field.pageQuery.extend({
       view: z.enum(orderViews).optional(),
+      /** The day on which it closed. */
+      day: field.calendarDay.optional(),
+      driverId: field.id.optional(),
     }),
     reply: field.pageOf(orderSchema),
   },

@@ -3,12 +3,20 @@ import { parties } from '../order-states';
 import { defineEndpoints } from './endpoint';
 import * as field from './fields';
 import { orderAction, orderRead } from './orders';
+import { emptiesCount } from './cans';
 
 export const utr = field.digits(12);
 /** Left out, a UTR given earlier stands; null clears it. */
 const withUtr = { ...orderAction, body: z.object({ utr: utr.nullish() }) };
 
-export const moneyKinds = ['cash_taken', 'upi_received', 'refund_sent'] as const;
+export const moneyKinds = [
+  'cash_taken',
+  'upi_received',
+  'refund_sent',
+  'deposit_taken',
+  'deposit_returned',
+  'cash_handed_over',
+] as const;
 
 export const moneyEntrySchema = z.object({
   id: field.id,
@@ -30,6 +38,12 @@ export const cashInput = z.object({
   takenAt: field.instantInput.nullish(),
   /** For staff: the driver who holds the cash. Without it, the shop does. */
   driverId: field.id.nullish(),
+  /** Left out, the count given at checkout stands. */
+  emptiesReturned: emptiesCount.nullish(),
+  /** The total was paid by the supplier's UPI code, which staff then confirm. A deposit is still cash. */
+  byUpi: z.boolean().optional(),
+  /** The total was paid earlier, so only the empties and their deposit are recorded. */
+  emptiesOnly: z.boolean().optional(),
 });
 
 export const paymentEndpoints = defineEndpoints({
@@ -46,7 +60,8 @@ export const paymentEndpoints = defineEndpoints({
   collectCash: {
     ...orderAction,
     path: '/orders/:id/cash-collected',
-    summary: 'Staff, or a driver who had the order: the cash is in hand; safe to repeat',
+    summary:
+      'Staff, or a driver who had the order: the cash and empties are in hand; safe to repeat',
     body: cashInput,
   },
   listOrderMoney: {

@@ -70,6 +70,7 @@ export const shopSettings = z.object({
   deliveryWindows: field.deliveryWindows,
   isOpen: z.boolean(),
   emptiesTerms: field.optionalText(limits.line),
+  canDepositPaise: field.wholeNumber(0, limits.canDepositPaise),
   addressLine: field.text(limits.line),
   carePhone,
 });

@@ -7,6 +7,7 @@ import { orderRead } from './orders';
 /** An older ping no longer says where the driver is. The phone and the server both drop it. */
 export const PING_SHELF_LIFE = 5 * MINUTE;
 
+/** It names one order that the driver has started, and serves them all. */
 export const pingInput = field.point.extend({
   orderId: field.id,
   heading: z.number().min(0).max(360).nullish(),
@@ -30,6 +31,8 @@ export const trackingSchema = z.object({
   driver: driverPositionSchema.nullable(),
   route: z.array(field.point),
   etaMinutes: z.int().nullable(),
+  /** How many doors the driver goes to first. The ETA counts them. */
+  stopsAhead: z.int().nullable(),
 });
 export type Tracking = z.output<typeof trackingSchema>;
 

@@ -9,11 +9,13 @@ import { TrackRecord } from '@/components/supplier/TrackRecord';
 import { Card, ListRow, Loaded, Screen, TabHeader } from '@/components/ui';
 import { useUser } from '@/hooks/account/useUser';
 import { useGetShopQuery } from '@/store/api/shop';
+import { useListCanHoldersInfiniteQuery } from '@/store/api/cans-and-cash';
 
 export default function Business(): ReactElement {
   const { t } = useTranslation();
   const { isOwner } = useUser();
   const query = useGetShopQuery();
+  const holders = useListCanHoldersInfiniteQuery().data?.pages[0]?.items;
   return (
     <Screen
       header={
@@ -42,6 +44,20 @@ export default function Business(): ReactElement {
             onPress={() => router.push('/shop/books')}
           />
         )}
+        <ListRow
+          icon="cash"
+          title={t('cans.sheet.title')}
+          subtitle={t('cans.sheet.about')}
+          onPress={() => router.push('/shop/day-sheet')}
+        />
+        {query.data?.canDepositPaise || holders?.length ? (
+          <ListRow
+            icon="water"
+            title={t('cans.holders.title')}
+            subtitle={t('cans.holders.about')}
+            onPress={() => router.push('/shop/cans')}
+          />
+        ) : null}
         <ListRow
           icon="options"
           title={t('business.settings.title')}

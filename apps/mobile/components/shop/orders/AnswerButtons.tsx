@@ -4,10 +4,15 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
 import { askReason, confirm } from '@/services/feedback/dialogs';
-import { useAcceptOrderMutation, useRejectOrderMutation } from '@/store/api/shop-orders';
+import {
+  useAcceptOrderMutation,
+  useAssignDriverMutation,
+  useRejectOrderMutation,
+} from '@/store/api/shop-orders';
 import { asFailure } from '@/utils/failures';
 import { productName } from '@/utils/orders';
-import { useOrderSheet } from './OrderSheets';
+import { useOrderSheet } from './sheet-props';
+import { useLazyListTeamQuery } from '@/store/api/team';
 
 const COMMON_REASONS = ['stock', 'driver', 'closing'] as const;
 
@@ -51,14 +56,23 @@ export function RejectButton({ order, inList }: OrderButtonProps): ReactElement 
   );
 }
 
-/** Accepting leads straight on to choosing the driver, or to the product that is short. */
-export function AcceptButton({ order, inList }: OrderButtonProps): ReactElement {
+/** Accepting leads straight on to the driver, with no question if there is one, or to the product that is short. */
+export function useAccept(order: Order): { accept: () => Promise<void>; busy: boolean } {
   const [accept, { isLoading }] = useAcceptOrderMutation();
+  const [assign] = useAssignDriverMutation();
   const [reject] = useRejectOrderMutation();
+  const [listTeam] = useLazyListTeamQuery();
   const open = useOrderSheet();
+  const findDriver = async (accepted: Order): Promise<void> => {
+    if (accepted.driverId) return;
+    const [driver, another] = (await listTeam({ role: 'driver' })).data ?? [];
+    const isGiven =
+      driver && !another && (await assign({ id: order.id, driverId: driver.id })).data;
+    if (!isGiven) open({ sheet: 'driver', order: accepted });
+  };
   const send = async (): Promise<void> => {
     const { data: accepted, error } = await accept({ id: order.id });
-    if (accepted) return open({ sheet: 'driver', order: accepted });
+    if (accepted) return findDriver(accepted);
     const { productId, inStock, cause } = asFailure(error);
     const short = order.items.find((item) => item.productId === productId);
     if (!short) return;
@@ -73,6 +87,11 @@ export function AcceptButton({ order, inList }: OrderButtonProps): ReactElement 
     });
     if (restock) router.push(`/shop/product/${productId}`);
   };
+  return { accept: send, busy: isLoading };
+}
+
+export function AcceptButton({ order, inList }: OrderButtonProps): ReactElement {
+  const { accept, busy } = useAccept(order);
   return (
     <Button
       grow
@@ -80,8 +99,8 @@ export function AcceptButton({ order, inList }: OrderButtonProps): ReactElement 
       compact={inList}
       icon="checkmark"
       label={t('shop.accept')}
-      busy={isLoading}
-      onPress={send}
+      busy={busy}
+      onPress={accept}
     />
   );
 }

@@ -1,9 +1,10 @@
-import { formatPaise, isOpenStatus, utr as utrField } from '@water/core';
+import { formatPaise, isAbandoned, utr as utrField } from '@water/core';
 import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
+  Button,
   ChoiceGroup,
   FailureNotice,
   IconButton,
@@ -17,6 +18,7 @@ import { useConfirmPaymentMutation, useMarkRefundSentMutation } from '@/store/ap
 import { orBlank } from '@/utils/typed-fields';
 import type { OrderSheetProps } from './sheet-props';
 import { WhoseOrder } from './WhoseOrder';
+import { useAccept } from './AnswerButtons';
 
 const schema = z.object({ utr: orBlank(utrField) });
 
@@ -26,18 +28,22 @@ interface UtrFormProps {
   disabled?: boolean;
   send: (utr: string | null) => Promise<{ error?: unknown }>;
   onDone: () => void;
+  /** A second, leading button, which sends and then goes on to this. */
+  onward?: { label: string; go: () => unknown };
 }
 
-function UtrForm({ known, label, disabled, send, onDone }: UtrFormProps): ReactElement {
+function UtrForm({ known, label, disabled, send, onDone, onward }: UtrFormProps): ReactElement {
   const { t } = useTranslation();
   const [error, setError] = useState<unknown>();
   const form = useAppForm({
     defaultValues: { utr: known ?? '' },
     validators: { onSubmit: schema },
-    async onSubmit({ value }): Promise<void> {
+    onSubmitMeta: { goesOn: false },
+    async onSubmit({ value, meta }): Promise<void> {
       const outcome = await send(schema.parse(value).utr);
-      if (outcome.error) setError(outcome.error);
-      else onDone();
+      if (outcome.error) return setError(outcome.error);
+      onDone();
+      if (meta.goesOn) onward?.go();
     },
   });
   return (
@@ -53,7 +59,13 @@ function UtrForm({ known, label, disabled, send, onDone }: UtrFormProps): ReactE
         )}
       </form.AppField>
       <FailureNotice error={error} />
-      <form.Submit label={label} disabled={disabled} />
+      {onward && (
+        <Button
+          label={onward.label}
+          onPress={() => form.state.isSubmitting || form.handleSubmit({ goesOn: true })}
+        />
+      )}
+      <form.Submit label={label} disabled={disabled} variant={onward ? 'outline' : 'main'} />
     </form.AppForm>
   );
 }
@@ -61,6 +73,7 @@ function UtrForm({ known, label, disabled, send, onDone }: UtrFormProps): ReactE
 export function CreditSheet({ order, onClose, onDone }: OrderSheetProps): ReactElement {
   const { t } = useTranslation();
   const [confirm, { isUninitialized }] = useConfirmPaymentMutation();
+  const { accept } = useAccept(order);
   const overtaken = order.paymentStatus === 'paid' && isUninitialized;
   return (
     <Sheet
@@ -73,11 +86,16 @@ export function CreditSheet({ order, onClose, onDone }: OrderSheetProps): ReactE
         {t('shop.credit.message', { upiId: order.payeeUpiId ?? order.supplierName })}
       </Text>
       {overtaken && <Notice tone="success" message={t('shop.credit.already')} />}
-      {!isOpenStatus(order.status) && <Notice tone="warning" message={t('shop.credit.late')} />}
+      {isAbandoned(order) && <Notice tone="warning" message={t('shop.credit.late')} />}
       <UtrForm
         known={order.upiRef}
         label={t('shop.credit.confirm')}
         send={(utr) => confirm({ id: order.id, utr })}
+        onward={
+          order.status === 'placed'
+            ? { label: t('round.receivedAndAccept'), go: accept }
+            : undefined
+        }
         onDone={onDone}
       />
     </Sheet>

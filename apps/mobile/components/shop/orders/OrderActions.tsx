@@ -1,10 +1,17 @@
-import { awaitsUpi, hasOpenClaim, isUnpaidDelivery, mayAct, type Order } from '@water/core';
+import {
+  awaitsEmpties,
+  awaitsUpi,
+  hasOpenClaim,
+  isUnpaidDelivery,
+  mayAct,
+  type Order,
+} from '@water/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components/ui';
 import { needOf } from '@/utils/shop-orders';
 import { AcceptButton, RejectButton, type OrderButtonProps } from './AnswerButtons';
-import { useOrderSheet, type OrderSheetName } from './OrderSheets';
+import { useOrderSheet, type OrderSheetName } from './sheet-props';
 
 function SheetButton({
   order,
@@ -25,7 +32,10 @@ function SheetButton({
       variant: needOf(order) === 'fail' ? 'danger' : 'dangerOutline',
     },
     credit: { label: t('shop.credit.button'), variant: unprompted ? 'outline' : lead },
-    cash: { label: t('shop.cash.button'), variant: isUnpaidDelivery(order) ? lead : 'outline' },
+    cash: {
+      label: t('shop.cash.button'),
+      variant: isUnpaidDelivery(order) && !hasOpenClaim(order) ? lead : 'outline',
+    },
     refund: { label: t('shop.refund.button'), variant: lead },
   } as const;
   return <Button grow compact={inList} {...looks[sheet]} onPress={() => open({ sheet, order })} />;
@@ -35,9 +45,12 @@ function SheetButton({
 export function sheetsFor(order: Order, inList?: boolean): OrderSheetName[] {
   if (mayAct('supplier', 'fail', order)) {
     if (order.codeLocked && order.codeReissuesLeft === 0) return ['fail'];
+    if (hasOpenClaim(order)) return inList ? ['credit'] : ['fail', 'driver', 'credit'];
     return inList && !order.stalled ? ['driver'] : ['fail', 'driver'];
   }
   if (awaitsUpi(order)) return ['credit'];
+  if (hasOpenClaim(order)) return ['cash', 'credit'];
+  if (order.status === 'delivered' && awaitsEmpties(order)) return ['cash'];
   if (order.startedAt && order.paymentStatus === 'pending' && order.totalPaise > 0) return ['cash'];
   return needOf(order) === 'refund' ? ['refund'] : [];
 }

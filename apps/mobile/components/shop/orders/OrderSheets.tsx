@@ -1,5 +1,4 @@
-import type { Order } from '@water/core';
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { type ComponentType, type ReactElement, type ReactNode, useState } from 'react';
 import { haptics } from '@/services/feedback/haptics';
 import { useGetOrderQuery } from '@/store/api/orders';
 import { useAcknowledgeLockMutation } from '@/store/api/shop-orders';
@@ -7,8 +6,14 @@ import { CashSheet } from './CashSheet';
 import { DriverSheet } from './DriverSheet';
 import { FailSheet } from './FailSheet';
 import { CreditSheet, RefundSheet } from './MoneySheets';
+import {
+  OpenSheet,
+  type OrderSheetName,
+  type OrderSheetProps,
+  type SheetRequest,
+} from './sheet-props';
 
-const SHEETS = {
+const SHEETS: Record<OrderSheetName, ComponentType<OrderSheetProps>> = {
   driver: DriverSheet,
   fail: FailSheet,
   credit: CreditSheet,
@@ -16,26 +21,11 @@ const SHEETS = {
   refund: RefundSheet,
 };
 
-export type OrderSheetName = keyof typeof SHEETS;
-
-interface Request {
-  sheet: OrderSheetName;
-  order: Order;
-}
-
-const OpenSheet = createContext<(request: Request) => void>(() => {
-  throw new Error('useOrderSheet needs OrderSheets above it');
-});
-
-export function useOrderSheet(): (request: Request) => void {
-  return use(OpenSheet);
-}
-
 function LiveSheet({
   sheet,
   order: opened,
   onClose,
-}: Request & { onClose: () => void }): ReactElement {
+}: SheetRequest & { onClose: () => void }): ReactElement {
   const order = useGetOrderQuery({ id: opened.id }).currentData ?? opened;
   const [acknowledge] = useAcknowledgeLockMutation();
   const Shown = SHEETS[sheet];
@@ -50,7 +40,7 @@ function LiveSheet({
 
 /** Holds the sheets above the screens, so that one stays open while live updates move its card. */
 export function OrderSheets({ children }: { children: ReactNode }): ReactElement {
-  const [request, setRequest] = useState<Request>();
+  const [request, setRequest] = useState<SheetRequest>();
   return (
     <OpenSheet value={setRequest}>
       {children}

@@ -1,36 +1,36 @@
-import {
-  formatPaise,
-  hasOpenClaim,
-  isOpenStatus,
-  isUnpaidDelivery,
-  isUnderWay,
-  type Order,
-} from '@water/core';
+import { formatPaise, hasOpenClaim, isOpenStatus, isUnpaidDelivery, type Order } from '@water/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnreadPill } from '@/components/chat/ChatButton';
-import { OrderSlip, PaymentPill } from '@/components/orders';
 import { ProblemPill } from '@/components/problems/ProblemPill';
-import { Button, Icon, Pill, Row, Text } from '@/components/ui';
-import { describeFloor } from '@/utils/orders';
 import { problemHref } from '@/utils/problems';
+import { OrderStatusPill, PaymentPill } from '@/components/orders';
+import { Button, Chip, Pill, Row, Tappable, Text, TitleRow } from '@/components/ui';
+import { describeFloor, describeItems } from '@/utils/orders';
 import { orderHref } from '@/utils/routes';
 import { customerOf, needOf } from '@/utils/shop-orders';
 import { DoorPill } from './DoorNotices';
 import { OrderActions } from './OrderActions';
 import { TimeLeft } from './TimeLeft';
+import { StyleSheet, View } from 'react-native';
+import { cardSurface, space } from '@/constants/theme';
+import { formatWhen } from '@/utils/dates';
+import { UnreadPill } from '@/components/chat/ChatButton';
 
 function Flags({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { deadlineAt, refund, driverId, driverName } = order;
+  const isUsual =
+    isOpenStatus(order.status) &&
+    order.paymentMethod === 'cash' &&
+    order.paymentStatus === 'pending';
   return (
-    <Row wrap gap="xs">
+    <Row wrap gap="xs" style={styles.flags}>
       {deadlineAt && <TimeLeft until={deadlineAt} />}
       {hasOpenClaim(order) ? (
         <Pill tone="warning" icon="phone-portrait-outline" label={t('shop.credit.claimed')} />
       ) : (
-        <PaymentPill order={order} />
+        !isUsual && <PaymentPill order={order} />
       )}
       {driverId && <Pill icon="bicycle" label={driverName || t('common.roles.driver')} />}
       <DoorPill order={order} />
@@ -57,11 +57,16 @@ interface Props {
   order: Order;
   /** Offers what the order needs next. */
   withActions?: boolean;
+  /** Given, a tick box takes the buttons' place. */
+  ticked?: boolean;
+  onTick?: (id: string) => void;
 }
 
 export const ShopOrderCard = memo(function ShopOrderCard({
   order,
   withActions,
+  ticked,
+  onTick,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const open = (): void => router.push(orderHref('supplier_staff', order.id));
@@ -80,23 +85,41 @@ export const ShopOrderCard = memo(function ShopOrderCard({
     ) : (
       (need || (withActions && isUnpaidDelivery(order))) && <OrderActions order={order} inList />
     );
+  const number = t('orders.number', { number: order.number });
   return (
-    <OrderSlip
-      order={order}
-      title={customerOf(order)}
-      onPress={open}
-      actions={actions}
-      steps={isUnderWay(order) && !need}
-    >
-      {address && (
-        <Row gap="xs">
-          <Icon name="location-outline" size="sm" color="muted" />
-          <Text variant="small" color="muted" numberOfLines={2} grow>
-            {describeFloor(address)} · {address.line}
+    <View style={styles.card} testID="order-card">
+      <Tappable onPress={open}>
+        <TitleRow aside={<OrderStatusPill order={order} />}>
+          <Text variant="strong" color="brand" numberOfLines={1}>
+            {customerOf(order)} · {formatPaise(order.totalPaise)}
           </Text>
-        </Row>
-      )}
-      <Flags order={order} />
-    </OrderSlip>
+        </TitleRow>
+        <Text variant="small" numberOfLines={2}>
+          {number} · {describeItems(order.items)}
+        </Text>
+        <Text variant="small" color="muted" numberOfLines={1}>
+          {address ? `${describeFloor(address)} · ${address.line}` : formatWhen(order.placedAt)}
+        </Text>
+      </Tappable>
+      <Row wrap justify="between">
+        <Flags order={order} />
+        {ticked === undefined ? (
+          actions && <View style={styles.actions}>{actions}</View>
+        ) : (
+          <Chip
+            icon={ticked ? 'checkbox' : 'square-outline'}
+            label={number}
+            selected={ticked}
+            onPress={() => onTick?.(order.id)}
+          />
+        )}
+      </Row>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  card: { ...cardSurface, gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
+  flags: { flexShrink: 1 },
+  actions: { flexGrow: 1, flexBasis: '60%' },
 });

@@ -23,7 +23,7 @@ import {
   useAppForm,
 } from '@/components/ui';
 import { useShopSave } from '@/hooks/shop/useShopSave';
-import { orBlank, rupeesText, typedRupees } from '@/utils/typed-fields';
+import { orBlank, rupeesText, typed, typedRupees } from '@/utils/typed-fields';
 import { HoursEditor } from './HoursEditor';
 import { WindowsEditor } from './WindowsEditor';
 
@@ -32,6 +32,7 @@ const schema = z.object({
   floorRatePaise: typedRupees(rules.floorRatePaise),
   freeFloors: z.number(),
   hours: z.custom<Hours>(),
+  canDepositPaise: typed((text) => (text.trim() ? parseRupees(text) : 0), rules.canDepositPaise),
   deliveryWindows: z.custom<Span[]>(),
   emptiesTerms: orBlank(rules.emptiesTerms.unwrap()),
 });
@@ -67,6 +68,7 @@ export function SettingsForm({ shop }: { shop: Shop }): ReactElement {
     hours: shop.hours,
     deliveryWindows: shop.deliveryWindows,
     emptiesTerms: shop.emptiesTerms ?? '',
+    canDepositPaise: shop.canDepositPaise ? rupeesText(shop.canDepositPaise) : '',
   });
   const form = useAppForm({
     defaultValues,
@@ -136,6 +138,19 @@ export function SettingsForm({ shop }: { shop: Shop }): ReactElement {
         </Section>
         <Section title={t('business.settings.empties')}>
           <Card>
+            <form.AppField name="canDepositPaise">
+              {(input) => (
+                <input.Text
+                  label={t('cans.deposit')}
+                  hint={t('cans.depositHint')}
+                  invalid={t('business.settings.rateInvalid', {
+                    most: formatPaise(limits.canDepositPaise),
+                  })}
+                  prefix="₹"
+                  inputMode="decimal"
+                />
+              )}
+            </form.AppField>
             <form.AppField name="emptiesTerms">
               {(input) => (
                 <input.Text

@@ -19,6 +19,7 @@ const publicColumns = {
   deliveryWindows: suppliers.deliveryWindows,
   isOpen: suppliers.isOpen,
   emptiesTerms: suppliers.emptiesTerms,
+  canDepositPaise: suppliers.canDepositPaise,
   addressLine: suppliers.addressLine,
   carePhone: suppliers.carePhone,
   fssaiNumber: suppliers.fssaiNumber,

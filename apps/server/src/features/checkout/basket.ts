@@ -13,6 +13,7 @@ import { usesBy } from '../coupons/uses';
 import { settings } from '../settings/tables';
 import { isInRadius } from '../suppliers/reach';
 import { suppliers } from '../suppliers/tables';
+import { lotsBetween } from '../deposits/tables';
 
 interface Shelved extends Omit<OrderItem, 'qty'> {
   supplierId: string;
@@ -59,6 +60,7 @@ const selectFacts = (db: Db) =>
         floorRatePaise: suppliers.floorRatePaise,
         freeFloors: suppliers.freeFloors,
         emptiesTerms: suppliers.emptiesTerms,
+        canDepositPaise: suppliers.canDepositPaise,
         carePhone: suppliers.carePhone,
         fssaiNumber: suppliers.fssaiNumber,
         upiId: suppliers.upiId,
@@ -68,6 +70,7 @@ const selectFacts = (db: Db) =>
       servedCities: settings.servedCities,
       platformFeePaise: settings.platformFeePaise,
       shelf,
+      depositsHeld: lotsBetween(suppliers.id, users.id, sql`${suppliers.canDepositPaise} > 0`),
       coupon: packedOrNull(getTableColumns(coupons)),
       couponUses: usesBy(users.id, coupons.code),
     })

@@ -38,7 +38,12 @@ export async function placeOrder(call: Placing): Promise<OrderReply> {
   };
   try {
     return await call.transact(async (tx) => {
-      const { order, customerName } = await makeOrder(tx, call.user.id, call.body, retryKey);
+      const { order, depositsHeld, customerName } = await makeOrder(
+        tx,
+        call.user.id,
+        call.body,
+        retryKey,
+      );
       const joined = {
         customerName,
         driverName: null,
@@ -47,7 +52,7 @@ export async function placeOrder(call: Placing): Promise<OrderReply> {
         problem: null,
         rating: null,
       };
-      return presentOrder(tx, { ...order, ...joined }, 'customer');
+      return presentOrder(tx, { ...order, ...joined, depositsHeld }, 'customer');
     });
   } catch (error) {
     const mayBeResent = error instanceof Refusal || violates(error, ONE_ORDER_PER_KEY);

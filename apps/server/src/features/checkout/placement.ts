@@ -29,6 +29,10 @@ export function priceChanged(quote: Quote): Refusal {
 function requireAgreed(quote: Quote, body: OrderRequest, { ahead }: Timing): void {
   const rise = quote.totalPaise - body.expectedTotalPaise;
   if (ahead ? rise > 0 : rise !== 0) throw priceChanged(quote);
+  if (quote.depositPaise !== (body.expectedDepositPaise ?? quote.depositPaise))
+    throw new Refusal('price_changed', `The deposit is now ${formatPaise(quote.depositPaise)}`, {
+      breakdown: quote,
+    });
   if (body.paymentMethod === 'upi' && !quote.acceptsUpi)
     throw new Refusal('upi_unavailable', 'This order cannot be paid by UPI. Choose cash');
 }
@@ -44,7 +48,7 @@ export async function makeOrder(
   body: OrderRequest,
   retryKey: RetryKey,
   timing: Timing = {},
-): Promise<{ order: OrderRow; customerName: string }> {
+): Promise<{ order: OrderRow; customerName: string; depositsHeld: BasketFacts['depositsHeld'] }> {
   const facts = await readBasket(tx, customerId, body, { lockCustomer: true });
   requireMayOrder(facts.customer);
   const { quote, address, supplier } = checkAndPrice(facts, body, tx.now, timing);
@@ -73,5 +77,5 @@ export async function makeOrder(
   if (quote.couponCode) await reserveCoupon(tx, id, customerId, quote.couponCode);
   announceStatus(tx, order);
   if (!timing.ahead) await tell(tx, order, 'order_placed', ['supplier']);
-  return { order, customerName: facts.customer.name };
+  return { order, customerName: facts.customer.name, depositsHeld: facts.depositsHeld };
 }

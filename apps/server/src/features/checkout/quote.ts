@@ -1,7 +1,10 @@
 import {
   type AddressSnapshot,
   type BasketInput,
+  cansIn,
   chargedFloors,
+  depositFor,
+  type DepositLot,
   openState,
   type OrderItem,
   priceBasket,
@@ -48,6 +51,20 @@ function toItem(
   return maskBrand({ ...item, qty });
 }
 
+function depositOn(
+  items: OrderItem[],
+  basket: BasketInput,
+  depositRatePaise: number,
+  depositsHeld: DepositLot[],
+): Pick<Quote, 'depositRatePaise' | 'emptiesReturned' | 'depositPaise'> {
+  const cans = cansIn(items);
+  const emptiesReturned = basket.emptiesReturned ?? cans;
+  if (depositRatePaise === 0 || cans + emptiesReturned === 0)
+    return { depositRatePaise: 0, emptiesReturned: null, depositPaise: 0 };
+  const depositPaise = depositFor({ items, depositRatePaise, depositsHeld }, emptiesReturned);
+  return { depositRatePaise, emptiesReturned, depositPaise };
+}
+
 /** Quote and placement both come through here, so they cannot disagree. */
 export function checkAndPrice(
   facts: BasketFacts,
@@ -83,6 +100,7 @@ export function checkAndPrice(
     chargedFloors: chargedFloors(address, supplier),
     floorRatePaise: supplier.floorRatePaise,
     couponCode: coupon?.code ?? null,
+    ...depositOn(items, basket, supplier.canDepositPaise, facts.depositsHeld ?? []),
     acceptsUpi: supplier.upiId !== null && breakdown.totalPaise > 0,
     emptiesTerms: maskPhones(supplier.emptiesTerms, supplier.carePhone),
   };

@@ -140,6 +140,10 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
       active: true,
     });
 
+    const lender = await market().shop({ canDepositPaise: 150_00 });
+    const lent = await market().order(customer, lender, 'delivered', { emptiesReturned: 0 });
+    await lender.driver.call(api.collectCash, { id: lent.id });
+
     const retryKey = mark.text('key');
     const { id } = await market().order(customer, shop, 'delivered', { couponCode, retryKey });
     for (const speaker of [person, shop.owner, shop.driver])
@@ -224,6 +228,10 @@ describe.each(engines)('erasure on %s leaves no trace of', (engine) => {
       code: door.deliveryCode!,
       entryId: randomUUID(),
     });
+    await shop.driver.call(api.collectCash, { id: door.id });
+    const handed = { driverId: shop.driver.id, amountPaise: 1, entryId: randomUUID() };
+    const [mistake] = (await shop.owner.call(api.recordHandover, handed)).handovers;
+    await shop.owner.call(api.reverseHandover, { id: mistake.id, reason: mark.text('mistake') });
     const handedOn = await market().order(customer, shop, 'accepted');
     const relief = await market().member(shop.owner, 'driver');
     await shop.owner.call(api.assignDriver, { id: handedOn.id, driverId: relief.id });

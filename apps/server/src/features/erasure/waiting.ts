@@ -7,6 +7,7 @@ import { isOpenRefund, refunds } from '../money/tables';
 import { isUnclosedProblem, problems } from '../problems/tables';
 import { countHoldings } from './holdings';
 import { readSubject, soleSupplierId } from './subject';
+import { depositLots, isHeld } from '../deposits/tables';
 
 const MOST_SHOWN = 20;
 
@@ -21,11 +22,15 @@ const openClaims = sql`select ${orders.id} from ${orders}
   where ${hasUnsettledClaim(orders)} and (${theirMoney})`;
 const openProblems = sql`select ${problems.orderId} from ${problems} where ${isUnclosedProblem}
   and (${problems.customerId} = ${users.id} or ${problems.supplierId} = ${soleSupplierId})`;
+const openDeposits = sql`select ${depositLots.orderId} from ${depositLots}
+  where ${isHeld} and ${depositLots.customerId} is not null
+    and (${depositLots.customerId} = ${users.id} or ${depositLots.supplierId} = ${soleSupplierId})`;
 
 const holds: Record<ErasureHold, SQL> = {
   order: openOrders,
   refund: openRefunds,
   claim: openClaims,
+  deposit: openDeposits,
   problem: openProblems,
 };
 const everyHold = sql.join(
@@ -39,6 +44,7 @@ export const waitingCounts = {
   openOrders: countOf(openOrders),
   openRefunds: countOf(openRefunds),
   openClaims: countOf(openClaims),
+  openDeposits: countOf(openDeposits),
   openProblems: countOf(openProblems),
 };
 export const hasNothingOpen = sql`(not exists (${everyHold}))`;

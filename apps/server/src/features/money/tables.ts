@@ -1,6 +1,15 @@
 import { moneyKinds, openRefundStatuses, parties, refundCauses, refundStatuses } from '@water/core';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { isOneOf, moment, primaryId, sequence } from '../../platform/database/columns';
 import { mentionsIndex } from '../../platform/database/free-text';
 import { users } from '../accounts/tables';
@@ -30,6 +39,9 @@ export const moneyEntries = pgTable(
     utr: text(),
     /** The sender's id for the request, by which a repeat adds nothing. */
     entryId: uuid(),
+    /** The entry that this one undoes, and why. */
+    reverses: uuid(),
+    reason: text(),
     happenedAt: moment().notNull(),
     recordedAt: moment().notNull(),
   },
@@ -42,6 +54,29 @@ export const moneyEntries = pgTable(
     uniqueIndex()
       .on(table.supplierId, table.entryId)
       .where(sql`${table.entryId} is not null`),
+    uniqueIndex()
+      .on(table.reverses)
+      .where(sql`${table.reverses} is not null`),
+    mentionsIndex('reversal_reason', table.reason),
+  ],
+);
+
+/** What each day's entries added to a driver's cash, so that a balance never reads every entry. */
+export const driverCash = pgTable(
+  'driver_cash',
+  {
+    supplierId: uuid()
+      .notNull()
+      .references(() => suppliers.id),
+    driverId: uuid()
+      .notNull()
+      .references(() => users.id),
+    day: date().notNull(),
+    netPaise: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.supplierId, table.driverId, table.day] }),
+    index().on(table.driverId),
   ],
 );
 

@@ -13,6 +13,7 @@ import type { Holder, OrderRow } from '../orders/tables';
 import { bookDelivery } from '../statements/book';
 import { queuePatternCheck } from '../ratings/patterns';
 import { queueRecount } from '../track-record/track-record';
+import { planRound } from '../tracking/round';
 
 export type Explanation = Pick<
   OrderChanges,
@@ -78,10 +79,12 @@ export const effects: Record<OrderMove, Effects> = {
     before: (tx) => ({ startedAt: tx.now }),
     notice: 'order_out_for_delivery',
     told: ['customer'],
-    afterwards: [],
+    afterwards: [(tx, order) => planRound(tx, order, 'started')],
   },
   deliver: {
     async before(tx, order) {
+      // A driver who came here out of turn goes on from this door.
+      await planRound(tx, order, 'chosen');
       await bookDelivery(tx, order);
       await issueInvoice(tx, order.id);
       return { invoiceNumber: await nextInvoiceNumber(tx, order.supplierId) };

@@ -2,11 +2,12 @@ import { api, type OrderMove, orderMoves } from '@water/core';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { actOnOrder, type OrderCall } from './act';
-import { assignDriver, setOut } from './assign';
+import { assignDriver, goNext, setOut } from './assign';
 import { applyDeadlines } from './deadlines';
 import type { Explanation } from './effects';
 import { moveOrder } from './moves';
 import type { OrderReply } from '../order-views/view';
+import { takeOrdersRoute } from './take-orders';
 
 /** `deliver` has no route of its own: only the right code makes that move. */
 function makeMove(
@@ -27,6 +28,8 @@ export const moves: Feature = {
     ),
     route(api.cancelOrder, (call) => makeMove(call, 'cancel')),
     route(api.startDelivery, (call) => actOnOrder(call, orderMoves.start.by, setOut)),
+    route(api.goNext, (call) => actOnOrder(call, ['driver'], goNext)),
+    takeOrdersRoute,
     route(api.failOrder, (call) => {
       const { reason, goodsReturned } = call.body;
       return makeMove(call, 'fail', {

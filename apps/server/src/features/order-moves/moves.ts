@@ -1,5 +1,6 @@
 import {
   awaitsUpi,
+  isAbandoned,
   isOpenStatus,
   mayMove,
   type OrderMove,
@@ -21,9 +22,10 @@ export function wrongState({ status }: OrderRow, action: string): Refusal {
 }
 
 function closing(order: OrderRow, closedAt: Date): OrderChanges {
+  const claimedAtDoor = order.upiAtDoor && order.paymentStatus !== 'paid';
   return {
     ...noCode,
-    ...(awaitsUpi(order) && { paymentStatus: 'failed' }),
+    ...((awaitsUpi(order) || (claimedAtDoor && isAbandoned(order))) && { paymentStatus: 'failed' }),
     closedAt,
     codeLocked: false,
     awaitsStart: false,
@@ -46,7 +48,7 @@ export async function moveOrder(
     status,
     ...why,
     ...(await before?.(tx, order, by, why)),
-    ...(!isOpenStatus(status) && closing(order, tx.now)),
+    ...(!isOpenStatus(status) && closing({ ...order, status }, tx.now)),
   });
   await addToTimeline(tx, moved, status, by);
   await tell(

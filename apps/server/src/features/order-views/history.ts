@@ -1,4 +1,4 @@
-import type { OrderView, Page, Role } from '@water/core';
+import { type api, type OrderView, type Page, type Role, startOfIndianDay } from '@water/core';
 import { and, desc, eq, lt, not, type SQL, sql } from 'drizzle-orm';
 import { sequenceBelow, toPage } from '../../platform/database/paging';
 import { prepared } from '../../platform/database/prepared';
@@ -15,10 +15,16 @@ import {
 } from '../orders/tables';
 import { isUnclosedProblem, problems } from '../problems/tables';
 import { type OrderReply, presentOrder, selectOrders } from './view';
+import type { z } from 'zod';
+import { readStops } from '../tracking/round';
 
 const value = sql.placeholder;
 const [me, mySupplier] = [value('id'), value('supplierId')];
 const ofMySupplier = eq(orders.supplierId, mySupplier);
+
+const withThatDriver = eq(orders.driverId, value('driverId'));
+const closedThatDay = sql`${orders.closedAt} >= ${value('dayStart')}::timestamptz
+  and ${orders.closedAt} < ${value('dayStart')}::timestamptz + interval '24 hours'`;
 
 const views: Record<Exclude<OrderView, 'open'>, SQL> = {
   closed: not(isOpenOrder),
@@ -50,17 +56,36 @@ const preparePage = (...conditions: (SQL | undefined)[]) =>
 /** One statement for each role and view, so that each has the plan that suits it. */
 const statements: Record<string, ReturnType<typeof preparePage>> = {};
 
+/** Unpaged, since a round is of use only whole. */
+export async function listRound(scope: Scope, driver: Principal): Promise<Page<OrderReply>> {
+  const stops = await readStops(scope.db, driver.id);
+  const rows = await selectOrders(scope.db).where(openOrdersOf('driver', driver.id));
+  const byId = new Map(rows.map(({ order }) => [order.id, presentOrder(scope, order, 'driver')]));
+  return { items: stops.flatMap(({ id }) => byId.get(id) ?? []), nextCursor: null };
+}
+
 export async function listOrders(
   scope: Scope,
   { id, role, supplierId }: Principal,
-  { view, cursor, limit }: { view?: OrderView; cursor?: string; limit: number },
+  { view, day, driverId, cursor, limit }: z.output<typeof api.listOrders.query>,
 ): Promise<Page<OrderReply>> {
   const [party, open, all] = lists[role];
   const narrowed = view === 'open' ? open : view && views[view];
-  const select = (statements[`${role} ${view}`] ??= preparePage(all, narrowed));
+  const filters = [day ? closedThatDay : undefined, driverId ? withThatDriver : undefined];
+  const name = `${role} ${view} ${Boolean(day)} ${Boolean(driverId)}`;
+  const select = (statements[name] ??= preparePage(all, narrowed, ...filters));
+  const dayStart = day && startOfIndianDay(day).toISOString();
   const below = sequenceBelow(cursor);
   const staffOf = party === 'supplier' ? supplierId : null;
-  const rows = await select(scope.db).execute({ id, supplierId, staffOf, below, limit: limit + 1 });
+  const rows = await select(scope.db).execute({
+    id,
+    supplierId,
+    staffOf,
+    dayStart,
+    driverId,
+    below,
+    limit: limit + 1,
+  });
   const { items, nextCursor } = toPage(rows, limit, ({ order }) => order.number);
   return { items: items.map(({ order }) => presentOrder(scope, order, party)), nextCursor };
 }

@@ -5,14 +5,23 @@ import { entriesOf } from '../money/entries';
 import { admit, loadOrder } from '../orders/access';
 import { invoiceHeading } from '../orders/invoices';
 import { maskPhones } from '../suppliers/mask';
-import { listOrders } from './history';
+import { listOrders, listRound } from './history';
 import { orderEvents, orders } from '../orders/tables';
 import { presentOrder, selectOrders, viewOrder } from './view';
+import { only } from '../../platform/database/rows';
+import { suppliers } from '../suppliers/tables';
 
 const ERASED_NAME = 'Deleted customer';
 
 export const recordRoutes = [
   route(api.listOrders, (call) => listOrders(call, call.user, call.query)),
+  route(api.getRound, async (call) => {
+    const { upiId, id } = suppliers;
+    const shop = only(
+      await call.db.select({ upiId }).from(suppliers).where(eq(id, call.user.supplierId)),
+    );
+    return { ...(await listRound(call, call.user)), ...shop };
+  }),
   route(api.getOrder, (call) => viewOrder(call, call.user, call.params.id)),
 
   route(api.getOrderTimeline, async (call) => {

@@ -16,6 +16,7 @@ import { ratings } from '../ratings/tables';
 import { suppliers } from '../suppliers/tables';
 import { admit, maySeeAddress, partyOf, type Viewer } from '../orders/access';
 import { orders } from '../orders/tables';
+import { lotsBetween } from '../deposits/tables';
 
 export type OrderReply = z.input<typeof orderSchema>;
 
@@ -31,6 +32,11 @@ const selectedOrder = packed({
     string | null
   >`case when ${orders.closedAt} is null and ${orders.driverId} is not null
     then (select ${suppliers.carePhone} from ${suppliers} where ${suppliers.id} = ${orders.supplierId}) end`,
+  depositsHeld: lotsBetween(
+    orders.supplierId,
+    orders.customerId,
+    sql`${orders.depositRatePaise} > 0 and not ${orders.emptiesConfirmed}`,
+  ),
   refund: packedOrNull({
     status: refunds.status,
     cause: refunds.cause,
@@ -110,6 +116,12 @@ export function presentOrder(
     payeeUpiId: seesAccounts ? order.payeeUpiId : null,
     upiRef: seesAccounts ? order.upiRef : null,
     refund: seesAccounts ? order.refund : null,
+    depositRatePaise: order.depositRatePaise,
+    emptiesReturned: order.emptiesReturned,
+    depositPaise: order.depositPaise,
+    emptiesConfirmed: order.emptiesConfirmed,
+    depositsHeld: order.depositsHeld ?? [],
+    upiAtDoor: order.upiAtDoor,
     problem: seesAccounts ? order.problem : null,
 
     deliveryCode: isCustomer ? revealCode(keys, order) : undefined,
@@ -161,5 +173,5 @@ export async function viewAsDriver(scope: Scope, user: Principal, id: string): P
   if (partyOf(order, user) === 'driver') return shown;
   const nobody = { customerId: null, customerName: null, driverId: null, driverName: null };
   const noWords = { cancelReason: null, setbackReason: null, unreadMessages: 0 };
-  return { ...shown, ...nobody, ...noWords, addressSnapshot: null };
+  return { ...shown, ...nobody, depositsHeld: [], ...noWords, addressSnapshot: null };
 }

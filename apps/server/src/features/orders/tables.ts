@@ -31,6 +31,7 @@ import { mentionsIndex } from '../../platform/database/free-text';
 import { users } from '../accounts/tables';
 import { suppliers } from '../suppliers/tables';
 import { doorColumns } from './door-columns';
+import { depositColumns } from './deposit-columns';
 
 export const ONE_PAYMENT_PER_UTR = 'orders_confirmed_utr_index';
 export const ONE_ORDER_PER_KEY = 'retry_keys_pk';
@@ -111,6 +112,7 @@ export const orders = pgTable(
     /** An admin's ruling on a claim that the supplier never confirmed. */
     claimRuling: text({ enum: ['upheld', 'dismissed'] }),
     dismissalReason: text(),
+    ...depositColumns,
 
     /** The code is derived from this and the secret named by `codeKeyId`. Null once closed. */
     codeNonce: text(),

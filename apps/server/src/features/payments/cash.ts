@@ -1,18 +1,19 @@
-import type { cashInput } from '@water/core';
+import { type cashInput, isAbandoned, type Party } from '@water/core';
 import type { z } from 'zod';
 import type { Principal } from '../../platform/principal';
 import { invalidInput } from '../../platform/refusal';
 import type { Tx } from '../../platform/services';
-import { addEntry, entriesOf, type Handler } from '../money/entries';
+import { addEntry, entriesOf, type Handler, idReused } from '../money/entries';
 import { addRefund } from '../money/refunds';
 import { applyDeadline } from '../order-moves/deadlines';
 import { wrongState } from '../order-moves/moves';
 import { type OrderReply, viewAsDriver, viewOrder } from '../order-views/view';
 import { admit, lockAnyOrder, partyOf } from '../orders/access';
-import { addToTimeline, tell } from '../orders/changes';
+import { addToTimeline, changeOrder, tell } from '../orders/changes';
 import { stintOf } from '../orders/former-drivers';
 import type { OrderRow } from '../orders/tables';
 import { markPaid, requireMethod } from './payments';
+import { confirmEmpties } from '../deposits/lots';
 
 type Cash = z.output<typeof cashInput>;
 
@@ -34,17 +35,44 @@ function enter(tx: Tx, order: OrderRow, taker: Handler, cash: Cash): Promise<boo
   });
 }
 
-const idReused = (): Error => invalidInput('entryId', 'was already used for other money');
+/** Not cash in anyone's hand, and no payment until staff confirm it. */
+async function claimUpi(tx: Tx, order: OrderRow, by: Party): Promise<void> {
+  if (order.paymentStatus === 'paid' || order.upiAtDoor) return;
+  await changeOrder(tx, order, {
+    upiAtDoor: true,
+    paymentClaimedAt: tx.now,
+    ...(isAbandoned(order) && { paymentStatus: 'failed' }),
+  });
+  await addToTimeline(tx, order, 'payment_claimed', by);
+  await tell(tx, order, 'payment_claimed', ['supplier']);
+}
+
+/** Books the empties and their deposit, however the order is paid, then has `take` book a total in cash. */
+async function settle(
+  tx: Tx,
+  found: OrderRow,
+  taker: Handler,
+  cash: Cash,
+  take: (order: OrderRow) => Promise<void>,
+): Promise<void> {
+  const isCounted = typeof cash.emptiesReturned === 'number';
+  const hasDeposit = found.depositRatePaise > 0;
+  if (!isCounted && !hasDeposit && !cash.byUpi && !cash.emptiesOnly) requireMethod(found, 'cash');
+  // No cans changed hands on an order that was given up, unless someone counted them.
+  const order =
+    isCounted || (hasDeposit && !isAbandoned(found))
+      ? await confirmEmpties(tx, found, cash.emptiesReturned, {
+          ...taker,
+          happenedAt: timeOf(cash, found, tx.now),
+        })
+      : found;
+  if (order.paymentMethod !== 'cash' || cash.emptiesOnly) return;
+  await (cash.byUpi ? claimUpi(tx, order, taker.party) : take(order));
+}
 
 /** Staff record only what nobody has, since a driver's cash comes to them in the end. */
-async function takeAsStaff(tx: Tx, order: OrderRow, user: Principal, cash: Cash): Promise<void> {
-  if (!order.startedAt) throw wrongState(order, 'collect cash for');
+async function takeAsStaff(tx: Tx, order: OrderRow, taker: Handler, cash: Cash): Promise<void> {
   if (order.paymentStatus === 'paid') return;
-  if (cash.driverId && !(await stintOf(tx, order, cash.driverId)))
-    throw invalidInput('driverId', 'must be a driver who had this order');
-  const taker: Handler = cash.driverId
-    ? { party: 'driver', personId: cash.driverId }
-    : { party: 'supplier', personId: user.id };
   if (!(await enter(tx, order, taker, cash))) throw idReused();
   await markPaid(tx, order, 'supplier');
 }
@@ -83,13 +111,18 @@ export async function collectCash(
   // A phone that saved the cash had saved a Start too, which came too late to be taken.
   const setOutUnseen = Boolean(cash.takenAt) && !isTheirs;
   if (stint && (stint.wasOut || setOutUnseen)) {
-    requireMethod(order, 'cash');
-    await takeAsDriver(tx, order, user, cash);
+    await settle(tx, order, { party: 'driver', personId: user.id }, cash, (counted) =>
+      takeAsDriver(tx, counted, user, cash),
+    );
     return viewAsDriver(tx, user, id);
   }
   const { party } = admit(order, user, ['supplier', 'driver']);
-  requireMethod(order, 'cash');
-  if (party === 'driver') throw wrongState(order, 'collect cash for');
-  await takeAsStaff(tx, order, user, cash);
+  if (party === 'driver' || !order.startedAt) throw wrongState(order, 'collect cash for');
+  if (cash.driverId && !(await stintOf(tx, order, cash.driverId)))
+    throw invalidInput('driverId', 'must be a driver who had this order');
+  const taker: Handler = cash.driverId
+    ? { party: 'driver', personId: cash.driverId }
+    : { party: 'supplier', personId: user.id };
+  await settle(tx, order, taker, cash, (counted) => takeAsStaff(tx, counted, taker, cash));
   return viewOrder(tx, user, id);
 }

@@ -71,7 +71,7 @@ async function receiveByUpi(
 ): Promise<void> {
   const { id: orderId, supplierId, totalPaise: amountPaise } = order;
   await addEntry(tx, { kind: 'upi_received', orderId, supplierId, amountPaise, ...by });
-  await markPaid(tx, order, by.party, changes);
+  await markPaid(tx, order, by.party, { ...changes, paymentMethod: 'upi' });
 }
 
 export async function confirmPayment(
@@ -80,7 +80,7 @@ export async function confirmPayment(
   utr: GivenUtr,
   personId: string,
 ): Promise<void> {
-  requireMethod(order, 'upi');
+  if (!order.upiAtDoor) requireMethod(order, 'upi');
   if (order.paymentStatus === 'paid') return;
   // A UTR leads to the payer's bank account, so an erased customer's order takes none.
   const upiRef = order.customerId && utr;

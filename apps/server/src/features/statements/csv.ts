@@ -16,7 +16,7 @@ export const amountColumns: Columns<BookedAmounts> = {
 };
 
 /** Papa's own pattern misses a formula that runs over several lines. */
-const FORMULA = /^[=+\-@\t\r]/;
+export const FORMULA = /^[=+\-@\t\r]/;
 
 /** Few enough that other requests hardly wait, however long the file is. */
 const ROWS_AT_ONCE = 200;

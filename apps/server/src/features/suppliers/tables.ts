@@ -105,6 +105,7 @@ export const suppliers = pgTable(
       .default(everyDay({ open: '06:00', close: '21:00' })),
     deliveryWindows: jsonb().$type<Span[]>().notNull().default([]),
     emptiesTerms: text(),
+    canDepositPaise: integer().notNull().default(0),
     addressLine: text(),
     carePhone: text(),
     fssaiNumber: text(),

@@ -1,5 +1,5 @@
-import { driveMinutes, type PingInput } from '@water/core';
-import { and, eq, not, sql } from 'drizzle-orm';
+import type { PingInput } from '@water/core';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { topic } from '../../platform/bus';
 import { prepared } from '../../platform/database/prepared';
 import type { Principal } from '../../platform/principal';
@@ -7,12 +7,15 @@ import { Refusal } from '../../platform/refusal';
 import type { Services, Tx } from '../../platform/services';
 import type { Audience } from '../../platform/sockets/hub';
 import { audiencesOf, loadOrder } from '../orders/access';
-import { hasStatus, orders } from '../orders/tables';
+import { openOrdersOf, orders } from '../orders/tables';
 import { pingTime, secondsSince } from './ping-time';
-import { routeBetween } from './route';
+import { approachTo, isOut, readStops } from './round';
 import { driverPings } from './tables';
 
-const pinged = topic<{ orderId: string; at: string; to: Audience[] }>('pinged');
+const pinged = topic<{ driverId: string; at: string; to: Audience[] }>('pinged');
+
+/** NOTIFY carries 8,000 bytes at most. */
+const AUDIENCES_A_SIGNAL = 100;
 
 const value = sql.placeholder;
 const people = {
@@ -21,7 +24,7 @@ const people = {
   driverId: orders.driverId,
 };
 
-/** Stores the ping if its order is out with this driver and has none as new, in one round trip. */
+/** If the named order is out with this driver, stores the ping for each of theirs that has none as new. */
 const insertIfNewest = prepared((db) => {
   const trip = db.$with('trip').as(
     db
@@ -29,12 +32,16 @@ const insertIfNewest = prepared((db) => {
       .from(orders)
       .where(
         and(
-          eq(orders.id, value('orderId')),
-          eq(orders.driverId, value('driverId')),
-          hasStatus('out_for_delivery'),
-          not(orders.awaitsStart),
+          openOrdersOf('driver', value('driverId')),
+          isOut,
+          // A ping that waited for signal says nothing of an order that was started since.
+          or(
+            eq(orders.id, value('orderId')),
+            sql`${orders.startedAt} <= ${value('at')}::timestamptz`,
+          ),
         ),
       )
+      .orderBy(orders.number)
       .for('share'),
   );
   const at = sql`${value('at')}::timestamptz`;
@@ -43,7 +50,8 @@ const insertIfNewest = prepared((db) => {
       .insert(driverPings)
       .select(
         sql`select ${trip.id}, ${trip.driverId}, ${value('lat')}::float8, ${value('lon')}::float8,
-          ${value('heading')}::float8, ${at} from ${trip} where not exists (
+          ${value('heading')}::float8, ${at} from ${trip}
+          where ${value('orderId')}::uuid in (select id from trip) and not exists (
             select from ${driverPings} where ${driverPings.orderId} = ${trip.id} and ${driverPings.at} >= ${at})`,
       )
       .onConflictDoNothing()
@@ -67,9 +75,11 @@ async function storePing(tx: Tx, driver: Principal, ping: PingInput): Promise<bo
   if (!at) return false;
   const { orderId, lat, lon, heading = null } = ping;
   const values = { orderId, driverId: driver.id, lat, lon, heading, at };
-  const [order] = await insertIfNewest(tx.db).execute(values);
-  if (order) tx.publish(pinged, { orderId, at, to: audiencesOf(order) });
-  return order !== undefined;
+  const served = await insertIfNewest(tx.db).execute(values);
+  const to = [...new Set(served.flatMap(audiencesOf))];
+  while (to.length > 0)
+    tx.publish(pinged, { driverId: driver.id, at, to: to.splice(0, AUDIENCES_A_SIGNAL) });
+  return served.length > 0;
 }
 
 /** A ping that is merely old or out of order is acknowledged, so that the phone's queue moves on. */
@@ -87,40 +97,35 @@ export async function takePing(
     );
 }
 
-const selectLivePing = prepared((db) =>
+const selectPings = prepared((db) =>
   db
-    .select({
-      ...people,
-      door: orders.addressSnapshot,
-      lat: driverPings.lat,
-      lon: driverPings.lon,
-      heading: driverPings.heading,
-    })
+    .select()
     .from(driverPings)
-    .innerJoin(
-      orders,
-      and(eq(orders.id, driverPings.orderId), eq(orders.driverId, driverPings.driverId)),
-    )
     .where(
       and(
-        eq(driverPings.orderId, value('orderId')),
+        eq(driverPings.driverId, value('driverId')),
         eq(driverPings.at, sql`${value('at')}::timestamptz`),
-        hasStatus('out_for_delivery'),
       ),
     ),
 );
 
-/** Sends each stored ping, with its route and ETA, to whoever belongs to the order by then. */
+/** Sends a stored ping to whoever belongs to each of its orders by then, with that order's own ETA. */
 export function relayPings({ bus, clock, db, sockets }: Services): void {
-  bus.subscribe(pinged, async ({ orderId, at, to }) => {
+  bus.subscribe(pinged, async ({ driverId, at, to }) => {
     if (!sockets.reaches(to)) return;
-    const [row] = await selectLivePing(db).execute({ orderId, at });
-    if (!row?.door) return;
-    const { lat, lon, heading } = row;
-    const position = { lat, lon, heading, at, ageSeconds: secondsSince(at, clock.now()) };
-    sockets.send(audiencesOf(row), {
-      event: 'driver:ping',
-      data: { orderId, ...position, ...routeBetween(row, row.door, driveMinutes) },
-    });
+    const pings = await selectPings(db).execute({ driverId, at });
+    const stops = await readStops(db, driverId);
+    for (const { orderId, lat, lon, heading } of pings) {
+      const own = stops.find(({ id }) => id === orderId);
+      if (!own?.isOut) continue;
+      const position = { lat, lon, heading, at, ageSeconds: secondsSince(at, clock.now()) };
+      sockets.send(
+        audiencesOf(own).filter((audience) => to.includes(audience)),
+        {
+          event: 'driver:ping',
+          data: { orderId, ...position, ...approachTo(own, stops, position) },
+        },
+      );
+    }
   });
 }

@@ -20,7 +20,17 @@ export const driverPings = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.orderId, table.at] }),
-    index().on(table.driverId),
+    index().on(table.driverId, table.at),
     index().on(table.at),
   ],
 );
+
+/** The order in which a driver visits their open orders. Closed ones drop out when it is next planned. */
+export const rounds = pgTable('rounds', {
+  driverId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  stops: uuid().array().notNull(),
+  /** The stop that the driver picked, which stays first through later planning. */
+  chosenId: uuid(),
+});

@@ -1,4 +1,4 @@
-import { api, deliveryMinutes, driveMinutes } from '@water/core';
+import { api, isUnderWay } from '@water/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/prepared';
 import { route } from '../../platform/http/route';
@@ -6,7 +6,7 @@ import { admit } from '../orders/access';
 import { orders } from '../orders/tables';
 import { suppliers } from '../suppliers/tables';
 import { secondsSince } from './ping-time';
-import { routeBetween } from './route';
+import { approachTo, readStops } from './round';
 import { driverPings } from './tables';
 
 const selectWhereabouts = prepared((db) => {
@@ -24,7 +24,6 @@ const selectWhereabouts = prepared((db) => {
       supplierId: orders.supplierId,
       driverId: orders.driverId,
       status: orders.status,
-      awaitsStart: orders.awaitsStart,
       door: orders.addressSnapshot,
       shop: { lat: suppliers.lat, lon: suppliers.lon },
       ping: { lat: latest.lat, lon: latest.lon, heading: latest.heading, at: latest.at },
@@ -35,18 +34,26 @@ const selectWhereabouts = prepared((db) => {
     .where(eq(orders.id, sql.placeholder('id')));
 });
 
-const NOWHERE = { origin: null, destination: null, driver: null, route: [], etaMinutes: null };
+const NOWHERE = {
+  origin: null,
+  destination: null,
+  driver: null,
+  route: [],
+  etaMinutes: null,
+  stopsAhead: null,
+};
 
 export const whereaboutsRoute = route(api.getTracking, async ({ db, now, user, params }) => {
   const [row] = await selectWhereabouts(db).execute(params);
-  const { status, driverId, awaitsStart, shop, door, ping } = admit(row, user).order;
+  const { status, driverId, shop, door, ping } = admit(row, user).order;
   if (!door) return NOWHERE;
   if (status === 'placed') return { ...NOWHERE, destination: door };
   const ends = { origin: shop, destination: door };
   if (status === 'out_for_delivery' && !driverId) return { ...NOWHERE, ...ends };
-  if (status === 'accepted' || awaitsStart)
-    return { ...ends, driver: null, ...routeBetween(shop, door, deliveryMinutes) };
-  if (status !== 'out_for_delivery') return NOWHERE;
-  const driver = ping && { ...ping, ageSeconds: secondsSince(ping.at, now) };
-  return { ...ends, driver, ...routeBetween(ping ?? shop, door, driveMinutes) };
+  if (!isUnderWay({ status })) return NOWHERE;
+  const stops = driverId ? await readStops(db, driverId) : [];
+  const own = stops.find(({ id }) => id === params.id) ?? { ...door, isOut: false };
+  const seen = own.isOut ? ping : null;
+  const driver = seen && { ...seen, ageSeconds: secondsSince(seen.at, now) };
+  return { ...ends, driver, ...approachTo(own, stops, seen ?? shop) };
 });

@@ -16,6 +16,7 @@ export const queuedDeletionSchema = deletionSchema.extend({
   openOrders: z.int(),
   openRefunds: z.int(),
   openClaims: z.int(),
+  openDeposits: z.int(),
   openProblems: z.int(),
   nearDeadline: z.boolean(),
   /** Erasure has been tried and has failed. It is tried again every few minutes. */

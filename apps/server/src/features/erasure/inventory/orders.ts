@@ -3,7 +3,7 @@ import { couponUses } from '../../coupons/tables';
 import { codeEntries } from '../../delivery/tables';
 import { orderEvents, orders, retryKeys } from '../../orders/tables';
 import { refunds } from '../../money/tables';
-import { driverPings } from '../../tracking/tables';
+import { driverPings, rounds } from '../../tracking/tables';
 import { adminReason } from './admin-reasons';
 import { classify } from './classify';
 import { concerning, isTheirOrder, isTheirSoleSupplier, isThem } from './links';
@@ -26,6 +26,7 @@ const orderRows = classify(orders, {
     'deliveryCodeHash', 'codeVersion', 'codeAttempts', 'codeLocked', 'lockAlert', 'dueAt',
     'acceptedAt', 'startedAt', 'stalled', 'closeCause', 'goodsReturned', 'awaitsStart', 'arrivedAt',
     'setbackAt', 'farDelivery', 'unreadBy', 'windowOpensAt', 'windowClosesAt',
+    'depositRatePaise', 'emptiesReturned', 'depositPaise', 'emptiesConfirmed', 'upiAtDoor',
   ],
   // prettier-ignore
   personal: [
@@ -128,6 +129,11 @@ export const orderTables = [
   orderRows,
   refundRows,
   pings,
+  classify(rounds, {
+    plain: ['stops', 'chosenId'],
+    personal: ['driverId'],
+    holdings: [{ kind: 'records', whose: isThem(rounds.driverId), erase: 'rows' }],
+  }),
   entries,
   classify(orderEvents, { plain: ['orderId', 'sequence', 'kind', 'party', 'at'] }),
   classify(couponUses, {
