@@ -12,6 +12,7 @@ import { describeItems } from '@/utils/orders';
 import { isOnTheRoad } from '@/utils/round';
 import { orderHref } from '@/utils/routes';
 import { UnreadPill } from '@/components/chat/ChatButton';
+import { BookedWindow } from '@/components/schedules/BookedWindow';
 
 interface Props {
   order: Order;
@@ -45,6 +46,7 @@ export const StopRow = memo(function StopRow({ order, place, onChosen }: Props):
           {codeSaved && <Pill tone="warning" icon="time" label={t('live.code.saved')} />}
           {order.codeLocked && <Pill tone="danger" icon="lock-closed" label={t('orders.locked')} />}
           {order.setbackAt && <Pill tone="warning" label={t('round.putOff')} />}
+          <BookedWindow order={order} />
           <UnreadPill order={order} />
         </Column>
       </Tappable>

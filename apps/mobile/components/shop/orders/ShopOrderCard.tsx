@@ -16,6 +16,7 @@ import { StyleSheet, View } from 'react-native';
 import { cardSurface, space } from '@/constants/theme';
 import { formatWhen } from '@/utils/dates';
 import { UnreadPill } from '@/components/chat/ChatButton';
+import { BookedWindow } from '@/components/schedules/BookedWindow';
 
 function Flags({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ function Flags({ order }: { order: Order }): ReactElement {
         !isUsual && <PaymentPill order={order} />
       )}
       {driverId && <Pill icon="bicycle" label={driverName || t('common.roles.driver')} />}
+      <BookedWindow order={order} />
       <DoorPill order={order} />
       <UnreadPill order={order} />
       {order.stalled && <Pill tone="danger" icon="hourglass-outline" label={t('shop.stalled')} />}
