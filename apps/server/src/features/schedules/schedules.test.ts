@@ -62,6 +62,8 @@ describe.each(engines)('schedules on %s', (engine) => {
       driverId: shop.driver.id,
       totalPaise: schedule.totalPaise,
     });
+    const tracking = await person.call(api.getTracking, { id: (await order(1)).id });
+    expect(tracking.etaMinutes, 'not before the window opens').toBe(60);
     await at(1, '11:59');
     expect((await order(1)).stalled).toBe(false);
     await at(1, '12:00:01');

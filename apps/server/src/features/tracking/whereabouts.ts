@@ -1,4 +1,4 @@
-import { api, isUnderWay } from '@water/core';
+import { api, isUnderWay, MINUTE } from '@water/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { prepared } from '../../platform/database/prepared';
 import { route } from '../../platform/http/route';
@@ -25,6 +25,7 @@ const selectWhereabouts = prepared((db) => {
       driverId: orders.driverId,
       status: orders.status,
       door: orders.addressSnapshot,
+      opensAt: orders.windowOpensAt,
       shop: { lat: suppliers.lat, lon: suppliers.lon },
       ping: { lat: latest.lat, lon: latest.lon, heading: latest.heading, at: latest.at },
     })
@@ -45,7 +46,7 @@ const NOWHERE = {
 
 export const whereaboutsRoute = route(api.getTracking, async ({ db, now, user, params }) => {
   const [row] = await selectWhereabouts(db).execute(params);
-  const { status, driverId, shop, door, ping } = admit(row, user).order;
+  const { status, driverId, shop, door, opensAt, ping } = admit(row, user).order;
   if (!door) return NOWHERE;
   if (status === 'placed') return { ...NOWHERE, destination: door };
   const ends = { origin: shop, destination: door };
@@ -55,5 +56,8 @@ export const whereaboutsRoute = route(api.getTracking, async ({ db, now, user, p
   const own = stops.find(({ id }) => id === params.id) ?? { ...door, isOut: false };
   const seen = own.isOut ? ping : null;
   const driver = seen && { ...seen, ageSeconds: secondsSince(seen.at, now) };
-  return { ...ends, driver, ...approachTo(own, stops, seen ?? shop) };
+  const approach = approachTo(own, stops, seen ?? shop);
+  // A booked order waits at the shop for its window.
+  const wait = opensAt && !own.isOut ? Math.ceil((opensAt.getTime() - now.getTime()) / MINUTE) : 0;
+  return { ...ends, driver, ...approach, etaMinutes: Math.max(approach.etaMinutes, wait) };
 });
