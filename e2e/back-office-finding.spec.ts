@@ -3,7 +3,10 @@ import { api, formatPhone } from '@water/core';
 import { newCoupon } from '../apps/server/test/support/orders';
 import { expect, test } from './support';
 
-test('a statement’s download follows the supplier and dates on screen', async ({ market, openOffice }) => {
+test('a statement’s download follows the supplier and dates on screen', async ({
+  market,
+  openOffice,
+}) => {
   const customer = await market.customer();
   for (const name of ['Ganga Jal', 'Yamuna Water'])
     await market.order(customer, await market.shop({ name }), 'delivered');
@@ -28,7 +31,10 @@ test('a statement’s download follows the supplier and dates on screen', async 
   await expect(office.getByRole('heading', { name: /^Ganga Jal, 1 Feb 2020/ })).toBeVisible();
 });
 
-test('a coupon coded CREATE opens, and its rupees do not become a percentage', async ({ market, openOffice }) => {
+test('a coupon coded CREATE opens, and its rupees do not become a percentage', async ({
+  market,
+  openOffice,
+}) => {
   await newCoupon(market, { code: 'create', value: 25_00, maxDiscountPaise: 25_00 });
   const office = await openOffice();
   await office.getByRole('menuitem', { name: 'Audit log' }).click();
@@ -41,7 +47,10 @@ test('a coupon coded CREATE opens, and its rupees do not become a percentage', a
   await expect(office.getByRole('row', { name: /CREATE/ })).toContainText('15% up to ₹25');
 });
 
-test('an order’s page gives its customer’s number and an admin’s reason', async ({ market, openOffice }) => {
+test('an order’s page gives its customer’s number and an admin’s reason', async ({
+  market,
+  openOffice,
+}) => {
   const customer = await market.customer();
   const { id, number } = await market.order(customer, await market.shop(), 'accepted');
   await (await market.admin()).call(api.failOrder, { id, reason: 'Flooded street' });

@@ -123,7 +123,7 @@ test('a lock that comes while a saved code is being changed takes the screen', a
   signal.regain();
   await expect(driver.getByTestId('code-result')).toContainText('Locked after 5 wrong codes');
 
-  for (const _ of [2, 3])
+  for (let lock = 2; lock <= 3; lock++)
     await enterWrongCodes(
       shop.driver,
       await customer.person.call(api.reissueCode, { id: order.id }),

@@ -67,7 +67,9 @@ function StillOpen({ open, soleOwner }: DeletionRecord): ReactElement {
   return (
     <Panel title="Waits on">
       {open.length === 0 && (
-        <Typography variant="body2">No order, refund or payment claim is open.</Typography>
+        <Typography variant="body2">
+          No order, refund, claim, problem or deposit is open.
+        </Typography>
       )}
       <Facts
         rows={open.map(({ orderId, number, status, refundStatus, waitsFor }) => [
@@ -79,6 +81,7 @@ function StillOpen({ open, soleOwner }: DeletionRecord): ReactElement {
               order: status,
               refund: `refund_${refundStatus}`,
               problem: 'open_problem',
+              deposit: 'can_deposit_held',
               claim: 'unsettled_payment_claim',
             }[waitsFor],
           ),

@@ -27,7 +27,14 @@ export function AuditList(): ReactElement {
   return (
     <Table<Entry>
       filters={[
-        <TextInput key="target" source="target" label="Order, supplier, coupon or mobile" sx={{ minWidth: 290 }} alwaysOn resettable />,
+        <TextInput
+          key="target"
+          source="target"
+          label="Order, supplier, coupon or mobile"
+          sx={{ minWidth: 290 }}
+          alwaysOn
+          resettable
+        />,
       ]}
       sortBy="When"
       nothing="No action by an admin matches."

@@ -58,8 +58,20 @@ export function SettingsEdit(): ReactElement {
         multiline
         helperText="The officer's name, with a phone number or email address."
       />
-      <TextInput source="terms" label="Terms of use" multiline maxRows={12} helperText="Linked at sign-in. Each line is a paragraph. The stores ask that they forbid abuse in chats and reviews." />
-      <TextInput source="termsInHindi" label="Terms of use in Hindi" multiline maxRows={12} helperText="Without them, Hindi readers get the English." />
+      <TextInput
+        source="terms"
+        label="Terms of use"
+        multiline
+        maxRows={12}
+        helperText="Linked at sign-in. Each line is a paragraph. The stores ask that they forbid abuse in chats and reviews."
+      />
+      <TextInput
+        source="termsInHindi"
+        label="Terms of use in Hindi"
+        multiline
+        maxRows={12}
+        helperText="Without them, Hindi readers get the English."
+      />
     </EditPage>
   );
 }

@@ -34,7 +34,14 @@ const concerns: { id: OrderConcern; name: string }[] = [
 ];
 
 const filters = [
-  <TextInput key="q" source="q" label="Order, invoice or mobile number" sx={{ minWidth: 290 }} alwaysOn resettable />,
+  <TextInput
+    key="q"
+    source="q"
+    label="Order, invoice or mobile number"
+    sx={{ minWidth: 290 }}
+    alwaysOn
+    resettable
+  />,
   supplierFilter,
   <SelectInput key="status" source="status" choices={choicesOf(orderStatuses)} alwaysOn />,
   <SelectInput

@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 import { inWords } from './format';
 
 const tones: [ChipProps['color'], string[]][] = [
-  [
-    'success',
-    ['approved', 'delivered', 'paid', 'refund_received', 'completed', 'active'],
-  ],
+  ['success', ['approved', 'delivered', 'paid', 'refund_received', 'completed', 'active']],
   [
     'warning',
     [

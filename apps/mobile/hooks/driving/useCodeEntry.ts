@@ -1,5 +1,5 @@
 import type { Order } from '@water/core';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lastVerdict, post } from '@/services/outbox/outbox';
 import { markAnswerSeen } from '@/services/outbox/notices';
@@ -8,6 +8,8 @@ import { toast } from '@/services/feedback/toast';
 import { keypadOf, type Keypad } from '@/utils/code-entry';
 import { useCodeState } from './useCodeState';
 import { useTypingPlace } from './useTypingPlace';
+
+type Step = 'idle' | 'checking' | 'retyping';
 
 export interface CodeEntry extends Omit<Keypad, 'stage'> {
   stage: Keypad['stage'] | 'checking';
@@ -25,9 +27,12 @@ export function useCodeEntry(order: Order): CodeEntry {
   const { waiting, answer } = useCodeState(order);
   const isSubmitting = useRef(false);
   const place = useTypingPlace();
-  const [step, setStep] = useState<'idle' | 'checking' | 'retyping'>('idle');
+  const [step, setStep] = useState<Step>('idle');
   const keypad = keypadOf(order, { answer, waiting, retyping: step === 'retyping' });
-  const leave = (ended: typeof step): void => setStep((now) => (now === ended ? 'idle' : now));
+  const leave = useCallback(
+    (ended: Step): void => setStep((now) => (now === ended ? 'idle' : now)),
+    [],
+  );
 
   const unseen = answer?.seen === false;
   useEffect(() => (unseen ? () => void markAnswerSeen(id) : undefined), [unseen, id]);
@@ -38,7 +43,7 @@ export function useCodeEntry(order: Order): CodeEntry {
         const action = lastVerdict.get()?.action;
         if (action?.kind === 'code' && action.orderId === id) leave('retyping');
       }),
-    [id],
+    [id, leave],
   );
 
   const submit = async (code: string): Promise<void> => {

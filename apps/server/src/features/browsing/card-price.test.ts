@@ -25,7 +25,12 @@ const shop = fc.record({
   lat: fc.nat(3).map((step) => CONNAUGHT_PLACE.lat + step / 1000),
   floorRatePaise: fc.constantFrom(0, 5_00, 10_00),
   freeFloors: fc.nat(2),
-  products: fc.uniqueArray(product, { minLength: 2, maxLength: 8, size: 'max', selector: ({ brand, sizeMl }) => `${brand} ${sizeMl}` }),
+  products: fc.uniqueArray(product, {
+    minLength: 2,
+    maxLength: 8,
+    size: 'max',
+    selector: ({ brand, sizeMl }) => `${brand} ${sizeMl}`,
+  }),
 });
 
 /** What is typed, and the brand that it asks for. */

@@ -37,17 +37,15 @@ describe.each(engines)('sorting by price on %s', (engine) => {
     await fc.assert(
       fc.asyncProperty(shops, asks, async (rows, ask) => {
         await db.delete(suppliers);
-        await db
-          .insert(suppliers)
-          .values(
-            rows.map((row) => ({
-              ...CONNAUGHT_PLACE,
-              ...same,
-              status: 'approved',
-              ...row,
-              cheapestOffers: offersOf(row),
-            })),
-          );
+        await db.insert(suppliers).values(
+          rows.map((row) => ({
+            ...CONNAUGHT_PLACE,
+            ...same,
+            status: 'approved',
+            ...row,
+            cheapestOffers: offersOf(row),
+          })),
+        );
         const search = (more: object) =>
           person.call(api.searchSuppliers, { ...CONNAUGHT_PLACE, ...ask, ...more });
 

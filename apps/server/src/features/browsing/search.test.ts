@@ -163,8 +163,8 @@ describe.each(engines)('search on %s', (engine) => {
   });
 
   test('the rating sort puts four good ratings above one perfect one', async () => {
-    const customer = await market().customer();
     const rate = async (shop: TestShop, stars: number) => {
+      const customer = await market().customer();
       const { id } = await market().order(customer, shop, 'delivered');
       await customer.person.call(api.rateOrder, { id, stars });
     };

@@ -59,11 +59,17 @@ describe.each(engines)('the catalogue on %s', (engine) => {
       products: [{ brand: 'Rail Neer' }, {}],
     });
     const twin = { code: 'already_exists', cause: 'same_product', productId: made[0].id };
-    expect(await owner.refusal(api.createProduct, { ...made[0], brand: 'railneer ' })).toMatchObject(twin);
-    expect(await owner.refusal(api.updateProduct, { id: made[1].id, brand: 'RAIL-NEER' })).toMatchObject(twin);
+    expect(
+      await owner.refusal(api.createProduct, { ...made[0], brand: 'railneer ' }),
+    ).toMatchObject(twin);
+    expect(
+      await owner.refusal(api.updateProduct, { id: made[1].id, brand: 'RAIL-NEER' }),
+    ).toMatchObject(twin);
     await owner.call(api.updateProduct, { id: made[0].id, brand: 'RailNeer' });
     const bottle = { ...made[0], kind: 'bottle', sizeMl: 1000 } as const;
-    const outcomes = await Promise.all([1, 2, 3].map(() => owner.attempt(api.createProduct, bottle)));
+    const outcomes = await Promise.all(
+      [1, 2, 3].map(() => owner.attempt(api.createProduct, bottle)),
+    );
     expect(outcomes.filter(({ ok }) => ok)).toHaveLength(1);
   });
 
@@ -91,7 +97,9 @@ describe.each(engines)('the catalogue on %s', (engine) => {
     await market()
       .services.db.insert(products)
       .values(Array.from({ length: limits.products - 2 }, () => copy));
-    const outcomes = await Promise.all(['Kinley', 'Bailley'].map((brand) => owner.attempt(api.createProduct, { ...copy, brand })));
+    const outcomes = await Promise.all(
+      ['Kinley', 'Bailley'].map((brand) => owner.attempt(api.createProduct, { ...copy, brand })),
+    );
     expect(outcomes.flatMap((outcome) => (outcome.ok ? [] : outcome.refused))).toMatchObject([
       { code: 'limit_reached', limit: limits.products },
     ]);

@@ -48,8 +48,8 @@ describe('words from the door', () => {
     await market().advance(MINUTE);
     await market().advance(3 * MINUTE);
     const setback = { id, reason: 'Nobody is at home' };
-    for (const _ of [1, 2]) await driver.call(api.markArrived, { id });
-    for (const _ of [1, 2]) await driver.call(api.cannotDeliver, setback);
+    for (let tap = 0; tap < 2; tap++) await driver.call(api.markArrived, { id });
+    for (let tap = 0; tap < 2; tap++) await driver.call(api.cannotDeliver, setback);
     expect(await person.call(api.getOrder, { id })).toMatchObject({
       status: 'out_for_delivery',
       arrivedAt: null,

@@ -62,5 +62,7 @@ test('an order is found by its invoice number, however that is typed', async () 
   const { id, invoiceNumber } = await market().order(await market().customer(), shop, 'delivered');
   const number = invoiceNumber!;
   for (const q of [number, number.replace('-', '').toLowerCase(), number.replace(/-0+/, ' ')])
-    expect((await admin.call(adminApi.findOrders, { q, supplierId: shop.id })).items).toMatchObject([{ id }]);
+    expect((await admin.call(adminApi.findOrders, { q, supplierId: shop.id })).items).toMatchObject(
+      [{ id }],
+    );
 });

@@ -27,7 +27,10 @@ export function numberOrPhoneFilter(typed: string): SQL {
   if (invoiceNumber) return eq(orders.invoiceNumber, invoiceNumber);
   const number = parseOrderNumber(typed);
   if (number === null)
-    throw invalidInput('q', "must be an order's or invoice's number, or a customer's mobile number");
+    throw invalidInput(
+      'q',
+      "must be an order's or invoice's number, or a customer's mobile number",
+    );
   return eq(orders.number, number);
 }
 

@@ -58,7 +58,9 @@ describe.each(engines)('ratings on %s', (engine) => {
     expect(await person.call(api.getMyReview, order)).toMatchObject({ id, reply: text });
 
     await person.call(api.rateOrder, { id: order.id, stars: 1, text: 'Seal was broken' });
-    expect(await shown()).toMatchObject([{ text: 'Seal was broken', reply: null, repliedAt: null }]);
+    expect(await shown()).toMatchObject([
+      { text: 'Seal was broken', reply: null, repliedAt: null },
+    ]);
     await shop.owner.call(api.replyToReview, { id, text: 'We will replace it' });
     expect(await shown()).toMatchObject([{ reply: 'We will replace it' }]);
   });
@@ -76,7 +78,9 @@ describe.each(engines)('ratings on %s', (engine) => {
     await shop.owner.call(api.reportReview, { id, reason: 'Still rude' });
     await admin.call(adminApi.hideReview, { id, reason: 'Abusive' });
     await person.call(api.rateOrder, { id: order.id, stars: 1, text: 'More abuse' });
-    expect(await shown()).toMatchObject([{ stars: 1, text: null, textHidden: true, authorName: null }]);
+    expect(await shown()).toMatchObject([
+      { stars: 1, text: null, textHidden: true, authorName: null },
+    ]);
     expect([await queue(), await starCounts()]).toEqual([[], [1, 0, 0, 0, 0]]);
 
     await admin.call(adminApi.voidReview, { id, reason: 'A rival wrote it' });
