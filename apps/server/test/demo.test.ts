@@ -4,7 +4,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { api, problemStatuses } from '@water/core';
 import { adminApi } from '@water/core/admin';
-import { adminApi } from '@water/core/admin';
 import { expect, onTestFinished, test } from 'vitest';
 import { Client, signIn } from './support/client';
 import { runCommand, startProcess } from './support/process';

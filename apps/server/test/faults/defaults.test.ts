@@ -149,14 +149,12 @@ describeOnPostgres('serve, with its default limits', () => {
     await vi.waitFor(() => visitor.call(api.getHealth), 20 * SECOND);
   });
 
-  test.runIf(fullFaults)(
-    'a lost secret can be forgotten, and those who hold it stop being ready',
-    async () => {
+  if (fullFaults)
+    test('a lost secret can be forgotten, and those who hold it stop being ready', async () => {
       expect(await runCommand(['forget-secret'], env)).toMatchObject({ code: 0 });
       const renewed = await startProcess(['serve'], { ...env, SECRET: `${env.SECRET}x` });
       onTestFinished(() => renewed.stop());
       expect((await new Client(renewed.url).call(api.getHealth)).status).toBe('ready');
       expect((await visitor.refusal(api.getHealth)).message).toContain('SECRET');
-    },
-  );
+    });
 });

@@ -63,9 +63,8 @@ describeOnPostgres('a process', () => {
     },
   );
 
-  test.runIf(fullFaults)(
-    'serves with its log unread, and stops beside a half-sent request',
-    async () => {
+  if (fullFaults)
+    test('serves with its log unread, and stops beside a half-sent request', async () => {
       const server = await startProcess(['serve'], { ...env, REQUESTS_PER_MINUTE: '1000000' });
       onTestFinished(() => server.stop('SIGKILL'));
       server.stallLog();
@@ -85,6 +84,5 @@ describeOnPostgres('a process', () => {
         'POST /auth/refresh HTTP/1.1\r\nHost: x\r\nContent-Type: application/json\r\nContent-Length: 99\r\n\r\n{',
       );
       await expectCleanStop(server.url, () => server.stop());
-    },
-  );
+    });
 });

@@ -81,7 +81,7 @@ export async function buildWorld(url: string, market = new Market(url)) {
     schedule: await running(market, customer, shop),
     scheduleRequest: await scheduleRequest(market, customer, shop),
     review,
-    handover,
+    handover: handover!,
     coupon,
     otherAdmin,
     platformPayment: await recordPayment(market, shop, 5_00),

@@ -4,7 +4,7 @@ import { anyStaff, customers, onOrder, onSupplier, ourStaff, reason, type Rows }
 import type { World } from '../world';
 
 const onCustomer =
-  (fields = {}) =>
+  <Fields extends object>(fields = {} as Fields) =>
   ({ people }: World) => ({ id: people.customer.id, ...fields });
 
 const business = { businessName: 'Gupta Water', addressLine: '4 Ring Road', note: 'Since 2019' };
