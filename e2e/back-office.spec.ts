@@ -247,6 +247,6 @@ test('only an admin, or someone invited to be one, gets in, and lists page on th
     adminApi.removeAdmin,
     items.find(({ name }) => name === 'Meera Nair')!,
   );
-  await colleague.getByRole('button', { name: 'Refresh' }).click();
+  await colleague.reload();
   await expect(colleague.getByText('Sign in to the back office')).toBeVisible();
 });
