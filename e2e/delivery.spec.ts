@@ -131,7 +131,8 @@ test('after a third lock the order can only fail, and with the goods back, stock
 
   for (const lock of [1, 2, 3]) {
     await expect(driver.getByTestId('tries-left')).toHaveText('5 tries left');
-    await lockOut(driver, (await customer.person.call(api.getOrder, { id })).deliveryCode);
+    const { deliveryCode } = await customer.person.call(api.getOrder, { id });
+    await lockOut(driver, deliveryCode, lock === 3 ? 'Take the water back' : undefined);
     await expect(status(phone)).toContainText('Locked');
     if (lock < 3) await newCode.click();
   }

@@ -35,7 +35,7 @@ test('the profile changes name, notifications and language, shows help and credi
   await press('Back');
 
   await press('Help');
-  await expect(phone.getByText(operator.grievanceContact)).toBeVisible();
+  await expect(phone.getByRole('button', { name: operator.grievanceContact })).toBeVisible();
   await press('Back');
   await press('Data credits');
   await expect(phone.getByText('GeoNames')).toBeVisible();

@@ -9,11 +9,15 @@ export async function enterCode(driver: Page, code = ''): Promise<void> {
 }
 
 /** Spends all five tries of a code, from the keypad. */
-export async function lockOut(driver: Page, code?: string): Promise<void> {
+export async function lockOut(
+  driver: Page,
+  code?: string,
+  ending = 'Locked after 5 wrong codes',
+): Promise<void> {
   for (const left of ['5 tries', '4 tries', '3 tries', '2 tries', '1 try']) {
     await expect(driver.getByTestId('tries-left')).toHaveText(`${left} left`);
     await expect(field(driver, 'Delivery code')).toHaveValue('');
     await enterCode(driver, otherThan(code));
   }
-  await expect(driver.getByTestId('code-result')).toContainText('Locked after 5 wrong codes');
+  await expect(driver.getByTestId('code-result')).toContainText(ending);
 }

@@ -5,6 +5,8 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, size, space } from '@/constants/theme';
+import { useObservable } from '@/hooks/state/useObservable';
+import { openDialogs } from '@/services/feedback/dialogs';
 import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -21,6 +23,7 @@ export interface SheetProps {
 export function SlidingSheet({ open, title, onClose, children }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isCovered = useObservable(openDialogs).length > 0;
   if (!open) return null;
   return (
     <Modal
@@ -28,6 +31,7 @@ export function SlidingSheet({ open, title, onClose, children }: SheetProps): Re
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <AboveKeyboard style={styles.scrim}>
