@@ -18,6 +18,6 @@ export const counting: ScreenGroup = async (market) => {
     { name: 'money and empties', as: driver, path: `/driver/order/${unpaid.id}/code`, shows: 'cans.takenBack' },
     { name: 'day sheet', as, path: '/shop/day-sheet', shows: 'cans.sheet.holds', loads: true },
     { name: 'day sheet, handover', as, path: '/shop/day-sheet', steps: ({ tap }) => tap('cans.sheet.record'), shows: 'cans.sheet.amount' },
-    { name: 'cans with customers', as, path: '/shop/cans', shows: 'cans.held_other', loads: true },
+    { name: 'cans with customers', as, path: '/shop/cans', shows: 'cans.holders.title', loads: true },
   ];
 };

@@ -26,7 +26,7 @@ export const trust = {
     hide: 'Hide this supplier',
     notice: 'You have hidden this supplier, so it is not in your searches.',
     undo: 'Show again',
-    undoSpoken: 'Show {{name}} again',
+    undoSpoken: 'Show again: {{name}}',
     since: 'Hidden on {{date}}',
     none: 'You have hidden no supplier',
     how: 'To hide one, open its page and go to the bottom.',
