@@ -180,7 +180,7 @@ test('a supplier keeps its catalogue, settings and team, and staff see only thei
   await field(phone, 'Price').fill('₹40.50');
   await loseNextReply(phone, api.createProduct);
   await button(phone, 'Save').click();
-  await expect(phone.getByTestId('toast')).toContainText('offline');
+  await expect(phone.getByTestId('toast')).toContainText('may have gone through');
   await button(phone, 'Save').click();
   await expect(phone.getByTestId('product')).toHaveCount(2);
   await expect(row(phone, 'Kinley 1 L bottle')).toContainText(/₹40.50.*1200 in stock/);

@@ -31,8 +31,8 @@ test('a supplier’s link lands on its page after sign-up, and the customer can 
   await button(page, 'Hide this supplier').click();
   await expect(page.getByText('You have hidden this supplier')).toBeVisible();
   await page.goto('/app/hidden');
-  await button(page, `Show ${shop.name} again`).waitFor();
-  await button(page, `Show ${shop.name} again`).click();
+  await button(page, `Show again: ${shop.name}`).waitFor();
+  await button(page, `Show again: ${shop.name}`).click();
   await expect(page.getByText('You have hidden no supplier')).toBeVisible();
 });
 
