@@ -9,6 +9,7 @@ import { expectShowing, finderOn, openLink, visit, walkOn } from './screens/visi
 import { expect, expectAccessible, type Page, test } from './support';
 import { tab } from './support/screen';
 import { fillInSignIn } from './support/sign-in';
+import { Standin } from './support/standin';
 
 const APP_FOLDER = path.join(import.meta.dirname, '../apps/mobile/app');
 
@@ -83,10 +84,14 @@ test('the layout check notices each kind of fault', async ({ page }) => {
   ]);
 });
 
-test('the table of screens has every route', async ({ market }) => {
+test('the table of screens has every route', async () => {
   const paths: string[] = [];
-  for (const arrange of Object.values(screenGroups))
-    paths.push(...(await arrange(market)).map((screen) => screen.path));
+  for (const arrange of Object.values(screenGroups)) {
+    // One each, since a group may move the clock past the end of every sign-in.
+    const market = await Standin.start({ smsLimits: false });
+    const screens = await arrange(market).finally(() => market.stop());
+    paths.push(...screens.map((screen) => screen.path));
+  }
   expect(routes.length).toBeGreaterThan(0);
   expect(routes.filter((route) => !paths.some((link) => route.test(link)))).toEqual([]);
 });
