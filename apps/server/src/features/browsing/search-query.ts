@@ -29,7 +29,7 @@ const ranks: Record<Ranking, SQL> = {
 };
 
 const terms = given('terms', 'tsquery');
-const GLANCE = 20;
+const GLANCE = 60;
 
 /**
  * Spares text that nobody matches a walk through every supplier in range. A glance at a few rows

@@ -52,6 +52,7 @@ export const packedMatch = sql`json_build_array(${sql.join(
 
 export function unpackMatch(values: PackedMatch): Match {
   const match: Record<string, unknown> = {};
-  names.forEach((name, at) => (match[name] = values[at]));
+  let at = 0;
+  for (const name of names) match[name] = values[at++];
   return match as unknown as Match;
 }

@@ -29,11 +29,16 @@ export function offerChooser(reading: Reading | null, kind: ProductKind | undefi
     return score;
   };
   return ({ name, offers }) => {
-    const best = offers.reduce((most, offer) => Math.max(most, scoreOf(offer[0])), 0);
+    let best = 0;
+    let matched: Offer[] = [];
+    for (const offer of offers) {
+      const score = scoreOf(offer[0]);
+      if (score > best) [best, matched] = [score, [offer]];
+      else if (score > 0 && score === best) matched.push(offer);
+    }
     if (best === 0) return offers;
     const isNamed = (): boolean => scoreOf(name) >= reading.needed;
     if (best < reading.words.length && isNamed() && scoreOf(name) > best) return offers;
-    const matched = offers.filter((offer) => scoreOf(offer[0]) === best);
     if (!kind || cheapestOf(matched, kind)) return matched;
     return isNamed() ? offers : null;
   };
