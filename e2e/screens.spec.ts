@@ -90,7 +90,7 @@ test('the table of screens has every route', async () => {
     // One each, since a group may move the clock past the end of every sign-in.
     const market = await Standin.start({ smsLimits: false });
     const screens = await arrange(market).finally(() => market.stop());
-    paths.push(...screens.map((screen) => screen.path));
+    paths.push(...screens.map((screen) => screen.path.replace(/\?.*/, '')));
   }
   expect(routes.length).toBeGreaterThan(0);
   expect(routes.filter((route) => !paths.some((link) => route.test(link)))).toEqual([]);
