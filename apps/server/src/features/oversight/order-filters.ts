@@ -14,7 +14,8 @@ export const concernFilters = (now: Date): Record<OrderConcern, SQL> => ({
   stalled: sql`${isOpenOrder} and ${orders.stalled}`,
   refund: sql`${orders.id} = any(array(${ordersAwaitingRefund}))`,
   claim: hasUnsettledClaim(orders),
-  unpaid: isUnpaidDelivery(orders),
+  // PostgreSQL expects these to be common, and would look for them along the whole history.
+  unpaid: sql`${orders.number} = any(array(select ${orders.number} from ${orders} where ${isUnpaidDelivery(orders)}))`,
   far: sql`${orders.farDelivery} = 'asked' and ${gt(orders.closedAt, after(now, -problemWindows.report))}`,
   chat: sql`${orders.id} = any(array(select ${chatReports.orderId} from ${chatReports} where ${isUnhandledReport}))`,
 });
