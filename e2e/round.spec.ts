@@ -26,8 +26,8 @@ async function deliver(
   order: Order,
   finish = () => button(driver, 'Cash Collected').click(),
 ) {
-  await expect(driver.getByTestId('task-card')).toContainText(`#${order.number}`);
-  await button(driver, 'Enter Code').click();
+  const card = driver.getByTestId('task-card').filter({ hasText: `#${order.number}` });
+  await card.getByRole('button', { name: 'Enter Code', exact: true }).click();
   await enterCode(driver, order.deliveryCode);
   await expect(shown(driver, 'code-result')).toBeVisible();
   await finish();
